@@ -1,0 +1,28 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Writer } from './database';
+
+/** Inserts any number of rows with one statement. Building an INSERT for each is far slower on a phone. */
+export async function insertMany<Table extends SQLiteTable>(
+  { db }: Writer,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const columns = Object.entries(getTableColumns(table as SQLiteTable));
+  const values = (rows as readonly Record<string, unknown>[]).map((row) =>
+    columns.map(([key, column]) => {
+      const value = row[key] ?? column.default ?? null;
+      return value === null ? null : column.mapToDriverValue(value);
+    }),
+  );
+  const names = sql.join(
+    columns.map(([, column]) => sql.identifier(column.name)),
+    sql`, `,
+  );
+  const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+  await db.run(
+    sql`INSERT INTO ${table} (${names}) SELECT ${cells} FROM json_each(${JSON.stringify(values)})`,
+  );
+}

@@ -1,0 +1,38 @@
+import { RuleError } from '@/domain/rule-error';
+import type { Connection } from '@/services/database';
+
+import bundled from './migrations/bundle.json';
+import { inTransaction } from './transaction';
+
+/** "Cuby" in ASCII. It marks our databases and backups. */
+export const APPLICATION_ID = 0x43756279;
+
+export const SCHEMA_VERSION = bundled.length;
+
+/** How many migrations the database has had. 0 is a new, empty one. */
+export async function versionOf(connection: Connection): Promise<number> {
+  const [row] = await connection.query('PRAGMA user_version');
+  return Number(row?.[0]);
+}
+
+/** Brings a database up to date, one committed migration at a time, and turns foreign keys on. */
+export async function migrate(
+  connection: Connection,
+  migrations: readonly string[] = bundled,
+): Promise<void> {
+  const version = await versionOf(connection);
+  if (version > migrations.length) throw new RuleError('errors.newerData');
+
+  // A migration may rebuild a table, and with foreign keys on the drop would delete its children.
+  await connection.exec('PRAGMA foreign_keys = OFF');
+  for (const [index, migration] of migrations.entries()) {
+    if (index < version) continue;
+    await inTransaction(connection, async () => {
+      await connection.exec(migration);
+      const [orphan] = await connection.query('PRAGMA foreign_key_check');
+      if (orphan) throw new Error(`Migration ${index + 1} breaks a foreign key of ${orphan[0]}`);
+      await connection.exec(`PRAGMA application_id = ${APPLICATION_ID}; PRAGMA user_version = ${index + 1}`);
+    });
+  }
+  await connection.exec('PRAGMA foreign_keys = ON');
+}

@@ -1,0 +1,17 @@
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { CATEGORY_SCOPES } from '@/domain/category';
+
+import { isCount, isName, isOneOf } from './checks';
+
+export const categories = sqliteTable(
+  'categories',
+  {
+    id: text('id').primaryKey(),
+    scope: text('scope', { enum: CATEGORY_SCOPES }).notNull(),
+    name: text('name'),
+    icon: text('icon').notNull(),
+    sortOrder: integer('sort_order').notNull(),
+  },
+  (t) => [isOneOf(t.scope, CATEGORY_SCOPES), isName(t.name), isName(t.icon), isCount(t.sortOrder)],
+);

@@ -1,0 +1,52 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { CHORE_CYCLES, TASK_STATUSES } from '@/domain/records/chore';
+
+import { isBetween, isCount, isDay, isList, isName, isOneOf } from './checks';
+
+export const chores = sqliteTable(
+  'chores',
+  {
+    id: text('id').primaryKey(),
+    title: text('title').notNull(),
+    cycle: text('cycle', { enum: CHORE_CYCLES }).notNull(),
+    /** Weeks, months, or days after it was last done. */
+    every: integer('every').notNull(),
+    /** 0 is Sunday. */
+    weekdays: text('weekdays', { mode: 'json' }).$type<number[]>().notNull(),
+    monthDay: integer('month_day'),
+    /** The day from which the cycle counts. */
+    startsOn: text('starts_on').notNull(),
+    searchText: text('search_text').notNull(),
+    createdAt: integer('created_at').notNull(),
+  },
+  (t) => [
+    isName(t.title),
+    isOneOf(t.cycle, CHORE_CYCLES),
+    isBetween(t.every, 1, 999),
+    isList(t.weekdays, 7),
+    check('weekly_has_weekday', sql`${t.cycle} <> 'weekly' OR json_array_length(${t.weekdays}) > 0`),
+    isBetween(t.monthDay, 1, 31),
+    check('monthly_has_day', sql`${t.cycle} <> 'monthly' OR ${t.monthDay} IS NOT NULL`),
+    isDay(t.startsOn),
+    isCount(t.createdAt),
+  ],
+);
+
+export const choreTasks = sqliteTable(
+  'chore_tasks',
+  {
+    choreId: text('chore_id')
+      .notNull()
+      .references(() => chores.id, { onDelete: 'cascade' }),
+    date: text('date').notNull(),
+    status: text('status', { enum: TASK_STATUSES }).notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.choreId, t.date] }),
+    index('chore_tasks_by_date').on(t.date),
+    isDay(t.date),
+    isOneOf(t.status, TASK_STATUSES),
+  ],
+);

@@ -1,0 +1,34 @@
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { LIMITS } from '@/domain/limits';
+import { NOTE_KINDS } from '@/domain/records/note';
+
+import { hasLength, isCount, isDay, isFlag, isList, isName, isOneOf } from './checks';
+
+export const notes = sqliteTable(
+  'notes',
+  {
+    id: text('id').primaryKey(),
+    kind: text('kind', { enum: NOTE_KINDS }).notNull(),
+    title: text('title').notNull(),
+    pinned: integer('pinned', { mode: 'boolean' }).notNull(),
+    openCount: integer('open_count').notNull().default(0),
+    /** When it was written or, for a moment, when it happened. */
+    date: text('date').notNull(),
+    updatedAt: integer('updated_at').notNull(),
+    tags: text('tags', { mode: 'json' }).$type<string[]>().notNull(),
+    body: text('body').notNull(),
+    searchText: text('search_text').notNull(),
+  },
+  (t) => [
+    index('notes_by_recency').on(t.pinned, t.updatedAt),
+    isOneOf(t.kind, NOTE_KINDS),
+    isName(t.title),
+    isFlag(t.pinned),
+    isCount(t.openCount),
+    isDay(t.date),
+    isCount(t.updatedAt),
+    isList(t.tags),
+    hasLength(t.body, 0, LIMITS.noteBody),
+  ],
+);

@@ -1,0 +1,37 @@
+import { sql } from 'drizzle-orm';
+import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { REPAIR_STATUSES } from '@/domain/records/repair';
+
+import { isAmount, isCount, isDay, isName, isOneOf } from './checks';
+import { expenses } from './expenses';
+
+export const repairs = sqliteTable(
+  'repairs',
+  {
+    id: text('id').primaryKey(),
+    title: text('title').notNull(),
+    vendor: text('vendor'),
+    location: text('location'),
+    cost: integer('cost'),
+    status: text('status', { enum: REPAIR_STATUSES }).notNull(),
+    openedOn: text('opened_on').notNull(),
+    closedOn: text('closed_on'),
+    expenseId: text('expense_id')
+      .unique()
+      .references(() => expenses.id, { onDelete: 'set null' }),
+    searchText: text('search_text').notNull(),
+    createdAt: integer('created_at').notNull(),
+  },
+  (t) => [
+    isName(t.title),
+    isName(t.vendor),
+    isName(t.location),
+    isAmount(t.cost),
+    isOneOf(t.status, REPAIR_STATUSES),
+    isDay(t.openedOn),
+    isDay(t.closedOn),
+    check('done_has_closing_day', sql`(${t.status} = 'done') = (${t.closedOn} IS NOT NULL)`),
+    isCount(t.createdAt),
+  ],
+);

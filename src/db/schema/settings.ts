@@ -1,0 +1,52 @@
+import { sql } from 'drizzle-orm';
+import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { LANGUAGES } from '@/domain/language';
+import {
+  EXPIRY_WINDOWS,
+  MAX_LOOK_AHEAD,
+  REMINDER_SUBJECTS,
+  type ReminderSubject,
+  type Settings,
+  THEME_CHOICES,
+} from '@/domain/settings';
+
+import { isBetween, isDay, isFlag, isList, isOneOf } from './checks';
+
+/** One row. */
+export const settings = sqliteTable(
+  'settings',
+  {
+    id: integer('id').primaryKey(),
+    reminderOn: integer('reminder_on', { mode: 'boolean' }).notNull(),
+    reminderTime: text('reminder_time').notNull(),
+    mutedSubjects: text('muted_subjects', { mode: 'json' }).$type<ReminderSubject[]>().notNull(),
+    reminderOffered: integer('reminder_offered', { mode: 'boolean' }).notNull(),
+    lookAheadDays: integer('look_ahead_days').notNull(),
+    expiryWindow: integer('expiry_window').$type<Settings['expiryWindow']>().notNull(),
+    currency: text('currency').notNull(),
+    locale: text('locale', { enum: LANGUAGES }),
+    theme: text('theme', { enum: THEME_CHOICES }).notNull(),
+    startedOn: text('started_on').notNull(),
+    exportedOn: text('exported_on'),
+    exportSnoozedOn: text('export_snoozed_on'),
+  },
+  (t) => [
+    isOneOf(t.id, [1]),
+    isFlag(t.reminderOn),
+    check(
+      'reminder_time_is_time',
+      sql`${t.reminderTime} GLOB '[0-2][0-9]:[0-5][0-9]' AND ${t.reminderTime} < '24:00'`,
+    ),
+    isList(t.mutedSubjects, REMINDER_SUBJECTS.length),
+    isFlag(t.reminderOffered),
+    isBetween(t.lookAheadDays, 0, MAX_LOOK_AHEAD),
+    isOneOf(t.expiryWindow, EXPIRY_WINDOWS),
+    check('currency_is_code', sql`${t.currency} GLOB '[A-Z][A-Z][A-Z]'`),
+    isOneOf(t.locale, LANGUAGES),
+    isOneOf(t.theme, THEME_CHOICES),
+    isDay(t.startedOn),
+    isDay(t.exportedOn),
+    isDay(t.exportSnoozedOn),
+  ],
+);

@@ -1,0 +1,61 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { LIMITS } from '@/domain/limits';
+import { LINE_STATUSES } from '@/domain/shopping/line';
+
+import { categories } from './categories';
+import { hasLength, isCount, isDay, isName, isOneOf, isPriced, isQuantity } from './checks';
+import { expenses } from './expenses';
+import { items } from './stock';
+
+export const trips = sqliteTable(
+  'trips',
+  {
+    id: text('id').primaryKey(),
+    date: text('date').notNull(),
+    expenseId: text('expense_id')
+      .unique()
+      .references(() => expenses.id, { onDelete: 'set null' }),
+  },
+  (t) => [isDay(t.date)],
+);
+
+export const lines = sqliteTable(
+  'list_lines',
+  {
+    id: text('id').primaryKey(),
+    name: text('name').notNull(),
+    unit: text('unit').notNull(),
+    nameKey: text('name_key').notNull(),
+    unitKey: text('unit_key').notNull(),
+    quantity: integer('quantity').notNull(),
+    itemId: text('item_id').references(() => items.id, { onDelete: 'set null' }),
+    categoryId: text('category_id').references(() => categories.id, { onDelete: 'set null' }),
+    price: integer('price'),
+    priceQuantity: integer('price_quantity'),
+    status: text('status', { enum: LINE_STATUSES }).notNull(),
+    boughtAt: integer('bought_at'),
+    boughtOn: text('bought_on'),
+    tripId: text('trip_id').references(() => trips.id),
+    searchText: text('search_text').notNull(),
+    createdAt: integer('created_at').notNull(),
+  },
+  (t) => [
+    uniqueIndex('list_lines_one_open_per_key')
+      .on(t.nameKey, t.unitKey)
+      .where(sql`status = 'open'`),
+    index('list_lines_by_trip').on(t.tripId),
+    index('list_lines_by_item').on(t.itemId),
+    isName(t.name),
+    hasLength(t.unit, 0, LIMITS.unit),
+    isQuantity(t.quantity, 1),
+    ...isPriced(t),
+    isOneOf(t.status, LINE_STATUSES),
+    isCount(t.boughtAt),
+    isDay(t.boughtOn),
+    check('bought_has_day', sql`(${t.status} = 'bought') = (${t.boughtOn} IS NOT NULL)`),
+    check('trip_is_bought', sql`${t.tripId} IS NULL OR ${t.status} = 'bought'`),
+    isCount(t.createdAt),
+  ],
+);

@@ -1,0 +1,103 @@
+import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
+
+import { LIMITS } from '@/domain/limits';
+import { CHANGE_REASONS } from '@/domain/stock/item';
+
+import { categories } from './categories';
+import {
+  hasLength,
+  isBetween,
+  isCount,
+  isDay,
+  isFlag,
+  isList,
+  isName,
+  isOneOf,
+  isPriced,
+  isQuantity,
+} from './checks';
+
+export const items = sqliteTable(
+  'items',
+  {
+    id: text('id').primaryKey(),
+    name: text('name').notNull(),
+    unit: text('unit').notNull(),
+    nameKey: text('name_key').notNull(),
+    unitKey: text('unit_key').notNull(),
+    quantity: integer('quantity').notNull(),
+    categoryId: text('category_id').references(() => categories.id, { onDelete: 'set null' }),
+    placeId: text('place_id').references(() => categories.id, { onDelete: 'set null' }),
+    minStock: integer('min_stock'),
+    purchaseDate: text('purchase_date'),
+    price: integer('price'),
+    priceQuantity: integer('price_quantity'),
+    usageCount: integer('usage_count').notNull().default(0),
+    favourite: integer('favourite', { mode: 'boolean' }).notNull().default(false),
+    tags: text('tags', { mode: 'json' }).$type<string[]>().notNull().default([]),
+    /** Set while a tick made the item and nothing has touched it since, so that Undo may remove it. */
+    provisional: integer('provisional', { mode: 'boolean' }).notNull().default(false),
+    searchText: text('search_text').notNull(),
+    createdAt: integer('created_at').notNull(),
+  },
+  (t) => [
+    uniqueIndex('items_by_key').on(t.nameKey, t.unitKey),
+    isName(t.name),
+    hasLength(t.unit, 0, LIMITS.unit),
+    isQuantity(t.quantity, 0),
+    isQuantity(t.minStock, 0),
+    isDay(t.purchaseDate),
+    ...isPriced(t),
+    isCount(t.usageCount),
+    isFlag(t.favourite),
+    isList(t.tags),
+    isFlag(t.provisional),
+    isCount(t.createdAt),
+  ],
+);
+
+export const packs = sqliteTable(
+  'packs',
+  {
+    itemId: text('item_id')
+      .notNull()
+      .references(() => items.id, { onDelete: 'cascade' }),
+    expiryDate: text('expiry_date').notNull(),
+    quantity: integer('quantity').notNull(),
+  },
+  (t) => [
+    primaryKey({ columns: [t.itemId, t.expiryDate] }),
+    index('packs_by_expiry').on(t.expiryDate),
+    isDay(t.expiryDate),
+    isQuantity(t.quantity, 1),
+  ],
+);
+
+export const stockChanges = sqliteTable(
+  'stock_changes',
+  {
+    id: text('id').primaryKey(),
+    itemId: text('item_id')
+      .notNull()
+      .references(() => items.id, { onDelete: 'cascade' }),
+    day: text('day').notNull(),
+    /** Negative when stock went down. */
+    amount: integer('amount').notNull(),
+    reason: text('reason', { enum: CHANGE_REASONS }).notNull(),
+    price: integer('price'),
+    priceQuantity: integer('price_quantity'),
+    /** The date on what was bought, which tells its shelf life. */
+    expiryDate: text('expiry_date'),
+    createdAt: integer('created_at').notNull(),
+  },
+  (t) => [
+    index('stock_changes_by_item').on(t.itemId, t.day),
+    index('stock_changes_by_reason').on(t.reason, t.day),
+    isDay(t.day),
+    isBetween(t.amount, -LIMITS.quantity, LIMITS.quantity),
+    isOneOf(t.reason, CHANGE_REASONS),
+    ...isPriced(t),
+    isDay(t.expiryDate),
+    isCount(t.createdAt),
+  ],
+);

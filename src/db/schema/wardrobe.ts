@@ -1,0 +1,55 @@
+import { sql } from 'drizzle-orm';
+import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { PIECE_TYPES } from '@/domain/wardrobe/piece';
+
+import { isCount, isList, isName, isOneOf } from './checks';
+
+export const pieces = sqliteTable(
+  'pieces',
+  {
+    id: text('id').primaryKey(),
+    name: text('name').notNull(),
+    type: text('type', { enum: PIECE_TYPES }).notNull(),
+    brand: text('brand'),
+    colour: text('colour'),
+    /** A bare file name, because iOS moves the document folder at updates. */
+    photo: text('photo'),
+    tags: text('tags', { mode: 'json' }).$type<string[]>().notNull(),
+    searchText: text('search_text').notNull(),
+    createdAt: integer('created_at').notNull(),
+  },
+  (t) => [
+    isName(t.name),
+    isOneOf(t.type, PIECE_TYPES),
+    isName(t.brand),
+    isName(t.colour),
+    isName(t.photo),
+    check('photo_is_bare_name', sql`${t.photo} GLOB '[0-9a-z]*.jpg' AND ${t.photo} NOT GLOB '*[^0-9a-z.-]*'`),
+    isList(t.tags),
+    isCount(t.createdAt),
+  ],
+);
+
+export const outfits = sqliteTable(
+  'outfits',
+  {
+    id: text('id').primaryKey(),
+    name: text('name').notNull(),
+    createdAt: integer('created_at').notNull(),
+  },
+  (t) => [isName(t.name), isCount(t.createdAt)],
+);
+
+export const outfitPieces = sqliteTable(
+  'outfit_pieces',
+  {
+    outfitId: text('outfit_id')
+      .notNull()
+      .references(() => outfits.id, { onDelete: 'cascade' }),
+    pieceId: text('piece_id')
+      .notNull()
+      .references(() => pieces.id, { onDelete: 'cascade' }),
+  },
+  (t) => [primaryKey({ columns: [t.outfitId, t.pieceId] }), index('outfit_pieces_by_piece').on(t.pieceId)],
+);

@@ -1,0 +1,21 @@
+import type { Connection } from '@/services/database';
+
+/**
+ * The caller must hold the queue. expo-sqlite's own helpers are unsafe: one lets transactions
+ * overlap, and the other uses a second connection with foreign keys off.
+ */
+export async function inTransaction<Result>(
+  connection: Connection,
+  job: () => Promise<Result>,
+): Promise<Result> {
+  await connection.exec('BEGIN IMMEDIATE');
+  try {
+    const result = await job();
+    await connection.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After some errors SQLite has already rolled back, and its complaint must not hide the cause.
+    await connection.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}

@@ -1,0 +1,3 @@
+import type { BackupStore } from '@/services/backups';
+
+export const deviceBackups = {} as BackupStore;

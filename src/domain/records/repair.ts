@@ -1,0 +1,1 @@
+export const REPAIR_STATUSES = ['open', 'in_progress', 'done'] as const;

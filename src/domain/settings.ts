@@ -1,0 +1,55 @@
+import type { Day } from '@/utils/days';
+import type { Time } from '@/utils/local-time';
+
+import type { Language } from './language';
+
+export const EXPIRY_WINDOWS = [3, 7, 14, 30] as const;
+export const MAX_LOOK_AHEAD = 30;
+export const THEME_CHOICES = ['system', 'light', 'dark'] as const;
+
+/** What the daily reminder can speak of. */
+export const REMINDER_SUBJECTS = [
+  'expiring',
+  'low',
+  'bills',
+  'dates',
+  'chores',
+  'budgets',
+  'cravings',
+  'repairs',
+] as const;
+export type ReminderSubject = (typeof REMINDER_SUBJECTS)[number];
+
+export interface Settings {
+  reminderOn: boolean;
+  reminderTime: Time;
+  mutedSubjects: ReminderSubject[];
+  /** Whether the user has answered Home's offer of the reminder. */
+  reminderOffered: boolean;
+  lookAheadDays: number;
+  expiryWindow: (typeof EXPIRY_WINDOWS)[number];
+  currency: string;
+  /** Null follows the system. */
+  locale: Language | null;
+  theme: (typeof THEME_CHOICES)[number];
+  /** The day of the first start. */
+  startedOn: Day;
+  exportedOn: Day | null;
+  /** The day on which Home's suggestion to export was last put off. */
+  exportSnoozedOn: Day | null;
+}
+
+export const defaultSettings = (currency: string, startedOn: Day): Settings => ({
+  reminderOn: false,
+  reminderTime: '09:00',
+  mutedSubjects: [],
+  reminderOffered: false,
+  lookAheadDays: 3,
+  expiryWindow: 7,
+  currency,
+  locale: null,
+  theme: 'system',
+  startedOn,
+  exportedOn: null,
+  exportSnoozedOn: null,
+});

@@ -1,0 +1,51 @@
+import dayjs, { type Dayjs } from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+dayjs.extend(utc);
+
+/** A local calendar day, `YYYY-MM-DD`. Days compare and sort as text. */
+export type Day = string;
+/** A calendar month, `YYYY-MM`. */
+export type Month = string;
+
+export const FIRST_DAY: Day = '1900-01-01';
+export const LAST_DAY: Day = '2199-12-31';
+
+// Arithmetic runs in UTC, where every day has 24 hours.
+const toDay = (date: Dayjs): Day => date.toISOString().slice(0, 10);
+
+export const isDay = (text: string): boolean =>
+  /^\d{4}-\d\d-\d\d$/.test(text) && text >= FIRST_DAY && text <= LAST_DAY && toDay(dayjs.utc(text)) === text;
+
+export const addDays = (day: Day, count: number): Day => toDay(dayjs.utc(day).add(count, 'day'));
+
+/** Whole days from one day to another; negative when `to` is earlier. */
+export const daysBetween = (from: Day, to: Day): number => dayjs.utc(to).diff(dayjs.utc(from), 'day');
+
+/** 0 is Sunday. */
+export const weekdayOf = (day: Day): number => dayjs.utc(day).day();
+
+export const dayOfMonth = (day: Day): number => Number(day.slice(8));
+
+export const monthOf = (day: Day): Month => day.slice(0, 7);
+
+export const yearOf = (dayOrMonth: Day | Month): number => Number(dayOrMonth.slice(0, 4));
+
+export const firstDayOf = (month: Month): Day => `${month}-01`;
+
+export const daysInMonth = (month: Month): number => dayjs.utc(firstDayOf(month)).daysInMonth();
+
+/** That day of the month, or the month's last when it is shorter. */
+export const clampedDay = (month: Month, day: number): Day =>
+  `${month}-${String(Math.min(day, daysInMonth(month))).padStart(2, '0')}`;
+
+export const lastDayOf = (month: Month): Day => clampedDay(month, 31);
+
+export const addMonths = (month: Month, count: number): Month =>
+  monthOf(toDay(dayjs.utc(firstDayOf(month)).add(count, 'month')));
+
+export const monthsBetween = (from: Month, to: Month): number =>
+  (yearOf(to) - yearOf(from)) * 12 + Number(to.slice(5)) - Number(from.slice(5));
+
+/** Midnight UTC of the day, for formatters that are set to UTC. */
+export const utcDateOf = (day: Day): Date => dayjs.utc(day).toDate();

@@ -1,0 +1,28 @@
+/** Typed text as it is stored: on one line, trimmed, with single spaces and nothing invisible. */
+export const tidy = (text: string): string =>
+  text
+    .replace(/[\0\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** The form in which two names are the same name. SQLite folds only ASCII, so this is done here. */
+export const foldKey = (text: string): string => tidy(text.normalize('NFKC')).toLowerCase();
+
+/** Like `foldKey`, and without the accents of Latin letters. Kana keep their voicing marks. */
+export const foldSearch = (text: string): string =>
+  foldKey(text)
+    .normalize('NFD')
+    .replace(/([a-z])[\u0300-\u036f]+/g, '$1')
+    .normalize('NFC')
+    .replace(/[‘’]/g, "'")
+    .replace(/œ/g, 'oe')
+    .replace(/ß/g, 'ss');
+
+/** A record's searchable column. Parts stand on their own lines, so no match spans two of them. */
+export const searchTextOf = (...parts: (string | null | undefined)[]): string =>
+  parts.flatMap((part) => (part ? foldSearch(part) : [])).join('\n');
+
+/** Length in code points, as SQLite counts it. */
+export const lengthOf = (text: string): number => [...text].length;
+
+export const truncate = (text: string, limit: number): string => [...text].slice(0, limit).join('');
