@@ -1,0 +1,22 @@
+import type { Writer } from '@/db/database';
+
+import { addSampleBills } from './bills';
+import { addSampleBudgets } from './budgets';
+import { addSampleLedger } from './ledger';
+import { addSampleRecords } from './records';
+import { addSampleSavings } from './savings';
+import { addSampleShopping } from './shopping';
+import { addSampleStock } from './stock';
+import { addSampleWardrobe } from './wardrobe';
+
+/** A family of four, some months into using the app. Its dates count back from today. */
+export async function addSampleHousehold(writer: Writer): Promise<void> {
+  await addSampleStock(writer);
+  await addSampleShopping(writer);
+  await addSampleWardrobe(writer);
+  await addSampleLedger(writer);
+  await addSampleBills(writer);
+  await addSampleBudgets(writer);
+  await addSampleSavings(writer);
+  await addSampleRecords(writer);
+}

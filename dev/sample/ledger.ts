@@ -1,0 +1,3 @@
+import type { Writer } from '@/db/database';
+
+export async function addSampleLedger(_writer: Writer): Promise<void> {}

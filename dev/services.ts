@@ -1,0 +1,25 @@
+import { deviceDatabase } from '@/device/database';
+import type { Services } from '@/services/services';
+
+import { browserBackups } from './stand-ins/backups';
+import { browserClock } from './stand-ins/clock';
+import { browserFiles } from './stand-ins/files';
+import { browserLocale } from './stand-ins/locale';
+import { browserPhotos } from './stand-ins/photos';
+import { browserReminders } from './stand-ins/reminders';
+import { browserSharing } from './stand-ins/sharing';
+import { browserShell } from './stand-ins/shell';
+
+/** The real expo-sqlite, which runs in a browser, and stand-ins for the rest of a phone. */
+export const services: Services = {
+  database: deviceDatabase,
+  backups: browserBackups,
+  reminders: browserReminders,
+  files: browserFiles,
+  photos: browserPhotos,
+  sharing: browserSharing,
+  shell: browserShell,
+  clock: browserClock,
+  locale: browserLocale,
+  newId: () => crypto.randomUUID(),
+};

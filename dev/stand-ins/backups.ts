@@ -1,0 +1,3 @@
+import type { BackupStore } from '@/services/backups';
+
+export const browserBackups = {} as BackupStore;

@@ -1,0 +1,3 @@
+import type { PhotoStore } from '@/services/photos';
+
+export const browserPhotos = {} as PhotoStore;

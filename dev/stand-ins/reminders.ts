@@ -1,0 +1,3 @@
+import type { ReminderScheduler } from '@/services/reminders';
+
+export const browserReminders = {} as ReminderScheduler;

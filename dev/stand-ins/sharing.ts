@@ -1,0 +1,13 @@
+import type { Sharing } from '@/services/sharing';
+import { create } from 'zustand';
+
+import { download } from './download';
+
+/** The last text sent as a message, which the panel shows. */
+export const useSentMessage = create<string | null>(() => null);
+
+export const browserSharing: Sharing = {
+  shareFile: async ({ name, mimeType, text }) => download(name, new Blob([text], { type: mimeType })),
+  shareMessage: async (text) => useSentMessage.setState(text),
+  copy: (text) => navigator.clipboard.writeText(text),
+};

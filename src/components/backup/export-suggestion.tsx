@@ -1,0 +1,3 @@
+export function ExportSuggestion(): null {
+  return null;
+}

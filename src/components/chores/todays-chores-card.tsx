@@ -1,0 +1,3 @@
+export function TodaysChoresCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NextDateCard(): null {
+  return null;
+}

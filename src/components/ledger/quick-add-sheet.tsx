@@ -1,0 +1,3 @@
+export function QuickAddSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function HomeNotesCard(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AttentionRow(): null {
+  return null;
+}

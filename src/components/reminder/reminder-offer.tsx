@@ -1,0 +1,3 @@
+export function ReminderOffer(): null {
+  return null;
+}

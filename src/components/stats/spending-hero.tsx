@@ -1,0 +1,3 @@
+export function SpendingHero(): null {
+  return null;
+}

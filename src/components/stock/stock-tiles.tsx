@@ -1,0 +1,3 @@
+export function StockTiles(): null {
+  return null;
+}

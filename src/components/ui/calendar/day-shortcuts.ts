@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+
+import { useToday } from '@/hooks/use-settings';
+import { addDays, addMonths, clampedDay, type Day, dayOfMonth, monthOf } from '@/utils/days';
+
+import type { Option } from '../option';
+
+/** `recent` suits spending, and `ahead` an expiry. */
+export type DayShortcuts = 'recent' | 'ahead';
+
+export function useDayShortcuts(shortcuts: DayShortcuts): Option<Day>[] {
+  const { t } = useTranslation();
+  const today = useToday();
+  if (shortcuts === 'recent') {
+    return [
+      { label: t('days.today'), value: today },
+      { label: t('days.yesterday'), value: addDays(today, -1) },
+    ];
+  }
+  return [
+    { label: t('calendar.threeDays'), value: addDays(today, 3) },
+    { label: t('calendar.oneWeek'), value: addDays(today, 7) },
+    { label: t('calendar.oneMonth'), value: clampedDay(addMonths(monthOf(today), 1), dayOfMonth(today)) },
+  ];
+}

@@ -1,0 +1,121 @@
+import { type ReactElement, type ReactNode, use } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+
+import { Surface } from './card';
+import { Icon, type IconName } from './icon';
+import type { Option } from './option';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ChipProps {
+  label: string;
+  spokenLabel?: string;
+  icon?: IconName;
+  /** Set it, either way, and the chip is a checkbox rather than a button. */
+  selected?: boolean;
+  /** One of several, of which one is chosen. */
+  radio?: boolean;
+  onPress(): void;
+}
+
+export function Chip({ label, spokenLabel, icon, selected, radio, onPress }: ChipProps): ReactElement {
+  const styles = useStyles();
+  const surface = use(Surface);
+  const tone = selected ? 'onAccent' : 'text';
+  const role = radio ? 'radio' : 'checkbox';
+  return (
+    <Touchable
+      label={spokenLabel ?? label}
+      role={selected === undefined ? 'button' : role}
+      aria-checked={selected}
+      onPress={onPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, styles[surface], selected && styles.selected]}>
+        {icon && <Icon name={icon} size={16} tone={tone} />}
+        <Text variant={selected ? 'chipActive' : 'chip'} tone={tone} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+interface ChipRowProps {
+  /** Keeps to one line that scrolls, rather than wrapping. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+export function ChipRow({ scrolls, children }: ChipRowProps): ReactElement {
+  const styles = useStyles();
+  if (!scrolls) return <View style={[styles.row, styles.wrap]}>{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+interface ChoiceChipsProps<Value> extends Pick<ChipRowProps, 'scrolls'> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** One choice among a few. */
+export function ChoiceChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  scrolls,
+}: ChoiceChipsProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label}>
+      <ChipRow scrolls={scrolls}>
+        {options.map((option) => (
+          <Chip
+            radio
+            key={String(option.value)}
+            label={option.label}
+            icon={option.icon}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACE.xs },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.xs,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 7,
+    borderRadius: RADIUS.dialog,
+  },
+  page: { backgroundColor: theme.card },
+  card: { backgroundColor: theme.page },
+  selected: { backgroundColor: theme.accent },
+  label: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: SPACE.sm },
+  wrap: { flexWrap: 'wrap' },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+}));

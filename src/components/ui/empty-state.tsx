@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACE } from '@/constants/theme';
+
+import { Button, type ButtonProps } from './button';
+import { Icon, type IconName } from './icon';
+import { Text } from './text';
+
+interface Props {
+  icon: IconName;
+  message: string;
+  /** Usually "Add first…". */
+  action?: ButtonProps;
+}
+
+/** Stands inside a card, where its rows would be. */
+export function EmptyState({ icon, message, action }: Props): ReactElement {
+  return (
+    <View style={styles.empty}>
+      <Icon name={icon} size={32} tone="outline" />
+      <Text variant="chip" tone="secondary" align="center">
+        {message}
+      </Text>
+      {action && <Button variant="secondary" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { alignItems: 'center', gap: SPACE.md, paddingHorizontal: SPACE.xl, paddingVertical: SPACE.lg },
+});

@@ -1,0 +1,100 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import {
+  type ReactElement,
+  type Ref,
+  use,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
+
+import { SIZE, TYPE } from '@/constants/theme';
+import { SheetContext } from '@/hooks/use-sheet';
+import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+export interface InputProps extends Omit<
+  TextInputProps,
+  'value' | 'defaultValue' | 'maxLength' | 'onChangeText'
+> {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+  /** Stays focused after Enter, ready for the next entry. */
+  keepsFocus?: boolean;
+  ref?: Ref<{ focus(): void }>;
+}
+
+/**
+ * Every text field. Writing a value back while the user types, or a `maxLength`, breaks Chinese,
+ * Japanese and Korean input on iOS. So the native field keeps its own text, and is replaced only
+ * when `value` becomes something that was not typed.
+ */
+export function Input({
+  label,
+  value,
+  onChangeText,
+  ref,
+  style,
+  autoFocus,
+  keepsFocus,
+  ...props
+}: InputProps): ReactElement {
+  const styles = useStyles();
+  const theme = useTheme();
+  const field = useRef<TextInput>(null);
+  const typed = useRef(value);
+  const [start, setStart] = useState({ key: 0, text: value, autoFocus });
+
+  useImperativeHandle(ref, () => ({ focus: () => field.current?.focus() }), []);
+
+  useLayoutEffect(() => {
+    if (value === typed.current) return;
+    typed.current = value;
+    const focused = field.current?.isFocused();
+    // Clearing in place keeps the keyboard up for the next entry.
+    if (value === '') field.current?.clear();
+    else setStart(({ key }) => ({ key: key + 1, text: value, autoFocus: focused }));
+  }, [value]);
+
+  // The sheet's own input lifts it above the keyboard. It throws on blur in a browser, which has none.
+  const inSheet = use(SheetContext) !== null && Platform.OS !== 'web';
+  const Field = inSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
+
+  return (
+    <Field
+      autoComplete="off"
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={theme.secondary}
+      cursorColor={theme.accentIcon}
+      // Phones read the first of these, and browsers the second.
+      {...(keepsFocus && { submitBehavior: 'submit', blurOnSubmit: false })}
+      {...props}
+      key={start.key}
+      ref={field}
+      aria-label={label}
+      autoFocus={start.autoFocus}
+      defaultValue={start.text}
+      onChangeText={(text) => {
+        typed.current = text;
+        onChangeText(text);
+      }}
+      style={[styles.input, style]}
+    />
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  // No line height: on iOS it pushes a single line off centre. The caret shows the focus.
+  input: {
+    minWidth: 0,
+    minHeight: SIZE.touch,
+    padding: 0,
+    color: theme.text,
+    fontFamily: TYPE.body.fontFamily,
+    fontSize: TYPE.body.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

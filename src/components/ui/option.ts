@@ -1,0 +1,8 @@
+import type { IconName } from './icon';
+
+/** One of the values that chips, segments or a list offer. */
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}

@@ -1,0 +1,84 @@
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DURATION, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+import { hideToast, useToastStore } from '@/store/toast.store';
+
+import { Button } from '../button';
+import { Icon } from '../icon';
+import { Text } from '../text';
+
+/** Draws the message that `showToast` set: above the tab bar, or at the top while that is covered. */
+export function ToastPill({ overSheet }: { overSheet: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const typing = useKeyboardState((state) => state.isVisible);
+  const toast = useToastStore((state) => state.toast);
+
+  useEffect(() => {
+    if (!toast) return;
+    // iOS has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(hideToast, DURATION.toast);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const undo = (): void => {
+    if (useToastStore.getState().toast !== toast) return;
+    hideToast();
+    toast?.undo?.();
+  };
+
+  const place =
+    overSheet || typing ? { top: insets.top + SPACE.sm } : { bottom: insets.bottom + SIZE.tabBar + SPACE.xl };
+  return (
+    <View role="status" aria-live="polite" style={[styles.region, place]}>
+      {toast && (
+        <View style={styles.pill}>
+          <View style={styles.message}>
+            {toast.failed && <Icon name="alert-circle" tone="negative" />}
+            <Text variant="chip" style={styles.words}>
+              {toast.message}
+            </Text>
+          </View>
+          {toast.undo && <Button variant="plain" label={t('actions.undo')} onPress={undo} />}
+        </View>
+      )}
+    </View>
+  );
+}
+
+// Only Undo takes touches, so a toast never blocks what is under it.
+const useStyles = themedStyles((theme) => ({
+  region: {
+    position: 'absolute',
+    left: SPACE.lg,
+    right: SPACE.lg,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    maxWidth: '100%',
+    minHeight: SIZE.touch,
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: theme.muted,
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    padding: SPACE.sm,
+    pointerEvents: 'none',
+  },
+  words: { flexShrink: 1 },
+}));

@@ -1,0 +1,105 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type LayoutRectangle, ScrollView, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+
+import { DURATION, RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/use-theme';
+
+import type { Option } from './option';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const THUMB_INSET = 3;
+/** How much of the track stays in view before the active cell. */
+const LEAD = 96;
+
+interface Props<Value extends string> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** A track with a sliding thumb. Cells fit their labels, and the track scrolls when they overflow. */
+export function Segments<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: Props<Value>): ReactElement {
+  const styles = useStyles();
+  const still = useReducedMotion();
+  const track = useRef<ScrollView>(null);
+  const [cells, setCells] = useState<Partial<Record<Value, LayoutRectangle>>>({});
+  const active = cells[value];
+
+  useEffect(() => {
+    if (active) track.current?.scrollTo({ x: Math.max(0, active.x - LEAD), animated: !still });
+  }, [active, still]);
+
+  const measured = (cell: Value, layout: LayoutRectangle): void =>
+    setCells((known) => {
+      const same = known[cell]?.x === layout.x && known[cell]?.width === layout.width;
+      return same || layout.width === 0 ? known : { ...known, [cell]: layout };
+    });
+
+  return (
+    <ScrollView
+      ref={track}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.track}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" aria-label={label} style={styles.cells}>
+        {active && (
+          <Animated.View
+            style={[
+              styles.thumb,
+              {
+                left: active.x + THUMB_INSET,
+                width: active.width - 2 * THUMB_INSET,
+                transitionProperty: ['left', 'width'],
+                transitionDuration: still ? 0 : DURATION.thumb,
+              },
+            ]}
+          />
+        )}
+        {options.map((option) => (
+          <Touchable
+            key={option.value}
+            role="tab"
+            label={option.label}
+            aria-selected={option.value === value}
+            onPress={() => onChange(option.value)}
+            onLayout={({ nativeEvent }) => measured(option.value, nativeEvent.layout)}
+            style={styles.cell}
+          >
+            <Text variant={option.value === value ? 'chipActive' : 'chip'}>{option.label}</Text>
+          </Touchable>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  track: { flexGrow: 0, flexShrink: 0, borderRadius: RADIUS.key + THUMB_INSET, backgroundColor: theme.muted },
+  content: { flexGrow: 1 },
+  cells: { flexGrow: 1, flexDirection: 'row' },
+  cell: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.md + THUMB_INSET,
+  },
+  thumb: {
+    position: 'absolute',
+    top: THUMB_INSET,
+    bottom: THUMB_INSET,
+    borderRadius: RADIUS.key,
+    backgroundColor: theme.thumb,
+  },
+}));

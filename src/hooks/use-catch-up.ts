@@ -1,0 +1,33 @@
+import { useEffect, useEffectEvent } from 'react';
+import { AppState } from 'react-native';
+
+import { localTimeAt } from '@/utils/local-time';
+import { catchUp } from '@/workflows/catch-up';
+
+import { useServices } from './use-app';
+import { useToday } from './use-settings';
+import { showFailure, useWorkflow } from './use-write';
+
+const DAY_CHECK_MS = 5000;
+
+/** Catches up when the app returns to the foreground, and when the day changes while it is open. */
+export function useCatchUp(): void {
+  const { clock } = useServices();
+  const today = useToday();
+  // The screens move on to the new day even when a full disk refuses the write.
+  const { run } = useWorkflow((app) => catchUp(app).catch(showFailure));
+
+  const onResume = useEffectEvent(run);
+  const checkDay = useEffectEvent(() => {
+    if (localTimeAt(clock.now(), clock.timeZone()).day !== today) run();
+  });
+
+  useEffect(() => {
+    const timer = setInterval(() => checkDay(), DAY_CHECK_MS);
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && onResume());
+    return () => {
+      clearInterval(timer);
+      subscription.remove();
+    };
+  }, []);
+}

@@ -1,0 +1,71 @@
+import { useQueryClient } from '@tanstack/react-query';
+
+import type { Write } from '@/db/database';
+import { describeError } from '@/i18n/describe-error';
+import { showToast } from '@/store/toast.store';
+import type { Workflow } from '@/workflows/context';
+
+import { refresh } from './refresh';
+import { useApp } from './use-app';
+
+export interface Action<Args extends unknown[], Result> {
+  /** For a button: a failure is shown as a toast. */
+  run(...args: Args): void;
+  /** For a form, or when something follows: a failure is thrown to the caller. */
+  attempt(...args: Args): Promise<Result>;
+}
+
+/** The action for a write from `db/` or a workflow: `ActionOf<typeof saveNote>`. */
+export type ActionOf<Job> = Job extends (context: never, ...args: infer Args) => Promise<infer Result>
+  ? Action<Args, Result>
+  : never;
+
+interface Feedback<Args extends unknown[], Result> {
+  /** The toast to show once the write is committed, if any. */
+  message(result: Result, ...args: Args): string | null;
+  /** The write that the toast's Undo runs, given the first one's result. */
+  undo?: Write<[NonNullable<Result>], unknown>;
+}
+
+export const showFailure = (error: unknown): void =>
+  showToast({ message: describeError(error), failed: true });
+
+/** Runs a workflow that changes data, then refreshes every screen. */
+export function useWorkflow<Args extends unknown[], Result>(
+  workflow: Workflow<Args, Result>,
+): Action<Args, Result> {
+  const app = useApp();
+  const client = useQueryClient();
+  const attempt = async (...args: Args): Promise<Result> => {
+    const result = await workflow(app, ...args);
+    refresh(app, client).catch(showFailure);
+    return result;
+  };
+  return { attempt, run: (...args) => void attempt(...args).catch(showFailure) };
+}
+
+/** Runs a write from `db/` in one transaction, refreshes every screen, and offers Undo. */
+export function useWrite<Args extends unknown[], Result>(
+  write: Write<Args, Result>,
+  feedback?: NoInfer<Feedback<Args, Result>>,
+): Action<Args, Result> {
+  const reversal = useWorkflow(({ database }, revert: Write<[], unknown>) => database.write(revert));
+
+  const undoFor = (result: Result): (() => void) | undefined => {
+    const revert = feedback?.undo;
+    if (!revert || result === null || result === undefined) return undefined;
+    // An Undo that fails is offered again, since it may hold the only copy of a deleted record.
+    const undo = (): void =>
+      void reversal
+        .attempt((writer) => revert(writer, result))
+        .catch((error: unknown) => showToast({ message: describeError(error), failed: true, undo }));
+    return undo;
+  };
+
+  return useWorkflow(async ({ database }, ...args: Args) => {
+    const result = await database.write(write, ...args);
+    const message = feedback?.message(result, ...args);
+    if (message) showToast({ message, undo: undoFor(result) });
+    return result;
+  });
+}

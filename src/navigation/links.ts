@@ -1,0 +1,43 @@
+import type { LinkingOptions } from '@react-navigation/native';
+
+import type { StackRoutes } from '@/constants/routes';
+import type { Services } from '@/services/services';
+
+/** The paths after `cubbybook://`, which are also the browser's addresses. A link never writes. */
+const config: LinkingOptions<StackRoutes>['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    Tabs: {
+      screens: { Home: '', Items: 'items/:segment?', Records: 'records/:segment?', Money: 'money/:segment?' },
+    },
+    Search: 'search',
+    Upcoming: 'upcoming',
+    FinishTrip: 'trip',
+    PasteList: 'paste',
+    Item: 'item/:id',
+    ItemEditor: 'edit/item/:id?',
+    Categories: 'categories/:scope',
+    Piece: 'piece/:id',
+    PieceEditor: 'edit/piece/:id?',
+    OutfitEditor: 'edit/outfit/:id?',
+    DateEditor: 'edit/date/:id?',
+    ChoreEditor: 'edit/chore/:id?',
+    NoteEditor: 'edit/note/:id?',
+    RepairEditor: 'edit/repair/:id?',
+    Entries: 'entries',
+    Trash: 'trash',
+    Bill: 'bill/:id',
+    BillEditor: 'edit/bill/:id?',
+    Jar: 'jar/:id',
+    Settings: 'settings',
+    Currency: 'settings/currency',
+    Backup: 'settings/backup',
+    Import: 'settings/import',
+    About: 'settings/about',
+  },
+};
+
+export const linkingFor = ({ shell }: Services): LinkingOptions<StackRoutes> => ({
+  prefixes: [shell.linkTo('/')],
+  config,
+});

@@ -1,0 +1,25 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Overlays } from '@/components/ui/overlay/overlays';
+import { useServices } from '@/hooks/use-app';
+import { useTheme } from '@/hooks/use-theme';
+
+import { linkingFor } from './links';
+import { RootStack } from './root-stack';
+
+export function Navigation(): ReactElement {
+  const services = useServices();
+  const { dark, page } = useTheme();
+  return (
+    <NavigationContainer
+      linking={linkingFor(services)}
+      theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }}
+      documentTitle={{ enabled: false }}
+    >
+      <Overlays>
+        <RootStack />
+      </Overlays>
+    </NavigationContainer>
+  );
+}

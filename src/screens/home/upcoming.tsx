@@ -1,0 +1,3 @@
+export function UpcomingScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function FinishTripScreen(): null {
+  return null;
+}

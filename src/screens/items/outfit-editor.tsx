@@ -1,0 +1,3 @@
+export function OutfitEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PasteListScreen(): null {
+  return null;
+}

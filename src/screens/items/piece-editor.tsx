@@ -1,0 +1,3 @@
+export function PieceEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PieceScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BillEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BillScreen(): null {
+  return null;
+}

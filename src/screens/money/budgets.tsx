@@ -1,0 +1,3 @@
+import type { Segment } from '../segment';
+
+export const budgetsSegment: Segment = { Body: () => null, add: () => undefined };

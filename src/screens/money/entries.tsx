@@ -1,0 +1,3 @@
+export function EntriesScreen(): null {
+  return null;
+}

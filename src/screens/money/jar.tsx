@@ -1,0 +1,3 @@
+export function JarScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Segment } from '../segment';
+
+export const savingsSegment: Segment = { Body: () => null, add: () => undefined };

@@ -1,0 +1,3 @@
+export function ChoreEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Segment } from '../segment';
+
+export const choresSegment: Segment = { Body: () => null, add: () => undefined };

@@ -1,0 +1,3 @@
+export function DateEditorScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import type { Segment } from '../segment';
+
+export const datesSegment: Segment = { Body: () => null, add: () => undefined };

@@ -1,0 +1,3 @@
+export function RepairEditorScreen(): null {
+  return null;
+}

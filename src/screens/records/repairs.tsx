@@ -1,0 +1,3 @@
+import type { Segment } from '../segment';
+
+export const repairsSegment: Segment = { Body: () => null, add: () => undefined };

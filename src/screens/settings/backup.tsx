@@ -1,0 +1,3 @@
+export function BackupScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CurrencyScreen(): null {
+  return null;
+}
