@@ -1,0 +1,21 @@
+// Reads what `npm run build:phone` made.
+import { readFileSync } from 'node:fs';
+
+const HERMES_MAGIC = 'c61fbc03c103191f';
+
+const { fileMetadata } = JSON.parse(readFileSync('dist/phone/metadata.json', 'utf8'));
+
+describe.each(['ios', 'android'])('the %s bundle', (platform) => {
+  const path = `dist/phone/${fileMetadata[platform].bundle}`;
+
+  test('is Hermes bytecode', () => {
+    expect(readFileSync(path).subarray(0, 8).toString('hex')).toBe(HERMES_MAGIC);
+  });
+
+  test('holds the device services, and nothing from dev/ or test/', () => {
+    const { sources } = JSON.parse(readFileSync(`${path}.map`, 'utf8'));
+    const ours = sources.filter((source) => !source.includes('node_modules'));
+    expect(ours).toContain('/src/device/services.ts');
+    expect(ours.filter((source) => /^\/(dev|test)\//.test(source))).toEqual([]);
+  });
+});
