@@ -1,5 +1,6 @@
 import type { Day } from '@/utils/days';
 
+import type { Category } from '../category';
 import type { Money } from '../money';
 
 export const EXPENSE_SOURCES = ['manual', 'trip', 'bill', 'craving', 'reward', 'repair', 'import'] as const;
@@ -15,3 +16,12 @@ export interface Expense {
   note: string | null;
   source: ExpenseSource;
 }
+
+/** An expense as a list shows it. */
+export interface Entry extends Expense {
+  category: Pick<Category, 'id' | 'name' | 'icon'>;
+}
+
+/** What it adds to a total: a refund takes away. */
+export const signedAmountOf = ({ amount, refund }: Pick<Expense, 'amount' | 'refund'>): Money =>
+  refund ? -amount : amount;

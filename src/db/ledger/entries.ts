@@ -1,0 +1,69 @@
+import { and, count, desc, eq, type SQL } from 'drizzle-orm';
+
+import type { EntryFilter } from '@/domain/ledger/entry-filter';
+import type { Entry } from '@/domain/ledger/expense';
+import type { Money } from '@/domain/money';
+import { found } from '@/domain/rule-error';
+
+import type { Reader } from '../database';
+import type { Page } from '../page';
+import { isLive, liveBetween, netTotal } from './sums';
+import { categories } from '../schema/categories';
+import { expenses } from '../schema/expenses';
+
+export const entryColumns = {
+  id: expenses.id,
+  amount: expenses.amount,
+  refund: expenses.refund,
+  categoryId: expenses.categoryId,
+  date: expenses.date,
+  note: expenses.note,
+  source: expenses.source,
+  category: { id: categories.id, name: categories.name, icon: categories.icon },
+};
+
+export const itsCategory = eq(categories.id, expenses.categoryId);
+
+export const newestFirst = [desc(expenses.date), desc(expenses.createdAt)];
+
+/** The live entries that meet a condition, the newest first. */
+export const entriesWhere = ({ db }: Reader, page: Page, condition: SQL | undefined): Promise<Entry[]> =>
+  db
+    .select(entryColumns)
+    .from(expenses)
+    .innerJoin(categories, itsCategory)
+    .where(and(isLive, condition))
+    .orderBy(...newestFirst)
+    .limit(page.limit)
+    .offset(page.offset);
+
+const passes = ({ from, to, categoryId }: EntryFilter): SQL | undefined =>
+  and(liveBetween(from, to), categoryId ? eq(expenses.categoryId, categoryId) : undefined);
+
+/** Each entry carries its whole day's total, which is right even when the page ends within that day. */
+export async function listEntries(
+  reader: Reader,
+  page: Page,
+  filter: EntryFilter,
+): Promise<(Entry & { dayTotal: Money })[]> {
+  const entries = await entriesWhere(reader, page, passes(filter));
+  const [from, to] = [entries.at(-1)?.date, entries[0]?.date];
+  if (!from || !to) return [];
+
+  const days = await reader.db
+    .select({ date: expenses.date, total: netTotal })
+    .from(expenses)
+    .where(passes({ ...filter, from, to }))
+    .groupBy(expenses.date);
+  const totals = new Map(days.map(({ date, total }) => [date, total]));
+  return entries.map((entry) => ({ ...entry, dayTotal: totals.get(entry.date) ?? 0 }));
+}
+
+export async function sumEntries(
+  { db }: Reader,
+  filter: EntryFilter,
+): Promise<{ count: number; total: Money }> {
+  return found(
+    await db.select({ count: count(), total: netTotal }).from(expenses).where(passes(filter)).get(),
+  );
+}
