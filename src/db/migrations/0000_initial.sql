@@ -67,6 +67,7 @@ CREATE TABLE `chore_tasks` (
 ) STRICT;
 --> statement-breakpoint
 CREATE INDEX `chore_tasks_by_date` ON `chore_tasks` (`date`);--> statement-breakpoint
+CREATE INDEX `chore_tasks_open` ON `chore_tasks` (`date`) WHERE status = 'open';--> statement-breakpoint
 CREATE TABLE `chores` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
@@ -81,6 +82,7 @@ CREATE TABLE `chores` (
 	CONSTRAINT "cycle_known" CHECK("chores"."cycle" IN ('daily', 'weekly', 'monthly', 'after_done')),
 	CONSTRAINT "every_in_range" CHECK("chores"."every" BETWEEN 1 AND 999),
 	CONSTRAINT "weekdays_is_list" CHECK(json_valid("chores"."weekdays") AND json_type("chores"."weekdays") = 'array' AND json_array_length("chores"."weekdays") <= 7),
+	CONSTRAINT "weekdays_known" CHECK(ltrim("chores"."weekdays", '[], 0123456') = '' AND "chores"."weekdays" NOT GLOB '*[0-6][0-6]*'),
 	CONSTRAINT "weekly_has_weekday" CHECK("chores"."cycle" <> 'weekly' OR json_array_length("chores"."weekdays") > 0),
 	CONSTRAINT "month_day_in_range" CHECK("chores"."month_day" BETWEEN 1 AND 31),
 	CONSTRAINT "monthly_has_day" CHECK("chores"."cycle" <> 'monthly' OR "chores"."month_day" IS NOT NULL),
@@ -140,6 +142,7 @@ CREATE TABLE `notes` (
 	`date` text NOT NULL,
 	`updated_at` integer NOT NULL,
 	`tags` text NOT NULL,
+	`preview` text DEFAULT '' NOT NULL,
 	`body` text NOT NULL,
 	`search_text` text NOT NULL,
 	CONSTRAINT "kind_known" CHECK("notes"."kind" IN ('note', 'wishlist', 'moment')),
@@ -149,10 +152,13 @@ CREATE TABLE `notes` (
 	CONSTRAINT "date_is_day" CHECK("notes"."date" IS date("notes"."date", '+0 days') AND "notes"."date" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "updated_at_in_range" CHECK("notes"."updated_at" BETWEEN 0 AND 100000000000000),
 	CONSTRAINT "tags_is_list" CHECK(json_valid("notes"."tags") AND json_type("notes"."tags") = 'array' AND json_array_length("notes"."tags") <= 20),
+	CONSTRAINT "preview_length" CHECK(length("notes"."preview") BETWEEN 0 AND 160),
 	CONSTRAINT "body_length" CHECK(length("notes"."body") BETWEEN 0 AND 20000)
 ) STRICT;
 --> statement-breakpoint
-CREATE INDEX `notes_by_recency` ON `notes` (`pinned`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `notes_by_recency` ON `notes` (`pinned`,`date`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `notes_by_kind` ON `notes` (`kind`,`pinned`,`date`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `notes_by_use` ON `notes` (`pinned`,`open_count`,`updated_at`);--> statement-breakpoint
 CREATE TABLE `repairs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
@@ -174,10 +180,12 @@ CREATE TABLE `repairs` (
 	CONSTRAINT "opened_on_is_day" CHECK("repairs"."opened_on" IS date("repairs"."opened_on", '+0 days') AND "repairs"."opened_on" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "closed_on_is_day" CHECK("repairs"."closed_on" IS date("repairs"."closed_on", '+0 days') AND "repairs"."closed_on" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "done_has_closing_day" CHECK(("repairs"."status" = 'done') = ("repairs"."closed_on" IS NOT NULL)),
+	CONSTRAINT "closed_after_opened" CHECK("repairs"."closed_on" >= "repairs"."opened_on"),
 	CONSTRAINT "created_at_in_range" CHECK("repairs"."created_at" BETWEEN 0 AND 100000000000000)
 ) STRICT;
 --> statement-breakpoint
 CREATE UNIQUE INDEX `repairs_expense_id_unique` ON `repairs` (`expense_id`);--> statement-breakpoint
+CREATE INDEX `repairs_by_status` ON `repairs` (`status`,`closed_on`,`opened_on`);--> statement-breakpoint
 CREATE TABLE `cravings` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

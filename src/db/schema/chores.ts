@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { CHORE_CYCLES, TASK_STATUSES } from '@/domain/records/chore';
+import { CHORE_CYCLES, MAX_EVERY, TASK_STATUSES } from '@/domain/records/chore';
 
 import { isBetween, isCount, isDay, isList, isName, isOneOf } from './checks';
 
@@ -11,12 +11,9 @@ export const chores = sqliteTable(
     id: text('id').primaryKey(),
     title: text('title').notNull(),
     cycle: text('cycle', { enum: CHORE_CYCLES }).notNull(),
-    /** Weeks, months, or days after it was last done. */
     every: integer('every').notNull(),
-    /** 0 is Sunday. */
     weekdays: text('weekdays', { mode: 'json' }).$type<number[]>().notNull(),
     monthDay: integer('month_day'),
-    /** The day from which the cycle counts. */
     startsOn: text('starts_on').notNull(),
     searchText: text('search_text').notNull(),
     createdAt: integer('created_at').notNull(),
@@ -24,8 +21,12 @@ export const chores = sqliteTable(
   (t) => [
     isName(t.title),
     isOneOf(t.cycle, CHORE_CYCLES),
-    isBetween(t.every, 1, 999),
+    isBetween(t.every, 1, MAX_EVERY),
     isList(t.weekdays, 7),
+    check(
+      'weekdays_known',
+      sql`ltrim(${t.weekdays}, '[], 0123456') = '' AND ${t.weekdays} NOT GLOB '*[0-6][0-6]*'`,
+    ),
     check('weekly_has_weekday', sql`${t.cycle} <> 'weekly' OR json_array_length(${t.weekdays}) > 0`),
     isBetween(t.monthDay, 1, 31),
     check('monthly_has_day', sql`${t.cycle} <> 'monthly' OR ${t.monthDay} IS NOT NULL`),
@@ -46,6 +47,9 @@ export const choreTasks = sqliteTable(
   (t) => [
     primaryKey({ columns: [t.choreId, t.date] }),
     index('chore_tasks_by_date').on(t.date),
+    index('chore_tasks_open')
+      .on(t.date)
+      .where(sql`status = 'open'`),
     isDay(t.date),
     isOneOf(t.status, TASK_STATUSES),
   ],

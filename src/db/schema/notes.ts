@@ -1,7 +1,7 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { LIMITS } from '@/domain/limits';
-import { NOTE_KINDS } from '@/domain/records/note';
+import { NOTE_KINDS, PREVIEW_LENGTH } from '@/domain/records/note';
 
 import { hasLength, isCount, isDay, isFlag, isList, isName, isOneOf } from './checks';
 
@@ -13,15 +13,18 @@ export const notes = sqliteTable(
     title: text('title').notNull(),
     pinned: integer('pinned', { mode: 'boolean' }).notNull(),
     openCount: integer('open_count').notNull().default(0),
-    /** When it was written or, for a moment, when it happened. */
     date: text('date').notNull(),
     updatedAt: integer('updated_at').notNull(),
     tags: text('tags', { mode: 'json' }).$type<string[]>().notNull(),
+    // The long columns come last, so that SQLite reaches the others without reading them.
+    preview: text('preview').notNull().default(''),
     body: text('body').notNull(),
     searchText: text('search_text').notNull(),
   },
   (t) => [
-    index('notes_by_recency').on(t.pinned, t.updatedAt),
+    index('notes_by_recency').on(t.pinned, t.date, t.updatedAt),
+    index('notes_by_kind').on(t.kind, t.pinned, t.date, t.updatedAt),
+    index('notes_by_use').on(t.pinned, t.openCount, t.updatedAt),
     isOneOf(t.kind, NOTE_KINDS),
     isName(t.title),
     isFlag(t.pinned),
@@ -29,6 +32,7 @@ export const notes = sqliteTable(
     isDay(t.date),
     isCount(t.updatedAt),
     isList(t.tags),
+    hasLength(t.preview, 0, PREVIEW_LENGTH),
     hasLength(t.body, 0, LIMITS.noteBody),
   ],
 );

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { REPAIR_STATUSES } from '@/domain/records/repair';
 
@@ -24,6 +24,7 @@ export const repairs = sqliteTable(
     createdAt: integer('created_at').notNull(),
   },
   (t) => [
+    index('repairs_by_status').on(t.status, t.closedOn, t.openedOn),
     isName(t.title),
     isName(t.vendor),
     isName(t.location),
@@ -32,6 +33,7 @@ export const repairs = sqliteTable(
     isDay(t.openedOn),
     isDay(t.closedOn),
     check('done_has_closing_day', sql`(${t.status} = 'done') = (${t.closedOn} IS NOT NULL)`),
+    check('closed_after_opened', sql`${t.closedOn} >= ${t.openedOn}`),
     isCount(t.createdAt),
   ],
 );

@@ -1,0 +1,72 @@
+import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+
+import {
+  type Chore,
+  isScheduled,
+  type Progress,
+  rescheduled,
+  type TrackedChore,
+} from '@/domain/records/chore';
+import { found } from '@/domain/rule-error';
+import type { Day } from '@/utils/days';
+import { searchTextOf } from '@/utils/text';
+
+import type { Reader, Writer } from '../database';
+import { type Removed, removeRows } from '../removal';
+import { chores, choreTasks } from '../schema/chores';
+
+export const choreSearchText = ({ title }: Pick<Chore, 'title'>): string => searchTextOf(title);
+
+// Each of these seeks in the tasks' primary key, so years of history cost nothing.
+const ownTasks = sql`FROM ${choreTasks} WHERE ${choreTasks.choreId} = ${chores.id}`;
+
+const lastTaskDay = (condition: SQL): SQL<Day | null> =>
+  sql`(SELECT ${choreTasks.date} ${ownTasks} AND ${condition} ORDER BY ${choreTasks.date} DESC LIMIT 1)`;
+
+function selectChores({ db, today }: Reader, where?: SQL): Promise<TrackedChore[]> {
+  const { date, status } = choreTasks;
+  return db
+    .select({
+      ...getTableColumns(chores),
+      lastDone: lastTaskDay(sql`${date} <= ${today} AND ${status} = 'done'`),
+      lastSettled: lastTaskDay(sql`${date} < ${today} AND ${status} <> 'open'`),
+      tasks: sql`(SELECT json_group_object(${date}, ${status}) ${ownTasks} AND ${date} >= ${today})`.mapWith(
+        (json: string): Progress['tasks'] => JSON.parse(json),
+      ),
+    })
+    .from(chores)
+    .where(where)
+    .orderBy(chores.createdAt, chores.id);
+}
+
+export const listChores = (reader: Reader): Promise<TrackedChore[]> => selectChores(reader);
+
+export async function getChore(reader: Reader, id: string): Promise<TrackedChore | null> {
+  return (await selectChores(reader, eq(chores.id, id)))[0] ?? null;
+}
+
+export const isTask = (choreId: string, day: Day): SQL =>
+  sql`${choreTasks.choreId} = ${choreId} AND ${choreTasks.date} = ${day}`;
+
+/** One that is due today gets its task at once, and one that no longer is loses its open task. */
+export async function saveChore(writer: Writer, edited: Chore): Promise<void> {
+  const { db, today, now } = writer;
+  const before = await getChore(writer, edited.id);
+  const row = { ...rescheduled(before, edited, today), searchText: choreSearchText(edited) };
+  await db
+    .insert(chores)
+    .values({ ...row, createdAt: now })
+    .onConflictDoUpdate({ target: chores.id, set: row });
+
+  if (isScheduled(found(await getChore(writer, edited.id)), today)) {
+    await db
+      .insert(choreTasks)
+      .values({ choreId: edited.id, date: today, status: 'open' })
+      .onConflictDoNothing();
+  } else if (before && isScheduled(before, today)) {
+    await db.delete(choreTasks).where(and(isTask(edited.id, today), eq(choreTasks.status, 'open')));
+  }
+}
+
+export const deleteChore = (writer: Writer, { id }: Pick<Chore, 'id' | 'title'>): Promise<Removed> =>
+  removeRows(writer, [chores, eq(chores.id, id)], [choreTasks, eq(choreTasks.choreId, id)]);

@@ -1,0 +1,29 @@
+import { eq } from 'drizzle-orm';
+
+import type { DateEvent } from '@/domain/records/date-event';
+import { searchTextOf } from '@/utils/text';
+
+import type { Reader, Writer } from '../database';
+import { type Removed, removeRows } from '../removal';
+import { dateEvents } from '../schema/dates';
+
+export const dateSearchText = ({ title, tags }: Pick<DateEvent, 'title' | 'tags'>): string =>
+  searchTextOf(title, ...tags);
+
+export const listDateEvents = ({ db }: Reader): Promise<DateEvent[]> =>
+  db.select().from(dateEvents).orderBy(dateEvents.createdAt);
+
+export async function getDateEvent({ db }: Reader, id: string): Promise<DateEvent | null> {
+  return (await db.select().from(dateEvents).where(eq(dateEvents.id, id)).get()) ?? null;
+}
+
+export async function saveDateEvent({ db, now }: Writer, event: DateEvent): Promise<void> {
+  const row = { ...event, searchText: dateSearchText(event) };
+  await db
+    .insert(dateEvents)
+    .values({ ...row, createdAt: now })
+    .onConflictDoUpdate({ target: dateEvents.id, set: row });
+}
+
+export const deleteDateEvent = (writer: Writer, { id }: Pick<DateEvent, 'id' | 'title'>): Promise<Removed> =>
+  removeRows(writer, [dateEvents, eq(dateEvents.id, id)]);
