@@ -21,6 +21,57 @@
       [role='dialog'] > div {
         overflow: clip !important;
       }
+      .app {
+        display: flex;
+        flex: 1;
+        min-width: 0;
+      }
+      .framed {
+        flex: 0 0 390px;
+        height: min(844px, 100% - 32px);
+        margin: auto 32px auto auto;
+        overflow: clip;
+        border-radius: 24px;
+        outline: 1px solid gray;
+      }
+      aside,
+      .waiting {
+        font:
+          14px/1.5 Inter_500Medium,
+          system-ui,
+          sans-serif;
+      }
+      aside {
+        width: 340px;
+        height: min(844px, 100% - 32px);
+        margin: auto auto auto 0;
+        overflow-y: auto;
+      }
+      aside h2 {
+        margin: 24px 0 8px;
+        font-size: 16px;
+      }
+      aside button,
+      aside select {
+        margin: 0 6px 6px 0;
+        padding: 6px 10px;
+        font: inherit;
+      }
+      aside pre {
+        white-space: pre-wrap;
+      }
+      /* Shown only when the wait for the database's lock is a real one. */
+      .waiting {
+        margin: auto;
+        padding: 24px;
+        animation: hidden 1s;
+      }
+      @keyframes hidden {
+        from,
+        to {
+          visibility: hidden;
+        }
+      }
     </style>
   </head>
   <body>

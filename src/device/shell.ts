@@ -13,6 +13,5 @@ export const deviceShell: Shell = {
     void setBackgroundColorAsync(background);
   },
   tap: () => void impactAsync(ImpactFeedbackStyle.Light),
-  // With its leading slash, the path would come out as `cubbybook:///items`.
-  linkTo: (path) => createURL(path.slice(1)),
+  linkTo: (path) => createURL(path),
 };

@@ -49,5 +49,5 @@ test('the shell hides the splash, taps lightly and makes links', () => {
   deviceShell.linkTo('/items/stock?filter=low');
   expect(hide).toHaveBeenCalledTimes(1);
   expect(impactAsync).toHaveBeenCalledWith('light');
-  expect(createURL).toHaveBeenCalledWith('items/stock?filter=low');
+  expect(createURL).toHaveBeenCalledWith('/items/stock?filter=low');
 });
