@@ -1,4 +1,3 @@
-import { range } from '@/utils/collections';
 import {
   addDays,
   addMonths,
