@@ -1,3 +1,106 @@
-import type { ReminderScheduler } from '@/services/reminders';
+import { openSettings } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
 
-export const deviceReminders = {} as ReminderScheduler;
+import { i18n } from '@/i18n/i18n';
+import type { Reminder, ReminderPermission, ReminderScheduler, ReminderSummary } from '@/services/reminders';
+import type { Time } from '@/utils/local-time';
+
+const CHANNEL = 'reminder';
+/** iOS throws at a time that has passed by the moment the request reaches it. */
+const LEAD_MS = 2000;
+
+type Request = Notifications.NotificationRequestInput;
+
+const requestFor = (
+  name: string,
+  { title, body, link }: Reminder,
+  trigger: Notifications.DailyTriggerInput | Notifications.DateTriggerInput,
+): Request => ({
+  identifier: `reminder-${name}`,
+  content: { title, body, sound: true, data: { link } },
+  trigger: { ...trigger, channelId: CHANNEL },
+});
+
+function requestsFor(time: Time, summary: ReminderSummary): Request[] {
+  const { DAILY, DATE } = Notifications.SchedulableTriggerInputTypes;
+  if ('daily' in summary) {
+    const [hour = 0, minute = 0] = time.split(':').map(Number);
+    return [requestFor('daily', summary.daily, { type: DAILY, hour, minute })];
+  }
+  return summary.dated
+    .filter(({ at }) => at > Date.now() + LEAD_MS)
+    .map((reminder) => requestFor(reminder.day, reminder, { type: DATE, date: reminder.at }));
+}
+
+/** Android asks for permission only once there is a channel. Setting it again renames it. */
+const setChannel = (): Promise<unknown> =>
+  Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: i18n.t('reminder.name'),
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+
+/** On Android 13 and later, "never asked" reads as denied with `canAskAgain`. */
+function permissionOf({
+  status,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): ReminderPermission {
+  if (status === 'granted') return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** Without a handler, a notification that comes while the app is open is dropped. */
+const showInForeground = (): void =>
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: true,
+      shouldSetBadge: false,
+    }),
+  });
+
+export const deviceReminders: ReminderScheduler = {
+  async schedule(time, summary) {
+    showInForeground();
+    await setChannel();
+    const pending = await Notifications.getAllScheduledNotificationsAsync();
+    const requests = requestsFor(time, summary);
+    const stale = pending
+      .map(({ identifier }) => identifier)
+      .filter((identifier) => !requests.some((request) => request.identifier === identifier));
+
+    // Cancelling first would leave nothing if the app were killed, and cancelling last could pass
+    // the 64 that iOS keeps. So one stale reminder goes after each new one.
+    for (const request of requests) {
+      await Notifications.scheduleNotificationAsync(request);
+      const replaced = stale.pop();
+      if (replaced) await Notifications.cancelScheduledNotificationAsync(replaced);
+    }
+    for (const identifier of stale) await Notifications.cancelScheduledNotificationAsync(identifier);
+  },
+
+  cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),
+
+  getPermission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+
+  async requestPermission() {
+    await setChannel();
+    return permissionOf(
+      await Notifications.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } }),
+    );
+  },
+
+  openSystemSettings: () => openSettings(),
+
+  onTap(handler) {
+    const deliver = (response: Notifications.NotificationResponse | null): void => {
+      if (!response) return;
+      const link = response.notification.request.content.data?.link;
+      if (typeof link === 'string') handler(link);
+      Notifications.clearLastNotificationResponse();
+    };
+    const subscription = Notifications.addNotificationResponseReceivedListener(deliver);
+    deliver(Notifications.getLastNotificationResponse());
+    return () => subscription.remove();
+  },
+};

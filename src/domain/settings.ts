@@ -26,6 +26,10 @@ export interface Settings {
   mutedSubjects: ReminderSubject[];
   /** Whether the user has answered Home's offer of the reminder. */
   reminderOffered: boolean;
+  /** The instant of the next reminder that is planned. */
+  nextReminderAt: number | null;
+  /** The day of the last one whose time has passed. */
+  remindedOn: Day | null;
   lookAheadDays: number;
   expiryWindow: (typeof EXPIRY_WINDOWS)[number];
   currency: string;
@@ -44,6 +48,8 @@ export const defaultSettings = (currency: string, startedOn: Day): Settings => (
   reminderTime: '09:00',
   mutedSubjects: [],
   reminderOffered: false,
+  nextReminderAt: null,
+  remindedOn: null,
   lookAheadDays: 3,
   expiryWindow: 7,
   currency,

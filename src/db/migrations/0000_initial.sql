@@ -251,12 +251,21 @@ CREATE TABLE `jars` (
 	CONSTRAINT "created_at_in_range" CHECK("jars"."created_at" BETWEEN 0 AND 100000000000000)
 ) STRICT;
 --> statement-breakpoint
+CREATE TABLE `named_cravings` (
+	`craving_id` text PRIMARY KEY NOT NULL,
+	`thought_count` integer NOT NULL,
+	FOREIGN KEY (`craving_id`) REFERENCES `cravings`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "thought_count_in_range" CHECK("named_cravings"."thought_count" BETWEEN 0 AND 100000000000000)
+) STRICT;
+--> statement-breakpoint
 CREATE TABLE `settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`reminder_on` integer NOT NULL,
 	`reminder_time` text NOT NULL,
 	`muted_subjects` text NOT NULL,
 	`reminder_offered` integer NOT NULL,
+	`next_reminder_at` integer,
+	`reminded_on` text,
 	`look_ahead_days` integer NOT NULL,
 	`expiry_window` integer NOT NULL,
 	`currency` text NOT NULL,
@@ -270,6 +279,8 @@ CREATE TABLE `settings` (
 	CONSTRAINT "reminder_time_is_time" CHECK("settings"."reminder_time" GLOB '[0-2][0-9]:[0-5][0-9]' AND "settings"."reminder_time" < '24:00'),
 	CONSTRAINT "muted_subjects_is_list" CHECK(json_valid("settings"."muted_subjects") AND json_type("settings"."muted_subjects") = 'array' AND json_array_length("settings"."muted_subjects") <= 8),
 	CONSTRAINT "reminder_offered_in_range" CHECK("settings"."reminder_offered" BETWEEN 0 AND 1),
+	CONSTRAINT "next_reminder_at_in_range" CHECK("settings"."next_reminder_at" BETWEEN 0 AND 100000000000000),
+	CONSTRAINT "reminded_on_is_day" CHECK("settings"."reminded_on" IS date("settings"."reminded_on", '+0 days') AND "settings"."reminded_on" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "look_ahead_days_in_range" CHECK("settings"."look_ahead_days" BETWEEN 0 AND 30),
 	CONSTRAINT "expiry_window_known" CHECK("settings"."expiry_window" IN (3, 7, 14, 30)),
 	CONSTRAINT "currency_is_code" CHECK("settings"."currency" GLOB '[A-Z][A-Z][A-Z]'),

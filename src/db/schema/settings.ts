@@ -11,7 +11,8 @@ import {
   THEME_CHOICES,
 } from '@/domain/settings';
 
-import { isBetween, isDay, isFlag, isList, isOneOf } from './checks';
+import { isBetween, isCount, isDay, isFlag, isList, isOneOf } from './checks';
+import { cravings } from './savings';
 
 /** One row. */
 export const settings = sqliteTable(
@@ -22,6 +23,8 @@ export const settings = sqliteTable(
     reminderTime: text('reminder_time').notNull(),
     mutedSubjects: text('muted_subjects', { mode: 'json' }).$type<ReminderSubject[]>().notNull(),
     reminderOffered: integer('reminder_offered', { mode: 'boolean' }).notNull(),
+    nextReminderAt: integer('next_reminder_at'),
+    remindedOn: text('reminded_on'),
     lookAheadDays: integer('look_ahead_days').notNull(),
     expiryWindow: integer('expiry_window').$type<Settings['expiryWindow']>().notNull(),
     currency: text('currency').notNull(),
@@ -40,6 +43,8 @@ export const settings = sqliteTable(
     ),
     isList(t.mutedSubjects, REMINDER_SUBJECTS.length),
     isFlag(t.reminderOffered),
+    isCount(t.nextReminderAt),
+    isDay(t.remindedOn),
     isBetween(t.lookAheadDays, 0, MAX_LOOK_AHEAD),
     isOneOf(t.expiryWindow, EXPIRY_WINDOWS),
     check('currency_is_code', sql`${t.currency} GLOB '[A-Z][A-Z][A-Z]'`),
@@ -49,4 +54,16 @@ export const settings = sqliteTable(
     isDay(t.exportedOn),
     isDay(t.exportSnoozedOn),
   ],
+);
+
+/** The cravings that the next reminder names, each with the count that it gives. */
+export const namedCravings = sqliteTable(
+  'named_cravings',
+  {
+    cravingId: text('craving_id')
+      .primaryKey()
+      .references(() => cravings.id, { onDelete: 'cascade' }),
+    thoughtCount: integer('thought_count').notNull(),
+  },
+  (t) => [isCount(t.thoughtCount)],
 );

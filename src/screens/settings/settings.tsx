@@ -1,3 +1,68 @@
-export function SettingsScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { GeneralSettings } from '@/components/settings/general-settings';
+import { ReminderSettings } from '@/components/settings/reminder-settings';
+import { SettingsSection } from '@/components/settings/settings-section';
+import { Card, Divided } from '@/components/ui/card';
+import { IconDisc, type IconName } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { Screen } from '@/components/ui/screen';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { CATEGORY_SCOPES, type CategoryScope } from '@/domain/category';
+import { useNavigator } from '@/hooks/use-navigator';
+
+const SCOPE_ICONS: Record<CategoryScope, IconName> = {
+  item: 'basket',
+  expense: 'wallet',
+  place: 'file-tray-stacked',
+};
+const PAGE_ICONS = { Backup: 'archive', Import: 'swap-vertical', About: 'information-circle' } as const;
+
+export function SettingsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+
+  const pageRow = (page: keyof typeof PAGE_ICONS): ReactElement => (
+    <Row
+      chevron
+      icon={<IconDisc name={PAGE_ICONS[page]} />}
+      title={t(`settings.pages.${page}`)}
+      caption={t(`settings.pageHints.${page}`)}
+      onPress={() => navigator.navigate(page)}
+    />
+  );
+
+  return (
+    <Screen title={t('actions.settings')}>
+      <ScrollBody>
+        <ReminderSettings />
+        <GeneralSettings />
+        <SettingsSection title={t('settings.headings.categories')}>
+          <Card>
+            <Divided>
+              {CATEGORY_SCOPES.map((scope) => (
+                <Row
+                  chevron
+                  key={scope}
+                  icon={<IconDisc name={SCOPE_ICONS[scope]} />}
+                  title={t(`settings.scopes.${scope}`)}
+                  onPress={() => navigator.navigate('Categories', { scope })}
+                />
+              ))}
+            </Divided>
+          </Card>
+        </SettingsSection>
+        <SettingsSection title={t('settings.headings.data')}>
+          <Card>
+            <Divided>
+              {pageRow('Backup')}
+              {pageRow('Import')}
+            </Divided>
+          </Card>
+        </SettingsSection>
+        <Card>{pageRow('About')}</Card>
+      </ScrollBody>
+    </Screen>
+  );
 }
