@@ -374,6 +374,11 @@ CREATE TABLE `items` (
 ) STRICT;
 --> statement-breakpoint
 CREATE UNIQUE INDEX `items_by_key` ON `items` (`name_key`,`unit_key`);--> statement-breakpoint
+CREATE INDEX `items_in_order` ON `items` (`search_text`);--> statement-breakpoint
+CREATE INDEX `items_low` ON `items` (`search_text`) WHERE quantity <= min_stock;--> statement-breakpoint
+CREATE INDEX `items_favourite` ON `items` (`search_text`) WHERE favourite;--> statement-breakpoint
+CREATE INDEX `items_by_category` ON `items` (`category_id`,`search_text`);--> statement-breakpoint
+CREATE INDEX `items_by_place` ON `items` (`place_id`,`search_text`);--> statement-breakpoint
 CREATE TABLE `packs` (
 	`item_id` text NOT NULL,
 	`expiry_date` text NOT NULL,
@@ -384,7 +389,7 @@ CREATE TABLE `packs` (
 	CONSTRAINT "quantity_in_range" CHECK("packs"."quantity" BETWEEN 1 AND 1000000000)
 ) STRICT;
 --> statement-breakpoint
-CREATE INDEX `packs_by_expiry` ON `packs` (`expiry_date`);--> statement-breakpoint
+CREATE INDEX `packs_by_expiry` ON `packs` (`expiry_date`,`item_id`);--> statement-breakpoint
 CREATE TABLE `stock_changes` (
 	`id` text PRIMARY KEY NOT NULL,
 	`item_id` text NOT NULL,
@@ -406,7 +411,7 @@ CREATE TABLE `stock_changes` (
 	CONSTRAINT "created_at_in_range" CHECK("stock_changes"."created_at" BETWEEN 0 AND 100000000000000)
 ) STRICT;
 --> statement-breakpoint
-CREATE INDEX `stock_changes_by_item` ON `stock_changes` (`item_id`,`day`);--> statement-breakpoint
+CREATE INDEX `stock_changes_by_item` ON `stock_changes` (`item_id`,`day`,`created_at`);--> statement-breakpoint
 CREATE INDEX `stock_changes_by_reason` ON `stock_changes` (`reason`,`day`);--> statement-breakpoint
 CREATE TABLE `outfit_pieces` (
 	`outfit_id` text NOT NULL,

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 import { LIMITS } from '@/domain/limits';
@@ -42,6 +43,16 @@ export const items = sqliteTable(
   },
   (t) => [
     uniqueIndex('items_by_key').on(t.nameKey, t.unitKey),
+    // The search text starts with the name less its accents, so it also gives the list's order.
+    index('items_in_order').on(t.searchText),
+    index('items_low')
+      .on(t.searchText)
+      .where(sql`quantity <= min_stock`),
+    index('items_favourite')
+      .on(t.searchText)
+      .where(sql`favourite`),
+    index('items_by_category').on(t.categoryId, t.searchText),
+    index('items_by_place').on(t.placeId, t.searchText),
     isName(t.name),
     hasLength(t.unit, 0, LIMITS.unit),
     isQuantity(t.quantity, 0),
@@ -67,7 +78,7 @@ export const packs = sqliteTable(
   },
   (t) => [
     primaryKey({ columns: [t.itemId, t.expiryDate] }),
-    index('packs_by_expiry').on(t.expiryDate),
+    index('packs_by_expiry').on(t.expiryDate, t.itemId),
     isDay(t.expiryDate),
     isQuantity(t.quantity, 1),
   ],
@@ -91,7 +102,7 @@ export const stockChanges = sqliteTable(
     createdAt: integer('created_at').notNull(),
   },
   (t) => [
-    index('stock_changes_by_item').on(t.itemId, t.day),
+    index('stock_changes_by_item').on(t.itemId, t.day, t.createdAt),
     index('stock_changes_by_reason').on(t.reason, t.day),
     isDay(t.day),
     isBetween(t.amount, -LIMITS.quantity, LIMITS.quantity),

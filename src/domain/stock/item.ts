@@ -1,7 +1,9 @@
-import type { Day } from '@/utils/days';
+import { type Day, daysBetween } from '@/utils/days';
+import { foldKey } from '@/utils/text';
 
 import type { Priced } from '../price';
 import type { Quantity } from '../quantity';
+import type { Holding } from './holding';
 
 export const STOCK_FILTERS = ['all', 'low', 'expiring', 'expired', 'favourites'] as const;
 export type StockFilter = (typeof STOCK_FILTERS)[number];
@@ -9,11 +11,18 @@ export type StockFilter = (typeof STOCK_FILTERS)[number];
 export const CHANGE_REASONS = ['bought', 'used', 'thrown_out', 'corrected'] as const;
 export type ChangeReason = (typeof CHANGE_REASONS)[number];
 
-export interface Item extends Priced {
-  id: string;
+/** What makes an item itself: "Milk L" and "Milk bottle" are two. */
+export interface Named {
   name: string;
   unit: string;
+}
+
+export interface Goods extends Named {
   quantity: Quantity;
+}
+
+export interface Item extends Goods, Priced {
+  id: string;
   categoryId: string | null;
   placeId: string | null;
   minStock: Quantity | null;
@@ -23,8 +32,45 @@ export interface Item extends Priced {
   tags: string[];
 }
 
-/** A dated part of an item's quantity. The rest of the quantity is undated. */
-export interface Pack {
-  quantity: Quantity;
-  expiryDate: Day;
+export type StockItem = Item & Holding;
+
+/** An item as the Stock screens show it. */
+export interface ListedItem extends StockItem {
+  /** How much of it is open on the shopping list. */
+  onList: Quantity | null;
 }
+
+/** One row of an item's history. */
+export interface StockChange extends Priced {
+  id: string;
+  day: Day;
+  /** Negative when stock went down. */
+  amount: Quantity;
+  reason: ChangeReason;
+}
+
+export const keyColumnsOf = ({ name, unit }: Named): { nameKey: string; unitKey: string } => ({
+  nameKey: foldKey(name),
+  unitKey: foldKey(unit),
+});
+
+/** Equal for two spellings of the same item. */
+export const itemKey = ({ name, unit }: Named): string => `${foldKey(name)}\n${foldKey(unit)}`;
+
+export const isLow = ({ quantity, minStock }: Pick<Item, 'quantity' | 'minStock'>): boolean =>
+  minStock !== null && quantity <= minStock;
+
+/** An item's expiry date is its earliest pack's. */
+export const expiryOf = ({ packs }: Holding): Day | null => packs[0]?.expiryDate ?? null;
+
+export type ExpiryState = 'expired' | 'expiring' | null;
+
+export function expiryState(expiryDate: Day | null, day: Day, windowDays: number): ExpiryState {
+  if (expiryDate === null) return null;
+  if (expiryDate < day) return 'expired';
+  return daysBetween(day, expiryDate) <= windowDays ? 'expiring' : null;
+}
+
+/** Null with no purchase date, or one that is still to come. */
+export const daysInUse = ({ purchaseDate }: Pick<Item, 'purchaseDate'>, today: Day): number | null =>
+  purchaseDate === null || purchaseDate > today ? null : daysBetween(purchaseDate, today);

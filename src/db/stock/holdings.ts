@@ -1,0 +1,64 @@
+import { sql } from 'drizzle-orm';
+
+import { type Holding, samePacks } from '@/domain/stock/holding';
+import type { StockItem } from '@/domain/stock/item';
+
+import { among } from '../among';
+import type { Writer } from '../database';
+import { insertMany } from '../insert-many';
+import { items, packs, stockChanges } from '../schema/stock';
+
+/** Items as they were read, each with what it holds now. */
+type NewHoldings = Iterable<[StockItem, Holding]>;
+
+/** The one place that writes quantities and packs. */
+export async function storeHoldings(writer: Writer, holdings: NewHoldings): Promise<void> {
+  const all = [...holdings];
+  const quantities = all
+    .filter(([item, now]) => item.quantity !== now.quantity)
+    .map(([item, now]) => [item.id, now.quantity]);
+  if (quantities.length > 0) {
+    await writer.db.run(sql`
+      UPDATE ${items} SET quantity = value ->> 1
+      FROM json_each(${JSON.stringify(quantities)}) WHERE ${items.id} = value ->> 0`);
+  }
+
+  const repacked = all.filter(([item, now]) => !samePacks(item, now));
+  if (repacked.length === 0) return;
+  await writer.db.delete(packs).where(
+    among(
+      packs.itemId,
+      repacked.map(([item]) => item.id),
+    ),
+  );
+  await insertMany(
+    writer,
+    packs,
+    repacked.flatMap(([item, now]) => now.packs.map((pack) => ({ ...pack, itemId: item.id }))),
+  );
+}
+
+type NewChange = Omit<typeof stockChanges.$inferInsert, 'day' | 'createdAt'>;
+
+/** Adds today's rows to the history. A change of nothing leaves none. */
+export const recordChanges = (writer: Writer, changes: readonly NewChange[]): Promise<void> =>
+  insertMany(
+    writer,
+    stockChanges,
+    changes
+      .filter(({ amount }) => amount !== 0)
+      .map((change) => ({ ...change, day: writer.today, createdAt: writer.now })),
+  );
+
+/** Stores what one item holds now, and why. Returns the id of its row in the history. */
+export async function changeHolding(
+  writer: Writer,
+  item: StockItem,
+  holding: Holding,
+  why: Omit<NewChange, 'id' | 'itemId' | 'amount'>,
+): Promise<string> {
+  const id = writer.newId();
+  await storeHoldings(writer, [[item, holding]]);
+  await recordChanges(writer, [{ ...why, id, itemId: item.id, amount: holding.quantity - item.quantity }]);
+  return id;
+}

@@ -1,0 +1,89 @@
+import { eq, getTableColumns, sql } from 'drizzle-orm';
+
+import { found } from '@/domain/rule-error';
+import type { Pack } from '@/domain/stock/holding';
+import { type Item, itemKey, keyColumnsOf, type Named, type StockItem } from '@/domain/stock/item';
+import { searchTextOf } from '@/utils/text';
+
+import type { Reader, Writer } from '../database';
+import { insertMany } from '../insert-many';
+import { items } from '../schema/stock';
+
+const { nameKey, unitKey, provisional, searchText, createdAt, ...ownColumns } = getTableColumns(items);
+
+/** Selects a `StockItem`. The tables are named in full, as Drizzle leaves them out of a select list. */
+export const itemColumns = {
+  ...ownColumns,
+  packs: sql`(
+    SELECT json_group_array(json_object('expiryDate', expiry_date, 'quantity', packs.quantity) ORDER BY expiry_date)
+    FROM packs WHERE packs.item_id = items.id
+  )`.mapWith((json: string): Pack[] => JSON.parse(json)),
+};
+
+export const itemSearchText = ({ name, unit, tags }: Named & Pick<Item, 'tags'>): string =>
+  searchTextOf(name, unit, ...tags);
+
+export const findItem = async ({ db }: Reader, id: string): Promise<StockItem | undefined> =>
+  db.select(itemColumns).from(items).where(eq(items.id, id)).get();
+
+export const requireItem = async (reader: Reader, id: string): Promise<StockItem> =>
+  found(await findItem(reader, id));
+
+/** The items with these names and units, by `itemKey`. */
+export async function findItemsByKey(
+  { db }: Reader,
+  named: readonly Named[],
+): Promise<Map<string, StockItem>> {
+  const keys = JSON.stringify(named.map(keyColumnsOf));
+  const rows = await db
+    .select(itemColumns)
+    .from(items)
+    .where(
+      sql`(${nameKey}, ${unitKey}) IN (SELECT value ->> 'nameKey', value ->> 'unitKey' FROM json_each(${keys}))`,
+    );
+  return new Map(rows.map((item) => [itemKey(item), item]));
+}
+
+export const blankItem = (id: string, { name, unit }: Named): StockItem => ({
+  id,
+  name,
+  unit,
+  quantity: 0,
+  packs: [],
+  categoryId: null,
+  placeId: null,
+  minStock: null,
+  purchaseDate: null,
+  price: null,
+  priceQuantity: null,
+  usageCount: 0,
+  favourite: false,
+  tags: [],
+});
+
+/** Like `findItemsByKey`, and creates the missing ones: empty, and provisional so that Undo may remove them. */
+export async function findOrCreateItems(
+  writer: Writer,
+  named: readonly Named[],
+): Promise<Map<string, StockItem>> {
+  const byKey = await findItemsByKey(writer, named);
+  const created: StockItem[] = [];
+  for (const one of named) {
+    if (byKey.has(itemKey(one))) continue;
+    const item = blankItem(writer.newId(), one);
+    byKey.set(itemKey(one), item);
+    created.push(item);
+  }
+  await insertMany(
+    writer,
+    items,
+    created.map((item) => ({
+      ...item,
+      ...keyColumnsOf(item),
+      searchText: itemSearchText(item),
+      provisional: true,
+      createdAt: writer.now,
+    })),
+  );
+  return byKey;
+}

@@ -1,0 +1,46 @@
+import { found } from '@/domain/rule-error';
+import { resize, takeEarliest } from '@/domain/stock/holding';
+import { type Goods, itemKey } from '@/domain/stock/item';
+
+import type { Writer } from '../database';
+import { recordChanges, storeHoldings } from './holdings';
+import { findOrCreateItems } from './items';
+import { takeBackPurchases } from './purchases';
+import { putBack, type Taken } from './put-back';
+
+/** What a stocktake changed, kept for Undo. */
+export interface Stocktake {
+  /** Ids in the history. */
+  raised: string[];
+  lowered: Taken[];
+}
+
+/** Sets each item's quantity to what was counted, creating those that are missing. */
+export async function takeStock(writer: Writer, counted: readonly Goods[]): Promise<Stocktake> {
+  const byKey = await findOrCreateItems(writer, counted);
+  const counts = [...new Map(counted.map((goods) => [itemKey(goods), goods.quantity]))].map(
+    ([key, quantity]) => {
+      const item = found(byKey.get(key));
+      return { id: writer.newId(), item, quantity, amount: quantity - item.quantity };
+    },
+  );
+  await storeHoldings(
+    writer,
+    counts.map(({ item, quantity }) => [item, resize(item, quantity)]),
+  );
+  await recordChanges(
+    writer,
+    counts.map(({ id, item, amount }) => ({ id, itemId: item.id, amount, reason: 'corrected' })),
+  );
+  return {
+    raised: counts.filter(({ amount }) => amount > 0).map(({ id }) => id),
+    lowered: counts
+      .filter(({ amount }) => amount < 0)
+      .map(({ id, item, amount }) => ({ ...takeEarliest(item, -amount).taken, changeId: id })),
+  };
+}
+
+export async function undoStocktake(writer: Writer, { raised, lowered }: Stocktake): Promise<void> {
+  await takeBackPurchases(writer, raised);
+  await putBack(writer, lowered);
+}
