@@ -1,4 +1,6 @@
 import type { Writer } from '@/db/database';
+import { expenses } from '@/db/schema/expenses';
+import { items } from '@/db/schema/stock';
 
 import { addSampleBills } from './bills';
 import { addSampleBudgets } from './budgets';
@@ -11,6 +13,9 @@ import { addSampleWardrobe } from './wardrobe';
 
 /** A family of four, some months into using the app. Its dates count back from today. */
 export async function addSampleHousehold(writer: Writer): Promise<void> {
+  if ((await writer.db.$count(items)) + (await writer.db.$count(expenses)) > 0) {
+    throw new Error('The sample needs an empty household. Use Erase all in Settings first.');
+  }
   await addSampleStock(writer);
   await addSampleShopping(writer);
   await addSampleWardrobe(writer);

@@ -12,6 +12,8 @@ import { memoize } from '@/utils/memoize';
 export interface Format {
   language: Language;
   currency: string;
+  /** The currency's sign: `€`. */
+  symbol: string;
   /** The currency's decimals. */
   decimals: number;
   marks: NumberMarks;
@@ -90,6 +92,7 @@ const buildFormat = memoize(
     return {
       language,
       currency,
+      symbol: inCurrency(0, 0).replace('0', '').trim(),
       decimals,
       marks,
       firstWeekday,

@@ -1,5 +1,5 @@
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetView } from '@gorhom/bottom-sheet';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -17,6 +17,9 @@ import { Surface } from '../card';
 import { Text } from '../text';
 
 const HANDLE_HEIGHT = 20;
+
+/** Tells a sheet's `heading` whether leaving would lose input. */
+export const UnsavedInput = createContext(false);
 
 export interface SheetProps {
   title: string;
@@ -88,7 +91,9 @@ export function Sheet({ title, heading, changed = false, footer, children }: She
             <Surface value="card">
               <View style={styles.header}>
                 <View style={styles.heading}>
-                  {heading ?? (
+                  {heading ? (
+                    <UnsavedInput value={changed}>{heading}</UnsavedInput>
+                  ) : (
                     <Text role="heading" variant="sheetTitle">
                       {title}
                     </Text>
