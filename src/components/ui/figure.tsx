@@ -1,12 +1,29 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Tone, TYPE, type TypeStyle } from '@/constants/theme';
 
-import { Text } from './text';
+import { Caption, Text } from './text';
 
 /** A generous guess at one character of an amount, as a share of the font size. */
 const CHARACTER_WIDTH = 0.64;
+const SIGN_SCALE = 2 / 3;
+/** Whatever in a formatted amount is not its number or its minus. */
+const CURRENCY_SIGN = /([^\d\s.,'’−-][^\d−-]*)/;
+
+/** The font size at which a text fits its column, if the usual one is too large. */
+function useShrunkSize(
+  text: string,
+  variant: TypeStyle,
+): [fontSize: number | null, onLayout: (event: LayoutChangeEvent) => void] {
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(Infinity);
+  const fontSize = Math.floor(width / (text.length * CHARACTER_WIDTH * Math.min(fontScale, 2)));
+  return [
+    fontSize < TYPE[variant].fontSize ? fontSize : null,
+    ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width),
+  ];
+}
 
 interface Props {
   children: string;
@@ -17,25 +34,45 @@ interface Props {
 
 /** A number on one line, as wide as its column. It shrinks rather than wrap or be cut. */
 export function Figure({ children, variant = 'tile', tone, align }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(Infinity);
-  const fontSize = Math.floor(width / (children.length * CHARACTER_WIDTH * Math.min(fontScale, 2)));
+  const [fontSize, onLayout] = useShrunkSize(children, variant);
   return (
-    <View
-      style={styles.column}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-    >
-      <Text
-        tabular
-        variant={variant}
-        tone={tone}
-        align={align}
-        style={fontSize < TYPE[variant].fontSize && { fontSize }}
-      >
+    <View style={styles.column} onLayout={onLayout}>
+      <Text tabular variant={variant} tone={tone} align={align} style={fontSize !== null && { fontSize }}>
         {children}
       </Text>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ column: { alignSelf: 'stretch' } });
+/** A screen's one large amount under its label, with the currency's sign small and in the accent. */
+export function HeroFigure({ label, children }: { label: string; children: string }): ReactElement {
+  const [fontSize, onLayout] = useShrunkSize(children, 'hero');
+  const [before, sign, ...after] = children.split(CURRENCY_SIGN);
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label} ${children}`}
+      style={styles.column}
+      onLayout={onLayout}
+    >
+      <Caption>{label}</Caption>
+      <Text tabular variant="hero" style={fontSize !== null && { fontSize }}>
+        {before}
+        <Text
+          variant="hero"
+          tone="accentText"
+          style={fontSize === null ? styles.sign : { fontSize: fontSize * SIGN_SCALE }}
+        >
+          {sign}
+        </Text>
+        {after}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { alignSelf: 'stretch' },
+  sign: { fontSize: TYPE.hero.fontSize * SIGN_SCALE, letterSpacing: 2 },
+});

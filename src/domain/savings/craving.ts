@@ -1,4 +1,32 @@
+import type { Day } from '@/utils/days';
+
+import type { Money } from '../money';
+
 export const CRAVING_TAGS = ['over_budget', 'not_needed', 'wait_sale', 'never_tried'] as const;
 export type CravingTag = (typeof CRAVING_TAGS)[number];
 
 export const CRAVING_STATUSES = ['active', 'resisted', 'bought'] as const;
+
+export const DEFAULT_THRESHOLD = 3;
+export const MAX_THRESHOLD = 999;
+
+/** What the user says about a craving. */
+export interface CravingDetails {
+  id: string;
+  name: string;
+  price: Money | null;
+  threshold: number;
+  tags: CravingTag[];
+}
+
+export interface Craving extends CravingDetails {
+  thoughtCount: number;
+  /** The thought count when a reminder last named it. */
+  lastRemindedCount: number;
+  status: (typeof CRAVING_STATUSES)[number];
+  decidedOn: Day | null;
+  expenseId: string | null;
+}
+
+export const isPastThreshold = ({ status, thoughtCount, threshold }: Craving): boolean =>
+  status === 'active' && thoughtCount >= threshold;
