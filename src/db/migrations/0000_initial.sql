@@ -291,6 +291,13 @@ CREATE TABLE `settings` (
 	CONSTRAINT "export_snoozed_on_is_day" CHECK("settings"."export_snoozed_on" IS date("settings"."export_snoozed_on", '+0 days') AND "settings"."export_snoozed_on" BETWEEN '1900-01-01' AND '2199-12-31')
 ) STRICT;
 --> statement-breakpoint
+CREATE TABLE `dismissed_offers` (
+	`item_id` text PRIMARY KEY NOT NULL,
+	`last_bought_on` text NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT "last_bought_on_is_day" CHECK("dismissed_offers"."last_bought_on" IS date("dismissed_offers"."last_bought_on", '+0 days') AND "dismissed_offers"."last_bought_on" BETWEEN '1900-01-01' AND '2199-12-31')
+) STRICT;
+--> statement-breakpoint
 CREATE TABLE `list_lines` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,

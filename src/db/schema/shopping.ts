@@ -59,3 +59,15 @@ export const lines = sqliteTable(
     isCount(t.createdAt),
   ],
 );
+
+/** Offers to buy again that the user waved away. Each holds until the item is next bought. */
+export const dismissedOffers = sqliteTable(
+  'dismissed_offers',
+  {
+    itemId: text('item_id')
+      .primaryKey()
+      .references(() => items.id, { onDelete: 'cascade' }),
+    lastBoughtOn: text('last_bought_on').notNull(),
+  },
+  (t) => [isDay(t.lastBoughtOn)],
+);

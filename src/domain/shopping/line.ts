@@ -1,18 +1,41 @@
+import { groupBy, sumOf } from '@/utils/collections';
 import type { Day } from '@/utils/days';
 
+import { LIMITS } from '../limits';
 import type { Priced } from '../price';
-import type { Quantity } from '../quantity';
+import { ONE, type Quantity } from '../quantity';
+import { found, RuleError } from '../rule-error';
+import { type Goods, itemKey } from '../stock/item';
 
 export const LINE_STATUSES = ['open', 'bought'] as const;
 
-export interface Line extends Priced {
+export interface Line extends Goods, Priced {
   id: string;
-  name: string;
-  unit: string;
-  quantity: Quantity;
+  /** The item that the tick added to. An open line finds its item by name and unit. */
   itemId: string | null;
   categoryId: string | null;
   status: (typeof LINE_STATUSES)[number];
   boughtOn: Day | null;
-  tripId: string | null;
 }
+
+/** With no category or price of its own, a line shows its item's. */
+export interface NewLine extends Goods, Partial<Priced> {
+  /** Given, it makes an add that is sent twice count once. */
+  lineId?: string;
+  categoryId?: string | null;
+}
+
+export function totalQuantity(parts: readonly { quantity: Quantity }[]): Quantity {
+  const total = sumOf(parts, (part) => part.quantity);
+  if (total > LIMITS.quantity) {
+    throw new RuleError('errors.tooLarge', { field: 'quantity', values: { limit: LIMITS.quantity / ONE } });
+  }
+  return total;
+}
+
+/** One entry for each name and unit, spelled as it first came. */
+export const summedByKey = <Entry extends Goods>(entries: readonly Entry[]): Entry[] =>
+  [...groupBy(entries, itemKey).values()].map((same) => ({
+    ...found(same[0]),
+    quantity: totalQuantity(same),
+  }));

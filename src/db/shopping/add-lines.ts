@@ -1,0 +1,101 @@
+import { and } from 'drizzle-orm';
+
+import type { Quantity } from '@/domain/quantity';
+import { type NewLine, summedByKey, totalQuantity } from '@/domain/shopping/line';
+import { type Goods, itemKey, keyColumnsOf, type Named } from '@/domain/stock/item';
+
+import { among } from '../among';
+import type { Writer } from '../database';
+import { insertMany } from '../insert-many';
+import { isAmong, isOpen, isOpenFor, type LineRow, lineSearchText } from './lines';
+import { lines } from '../schema/shopping';
+
+/** The open lines that a write made, and those whose place they took. Undo swaps them back. */
+export interface ListChange {
+  made: LineRow[];
+  replaced: LineRow[];
+}
+
+function rowFor(id: string, line: NewLine, listed: LineRow | undefined, createdAt: number): LineRow {
+  const { name, unit } = listed ?? line;
+  const priced = line.price ? line : listed;
+  return {
+    id,
+    name,
+    unit,
+    ...keyColumnsOf(line),
+    quantity: line.quantity,
+    itemId: null,
+    categoryId: line.categoryId ?? listed?.categoryId ?? null,
+    price: priced?.price ?? null,
+    priceQuantity: priced?.priceQuantity ?? null,
+    status: 'open',
+    boughtAt: null,
+    boughtOn: null,
+    tripId: null,
+    searchText: lineSearchText({ name }),
+    createdAt: listed?.createdAt ?? createdAt,
+  };
+}
+
+/** Keeps one open line per key. `combine` gives the quantity where the key is listed already. */
+async function putOnList(
+  writer: Writer,
+  wanted: readonly NewLine[],
+  combine: (listed: Goods, line: Goods) => Quantity,
+): Promise<ListChange> {
+  const { db, now, newId } = writer;
+  const ids = wanted.flatMap(({ lineId }) => lineId ?? []);
+  const change: ListChange = { made: [], replaced: [] };
+  if (ids.length > 0 && (await db.$count(lines, among(lines.id, ids))) > 0) return change;
+
+  const open = await db.select().from(lines).where(isOpenFor(wanted));
+  const openByKey = new Map(open.map((line) => [itemKey(line), line]));
+  for (const line of summedByKey(wanted)) {
+    const listed = openByKey.get(itemKey(line));
+    const quantity = listed ? combine(listed, line) : line.quantity;
+    if (quantity === listed?.quantity) continue;
+    // A millisecond apart, so that they keep their order.
+    const createdAt = now + change.made.length;
+    change.made.push(rowFor(line.lineId ?? newId(), { ...line, quantity }, listed, createdAt));
+    if (listed) change.replaced.push(listed);
+  }
+  await db.delete(lines).where(isAmong(change.replaced));
+  await insertMany(writer, lines, change.made);
+  return change;
+}
+
+/** Adds to the quantity of what is listed already. */
+export const addLines = (writer: Writer, wanted: readonly NewLine[]): Promise<ListChange> =>
+  putOnList(writer, wanted, (listed, line) => totalQuantity([listed, line]));
+
+/** Leaves what is listed already as it is. */
+export const addMissingLines = (writer: Writer, wanted: readonly NewLine[]): Promise<ListChange> =>
+  putOnList(writer, wanted, (listed) => listed.quantity);
+
+/** Replaces the quantity of what is listed already. */
+export const setLines = (writer: Writer, wanted: readonly NewLine[]): Promise<ListChange> =>
+  putOnList(writer, wanted, (_, line) => line.quantity);
+
+/** A line that was ticked or deleted since is left alone. */
+export async function undoListChange(writer: Writer, { made, replaced }: ListChange): Promise<void> {
+  const removed = await writer.db
+    .delete(lines)
+    .where(and(isAmong(made), isOpen))
+    .returning();
+  const freed = new Set(removed.map(itemKey));
+  await insertMany(
+    writer,
+    lines,
+    replaced.filter((line) => freed.has(itemKey(line))),
+  );
+}
+
+/** Lets an open line follow its item to another name or unit. */
+export async function renameOpenLine(writer: Writer, from: Named, { name, unit }: Named): Promise<void> {
+  const [line] = await writer.db
+    .delete(lines)
+    .where(isOpenFor([from]))
+    .returning();
+  if (line) await addLines({ ...writer, now: line.createdAt }, [{ ...line, name, unit }]);
+}

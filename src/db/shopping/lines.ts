@@ -1,0 +1,26 @@
+import { type SQL, sql } from 'drizzle-orm';
+
+import type { Line } from '@/domain/shopping/line';
+import { keyColumnsOf, type Named } from '@/domain/stock/item';
+import { searchTextOf } from '@/utils/text';
+
+import { among } from '../among';
+import { lines } from '../schema/shopping';
+
+export type LineRow = typeof lines.$inferSelect;
+
+/** A literal, because SQLite uses a partial index only when it can see the value. */
+export const isOpen = sql`${lines.status} = 'open'`;
+
+export const isOpenFor = (named: readonly Named[]): SQL => sql`
+  ${isOpen} AND (${lines.nameKey}, ${lines.unitKey}) IN (
+    SELECT value ->> 'nameKey', value ->> 'unitKey' FROM json_each(${JSON.stringify(named.map(keyColumnsOf))})
+  )`;
+
+export const isAmong = (known: readonly { id: string }[]): SQL =>
+  among(
+    lines.id,
+    known.map(({ id }) => id),
+  );
+
+export const lineSearchText = ({ name }: Pick<Line, 'name'>): string => searchTextOf(name);
