@@ -4,6 +4,7 @@ import type { SqlValue } from '@/services/database';
 import { addSampleHousehold } from './sample/household';
 import { services } from './services';
 import { setClock } from './stand-ins/clock';
+import { reminderControls } from './stand-ins/reminders';
 import { useSentMessage } from './stand-ins/sharing';
 
 /** What a phone does on returning to the app, which then catches up and reads everything again. */
@@ -16,6 +17,7 @@ async function fill(write: Write<[], void>): Promise<void> {
 
 /** What the panel can do. Browser tests and scripts reach it as `window.controls`. */
 export const controls = {
+  ...reminderControls,
   resume,
   loadSample: (): Promise<void> => fill(addSampleHousehold),
   moveClockTo(instant: number): void {

@@ -1,7 +1,7 @@
 import { useSettingsStore } from '@/store/settings.store';
 import { type ReactElement, useState } from 'react';
 
-
+import { RemindersPanel } from './reminders';
 import { controls } from '../controls';
 import { services } from '../services';
 import { useSentMessage } from '../stand-ins/sharing';
@@ -40,6 +40,8 @@ export function Panel(): ReactElement {
         </button>
       ))}
       <button onClick={() => controls.moveClockTo(Date.now())}>Real time</button>
+
+      <RemindersPanel />
 
       <h2>Last message sent</h2>
       <pre>{message ?? 'None yet.'}</pre>

@@ -1,10 +1,12 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { i18n } from '@/i18n/i18n';
-import { ask } from '@/store/dialog.store';
+import { ask, useDialogStore } from '@/store/dialog.store';
+import { sheetExits } from '@/store/sheets.store';
 
 import { useNavigator } from './use-navigator';
+import { useSheet } from './use-sheet';
 
 /** Whether a form may be left: at once if it is unchanged, and otherwise if the user says so. */
 export const mayDiscard = async (changed: boolean): Promise<boolean> =>
@@ -29,4 +31,31 @@ export function useLeaveGuard(changed: boolean): () => void {
     finished.current = true;
     navigator.goBack();
   };
+}
+
+/** A sheet's way out, which asks first when it is changed. It resolves to whether the sheet was left. */
+export function useSheetExit(changed: boolean): () => Promise<boolean> {
+  const { close, closing } = useSheet();
+  const leave = async (): Promise<boolean> => {
+    const allowed = await mayDiscard(changed && !closing);
+    if (allowed) close();
+    return allowed;
+  };
+
+  const leaveFromOutside = useEffectEvent(leave);
+  useEffect(() => {
+    const exit = (): Promise<boolean> => leaveFromOutside();
+    sheetExits.add(exit);
+    return () => void sheetExits.delete(exit);
+  }, []);
+  return leave;
+}
+
+/** Clears the way to the screens. False if the user chooses to keep editing. */
+export async function leaveOverlays(): Promise<boolean> {
+  useDialogStore.getState().dialog?.answer(false);
+  for (const exit of [...sheetExits].reverse()) {
+    if (!(await exit())) return false;
+  }
+  return true;
 }

@@ -11,6 +11,9 @@ export interface OpenSheet {
   closing: boolean;
 }
 
+/** Each open sheet's way out, which asks first if it holds unsaved input. The topmost is last. */
+export const sheetExits = new Set<() => Promise<boolean>>();
+
 /** The open sheets, the topmost last. */
 export const useSheetsStore = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
 

@@ -8,7 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 
 import { DURATION, RADIUS, SPACE } from '@/constants/theme';
 import { useBack } from '@/hooks/use-back';
-import { mayDiscard } from '@/hooks/use-leave-guard';
+import { useSheetExit } from '@/hooks/use-leave-guard';
 import { useSheet } from '@/hooks/use-sheet';
 import { themedStyles } from '@/hooks/use-theme';
 
@@ -44,9 +44,7 @@ export function Sheet({ title, heading, changed = false, footer, children }: She
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
-  const leave = async (): Promise<void> => {
-    if (await mayDiscard(changed)) close();
-  };
+  const leave = useSheetExit(changed);
   useBack(onTop, leave);
   useEffect(() => {
     if (closing) sheet.current?.forceClose();
