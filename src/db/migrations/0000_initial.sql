@@ -437,6 +437,7 @@ CREATE TABLE `outfits` (
 	CONSTRAINT "created_at_in_range" CHECK("outfits"."created_at" BETWEEN 0 AND 100000000000000)
 ) STRICT;
 --> statement-breakpoint
+CREATE INDEX `outfits_by_age` ON `outfits` (`created_at`);--> statement-breakpoint
 CREATE TABLE `pieces` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -456,3 +457,5 @@ CREATE TABLE `pieces` (
 	CONSTRAINT "tags_is_list" CHECK(json_valid("pieces"."tags") AND json_type("pieces"."tags") = 'array' AND json_array_length("pieces"."tags") <= 20),
 	CONSTRAINT "created_at_in_range" CHECK("pieces"."created_at" BETWEEN 0 AND 100000000000000)
 ) STRICT;
+--> statement-breakpoint
+CREATE INDEX `pieces_by_age` ON `pieces` (`created_at`);

@@ -20,6 +20,7 @@ export const pieces = sqliteTable(
     createdAt: integer('created_at').notNull(),
   },
   (t) => [
+    index('pieces_by_age').on(t.createdAt),
     isName(t.name),
     isOneOf(t.type, PIECE_TYPES),
     isName(t.brand),
@@ -38,7 +39,7 @@ export const outfits = sqliteTable(
     name: text('name').notNull(),
     createdAt: integer('created_at').notNull(),
   },
-  (t) => [isName(t.name), isCount(t.createdAt)],
+  (t) => [index('outfits_by_age').on(t.createdAt), isName(t.name), isCount(t.createdAt)],
 );
 
 export const outfitPieces = sqliteTable(

@@ -1,3 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoiceChips } from '@/components/ui/chip';
+import { Toolbar } from '@/components/ui/screen';
+import { OutfitList } from '@/components/wardrobe/outfit-list';
+import { PieceGrid } from '@/components/wardrobe/piece-grid';
+import { PIECE_TYPES } from '@/domain/wardrobe/piece';
+import { showInWardrobe, useWardrobeStore, type WardrobeView } from '@/store/wardrobe.store';
+
 import type { Segment } from '../segment';
 
-export const wardrobeSegment: Segment = { Body: () => null, add: () => undefined };
+function Wardrobe(): ReactElement {
+  const { t } = useTranslation();
+  const { view } = useWardrobeStore();
+  return (
+    <>
+      <Toolbar>
+        <ChoiceChips<WardrobeView>
+          scrolls
+          label={t('wardrobe.show')}
+          options={[
+            { value: 'outfits', label: t('wardrobe.outfits'), icon: 'albums-outline' },
+            { value: 'all', label: t('wardrobe.all') },
+            ...PIECE_TYPES.map((value) => ({ value, label: t(`wardrobe.types.${value}`) })),
+          ]}
+          value={view}
+          onChange={showInWardrobe}
+        />
+      </Toolbar>
+      {view === 'outfits' ? <OutfitList /> : <PieceGrid key={view} type={view} />}
+    </>
+  );
+}
+
+export const wardrobeSegment: Segment = {
+  Body: Wardrobe,
+  add: (navigator) =>
+    navigator.navigate(useWardrobeStore.getState().view === 'outfits' ? 'OutfitEditor' : 'PieceEditor'),
+};

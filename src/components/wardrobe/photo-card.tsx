@@ -1,0 +1,31 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/card';
+import { Notice } from '@/components/ui/notice';
+import { usePhoto } from '@/hooks/use-photo';
+
+import { type PictureProps, PiecePicture } from './piece-picture';
+
+interface Props extends Pick<PictureProps, 'piece'> {
+  size: number;
+  children: ReactNode;
+}
+
+/** A piece's large picture. It says so when the photo is missing or cannot be read. */
+export function PhotoCard({ piece, size, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { uri } = usePhoto(piece.photo);
+  return (
+    <Card padded>
+      <View style={styles.centred}>
+        <PiecePicture whole piece={piece} size={size} />
+      </View>
+      {piece.photo !== null && uri === null && <Notice message={t('wardrobe.photoLost')} />}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ centred: { alignItems: 'center' } });

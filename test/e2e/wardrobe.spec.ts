@@ -1,0 +1,79 @@
+import { expect, test } from './app';
+import { chooseFile } from './choose-file';
+
+const outfit = (app, name) => app.page.getByRole('button', { name });
+const photoWidth = (app) => app.screen.locator('img').evaluate((image) => image.naturalWidth);
+
+async function largePicture(page) {
+  const address = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 1536, height: 2048 });
+    Object.assign(canvas.getContext('2d'), { fillStyle: 'teal' }).fillRect(200, 200, 1100, 1600);
+    return canvas.toDataURL();
+  });
+  return Buffer.from(address.split(',')[1], 'base64');
+}
+
+async function addOutfit(app, name, pieces) {
+  await app.press('Add');
+  await app.fill({ Name: name });
+  for (const piece of pieces) await app.role('checkbox', piece).click();
+  await app.press('Save');
+}
+
+test('acceptance check 11: a piece in two outfits is deleted, and neither lists it', async ({
+  app,
+  page,
+}) => {
+  await app.open('/items/wardrobe');
+  await app.press('Add first piece');
+  await app.fill({ Name: 'Linen shirt' });
+  await chooseFile(app, 'Add photo', 'shirt.png', await largePicture(page));
+  await expect(app.button('Change photo')).toBeVisible();
+  await app.press('Save');
+
+  await app.choose('Bottoms');
+  await app.press('Add');
+  await app.fill({ Name: 'Jeans' });
+  await app.choose('Navy');
+  await expect(app.field('Colour')).toHaveValue('Navy');
+  await app.press('Save');
+  await expect(app.button('Jeans')).toBeVisible();
+  await expect(app.button('Linen shirt')).toBeHidden();
+
+  await app.choose('Outfits');
+  await addOutfit(app, 'Office', ['Jeans', 'Linen shirt']);
+  await addOutfit(app, 'Beach', ['Linen shirt']);
+  await expect(outfit(app, 'Beach')).toContainText('Linen shirt');
+
+  await page.reload();
+  await expect.poll(() => photoWidth(app)).toBe(768);
+  await app.press('Linen shirt');
+  await expect(outfit(app, 'Office')).toContainText('Linen shirt · Jeans');
+  await expect(outfit(app, 'Beach')).toBeVisible();
+  await app.press('Delete');
+
+  await app.choose('Outfits');
+  await expect(outfit(app, 'Office')).toContainText('Jeans');
+  await expect(outfit(app, 'Beach')).toContainText('empty');
+  await expect(app.screen).not.toContainText('Linen shirt');
+  await app.press('Undo');
+  await expect(outfit(app, 'Beach')).toContainText('Linen shirt');
+});
+
+test('a photo that is unreadable or missing gets a message, and the piece is kept', async ({ app }) => {
+  await app.open('/items/wardrobe');
+  await app.press('Add');
+  await app.fill({ Name: 'Raincoat' });
+  await chooseFile(app, 'Add photo', 'coat.jpg', 'not a picture');
+  await expect(app.screen.getByRole('alert')).toContainText('could not be read');
+  await app.press('Save');
+
+  await app.press('Raincoat');
+  await app.sql(`UPDATE pieces SET photo = 'gone.jpg'`);
+  await expect(app.screen).toContainText('photo is missing');
+  await app.press('Edit');
+  await app.press('Remove photo');
+  await app.press('Save');
+  await expect(app.role('heading', 'Raincoat')).toBeVisible();
+  await expect(app.screen).not.toContainText('photo is missing');
+});
