@@ -1,8 +1,7 @@
 import { and, count, desc, eq, type SQL } from 'drizzle-orm';
 
 import type { EntryFilter } from '@/domain/ledger/entry-filter';
-import type { Entry } from '@/domain/ledger/expense';
-import type { Money } from '@/domain/money';
+import type { Entry, EntrySum, ListedEntry } from '@/domain/ledger/expense';
 import { found } from '@/domain/rule-error';
 
 import type { Reader } from '../database';
@@ -45,7 +44,7 @@ export async function listEntries(
   reader: Reader,
   page: Page,
   filter: EntryFilter,
-): Promise<(Entry & { dayTotal: Money })[]> {
+): Promise<ListedEntry[]> {
   const entries = await entriesWhere(reader, page, passes(filter));
   const [from, to] = [entries.at(-1)?.date, entries[0]?.date];
   if (!from || !to) return [];
@@ -62,7 +61,7 @@ export async function listEntries(
 export async function sumEntries(
   { db }: Reader,
   filter: EntryFilter,
-): Promise<{ count: number; total: Money }> {
+): Promise<EntrySum> {
   return found(
     await db.select({ count: count(), total: netTotal }).from(expenses).where(passes(filter)).get(),
   );

@@ -18,6 +18,12 @@ export async function saveExpense({ db, now }: Writer, expense: Expense): Promis
     .onConflictDoUpdate({ target: expenses.id, set: fields });
 }
 
+/** Gives the id back, for Undo. */
+export async function addExpense(writer: Writer, expense: Expense): Promise<string> {
+  await saveExpense(writer, expense);
+  return expense.id;
+}
+
 /** Takes back an expense that was only just made. It does not pass through the trash. */
 export async function eraseExpense({ db }: Writer, id: string): Promise<void> {
   await db.delete(expenses).where(eq(expenses.id, id));

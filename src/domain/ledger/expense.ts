@@ -22,6 +22,15 @@ export interface Entry extends Expense {
   category: Pick<Category, 'id' | 'name' | 'icon'>;
 }
 
+export interface ListedEntry extends Entry {
+  dayTotal: Money;
+}
+
+export interface EntrySum {
+  count: number;
+  total: Money;
+}
+
 /** What it adds to a total: a refund takes away. */
 export const signedAmountOf = ({ amount, refund }: Pick<Expense, 'amount' | 'refund'>): Money =>
   refund ? -amount : amount;

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { DeleteButton, type OnDelete } from '@/components/ui/form/delete-button';
+import { FormError } from '@/components/ui/form/form-error';
+import { Sheet, type SheetProps } from '@/components/ui/overlay/sheet';
+import type { KeypadFields } from '@/domain/ledger/keypad';
+import type { Form } from '@/hooks/use-form';
+import { useSheet } from '@/hooks/use-sheet';
+
+import { Keypad, type KeypadProps } from './keypad';
+
+interface Props<Typed extends KeypadFields>
+  extends Pick<SheetProps, 'title' | 'heading' | 'children'>,
+    Pick<KeypadProps, 'chips' | 'suggestions'> {
+  form: Form<Typed>;
+  /** "Save" unless given. */
+  saveLabel?: string;
+  /** What follows a save. The sheet closes unless this is given. */
+  onSaved?: () => void;
+  onDelete?: OnDelete;
+}
+
+/** A form that is mostly an amount. Its children scroll above the note, date, amount and keys. */
+export function KeypadSheet<Typed extends KeypadFields>(props: Props<Typed>): ReactElement {
+  const { form, chips, suggestions, saveLabel, onSaved, onDelete, children, ...sheet } = props;
+  const { t } = useTranslation();
+  const { close } = useSheet();
+  const { isDirty } = useFormState({ control: form.control });
+
+  const save = async (): Promise<void> => {
+    if (await form.submit()) (onSaved ?? close)();
+  };
+
+  return (
+    <Sheet
+      {...sheet}
+      changed={isDirty}
+      footer={
+        <>
+          <FormError form={form} />
+          <Keypad
+            form={form as unknown as Form<KeypadFields>}
+            chips={chips}
+            suggestions={suggestions}
+            saveLabel={saveLabel ?? t('actions.save')}
+            onSave={save}
+          />
+        </>
+      }
+    >
+      {children}
+      {onDelete && <DeleteButton onDelete={onDelete} onDeleted={close} />}
+    </Sheet>
+  );
+}

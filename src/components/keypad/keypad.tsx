@@ -1,0 +1,103 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { Button } from '@/components/ui/button';
+import { DaySheet } from '@/components/ui/calendar/day-sheet';
+import { Chip } from '@/components/ui/chip';
+import { useField } from '@/components/ui/form/use-field';
+import { InputBox } from '@/components/ui/input-box';
+import { Inline, Stack } from '@/components/ui/layout';
+import { Caption } from '@/components/ui/text';
+import { afterKey, type Key, type KeypadFields } from '@/domain/ledger/keypad';
+import { useDayName } from '@/hooks/use-day-name';
+import type { Form } from '@/hooks/use-form';
+import { useFormat } from '@/hooks/use-settings';
+import { openSheet } from '@/store/sheets.store';
+import type { Day } from '@/utils/days';
+
+import { AmountLine } from './amount-line';
+import { Keys } from './keys';
+
+export interface KeypadProps {
+  form: Form<KeypadFields>;
+  /** Beside the amount. */
+  chips?: ReactNode;
+  /** Above the note. */
+  suggestions?: ReactNode;
+  saveLabel: string;
+  onSave(): void;
+}
+
+export function Keypad({ form, chips, suggestions, saveLabel, onSave }: KeypadProps): ReactElement {
+  const { t } = useTranslation();
+  const { marks, decimals } = useFormat();
+  const [amount, amountInput] = useField<KeypadFields, string>({ form, name: 'amount', label: t('fields.amount') });
+  const [note, noteInput] = useField<KeypadFields, string>({ form, name: 'note', label: t('fields.note') });
+  const [untouched, setUntouched] = useState(true);
+  const [inNote, setInNote] = useState(false);
+  // A small phone has no room for two keyboards.
+  const givesWay = useKeyboardState((state) => state.isVisible) && inNote;
+
+  const setAmount = (typed: string): void => {
+    setUntouched(false);
+    amount.onChange(typed);
+  };
+  // As on a calculator, the first digit replaces an amount that was filled in.
+  const press = (key: Key): void =>
+    setAmount(afterKey(untouched && key !== 'erase' ? '' : amount.value, key, marks.decimal, decimals));
+
+  return (
+    <Stack gap="xs">
+      {suggestions}
+      <Inline nowrap>
+        <Stack fill>
+          <InputBox
+            ref={noteInput}
+            icon="create-outline"
+            label={note.label}
+            enterKeyHint="done"
+            value={note.value}
+            onChangeText={note.onChange}
+            onFocus={() => setInNote(true)}
+            onBlur={() => setInNote(false)}
+          />
+        </Stack>
+        <DateChip form={form} />
+      </Inline>
+      <FieldError message={note.error} />
+      <AmountLine ref={amountInput} value={amount.value} onChange={setAmount} onSubmit={onSave}>
+        {chips}
+      </AmountLine>
+      <FieldError message={amount.error} />
+      {givesWay ? (
+        <Button label={saveLabel} onPress={onSave} />
+      ) : (
+        <Keys saveLabel={saveLabel} onKey={press} onClear={() => setAmount('')} onSave={onSave} />
+      )}
+    </Stack>
+  );
+}
+
+function DateChip({ form }: Pick<KeypadProps, 'form'>): ReactElement {
+  const { t } = useTranslation();
+  const dayName = useDayName();
+  const [{ label, value, onChange }] = useField<KeypadFields, Day | null>({ form, name: 'date', label: t('fields.date') });
+  const shown = value ? dayName(value) : t('fields.none');
+  return (
+    <Chip
+      icon="calendar-outline"
+      label={shown}
+      spokenLabel={`${label}: ${shown}`}
+      onPress={() => openSheet(<DaySheet title={label} value={value} onPick={onChange} />)}
+    />
+  );
+}
+
+function FieldError({ message }: { message?: string }): ReactElement | null {
+  return message ? (
+    <Caption role="alert" aria-live="polite" tone="negative">
+      {message}
+    </Caption>
+  ) : null;
+}
