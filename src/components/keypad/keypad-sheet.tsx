@@ -12,8 +12,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { Keypad, type KeypadProps } from './keypad';
 
 interface Props<Typed extends KeypadFields>
-  extends Pick<SheetProps, 'title' | 'heading' | 'children'>,
-    Pick<KeypadProps, 'chips' | 'suggestions'> {
+  extends Pick<SheetProps, 'title' | 'heading' | 'children'>, Pick<KeypadProps, 'chips' | 'suggestions'> {
   form: Form<Typed>;
   /** "Save" unless given. */
   saveLabel?: string;

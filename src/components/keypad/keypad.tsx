@@ -32,7 +32,11 @@ export interface KeypadProps {
 export function Keypad({ form, chips, suggestions, saveLabel, onSave }: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const { marks, decimals } = useFormat();
-  const [amount, amountInput] = useField<KeypadFields, string>({ form, name: 'amount', label: t('fields.amount') });
+  const [amount, amountInput] = useField<KeypadFields, string>({
+    form,
+    name: 'amount',
+    label: t('fields.amount'),
+  });
   const [note, noteInput] = useField<KeypadFields, string>({ form, name: 'note', label: t('fields.note') });
   const [untouched, setUntouched] = useState(true);
   const [inNote, setInNote] = useState(false);
@@ -82,7 +86,11 @@ export function Keypad({ form, chips, suggestions, saveLabel, onSave }: KeypadPr
 function DateChip({ form }: Pick<KeypadProps, 'form'>): ReactElement {
   const { t } = useTranslation();
   const dayName = useDayName();
-  const [{ label, value, onChange }] = useField<KeypadFields, Day | null>({ form, name: 'date', label: t('fields.date') });
+  const [{ label, value, onChange }] = useField<KeypadFields, Day | null>({
+    form,
+    name: 'date',
+    label: t('fields.date'),
+  });
   const shown = value ? dayName(value) : t('fields.none');
   return (
     <Chip

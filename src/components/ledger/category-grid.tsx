@@ -34,7 +34,13 @@ export function CategoryGrid({ categories, value, onChange }: Props): ReactEleme
             style={[styles.cell, chosen && styles.chosen]}
           >
             <CategoryIcon category={category} size={34} />
-            <Text variant="tick" tone={chosen ? 'text' : 'secondary'} align="center" numberOfLines={3} style={styles.name}>
+            <Text
+              variant="tick"
+              tone={chosen ? 'text' : 'secondary'}
+              align="center"
+              numberOfLines={3}
+              style={styles.name}
+            >
               {name}
             </Text>
           </Touchable>

@@ -25,14 +25,24 @@ interface Props extends Pick<SheetProps, 'title' | 'heading'> {
   save(values: Omit<Expense, 'id' | 'source'>): Promise<unknown>;
 }
 
-export function ExpenseForm({ categories, initial, guessesCategory, refundable, save, ...sheet }: Props): ReactElement {
+export function ExpenseForm({
+  categories,
+  initial,
+  guessesCategory,
+  refundable,
+  save,
+  ...sheet
+}: Props): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
     schema: (rules) => z.object({ ...keypadRules(rules), categoryId: z.string(), refund: z.boolean() }),
     initial,
     save,
   });
-  const [note, categoryId, refund] = useWatch({ control: form.control, name: ['note', 'categoryId', 'refund'] });
+  const [note, categoryId, refund] = useWatch({
+    control: form.control,
+    name: ['note', 'categoryId', 'refund'],
+  });
   const suggestions = useNoteSuggestions(note === initial.note ? '' : note) ?? [];
   const [guessing, setGuessing] = useState(guessesCategory);
 
@@ -57,7 +67,9 @@ export function ExpenseForm({ categories, initial, guessesCategory, refundable, 
       form={form}
       suggestions={<NoteSuggestions suggestions={suggestions} categories={categories} onPick={accept} />}
       chips={
-        refundable && <Chip label={t('ledger.refund')} selected={refund} onPress={() => form.set('refund', !refund)} />
+        refundable && (
+          <Chip label={t('ledger.refund')} selected={refund} onPress={() => form.set('refund', !refund)} />
+        )
       }
     >
       <CategoryGrid categories={categories} value={categoryId} onChange={choose} />

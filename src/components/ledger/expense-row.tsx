@@ -7,5 +7,7 @@ import { ExpenseDetailSheet } from './expense-detail-sheet';
 
 /** A live entry, which opens its detail. */
 export function ExpenseRow({ entry, dated }: Pick<EntryRowProps, 'entry' | 'dated'>): ReactElement {
-  return <EntryRow entry={entry} dated={dated} onPress={() => openSheet(<ExpenseDetailSheet entry={entry} />)} />;
+  return (
+    <EntryRow entry={entry} dated={dated} onPress={() => openSheet(<ExpenseDetailSheet entry={entry} />)} />
+  );
 }

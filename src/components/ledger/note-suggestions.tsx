@@ -24,7 +24,12 @@ export function NoteSuggestions({ suggestions, categories, onPick }: Props): Rea
   return (
     <ChipRow scrolls>
       {suggestions.map((suggestion) => (
-        <Chip key={suggestion.note} icon="time-outline" label={labelOf(suggestion)} onPress={() => onPick(suggestion)} />
+        <Chip
+          key={suggestion.note}
+          icon="time-outline"
+          label={labelOf(suggestion)}
+          onPress={() => onPick(suggestion)}
+        />
       ))}
     </ChipRow>
   );

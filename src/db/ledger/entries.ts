@@ -40,11 +40,7 @@ const passes = ({ from, to, categoryId }: EntryFilter): SQL | undefined =>
   and(liveBetween(from, to), categoryId ? eq(expenses.categoryId, categoryId) : undefined);
 
 /** Each entry carries its whole day's total, which is right even when the page ends within that day. */
-export async function listEntries(
-  reader: Reader,
-  page: Page,
-  filter: EntryFilter,
-): Promise<ListedEntry[]> {
+export async function listEntries(reader: Reader, page: Page, filter: EntryFilter): Promise<ListedEntry[]> {
   const entries = await entriesWhere(reader, page, passes(filter));
   const [from, to] = [entries.at(-1)?.date, entries[0]?.date];
   if (!from || !to) return [];
@@ -58,10 +54,7 @@ export async function listEntries(
   return entries.map((entry) => ({ ...entry, dayTotal: totals.get(entry.date) ?? 0 }));
 }
 
-export async function sumEntries(
-  { db }: Reader,
-  filter: EntryFilter,
-): Promise<EntrySum> {
+export async function sumEntries({ db }: Reader, filter: EntryFilter): Promise<EntrySum> {
   return found(
     await db.select({ count: count(), total: netTotal }).from(expenses).where(passes(filter)).get(),
   );

@@ -4,9 +4,9 @@ import { type NoteSuggestion, suggestNotes } from '@/domain/ledger/likely-catego
 
 import type { Reader } from '../database';
 import { matching } from '../matching';
-import { expenses } from '../schema/expenses';
 import { newestFirst } from './entries';
 import { isLive } from './sums';
+import { expenses } from '../schema/expenses';
 
 /** Habits are judged from this many entries, so that ten years cost no more than one. */
 const ENTRIES_JUDGED = 200;

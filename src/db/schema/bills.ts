@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { BILL_INTERVALS, BILL_KINDS, BILL_STATUSES } from '@/domain/bills/bill';
+import { BILL_INTERVALS, BILL_KINDS, BILL_STATUSES, type BillInterval } from '@/domain/bills/bill';
 
 import { categories } from './categories';
 import { isAmount, isBetween, isCount, isDay, isFlag, isMonth, isName, isOneOf } from './checks';
@@ -19,7 +19,7 @@ export const bills = sqliteTable(
       .references(() => categories.id),
     dayOfMonth: integer('day_of_month').notNull(),
     firstMonth: text('first_month').notNull(),
-    intervalMonths: integer('interval_months').notNull(),
+    intervalMonths: integer('interval_months').$type<BillInterval>().notNull(),
     active: integer('active', { mode: 'boolean' }).notNull(),
     createdAt: integer('created_at').notNull(),
   },

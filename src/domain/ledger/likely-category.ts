@@ -36,5 +36,7 @@ export function suggestNotes(past: readonly PastNote[], typed: string): NoteSugg
 }
 
 /** The suggestion that has been typed out in full, if any. */
-export const typedInFull = (suggestions: readonly NoteSuggestion[], typed: string): NoteSuggestion | undefined =>
-  suggestions.find(({ note }) => foldSearch(note) === foldSearch(typed));
+export const typedInFull = (
+  suggestions: readonly NoteSuggestion[],
+  typed: string,
+): NoteSuggestion | undefined => suggestions.find(({ note }) => foldSearch(note) === foldSearch(typed));

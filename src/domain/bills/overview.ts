@@ -1,0 +1,52 @@
+import { sumOf } from '@/utils/collections';
+import { type Day, monthOf } from '@/utils/days';
+
+import { signedAmountOf } from '../ledger/expense';
+import { divideRounded, type Money } from '../money';
+import { type Bill, type BillInstance, type DueBill, instanceId, type TrackedBill } from './bill';
+import { byDueDate, nextDue } from './schedule';
+
+export type OverviewRow = { key: string } & (
+  | { group: 'waiting' | 'upcoming'; due: DueBill }
+  | { group: 'settled'; instance: BillInstance }
+  | { group: 'paused'; bill: Bill }
+);
+
+export interface BillsOverview {
+  rows: OverviewRow[];
+  waiting: DueBill[];
+  /** What waits, and what will fall due before the month ends. */
+  leftToPay: Money;
+  /** Of this month's bills. */
+  paid: Money;
+  /** All active bills, spread evenly over the months. */
+  perMonth: Money;
+}
+
+/** Null unless the instance has a live expense. */
+export const amountPaidFor = ({ expense }: BillInstance): Money | null =>
+  expense?.deletedOn === null ? signedAmountOf(expense) : null;
+
+export function overviewOf(
+  bills: TrackedBill[],
+  waiting: DueBill[],
+  settled: BillInstance[],
+  today: Day,
+): BillsOverview {
+  const active = bills.filter((bill) => bill.active);
+  const upcoming = active.map((bill) => nextDue(bill, today)).sort(byDueDate);
+  const inThisMonth = (due: DueBill): boolean => due.month === monthOf(today);
+  const perYear = sumOf(active, (bill) => bill.amount * (12 / bill.intervalMonths));
+  return {
+    rows: [
+      ...waiting.map((due) => ({ key: instanceId(due), group: 'waiting' as const, due })),
+      ...upcoming.map((due) => ({ key: instanceId(due), group: 'upcoming' as const, due })),
+      ...settled.map((instance) => ({ key: instanceId(instance), group: 'settled' as const, instance })),
+      ...bills.flatMap((bill) => (bill.active ? [] : { key: bill.id, group: 'paused' as const, bill })),
+    ],
+    waiting,
+    leftToPay: sumOf([...waiting, ...upcoming.filter(inThisMonth)], (due) => due.amount),
+    paid: sumOf(settled.filter(inThisMonth), (instance) => amountPaidFor(instance) ?? 0),
+    perMonth: divideRounded(perYear, 12),
+  };
+}
