@@ -1,10 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 
+import { readAgenda } from '@/db/reminder/agenda';
+import { hasAnythingAhead, readTodaysSummary } from '@/db/reminder/outlook';
 import { includeSubject } from '@/db/reminder/subjects';
+import type { Agenda } from '@/domain/reminder/agenda';
+import type { DaySummary } from '@/domain/reminder/summary';
+import type { ReminderSubject } from '@/domain/settings';
 import type { ReminderPermission } from '@/services/reminders';
 import { turnReminderOn } from '@/workflows/turn-reminder-on';
 
 import { useServices } from './use-app';
+import { useRead, useReadLater } from './use-read';
+import { useSettings } from './use-settings';
 import { type ActionOf, useWorkflow, useWrite } from './use-write';
 
 /** Read again with everything else, so also on returning from the system's settings. */
@@ -16,3 +23,10 @@ export function useReminderPermission(): ReminderPermission | undefined {
 export const useTurnReminderOn = (): ActionOf<typeof turnReminderOn> => useWorkflow(turnReminderOn);
 
 export const useIncludeSubject = (): ActionOf<typeof includeSubject> => useWrite(includeSubject);
+
+export const useTodaysSummary = (subjects: readonly ReminderSubject[]): DaySummary | undefined =>
+  useRead(readTodaysSummary, subjects, useSettings().lookAheadDays);
+
+export const useHasAnythingAhead = (): boolean | undefined => useReadLater(hasAnythingAhead);
+
+export const useAgenda = (): Agenda | undefined => useRead(readAgenda);

@@ -6,6 +6,7 @@ import { useServices } from '@/hooks/use-app';
 import { useTheme } from '@/hooks/use-theme';
 
 import { linkingFor } from './links';
+import { ReminderTaps } from './reminder-taps';
 import { RootStack } from './root-stack';
 
 export function Navigation(): ReactElement {
@@ -20,6 +21,7 @@ export function Navigation(): ReactElement {
       <Overlays>
         <RootStack />
       </Overlays>
+      <ReminderTaps />
     </NavigationContainer>
   );
 }

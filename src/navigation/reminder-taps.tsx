@@ -2,6 +2,7 @@ import { useLinkTo } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useServices } from '@/hooks/use-app';
+import { leaveOverlays } from '@/hooks/use-leave-guard';
 
 /** A tap on the reminder is not a link event, so this hands its link to the navigator's linking. */
 export function ReminderTaps(): null {
@@ -10,7 +11,7 @@ export function ReminderTaps(): null {
 
   const follow = useEffectEvent(async (link: string) => {
     const prefix = shell.linkTo('/');
-    if (link.startsWith(prefix)) linkTo(`/${link.slice(prefix.length)}`);
+    if (link.startsWith(prefix) && (await leaveOverlays())) linkTo(`/${link.slice(prefix.length)}`);
   });
 
   useEffect(() => reminders.onTap((link) => void follow(link)), [reminders]);

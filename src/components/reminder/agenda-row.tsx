@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BillIcon } from '@/components/bills/bill-icon';
+import { IconDisc } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import type { AgendaEntry } from '@/domain/reminder/agenda';
+import { useNavigator, useOpenSegment } from '@/hooks/use-navigator';
+import { useFormat, useToday } from '@/hooks/use-settings';
+
+export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const navigator = useNavigator();
+  const openSegment = useOpenSegment();
+  const { id, day } = entry;
+
+  // What can be dealt with now opens where that is done, and the rest opens its record.
+  switch (entry.kind) {
+    case 'date':
+      return (
+        <Row
+          icon={<IconDisc name="calendar" />}
+          title={entry.date.title}
+          caption={
+            entry.date.years > 0
+              ? t('reminder.upcoming.years', { count: entry.date.years })
+              : t('reminder.upcoming.date')
+          }
+          onPress={() => navigator.navigate('DateEditor', { id })}
+        />
+      );
+    case 'bill':
+      return (
+        <Row
+          icon={<BillIcon kind={entry.bill.kind} />}
+          title={entry.bill.name}
+          caption={
+            day < today
+              ? t('reminder.upcoming.wasDue', { day: format.day(day) })
+              : t('reminder.upcoming.bill')
+          }
+          figure={format.money(entry.bill.amount)}
+          onPress={() => (day <= today ? openSegment('bills') : navigator.navigate('Bill', { id }))}
+        />
+      );
+    case 'expiry':
+      return (
+        <Row
+          icon={<IconDisc name="hourglass" tone="warning" />}
+          title={entry.item.name}
+          caption={[t('reminder.upcoming.expiry'), format.quantity(entry.item.quantity, entry.item.unit)]}
+          onPress={() => navigator.navigate('Item', { id })}
+        />
+      );
+    case 'chore':
+      return (
+        <Row
+          icon={<IconDisc name="checkmark-done" tone="positive" />}
+          title={entry.chore.title}
+          caption={t(
+            entry.chore.cycle === 'daily' ? 'reminder.upcoming.dailyChore' : 'reminder.upcoming.chore',
+          )}
+          onPress={() => (day === today ? openSegment('chores') : navigator.navigate('ChoreEditor', { id }))}
+        />
+      );
+  }
+}

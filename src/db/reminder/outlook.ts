@@ -1,0 +1,63 @@
+import { choresDueByDay } from '@/domain/records/chore';
+import { dateWarningsByDay } from '@/domain/records/date-event';
+import { isQuiet, type Outlook, quietOutlook, type Span } from '@/domain/reminder/outlook';
+import { YEAR_AHEAD } from '@/domain/reminder/plan';
+import { type DaySummary, summaryFor } from '@/domain/reminder/summary';
+import type { ReminderSubject } from '@/domain/settings';
+import { addDays, type Day, monthOf } from '@/utils/days';
+
+import { listBillsDue } from '../bills/due';
+import { listOverBudgets } from '../budgets/budgets';
+import type { Query, Reader } from '../database';
+import { listChores } from '../records/chores';
+import { listDateEvents } from '../records/dates';
+import { listOpenRepairs } from '../records/repairs';
+import { listCravingsPastThreshold } from '../savings/craving-queries';
+import { countLowItems, listExpiries } from '../stock/alerts';
+
+/** Each subject's part of an outlook, in one statement. The cheapest come first. */
+const PARTS: Record<ReminderSubject, Query<[Span & { last: Day }], Partial<Outlook>>> = {
+  low: async (reader) => ({ lowItems: await countLowItems(reader) }),
+  repairs: async (reader) => ({ openRepairs: (await listOpenRepairs(reader)).length }),
+  cravings: async (reader) => ({ cravings: await listCravingsPastThreshold(reader) }),
+  budgets: async (reader, { last }) => ({
+    overBudgets: await listOverBudgets(reader, monthOf(reader.today), monthOf(last)),
+  }),
+  dates: async (reader, { length, lookAheadDays }) => ({
+    dates: dateWarningsByDay(await listDateEvents(reader), reader.today, length, lookAheadDays),
+  }),
+  chores: async (reader, { length }) => ({
+    chores: choresDueByDay(await listChores(reader), reader.today, length),
+  }),
+  bills: async (reader, { last }) => ({ bills: await listBillsDue(reader, last) }),
+  expiring: async (reader, { last, lookAheadDays }) => ({
+    expiries: await listExpiries(reader, addDays(last, lookAheadDays)),
+  }),
+};
+
+/** Only the given subjects are read. The others are quiet. */
+export async function readOutlook(
+  reader: Reader,
+  subjects: readonly ReminderSubject[],
+  span: Span,
+): Promise<Outlook> {
+  const outlook = quietOutlook(reader.today, span);
+  const last = addDays(reader.today, span.length - 1);
+  for (const subject of subjects) Object.assign(outlook, await PARTS[subject](reader, { ...span, last }));
+  return outlook;
+}
+
+export const readTodaysSummary = async (
+  reader: Reader,
+  subjects: readonly ReminderSubject[],
+  lookAheadDays: number,
+): Promise<DaySummary> =>
+  summaryFor(await readOutlook(reader, subjects, { length: 1, lookAheadDays }), reader.today);
+
+/** Whether the reminder would have something to say within a year. */
+export async function hasAnythingAhead(reader: Reader): Promise<boolean> {
+  for (const subject of Object.keys(PARTS) as ReminderSubject[]) {
+    if (!isQuiet(await readOutlook(reader, [subject], { length: YEAR_AHEAD, lookAheadDays: 0 }))) return true;
+  }
+  return false;
+}

@@ -1,0 +1,53 @@
+import { sumOf } from '@/utils/collections';
+import { addDays, type Day } from '@/utils/days';
+
+import type { DueBill } from '../bills/bill';
+import type { Money } from '../money';
+import type { Outlook } from './outlook';
+import type { Chore } from '../records/chore';
+import type { CountedDate } from '../records/date-event';
+
+/** Today and the 30 days after it. */
+export const AGENDA_LENGTH = 31;
+
+export type AgendaEntry = { id: string; day: Day } & (
+  | { kind: 'date'; date: CountedDate }
+  | { kind: 'bill'; bill: DueBill }
+  | { kind: 'expiry'; item: Outlook['expiries'][number] }
+  | { kind: 'chore'; chore: Chore }
+);
+
+export interface Agenda {
+  /** By day. Only bills that still wait lie before today. */
+  entries: AgendaEntry[];
+  billCount: number;
+  billTotal: Money;
+}
+
+const byDay = (a: AgendaEntry, b: AgendaEntry): number => Number(a.day > b.day) - Number(a.day < b.day);
+
+export function agendaOf({ today, bills, expiries, chores }: Outlook, dates: readonly CountedDate[]): Agenda {
+  // A daily chore is listed on its first day alone, or it would bury the rest.
+  const listedDailies = new Set<string>();
+  const choreEntries = chores.flatMap((due, index) => {
+    const day = addDays(today, index);
+    return due.flatMap((chore): AgendaEntry[] => {
+      if (listedDailies.has(chore.id)) return [];
+      if (chore.cycle === 'daily') listedDailies.add(chore.id);
+      return [{ kind: 'chore', id: chore.id, day, chore }];
+    });
+  });
+
+  return {
+    entries: [
+      ...dates.map((date): AgendaEntry => ({ kind: 'date', id: date.id, day: date.day, date })),
+      ...bills.map((bill): AgendaEntry => ({ kind: 'bill', id: bill.billId, day: bill.dueDate, bill })),
+      ...expiries
+        .filter(({ expiryDate }) => expiryDate >= today)
+        .map((item): AgendaEntry => ({ kind: 'expiry', id: item.id, day: item.expiryDate, item })),
+      ...choreEntries,
+    ].sort(byDay),
+    billCount: bills.length,
+    billTotal: sumOf(bills, ({ amount }) => amount),
+  };
+}

@@ -1,0 +1,92 @@
+import { Mutex } from 'async-mutex';
+
+import { tabOf } from '@/constants/routes';
+import type { Reader } from '@/db/database';
+import { noteNextReminder, noteReminderGiven } from '@/db/reminder/markers';
+import { readOutlook } from '@/db/reminder/outlook';
+import { getSettings } from '@/db/settings';
+import { isFull, type Plan, planFor, YEAR_AHEAD } from '@/domain/reminder/plan';
+import type { DaySummary } from '@/domain/reminder/summary';
+import { targetOf } from '@/domain/reminder/target';
+import { REMINDER_SUBJECTS, type Settings } from '@/domain/settings';
+import { i18n } from '@/i18n/i18n';
+import { reminderText } from '@/i18n/reminder-text';
+import type { DatedReminder } from '@/services/reminders';
+import type { Services } from '@/services/services';
+import { addDays } from '@/utils/days';
+import { instantOf } from '@/utils/instant';
+import { type LocalTime, localTimeAt } from '@/utils/local-time';
+
+import type { AppContext } from './context';
+
+/** A busy household fills its plan within this many days, and is spared reading the whole year. */
+const FIRST_LOOK = 75;
+
+const NO_PLAN: Plan = { repeats: false, summaries: [] };
+
+async function readPlan(reader: Reader, now: LocalTime, settings: Settings): Promise<Plan> {
+  const { mutedSubjects, lookAheadDays } = settings;
+  const subjects = REMINDER_SUBJECTS.filter((subject) => !mutedSubjects.includes(subject));
+  const planOver = async (length: number): Promise<Plan> =>
+    planFor(await readOutlook(reader, subjects, { length, lookAheadDays }), now, settings);
+  const plan = await planOver(FIRST_LOOK);
+  return isFull(plan) ? plan : planOver(YEAR_AHEAD);
+}
+
+/** The settings, once a planned reminder whose time has passed is noted as given. */
+async function settledSettings({ database, services: { clock } }: AppContext): Promise<Settings> {
+  const settings = await database.read(getSettings);
+  if (settings.nextReminderAt === null || settings.nextReminderAt > clock.now()) return settings;
+
+  const { time } = localTimeAt(settings.nextReminderAt, clock.timeZone());
+  const now = localTimeAt(clock.now(), clock.timeZone());
+  await database.write(noteReminderGiven, now.time >= time ? now.day : addDays(now.day, -1));
+  return database.read(getSettings);
+}
+
+function reminderFor({ clock, shell }: Services, settings: Settings, summary: DaySummary): DatedReminder {
+  const { day } = summary;
+  const { section, filter } = targetOf(summary, settings.expiryWindow);
+  return {
+    day,
+    at: instantOf({ day, time: settings.reminderTime }, clock.timeZone()),
+    ...reminderText(i18n.t, summary),
+    link: shell.linkTo(`/${tabOf(section).toLowerCase()}/${section}${filter ? `?filter=${filter}` : ''}`),
+  };
+}
+
+/**
+ * Gives the function that brings the system's notifications in line with the data. Its runs take
+ * turns. The first always schedules, and later ones only when the plan has changed.
+ */
+export function reminderPlanner(app: AppContext): () => Promise<void> {
+  const { database, services } = app;
+  const { clock, reminders } = services;
+  const turns = new Mutex();
+  let scheduled: string | undefined;
+
+  async function replan(): Promise<void> {
+    const settings = await settledSettings(app);
+    const { repeats, summaries } =
+      settings.reminderOn && (await reminders.getPermission()) === 'granted'
+        ? await database.read(readPlan, localTimeAt(clock.now(), clock.timeZone()), settings)
+        : NO_PLAN;
+    const dated = summaries.map((summary) => reminderFor(services, settings, summary));
+    const [next] = dated;
+    const nextAt = next?.at ?? null;
+
+    const content = JSON.stringify([repeats, dated]);
+    if (content === scheduled && nextAt === settings.nextReminderAt) return;
+
+    scheduled = undefined;
+    await (next
+      ? reminders.schedule(settings.reminderTime, repeats ? { daily: next } : { dated })
+      : reminders.cancelAll());
+    if (next || settings.nextReminderAt !== null) {
+      await database.write(noteNextReminder, nextAt, summaries[0]?.leads ?? []);
+    }
+    scheduled = content;
+  }
+
+  return () => turns.runExclusive(replan);
+}
