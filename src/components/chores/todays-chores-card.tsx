@@ -1,3 +1,59 @@
-export function TodaysChoresCard(): null {
-  return null;
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Card, CardHeader, Divided } from '@/components/ui/card';
+import { IconDisc } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { type Task, tasksForHome } from '@/domain/records/chore-agenda';
+import { useMissedChoreCount, useTickTask, useTodaysTasks } from '@/hooks/use-chores';
+import { useOpenSegment } from '@/hooks/use-navigator';
+
+import { NoChores } from './no-chores';
+import { TaskRow } from './task-row';
+
+export function TodaysChoresCard(): ReactElement {
+  const { t } = useTranslation();
+  const openSegment = useOpenSegment();
+  const tasks = useTodaysTasks();
+  const missed = useMissedChoreCount();
+  const note = [
+    tasks?.length &&
+      t('chores.progress', { done: tasks.filter(({ done }) => done).length, total: tasks.length }),
+    missed && t('chores.missedCount', { count: missed }),
+  ];
+  const open = (): void => openSegment('chores');
+  return (
+    <Card>
+      <CardHeader title={t('chores.today')} note={note.filter(Boolean).join(' · ')} onPress={open} />
+      {tasks === null && <NoChores />}
+      {tasks && <ShortList tasks={tasks} onMore={open} />}
+    </Card>
+  );
+}
+
+function ShortList({ tasks, onMore }: { tasks: Task[]; onMore(): void }): ReactElement {
+  const { t } = useTranslation();
+  const tick = useTickTask();
+  const [justTicked, setJustTicked] = useState<string[]>([]);
+  if (!useIsFocused() && justTicked.length > 0) setJustTicked([]);
+
+  if (tasks.length === 0)
+    return <Row icon={<IconDisc name="cafe" tone="secondary" />} title={t('chores.nothingDue')} />;
+
+  const shown = tasksForHome(tasks, justTicked);
+  const more = tasks.filter((task) => !task.done && !shown.includes(task)).length;
+  const onTick = (task: Task, done: boolean): void => {
+    setJustTicked([...justTicked, task.choreId]);
+    tick.run(task, done);
+  };
+  return (
+    <Divided>
+      {shown.map((task) => (
+        <TaskRow key={task.choreId} task={task} onTick={onTick} />
+      ))}
+      {more > 0 && <Button variant="plain" label={t('chores.more', { count: more })} onPress={onMore} />}
+    </Divided>
+  );
 }

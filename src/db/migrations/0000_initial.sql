@@ -156,7 +156,7 @@ CREATE TABLE `notes` (
 	CONSTRAINT "body_length" CHECK(length("notes"."body") BETWEEN 0 AND 20000)
 ) STRICT;
 --> statement-breakpoint
-CREATE INDEX `notes_by_recency` ON `notes` (`pinned`,`date`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `notes_by_recency` ON `notes` (`pinned`,`updated_at`);--> statement-breakpoint
 CREATE INDEX `notes_by_kind` ON `notes` (`kind`,`pinned`,`date`,`updated_at`);--> statement-breakpoint
 CREATE INDEX `notes_by_use` ON `notes` (`pinned`,`open_count`,`updated_at`);--> statement-breakpoint
 CREATE TABLE `repairs` (

@@ -1,32 +1,55 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { type Chore, isScheduled, missedOn } from '@/domain/records/chore';
+import type { Task } from '@/domain/records/chore-agenda';
 import { found } from '@/domain/rule-error';
 
-import type { Writer } from '../database';
+import type { Reader, Writer } from '../database';
 import { insertMany } from '../insert-many';
+import { type Removed, restoreRows } from '../removal';
 import { getChore, isTask, listChores } from './chores';
-import { choreTasks } from '../schema/chores';
+import { chores, choreTasks } from '../schema/chores';
 
-type Task = typeof choreTasks.$inferSelect;
+type TaskRow = typeof choreTasks.$inferSelect;
+type Named = Pick<Chore, 'id' | 'title'>;
+
+/** Null while the household has no chores at all. */
+export async function listTodaysTasks({ db, today }: Reader): Promise<Task[] | null> {
+  const tasks = await db
+    .select({
+      choreId: chores.id,
+      title: chores.title,
+      date: choreTasks.date,
+      done: eq(choreTasks.status, 'done').mapWith(Boolean),
+    })
+    .from(choreTasks)
+    .innerJoin(chores, eq(chores.id, choreTasks.choreId))
+    .where(and(eq(choreTasks.date, today), ne(choreTasks.status, 'skipped')))
+    .orderBy(chores.createdAt, chores.id);
+  return tasks.length > 0 || (await db.$count(chores)) > 0 ? tasks : null;
+}
+
+export async function countMissedChores(reader: Reader): Promise<number> {
+  return (await listChores(reader)).filter((chore) => missedOn(chore, reader.today)).length;
+}
 
 /** Gives each chore that is due today its task. Days that were missed leave no row. */
 export async function createTodaysTasks(writer: Writer): Promise<void> {
   const { db, today } = writer;
-  // The status is written out, since SQLite picks a partial index before it sees bound values.
+  // The status is written out so that the statement matches the partial index.
   await db.delete(choreTasks).where(and(sql`${choreTasks.status} = 'open'`, ne(choreTasks.date, today)));
   const due = (await listChores(writer)).filter((chore) => !chore.tasks[today] && isScheduled(chore, today));
   await insertMany(
     writer,
     choreTasks,
-    due.map(({ id }): Task => ({ choreId: id, date: today, status: 'open' })),
+    due.map(({ id }): TaskRow => ({ choreId: id, date: today, status: 'open' })),
   );
 }
 
 /** The task is named by its day, so a tick in the seconds after midnight reaches the one on screen. */
 export async function tickTask(
   { db }: Writer,
-  { choreId, date }: Omit<Task, 'status'>,
+  { choreId, date }: Pick<Task, 'choreId' | 'date'>,
   done: boolean,
 ): Promise<void> {
   await db
@@ -35,32 +58,36 @@ export async function tickTask(
     .where(and(isTask(choreId, date), eq(choreTasks.status, done ? 'open' : 'done')));
 }
 
-async function addTask({ db }: Writer, task: Task): Promise<Task | null> {
-  return (await db.insert(choreTasks).values(task).onConflictDoNothing().returning())[0] ?? null;
-}
-
 /** Puts a chore on today's list, out of turn. Null if it is there already. */
-export async function doChoreToday(
-  writer: Writer,
-  { id }: Pick<Chore, 'id' | 'title'>,
-): Promise<Task | null> {
-  found(await getChore(writer, id));
-  return addTask(writer, { choreId: id, date: writer.today, status: 'open' });
+export async function doChoreToday(writer: Writer, { id }: Named): Promise<TaskRow[] | null> {
+  const task: TaskRow = { choreId: found(await getChore(writer, id)).id, date: writer.today, status: 'open' };
+  const added = await writer.db.insert(choreTasks).values(task).onConflictDoNothing().returning();
+  return added.length > 0 ? added : null;
 }
 
-/** Lets a missed turn go. A chore that counts from when it was done counts on from today. */
-export async function skipChore(writer: Writer, { id }: Pick<Chore, 'id' | 'title'>): Promise<Task | null> {
-  const chore = found(await getChore(writer, id));
-  const missed = missedOn(chore, writer.today);
-  if (missed === null) return null;
-  return addTask(writer, {
-    choreId: id,
-    date: chore.cycle === 'after_done' ? writer.today : missed,
-    status: 'skipped',
+/** Lets missed turns go. A chore that counts from when it was done counts on from today. */
+export async function skipChores(writer: Writer, named: readonly Named[]): Promise<TaskRow[] | null> {
+  const { today } = writer;
+  const ids = new Set(named.map(({ id }) => id));
+  const skipped = (await listChores(writer)).flatMap((chore): TaskRow[] => {
+    const due = ids.has(chore.id) && missedOn(chore, today);
+    return due
+      ? [{ choreId: chore.id, date: chore.cycle === 'after_done' ? today : due, status: 'skipped' }]
+      : [];
   });
+  await insertMany(writer, choreTasks, skipped);
+  return skipped.length > 0 ? skipped : null;
 }
 
-/** Undoes "Do today" or "Skip", unless the task has been ticked since. */
-export async function takeTaskBack({ db }: Writer, { choreId, date, status }: Task): Promise<void> {
-  await db.delete(choreTasks).where(and(isTask(choreId, date), eq(choreTasks.status, status)));
+/** Undoes "Do today" or "Skip". A task that has been ticked since stays. */
+export async function takeTasksBack({ db }: Writer, tasks: readonly TaskRow[]): Promise<void> {
+  await db.delete(choreTasks).where(sql`
+    (${choreTasks.choreId}, ${choreTasks.date}, ${choreTasks.status}) IN (
+      SELECT value ->> 'choreId', value ->> 'date', value ->> 'status' FROM json_each(${JSON.stringify(tasks)}))`);
+}
+
+/** Undoes a deletion, which may have been before midnight. */
+export async function restoreChore(writer: Writer, removed: Removed): Promise<void> {
+  await restoreRows(writer, removed);
+  await createTodaysTasks(writer);
 }

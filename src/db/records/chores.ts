@@ -1,13 +1,8 @@
-import { and, eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
 
-import {
-  type Chore,
-  isScheduled,
-  type Progress,
-  rescheduled,
-  type TrackedChore,
-} from '@/domain/records/chore';
-import { found } from '@/domain/rule-error';
+import { type Chore, isScheduled, type Progress, type TrackedChore } from '@/domain/records/chore';
+import { dropsTodaysTask, lacksWeekday, rescheduled } from '@/domain/records/chore-edit';
+import { found, RuleError } from '@/domain/rule-error';
 import type { Day } from '@/utils/days';
 import { searchTextOf } from '@/utils/text';
 
@@ -51,6 +46,7 @@ export const isTask = (choreId: string, day: Day): SQL =>
 /** One that is due today gets its task at once, and one that no longer is loses its open task. */
 export async function saveChore(writer: Writer, edited: Chore): Promise<void> {
   const { db, today, now } = writer;
+  if (lacksWeekday(edited)) throw new RuleError('chores.chooseWeekday', { field: 'weekdays' });
   const before = await getChore(writer, edited.id);
   const row = { ...rescheduled(before, edited, today), searchText: choreSearchText(edited) };
   await db
@@ -63,8 +59,8 @@ export async function saveChore(writer: Writer, edited: Chore): Promise<void> {
       .insert(choreTasks)
       .values({ choreId: edited.id, date: today, status: 'open' })
       .onConflictDoNothing();
-  } else if (before && isScheduled(before, today)) {
-    await db.delete(choreTasks).where(and(isTask(edited.id, today), eq(choreTasks.status, 'open')));
+  } else if (before && dropsTodaysTask(before, row, today)) {
+    await db.delete(choreTasks).where(isTask(edited.id, today));
   }
 }
 

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { DateEvent } from '@/domain/records/date-event';
+import { type CountedDate, countedDates, type DateEvent } from '@/domain/records/date-event';
 import { searchTextOf } from '@/utils/text';
 
 import type { Reader, Writer } from '../database';
@@ -12,6 +12,9 @@ export const dateSearchText = ({ title, tags }: Pick<DateEvent, 'title' | 'tags'
 
 export const listDateEvents = ({ db }: Reader): Promise<DateEvent[]> =>
   db.select().from(dateEvents).orderBy(dateEvents.createdAt);
+
+export const listCountedDates = async (reader: Reader): Promise<CountedDate[]> =>
+  countedDates(await listDateEvents(reader), reader.today);
 
 export async function getDateEvent({ db }: Reader, id: string): Promise<DateEvent | null> {
   return (await db.select().from(dateEvents).where(eq(dateEvents.id, id)).get()) ?? null;

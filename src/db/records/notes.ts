@@ -1,6 +1,7 @@
-import { and, count, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
 
-import { type Note, type NoteKind, type NoteSummary, previewOf } from '@/domain/records/note';
+import { type Note, type NoteKind, type NoteSummary, previewOf, titleOf } from '@/domain/records/note';
+import { RuleError } from '@/domain/rule-error';
 import { searchTextOf } from '@/utils/text';
 
 import type { Reader, Writer } from '../database';
@@ -8,6 +9,9 @@ import { matching } from '../matching';
 import type { Page } from '../page';
 import { type Removed, removeRows } from '../removal';
 import { notes } from '../schema/notes';
+
+const FEWEST_ON_HOME = 3;
+const MOST_ON_HOME = 8;
 
 const SUMMARY = {
   id: notes.id,
@@ -19,10 +23,12 @@ const SUMMARY = {
   preview: notes.preview,
 };
 
+const ofKind = (kind: NoteKind | null): SQL | undefined => (kind ? eq(notes.kind, kind) : undefined);
+
 export const noteSearchText = ({ title, tags, body }: Pick<Note, 'title' | 'tags' | 'body'>): string =>
   searchTextOf(title, ...tags, body);
 
-/** Pinned first, then the latest. */
+/** Pinned first, then the last written. Moments on their own go by when they happened. */
 export const listNotes = (
   { db }: Reader,
   page: Page,
@@ -32,14 +38,33 @@ export const listNotes = (
   db
     .select(SUMMARY)
     .from(notes)
-    .where(and(kind === null ? undefined : eq(notes.kind, kind), matching(notes.searchText, typed)))
-    .orderBy(desc(notes.pinned), desc(notes.date), desc(notes.updatedAt))
+    .where(and(ofKind(kind), matching(notes.searchText, typed)))
+    .orderBy(desc(notes.pinned), ...(kind ? [desc(notes.date)] : []), desc(notes.updatedAt))
     .limit(page.limit)
     .offset(page.offset);
 
-export async function countNotes({ db }: Reader): Promise<Partial<Record<NoteKind, number>>> {
-  const rows = await db.select({ kind: notes.kind, total: count() }).from(notes).groupBy(notes.kind);
-  return Object.fromEntries(rows.map(({ kind, total }) => [kind, total]));
+/** The pinned ones, then the most opened to make three. */
+export async function listHomeNotes({ db }: Reader): Promise<NoteSummary[]> {
+  const first = await db
+    .select(SUMMARY)
+    .from(notes)
+    .orderBy(desc(notes.pinned), desc(notes.openCount), desc(notes.updatedAt))
+    .limit(MOST_ON_HOME);
+  return first.filter(({ pinned }, index) => pinned || index < FEWEST_ON_HOME);
+}
+
+export const countNotes = async ({ db }: Reader, kind: NoteKind | null): Promise<number> =>
+  db.$count(notes, ofKind(kind));
+
+/** The latest moment that happened on this day of an earlier year. */
+export async function findMomentOnThisDay({ db, today }: Reader): Promise<NoteSummary | null> {
+  const [moment] = await db
+    .select(SUMMARY)
+    .from(notes)
+    .where(and(ofKind('moment'), lt(notes.date, today), sql`substr(${notes.date}, 6) = substr(${today}, 6)`))
+    .orderBy(desc(notes.date))
+    .limit(1);
+  return moment ?? null;
 }
 
 export async function getNote({ db }: Reader, id: string): Promise<Note | null> {
@@ -52,7 +77,14 @@ export async function getNote({ db }: Reader, id: string): Promise<Note | null> 
   );
 }
 
-export async function saveNote({ db, now }: Writer, note: Note): Promise<void> {
+/** A note with a blank title takes its first words. Only a moment keeps the date that it is given. */
+export async function saveNote({ db, now, today }: Writer, written: Note): Promise<void> {
+  const note = {
+    ...written,
+    title: titleOf(written),
+    date: written.kind === 'moment' ? written.date : today,
+  };
+  if (note.title === '') throw new RuleError('notes.blank', { field: 'title' });
   const row = { ...note, preview: previewOf(note.body), searchText: noteSearchText(note), updatedAt: now };
   await db.insert(notes).values(row).onConflictDoUpdate({ target: notes.id, set: row });
 }

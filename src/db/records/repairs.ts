@@ -1,21 +1,101 @@
-import { inArray } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
 
-import type { Repair, RepairDraft } from '@/domain/records/repair';
+import type { Expense } from '@/domain/ledger/expense';
+import {
+  closingDayOf,
+  type Repair,
+  type RepairChange,
+  type RepairDraft,
+  type RepairStatus,
+  type RepairTotals,
+} from '@/domain/records/repair';
+import { found, RuleError } from '@/domain/rule-error';
+import { yearOf } from '@/utils/days';
 import { searchTextOf } from '@/utils/text';
 
-import type { Reader } from '../database';
+import type { Reader, Writer } from '../database';
+import { saveExpense } from '../ledger/expenses';
+import type { Page } from '../page';
+import { type Removed, removeRows } from '../removal';
 import { repairs } from '../schema/repairs';
 
-export const repairSearchText = ({
-  title,
-  vendor,
-  location,
-}: Pick<RepairDraft, 'title' | 'vendor' | 'location'>): string => searchTextOf(title, vendor, location);
+const isOpen = inArray(repairs.status, ['open', 'in_progress']);
 
-/** Those that are open or in progress, the oldest first. */
-export const listOpenRepairs = ({ db }: Reader): Promise<Repair[]> =>
+export const repairSearchText = (repair: Pick<RepairDraft, 'title' | 'vendor' | 'location'>): string =>
+  searchTextOf(repair.title, repair.vendor, repair.location);
+
+/** Open, in progress, then done, which is their names' order backwards. The latest lead in each. */
+export const listRepairs = ({ db }: Reader, page: Page): Promise<Repair[]> =>
   db
     .select()
     .from(repairs)
-    .where(inArray(repairs.status, ['open', 'in_progress']))
-    .orderBy(repairs.openedOn);
+    .orderBy(desc(repairs.status), desc(repairs.closedOn), desc(repairs.openedOn))
+    .limit(page.limit)
+    .offset(page.offset);
+
+/** Those that are open or in progress, the oldest first. */
+export const listOpenRepairs = ({ db }: Reader): Promise<Repair[]> =>
+  db.select().from(repairs).where(isOpen).orderBy(repairs.openedOn);
+
+export async function sumRepairs({ db, today }: Reader): Promise<RepairTotals> {
+  const year = yearOf(today);
+  const doneThisYear = and(
+    eq(repairs.status, 'done'),
+    between(repairs.closedOn, `${year}-01-01`, `${year}-12-31`),
+  );
+  const costWhere = (condition?: SQL): SQL<number> =>
+    sql`coalesce(sum(${repairs.cost}) FILTER (WHERE ${condition}), 0)`;
+  const totals = {
+    open: sql<number>`count(*) FILTER (WHERE ${isOpen})`,
+    expected: costWhere(isOpen),
+    doneThisYear: costWhere(doneThisYear),
+  };
+  return found(await db.select(totals).from(repairs).where(or(isOpen, doneThisYear)).get());
+}
+
+export async function getRepair({ db }: Reader, id: string): Promise<Repair | null> {
+  return (await db.select().from(repairs).where(eq(repairs.id, id)).get()) ?? null;
+}
+
+export async function saveRepair(writer: Writer, draft: RepairDraft): Promise<RepairChange> {
+  const row = { ...draft, closedOn: closingDayOf(draft, writer.today), searchText: repairSearchText(draft) };
+  if (row.closedOn !== null && row.closedOn < row.openedOn) {
+    throw new RuleError('repairs.closedBeforeOpened', { field: 'closedOn' });
+  }
+  const before = await getRepair(writer, draft.id);
+  const [repair] = await writer.db
+    .insert(repairs)
+    .values({ ...row, createdAt: writer.now })
+    .onConflictDoUpdate({ target: repairs.id, set: row })
+    .returning();
+  return { repair: found(repair), was: before?.status ?? null };
+}
+
+/** Null if it no longer has the status that the screen showed, as on a double tap. */
+export async function moveRepair(
+  writer: Writer,
+  shown: Pick<Repair, 'id' | 'status'>,
+  status: RepairStatus,
+): Promise<RepairChange | null> {
+  const repair = found(await getRepair(writer, shown.id));
+  return repair.status === shown.status ? saveRepair(writer, { ...repair, status }) : null;
+}
+
+export async function moveRepairBack(writer: Writer, { repair, was }: RepairChange): Promise<void> {
+  if (was) await moveRepair(writer, repair, was);
+}
+
+/** Gives the expense's id, or null if the repair has one already. */
+export async function recordRepairExpense(
+  writer: Writer,
+  id: string,
+  expense: Expense,
+): Promise<string | null> {
+  if (found(await getRepair(writer, id)).expenseId !== null) return null;
+  await saveExpense(writer, { ...expense, source: 'repair' });
+  await writer.db.update(repairs).set({ expenseId: expense.id }).where(eq(repairs.id, id));
+  return expense.id;
+}
+
+export const deleteRepair = (writer: Writer, { id }: Pick<Repair, 'id' | 'title'>): Promise<Removed> =>
+  removeRows(writer, [repairs, eq(repairs.id, id)]);

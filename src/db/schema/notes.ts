@@ -22,7 +22,7 @@ export const notes = sqliteTable(
     searchText: text('search_text').notNull(),
   },
   (t) => [
-    index('notes_by_recency').on(t.pinned, t.date, t.updatedAt),
+    index('notes_by_recency').on(t.pinned, t.updatedAt),
     index('notes_by_kind').on(t.kind, t.pinned, t.date, t.updatedAt),
     index('notes_by_use').on(t.pinned, t.openCount, t.updatedAt),
     isOneOf(t.kind, NOTE_KINDS),

@@ -59,12 +59,13 @@ export const isScheduled = (chore: Schedule & Progress, today: Day): boolean =>
 
 /** The day on which it was last due, if it has been neither done nor skipped since. Daily ones just lapse. */
 export function missedOn(chore: Schedule & Progress, today: Day): Day | null {
-  if (chore.cycle === 'daily' || chore.tasks[today] || isScheduled(chore, today)) return null;
+  if (chore.cycle === 'daily' || chore.tasks[today]) return null;
   const due =
     chore.cycle === 'after_done'
       ? dueAfter(chore, chore.lastSettled)
       : previousOccurrence(recurrenceOf(chore), today);
-  return due !== null && due < today && due > (chore.lastSettled ?? '') ? due : null;
+  const waiting = due !== null && due < today && due > (chore.lastSettled ?? '');
+  return waiting && !isScheduled(chore, today) ? due : null;
 }
 
 /** Today while its task is open. Null while it waits to be done before it can count on. */
@@ -105,21 +106,4 @@ export function choresDueByDay(
     for (const offset of offsets) byDay[offset]?.push(chore);
   }
   return byDay;
-}
-
-const rhythmOf = ({ cycle, every, weekdays, monthDay }: Schedule): string =>
-  [cycle, every, monthDay, [...weekdays].sort()].join();
-
-/** A changed cycle counts from today, unless its start was changed too, so that no missed day is invented. */
-export function rescheduled<Edited extends Schedule>(
-  before: Schedule | null,
-  edited: Edited,
-  today: Day,
-): Edited {
-  const restarts =
-    before !== null &&
-    edited.startsOn === before.startsOn &&
-    edited.startsOn < today &&
-    rhythmOf(edited) !== rhythmOf(before);
-  return restarts ? { ...edited, startsOn: today } : edited;
 }

@@ -71,6 +71,17 @@ export const datesBetween = (events: readonly DateEvent[], first: Day, last: Day
 export const daysOfWarning = (warnDays: number | null, lookAheadDays: number): number | null =>
   warnDays === 0 ? null : (warnDays ?? lookAheadDays);
 
+/** The first day, from today on, on which the reminder names a date. Null if there is none. */
+export function firstWarningOf(
+  event: Timing & Pick<DateEvent, 'warnDays'>,
+  today: Day,
+  lookAheadDays: number,
+): Day | null {
+  const warning = daysOfWarning(event.warnDays, lookAheadDays);
+  const { days } = countOf(event, today);
+  return warning === null || days < 0 ? null : addDays(today, Math.max(0, days - warning));
+}
+
 /** For each of `length` days from `first`, the dates that warn on it, counted from it, soonest first. */
 export function dateWarningsByDay(
   events: readonly DateEvent[],

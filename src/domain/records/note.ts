@@ -1,6 +1,8 @@
 import type { Day } from '@/utils/days';
 import { lengthOf, tidy, truncate } from '@/utils/text';
 
+import { LIMITS } from '../limits';
+
 export const NOTE_KINDS = ['note', 'wishlist', 'moment'] as const;
 export type NoteKind = (typeof NOTE_KINDS)[number];
 
@@ -42,9 +44,25 @@ export function previewOf(body: string): string {
   );
 }
 
-/** A line of a list without the dash or bullet that was typed before it. */
-export const withoutBullet = (line: string): string => line.replace(/^(?:[-–*]\s+|[•・·]\s*)(?=\S)/, '');
+const withoutBullet = (line: string): string => line.replace(/^(?:[-–*]\s+|[•・·]\s*)(?=\S)/, '');
 
-/** The title of a note that was given none: its first words. Blank if it has none. */
-export const titleFrom = (body: string): string =>
-  shortened(withoutBullet(linesOf(body)[0] ?? ''), BORROWED_TITLE_LENGTH);
+/** The title or, when that is blank, the first words. Blank if there are neither. */
+export const titleOf = ({ title, body }: Pick<Note, 'title' | 'body'>): string =>
+  title || shortened(withoutBullet(linesOf(body)[0] ?? ''), BORROWED_TITLE_LENGTH);
+
+/** The lines to show under the title. A wishlist draws its own bullets. */
+export function excerptOf({ kind, title, preview }: NoteSummary): string[] {
+  const lines = linesOf(preview).filter((line, index) => index > 0 || withoutBullet(line) !== title);
+  return kind === 'wishlist' ? lines.map(withoutBullet) : lines;
+}
+
+/** As much of a note as can be stored, for when there is nobody to ask to shorten it. */
+export const withinLimits = (note: Note): Note => ({
+  ...note,
+  title: truncate(tidy(note.title), LIMITS.name),
+  body: truncate(note.body, LIMITS.noteBody),
+  tags: note.tags
+    .map((tag) => truncate(tidy(tag), LIMITS.tag))
+    .filter(Boolean)
+    .slice(0, LIMITS.tags),
+});

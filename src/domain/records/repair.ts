@@ -13,13 +13,37 @@ export interface RepairDraft {
   cost: Money | null;
   status: RepairStatus;
   openedOn: Day;
+  /** Set while it is done, and only then. */
   closedOn: Day | null;
 }
 
 export interface Repair extends RepairDraft {
-  /** The one expense that its cost became. */
+  /** The one expense that its cost became. The link outlasts the trash, until that is purged. */
   expenseId: string | null;
 }
 
-export const offersExpense = (repair: Repair): repair is Repair & { cost: Money; closedOn: Day } =>
-  repair.closedOn !== null && repair.cost !== null && repair.expenseId === null;
+/** A repair as a write left it, and the status that it had before. Null for a new one. */
+export interface RepairChange {
+  repair: Repair;
+  was: RepairStatus | null;
+}
+
+export interface RepairTotals {
+  open: number;
+  /** The costs of the open ones. */
+  expected: Money;
+  doneThisYear: Money;
+}
+
+export const lacksExpense = ({ status, cost, expenseId }: Repair): boolean =>
+  status === 'done' && cost !== null && expenseId === null;
+
+/** The cost is offered at the moment of finishing, and not again at each later edit. */
+export const offersExpense = ({ repair, was }: RepairChange): boolean =>
+  was !== 'done' && lacksExpense(repair);
+
+/** Reopening clears the closing date. Finishing with none takes today, or the opening day if that is later. */
+export function closingDayOf({ status, openedOn, closedOn }: RepairDraft, today: Day): Day | null {
+  if (status !== 'done') return null;
+  return closedOn ?? (openedOn > today ? openedOn : today);
+}

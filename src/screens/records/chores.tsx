@@ -1,3 +1,75 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ChoreRow } from '@/components/chores/chore-row';
+import { ChoresHero } from '@/components/chores/chores-hero';
+import { MissedRow } from '@/components/chores/missed-row';
+import { NoChores } from '@/components/chores/no-chores';
+import { TaskRow } from '@/components/chores/task-row';
+import { Band } from '@/components/ui/band';
+import { Button } from '@/components/ui/button';
+import { List } from '@/components/ui/list';
+import { type AgendaEntry, agendaOf } from '@/domain/records/chore-agenda';
+import { useChores, useDoChoreToday, useSkipChores, useTickTask } from '@/hooks/use-chores';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useFormat, useToday } from '@/hooks/use-settings';
+
 import type { Segment } from '../segment';
 
-export const choresSegment: Segment = { Body: () => null, add: () => undefined };
+/** From this many missed chores on, as after a holiday, they can be skipped at once. */
+const MANY_MISSED = 3;
+
+function Chores(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const format = useFormat();
+  const today = useToday();
+  const chores = useChores();
+  const tick = useTickTask();
+  const doToday = useDoChoreToday();
+  const skip = useSkipChores();
+  const agenda = chores && agendaOf(chores, today);
+  const missed = agenda?.flatMap(({ group, chore }) => (group === 'missed' ? chore : [])) ?? [];
+
+  const renderBand = ({ group }: AgendaEntry): ReactElement => {
+    if (group === 'today') return <Band title={t('days.today')} note={format.dayWithWeekday(today)} />;
+    if (group === 'all') return <Band title={t('chores.all')} />;
+    return (
+      <>
+        <Band title={t('chores.missed')} />
+        {missed.length >= MANY_MISSED && (
+          <Button variant="plain" label={t('chores.skipAll')} onPress={() => skip.run(missed)} />
+        )}
+      </>
+    );
+  };
+
+  const renderRow = (entry: AgendaEntry): ReactElement => {
+    const { chore } = entry;
+    const edit = (): void => navigator.navigate('ChoreEditor', { id: chore.id });
+    if (entry.group === 'today') return <TaskRow task={entry.task} onTick={tick.run} onPress={edit} />;
+    if (entry.group === 'all') return <ChoreRow chore={chore} onPress={edit} />;
+    return (
+      <MissedRow
+        title={chore.title}
+        due={entry.due}
+        onDoToday={() => doToday.run(chore)}
+        onSkip={() => skip.run([chore])}
+      />
+    );
+  };
+
+  return (
+    <List
+      rows={agenda}
+      keyOf={({ group, chore }) => `${group} ${chore.id}`}
+      header={!!chores?.length && <ChoresHero chores={chores} />}
+      groupOf={({ group }) => group}
+      renderBand={renderBand}
+      renderRow={renderRow}
+      empty={<NoChores />}
+    />
+  );
+}
+
+export const choresSegment: Segment = { Body: Chores, add: (navigator) => navigator.navigate('ChoreEditor') };

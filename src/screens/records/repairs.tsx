@@ -1,3 +1,51 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { offerExpenseAfter } from '@/components/repairs/repair-expense-sheet';
+import { RepairRow } from '@/components/repairs/repair-row';
+import { RepairsHero } from '@/components/repairs/repairs-hero';
+import { Band } from '@/components/ui/band';
+import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useMoveRepair, useRepairs, useRepairTotals } from '@/hooks/use-repairs';
+import { showFailure } from '@/hooks/use-write';
+
 import type { Segment } from '../segment';
 
-export const repairsSegment: Segment = { Body: () => null, add: () => undefined };
+function Repairs(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const totals = useRepairTotals();
+  const { rows, loadMore } = useRepairs();
+  const move = useMoveRepair();
+  return (
+    <List
+      rows={totals && rows}
+      loadMore={loadMore}
+      keyOf={({ id }) => id}
+      header={totals && !!rows?.length && <RepairsHero totals={totals} />}
+      groupOf={({ status }) => status}
+      renderBand={({ status }) => <Band title={t(`repairs.statuses.${status}`)} />}
+      renderRow={(repair) => (
+        <RepairRow
+          repair={repair}
+          onPress={() => navigator.navigate('RepairEditor', { id: repair.id })}
+          onMove={(status) => move.attempt(repair, status).then(offerExpenseAfter, showFailure)}
+        />
+      )}
+      empty={
+        <EmptyState
+          icon="hammer-outline"
+          message={t('repairs.empty')}
+          action={{ label: t('repairs.addFirst'), onPress: () => navigator.navigate('RepairEditor') }}
+        />
+      }
+    />
+  );
+}
+
+export const repairsSegment: Segment = {
+  Body: Repairs,
+  add: (navigator) => navigator.navigate('RepairEditor'),
+};

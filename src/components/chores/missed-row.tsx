@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { IconDisc } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { useFormat } from '@/hooks/use-settings';
+import type { Day } from '@/utils/days';
+
+interface Props {
+  title: string;
+  due: Day;
+  onDoToday(): void;
+  onSkip(): void;
+}
+
+export function MissedRow({ title, due, onDoToday, onSkip }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Row
+      icon={<IconDisc name="alert" tone="warning" />}
+      title={title}
+      caption={t('chores.wasDue', { day: format.day(due) })}
+    >
+      <ChipRow>
+        <Chip
+          icon="arrow-up"
+          label={t('chores.doToday')}
+          spokenLabel={t('chores.doTodayNamed', { name: title })}
+          onPress={onDoToday}
+        />
+        <Chip
+          icon="play-skip-forward-outline"
+          label={t('chores.skip')}
+          spokenLabel={t('chores.skipNamed', { name: title })}
+          onPress={onSkip}
+        />
+      </ChipRow>
+    </Row>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { DayLeaf } from '@/components/dates/day-leaf';
+import { TagList } from '@/components/tags/tag-list';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Inline, Stack } from '@/components/ui/layout';
+import { Caption, Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { SPACE } from '@/constants/theme';
+import { excerptOf, type NoteSummary } from '@/domain/records/note';
+import { useDayName } from '@/hooks/use-day-name';
+import { themedStyles } from '@/hooks/use-theme';
+
+import { NOTE_SYMBOLS, NoteIcon } from './note-icon';
+
+export function NoteCard({ note, onPress }: { note: NoteSummary; onPress(): void }): ReactElement {
+  const { t } = useTranslation();
+  const dayName = useDayName();
+  const styles = useStyles();
+  return (
+    <Card>
+      <Touchable label={null} onPress={onPress} style={styles.card}>
+        <Inline nowrap gap="md">
+          {note.kind === 'moment' ? <DayLeaf day={note.date} /> : <NoteIcon kind={note.kind} />}
+          <Inline fill spread gap="xs">
+            <View style={styles.words}>
+              <Text variant="row">{note.title}</Text>
+              <Caption>{`${t(`notes.kinds.${note.kind}`)} · ${dayName(note.date)}`}</Caption>
+            </View>
+            {note.pinned && <Badge tone="accentText" icon="pin" label={t('notes.pinned')} />}
+          </Inline>
+        </Inline>
+        <Excerpt note={note} />
+        <TagList tags={note.tags} />
+      </Touchable>
+    </Card>
+  );
+}
+
+/** A note reads as plain text, a wishlist as a list, and a moment as a quotation. */
+function Excerpt({ note }: { note: NoteSummary }): ReactElement | null {
+  const styles = useStyles();
+  const lines = excerptOf(note);
+  if (lines.length === 0) return null;
+  switch (note.kind) {
+    case 'note':
+      return (
+        <Text variant="chip" tone="secondary">
+          {lines.join('\n')}
+        </Text>
+      );
+    case 'wishlist':
+      return (
+        <Stack gap="xs">
+          {lines.map((line, index) => (
+            <Inline nowrap key={index}>
+              <Icon name="heart-outline" size={16} tone={NOTE_SYMBOLS.wishlist.tone} />
+              <Text variant="chip" style={styles.words}>
+                {line}
+              </Text>
+            </Inline>
+          ))}
+        </Stack>
+      );
+    case 'moment':
+      return (
+        <View style={styles.quotation}>
+          <Text variant="prose">{lines.join('\n')}</Text>
+        </View>
+      );
+  }
+}
+
+const useStyles = themedStyles((theme) => ({
+  card: { gap: SPACE.md, padding: SPACE.lg },
+  words: { flexShrink: 1 },
+  quotation: { paddingLeft: SPACE.md, borderLeftWidth: 3, borderLeftColor: theme.accent },
+}));

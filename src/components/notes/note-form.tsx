@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { TagsField } from '@/components/tags/tags-field';
+import { ChoiceChips } from '@/components/ui/chip';
+import { DayField, SwitchField } from '@/components/ui/form/fields';
+import { FormGroup } from '@/components/ui/form/form-group';
+import { FormScreen } from '@/components/ui/form/form-screen';
+import { type Note, NOTE_KINDS, type NoteKind } from '@/domain/records/note';
+import { useDeleteNote } from '@/hooks/use-notes';
+
+import { NOTE_SYMBOLS } from './note-icon';
+import { NotePaper } from './note-paper';
+import { useNoteForm } from './use-note-form';
+
+interface Props {
+  note?: Note;
+  /** What a new one starts as. */
+  kind?: NoteKind;
+}
+
+export function NoteForm({ note, kind: firstKind = 'note' }: Props): ReactElement {
+  const { t } = useTranslation();
+  const remove = useDeleteNote();
+  const form = useNoteForm(note, firstKind);
+  const kind = useWatch({ control: form.control, name: 'kind' });
+  return (
+    <FormScreen title={t(`notes.kinds.${kind}`)} form={form} onDelete={note && (() => remove.attempt(note))}>
+      <ChoiceChips
+        label={t('notes.kind')}
+        options={NOTE_KINDS.map((value) => ({
+          value,
+          label: t(`notes.kinds.${value}`),
+          icon: NOTE_SYMBOLS[value].name,
+        }))}
+        value={kind}
+        onChange={(value) => form.set('kind', value)}
+      />
+      <NotePaper form={form} kind={kind} autoFocus={!note} />
+      <FormGroup>
+        {kind === 'moment' && <DayField form={form} name="date" label={t('fields.date')} />}
+        <SwitchField form={form} name="pinned" label={t('notes.pin')} />
+        <TagsField form={form} name="tags" />
+      </FormGroup>
+    </FormScreen>
+  );
+}

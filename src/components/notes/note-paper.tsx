@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { FormGroup } from '@/components/ui/form/form-group';
+import { useField } from '@/components/ui/form/use-field';
+import { Input, type InputProps } from '@/components/ui/input';
+import { Caption } from '@/components/ui/text';
+import { SPACE, TYPE } from '@/constants/theme';
+import type { NoteKind } from '@/domain/records/note';
+import type { Form } from '@/hooks/use-form';
+
+import type { TypedNote } from './use-note-form';
+
+interface Props {
+  form: Form<TypedNote>;
+  kind: NoteKind;
+  autoFocus: boolean;
+}
+
+/** Title and text, at full width as on a sheet of paper. */
+export function NotePaper({ form, kind, autoFocus }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormGroup>
+      <Writing
+        form={form}
+        name="title"
+        label={t('fields.title')}
+        placeholder={t('fields.title')}
+        enterKeyHint="next"
+        keepsFocus
+        onSubmitEditing={() => form.focus('body')}
+        style={styles.title}
+      />
+      <Writing
+        multiline
+        form={form}
+        name="body"
+        label={t('notes.body')}
+        placeholder={t(`notes.prompt.${kind}`)}
+        autoFocus={autoFocus}
+        scrollEnabled={false}
+        style={styles.body}
+      />
+    </FormGroup>
+  );
+}
+
+interface WritingProps extends Omit<InputProps, 'value' | 'onChangeText'> {
+  form: Form<TypedNote>;
+  name: 'title' | 'body';
+}
+
+function Writing({ form, name, ...input }: WritingProps): ReactElement {
+  const [{ value, onChange, error }, focusTarget] = useField<TypedNote, string>({
+    form,
+    name,
+    label: input.label,
+  });
+  return (
+    <View style={styles.writing}>
+      <Input {...input} ref={focusTarget} value={value} onChangeText={onChange} />
+      {error ? (
+        <Caption role="alert" aria-live="polite" tone="negative">
+          {error}
+        </Caption>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  writing: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+  title: { fontFamily: TYPE.tile.fontFamily, fontSize: TYPE.tile.fontSize },
+  // A phone's field grows with its text unasked; `fieldSizing` makes a browser's do the same.
+  body: {
+    ...TYPE.prose,
+    minHeight: 240,
+    paddingVertical: SPACE.sm,
+    textAlignVertical: 'top',
+    ...{ fieldSizing: 'content' },
+  },
+});

@@ -1,0 +1,105 @@
+import type { ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { ChoiceField, DayField, TextField } from '@/components/ui/form/fields';
+import { FormGroup } from '@/components/ui/form/form-group';
+import { FormScreen } from '@/components/ui/form/form-screen';
+import { Notice } from '@/components/ui/notice';
+import { lacksExpense, type Repair, REPAIR_STATUSES } from '@/domain/records/repair';
+import { useForm, useRecordId } from '@/hooks/use-form';
+import { useDeleteRepair, useSaveRepair } from '@/hooks/use-repairs';
+import { useFormat, useToday } from '@/hooks/use-settings';
+import { openSheet } from '@/store/sheets.store';
+
+import { offerExpenseAfter, RepairExpenseSheet } from './repair-expense-sheet';
+
+export function RepairForm({ repair }: { repair?: Repair }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const id = useRecordId(repair?.id);
+  const save = useSaveRepair();
+  const remove = useDeleteRepair();
+  const form = useForm({
+    schema: (rules) =>
+      z.object({
+        title: rules.name,
+        location: rules.optionalName,
+        vendor: rules.optionalName,
+        cost: rules.optionalAmount,
+        status: z.enum(REPAIR_STATUSES),
+        openedOn: rules.day,
+        closedOn: rules.day,
+      }),
+    initial: {
+      title: repair?.title ?? '',
+      location: repair?.location ?? '',
+      vendor: repair?.vendor ?? '',
+      cost: format.typedMoney(repair?.cost ?? null),
+      status: repair?.status ?? 'open',
+      openedOn: repair?.openedOn ?? today,
+      closedOn: repair?.closedOn ?? today,
+    },
+    save: (values) => save.attempt({ ...values, id }).then(offerExpenseAfter),
+  });
+  const status = useWatch({ control: form.control, name: 'status' });
+  const { isDirty } = useFormState({ control: form.control });
+
+  return (
+    <FormScreen
+      title={repair ? t('repairs.edit') : t('repairs.new')}
+      form={form}
+      onDelete={repair && (() => remove.attempt(repair))}
+    >
+      <FormGroup>
+        <TextField
+          form={form}
+          name="title"
+          label={t('fields.title')}
+          placeholder={t('repairs.examples.title')}
+          autoFocus={!repair}
+        />
+        {(['location', 'vendor'] as const).map((name) => (
+          <TextField
+            key={name}
+            form={form}
+            name={name}
+            label={t(`repairs.${name}`)}
+            placeholder={t(`repairs.examples.${name}`)}
+          />
+        ))}
+        <TextField
+          form={form}
+          name="cost"
+          label={t('repairs.cost')}
+          placeholder={t('fields.optional')}
+          inputMode="decimal"
+        />
+      </FormGroup>
+      <FormGroup>
+        <ChoiceField
+          form={form}
+          name="status"
+          label={t('repairs.status')}
+          options={REPAIR_STATUSES.map((value) => ({ value, label: t(`repairs.statuses.${value}`) }))}
+        />
+        <DayField form={form} name="openedOn" label={t('repairs.openedOn')} />
+        {status === 'done' && <DayField form={form} name="closedOn" label={t('repairs.closedOn')} />}
+      </FormGroup>
+      {repair?.expenseId ? (
+        <Notice tone="positive" icon="receipt-outline" message={t('repairs.recordedNotice')} />
+      ) : null}
+      {repair && lacksExpense(repair) && !isDirty && (
+        <Button
+          variant="secondary"
+          icon="receipt-outline"
+          label={t('repairs.record')}
+          onPress={() => openSheet(<RepairExpenseSheet repair={repair} />)}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '@/components/ui/badge';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { IconDisc, type IconName } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { SIZE, SPACE, type Tone } from '@/constants/theme';
+import type { Repair, RepairStatus } from '@/domain/records/repair';
+import { useFormat } from '@/hooks/use-settings';
+
+const STATUS_SYMBOLS: Record<RepairStatus, { name: IconName; tone: Tone }> = {
+  open: { name: 'build', tone: 'secondary' },
+  in_progress: { name: 'hammer', tone: 'accentIcon' },
+  done: { name: 'checkmark-done', tone: 'positive' },
+};
+
+interface Props {
+  repair: Repair;
+  onPress(): void;
+  onMove(status: RepairStatus): void;
+}
+
+export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { title: name, status, cost, openedOn, closedOn } = repair;
+  return (
+    <View>
+      <Row
+        icon={<IconDisc {...STATUS_SYMBOLS[status]} />}
+        title={name}
+        caption={[
+          repair.location,
+          repair.vendor,
+          closedOn
+            ? t('repairs.closedOnDay', { day: format.day(closedOn) })
+            : t('repairs.since', { day: format.day(openedOn) }),
+        ]}
+        figure={cost === null ? undefined : format.money(cost)}
+        onPress={onPress}
+      >
+        {repair.expenseId !== null && (
+          <Badge tone="positive" icon="receipt-outline" label={t('repairs.recorded')} />
+        )}
+      </Row>
+      {status !== 'done' && (
+        <View style={styles.steps}>
+          <ChipRow>
+            {status === 'open' && (
+              <Chip
+                icon="play-outline"
+                label={t('repairs.start')}
+                spokenLabel={t('repairs.startNamed', { name })}
+                onPress={() => onMove('in_progress')}
+              />
+            )}
+            <Chip
+              icon="checkmark"
+              label={t('repairs.finish')}
+              spokenLabel={t('repairs.finishNamed', { name })}
+              onPress={() => onMove('done')}
+            />
+          </ChipRow>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  steps: {
+    marginTop: -SPACE.xs,
+    marginLeft: SPACE.lg + SIZE.iconSlot + SPACE.md,
+    marginRight: SPACE.lg,
+    marginBottom: SPACE.sm,
+  },
+});
