@@ -1,14 +1,42 @@
-import { and, desc, eq, gte } from 'drizzle-orm';
+import { and, desc, eq, gte, isNull, sql } from 'drizzle-orm';
 
+import type { Entry } from '@/domain/ledger/expense';
 import type { Craving } from '@/domain/savings/craving';
 
 import type { Reader } from '../database';
+import { entriesWhere } from '../ledger/entries';
+import type { Page } from '../page';
+import { expenses } from '../schema/expenses';
 import { cravings } from '../schema/savings';
+
+/** The undecided first, then the history. Thoughts do not reorder them, so no row moves under a finger. */
+export const listCravings = ({ db }: Reader, page: Page): Promise<Craving[]> =>
+  db
+    .select()
+    .from(cravings)
+    .orderBy(sql`${cravings.decidedOn} DESC NULLS FIRST`, desc(cravings.createdAt))
+    .limit(page.limit)
+    .offset(page.offset);
 
 /** The undecided cravings that have reached their threshold, the most thought about first. */
 export const listCravingsPastThreshold = ({ db }: Reader): Promise<Craving[]> =>
   db
     .select()
     .from(cravings)
-    .where(and(eq(cravings.status, 'active'), gte(cravings.thoughtCount, cravings.threshold)))
+    .where(and(isNull(cravings.decidedOn), gte(cravings.thoughtCount, cravings.threshold)))
     .orderBy(desc(cravings.thoughtCount), cravings.createdAt);
+
+export const findCraving = async ({ db }: Reader, id: string): Promise<Craving | null> =>
+  (await db.select().from(cravings).where(eq(cravings.id, id)).get()) ?? null;
+
+/** A craving with its live expense, if it has one. */
+export async function findCravingWithEntry(
+  reader: Reader,
+  id: string,
+): Promise<(Craving & { entry: Entry | null }) | null> {
+  const craving = await findCraving(reader, id);
+  if (!craving?.expenseId) return craving && { ...craving, entry: null };
+  const [entry = null] = await entriesWhere(reader, { limit: 1, offset: 0 }, eq(expenses.id, craving.expenseId));
+  return { ...craving, entry };
+}
+

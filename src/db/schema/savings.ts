@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { LIMITS } from '@/domain/limits';
-import { CRAVING_STATUSES, CRAVING_TAGS, type CravingTag } from '@/domain/savings/craving';
+import { CRAVING_STATUSES, CRAVING_TAGS, type CravingTag, MAX_THRESHOLD } from '@/domain/savings/craving';
 import { JAR_KINDS } from '@/domain/savings/jar';
 
 import { hasLength, isAmount, isBetween, isCount, isDay, isFlag, isList, isName, isOneOf } from './checks';
@@ -27,10 +27,11 @@ export const cravings = sqliteTable(
     createdAt: integer('created_at').notNull(),
   },
   (t) => [
+    index('cravings_by_decision').on(t.decidedOn, t.createdAt),
     isName(t.name),
     isAmount(t.price),
     isCount(t.thoughtCount),
-    isBetween(t.threshold, 1, 999),
+    isBetween(t.threshold, 1, MAX_THRESHOLD),
     isList(t.tags, CRAVING_TAGS.length),
     isOneOf(t.status, CRAVING_STATUSES),
     isDay(t.decidedOn),
@@ -84,7 +85,8 @@ export const jarMoves = sqliteTable(
     createdAt: integer('created_at').notNull(),
   },
   (t) => [
-    index('jar_moves_by_jar').on(t.jarId, t.date),
+    index('jar_moves_by_jar').on(t.jarId, t.date, t.createdAt, t.amount),
+    index('jar_moves_by_transfer').on(t.transferId),
     isBetween(t.amount, -LIMITS.amount, LIMITS.amount),
     isDay(t.date),
     hasLength(t.note, 1, LIMITS.memo),

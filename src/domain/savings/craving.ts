@@ -6,6 +6,7 @@ export const CRAVING_TAGS = ['over_budget', 'not_needed', 'wait_sale', 'never_tr
 export type CravingTag = (typeof CRAVING_TAGS)[number];
 
 export const CRAVING_STATUSES = ['active', 'resisted', 'bought'] as const;
+export type CravingStatus = (typeof CRAVING_STATUSES)[number];
 
 export const DEFAULT_THRESHOLD = 3;
 export const MAX_THRESHOLD = 999;
@@ -23,9 +24,15 @@ export interface Craving extends CravingDetails {
   thoughtCount: number;
   /** The thought count when a reminder last named it. */
   lastRemindedCount: number;
-  status: (typeof CRAVING_STATUSES)[number];
+  status: CravingStatus;
   decidedOn: Day | null;
   expenseId: string | null;
+}
+
+/** Counted from the nest egg's linked moves, so a withdrawal lowers neither. */
+export interface Resisted {
+  count: number;
+  amount: Money;
 }
 
 export const isPastThreshold = ({ status, thoughtCount, threshold }: Craving): boolean =>

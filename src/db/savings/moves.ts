@@ -1,0 +1,70 @@
+import { and, desc, eq, isNotNull, ne, type SQL, sql } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/sqlite-core';
+
+import { found } from '@/domain/rule-error';
+import type { Move, MoveDetails } from '@/domain/savings/jar';
+
+import type { Reader, Writer } from '../database';
+import { isLive } from '../ledger/sums';
+import type { Page } from '../page';
+import { type Removed, removeRows } from '../removal';
+import { expenses } from '../schema/expenses';
+import { cravings, jarMoves, jars } from '../schema/savings';
+import { checkBalances, findJar } from './jars';
+
+/** A jar's moves, the newest first. */
+export function listMoves({ db }: Reader, page: Page, jarId: string): Promise<Move[]> {
+  const otherHalf = alias(jarMoves, 'other_half');
+  return db
+    .select({
+      id: jarMoves.id,
+      jarId: jarMoves.jarId,
+      amount: jarMoves.amount,
+      date: jarMoves.date,
+      note: jarMoves.note,
+      correction: jarMoves.correction,
+      craving: { id: cravings.id, name: cravings.name },
+      otherJar: { kind: jars.kind, name: jars.name },
+      recorded: isNotNull(expenses.id).mapWith(Boolean),
+    })
+    .from(jarMoves)
+    .leftJoin(cravings, eq(cravings.id, jarMoves.cravingId))
+    .leftJoin(otherHalf, and(eq(otherHalf.transferId, jarMoves.transferId), ne(otherHalf.id, jarMoves.id)))
+    .leftJoin(jars, eq(jars.id, otherHalf.jarId))
+    .leftJoin(expenses, and(eq(expenses.id, jarMoves.expenseId), isLive))
+    .where(eq(jarMoves.jarId, jarId))
+    .orderBy(desc(jarMoves.date), desc(jarMoves.createdAt))
+    .limit(page.limit)
+    .offset(page.offset);
+}
+
+/** A move, with its other half if it has one. */
+const bothHalvesOf = (id: string): SQL =>
+  sql`${jarMoves.id} = ${id}
+    OR ${jarMoves.transferId} = (SELECT ${jarMoves.transferId} FROM ${jarMoves} WHERE ${jarMoves.id} = ${id})`;
+
+/** Adds a move, against another jar if one is named, or changes the move with its id and its other half. */
+export async function saveMove(writer: Writer, move: MoveDetails, otherJarId?: string): Promise<void> {
+  const { db, now, newId } = writer;
+  const { id, jarId, amount, date, note } = move;
+  const changed = await db
+    .update(jarMoves)
+    .set({ amount: sql`iif(${jarMoves.id} = ${id}, ${amount}, ${-amount})`, date, note })
+    .where(bothHalvesOf(id))
+    .returning({ id: jarMoves.id });
+
+  if (changed.length === 0) {
+    const shared = { date, note, transferId: otherJarId && id, createdAt: now };
+    const otherHalves = otherJarId ? [{ ...shared, id: newId(), jarId: otherJarId, amount: -amount }] : [];
+    await db.insert(jarMoves).values([{ ...shared, id, jarId, amount }, ...otherHalves]);
+  }
+
+  const overdrawn = amount < 0 && found(await findJar(writer, jarId)).balance < 0;
+  await checkBalances(writer, overdrawn ? 'savings.errors.overdrawn' : 'savings.errors.alreadyTaken');
+}
+
+export async function deleteMove(writer: Writer, id: string): Promise<Removed> {
+  const removed = await removeRows(writer, [jarMoves, bothHalvesOf(id)]);
+  await checkBalances(writer, 'savings.errors.alreadyTaken');
+  return removed;
+}

@@ -1,0 +1,74 @@
+import { and, count, eq } from 'drizzle-orm';
+
+import { SUGGESTION_MONTHS } from '@/domain/budgets/suggested-limit';
+import type { Money } from '@/domain/money';
+import {
+  monthSpan,
+  monthsUpTo,
+  type Period,
+  shifted,
+  type Span,
+  spanAround,
+  spanOf,
+  trendMonthsOf,
+} from '@/domain/stats/period';
+import { rankCategories, type Stats } from '@/domain/stats/stats';
+import { type DayTotal, type MonthTotal, summarise, type Summary, totalsByMonth } from '@/domain/stats/totals';
+import { addMonths, monthOf } from '@/utils/days';
+
+import type { Reader } from '../database';
+import { isLive, liveBetween, netTotal } from '../ledger/sums';
+import { sumResisted } from '../savings/resisted';
+import { categories } from '../schema/categories';
+import { expenses } from '../schema/expenses';
+
+const sumByDay = ({ db }: Reader, { from, to }: Span, categoryId?: string): Promise<DayTotal[]> =>
+  db
+    .select({ day: expenses.date, total: netTotal })
+    .from(expenses)
+    .where(and(liveBetween(from, to), categoryId ? eq(expenses.categoryId, categoryId) : undefined))
+    .groupBy(expenses.date);
+
+const sumByCategory = ({ db }: Reader, { from, to }: Span) =>
+  db
+    .select({ category: categories, total: netTotal, count: count() })
+    .from(expenses)
+    .innerJoin(categories, eq(categories.id, expenses.categoryId))
+    .where(liveBetween(from, to))
+    .groupBy(expenses.categoryId);
+
+export async function getStats(reader: Reader, period: Period): Promise<Stats> {
+  const span = spanOf(period);
+  const months = trendMonthsOf(period, reader.today);
+  const days = await sumByDay(reader, spanAround([...months, monthOf(spanOf(shifted(period, -1)).from)]));
+  return {
+    ...summarise(period, days, reader.today),
+    period,
+    trend: totalsByMonth(days, months),
+    ranking: rankCategories(await sumByCategory(reader, span)),
+    days: days.filter(({ day }) => day >= span.from && day <= span.to),
+  };
+}
+
+export interface HomeSpending extends Summary {
+  resisted: Money;
+  /** Whether the ledger has no entry at all. */
+  empty: boolean;
+}
+
+export async function getHomeSpending(reader: Reader): Promise<HomeSpending> {
+  const { db, today } = reader;
+  const month = monthOf(today);
+  const days = await sumByDay(reader, monthSpan(addMonths(month, -1), month));
+  return {
+    ...summarise({ unit: 'month', month }, days, today),
+    resisted: (await sumResisted(reader, monthSpan(month))).amount,
+    empty: days.length === 0 && !(await db.select({ day: expenses.date }).from(expenses).where(isLive).limit(1).get()),
+  };
+}
+
+/** What a category cost in each of the last full months. */
+export async function listRecentTotals(reader: Reader, categoryId: string): Promise<MonthTotal[]> {
+  const months = monthsUpTo(addMonths(monthOf(reader.today), -1), SUGGESTION_MONTHS);
+  return totalsByMonth(await sumByDay(reader, spanAround(months), categoryId), months);
+}

@@ -1,0 +1,34 @@
+import { sumOf } from '@/utils/collections';
+import { type Day, dayOfMonth, daysInMonth, monthOf } from '@/utils/days';
+
+import type { DueBill } from '../bills/bill';
+import type { Money } from '../money';
+import type { Allowance, Budget } from './budget';
+
+export type ComingBill = Pick<DueBill, 'amount' | 'categoryId'>;
+
+/** How the rest of the present month looks, for one budget or for several together. */
+export interface Outlook extends Allowance {
+  /** The unconfirmed bills in these budgets' categories. */
+  toCome: Money;
+  /** For today and each day after it, once those bills are paid. Rounded down, and never below zero. */
+  leftPerDay: Money;
+  /** Today's place in the month, from 0 to 1. */
+  elapsed: number;
+}
+
+export function outlookOf(budgets: readonly Budget[], bills: readonly ComingBill[], today: Day): Outlook {
+  const limit = sumOf(budgets, (budget) => budget.limit);
+  const spent = sumOf(budgets, (budget) => budget.spent);
+  const budgeted = new Set(budgets.map(({ category }) => category.id));
+  const toCome = sumOf(bills, ({ categoryId, amount }) => (budgeted.has(categoryId) ? amount : 0));
+  const length = daysInMonth(monthOf(today));
+  const daysLeft = length - dayOfMonth(today) + 1;
+  return {
+    limit,
+    spent,
+    toCome,
+    leftPerDay: Math.floor(Math.max(0, limit - spent - toCome) / daysLeft),
+    elapsed: dayOfMonth(today) / length,
+  };
+}
