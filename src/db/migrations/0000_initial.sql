@@ -213,6 +213,7 @@ CREATE TABLE `cravings` (
 ) STRICT;
 --> statement-breakpoint
 CREATE UNIQUE INDEX `cravings_expense_id_unique` ON `cravings` (`expense_id`);--> statement-breakpoint
+CREATE INDEX `cravings_by_decision` ON `cravings` (`decided_on`,`created_at`);--> statement-breakpoint
 CREATE TABLE `jar_moves` (
 	`id` text PRIMARY KEY NOT NULL,
 	`jar_id` text NOT NULL,
@@ -236,7 +237,8 @@ CREATE TABLE `jar_moves` (
 --> statement-breakpoint
 CREATE UNIQUE INDEX `jar_moves_craving_id_unique` ON `jar_moves` (`craving_id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `jar_moves_expense_id_unique` ON `jar_moves` (`expense_id`);--> statement-breakpoint
-CREATE INDEX `jar_moves_by_jar` ON `jar_moves` (`jar_id`,`date`);--> statement-breakpoint
+CREATE INDEX `jar_moves_by_jar` ON `jar_moves` (`jar_id`,`date`,`created_at`,`amount`);--> statement-breakpoint
+CREATE INDEX `jar_moves_by_transfer` ON `jar_moves` (`transfer_id`);--> statement-breakpoint
 CREATE TABLE `jars` (
 	`id` text PRIMARY KEY NOT NULL,
 	`kind` text NOT NULL,

@@ -36,7 +36,10 @@ export async function findCravingWithEntry(
 ): Promise<(Craving & { entry: Entry | null }) | null> {
   const craving = await findCraving(reader, id);
   if (!craving?.expenseId) return craving && { ...craving, entry: null };
-  const [entry = null] = await entriesWhere(reader, { limit: 1, offset: 0 }, eq(expenses.id, craving.expenseId));
+  const [entry = null] = await entriesWhere(
+    reader,
+    { limit: 1, offset: 0 },
+    eq(expenses.id, craving.expenseId),
+  );
   return { ...craving, entry };
 }
-

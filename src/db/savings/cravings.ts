@@ -8,9 +8,9 @@ import { searchTextOf } from '@/utils/text';
 
 import type { Writer } from '../database';
 import { type Removed, removeRows } from '../removal';
-import { cravings, jarMoves } from '../schema/savings';
 import { findCraving } from './craving-queries';
 import { checkBalances } from './jars';
+import { cravings, jarMoves } from '../schema/savings';
 
 export const cravingSearchText = ({ name }: Pick<Craving, 'name'>): string => searchTextOf(name);
 
@@ -25,7 +25,7 @@ async function settleNestEgg(writer: Writer, { id, status, price, decidedOn }: C
   } else {
     await writer.db.delete(jarMoves).where(eq(jarMoves.cravingId, id));
   }
-  await checkBalances(writer, 'cravings.errors.alreadyTaken');
+  await checkBalances(writer);
 }
 
 /** Adds the craving or changes the one with its id. A decided one can be given another day. */
@@ -89,6 +89,6 @@ export async function deleteCraving(writer: Writer, { id }: Pick<Craving, 'id' |
     [cravings, eq(cravings.id, id)],
     [jarMoves, eq(jarMoves.cravingId, id)],
   );
-  await checkBalances(writer, 'cravings.errors.alreadyTaken');
+  await checkBalances(writer);
   return removed;
 }

@@ -1,4 +1,4 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
 import { LIMITS } from '@/domain/limits';
 import type { Money } from '@/domain/money';
@@ -12,26 +12,27 @@ import { jarMoves, jars } from '../schema/savings';
 /** The sum of the selected moves. 0 when there are none. */
 export const movedTotal = sql<Money>`coalesce(sum(${jarMoves.amount}), 0)`;
 
-const jarsWhere = ({ db }: Reader, condition?: SQL): Promise<Jar[]> =>
+/** The goal jars and both funds, the oldest first. */
+export const listJars = ({ db }: Reader): Promise<Jar[]> =>
   db
     .select({ id: jars.id, kind: jars.kind, name: jars.name, goal: jars.goal, balance: movedTotal })
     .from(jars)
     .leftJoin(jarMoves, eq(jarMoves.jarId, jars.id))
-    .where(condition)
     .groupBy(jars.id)
     .orderBy(jars.createdAt, jars.id);
 
-/** The goal jars and both funds, the oldest first. */
-export const listJars = (reader: Reader): Promise<Jar[]> => jarsWhere(reader);
+const refusal = (key: MessageKey): RuleError => new RuleError(key, { field: 'amount' });
 
-export const findJar = async (reader: Reader, id: string): Promise<Jar | null> =>
-  (await jarsWhere(reader, eq(jars.id, id)))[0] ?? null;
-
-/** Ends every write to moves, and refuses it with the given words if it left a jar below zero. */
-export async function checkBalances(reader: Reader, refusal: MessageKey): Promise<void> {
-  for (const { balance } of await listJars(reader)) {
-    if (balance < 0) throw new RuleError(refusal, { field: 'amount' });
-    if (balance > LIMITS.amount) throw new RuleError('savings.errors.tooFull', { field: 'amount' });
+/**
+ * Ends every write to moves, and refuses it if it left a jar below zero. `drawnOn` is the jar that a
+ * withdrawal took from; in any other, the write took away money that had already gone out.
+ */
+export async function checkBalances(reader: Reader, drawnOn?: string): Promise<void> {
+  for (const { id, kind, balance } of await listJars(reader)) {
+    if (balance > LIMITS.amount) throw refusal('savings.errors.tooFull');
+    if (balance >= 0) continue;
+    if (id === drawnOn) throw refusal('savings.errors.overdrawn');
+    throw refusal(kind === 'nest_egg' ? 'savings.errors.leftNestEgg' : 'savings.errors.leftJar');
   }
 }
 
@@ -54,5 +55,5 @@ export async function deleteJar(writer: Writer, { id }: Pick<Jar, 'id' | 'name'>
 /** Undoes the deletion of a jar, a move or a craving. */
 export async function restoreSavings(writer: Writer, removed: Removed): Promise<void> {
   await restoreRows(writer, removed);
-  await checkBalances(writer, 'savings.errors.overdrawn');
+  await checkBalances(writer);
 }

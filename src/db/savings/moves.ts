@@ -1,16 +1,15 @@
 import { and, desc, eq, isNotNull, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { found } from '@/domain/rule-error';
 import type { Move, MoveDetails } from '@/domain/savings/jar';
 
 import type { Reader, Writer } from '../database';
 import { isLive } from '../ledger/sums';
 import type { Page } from '../page';
 import { type Removed, removeRows } from '../removal';
+import { checkBalances } from './jars';
 import { expenses } from '../schema/expenses';
 import { cravings, jarMoves, jars } from '../schema/savings';
-import { checkBalances, findJar } from './jars';
 
 /** A jar's moves, the newest first. */
 export function listMoves({ db }: Reader, page: Page, jarId: string): Promise<Move[]> {
@@ -59,12 +58,11 @@ export async function saveMove(writer: Writer, move: MoveDetails, otherJarId?: s
     await db.insert(jarMoves).values([{ ...shared, id, jarId, amount }, ...otherHalves]);
   }
 
-  const overdrawn = amount < 0 && found(await findJar(writer, jarId)).balance < 0;
-  await checkBalances(writer, overdrawn ? 'savings.errors.overdrawn' : 'savings.errors.alreadyTaken');
+  await checkBalances(writer, amount < 0 ? jarId : undefined);
 }
 
 export async function deleteMove(writer: Writer, id: string): Promise<Removed> {
   const removed = await removeRows(writer, [jarMoves, bothHalvesOf(id)]);
-  await checkBalances(writer, 'savings.errors.alreadyTaken');
+  await checkBalances(writer);
   return removed;
 }

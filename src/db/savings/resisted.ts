@@ -8,8 +8,8 @@ import { type MonthTotal, totalsByMonth } from '@/domain/stats/totals';
 import { monthOf } from '@/utils/days';
 
 import type { Reader } from '../database';
-import { jarMoves } from '../schema/savings';
 import { movedTotal } from './jars';
+import { jarMoves } from '../schema/savings';
 
 const resistedIn = (span?: Span): SQL | undefined =>
   and(

@@ -13,7 +13,13 @@ import {
   trendMonthsOf,
 } from '@/domain/stats/period';
 import { rankCategories, type Stats } from '@/domain/stats/stats';
-import { type DayTotal, type MonthTotal, summarise, type Summary, totalsByMonth } from '@/domain/stats/totals';
+import {
+  type DayTotal,
+  type MonthTotal,
+  summarise,
+  type Summary,
+  totalsByMonth,
+} from '@/domain/stats/totals';
 import { addMonths, monthOf } from '@/utils/days';
 
 import type { Reader } from '../database';
@@ -63,7 +69,9 @@ export async function getHomeSpending(reader: Reader): Promise<HomeSpending> {
   return {
     ...summarise({ unit: 'month', month }, days, today),
     resisted: (await sumResisted(reader, monthSpan(month))).amount,
-    empty: days.length === 0 && !(await db.select({ day: expenses.date }).from(expenses).where(isLive).limit(1).get()),
+    empty:
+      days.length === 0 &&
+      !(await db.select({ day: expenses.date }).from(expenses).where(isLive).limit(1).get()),
   };
 }
 

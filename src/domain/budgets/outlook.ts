@@ -2,7 +2,7 @@ import { sumOf } from '@/utils/collections';
 import { type Day, dayOfMonth, daysInMonth, monthOf } from '@/utils/days';
 
 import type { DueBill } from '../bills/bill';
-import type { Money } from '../money';
+import { divideRounded, type Money } from '../money';
 import type { Allowance, Budget } from './budget';
 
 export type ComingBill = Pick<DueBill, 'amount' | 'categoryId'>;
@@ -11,6 +11,8 @@ export type ComingBill = Pick<DueBill, 'amount' | 'categoryId'>;
 export interface Outlook extends Allowance {
   /** The unconfirmed bills in these budgets' categories. */
   toCome: Money;
+  /** Today counts as elapsed. */
+  spentPerDay: Money;
   /** For today and each day after it, once those bills are paid. Rounded down, and never below zero. */
   leftPerDay: Money;
   /** Today's place in the month, from 0 to 1. */
@@ -28,6 +30,7 @@ export function outlookOf(budgets: readonly Budget[], bills: readonly ComingBill
     limit,
     spent,
     toCome,
+    spentPerDay: divideRounded(spent, dayOfMonth(today)),
     leftPerDay: Math.floor(Math.max(0, limit - spent - toCome) / daysLeft),
     elapsed: dayOfMonth(today) / length,
   };

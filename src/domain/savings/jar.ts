@@ -40,5 +40,9 @@ export interface Move extends MoveDetails {
 /** What a jar still lacks. 0 when its goal is reached or it has none. */
 export const lackOf = ({ goal, balance }: Jar): Money => Math.max(0, (goal ?? 0) - balance);
 
-export const isRewardSpent = ({ jarId, amount, otherJar }: Move): boolean =>
+export const isRewardSpent = ({
+  jarId,
+  amount,
+  otherJar,
+}: Pick<Move, 'jarId' | 'amount' | 'otherJar'>): boolean =>
   jarId === REWARD_FUND_ID && amount < 0 && otherJar === null;

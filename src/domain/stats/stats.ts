@@ -9,12 +9,16 @@ import type { DayTotal, MonthTotal, Summary } from './totals';
 /** A day is heavy from this many times the usual day's spending. */
 const HEAVY_FACTOR = 3;
 
-export interface CategoryShare {
-  category: Category;
+/** A part of a period's spending. */
+export interface Portion {
   total: Money;
   count: number;
   /** Of the categories above zero. One that refunds took to zero or below has no share. */
   share: number;
+}
+
+interface CategoryShare extends Portion {
+  category: Category;
 }
 
 /** Everything that Stats and its report show. */
@@ -34,7 +38,13 @@ export function rankCategories(totals: readonly Omit<CategoryShare, 'share'>[]):
     .sort((a, b) => b.total - a.total || a.category.sortOrder - b.category.sortOrder);
 }
 
-export interface ShadedDay {
+export const sumPortions = (portions: readonly Portion[]): Portion => ({
+  total: sumOf(portions, ({ total }) => total),
+  count: sumOf(portions, ({ count }) => count),
+  share: sumOf(portions, ({ share }) => share),
+});
+
+interface ShadedDay {
   total: Money;
   shade: 'none' | 'light' | 'medium' | 'heavy';
 }

@@ -33,7 +33,8 @@ export const totalsByMonth = (days: readonly DayTotal[], months: readonly Month[
   months.map((month) => ({ month, total: totalIn(days, monthSpan(month)) }));
 
 // Against a total that refunds took below zero, a rise would read as a fall.
-const changeOf = (total: Money, before: Money): number | null => (before > 0 ? (total - before) / before : null);
+const changeOf = (total: Money, before: Money): number | null =>
+  before > 0 ? (total - before) / before : null;
 
 /** A period's figures. `days` must cover it and the period before. Today counts as elapsed. */
 export function summarise(period: Period, days: readonly DayTotal[], today: Day): Summary {
@@ -42,7 +43,10 @@ export function summarise(period: Period, days: readonly DayTotal[], today: Day)
   const total = totalIn(days, span);
   const running = today >= span.from && today <= span.to;
   const elapsed = daysBetween(span.from, running ? today : span.to) + 1;
-  const sameDayBefore = clampedDay(shifted({ ...period, month: monthOf(today) }, -1).month, dayOfMonth(today));
+  const sameDayBefore = clampedDay(
+    shifted({ ...period, month: monthOf(today) }, -1).month,
+    dayOfMonth(today),
+  );
 
   return {
     total,

@@ -1,3 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BudgetRow } from '@/components/budgets/budget-row';
+import { BudgetSheet } from '@/components/budgets/budget-sheet';
+import { BudgetSummary } from '@/components/budgets/budget-summary';
+import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import { useBillsToCome, useBudgets } from '@/hooks/use-budgets';
+import { openSheet } from '@/store/sheets.store';
+
 import type { Segment } from '../segment';
 
-export const budgetsSegment: Segment = { Body: () => null, add: () => undefined };
+const add = (): void => openSheet(<BudgetSheet />);
+
+function BudgetsBody(): ReactElement | null {
+  const { t } = useTranslation();
+  const budgets = useBudgets();
+  const bills = useBillsToCome();
+  if (!budgets || !bills) return null;
+  return (
+    <List
+      rows={budgets}
+      keyOf={({ category }) => category.id}
+      header={budgets.length > 0 && <BudgetSummary budgets={budgets} bills={bills} />}
+      renderRow={(budget) => <BudgetRow budget={budget} bills={bills} />}
+      empty={
+        <EmptyState
+          icon="speedometer-outline"
+          message={t('budgets.empty')}
+          action={{ label: t('budgets.addFirst'), onPress: add }}
+        />
+      }
+    />
+  );
+}
+
+export const budgetsSegment: Segment = { Body: BudgetsBody, add };

@@ -1,3 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CravingEditor } from '@/components/cravings/craving-editor';
+import { CravingRow } from '@/components/cravings/craving-row';
+import { useDecide } from '@/components/cravings/use-decide';
+import { ResistedFigures } from '@/components/savings/resisted-figures';
+import { Band } from '@/components/ui/band';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import { useAddThoughts, useCravings } from '@/hooks/use-cravings';
+import { useJars, useResisted } from '@/hooks/use-savings';
+import { openSheet } from '@/store/sheets.store';
+
 import type { Segment } from '../segment';
 
-export const cravingsSegment: Segment = { Body: () => null, add: () => undefined };
+const add = (): void => openSheet(<CravingEditor />);
+
+function CravingsBody(): ReactElement | null {
+  const { t } = useTranslation();
+  const cravings = useCravings();
+  const resisted = useResisted();
+  const jars = useJars();
+  const addThoughts = useAddThoughts();
+  const decide = useDecide();
+  if (!resisted || !jars) return null;
+  return (
+    <List
+      {...cravings}
+      keyOf={({ id }) => id}
+      groupOf={({ id, status }) => (status === 'active' ? id : null)}
+      renderBand={({ status }) => status !== 'active' && <Band title={t('cravings.history')} />}
+      renderRow={(craving) => (
+        <CravingRow craving={craving} jars={jars} onAddThoughts={addThoughts.run} onDecide={decide} />
+      )}
+      header={
+        !!cravings.rows?.length && (
+          <Card padded>
+            <ResistedFigures resisted={resisted} />
+          </Card>
+        )
+      }
+      empty={
+        <EmptyState
+          icon="heart-outline"
+          message={t('cravings.empty')}
+          action={{ label: t('cravings.addFirst'), onPress: add }}
+        />
+      }
+    />
+  );
+}
+
+export const cravingsSegment: Segment = { Body: CravingsBody, add };

@@ -1,3 +1,63 @@
+import { type ReactElement, useDeferredValue, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExpenseSheet } from '@/components/ledger/expense-sheet';
+import { CalendarCard } from '@/components/stats/calendar-card';
+import { CategoryCard } from '@/components/stats/category-card';
+import { SummaryCard } from '@/components/stats/summary-card';
+import { WasteCard } from '@/components/stock/waste-card';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import type { Period } from '@/domain/stats/period';
+import type { Stats } from '@/domain/stats/stats';
+import { useFormat, useToday } from '@/hooks/use-settings';
+import { useStats } from '@/hooks/use-stats';
+import { periodName } from '@/i18n/stats-text';
+import { openSheet } from '@/store/sheets.store';
+import { monthOf } from '@/utils/days';
+
 import type { Segment } from '../segment';
 
-export const statsSegment: Segment = { Body: () => null, add: () => undefined };
+const add = (): void => openSheet(<ExpenseSheet />);
+
+function StatsBody(): ReactElement {
+  const today = useToday();
+  const [chosen, setChosen] = useState<Period | null>(null);
+  const period = chosen ?? { unit: 'month', month: monthOf(today) };
+  const stats = useStats(period);
+  // The cards below follow the figures, so that a tap does not wait for the ring and the calendar.
+  const settled = useDeferredValue(stats);
+  return (
+    <ScrollBody>
+      {stats && <SummaryCard period={period} stats={stats} onChange={setChosen} />}
+      {settled && <Breakdown stats={settled} />}
+    </ScrollBody>
+  );
+}
+
+function Breakdown({ stats }: { stats: Stats }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { period, ranking, running } = stats;
+  const monthly = period.unit === 'month';
+  return (
+    <>
+      {ranking.length > 0 ? (
+        <CategoryCard stats={stats} />
+      ) : (
+        <Card padded>
+          <EmptyState
+            icon="pie-chart-outline"
+            message={t('stats.empty', { period: periodName(format, period) })}
+            action={running ? { label: t('stats.addFirst'), onPress: add } : undefined}
+          />
+        </Card>
+      )}
+      {monthly && ranking.length > 0 && <CalendarCard stats={stats} />}
+      {monthly && <WasteCard month={period.month} />}
+    </>
+  );
+}
+
+export const statsSegment: Segment = { Body: StatsBody, add };

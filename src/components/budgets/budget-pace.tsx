@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CardFooter } from '@/components/ui/card';
+import { Inline } from '@/components/ui/layout';
+import { StatColumns } from '@/components/ui/stat-columns';
+import { Caption, Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/theme';
+import { budgetStateOf } from '@/domain/budgets/budget';
+import type { Outlook } from '@/domain/budgets/outlook';
+import { useFormat } from '@/hooks/use-settings';
+
+import { BudgetBadge, BudgetBar } from './budget-bar';
+
+interface Props {
+  outlook: Outlook;
+  /** Until the bills to come are known, what is left per day stays blank. */
+  awaitsBills?: boolean;
+}
+
+/** The end of a card: all budgets on one bar against today's place in the month, then the daily figures. */
+export function BudgetPace({ outlook, awaitsBills }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { limit, spent, elapsed, spentPerDay, leftPerDay } = outlook;
+  // Rounded down, so that it reads 80% only once the warning shows.
+  const used = Math.floor((Math.max(0, spent) * 100) / limit) / 100;
+  const onTrack = used <= elapsed;
+  return (
+    <>
+      <View style={styles.pace}>
+        <View aria-hidden style={styles.today}>
+          <View style={{ flex: elapsed }} />
+          <Text variant="tick">{t('days.today')}</Text>
+          <View style={{ flex: 1 - elapsed }} />
+        </View>
+        <BudgetBar outlook={outlook} />
+        <Inline spread>
+          <Text variant="chipActive" style={styles.used}>
+            {t('budgets.used', { percent: format.percent(used) })}
+          </Text>
+          <BudgetBadge outlook={outlook} />
+          {budgetStateOf(outlook) === 'fine' && (
+            <Caption tone={onTrack ? 'positive' : 'secondary'}>
+              {t(onTrack ? 'budgets.onTrack' : 'budgets.fast')}
+            </Caption>
+          )}
+        </Inline>
+      </View>
+      <CardFooter>
+        <StatColumns
+          stats={[
+            { label: t('budgets.spentPerDay'), figure: format.money(spentPerDay) },
+            {
+              label: t('budgets.leftPerDay'),
+              figure: awaitsBills ? '' : format.money(leftPerDay),
+              tone: leftPerDay > 0 ? 'accentText' : 'negative',
+            },
+          ]}
+        />
+      </CardFooter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pace: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
+  today: { flexDirection: 'row', marginVertical: -SPACE.xs },
+  used: { flexShrink: 1 },
+});

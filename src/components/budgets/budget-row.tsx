@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CategoryIcon } from '@/components/categories/category-icon';
+import { Inline, Stack } from '@/components/ui/layout';
+import { Row } from '@/components/ui/row';
+import { Caption } from '@/components/ui/text';
+import type { Budget } from '@/domain/budgets/budget';
+import { type ComingBill, outlookOf } from '@/domain/budgets/outlook';
+import { useFormat, useToday } from '@/hooks/use-settings';
+import { categoryName } from '@/i18n/category-name';
+import { openSheet } from '@/store/sheets.store';
+
+import { BudgetBadge, BudgetBar } from './budget-bar';
+import { BudgetSheet } from './budget-sheet';
+
+export function BudgetRow({ budget, bills }: { budget: Budget; bills: ComingBill[] }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const outlook = outlookOf([budget], bills, useToday());
+  const { limit, spent, toCome, leftPerDay } = outlook;
+  const over = spent > limit;
+  const perDay = { amount: format.money(leftPerDay), bills: format.money(toCome) };
+  return (
+    <Row
+      title={categoryName(t, budget.category)}
+      caption={t('budgets.spentOf', { spent: format.money(spent), limit: format.money(limit) })}
+      icon={<CategoryIcon category={budget.category} />}
+      figure={t(over ? 'budgets.over' : 'budgets.left', { amount: format.money(Math.abs(limit - spent)) })}
+      figureTone={over ? 'negative' : 'text'}
+      onPress={() => openSheet(<BudgetSheet budget={budget} />)}
+    >
+      <Stack>
+        <BudgetBar thin outlook={outlook} />
+        <Inline>
+          <BudgetBadge outlook={outlook} />
+          {!over && (
+            <Caption>{t(toCome > 0 ? 'budgets.perDayAfterBills' : 'budgets.perDay', perDay)}</Caption>
+          )}
+        </Inline>
+      </Stack>
+    </Row>
+  );
+}

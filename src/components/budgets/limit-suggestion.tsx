@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Stack } from '@/components/ui/layout';
+import { StatColumns } from '@/components/ui/stat-columns';
+import { suggestedLimit } from '@/domain/budgets/suggested-limit';
+import type { Money } from '@/domain/money';
+import { useRecentTotals } from '@/hooks/use-budgets';
+import { useFormat } from '@/hooks/use-settings';
+
+interface Props {
+  categoryId: string;
+  onTake(limit: Money): void;
+}
+
+/** A limit to take in one tap, over the three months that it rests on. */
+export function LimitSuggestion({ categoryId, onTake }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const months = useRecentTotals(categoryId) ?? [];
+  const limit = suggestedLimit(
+    months.map(({ total }) => total),
+    format.decimals,
+  );
+  if (limit === null) return null;
+  return (
+    <Stack>
+      <ChipRow>
+        <Chip
+          icon="bulb-outline"
+          label={t('budgets.suggested', { amount: format.roundMoney(limit) })}
+          onPress={() => onTake(limit)}
+        />
+      </ChipRow>
+      <StatColumns
+        stats={months.map(({ month, total }) => ({
+          label: format.monthName(month, 'short'),
+          figure: format.roundMoney(total),
+          tone: 'secondary',
+        }))}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Inline, Stack } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/progress-bar';
+import { Caption } from '@/components/ui/text';
+import { type Jar, lackOf } from '@/domain/savings/jar';
+import { useFormat } from '@/hooks/use-settings';
+import { useTheme } from '@/hooks/use-theme';
+
+/** How far a jar is towards its goal, if it has one. */
+export function GoalProgress({ jar, thin }: { jar: Jar; thin?: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const theme = useTheme();
+  if (jar.goal === null) return null;
+
+  const lack = lackOf(jar);
+  // Rounded down, so that it reads 100% only when nothing is missing.
+  const share = Math.floor((jar.balance * 100) / jar.goal) / 100;
+  return (
+    <Stack gap="xs">
+      <ProgressBar thin={thin} share={share} colour={lack > 0 ? theme.accent : theme.positive} />
+      <Inline spread gap="xs">
+        <Caption>
+          {t('savings.ofGoal', { percent: format.percent(share), goal: format.money(jar.goal) })}
+        </Caption>
+        {lack > 0 ? (
+          <Caption>{t('savings.toGo', { amount: format.money(lack) })}</Caption>
+        ) : (
+          <Caption tone="positive">{t('savings.reached')}</Caption>
+        )}
+      </Inline>
+    </Stack>
+  );
+}

@@ -1,0 +1,52 @@
+import type { TFunction } from 'i18next';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CravingSheet } from '@/components/cravings/craving-sheet';
+import { IconDisc, type IconName } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import { isRewardSpent, type Jar, type Move } from '@/domain/savings/jar';
+import { useDayName } from '@/hooks/use-day-name';
+import { useFormat } from '@/hooks/use-settings';
+import { jarName } from '@/i18n/jar-name';
+import { openSheet } from '@/store/sheets.store';
+
+import { type Direction, MoveSheet } from './move-sheet';
+
+function kindOf(t: TFunction, move: Move, direction: Direction): [words: string, icon: IconName] {
+  if (move.craving) return [t('cravings.statuses.resisted'), 'shield-checkmark'];
+  if (move.correction) return [t('savings.moves.correction'), 'calculator'];
+  if (move.otherJar)
+    return [t(`savings.transfers.${direction}`, { name: jarName(t, move.otherJar) }), 'swap-horizontal'];
+  if (isRewardSpent(move)) return [t('savings.moves.treat'), 'gift'];
+  return [t(`savings.moves.${direction}`), direction === 'in' ? 'add' : 'remove'];
+}
+
+/** A tap edits the move, or opens the craving that it came from. */
+export function MoveRow({ jar, move }: { jar: Jar; move: Move }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dayName = useDayName();
+  const { amount, craving } = move;
+  const direction = amount < 0 ? 'out' : 'in';
+  const [kind, icon] = kindOf(t, move, direction);
+  const name = craving?.name ?? move.note;
+  return (
+    <Row
+      title={name ?? kind}
+      caption={[dayName(move.date), name && kind, move.recorded && t('savings.inLedger')]}
+      icon={<IconDisc name={icon} tone={direction === 'in' ? 'positive' : 'secondary'} />}
+      figure={(amount > 0 ? '+' : '') + format.money(amount)}
+      figureTone={amount > 0 ? 'positive' : 'text'}
+      onPress={() =>
+        openSheet(
+          craving ? (
+            <CravingSheet id={craving.id} />
+          ) : (
+            <MoveSheet title={kind} jar={jar} direction={direction} move={move} />
+          ),
+        )
+      }
+    />
+  );
+}

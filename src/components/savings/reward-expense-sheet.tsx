@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExpenseSheet } from '@/components/ledger/expense-sheet';
+import type { MoveDetails } from '@/domain/savings/jar';
+import { useRecordRewardExpense } from '@/hooks/use-savings';
+
+/** Offers a treat that the reward fund paid for to the ledger. */
+export function RewardExpenseSheet({
+  move: { id, amount, date, note },
+}: {
+  move: MoveDetails;
+}): ReactElement {
+  const { t } = useTranslation();
+  const record = useRecordRewardExpense();
+  return (
+    <ExpenseSheet
+      title={t('savings.offerExpense')}
+      draft={{ amount: -amount, date, note, categoryId: 'leisure' }}
+      save={(expense) => record.attempt(id, expense)}
+    />
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { MonthGrid } from '@/components/ui/calendar/month-grid';
+import { Card, CardHeader } from '@/components/ui/card';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SIZE, SPACE, wash } from '@/constants/theme';
+import { shadeDays, type Stats } from '@/domain/stats/stats';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useFormat, useToday } from '@/hooks/use-settings';
+import { themedStyles } from '@/hooks/use-theme';
+import { compactAmount } from '@/i18n/compact-amount';
+import { type Day, dayOfMonth } from '@/utils/days';
+
+/** Seven amounts share the width, so they can grow only a little with the system's text size. */
+const LARGEST_AMOUNT_SCALE = 1.2;
+
+/** The month's days, shaded by what each cost. A day opens its entries. */
+export function CalendarCard({ stats }: { stats: Stats }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const format = useFormat();
+  const today = useToday();
+  const navigator = useNavigator();
+  const shaded = shadeDays(stats.days);
+
+  const renderDay = (day: Day): ReactElement => {
+    const { total = 0, shade = 'none' } = shaded.get(day) ?? {};
+    const tone = shade === 'heavy' ? 'onAccent' : 'text';
+    return (
+      <Touchable
+        label={`${format.fullDay(day)} ${format.money(total)}`}
+        onPress={() => navigator.navigate('Entries', { day })}
+        style={[styles.day, styles[shade], day === today && styles.today]}
+      >
+        <Text variant={total === 0 ? 'chip' : 'chipActive'} tone={total === 0 ? 'secondary' : tone}>
+          {dayOfMonth(day)}
+        </Text>
+        <Text
+          variant="tick"
+          align="center"
+          tone={total < 0 ? 'positive' : tone}
+          maxFontSizeMultiplier={LARGEST_AMOUNT_SCALE}
+          style={styles.amount}
+        >
+          {total === 0 ? '\u00a0' : compactAmount(format, total)}
+        </Text>
+      </Touchable>
+    );
+  };
+
+  return (
+    <Card>
+      <CardHeader title={t('stats.byDay')} />
+      <View style={styles.grid}>
+        <MonthGrid month={stats.period.month} renderDay={renderDay} />
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  grid: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.sm },
+  day: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: 0,
+    minHeight: SIZE.header,
+    margin: 1,
+    borderRadius: RADIUS.field,
+    borderWidth: 1,
+    borderColor: theme.card,
+  },
+  none: {},
+  light: { backgroundColor: wash(theme.accent, 'badge') },
+  medium: { backgroundColor: wash(theme.accent, 'chosen') },
+  heavy: { backgroundColor: theme.accent },
+  today: { borderColor: theme.text },
+  amount: { maxWidth: '100%' },
+}));
