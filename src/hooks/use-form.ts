@@ -13,7 +13,9 @@ import type { z } from 'zod';
 
 import { type FieldRules, fieldRules } from '@/domain/field-rules';
 import { RuleError } from '@/domain/rule-error';
+import type { DecimalMark } from '@/domain/typed-number';
 import { describeError } from '@/i18n/describe-error';
+import { memoize } from '@/utils/memoize';
 
 import { useServices } from './use-app';
 import { useFormat } from './use-settings';
@@ -38,19 +40,26 @@ interface FormOptions<Typed, Values> {
   save(values: NoInfer<Values>): Promise<unknown>;
 }
 
+const rulesFor = memoize((decimal: DecimalMark, group: string, decimals: number) =>
+  fieldRules({ decimal, group }, decimals, describeError),
+);
+
+/** The field rules for the language and currency in use, to read a value while it is typed. */
+export function useFieldRules(): FieldRules {
+  const { marks, decimals } = useFormat();
+  return rulesFor(marks.decimal, marks.group, decimals);
+}
+
 export function useForm<Typed extends FieldValues, Values>({
   schema,
   initial,
   save,
 }: FormOptions<Typed, Values>): Form<Typed> {
-  const { marks, decimals } = useFormat();
+  const rules = useFieldRules();
   const saving = useRef(false);
   const form = useHookForm<Typed, unknown, Values>({
     defaultValues: initial as DefaultValues<Typed>,
-    resolver: (...input) =>
-      (zodResolver(schema(fieldRules(marks, decimals, describeError))) as Resolver<Typed, unknown, Values>)(
-        ...input,
-      ),
+    resolver: (...input) => (zodResolver(schema(rules)) as Resolver<Typed, unknown, Values>)(...input),
   });
 
   const showError = (error: unknown): false => {

@@ -51,8 +51,8 @@ export function CardFooter({ children }: { children: ReactNode }): ReactElement 
   return <View style={useStyles().footer}>{children}</View>;
 }
 
-/** Where a hairline starts: at the card's edge, under the text, or under text that follows an icon. */
-export type Inset = 'edge' | 'text' | 'icon';
+/** Where a hairline starts: at the card's edge, under the text, or under text that follows an icon or a checkbox. */
+export type Inset = 'edge' | 'text' | 'icon' | 'control';
 
 export function Divider({ inset = 'edge' }: { inset?: Inset }): ReactElement {
   const styles = useStyles();
@@ -97,5 +97,6 @@ const useStyles = themedStyles((theme) => ({
   divider: { height: StyleSheet.hairlineWidth, backgroundColor: theme.muted },
   edge: {},
   text: { marginLeft: SPACE.lg },
+  control: { marginLeft: SPACE.sm + SIZE.touch + SPACE.xs },
   icon: { marginLeft: SPACE.lg + SIZE.iconSlot + SPACE.md },
 }));

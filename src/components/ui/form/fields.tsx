@@ -15,7 +15,7 @@ import { type FieldProps, useField } from './use-field';
 
 type TextOptions = Pick<
   InputProps,
-  'placeholder' | 'inputMode' | 'autoFocus' | 'autoCapitalize' | 'onSubmitEditing'
+  'placeholder' | 'inputMode' | 'autoFocus' | 'autoCapitalize' | 'onSubmitEditing' | 'keepsFocus'
 >;
 
 /** Text, or with `inputMode="decimal"` or `"numeric"` a typed number. */
