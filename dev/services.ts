@@ -1,4 +1,5 @@
-import { deviceDatabase } from '@/device/database';
+import { LIVE_FILE } from '@/constants/files';
+import { openDatabase, openedOnce } from '@/device/sqlite';
 import type { Services } from '@/services/services';
 
 import { browserBackups } from './stand-ins/backups';
@@ -12,7 +13,7 @@ import { browserShell } from './stand-ins/shell';
 
 /** The real expo-sqlite, which runs in a browser, and stand-ins for the rest of a phone. */
 export const services: Services = {
-  database: deviceDatabase,
+  database: openedOnce(() => openDatabase(LIVE_FILE)),
   backups: browserBackups,
   reminders: browserReminders,
   files: browserFiles,

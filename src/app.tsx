@@ -18,6 +18,7 @@ import { useCatchUp } from '@/hooks/use-catch-up';
 import { useReminderPlanning } from '@/hooks/use-reminder-planning';
 import { useStartUp } from '@/hooks/use-start-up';
 import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
+import { useUpkeep } from '@/hooks/use-upkeep';
 import { Navigation } from '@/navigation/navigation';
 import { RecoveryScreen } from '@/screens/recovery';
 import type { Services } from '@/services/services';
@@ -78,5 +79,6 @@ function Cached(): ReactElement {
 function BackgroundWork(): null {
   useCatchUp();
   useReminderPlanning();
+  useUpkeep();
   return null;
 }

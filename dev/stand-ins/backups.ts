@@ -1,3 +1,72 @@
+import { DRAFT_FILE, LIVE_FILE, STAGED_FILE } from '@/constants/files';
+import { isDamage } from '@/db/damage';
+import { closingAfter, openDatabase } from '@/device/sqlite';
+import { found } from '@/domain/rule-error';
 import type { BackupStore } from '@/services/backups';
+import { backupDatabaseAsync, deleteDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
-export const browserBackups = {} as BackupStore;
+import { download } from './download';
+
+// In a browser SQLite has room for six files, journals included, and only SQLite can read or write
+// them. So the safety copies go to IndexedDB.
+const shelf = createStore('cubbybook-safety-copies', 'files');
+const isShelved = (name: string): boolean => ![LIVE_FILE, STAGED_FILE, DRAFT_FILE].includes(name);
+
+const blobOf = (bytes: Uint8Array): Blob => new Blob([bytes as Uint8Array<ArrayBuffer>]);
+
+async function read(name: string): Promise<Uint8Array> {
+  if (isShelved(name)) return found(await get<Uint8Array>(name, shelf));
+  const database = await openDatabase(name);
+  return closingAfter(database, () => database.serializeAsync());
+}
+
+async function remove(name: string): Promise<void> {
+  if (isShelved(name)) return del(name, shelf);
+  await deleteDatabaseAsync(name);
+  await deleteDatabaseAsync(`${name}-journal`);
+}
+
+async function write(name: string, bytes: Uint8Array): Promise<void> {
+  if (isShelved(name)) return set(name, bytes, shelf);
+  await remove(name);
+  // As SQLite's manual advises: these two bytes take a file out of WAL mode, which memory cannot hold.
+  const sourceDatabase = await deserializeDatabaseAsync(bytes.fill(1, 18, 20));
+  await closingAfter(sourceDatabase, async () => {
+    const destDatabase = await openDatabase(name);
+    await closingAfter(destDatabase, () => backupDatabaseAsync({ sourceDatabase, destDatabase }));
+  });
+}
+
+export const browserBackups: BackupStore = {
+  list: () => keys<string>(shelf),
+  pathOf: (name) => name,
+  open: async (name, job) =>
+    closingAfter(
+      await (isShelved(name) ? deserializeDatabaseAsync(await read(name)) : openDatabase(name)),
+      job,
+    ),
+  receive: async (file, name) => write(name, await file.bytes()),
+  async copy(from, to) {
+    try {
+      await write(to, await read(from));
+    } catch (error) {
+      // A file that SQLite cannot read cannot be set aside here, and that must not block recovery.
+      if (!(isShelved(to) && isDamage(error))) throw error;
+    }
+  },
+  async move(from, to) {
+    await write(to, await read(from));
+    await remove(from);
+  },
+  async share(name, sharedName) {
+    download(sharedName, blobOf(await read(name)));
+    await remove(name);
+  },
+  remove,
+  clearTemporaryFiles: async () => undefined,
+  async freeSpace() {
+    const { quota = 0, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+};

@@ -15,6 +15,12 @@ export async function versionOf(connection: Connection): Promise<number> {
   return Number(row?.[0]);
 }
 
+/** Whether it holds data that `migrate` would change. */
+export async function isOutdated(connection: Connection): Promise<boolean> {
+  const version = await versionOf(connection);
+  return version > 0 && version < SCHEMA_VERSION;
+}
+
 /** Brings a database up to date, one committed migration at a time, and turns foreign keys on. */
 export async function migrate(
   connection: Connection,

@@ -1,38 +1,11 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { Directory, Paths } from 'expo-file-system';
 
-import type { Connection, DatabaseService, SqlValue } from '@/services/database';
+import { LIVE_FILE } from '@/constants/files';
 
-export const DATABASE_NAME = 'cubbybook.db';
+import { openDatabase, openedOnce } from './sqlite';
 
-export function connectionTo(database: SQLiteDatabase): Connection {
-  return {
-    exec: (sql) => database.execAsync(sql),
-    async query(sql, params = []) {
-      const statement = await database.prepareAsync(sql);
-      try {
-        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-        return await result.getAllAsync();
-      } finally {
-        // After a failure, finalizing throws the same error again in vaguer words.
-        await statement.finalizeAsync().catch(() => undefined);
-      }
-    },
-  };
-}
+/** expo-sqlite is given this folder's URI, so that it and expo-file-system cannot mean different files. */
+export const databaseFolder = (): Directory => new Directory(Paths.document, 'SQLite');
 
-// Opened once and never closed: a second open can kill the handle on Android, and closing in
-// mid-query crashes iOS.
-let opening: Promise<Connection> | undefined;
-
-export const deviceDatabase: DatabaseService = {
-  open() {
-    opening ??= openDatabaseAsync(DATABASE_NAME, { useNewConnection: true }).then(
-      connectionTo,
-      (error: unknown) => {
-        opening = undefined;
-        throw error;
-      },
-    );
-    return opening;
-  },
-};
+// It keeps SQLite's rollback journal: a safety copy is a copy of the file, and would miss a write-ahead log.
+export const deviceDatabase = openedOnce(() => openDatabase(LIVE_FILE, databaseFolder().uri));

@@ -1,6 +1,20 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Notice } from '@/components/ui/notice';
+import { JobStatus } from '@/components/backup/job-status';
+import { RestorePreview } from '@/components/backup/restore-preview';
+import { RestoreSources } from '@/components/backup/restore-sources';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Stack } from '@/components/ui/layout';
+import { Caption, Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/theme';
+import { RuleError } from '@/domain/rule-error';
+import { useBack } from '@/hooks/use-back';
+import { useRebuild, useShareRawFile } from '@/hooks/use-recovery';
+import { themedStyles } from '@/hooks/use-theme';
 import { describeError } from '@/i18n/describe-error';
 import type { Services } from '@/services/services';
 
@@ -10,6 +24,49 @@ interface Props {
   retry(): void;
 }
 
-export function RecoveryScreen({ error }: Props): ReactElement {
-  return <Notice tone="negative" message={`${describeError(error)} ${String(error)}`} />;
+/** Shows when the database will not open or a screen has failed, so it has no navigator, cache or settings. */
+export function RecoveryScreen({ services, error, retry }: Props): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [sharing, share] = useShareRawFile(services);
+  const flow = useRebuild(services, retry);
+  useBack(flow.preview !== null, flow.cancel);
+
+  const explained = error instanceof RuleError;
+  return (
+    <View role="main" style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <Text role="heading" variant="sheetTitle" style={styles.title}>
+        {t('backup.recovery.title')}
+      </Text>
+      {flow.preview ? (
+        <RestorePreview flow={flow} preview={flow.preview} />
+      ) : (
+        <ScrollView contentContainerStyle={styles.content}>
+          <Card padded>
+            <Text variant="prose">{explained ? describeError(error) : t('backup.recovery.explanation')}</Text>
+            {!explained && <Caption selectable>{String(error)}</Caption>}
+            <Stack>
+              <Button icon="refresh" label={t('backup.recovery.retry')} onPress={retry} />
+              <Button
+                variant="secondary"
+                icon="share-outline"
+                label={t('backup.recovery.share')}
+                disabled={sharing.running}
+                onPress={share}
+              />
+            </Stack>
+            <JobStatus job={sharing} label={t('backup.export.working')} />
+          </Card>
+          <RestoreSources flow={flow} />
+        </ScrollView>
+      )}
+    </View>
+  );
 }
+
+const useStyles = themedStyles((theme) => ({
+  screen: { flex: 1, backgroundColor: theme.page },
+  title: { padding: SPACE.lg },
+  content: { gap: SPACE.sm, paddingHorizontal: SPACE.sm, paddingBottom: SPACE.listEnd },
+}));

@@ -9,6 +9,8 @@ export interface Connection {
 }
 
 export interface DatabaseService {
-  /** The household's database. Every call gives the same connection, which is never closed. */
+  /** The household's database. Every call gives the same connection. */
   open(): Promise<Connection>;
+  /** Only for recovery, which replaces the file. Hold the queue: closing in mid-query crashes iOS. */
+  close(): Promise<void>;
 }

@@ -1,17 +1,29 @@
+import { isDamage } from '@/db/damage';
 import { databaseOn } from '@/db/database';
 import { furnish } from '@/db/first-run';
-import { migrate } from '@/db/migrate';
+import { isOutdated, migrate } from '@/db/migrate';
 import type { Services } from '@/services/services';
 
+import { withSafetyCopy } from './backup/safety-copies';
 import { catchUp } from './catch-up';
 import type { AppContext } from './context';
 
-/** Opens the database and makes it ready for the first screen. */
-export async function startUp(services: Services): Promise<AppContext> {
+/**
+ * Opens the database and makes it ready for the first screen. A step that the app can open without,
+ * as it must on a full disk, reports its failure to `onSkipped`.
+ */
+export async function startUp(services: Services, onSkipped?: (error: unknown) => void): Promise<AppContext> {
+  const skip = (error: unknown): void => {
+    if (isDamage(error)) throw error;
+    onSkipped?.(error);
+  };
   const database = databaseOn(await services.database.open(), services);
   const app = { database, services };
-  await database.exclusive((connection) => migrate(connection));
+  await database.exclusive(async (connection) => {
+    if (await isOutdated(connection)) await withSafetyCopy(services, 'migration').catch(skip);
+    await migrate(connection);
+  });
   await database.write(furnish, services.locale().currency);
-  await catchUp(app);
+  await catchUp(app).catch(skip);
   return app;
 }

@@ -1,1 +1,44 @@
-export const fakeBackups = () => ({});
+import { LIVE_FILE } from '@/constants/files';
+
+import { bytesOf, connectionTo } from './database';
+
+/** Each file is a sql.js database, whose `filename` serves for ATTACH and VACUUM INTO. */
+export function fakeBackups(live) {
+  const Database = live.raw.constructor;
+  const files = new Map([[LIVE_FILE, live.raw]]);
+
+  const remove = (name) => {
+    files.get(name)?.close();
+    files.delete(name);
+  };
+  const write = (name, bytes) => {
+    remove(name);
+    files.set(name, new Database(bytes && new Uint8Array(bytes)));
+    live.raw = files.get(LIVE_FILE);
+    return files.get(name);
+  };
+  const fileNamed = (name) => files.get(name) ?? write(name, undefined);
+  const read = (name) => bytesOf(files.get(name));
+
+  const store = {
+    /** What went to the share sheet, as `{ name, bytes }`. */
+    shared: [],
+    list: async () => [...files.keys()],
+    pathOf: (name) => fileNamed(name).filename,
+    open: async (name, job) => job(connectionTo(fileNamed(name))),
+    receive: async (file, name) => void write(name, await file.bytes()),
+    copy: async (from, to) => void write(to, read(from)),
+    async move(from, to) {
+      write(to, read(from));
+      remove(from);
+    },
+    async share(name, sharedName) {
+      store.shared.push({ name: sharedName, bytes: read(name) });
+      remove(name);
+    },
+    remove: async (name) => remove(name),
+    clearTemporaryFiles: async () => void store.shared.splice(0),
+    freeSpace: async () => 10_000_000_000,
+  };
+  return store;
+}

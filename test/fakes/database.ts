@@ -2,13 +2,28 @@ import initSqlJs from 'sql.js';
 
 let engine;
 
-/** Real SQLite in memory, empty or made from a file's bytes. `raw` is the sql.js database. */
+/** A connection to a sql.js database, which is at hand as `raw`. */
+export function connectionTo(raw) {
+  const connection = {
+    raw,
+    exec: async (sql) => void connection.raw.exec(sql),
+    query: async (sql, params = []) => connection.raw.exec(sql, params)[0]?.values ?? [],
+  };
+  return connection;
+}
+
+/** Real SQLite in memory, empty or made from a file's bytes. */
 export async function memoryConnection(bytes?) {
   const { Database } = await (engine ??= initSqlJs());
-  const raw = new Database(bytes);
-  return {
-    raw,
-    exec: async (sql) => void raw.exec(sql),
-    query: async (sql, params = []) => raw.exec(sql, params)[0]?.values ?? [],
-  };
+  return connectionTo(new Database(bytes && Uint8Array.from(bytes)));
 }
+
+/** The file's bytes. sql.js reopens the database to get them, so its foreign keys are set again. */
+export function bytesOf(raw) {
+  const [[foreignKeys]] = raw.exec('PRAGMA foreign_keys')[0].values;
+  const bytes = raw.export();
+  raw.exec(`PRAGMA foreign_keys = ${foreignKeys}`);
+  return bytes;
+}
+
+export const fakeDatabase = (connection) => ({ open: async () => connection, close: async () => {} });

@@ -1,6 +1,6 @@
 import { fakeBackups } from './backups';
 import { fakeClock } from './clock';
-import { memoryConnection } from './database';
+import { fakeDatabase, memoryConnection } from './database';
 import { fakePhotos } from './photos';
 import { fakeReminders } from './reminders';
 
@@ -38,7 +38,7 @@ export async function fakeServices({
   const opened = connection ?? (await memoryConnection());
   const clock = fakeClock(now, timeZone);
   return {
-    database: { open: async () => opened },
+    database: fakeDatabase(opened),
     backups: fakeBackups(opened),
     reminders: fakeReminders(clock),
     files: fakeFiles(),

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { useEraseAll } from '@/hooks/use-backup';
+import { ask } from '@/store/dialog.store';
+
+import { JobStatus } from './job-status';
+
+export function EraseAllButton(): ReactElement {
+  const { t } = useTranslation();
+  const [erasing, erase] = useEraseAll();
+
+  const askAndErase = async (): Promise<void> => {
+    const agreed = await ask({
+      title: t('backup.erase.title'),
+      message: t('backup.erase.message'),
+      confirmLabel: t('backup.erase.confirm'),
+      destructive: true,
+    });
+    if (agreed) erase();
+  };
+
+  return (
+    <>
+      <Button
+        variant="danger"
+        icon="trash-outline"
+        label={t('backup.erase.action')}
+        disabled={erasing.running}
+        onPress={askAndErase}
+      />
+      <JobStatus job={erasing} label={t('backup.erase.working')} />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Card, CardFooter, CardHeader, Divided } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Inline } from '@/components/ui/layout';
+import { Caption, Text } from '@/components/ui/text';
+import { SPACE } from '@/constants/theme';
+import { MAX_BACKUP_GIGABYTES } from '@/domain/backup/backup';
+import type { RestoreFlow } from '@/hooks/use-restore';
+
+import { JobStatus } from './job-status';
+import { TaskCard } from './task-card';
+
+/** The two places that a backup comes from: a file, and the safety copies. */
+export function RestoreSources({ flow }: { flow: RestoreFlow }): ReactElement {
+  const { t } = useTranslation();
+  const { copies, checking } = flow;
+  return (
+    <>
+      <TaskCard
+        icon="folder-open"
+        title={t('backup.import.title')}
+        note={t('backup.import.limit', { limit: MAX_BACKUP_GIGABYTES })}
+        explanation={t('backup.import.explanation')}
+      >
+        <Button
+          variant="secondary"
+          icon="download-outline"
+          label={t('backup.import.action')}
+          disabled={checking.running}
+          onPress={flow.pickFile}
+        />
+        <JobStatus job={checking} label={t('backup.import.working')} />
+      </TaskCard>
+      {copies && (
+        <Card>
+          <CardHeader title={t('backup.copies.title')} />
+          {copies.length === 0 && <EmptyState icon="time-outline" message={t('backup.copies.none')} />}
+          <Divided inset="text">
+            {copies.map((copy) => (
+              <View key={copy.file} style={styles.copy}>
+                <Inline spread>
+                  <View style={styles.words}>
+                    <Text variant="row">{flow.formatMoment(copy.madeAt)}</Text>
+                    <Caption>{t(`backup.copies.reasons.${copy.reason}`)}</Caption>
+                  </View>
+                  <Button
+                    variant="plain"
+                    label={t('backup.copies.restore')}
+                    spokenLabel={t('backup.copies.restoreNamed', { moment: flow.formatMoment(copy.madeAt) })}
+                    disabled={checking.running}
+                    onPress={() => flow.pickCopy(copy)}
+                  />
+                </Inline>
+              </View>
+            ))}
+          </Divided>
+          <CardFooter>
+            <Caption>{t('backup.copies.explanation')}</Caption>
+          </CardFooter>
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  copy: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingVertical: SPACE.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+});

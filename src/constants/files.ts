@@ -1,0 +1,8 @@
+/** The household's database. */
+export const LIVE_FILE = 'cubbybook.db';
+
+/** A backup on its way in, being checked and previewed. */
+export const STAGED_FILE = 'staged.db';
+
+/** A database being written: an export, or the replacement for one that will not open. */
+export const DRAFT_FILE = 'draft.db';

@@ -1,0 +1,49 @@
+import type { Connection } from '@/services/database';
+import { type Day, LAST_DAY, utcDateOf } from '@/utils/days';
+
+// A backup is the household's database with two more tables. A safety copy, or the bare file that
+// the recovery screen shares, has neither.
+
+/** The name under which a backup is attached while it is imported. */
+export const INCOMING = 'incoming';
+
+async function hasTable(connection: Connection, schema: string, name: string): Promise<boolean> {
+  return (await connection.query(`SELECT 1 FROM ${schema}.sqlite_schema WHERE name = ?`, [name])).length > 0;
+}
+
+export async function markAsBackup(backup: Connection, now: number, today: Day): Promise<void> {
+  await backup.exec(`
+    CREATE TABLE backup_info (made_at INTEGER NOT NULL) STRICT;
+    CREATE TABLE backup_photos (name TEXT PRIMARY KEY, bytes BLOB NOT NULL) STRICT`);
+  await backup.query('INSERT INTO backup_info VALUES (?)', [now]);
+  await backup.query('UPDATE settings SET exported_on = ?', [today]);
+}
+
+export async function readMadeAt(backup: Connection): Promise<number | null> {
+  if (!(await hasTable(backup, 'main', 'backup_info'))) return null;
+  const [row] = await backup.query(
+    `SELECT made_at FROM backup_info WHERE typeof(made_at) = 'integer' AND made_at BETWEEN 0 AND ? LIMIT 1`,
+    [utcDateOf(LAST_DAY).getTime()],
+  );
+  return row ? Number(row[0]) : null;
+}
+
+/** The photos that a database's rows name. */
+export async function listNamedPhotos(connection: Connection): Promise<string[]> {
+  const rows = await connection.query('SELECT DISTINCT photo FROM main.pieces WHERE photo IS NOT NULL');
+  return rows.map(([name]) => String(name));
+}
+
+export async function addPhoto(backup: Connection, name: string, bytes: Uint8Array): Promise<void> {
+  await backup.query('INSERT INTO backup_photos VALUES (?, ?)', [name, bytes]);
+}
+
+export const hasIncomingPhotos = (connection: Connection): Promise<boolean> =>
+  hasTable(connection, INCOMING, 'backup_photos');
+
+export async function readIncomingPhoto(connection: Connection, name: string): Promise<Uint8Array | null> {
+  const [row] = await connection.query(`SELECT bytes FROM ${INCOMING}.backup_photos WHERE name = ? LIMIT 1`, [
+    name,
+  ]);
+  return ArrayBuffer.isView(row?.[0]) ? row[0] : null;
+}

@@ -1,0 +1,46 @@
+import { RuleError } from '@/domain/rule-error';
+import type { Connection, SqlValue } from '@/services/database';
+
+import { isDamage, isNotADatabase } from '../damage';
+import { APPLICATION_ID, SCHEMA_VERSION, versionOf } from '../migrate';
+
+const pragma = async (connection: Connection, name: string): Promise<SqlValue | undefined> =>
+  (await connection.query(`PRAGMA ${name}`))[0]?.[0];
+
+/** The only damage that SQLite finds in a header is that it counts more pages than the file has. */
+export function refuseHeader(error: unknown): never {
+  if (isNotADatabase(error)) throw new RuleError('backup.refusals.notBackup');
+  throw isDamage(error) ? new RuleError('backup.refusals.cutShort') : error;
+}
+
+/** Once the header is ours, anything that SQLite cannot do with the file is damage, unless the disk is full. */
+export function refuseContent(error: unknown): never {
+  if (error instanceof RuleError || /disk is full/.test(String(error))) throw error;
+  throw new RuleError('backup.refusals.damaged');
+}
+
+export async function verifyHeader(backup: Connection): Promise<void> {
+  if ((await pragma(backup, 'application_id')) !== APPLICATION_ID) {
+    throw new RuleError('backup.refusals.otherApp');
+  }
+  const version = await versionOf(backup);
+  if (version > SCHEMA_VERSION) throw new RuleError('backup.refusals.newer');
+  if (version < 1) throw new RuleError('backup.refusals.damaged');
+}
+
+/** SQLite fills a last page that was cut with zeros, and inside a photo nothing else would notice. */
+export async function verifyLength(backup: Connection, size: number): Promise<void> {
+  const whole = Number(await pragma(backup, 'page_count')) * Number(await pragma(backup, 'page_size'));
+  if (size < whole) throw new RuleError('backup.refusals.cutShort');
+}
+
+export async function verifyStructure(backup: Connection): Promise<void> {
+  // The file's own CHECKs could say anything. Those of the live tables judge its rows.
+  await backup.exec('PRAGMA trusted_schema = OFF; PRAGMA ignore_check_constraints = ON');
+  // Views, triggers and virtual tables are what has no pages.
+  const [code] = await backup.query(
+    `SELECT 1 FROM sqlite_schema WHERE type NOT IN ('table', 'index') OR NOT ifnull(rootpage, 0)`,
+  );
+  if (code) throw new RuleError('backup.refusals.altered');
+  if ((await pragma(backup, 'integrity_check(1)')) !== 'ok') throw new RuleError('backup.refusals.damaged');
+}

@@ -1,0 +1,80 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BackupPreview, OnProgress } from '@/domain/backup/backup';
+import type { SafetyCopy } from '@/domain/backup/safety-copy';
+import { resolveLocale } from '@/domain/language';
+import { type Format, formatFor } from '@/i18n/format';
+import type { Services } from '@/services/services';
+import { localTimeAt } from '@/utils/local-time';
+import { listSafetyCopies } from '@/workflows/backup/safety-copies';
+import { type BackupSource, discardStaged, stageBackup } from '@/workflows/backup/stage';
+
+import { type JobState, useJob } from './use-job';
+
+/** From choosing a backup, through its preview, to replacing the data. */
+export interface RestoreFlow {
+  /** Undefined until they are listed. */
+  copies: SafetyCopy[] | undefined;
+  preview: BackupPreview | null;
+  checking: JobState;
+  replacing: JobState;
+  pickFile(): void;
+  pickCopy(copy: SafetyCopy): void;
+  confirm(): void;
+  cancel(): void;
+  formatCount: Format['number'];
+  formatMoment(instant: number): string;
+}
+
+type Replace = (preview: BackupPreview, onProgress: OnProgress) => Promise<void>;
+
+/** It needs only the services, so it also serves when the database will not open. */
+export function useRestoreFlow(services: Services, replace: Replace): RestoreFlow {
+  const { t, i18n } = useTranslation();
+  const [copies, setCopies] = useState<SafetyCopy[]>();
+  const [preview, setPreview] = useState<BackupPreview | null>(null);
+  const [checking, startChecking] = useJob();
+  const [replacing, startReplacing] = useJob();
+
+  useEffect(() => {
+    if (preview) return () => void discardStaged(services, preview);
+    listSafetyCopies(services).then(setCopies, () => setCopies([]));
+    return undefined;
+  }, [services, preview]);
+
+  const check = (choose: () => Promise<BackupSource | null>): void =>
+    startChecking(async () => {
+      const source = await choose();
+      if (source) setPreview(await stageBackup(services, source));
+    });
+
+  const timeZone = services.clock.timeZone();
+  // No amount is shown, so any currency will do.
+  const format = formatFor(
+    { locale: resolveLocale(null, [i18n.language]).language, currency: 'USD' },
+    services.locale(),
+    localTimeAt(services.clock.now(), timeZone).day,
+  );
+
+  return {
+    copies,
+    preview,
+    checking,
+    replacing,
+    pickFile: () => check(() => services.files.pick()),
+    pickCopy: (copy) => check(async () => copy),
+    confirm: () =>
+      startReplacing(async (onProgress) => {
+        if (preview) await replace(preview, onProgress);
+        setPreview(null);
+      }),
+    // As a job, it is ignored while the data is being replaced, and it clears the last refusal.
+    cancel: () => startReplacing(async () => setPreview(null)),
+    formatCount: format.number,
+    formatMoment(instant) {
+      const { day, time } = localTimeAt(instant, timeZone);
+      return t('backup.moment', { day: format.day(day), time: format.time(time) });
+    },
+  };
+}

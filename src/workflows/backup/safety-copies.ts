@@ -1,0 +1,35 @@
+import { LIVE_FILE } from '@/constants/files';
+import {
+  type CopyReason,
+  nextCopy,
+  type SafetyCopy,
+  safetyCopiesAmong,
+  surplusCopies,
+} from '@/domain/backup/safety-copy';
+import type { Services } from '@/services/services';
+
+export const listSafetyCopies = async ({ backups }: Services): Promise<SafetyCopy[]> =>
+  safetyCopiesAmong(await backups.list());
+
+/**
+ * Copies the household's file, then makes the change. The caller holds the queue, so no transaction
+ * is open and the file is whole. A change that fails leaves no copy, and so pushes no older one out.
+ */
+export async function withSafetyCopy(
+  services: Services,
+  reason: CopyReason,
+  change?: () => Promise<void>,
+): Promise<void> {
+  const { backups, clock } = services;
+  const earlier = await listSafetyCopies(services);
+  const copy = nextCopy(earlier, reason, clock.now());
+  await backups.copy(LIVE_FILE, copy.file);
+  try {
+    await change?.();
+  } catch (error) {
+    await backups.remove(copy.file);
+    throw error;
+  }
+  // The change is committed, so nothing may fail it now. A copy that stays goes the next time.
+  await Promise.allSettled(surplusCopies([copy, ...earlier]).map(({ file }) => backups.remove(file)));
+}

@@ -1,0 +1,80 @@
+import { STAGED_FILE } from '@/constants/files';
+import { getContents } from '@/db/backup/contents';
+import { readMadeAt } from '@/db/backup/format';
+import { withLargeCache } from '@/db/backup/large-cache';
+import { refuseContent, refuseHeader, verifyHeader, verifyLength, verifyStructure } from '@/db/backup/verify';
+import { databaseOn } from '@/db/database';
+import { migrate } from '@/db/migrate';
+import { type BackupPreview, brokenRule, checkFileSize, type Contents } from '@/domain/backup/backup';
+import type { SafetyCopy } from '@/domain/backup/safety-copy';
+import { isCurrency } from '@/domain/money';
+import type { Connection } from '@/services/database';
+import type { PickedFile } from '@/services/files';
+import type { Services } from '@/services/services';
+
+import { inTurn } from './in-turn';
+
+export type BackupSource = PickedFile | SafetyCopy;
+
+/** The preview of what the staged file holds now. */
+const staged = new WeakMap<Services, BackupPreview>();
+
+async function takeIn({ backups }: Services, source: BackupSource): Promise<void> {
+  if ('file' in source) return backups.copy(source.file, STAGED_FILE);
+  checkFileSize(source.size, await backups.freeSpace());
+  return backups.receive(source, STAGED_FILE);
+}
+
+const readCurrentContents = (services: Services): Promise<Contents | null> =>
+  services.database
+    .open()
+    .then((connection) => databaseOn(connection, services).read(getContents))
+    .catch(() => null);
+
+async function examine(services: Services, backup: Connection, source: BackupSource): Promise<BackupPreview> {
+  if ('size' in source) await verifyLength(backup, source.size);
+  await withLargeCache(backup, () => verifyStructure(backup));
+  await migrate(backup);
+  const incoming = await databaseOn(backup, services).read(getContents);
+  if (!isCurrency(incoming.currency)) throw brokenRule('settings', 'currency_known');
+  const madeAt = 'madeAt' in source ? source.madeAt : await readMadeAt(backup);
+  return { madeAt, incoming, current: await readCurrentContents(services) };
+}
+
+/** A staged file that cannot be removed now goes at the next start. */
+async function unstage(services: Services): Promise<void> {
+  staged.delete(services);
+  await services.backups.remove(STAGED_FILE).catch(() => undefined);
+}
+
+/** Checks a copy of the backup and brings it up to date. The household's own data is only read. */
+export const stageBackup = (services: Services, source: BackupSource): Promise<BackupPreview> =>
+  inTurn(async () => {
+    try {
+      await takeIn(services, source).catch(refuseHeader);
+      const preview = await services.backups.open(STAGED_FILE, async (backup) => {
+        await verifyHeader(backup).catch(refuseHeader);
+        return examine(services, backup, source).catch(refuseContent);
+      });
+      staged.set(services, preview);
+      return preview;
+    } catch (error) {
+      await unstage(services);
+      throw error;
+    }
+  });
+
+/** Runs the job on the staged backup, which is then used up: done twice, it has one effect. */
+export const consumeStaged = (
+  services: Services,
+  preview: BackupPreview,
+  job?: () => Promise<void>,
+): Promise<void> =>
+  inTurn(async () => {
+    if (staged.get(services) !== preview) return;
+    await job?.();
+    await unstage(services);
+  });
+
+export const discardStaged = (services: Services, preview: BackupPreview): Promise<void> =>
+  consumeStaged(services, preview);
