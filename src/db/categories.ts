@@ -1,9 +1,97 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
-import type { Category, CategoryScope } from '@/domain/category';
+import { UNCATEGORIZED } from '@/constants/categories';
+import type { Category, CategoryDraft, CategoryScope, CategoryUse } from '@/domain/category';
+import { RuleError } from '@/domain/rule-error';
+import { builtInNames } from '@/i18n/built-in-names';
+import { categoryName } from '@/i18n/category-name';
+import { i18n } from '@/i18n/i18n';
+import { foldKey } from '@/utils/text';
 
-import type { Reader } from './database';
+import type { Reader, Writer } from './database';
+import { bills } from './schema/bills';
+import { budgets } from './schema/budgets';
 import { categories } from './schema/categories';
+import { expenses } from './schema/expenses';
+import { lines } from './schema/shopping';
+import { items } from './schema/stock';
+
+type CategoryRef = Pick<Category, 'id' | 'scope'>;
 
 export const listCategories = ({ db }: Reader, scope: CategoryScope): Promise<Category[]> =>
   db.select().from(categories).where(eq(categories.scope, scope)).orderBy(categories.sortOrder);
+
+/** Adds a category at the end of its scope, or renames it. No two of a scope ever show the same name. */
+export async function saveCategory(writer: Writer, { id, scope, name, icon }: CategoryDraft): Promise<void> {
+  const { db } = writer;
+  const isTyped = (other: string): boolean => foldKey(other) === foldKey(name);
+  const others = (await listCategories(writer, scope)).filter((other) => other.id !== id);
+  // Items without a category are shown under "Uncategorized", so that name is taken too.
+  const shown = scope === 'item' ? [...others, null] : others;
+  if (shown.some((other) => isTyped(categoryName(i18n.t, other)))) {
+    throw new RuleError('categories.nameTaken', { field: 'name' });
+  }
+
+  // A built-in that has this name in another language keeps the one that it shows now.
+  for (const other of others) {
+    if (other.name !== null || !builtInNames(other.id).some(isTyped)) continue;
+    await db
+      .update(categories)
+      .set({ name: categoryName(i18n.t, other) })
+      .where(eq(categories.id, other.id));
+  }
+
+  const taken = new Set(others.flatMap((other) => (other.name === null ? [] : foldKey(other.name))));
+  const translated =
+    name === categoryName(i18n.t, { id, name: null }) &&
+    !builtInNames(id).some((own) => taken.has(foldKey(own)));
+  const fields = { name: translated ? null : name, icon };
+  await db
+    .insert(categories)
+    .values({ ...fields, id, scope, sortOrder: (others.at(-1)?.sortOrder ?? 0) + 1 })
+    .onConflictDoUpdate({ target: categories.id, set: fields });
+}
+
+/** Puts a category at a position in its scope, counted from 0. */
+export async function moveCategory(
+  writer: Writer,
+  { id, scope }: CategoryRef,
+  position: number,
+): Promise<void> {
+  const order = (await listCategories(writer, scope))
+    .map((other) => other.id)
+    .filter((other) => other !== id);
+  order.splice(position, 0, id);
+  await writer.db.run(sql`
+    UPDATE ${categories} SET sort_order = key FROM json_each(${JSON.stringify(order)}) WHERE ${categories.id} = value`);
+}
+
+export async function getCategoryUse({ db }: Reader, { id, scope }: CategoryRef): Promise<CategoryUse> {
+  if (scope !== 'expense') {
+    const records = await db.$count(items, eq(scope === 'place' ? items.placeId : items.categoryId, id));
+    return { records, bills: 0, budget: null };
+  }
+  return {
+    records: await db.$count(expenses, eq(expenses.categoryId, id)),
+    bills: await db.$count(bills, eq(bills.categoryId, id)),
+    budget: (await db.select().from(budgets).where(eq(budgets.categoryId, id)).get())?.monthlyLimit ?? null,
+  };
+}
+
+/** Moves all that is filed under a category to its heir, or with null to none. Its budget goes with it. */
+export async function deleteCategory(
+  { db }: Writer,
+  { id, scope }: CategoryRef,
+  heirId: string | null,
+): Promise<void> {
+  if (id === UNCATEGORIZED) throw new RuleError('categories.permanent');
+  if (scope === 'place') {
+    await db.update(items).set({ placeId: heirId }).where(eq(items.placeId, id));
+  } else {
+    const categoryId = scope === 'expense' ? (heirId ?? UNCATEGORIZED) : heirId;
+    for (const table of scope === 'expense' ? [expenses, bills] : [items, lines]) {
+      await db.update(table).set({ categoryId }).where(eq(table.categoryId, id));
+    }
+  }
+  await db.delete(categories).where(and(eq(categories.id, id), eq(categories.scope, scope)));
+}

@@ -1,3 +1,5 @@
+import type { Money } from './money';
+
 /** Stock categories, expense categories and storage places are all named, ordered lists. */
 export const CATEGORY_SCOPES = ['item', 'expense', 'place'] as const;
 export type CategoryScope = (typeof CATEGORY_SCOPES)[number];
@@ -9,4 +11,17 @@ export interface Category {
   name: string | null;
   icon: string;
   sortOrder: number;
+}
+
+/** A category as its form has it, with the name that it shows. */
+export interface CategoryDraft extends Omit<Category, 'sortOrder'> {
+  name: string;
+}
+
+/** What deleting a category would move or drop. */
+export interface CategoryUse {
+  /** Items, or expenses with those in the trash. */
+  records: number;
+  bills: number;
+  budget: Money | null;
 }

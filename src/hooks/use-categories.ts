@@ -1,6 +1,16 @@
-import { listCategories } from '@/db/categories';
-import type { Category, CategoryScope } from '@/domain/category';
+import { deleteCategory, getCategoryUse, listCategories, moveCategory, saveCategory } from '@/db/categories';
+import type { Category, CategoryScope, CategoryUse } from '@/domain/category';
 
 import { useRead } from './use-read';
+import { type ActionOf, useWrite } from './use-write';
 
 export const useCategories = (scope: CategoryScope): Category[] | undefined => useRead(listCategories, scope);
+
+export const useCategoryUse = (category: Category): CategoryUse | undefined =>
+  useRead(getCategoryUse, category);
+
+export const useSaveCategory = (): ActionOf<typeof saveCategory> => useWrite(saveCategory);
+
+export const useMoveCategory = (): ActionOf<typeof moveCategory> => useWrite(moveCategory);
+
+export const useDeleteCategory = (): ActionOf<typeof deleteCategory> => useWrite(deleteCategory);

@@ -2,39 +2,42 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { SelectField } from '@/components/ui/form/fields';
-import type { FieldProps } from '@/components/ui/form/use-field';
-import type { Option } from '@/components/ui/option';
+import { Button } from '@/components/ui/button';
+import { SelectRow } from '@/components/ui/form/rows';
+import { type FieldProps, useField } from '@/components/ui/form/use-field';
 import type { CategoryScope } from '@/domain/category';
-import { useCategories } from '@/hooks/use-categories';
-import { categoryName } from '@/i18n/category-name';
+import { useSheet } from '@/hooks/use-sheet';
+import { openSheet } from '@/store/sheets.store';
 
-import { iconOf } from './category-icon';
-
-/** A scope's categories in the user's order, to choose from. */
-export function useCategoryOptions(scope: CategoryScope): Option<string>[] {
-  const { t } = useTranslation();
-  return (useCategories(scope) ?? []).map((category) => ({
-    value: category.id,
-    label: categoryName(t, category),
-    icon: iconOf(category),
-  }));
-}
+import { kindOf, useFilingOptions } from './category-options';
+import { CategorySheet } from './category-sheet';
 
 interface Props<Typed extends FieldValues> extends Omit<FieldProps<Typed, unknown>, 'label'> {
   scope: CategoryScope;
 }
 
-/** Picks a category or a place. An expense always has one; anything else may have null. */
-export function CategoryField<Typed extends FieldValues>({ scope, ...field }: Props<Typed>): ReactElement {
+/** Picks a category or a place, or makes one without leaving the form. */
+export function CategoryField<Typed extends FieldValues>({ scope, ...props }: Props<Typed>): ReactElement {
   const { t } = useTranslation();
-  const options: Option<string | null>[] = useCategoryOptions(scope);
-  const none = scope === 'place' ? t('fields.none') : categoryName(t, null);
+  const [field] = useField<Typed, string | null>({ ...props, label: t(`fields.${kindOf(scope)}`) });
+  const options = useFilingOptions(scope);
   return (
-    <SelectField
+    <SelectRow
       {...field}
-      label={t(scope === 'place' ? 'fields.place' : 'fields.category')}
-      options={scope === 'expense' ? options : [...options, { value: null, label: none, icon: iconOf(null) }]}
+      options={options}
+      footer={<NewCategoryButton scope={scope} onSaved={field.onChange} />}
     />
+  );
+}
+
+function NewCategoryButton(props: { scope: CategoryScope; onSaved(id: string): void }): ReactElement {
+  const { t } = useTranslation();
+  const { close } = useSheet();
+  const add = (): void => {
+    close();
+    openSheet(<CategorySheet {...props} />);
+  };
+  return (
+    <Button variant="secondary" icon="add" label={t(`categories.new.${kindOf(props.scope)}`)} onPress={add} />
   );
 }

@@ -50,15 +50,13 @@ export const recordChanges = (writer: Writer, changes: readonly NewChange[]): Pr
       .map((change) => ({ ...change, day: writer.today, createdAt: writer.now })),
   );
 
-/** Stores what one item holds now, and why. Returns the id of its row in the history. */
+/** Stores what one item holds now, and why. */
 export async function changeHolding(
   writer: Writer,
   item: StockItem,
   holding: Holding,
-  why: Omit<NewChange, 'id' | 'itemId' | 'amount'>,
-): Promise<string> {
-  const id = writer.newId();
+  why: Omit<NewChange, 'itemId' | 'amount'>,
+): Promise<void> {
   await storeHoldings(writer, [[item, holding]]);
-  await recordChanges(writer, [{ ...why, id, itemId: item.id, amount: holding.quantity - item.quantity }]);
-  return id;
+  await recordChanges(writer, [{ ...why, itemId: item.id, amount: holding.quantity - item.quantity }]);
 }

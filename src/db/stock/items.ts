@@ -2,7 +2,7 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { found } from '@/domain/rule-error';
 import type { Pack } from '@/domain/stock/holding';
-import { type Item, itemKey, keyColumnsOf, type Named, type StockItem } from '@/domain/stock/item';
+import { blankItem, type Item, itemKey, keyColumnsOf, type Named, type StockItem } from '@/domain/stock/item';
 import { searchTextOf } from '@/utils/text';
 
 import type { Reader, Writer } from '../database';
@@ -44,24 +44,39 @@ export async function findItemsByKey(
   return new Map(rows.map((item) => [itemKey(item), item]));
 }
 
-export const blankItem = (id: string, { name, unit }: Named): StockItem => ({
-  id,
-  name,
-  unit,
-  quantity: 0,
-  packs: [],
-  categoryId: null,
-  placeId: null,
-  minStock: null,
-  purchaseDate: null,
-  price: null,
-  priceQuantity: null,
-  usageCount: 0,
-  favourite: false,
-  tags: [],
-});
+/** The other item that has this one's name and unit. */
+export async function findNamesake(reader: Reader, item: Item): Promise<StockItem | null> {
+  const holder = (await findItemsByKey(reader, [item])).get(itemKey(item));
+  return holder && holder.id !== item.id ? holder : null;
+}
 
-/** Like `findItemsByKey`, and creates the missing ones: empty, and provisional so that Undo may remove them. */
+/** Changes an item's own fields. The user has then touched it, so no Undo of a tick removes it. */
+export async function updateItem(
+  { db }: Writer,
+  id: string,
+  changes: Partial<typeof items.$inferInsert>,
+): Promise<void> {
+  await db
+    .update(items)
+    .set({ ...changes, provisional: false })
+    .where(eq(items.id, id));
+}
+
+/** They are provisional until `updateItem` touches them. */
+export const insertItems = (writer: Writer, added: readonly Item[]): Promise<void> =>
+  insertMany(
+    writer,
+    items,
+    added.map((item) => ({
+      ...item,
+      ...keyColumnsOf(item),
+      searchText: itemSearchText(item),
+      provisional: true,
+      createdAt: writer.now,
+    })),
+  );
+
+/** Like `findItemsByKey`, and creates the missing ones, empty. */
 export async function findOrCreateItems(
   writer: Writer,
   named: readonly Named[],
@@ -74,16 +89,6 @@ export async function findOrCreateItems(
     byKey.set(itemKey(one), item);
     created.push(item);
   }
-  await insertMany(
-    writer,
-    items,
-    created.map((item) => ({
-      ...item,
-      ...keyColumnsOf(item),
-      searchText: itemSearchText(item),
-      provisional: true,
-      createdAt: writer.now,
-    })),
-  );
+  await insertItems(writer, created);
   return byKey;
 }

@@ -1,9 +1,10 @@
-import { sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNotNull, sql } from 'drizzle-orm';
 
-import { type Price, USUAL_PRICE_PURCHASES, usualPrice } from '@/domain/stock/prices';
+import { type Price, type PriceHistory, USUAL_PRICE_PURCHASES, usualPrice } from '@/domain/stock/prices';
 import { groupBy } from '@/utils/collections';
 
 import type { Reader } from '../database';
+import { stockChanges } from '../schema/stock';
 
 /** The usual price of each item that has one, by item id. The purchases named do not count toward it. */
 export async function listUsualPrices(
@@ -25,4 +26,23 @@ export async function listUsualPrices(
     return price ? [[itemId, price] as const] : [];
   });
   return Object.fromEntries(usual);
+}
+
+export async function getPriceHistory({ db }: Reader, itemId: string): Promise<PriceHistory> {
+  const { price, priceQuantity, amount, day, createdAt } = stockChanges;
+  const paid = and(eq(stockChanges.itemId, itemId), gt(amount, 0), isNotNull(price));
+  const priceColumns = { price: sql<number>`${price}`, priceQuantity: sql<number>`${priceQuantity}` };
+  return {
+    latest: await db
+      .select({ ...priceColumns, id: stockChanges.id, day })
+      .from(stockChanges)
+      .where(paid)
+      .orderBy(desc(day), desc(createdAt))
+      .limit(USUAL_PRICE_PURCHASES),
+    bought: await db
+      .select({ ...priceColumns, quantity: sql<number>`sum(${amount})` })
+      .from(stockChanges)
+      .where(paid)
+      .groupBy(price, priceQuantity),
+  };
 }

@@ -114,3 +114,12 @@ export function dateUndated(holding: Holding, pack: Pack): Holding {
 export const samePacks = (a: Holding, b: Holding): boolean =>
   a.packs.length === b.packs.length &&
   a.packs.every((pack) => pack.quantity === quantityDated(b, pack.expiryDate));
+
+export const expiredQuantity = ({ packs }: Holding, today: Day): Quantity =>
+  totalOf(packs.filter((pack) => pack.expiryDate < today));
+
+/** The packs, then the undated rest if there is any. */
+export const portionsOf = (holding: Holding): Portion[] =>
+  [...holding.packs, { quantity: quantityDated(holding, null), expiryDate: null }].filter(
+    ({ quantity }) => quantity > 0,
+  );

@@ -11,6 +11,8 @@ export type StockFilter = (typeof STOCK_FILTERS)[number];
 export const CHANGE_REASONS = ['bought', 'used', 'thrown_out', 'corrected'] as const;
 export type ChangeReason = (typeof CHANGE_REASONS)[number];
 
+export const MOST_USES = 1_000_000;
+
 /** What makes an item itself: "Milk L" and "Milk bottle" are two. */
 export interface Named {
   name: string;
@@ -48,6 +50,33 @@ export interface StockChange extends Priced {
   amount: Quantity;
   reason: ChangeReason;
 }
+
+/** What narrows the Stock list besides its filter chip. An absent id is any, and null is none. */
+export interface StockSearch {
+  text: string;
+  categoryId?: string | null;
+  placeId?: string | null;
+}
+
+export const reasonsFor = ({ amount }: StockChange): ChangeReason[] =>
+  amount > 0 ? ['bought', 'corrected'] : ['used', 'thrown_out', 'corrected'];
+
+export const blankItem = (id: string, { name, unit }: Named): StockItem => ({
+  id,
+  name,
+  unit,
+  quantity: 0,
+  packs: [],
+  categoryId: null,
+  placeId: null,
+  minStock: null,
+  purchaseDate: null,
+  price: null,
+  priceQuantity: null,
+  usageCount: 0,
+  favourite: false,
+  tags: [],
+});
 
 export const keyColumnsOf = ({ name, unit }: Named): { nameKey: string; unitKey: string } => ({
   nameKey: foldKey(name),

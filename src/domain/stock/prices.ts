@@ -1,4 +1,5 @@
 import { median } from '@/utils/collections';
+import type { Day } from '@/utils/days';
 
 import { divideRounded, type Money } from '../money';
 import { costOf, defaultPriceQuantity, type Priced } from '../price';
@@ -9,6 +10,13 @@ import type { Item } from './item';
 export interface Price {
   price: Money;
   priceQuantity: Quantity;
+}
+
+export interface PriceHistory {
+  /** The latest purchases that have a price, newest first. */
+  latest: (Price & { id: string; day: Day })[];
+  /** How much was ever bought at each price. */
+  bought: (Price & { quantity: Quantity })[];
 }
 
 /** The usual price rests on this many of the latest purchases, so it follows inflation. */
@@ -27,10 +35,9 @@ export const pricedFor = (typed: Priced & { unit: string; quantity: Quantity }):
 /** For ordering and drawing only: it is not exact. */
 export const rateOf = ({ price, priceQuantity }: Price): number => price / priceQuantity;
 
-/** The middle of the latest prices, given newest first, so one odd one does not move it. Null when too few. */
-export function usualPrice(paid: readonly Price[]): Price | null {
-  if (paid.length < FEWEST_PURCHASES) return null;
-  const latest = paid.slice(0, USUAL_PRICE_PURCHASES);
+/** The middle of the latest prices, so one odd one does not move it. Null when too few. */
+export function usualPrice(latest: readonly Price[]): Price | null {
+  if (latest.length < FEWEST_PURCHASES) return null;
   const rate = median(latest.map(rateOf));
   const usual = latest.find((price) => rateOf(price) === rate);
   return usual ? { price: usual.price, priceQuantity: usual.priceQuantity } : null;
@@ -51,9 +58,9 @@ export function isWellAbove({ price, priceQuantity }: Priced, usual: Price | nul
  */
 export function costPerUse(
   item: Priced & Pick<Item, 'quantity' | 'usageCount'>,
-  paid: readonly (Price & { quantity: Quantity })[],
+  bought: PriceHistory['bought'],
 ): { total: Money; each: Money } | null {
-  const total = costOf(paid.length > 0 ? paid : [item]);
+  const total = costOf(bought.length > 0 ? bought : [item]);
   if (total === 0 || item.usageCount < FEWEST_USES) return null;
   return { total, each: divideRounded(total, item.usageCount) };
 }

@@ -1,3 +1,20 @@
-export function ItemEditorScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ItemForm } from '@/components/stock/item-form';
+import { AbsentRecord } from '@/components/ui/absent-record';
+import type { ScreenProps } from '@/constants/routes';
+import { ONE } from '@/domain/quantity';
+import { blankItem } from '@/domain/stock/item';
+import { useRecordId } from '@/hooks/use-form';
+import { useItem } from '@/hooks/use-stock';
+
+export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const id = useRecordId(route.params?.id);
+  const item = useItem(id);
+  if (!route.params?.id)
+    return <ItemForm isNew item={{ ...blankItem(id, { name: '', unit: '' }), quantity: ONE }} />;
+  if (!item) return <AbsentRecord title={t('stock.editItem')} record={item} />;
+  return <ItemForm key={item.id} item={item} />;
 }

@@ -1,3 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CategoryFilter } from '@/components/categories/category-filter';
+import { EmptyStock } from '@/components/stock/empty-stock';
+import { StockList } from '@/components/stock/stock-list';
+import { Button, IconButton } from '@/components/ui/button';
+import { ChipRow, ChoiceChips } from '@/components/ui/chip';
+import { SearchBox } from '@/components/ui/input-box';
+import { Toolbar } from '@/components/ui/screen';
+import { STOCK_FILTERS } from '@/domain/stock/item';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useAddAllLow, useStock } from '@/hooks/use-stock';
+import { useStockView } from '@/hooks/use-stock-view';
+
 import type { Segment } from '../segment';
 
-export const stockSegment: Segment = { Body: () => null, add: () => undefined };
+function Body(): ReactElement {
+  const { t } = useTranslation();
+  const view = useStockView();
+  const { filter, search, narrow } = view;
+  const stock = useStock(filter, search);
+  const addAllLow = useAddAllLow();
+  return (
+    <>
+      <Toolbar>
+        <SearchBox label={t('stock.search')} value={search.text} onChangeText={(text) => narrow({ text })} />
+        <ChoiceChips
+          scrolls
+          label={t('stock.show')}
+          options={STOCK_FILTERS.map((value) => ({ value, label: t(`stock.filters.${value}`) }))}
+          value={filter}
+          onChange={view.setFilter}
+        />
+      </Toolbar>
+      <StockList
+        {...stock}
+        key={filter}
+        header={
+          <>
+            <ChipRow>
+              <CategoryFilter
+                scope="item"
+                value={search.categoryId}
+                onChange={(categoryId) => narrow({ categoryId })}
+              />
+              <CategoryFilter
+                scope="place"
+                value={search.placeId}
+                onChange={(placeId) => narrow({ placeId })}
+              />
+            </ChipRow>
+            {filter === 'low' && !!stock.rows?.length && (
+              <Button
+                icon="cart-outline"
+                label={t('stock.addAllLow')}
+                onPress={() => addAllLow.run(search)}
+              />
+            )}
+          </>
+        }
+        empty={<EmptyStock view={view} />}
+      />
+    </>
+  );
+}
+
+function Actions(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  return (
+    <IconButton
+      icon="pricetags-outline"
+      label={t('categories.title')}
+      onPress={() => navigator.navigate('Categories', { scope: 'item' })}
+    />
+  );
+}
+
+export const stockSegment: Segment = { Body, Actions, add: (navigator) => navigator.navigate('ItemEditor') };

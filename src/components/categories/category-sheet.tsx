@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { TextField } from '@/components/ui/form/fields';
+import { FormGroup } from '@/components/ui/form/form-group';
+import { FormSheet } from '@/components/ui/form/form-sheet';
+import { UNCATEGORIZED } from '@/constants/categories';
+import type { Category, CategoryScope } from '@/domain/category';
+import { useSaveCategory } from '@/hooks/use-categories';
+import { useForm, useRecordId } from '@/hooks/use-form';
+import { categoryName } from '@/i18n/category-name';
+import { openSheet } from '@/store/sheets.store';
+
+import { kindOf } from './category-options';
+import { DeleteCategorySheet } from './delete-category-sheet';
+import { FIRST_ICON, IconField } from './icon-field';
+
+interface Props {
+  scope: CategoryScope;
+  category?: Category;
+  onSaved?: (id: string) => void;
+}
+
+export function CategorySheet({ scope, category, onSaved }: Props): ReactElement {
+  const { t } = useTranslation();
+  const id = useRecordId(category?.id);
+  const save = useSaveCategory();
+  const form = useForm({
+    schema: (rules) => z.object({ name: rules.name, icon: z.string() }),
+    initial: category
+      ? { name: categoryName(t, category), icon: category.icon }
+      : { name: '', icon: FIRST_ICON },
+    save: (values) => save.attempt({ ...values, id, scope }).then(() => onSaved?.(id)),
+  });
+  const permanent = id === UNCATEGORIZED;
+  return (
+    <FormSheet
+      title={t(`categories.${category ? 'edit' : 'new'}.${kindOf(scope)}`)}
+      form={form}
+      onDelete={
+        category && !permanent
+          ? async () => openSheet(<DeleteCategorySheet category={category} />)
+          : undefined
+      }
+    >
+      <FormGroup>
+        <TextField
+          form={form}
+          name="name"
+          label={t('fields.name')}
+          hint={permanent ? t('categories.permanent') : undefined}
+          placeholder={t(`categories.examples.${scope}`)}
+          autoFocus={!category}
+        />
+        <IconField form={form} name="icon" />
+      </FormGroup>
+    </FormSheet>
+  );
+}

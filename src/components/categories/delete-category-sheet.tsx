@@ -1,0 +1,59 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DeleteButton } from '@/components/ui/form/delete-button';
+import { FormGroup } from '@/components/ui/form/form-group';
+import { SelectRow } from '@/components/ui/form/rows';
+import { Notice } from '@/components/ui/notice';
+import { Sheet } from '@/components/ui/overlay/sheet';
+import { Text } from '@/components/ui/text';
+import { UNCATEGORIZED } from '@/constants/categories';
+import type { Category } from '@/domain/category';
+import { useCategoryUse, useDeleteCategory } from '@/hooks/use-categories';
+import { useFormat } from '@/hooks/use-settings';
+import { useSheet } from '@/hooks/use-sheet';
+import { categoryName } from '@/i18n/category-name';
+
+import { useFilingOptions } from './category-options';
+
+/** Says what deleting a category moves and drops, and asks where to. */
+export function DeleteCategorySheet({ category }: { category: Category }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { close } = useSheet();
+  const use = useCategoryUse(category);
+  const remove = useDeleteCategory();
+  const heirs = useFilingOptions(category.scope).filter(({ value }) => value !== category.id);
+  const ofExpenses = category.scope === 'expense';
+  const [heirId, setHeirId] = useState<string | null>(ofExpenses ? UNCATEGORIZED : null);
+  if (!use) return null;
+
+  const moving = [
+    use.records > 0 &&
+      t(ofExpenses ? 'categories.delete.expenses' : 'categories.delete.items', { count: use.records }),
+    use.bills > 0 && t('categories.delete.bills', { count: use.bills }),
+  ].filter(Boolean);
+  return (
+    <Sheet
+      title={t('categories.delete.title', { name: categoryName(t, category) })}
+      footer={<DeleteButton onDelete={() => remove.attempt(category, heirId)} onDeleted={close} />}
+    >
+      <Text variant="chip" tone="secondary">
+        {moving.join('\n') || t('categories.delete.unused')}
+      </Text>
+      {moving.length > 0 && (
+        <FormGroup>
+          <SelectRow
+            label={t('categories.delete.moveTo')}
+            options={heirs}
+            value={heirId}
+            onChange={setHeirId}
+          />
+        </FormGroup>
+      )}
+      {use.budget !== null && (
+        <Notice message={t('categories.delete.budget', { amount: format.money(use.budget) })} />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconDisc, type IconName } from '@/components/ui/icon';
+import { Row } from '@/components/ui/row';
+import type { Tone } from '@/constants/theme';
+import type { ChangeReason, Item, StockChange } from '@/domain/stock/item';
+import { useDayName } from '@/hooks/use-day-name';
+import { usePriceWords } from '@/hooks/use-price-words';
+import { useFormat } from '@/hooks/use-settings';
+import { openSheet } from '@/store/sheets.store';
+
+import { ChangeSheet } from './change-sheet';
+
+const DISCS: Record<ChangeReason | 'added', { name: IconName; tone: Tone }> = {
+  added: { name: 'add', tone: 'positive' },
+  bought: { name: 'cart', tone: 'positive' },
+  used: { name: 'remove', tone: 'accentIcon' },
+  thrown_out: { name: 'trash-bin', tone: 'negative' },
+  corrected: { name: 'pencil', tone: 'secondary' },
+};
+
+export function HistoryRow({ item, change }: { item: Item; change: StockChange }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const dayName = useDayName();
+  const priceWords = usePriceWords();
+  const reason = change.id === item.id && change.reason === 'corrected' ? 'added' : change.reason;
+  const figure = (change.amount > 0 ? '+' : '−') + format.quantity(Math.abs(change.amount), item.unit);
+  const day = dayName(change.day);
+  return (
+    <Row
+      title={t(`stock.reasons.${reason}`)}
+      caption={[day, priceWords(change, item.unit)]}
+      icon={<IconDisc {...DISCS[reason]} />}
+      figure={figure}
+      onPress={() => openSheet(<ChangeSheet title={`${day} · ${figure}`} unit={item.unit} change={change} />)}
+    />
+  );
+}

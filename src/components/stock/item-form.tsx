@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { CategoryField } from '@/components/categories/category-field';
+import { TagsField } from '@/components/tags/tags-field';
+import { DayField, SwitchField, TextField } from '@/components/ui/form/fields';
+import { FormGroup } from '@/components/ui/form/form-group';
+import { FormRow } from '@/components/ui/form/form-row';
+import { FormScreen } from '@/components/ui/form/form-screen';
+import { MoreFields } from '@/components/ui/form/more-fields';
+import { Text } from '@/components/ui/text';
+import type { StockItem } from '@/domain/stock/item';
+import { useItemForm } from '@/hooks/use-item-form';
+import { useFormat } from '@/hooks/use-settings';
+
+import { PriceField } from './price-field';
+import { QuantityField } from './quantity-field';
+import { UnitField } from './unit-field';
+
+export function ItemForm({ item, isNew }: { item: StockItem; isNew?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = useItemForm(item);
+  const [unit, quantity] = useWatch({ control: form.control, name: ['unit', 'quantity'] });
+  const hasRareFields =
+    item.purchaseDate !== null || item.usageCount > 0 || item.favourite || item.tags.length > 0;
+  return (
+    <FormScreen title={t(isNew ? 'stock.newItem' : 'stock.editItem')} form={form}>
+      <FormGroup>
+        <TextField
+          form={form}
+          name="name"
+          label={t('fields.name')}
+          placeholder={t('stock.nameExample')}
+          autoFocus={isNew}
+        />
+        <QuantityField form={form} name="quantity" label={t('fields.quantity')} unit={unit} />
+        <UnitField form={form} name="unit" />
+      </FormGroup>
+      <FormGroup>
+        {item.packs.length > 1 ? (
+          <FormRow label={t('stock.fields.expiryDate')} hint={t('stock.packs.editElsewhere')}>
+            <Text tone="secondary">
+              {item.packs.map(({ expiryDate }) => format.day(expiryDate)).join(' · ')}
+            </Text>
+          </FormRow>
+        ) : (
+          <DayField
+            optional
+            form={form}
+            name="expiryDate"
+            label={t('stock.fields.expiryDate')}
+            shortcuts="ahead"
+          />
+        )}
+        <QuantityField
+          form={form}
+          name="minStock"
+          label={t('stock.fields.minStock')}
+          hint={t('stock.minimumHint')}
+          placeholder={t('fields.none')}
+          unit={unit}
+        />
+        <PriceField form={form} unit={unit} quantity={quantity} />
+      </FormGroup>
+      <FormGroup>
+        <CategoryField form={form} name="categoryId" scope="item" />
+        <CategoryField form={form} name="placeId" scope="place" />
+      </FormGroup>
+      <MoreFields
+        form={form}
+        names={['purchaseDate', 'usageCount', 'favourite', 'tags']}
+        open={hasRareFields}
+      >
+        <DayField optional form={form} name="purchaseDate" label={t('stock.fields.purchaseDate')} />
+        <TextField form={form} name="usageCount" label={t('stock.use.times')} inputMode="numeric" />
+        <SwitchField form={form} name="favourite" label={t('stock.fields.favourite')} />
+        <TagsField form={form} name="tags" />
+      </MoreFields>
+    </FormScreen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/button';
+import { DayField } from '@/components/ui/form/fields';
+import { FormGroup } from '@/components/ui/form/form-group';
+import { FormSheet } from '@/components/ui/form/form-sheet';
+import { stepFor } from '@/domain/quantity';
+import type { Portion } from '@/domain/stock/holding';
+import type { StockItem } from '@/domain/stock/item';
+import { useForm, useRecordId } from '@/hooks/use-form';
+import { useFormat } from '@/hooks/use-settings';
+import { useSheet } from '@/hooks/use-sheet';
+import { useAddPack, useEditPortion, useThrowOutPack } from '@/hooks/use-stock-quantities';
+
+import { QuantityField } from './quantity-field';
+
+/** Adds a pack, corrects one, or gives a date to some of the undated rest. */
+export function PackSheet({ item, portion }: { item: StockItem; portion?: Portion }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { close } = useSheet();
+  const add = useAddPack();
+  const edit = useEditPortion();
+  const throwOut = useThrowOutPack();
+  const changeId = useRecordId(undefined);
+  const expiryDate = portion?.expiryDate ?? null;
+  const purpose = portion ? (expiryDate ? 'edit' : 'date') : 'add';
+  const form = useForm({
+    schema: (rules) =>
+      z.object({
+        quantity: purpose === 'edit' ? rules.quantity : rules.positiveQuantity,
+        expiryDate: purpose === 'date' ? rules.day : rules.optionalDay,
+      }),
+    initial: {
+      quantity: format.quantity(portion?.quantity ?? item.priceQuantity ?? stepFor(item.unit)),
+      expiryDate,
+    },
+    save: (typed) =>
+      portion ? edit.attempt(item.id, portion, typed) : add.attempt(item.id, typed, changeId),
+  });
+  return (
+    <FormSheet title={t(`stock.packs.${purpose}`)} form={form}>
+      <FormGroup>
+        <QuantityField
+          form={form}
+          name="quantity"
+          label={t('fields.quantity')}
+          hint={t(`stock.packs.hints.${purpose}`)}
+          unit={item.unit}
+        />
+        <DayField
+          optional
+          form={form}
+          name="expiryDate"
+          label={t('stock.fields.expiryDate')}
+          shortcuts="ahead"
+        />
+      </FormGroup>
+      {expiryDate !== null && (
+        <Button
+          variant="secondary"
+          icon="trash-bin-outline"
+          label={t('stock.packs.throwOut')}
+          onPress={() => {
+            close();
+            throwOut.run(item.id, expiryDate);
+          }}
+        />
+      )}
+    </FormSheet>
+  );
+}

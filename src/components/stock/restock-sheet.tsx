@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ListedItem } from '@/domain/stock/item';
+import { clearingAmount, likelyAmounts, restockAmount } from '@/domain/stock/restock';
+import { useRecordId } from '@/hooks/use-form';
+import { useFormat } from '@/hooks/use-settings';
+import { useAddLines } from '@/hooks/use-shopping';
+
+import { QuantitySheet } from './quantity-sheet';
+
+/** Picks how much of an item goes on the shopping list. */
+export function RestockSheet({ item }: { item: ListedItem }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const addLines = useAddLines();
+  const lineId = useRecordId(undefined);
+  const { name, unit, minStock, onList } = item;
+  const clearing = clearingAmount(item);
+  const facts = [
+    t('stock.restock.atHome', { quantity: format.quantity(item.quantity, unit) }),
+    minStock !== null && t('stock.minimum', { quantity: format.quantity(minStock, unit) }),
+    onList !== null && t('stock.onList', { quantity: format.quantity(onList, unit) }),
+  ];
+  return (
+    <QuantitySheet
+      title={name}
+      unit={unit}
+      quantity={restockAmount(item)}
+      hint={facts.filter(Boolean).join(' · ')}
+      offers={likelyAmounts(item).map((value) => {
+        const quantity = format.quantity(value, unit);
+        return { value, label: value === clearing ? t('stock.restock.clears', { quantity }) : quantity };
+      })}
+      saveLabel={t('stock.addToList')}
+      onSave={(quantity) => addLines.attempt([{ name, unit, quantity, lineId }])}
+    />
+  );
+}

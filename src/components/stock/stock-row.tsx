@@ -1,0 +1,103 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { CategoryIcon } from '@/components/categories/category-icon';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/row';
+import type { Direction } from '@/components/ui/stepper';
+import { SIZE, SPACE } from '@/constants/theme';
+import type { Category } from '@/domain/category';
+import type { Quantity } from '@/domain/quantity';
+import { expiryOf, isLow, type ListedItem } from '@/domain/stock/item';
+import { useFormat } from '@/hooks/use-settings';
+import { openSheet } from '@/store/sheets.store';
+
+import { QuantityStepper } from './quantity-stepper';
+import { RestockSheet } from './restock-sheet';
+import { StockBadges, useExpiryState } from './stock-badges';
+
+interface Props {
+  item: ListedItem;
+  /** Undefined leaves out the icon, and null is no category. */
+  category: Category | null | undefined;
+  place: string | undefined;
+  onOpen(id: string): void;
+  onStep(id: string, direction: Direction): void;
+  onSet(id: string, quantity: Quantity): Promise<unknown>;
+  onThrowOut(id: string): void;
+}
+
+/** An item with its stepper. Its states, and what they call for, have a line of their own under it. */
+export function StockRow({ item, category, place, onOpen, onStep, onSet, onThrowOut }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const stateOf = useExpiryState();
+  const { id, name, unit, quantity } = item;
+  const expiryDate = expiryOf(item);
+  const state = stateOf(expiryDate);
+  const low = isLow(item);
+  const listed = item.onList !== null;
+  return (
+    <>
+      <Row
+        title={name}
+        caption={[
+          place,
+          expiryDate && t('stock.until', { date: format.day(expiryDate) }),
+          low && t('stock.minimum', { quantity: format.quantity(item.minStock, unit) }),
+        ]}
+        icon={category !== undefined && <CategoryIcon category={category} />}
+        onPress={() => onOpen(id)}
+        trailing={
+          <QuantityStepper
+            allowsZero
+            name={name}
+            unit={unit}
+            quantity={quantity}
+            onStep={(direction) => onStep(id, direction)}
+            onSet={(typed) => onSet(id, typed)}
+          />
+        }
+      />
+      {(state !== null || low || listed) && (
+        <View style={[styles.states, category !== undefined && styles.afterIcon]}>
+          <View style={styles.badges}>
+            <StockBadges item={item} />
+          </View>
+          {state === 'expired' && (
+            <Button variant="plain" label={t('stock.throwOut')} onPress={() => onThrowOut(id)} />
+          )}
+          {low && !listed && (
+            <Button
+              variant="plain"
+              label={t('stock.addToList')}
+              onPress={() => openSheet(<RestockSheet item={item} />)}
+            />
+          )}
+        </View>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  states: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    marginTop: -SPACE.sm,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.sm,
+  },
+  afterIcon: { paddingLeft: SPACE.lg + SIZE.iconSlot + SPACE.md },
+  badges: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACE.xs,
+    paddingVertical: SPACE.sm,
+  },
+});

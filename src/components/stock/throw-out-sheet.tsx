@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { expiredQuantity } from '@/domain/stock/holding';
+import type { StockItem } from '@/domain/stock/item';
+import { useRecordId } from '@/hooks/use-form';
+import { useToday } from '@/hooks/use-settings';
+import { useThrowOut } from '@/hooks/use-stock-quantities';
+
+import { QuantitySheet } from './quantity-sheet';
+
+/** Asks how much goes in the bin. It offers what has expired, or else all of it. */
+export function ThrowOutSheet({ item }: { item: StockItem }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const throwOut = useThrowOut();
+  const changeId = useRecordId(undefined);
+  return (
+    <QuantitySheet
+      title={item.name}
+      unit={item.unit}
+      quantity={expiredQuantity(item, today) || item.quantity}
+      hint={item.packs.length > 1 ? t('stock.packs.earliestFirst') : undefined}
+      saveLabel={t('stock.throwOut')}
+      onSave={(amount) => throwOut.attempt(item.id, amount, changeId)}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { Day } from '@/utils/days';
+
+import { tidyTags } from '../field-rules';
+import { LIMITS } from '../limits';
+import { RuleError } from '../rule-error';
+import { type Holding, holdingOf, type Portion, resize } from './holding';
+import { expiryOf, type Item, MOST_USES } from './item';
+
+/** An item as its form has it, with one plain expiry date. */
+export interface ItemDraft extends Item {
+  expiryDate: Day | null;
+}
+
+/**
+ * What an item holds once its form is saved. A new date covers the whole quantity, unless it
+ * replaces that of a pack that was only a part. Several packs keep their own dates.
+ */
+export function holdingAfterEdit(before: Holding, typed: Portion): Holding {
+  const resized = resize(before, typed.quantity);
+  const [pack, ...others] = before.packs;
+  if (others.length > 0 || typed.expiryDate === expiryOf(before)) return resized;
+  if (typed.expiryDate !== null && typed.quantity === 0) {
+    throw new RuleError('stock.errors.dateWithoutStock', { field: 'expiryDate' });
+  }
+  const part = pack && pack.quantity < before.quantity ? resized.packs[0] : undefined;
+  return {
+    quantity: typed.quantity,
+    packs: holdingOf({ ...typed, quantity: (part ?? typed).quantity }).packs,
+  };
+}
+
+/** Two items as one, under the spelling that was there first. Where both say something, the edited one wins. */
+export function mergedItem(edited: Item, other: Item): Item {
+  const { price, priceQuantity } = edited.price === null ? other : edited;
+  return {
+    id: edited.id,
+    name: other.name,
+    unit: other.unit,
+    quantity: edited.quantity + other.quantity,
+    categoryId: edited.categoryId ?? other.categoryId,
+    placeId: edited.placeId ?? other.placeId,
+    minStock: edited.minStock ?? other.minStock,
+    purchaseDate: edited.purchaseDate ?? other.purchaseDate,
+    price,
+    priceQuantity,
+    usageCount: Math.min(MOST_USES, edited.usageCount + other.usageCount),
+    favourite: edited.favourite || other.favourite,
+    tags: tidyTags([...other.tags, ...edited.tags]).slice(0, LIMITS.tags),
+  };
+}

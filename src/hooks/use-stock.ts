@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { getStockCounts, type StockCounts } from '@/db/stock/alerts';
+import { deleteItem, restoreItem } from '@/db/stock/delete-item';
+import { amendChange, getWaste, listHistory } from '@/db/stock/history';
+import { getListedItem, listStock } from '@/db/stock/listing';
+import { countUse, setFavourite, uncountUse } from '@/db/stock/marks';
+import { getPriceHistory } from '@/db/stock/prices';
+import { addAllLow } from '@/db/stock/restock';
+import { mergeItem, saveItem } from '@/db/stock/save-item';
+import type { ListedItem, StockChange, StockFilter, StockSearch } from '@/domain/stock/item';
+import type { PriceHistory } from '@/domain/stock/prices';
+import type { Waste } from '@/domain/stock/waste';
+import type { Month } from '@/utils/days';
+
+import { type Paged, usePagedRead, useRead } from './use-read';
+import { useListWrite } from './use-shopping';
+import { type ActionOf, useWrite } from './use-write';
+
+export const useStock = (filter: StockFilter, search: StockSearch): Paged<ListedItem> =>
+  usePagedRead(listStock, filter, search);
+
+export const useStockCounts = (): StockCounts | undefined => useRead(getStockCounts);
+
+export const useItem = (id: string): ListedItem | null | undefined => useRead(getListedItem, id);
+
+export const useItemHistory = (id: string): Paged<StockChange> => usePagedRead(listHistory, id);
+
+export const usePriceHistory = (id: string): PriceHistory | undefined => useRead(getPriceHistory, id);
+
+export const useWaste = (month: Month): Waste | undefined => useRead(getWaste, month);
+
+export const useSaveItem = (): ActionOf<typeof saveItem> => useWrite(saveItem);
+
+export const useMergeItem = (): ActionOf<typeof mergeItem> => useWrite(mergeItem);
+
+export const useSetFavourite = (): ActionOf<typeof setFavourite> => useWrite(setFavourite);
+
+export const useAmendChange = (): ActionOf<typeof amendChange> => useWrite(amendChange);
+
+export const useAddAllLow = (): ActionOf<typeof addAllLow> => useListWrite(addAllLow);
+
+export function useCountUse(): ActionOf<typeof countUse> {
+  const { t } = useTranslation();
+  return useWrite(countUse, {
+    message: ({ usageCount }) => t('stock.use.counted', { count: usageCount }),
+    undo: uncountUse,
+  });
+}
+
+export function useDeleteItem(): ActionOf<typeof deleteItem> {
+  const { t } = useTranslation();
+  return useWrite(deleteItem, {
+    message: (deleted) => deleted && t('actions.deleted', { name: deleted.item.name }),
+    undo: restoreItem,
+  });
+}

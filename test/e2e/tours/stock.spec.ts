@@ -1,0 +1,69 @@
+import { expect } from '../app';
+import { tour } from './tour';
+
+const LONG_NAME = 'Extra virgin olive oil from the small grove behind grandmother’s house in Crete.';
+
+const row = (app, name) => app.page.getByRole('button', { name: new RegExp(`^${name}(?!:)`) });
+
+tour('stock', async ({ app, look }) => {
+  await app.open('/items/stock');
+  await expect(app.button('Add first item')).toBeVisible();
+  await look('stock-empty');
+
+  await app.loadSample();
+  await expect(row(app, 'Apples')).toBeVisible();
+  await look('stock');
+
+  await app.choose('Low');
+  await expect(app.button('Add all low')).toBeVisible();
+  await look('stock-low');
+  await app.button('Add to list').last().click();
+  await look('stock-add-to-list');
+  await app.press('Close');
+
+  await app.choose('Expired');
+  await row(app, 'Milk').click();
+  await expect(app.button('Add a pack')).toBeVisible();
+  await look('item');
+  await row(app, 'Thu, Jan 7').click();
+  await look('item-pack');
+  await app.press('Close');
+  await app.press('Edit');
+  await expect(app.field('Name')).toHaveValue('Milk');
+  await look('item-editor');
+});
+
+tour('stock with long names and large figures', async ({ app, look }) => {
+  await app.open('/items/stock');
+  await app.press('Add first item');
+  await app.press('More');
+  await app.fill({
+    Name: LONG_NAME,
+    Quantity: '999999.999',
+    Unit: 'family-size bottles',
+    'Minimum stock': '1000000',
+    Price: '999999999.99',
+    'Price is for': '999999.999',
+    'Times used': '2',
+  });
+  await app.press('Purchase date: None');
+  await app.press('Yesterday');
+  await app.press('Save');
+  await expect(row(app, LONG_NAME)).toBeVisible();
+  await look('stock-long');
+
+  await row(app, LONG_NAME).click();
+  await app.button('Used').scrollIntoViewIfNeeded();
+  await look('item-long');
+});
+
+tour('categories', async ({ app, look }) => {
+  await app.open('/categories/expense');
+  await app.loadSample();
+  await look('categories');
+  await app.press('Groceries');
+  await look('category');
+  await app.press('Delete');
+  await expect(app.role('heading', 'Delete Groceries?')).toBeVisible();
+  await look('category-delete');
+});
