@@ -2,21 +2,18 @@ import type { Day } from '@/utils/days';
 
 import { isScheduled, nextDue, type Schedule, type TrackedChore } from './chore';
 
-const rhythmOf = ({ cycle, every, weekdays, monthDay }: Schedule): string =>
-  [cycle, every, monthDay, [...weekdays].sort()].join();
+const keyOf = ({ cycle, every, weekdays, monthDay, startsOn }: Schedule): string =>
+  [cycle, every, monthDay, startsOn, [...weekdays].sort()].join();
 
-/** A changed cycle counts from today, unless its start was changed too, so that no missed day is invented. */
+/** A changed cycle starts no earlier than today, so that no missed day is invented. It keeps its turns. */
 export function rescheduled<Edited extends Schedule>(
   before: Schedule | null,
   edited: Edited,
   today: Day,
 ): Edited {
-  const restarts =
-    before !== null &&
-    edited.startsOn === before.startsOn &&
-    edited.startsOn < today &&
-    rhythmOf(edited) !== rhythmOf(before);
-  return restarts ? { ...edited, startsOn: today } : edited;
+  if (before === null || edited.startsOn >= today || keyOf(edited) === keyOf(before)) return edited;
+  const nextTurn = edited.every > 1 ? nextDue({ ...edited, lastSettled: null, tasks: {} }, today) : null;
+  return { ...edited, startsOn: nextTurn ?? today };
 }
 
 /** Whether an edit takes today's open task away: the old cycle put it there, and the new one would not. */
