@@ -1,3 +1,37 @@
-export function QuickAddSheet(): null {
-  return null;
+import { type ReactElement, use, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ResistedSheet } from '@/components/cravings/resisted-sheet';
+import { LineSheet } from '@/components/shopping/line-sheet';
+import { UnsavedInput } from '@/components/ui/overlay/sheet';
+import { Segments } from '@/components/ui/segments';
+import { mayDiscard } from '@/hooks/use-leave-guard';
+
+import { ExpenseSheet } from './expense-sheet';
+
+const KINDS = ['expense', 'line', 'resisted'] as const;
+type Kind = (typeof KINDS)[number];
+
+/** Home's Add: an expense, or by the switch at the top a list line or a resisted craving. */
+export function QuickAddSheet(): ReactElement {
+  const [kind, setKind] = useState<Kind>('expense');
+  const heading = <KindSwitch value={kind} onChange={setKind} />;
+  if (kind === 'line') return <LineSheet heading={heading} />;
+  if (kind === 'resisted') return <ResistedSheet heading={heading} />;
+  return <ExpenseSheet heading={heading} />;
+}
+
+function KindSwitch({ value, onChange }: { value: Kind; onChange(kind: Kind): void }): ReactElement {
+  const { t } = useTranslation();
+  const unsaved = use(UnsavedInput);
+  return (
+    <Segments
+      label={t('ledger.quickAdd.label')}
+      options={KINDS.map((kind) => ({ value: kind, label: t(`ledger.quickAdd.${kind}`) }))}
+      value={value}
+      onChange={async (kind) => {
+        if (kind !== value && (await mayDiscard(unsaved))) onChange(kind);
+      }}
+    />
+  );
 }

@@ -1,8 +1,9 @@
-import { and, inArray, isNull, sql } from 'drizzle-orm';
+import { and, isNull } from 'drizzle-orm';
 
 import { type DueBill, instanceId, type InstanceKey, type Payment } from '@/domain/bills/bill';
 import { RuleError } from '@/domain/rule-error';
 
+import { among } from '../among';
 import type { Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { dropEarlyInstances, isAmong, isPending } from './instances';
@@ -15,7 +16,7 @@ type Confirmed = (InstanceKey & { expenseId: string })[];
 /** Clears the pending rows of these bills, and tells which may be settled: not one that already is. */
 async function makeRoomFor({ db }: Writer, dues: readonly DueBill[]): Promise<(due: DueBill) => boolean> {
   const ids = [...new Set(dues.map((due) => due.billId))];
-  if ((await db.$count(bills, inArray(bills.id, ids))) < ids.length) throw new RuleError('errors.gone');
+  if ((await db.$count(bills, among(bills.id, ids))) < ids.length) throw new RuleError('errors.gone');
 
   await db.delete(billInstances).where(and(isAmong(dues), isPending));
   const settled = new Set((await db.select().from(billInstances).where(isAmong(dues))).map(instanceId));
@@ -66,7 +67,7 @@ export async function reopenBills(writer: Writer, keys: readonly InstanceKey[]):
 }
 
 export async function undoConfirm(writer: Writer, confirmed: Confirmed): Promise<void> {
-  const ids = JSON.stringify(confirmed.map(({ expenseId }) => expenseId));
-  await writer.db.delete(expenses).where(sql`${expenses.id} IN (SELECT value FROM json_each(${ids}))`);
+  const ids = confirmed.map(({ expenseId }) => expenseId);
+  await writer.db.delete(expenses).where(among(expenses.id, ids));
   await reopenBills(writer, confirmed);
 }

@@ -1,14 +1,14 @@
 import { sumOf } from '@/utils/collections';
 import { type Day, monthOf } from '@/utils/days';
 
-import { signedAmountOf } from '../ledger/expense';
 import { divideRounded, type Money } from '../money';
 import { type Bill, type BillInstance, type DueBill, instanceId, type TrackedBill } from './bill';
+import { amountPaidFor } from './instance';
 import { byDueDate, nextDue } from './schedule';
 
 export type OverviewRow = { key: string } & (
-  | { group: 'waiting' | 'upcoming'; due: DueBill }
-  | { group: 'settled'; instance: BillInstance }
+  | { group: 'upcoming'; due: DueBill }
+  | { group: 'waiting' | 'settled'; instance: BillInstance }
   | { group: 'paused'; bill: Bill }
 );
 
@@ -23,9 +23,7 @@ export interface BillsOverview {
   perMonth: Money;
 }
 
-/** Null unless the instance has a live expense. */
-export const amountPaidFor = ({ expense }: BillInstance): Money | null =>
-  expense?.deletedOn === null ? signedAmountOf(expense) : null;
+const pending = (due: DueBill): BillInstance => ({ ...due, status: 'pending', expense: null });
 
 export function overviewOf(
   bills: TrackedBill[],
@@ -39,7 +37,7 @@ export function overviewOf(
   const perYear = sumOf(active, (bill) => bill.amount * (12 / bill.intervalMonths));
   return {
     rows: [
-      ...waiting.map((due) => ({ key: instanceId(due), group: 'waiting' as const, due })),
+      ...waiting.map((due) => ({ key: instanceId(due), group: 'waiting' as const, instance: pending(due) })),
       ...upcoming.map((due) => ({ key: instanceId(due), group: 'upcoming' as const, due })),
       ...settled.map((instance) => ({ key: instanceId(instance), group: 'settled' as const, instance })),
       ...bills.flatMap((bill) => (bill.active ? [] : { key: bill.id, group: 'paused' as const, bill })),

@@ -20,3 +20,9 @@ export function entryFilterOf({ day = '', month = '', year = '', categoryId }: A
   if (isDay(`${year}-01-01`)) return { span: 'year', from: `${year}-01-01`, to: `${year}-12-31`, categoryId };
   return { ...ALL_ENTRIES, categoryId };
 }
+
+/** The date for an entry added to this list: today, or the nearest day that the list shows. */
+export function dayWithin({ from, to }: EntryFilter, today: Day): Day {
+  if (today < from) return from;
+  return today > to ? to : today;
+}

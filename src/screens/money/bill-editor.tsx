@@ -1,3 +1,19 @@
-export function BillEditorScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BillForm } from '@/components/bills/bill-form';
+import { AbsentRecord } from '@/components/ui/absent-record';
+import type { ScreenProps } from '@/constants/routes';
+import { useBill } from '@/hooks/use-bills';
+import { useCategories } from '@/hooks/use-categories';
+
+export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>): ReactElement {
+  const { t } = useTranslation();
+  const id = route.params?.id;
+  const bill = useBill(id);
+  const categories = useCategories('expense');
+  const title = t(id ? 'bills.edit' : 'bills.new');
+  if (bill === undefined || !categories) return <AbsentRecord title={title} record={undefined} />;
+  if (id && !bill) return <AbsentRecord title={title} record={null} />;
+  return <BillForm key={bill?.id} title={title} saved={bill} categories={categories} />;
 }

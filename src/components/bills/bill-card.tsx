@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card, CardFooter } from '@/components/ui/card';
+import { HeroFigure } from '@/components/ui/figure';
+import { Inline, Stack } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import type { TrackedBill } from '@/domain/bills/bill';
+import { nextDue } from '@/domain/bills/schedule';
+import type { Category } from '@/domain/category';
+import { usePauseBill, useResumeBill } from '@/hooks/use-bills';
+import { useFormat, useToday } from '@/hooks/use-settings';
+import { categoryName } from '@/i18n/category-name';
+
+import { iconOf } from '@/components/categories/category-icon';
+import { type BillActions, BillButton } from './bill-actions';
+
+interface Props {
+  bill: TrackedBill;
+  category: Category | undefined;
+  actions: BillActions;
+}
+
+/** A bill's template, and when it is next due. */
+export function BillCard({ bill, category, actions }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const next = nextDue(bill, useToday());
+  const pause = usePauseBill(bill.name);
+  const resume = useResumeBill(bill.name);
+  return (
+    <Card>
+      <Stack padded>
+        <HeroFigure label={t('bills.fields.amount')}>{format.money(bill.amount)}</HeroFigure>
+        <Inline>
+          <Badge icon="repeat" label={t(`bills.intervals.${bill.intervalMonths}`)} />
+          <Badge icon={iconOf(category)} label={categoryName(t, category)} />
+        </Inline>
+      </Stack>
+      {bill.active ? (
+        <CardFooter>
+          <Text variant="row">{t('bills.nextDue', { date: format.dayWithWeekday(next.dueDate) })}</Text>
+          <Inline>
+            <Button grow variant="secondary" label={t('bills.actions.pause')} onPress={() => pause.run(bill.id)} />
+            <BillButton grow variant="secondary" action="skip" due={next} onPress={actions.skip} />
+            <BillButton grow action="payNow" due={next} onPress={actions.pay} />
+          </Inline>
+        </CardFooter>
+      ) : (
+        <CardFooter>
+          <Text variant="row">{t('bills.whilePaused')}</Text>
+          <Button label={t('bills.actions.resume')} onPress={() => resume.run(bill.id)} />
+        </CardFooter>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExpenseDetailSheet } from '@/components/ledger/expense-detail-sheet';
+import { Band } from '@/components/ui/band';
+import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import type { BillInstance, TrackedBill } from '@/domain/bills/bill';
+import { averagePayment } from '@/domain/bills/instance';
+import type { Category } from '@/domain/category';
+import { useBillHistory } from '@/hooks/use-bills';
+import { useCategories } from '@/hooks/use-categories';
+import { useFormat } from '@/hooks/use-settings';
+import { openSheet } from '@/store/sheets.store';
+
+import { useBillActions } from './bill-actions';
+import { BillCard } from './bill-card';
+import { InstanceRow } from './instance-row';
+
+/** A bill over its past amounts. */
+export function BillDetail({ bill }: { bill: TrackedBill }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const categories = useCategories('expense');
+  const { rows, loadMore } = useBillHistory(bill.id);
+  const actions = useBillActions();
+  const usual = averagePayment(rows ?? []);
+
+  const categoryOf = (categoryId: string): Category | undefined => categories?.find(({ id }) => id === categoryId);
+
+  const opener = ({ expense }: BillInstance): (() => void) | undefined => {
+    const category = expense && categoryOf(expense.categoryId);
+    if (!category || expense.deletedOn) return undefined;
+    return () => openSheet(<ExpenseDetailSheet entry={{ ...expense, category }} />);
+  };
+
+  return (
+    <List
+      rows={categories && rows}
+      loadMore={loadMore}
+      keyOf={(instance) => instance.month}
+      header={<BillCard bill={bill} category={categoryOf(bill.categoryId)} actions={actions} />}
+      renderBand={() => (
+        <Band
+          title={t('bills.history')}
+          note={usual ? t('bills.average', { payments: usual.count, amount: format.money(usual.average) }) : undefined}
+        />
+      )}
+      renderRow={(instance) => (
+        <InstanceRow title={format.month(instance.month)} instance={instance} actions={actions} onPress={opener(instance)} />
+      )}
+      empty={<EmptyState icon="time-outline" message={t('bills.noHistory')} />}
+    />
+  );
+}
