@@ -1,3 +1,88 @@
+import type { BuiltInCategoryId } from '@/constants/categories';
 import type { Writer } from '@/db/database';
+import { insertMany } from '@/db/insert-many';
+import { expenseSearchText } from '@/db/ledger/expenses';
+import { expenses } from '@/db/schema/expenses';
+import type { Money } from '@/domain/money';
+import { range } from '@/utils/collections';
+import { addDays } from '@/utils/days';
 
-export async function addSampleLedger(_writer: Writer): Promise<void> {}
+import { daysAgo } from './days-ago';
+import { varied } from './varied';
+
+const DAYS = 425;
+
+type Habit = [
+  note: string | null,
+  category: BuiltInCategoryId,
+  amount: Money,
+  spread: number,
+  everyDays: number,
+  lastDaysAgo: number,
+];
+
+const HABITS: Habit[] = [
+  ['Bakery', 'groceries', 780, 0.4, 4, 0],
+  ['Supermarket', 'groceries', 6400, 0.35, 7, 3],
+  ['Farmers’ market', 'groceries', 2600, 0.3, 14, 6],
+  [null, 'groceries', 1200, 0.6, 11, 1],
+  ['Coffee', 'eating_out', 450, 0, 3, 0],
+  ['Lunch at work', 'eating_out', 1250, 0.2, 7, 2],
+  ['Pizza night', 'eating_out', 4200, 0.15, 14, 7],
+  ['Bus tickets', 'transport', 560, 0, 7, 1],
+  ['Fuel', 'transport', 5400, 0.2, 16, 4],
+  ['Pharmacy', 'health', 1800, 0.6, 23, 5],
+  ['Hardware store', 'household', 2900, 0.7, 19, 6],
+  ['Swimming pool', 'leisure', 1800, 0, 14, 5],
+  ['Cinema', 'leisure', 4400, 0, 45, 12],
+  ['Piano lesson', 'education', 3000, 0, 14, 2],
+  ['Children’s clothes', 'clothing', 5200, 0.5, 38, 17],
+  ['Birthday present', 'gifts', 2800, 0.5, 41, 20],
+];
+
+/** A negative amount is a refund. */
+type Spent = [note: string | null, category: BuiltInCategoryId, amount: Money, daysAgo: number];
+
+const ONE_OFFS: Spent[] = [
+  ['Winter boots', 'clothing', 7995, 6],
+  ['Raincoat', 'clothing', 3499, 6],
+  ['Raincoat, too small', 'clothing', -3499, 1],
+  ['Dentist', 'health', 14000, 52],
+  ['School trip', 'education', 8500, 96],
+  ['Cottage by the lake', 'leisure', 68000, 151],
+  ['Bike service', 'transport', 7200, 240],
+  ['Vacuum cleaner', 'household', 21900, 310],
+];
+
+const TRASHED: Spent[] = [
+  ['Coffee, entered twice', 'eating_out', 450, 3],
+  ['Parking', 'transport', 600, 26],
+];
+
+export async function addSampleLedger(writer: Writer): Promise<void> {
+  const rowOf = ([note, categoryId, amount, days]: Spent): typeof expenses.$inferInsert => {
+    const { today, now } = daysAgo(writer, days);
+    return {
+      id: writer.newId(),
+      amount: Math.abs(amount),
+      refund: amount < 0,
+      categoryId,
+      date: today,
+      note,
+      source: 'manual',
+      searchText: expenseSearchText({ note }),
+      createdAt: now,
+    };
+  };
+
+  const habitual = HABITS.flatMap(([note, category, amount, spread, every, last]) =>
+    range(Math.floor(DAYS / every)).map((time): Spent => [
+      note,
+      category,
+      varied(amount, spread, time + every),
+      last + time * every,
+    ]),
+  );
+  const trashed = TRASHED.map(rowOf).map((row) => ({ ...row, deletedOn: addDays(row.date, 1) }));
+  await insertMany(writer, expenses, [...habitual.map(rowOf), ...ONE_OFFS.map(rowOf), ...trashed]);
+}

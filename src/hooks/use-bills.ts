@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { deleteBill, getBill, getBillsOverview, pauseBill, resumeBill, saveBill, undoPause } from '@/db/bills/bills';
+import {
+  deleteBill,
+  getBill,
+  getBillsOverview,
+  pauseBill,
+  resumeBill,
+  saveBill,
+  undoPause,
+} from '@/db/bills/bills';
 import { listBillHistory } from '@/db/bills/due';
 import { confirmBills, reopenBills, skipBills, undoConfirm } from '@/db/bills/settling';
 import { restoreRows } from '@/db/removal';

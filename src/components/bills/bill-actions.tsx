@@ -45,7 +45,11 @@ export function BillButton({ action, due, onPress, ...button }: Props): ReactEle
     <Button
       {...button}
       label={label}
-      spokenLabel={t('bills.actions.spoken', { action: label, name: due.name, date: format.day(due.dueDate) })}
+      spokenLabel={t('bills.actions.spoken', {
+        action: label,
+        name: due.name,
+        date: format.day(due.dueDate),
+      })}
       onPress={() => onPress(due)}
     />
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { iconOf } from '@/components/categories/category-icon';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card, CardFooter } from '@/components/ui/card';
@@ -14,7 +15,6 @@ import { usePauseBill, useResumeBill } from '@/hooks/use-bills';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { categoryName } from '@/i18n/category-name';
 
-import { iconOf } from '@/components/categories/category-icon';
 import { type BillActions, BillButton } from './bill-actions';
 
 interface Props {
@@ -43,7 +43,12 @@ export function BillCard({ bill, category, actions }: Props): ReactElement {
         <CardFooter>
           <Text variant="row">{t('bills.nextDue', { date: format.dayWithWeekday(next.dueDate) })}</Text>
           <Inline>
-            <Button grow variant="secondary" label={t('bills.actions.pause')} onPress={() => pause.run(bill.id)} />
+            <Button
+              grow
+              variant="secondary"
+              label={t('bills.actions.pause')}
+              onPress={() => pause.run(bill.id)}
+            />
             <BillButton grow variant="secondary" action="skip" due={next} onPress={actions.skip} />
             <BillButton grow action="payNow" due={next} onPress={actions.pay} />
           </Inline>

@@ -26,7 +26,8 @@ export function BillDetail({ bill }: { bill: TrackedBill }): ReactElement {
   const actions = useBillActions();
   const usual = averagePayment(rows ?? []);
 
-  const categoryOf = (categoryId: string): Category | undefined => categories?.find(({ id }) => id === categoryId);
+  const categoryOf = (categoryId: string): Category | undefined =>
+    categories?.find(({ id }) => id === categoryId);
 
   const opener = ({ expense }: BillInstance): (() => void) | undefined => {
     const category = expense && categoryOf(expense.categoryId);
@@ -43,11 +44,20 @@ export function BillDetail({ bill }: { bill: TrackedBill }): ReactElement {
       renderBand={() => (
         <Band
           title={t('bills.history')}
-          note={usual ? t('bills.average', { payments: usual.count, amount: format.money(usual.average) }) : undefined}
+          note={
+            usual
+              ? t('bills.average', { payments: usual.count, amount: format.money(usual.average) })
+              : undefined
+          }
         />
       )}
       renderRow={(instance) => (
-        <InstanceRow title={format.month(instance.month)} instance={instance} actions={actions} onPress={opener(instance)} />
+        <InstanceRow
+          title={format.month(instance.month)}
+          instance={instance}
+          actions={actions}
+          onPress={opener(instance)}
+        />
       )}
       empty={<EmptyState icon="time-outline" message={t('bills.noHistory')} />}
     />

@@ -83,11 +83,20 @@ export function BillForm({ title, saved, categories }: Props): ReactElement {
       <FormGroup>
         <ChoiceRow
           label={t('bills.fields.kind')}
-          options={BILL_KINDS.map((value) => ({ value, label: t(`bills.kinds.${value}`), icon: BILL_ICONS[value] }))}
+          options={BILL_KINDS.map((value) => ({
+            value,
+            label: t(`bills.kinds.${value}`),
+            icon: BILL_ICONS[value],
+          }))}
           value={kind}
           onChange={chooseKind}
         />
-        <TextField form={form} name="name" label={t('fields.name')} placeholder={t('bills.fields.nameExample')} />
+        <TextField
+          form={form}
+          name="name"
+          label={t('fields.name')}
+          placeholder={t('bills.fields.nameExample')}
+        />
         <TextField
           form={form}
           name="amount"
@@ -112,7 +121,11 @@ export function BillForm({ title, saved, categories }: Props): ReactElement {
           label={t('bills.fields.interval')}
           options={BILL_INTERVALS.map((value) => ({ value, label: t(`bills.intervals.${value}`) }))}
         />
-        <FirstMonthRow saved={saved} edited={{ firstMonth, intervalMonths }} onPick={(month) => form.set('firstMonth', month)} />
+        <FirstMonthRow
+          saved={saved}
+          edited={{ firstMonth, intervalMonths }}
+          onPick={(month) => form.set('firstMonth', month)}
+        />
       </FormGroup>
     </FormScreen>
   );

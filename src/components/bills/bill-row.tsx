@@ -45,5 +45,12 @@ export function BillRow({ row, actions, onOpen }: Props): ReactElement {
     );
   }
   const { instance } = row;
-  return <InstanceRow title={instance.name} instance={instance} actions={actions} onPress={() => onOpen(instance.billId)} />;
+  return (
+    <InstanceRow
+      title={instance.name}
+      instance={instance}
+      actions={actions}
+      onPress={() => onOpen(instance.billId)}
+    />
+  );
 }

@@ -33,11 +33,23 @@ export function BillsSummary({ waiting, leftToPay, paid, perMonth }: BillsOvervi
       {waiting.length > 1 && (
         <CardFooter>
           <Text variant="chip">
-            {t('bills.waiting', { count: waiting.length, amount: format.money(sumOf(waiting, (due) => due.amount)) })}
+            {t('bills.waiting', {
+              count: waiting.length,
+              amount: format.money(sumOf(waiting, (due) => due.amount)),
+            })}
           </Text>
           <Inline>
-            <Button grow variant="secondary" label={t('bills.actions.skipAll')} onPress={() => skip.run(waiting)} />
-            <Button grow label={t('bills.actions.confirmAll')} onPress={() => confirm.run(waiting.map(typicalPayment))} />
+            <Button
+              grow
+              variant="secondary"
+              label={t('bills.actions.skipAll')}
+              onPress={() => skip.run(waiting)}
+            />
+            <Button
+              grow
+              label={t('bills.actions.confirmAll')}
+              onPress={() => confirm.run(waiting.map(typicalPayment))}
+            />
           </Inline>
         </CardFooter>
       )}

@@ -46,7 +46,12 @@ export function InstanceRow({ title, instance, actions, onPress }: Props): React
       )}
       {state === 'trashed' && expense && (
         <RowActions>
-          <BillButton variant="secondary" action="restore" due={instance} onPress={() => actions.restore(expense.id)} />
+          <BillButton
+            variant="secondary"
+            action="restore"
+            due={instance}
+            onPress={() => actions.restore(expense.id)}
+          />
         </RowActions>
       )}
     </>

@@ -40,6 +40,7 @@ export function EntryList(list: Props): ReactElement {
 function DayBand({ date, dayTotal }: Pick<ListedEntry, 'date' | 'dayTotal'>): ReactElement {
   const format = useFormat();
   const name = useDayName()(date);
-  const note = name === format.day(date) ? format.weekday(weekdayOf(date), 'long') : format.dayWithWeekday(date);
+  const note =
+    name === format.day(date) ? format.weekday(weekdayOf(date), 'long') : format.dayWithWeekday(date);
   return <Band title={name} note={note} figure={format.money(dayTotal)} />;
 }

@@ -37,7 +37,9 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactElement {
 
   const slideTo = (toValue: number): Promise<unknown> =>
     new Promise((resolve) =>
-      Animated.timing(shift, { toValue, duration: still ? 0 : DURATION.thumb, useNativeDriver: false }).start(resolve),
+      Animated.timing(shift, { toValue, duration: still ? 0 : DURATION.thumb, useNativeDriver: false }).start(
+        resolve,
+      ),
     );
 
   const letGo = async (distance: number): Promise<void> => {
@@ -74,7 +76,9 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactElement {
           <Icon name="trash" size={22} tone="negative" />
         </View>
       )}
-      <Animated.View style={[swiping && styles.lifted, { transform: [{ translateX: shift }] }]}>{children}</Animated.View>
+      <Animated.View style={[swiping && styles.lifted, { transform: [{ translateX: shift }] }]}>
+        {children}
+      </Animated.View>
     </View>
   );
 }

@@ -7,7 +7,10 @@ import type { BillInstance } from './bill';
 const PAYMENTS_AVERAGED = 12;
 
 /** A confirmed instance stays confirmed, whatever becomes of its expense. */
-export function stateOf({ status, expense }: BillInstance): 'pending' | 'skipped' | 'paid' | 'trashed' | 'purged' {
+export function stateOf({
+  status,
+  expense,
+}: BillInstance): 'pending' | 'skipped' | 'paid' | 'trashed' | 'purged' {
   if (status !== 'confirmed') return status;
   if (!expense) return 'purged';
   return expense.deletedOn ? 'trashed' : 'paid';

@@ -28,7 +28,11 @@ export function BillScreen({ route, navigation }: ScreenProps<'Bill'>): ReactEle
             label={t('actions.delete')}
             onPress={() => remove.attempt(id).then(() => openSegment('bills'), showFailure)}
           />
-          <IconButton icon="create-outline" label={t('actions.edit')} onPress={() => navigation.navigate('BillEditor', { id })} />
+          <IconButton
+            icon="create-outline"
+            label={t('actions.edit')}
+            onPress={() => navigation.navigate('BillEditor', { id })}
+          />
         </>
       }
     >

@@ -27,7 +27,8 @@ export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactElement {
   const { rows, loadMore } = useEntries(filter);
 
   const category = categories && (categories.find(({ id }) => id === filter.categoryId) ?? null);
-  if (filter.categoryId && !category) return <AbsentRecord title={t('ledger.entries.title')} record={category} />;
+  if (filter.categoryId && !category)
+    return <AbsentRecord title={t('ledger.entries.title')} record={category} />;
 
   const span = {
     day: () => format.fullDay(filter.from),
@@ -47,7 +48,13 @@ export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactElement {
         rows={sum && rows}
         loadMore={loadMore}
         header={sum && <TotalCard label={span} {...sum} />}
-        empty={<EmptyState icon="receipt-outline" message={t('ledger.entries.empty')} action={{ label: t('ledger.addFirst'), onPress: add }} />}
+        empty={
+          <EmptyState
+            icon="receipt-outline"
+            message={t('ledger.entries.empty')}
+            action={{ label: t('ledger.addFirst'), onPress: add }}
+          />
+        }
       />
     </Screen>
   );

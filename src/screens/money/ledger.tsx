@@ -50,7 +50,11 @@ function Actions(): ReactElement {
         label={t('ledger.categories')}
         onPress={() => navigator.navigate('Categories', { scope: 'expense' })}
       />
-      <IconButton icon="trash-outline" label={t('ledger.trash.title')} onPress={() => navigator.navigate('Trash')} />
+      <IconButton
+        icon="trash-outline"
+        label={t('ledger.trash.title')}
+        onPress={() => navigator.navigate('Trash')}
+      />
     </>
   );
 }

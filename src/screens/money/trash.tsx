@@ -36,7 +36,11 @@ export function TrashScreen(): ReactElement {
   return (
     <Screen
       title={t('ledger.trash.title')}
-      actions={!!trash.rows?.length && <Button variant="plain" label={t('ledger.trash.emptyAll')} onPress={purgeAll} />}
+      actions={
+        !!trash.rows?.length && (
+          <Button variant="plain" label={t('ledger.trash.emptyAll')} onPress={purgeAll} />
+        )
+      }
     >
       <List
         {...trash}
