@@ -131,7 +131,7 @@ CREATE TABLE `expenses` (
 	CONSTRAINT "created_at_in_range" CHECK("expenses"."created_at" BETWEEN 0 AND 100000000000000)
 ) STRICT;
 --> statement-breakpoint
-CREATE INDEX `expenses_live_by_date` ON `expenses` (`date`,`created_at`,`category_id`,`amount`,`refund`) WHERE deleted_on IS NULL;--> statement-breakpoint
+CREATE INDEX `expenses_live_by_date` ON `expenses` (`date`,`created_at`,`category_id`,`amount`,`refund`,`deleted_on`) WHERE deleted_on IS NULL;--> statement-breakpoint
 CREATE INDEX `expenses_in_trash` ON `expenses` (`deleted_on`) WHERE deleted_on IS NOT NULL;--> statement-breakpoint
 CREATE TABLE `notes` (
 	`id` text PRIMARY KEY NOT NULL,

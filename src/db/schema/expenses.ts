@@ -27,9 +27,9 @@ export const expenses = sqliteTable(
     createdAt: integer('created_at').notNull(),
   },
   (t) => [
-    // The last three columns let every sum be read from the index alone.
+    // The last four columns let every sum be read from the index alone.
     index('expenses_live_by_date')
-      .on(t.date, t.createdAt, t.categoryId, t.amount, t.refund)
+      .on(t.date, t.createdAt, t.categoryId, t.amount, t.refund, t.deletedOn)
       .where(sql`deleted_on IS NULL`),
     index('expenses_in_trash')
       .on(t.deletedOn)
