@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EraseAllButton } from '@/components/backup/erase-all-button';
 import { GeneralSettings } from '@/components/settings/general-settings';
 import { ReminderSettings } from '@/components/settings/reminder-settings';
 import { SettingsSection } from '@/components/settings/settings-section';
@@ -62,6 +63,7 @@ export function SettingsScreen(): ReactElement {
           </Card>
         </SettingsSection>
         <Card>{pageRow('About')}</Card>
+        <EraseAllButton />
       </ScrollBody>
     </Screen>
   );

@@ -1,0 +1,130 @@
+import { openSettings } from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+
+import { deviceReminders } from '@/device/reminders';
+import { switchLanguage } from '@/i18n/i18n';
+import { range } from '@/utils/collections';
+import { addDays } from '@/utils/days';
+
+const mockPending = new Map();
+/** How many were pending after each change. */
+const mockSizes = [];
+
+jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-notifications', () => ({
+  SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date' },
+  AndroidImportance: { DEFAULT: 5 },
+  scheduleNotificationAsync: jest.fn(async (request) =>
+    mockSizes.push(mockPending.set(request.identifier, request).size),
+  ),
+  cancelScheduledNotificationAsync: async (identifier) =>
+    mockPending.delete(identifier) && mockSizes.push(mockPending.size),
+  cancelAllScheduledNotificationsAsync: async () => mockPending.clear(),
+  getAllScheduledNotificationsAsync: async () => [...mockPending.values()],
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+}));
+
+const TEXT = {
+  title: '1 thing needs attention',
+  body: '1 open repair',
+  link: 'cubbybook:///records/repairs',
+};
+
+const dated = (first, length) => ({
+  dated: range(length)
+    .map((index) => addDays(first, index))
+    .map((day) => ({ ...TEXT, day, at: Date.parse(`${day}T09:00Z`) })),
+});
+const firstCallOf = (mock) => mock.mock.invocationCallOrder[0];
+
+beforeEach(async () => {
+  switchLanguage('en');
+  jest.clearAllMocks();
+  jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-08T10:00Z'));
+  await deviceReminders.cancelAll();
+});
+
+test('a repeating reminder has a daily trigger, on a channel that is made first', async () => {
+  await deviceReminders.schedule('08:05', { daily: TEXT });
+  expect([...mockPending.values()]).toEqual([
+    {
+      identifier: 'reminder-daily',
+      content: { title: TEXT.title, body: TEXT.body, sound: true, data: { link: TEXT.link } },
+      trigger: { type: 'daily', hour: 8, minute: 5, channelId: 'reminder' },
+    },
+  ]);
+  const { setNotificationChannelAsync, scheduleNotificationAsync, setNotificationHandler } = Notifications;
+  expect(setNotificationChannelAsync).toHaveBeenCalledWith('reminder', {
+    name: 'Daily reminder',
+    importance: 5,
+  });
+  expect(firstCallOf(setNotificationChannelAsync)).toBeLessThan(firstCallOf(scheduleNotificationAsync));
+  expect(await setNotificationHandler.mock.lastCall[0].handleNotification()).toMatchObject({
+    shouldShowBanner: true,
+  });
+});
+
+test('dated reminders are named by their day, replace the repeating one and skip a past time', async () => {
+  await deviceReminders.schedule('09:00', { daily: TEXT });
+  await deviceReminders.schedule('09:00', dated('2027-01-08', 2));
+  expect([...mockPending.values()]).toMatchObject([
+    {
+      identifier: 'reminder-2027-01-09',
+      trigger: { type: 'date', date: Date.parse('2027-01-09T09:00Z'), channelId: 'reminder' },
+    },
+  ]);
+});
+
+test('replacing a whole plan never leaves none pending, nor more than iOS keeps', async () => {
+  await deviceReminders.schedule('09:00', dated('2027-01-09', 60));
+  mockSizes.length = 0;
+  await deviceReminders.schedule('09:00', dated('2027-06-01', 30));
+  expect(Math.min(...mockSizes)).toBeGreaterThan(0);
+  expect(Math.max(...mockSizes)).toBeLessThanOrEqual(64);
+  expect([...mockPending.keys()]).toEqual(
+    range(30).map((index) => `reminder-${addDays('2027-06-01', index)}`),
+  );
+});
+
+test.each([
+  ['allowed', { status: 'granted', canAskAgain: true }, 'granted'],
+  ['never asked on iOS', { status: 'undetermined', canAskAgain: true }, 'undetermined'],
+  ['never asked on Android 13', { status: 'denied', canAskAgain: true }, 'undetermined'],
+  ['refused for good', { status: 'denied', canAskAgain: false }, 'denied'],
+])('permission: %s', async (_, response, permission) => {
+  Notifications.getPermissionsAsync.mockResolvedValue(response);
+  Notifications.requestPermissionsAsync.mockResolvedValue(response);
+  expect(await deviceReminders.getPermission()).toBe(permission);
+  expect(await deviceReminders.requestPermission()).toBe(permission);
+  expect(firstCallOf(Notifications.setNotificationChannelAsync)).toBeLessThan(
+    firstCallOf(Notifications.requestPermissionsAsync),
+  );
+});
+
+test('the system settings open through expo-linking', async () => {
+  await deviceReminders.openSystemSettings();
+  expect(openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('the tap that started the app and each later one are handed over and cleared', () => {
+  const tapOn = (data) => ({ notification: { request: { content: { data } } } });
+  const [handler, remove] = [jest.fn(), jest.fn()];
+  Notifications.getLastNotificationResponse.mockReturnValue(tapOn({ link: 'first' }));
+  Notifications.addNotificationResponseReceivedListener.mockReturnValue({ remove });
+
+  const stop = deviceReminders.onTap(handler);
+  const [listener] = Notifications.addNotificationResponseReceivedListener.mock.lastCall;
+  listener(tapOn({ link: 'second' }));
+  listener(tapOn(undefined));
+  stop();
+
+  expect(handler.mock.calls).toEqual([['first'], ['second']]);
+  expect(Notifications.clearLastNotificationResponse).toHaveBeenCalledTimes(3);
+  expect(remove).toHaveBeenCalled();
+});
