@@ -52,10 +52,10 @@ test('a bill is paid early, offers its trashed expense back, and is paused, edit
   await app.press('Save');
   await app.press('Water Feb 20 · $30.00');
 
-  await app.press('January 2027 Paid Jan 20 $30.00');
+  await app.press('January 2027 Jan 20 · Paid $30.00');
   await app.press('Delete');
   await app.press('Restore Water, Jan 20');
-  await expect(app.button('January 2027 Paid Jan 20 $30.00')).toBeVisible();
+  await expect(app.button('January 2027 Jan 20 · Paid $30.00')).toBeVisible();
 
   await app.press('Pause');
   await expect(app.button('Resume')).toBeVisible();
