@@ -1,4 +1,4 @@
-import { and } from 'drizzle-orm';
+import { and, or } from 'drizzle-orm';
 
 import type { Quantity } from '@/domain/quantity';
 import { type NewLine, summedByKey, totalQuantity } from '@/domain/shopping/line';
@@ -10,7 +10,7 @@ import { insertMany } from '../insert-many';
 import { isAmong, isOpen, isOpenFor, type LineRow, lineSearchText } from './lines';
 import { lines } from '../schema/shopping';
 
-/** The open lines that a write made, and those whose place they took. Undo swaps them back. */
+/** The open lines that a write made, and those that it took away. Undo swaps them back. */
 export interface ListChange {
   made: LineRow[];
   replaced: LineRow[];
@@ -77,25 +77,28 @@ export const addMissingLines = (writer: Writer, wanted: readonly NewLine[]): Pro
 export const setLines = (writer: Writer, wanted: readonly NewLine[]): Promise<ListChange> =>
   putOnList(writer, wanted, (_, line) => line.quantity);
 
-/** A line that was ticked or deleted since is left alone. */
+/** What was ticked, deleted or listed again since is left as it is now. */
 export async function undoListChange(writer: Writer, { made, replaced }: ListChange): Promise<void> {
-  const removed = await writer.db
-    .delete(lines)
-    .where(and(isAmong(made), isOpen))
-    .returning();
-  const freed = new Set(removed.map(itemKey));
+  const { db } = writer;
+  const removed = await db.delete(lines).where(and(isAmong(made), isOpen)).returning();
+  const present = await db.select().from(lines).where(or(isAmong(replaced), isOpenFor(replaced)));
+  const changedSince = new Set([...made, ...present].map(itemKey));
+  for (const line of removed) changedSince.delete(itemKey(line));
   await insertMany(
     writer,
     lines,
-    replaced.filter((line) => freed.has(itemKey(line))),
+    replaced.filter((line) => !changedSince.has(itemKey(line))),
   );
+}
+
+/** Puts a deleted row back as an open line in its old place, or adds it to the open line of its key. */
+export async function relist(writer: Writer, line: LineRow): Promise<void> {
+  const joins = (await writer.db.$count(lines, isOpenFor([line]))) > 0;
+  await addLines({ ...writer, now: line.createdAt }, [{ ...line, lineId: joins ? undefined : line.id }]);
 }
 
 /** Lets an open line follow its item to another name or unit. */
 export async function renameOpenLine(writer: Writer, from: Named, { name, unit }: Named): Promise<void> {
-  const [line] = await writer.db
-    .delete(lines)
-    .where(isOpenFor([from]))
-    .returning();
-  if (line) await addLines({ ...writer, now: line.createdAt }, [{ ...line, name, unit }]);
+  const [line] = await writer.db.delete(lines).where(isOpenFor([from])).returning();
+  if (line) await relist(writer, { ...line, name, unit });
 }

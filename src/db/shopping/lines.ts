@@ -24,3 +24,8 @@ export const isAmong = (known: readonly { id: string }[]): SQL =>
   );
 
 export const lineSearchText = ({ name }: Pick<Line, 'name'>): string => searchTextOf(name);
+
+/** For a query on `items`: the item has no open line. */
+export const itemIsUnlisted = sql`NOT EXISTS (
+  SELECT 1 FROM ${lines} WHERE ${isOpen} AND ${lines.nameKey} = items.name_key AND ${lines.unitKey} = items.unit_key
+)`;

@@ -9,16 +9,22 @@ import { type Goods, itemKey } from '../stock/item';
 
 export const LINE_STATUSES = ['open', 'bought'] as const;
 
+/** A line as it shows: with no category or price of its own, it has its item's. */
 export interface Line extends Goods, Priced {
   id: string;
-  /** The item that the tick added to. An open line finds its item by name and unit. */
   itemId: string | null;
   categoryId: string | null;
   status: (typeof LINE_STATUSES)[number];
   boughtOn: Day | null;
 }
 
-/** With no category or price of its own, a line shows its item's. */
+/** How many lines there are that no trip has closed. */
+export interface ListCounts {
+  open: number;
+  bought: number;
+  priced: number;
+}
+
 export interface NewLine extends Goods, Partial<Priced> {
   /** Given, it makes an add that is sent twice count once. */
   lineId?: string;

@@ -1,0 +1,56 @@
+import { and, count, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
+
+import type { Money } from '@/domain/money';
+import type { Quantity } from '@/domain/quantity';
+import type { Line, ListCounts } from '@/domain/shopping/line';
+
+import type { Reader } from '../database';
+import type { Page } from '../page';
+import { categories } from '../schema/categories';
+import { lines } from '../schema/shopping';
+import { items } from '../schema/stock';
+import { isOpen } from './lines';
+
+/** A bought line keeps the item that it went to. An open one finds its item by name and unit. */
+const isItsItem = sql`${items.id} = coalesce(${lines.itemId}, (
+  SELECT id FROM items AS named WHERE named.name_key = ${lines.nameKey} AND named.unit_key = ${lines.unitKey}
+))`;
+
+const lineColumns = {
+  id: lines.id,
+  name: lines.name,
+  unit: lines.unit,
+  quantity: lines.quantity,
+  status: lines.status,
+  boughtOn: lines.boughtOn,
+  itemId: items.id,
+  categoryId: sql<string | null>`coalesce(${lines.categoryId}, ${items.categoryId})`,
+  price: sql<Money | null>`coalesce(${lines.price}, ${items.price})`,
+  priceQuantity: sql<Quantity | null>`coalesce(${lines.priceQuantity}, ${items.priceQuantity})`,
+};
+
+/** Open lines by category in the user's order, then the bought ones, the last tick first. */
+const selectLines = ({ db }: Reader, condition?: SQL) =>
+  db
+    .select(lineColumns)
+    .from(lines)
+    .leftJoin(items, isItsItem)
+    .leftJoin(categories, eq(categories.id, lineColumns.categoryId))
+    .where(and(isNull(lines.tripId), condition))
+    .orderBy(desc(isOpen), desc(lines.boughtAt), sql`${categories.sortOrder} NULLS LAST`, lines.createdAt, lines.nameKey);
+
+export const pageOfLines = (reader: Reader, { limit, offset }: Page): Promise<Line[]> =>
+  selectLines(reader).limit(limit).offset(offset);
+
+/** Every line that no trip has closed. */
+export const listLines = (reader: Reader, status?: Line['status']): Promise<Line[]> =>
+  selectLines(reader, status && eq(lines.status, status)).all();
+
+export async function countLines({ db }: Reader): Promise<ListCounts> {
+  const [{ all = 0, bought = 0, priced = 0 } = {}] = await db
+    .select({ all: count(), bought: count(lines.boughtOn), priced: count(lineColumns.price) })
+    .from(lines)
+    .leftJoin(items, isItsItem)
+    .where(isNull(lines.tripId));
+  return { open: all - bought, bought, priced };
+}

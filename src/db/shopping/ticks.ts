@@ -1,0 +1,35 @@
+import { and, eq, isNull } from 'drizzle-orm';
+
+import type { Line } from '@/domain/shopping/line';
+
+import type { Writer } from '../database';
+import { lines } from '../schema/shopping';
+import { addPurchases, takeBackPurchases } from '../stock/purchases';
+import { relist } from './add-lines';
+import { isOpen } from './lines';
+
+/** Marks a line bought and adds it to stock, as a purchase with the line's id. Null if it was not open. */
+export async function tickLine(writer: Writer, id: string): Promise<Line | null> {
+  const { db, now, today } = writer;
+  const line = await db.select().from(lines).where(and(eq(lines.id, id), isOpen)).get();
+  if (!line) return null;
+  const itemIds = await addPurchases(writer, [line]);
+  return db
+    .update(lines)
+    .set({ status: 'bought', boughtAt: now, boughtOn: today, itemId: itemIds.get(id) })
+    .where(eq(lines.id, id))
+    .returning()
+    .get();
+}
+
+/** Takes a tick back, with its stock. Null if the line is open, or its trip is finished. */
+export async function untickLine(writer: Writer, id: string): Promise<Line | null> {
+  const [line] = await writer.db
+    .delete(lines)
+    .where(and(eq(lines.id, id), eq(lines.status, 'bought'), isNull(lines.tripId)))
+    .returning();
+  if (!line) return null;
+  await takeBackPurchases(writer, [id]);
+  await relist(writer, line);
+  return line;
+}

@@ -1,0 +1,115 @@
+import { lengthOf, tidy } from '@/utils/text';
+
+import type { Language } from '../language';
+import { LIMITS } from '../limits';
+import { ONE } from '../quantity';
+import { RuleError } from '../rule-error';
+import { type NumberMarks, parseQuantity } from '../typed-number';
+import { quantityOf } from './numerals';
+import { type SharedLine, splitShared } from './shared-text';
+import { isAmountAlone, narrowed, splitPhrase } from './split-phrase';
+
+export const MOST_LINES = 1000;
+/** No name and amount are this long together, so a longer line is not searched for one. */
+const LONGEST_PHRASE = 300;
+
+/** How the reader's owner writes. */
+export interface Writing {
+  language: Language;
+  marks: NumberMarks;
+}
+
+export interface ReadLine extends SharedLine {
+  /** The text that it was read from. */
+  source: string;
+  /** The source without its bullet. Null in our own form, which leaves nothing to infer. */
+  phrase: string | null;
+  /** Why it cannot be saved as it stands. */
+  problem: RuleError | null;
+}
+
+/** What chat apps put before each copied message: `[08/01, 10:02] Anna: `. */
+const SENDER = /^\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\] [^:]{1,40}: /;
+const BULLET = /^(?:[-*+>•◦▪■●○‣⁃·・･–—]+|\(?\d{1,3}\)|\d{1,4}(?:\.(?!\d)|、)|[①-⑳]) ?/;
+const BOX = /^(?:\[ ?\]|[☐□◻⬜]|(\[[x✓✔]\]|[☑☒✅✓✔]))\ufe0f? ?/i;
+
+/** The result, or the refusal that took its place. */
+function attempt<Result>(read: () => Result): Result | RuleError {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof RuleError) return error;
+    throw error;
+  }
+}
+
+function readOwnForm(source: string): ReadLine | null {
+  const parts = splitShared(source);
+  if (!parts) return null;
+  const { numeral, ...line } = parts;
+  const quantity = attempt(() => parseQuantity(numeral, { decimal: '.', group: '' }));
+  if (quantity instanceof RuleError || (quantity === 0 && line.unit === '')) return null;
+  return { ...line, quantity, source, phrase: null, problem: null };
+}
+
+function withoutMarkers(source: string): { phrase: string; ticked: boolean } {
+  const after = (marker: RegExp, text: string): string => text.slice(marker.exec(narrowed(text))?.[0].length);
+  const boxed = after(BULLET, after(SENDER, source));
+  const phrase = after(BOX, boxed).replace(/ ?[,;，；、。]+$/, '');
+  return { phrase: phrase.normalize('NFC') || source, ticked: !!BOX.exec(narrowed(boxed))?.[1] };
+}
+
+function readFreeForm(source: string, { language, marks }: Writing): ReadLine {
+  const { phrase, ticked } = withoutMarkers(source);
+  const unsplit: ReadLine = { name: phrase, quantity: ONE, unit: '', ticked, source, phrase, problem: null };
+  const parts = splitPhrase(phrase, language);
+  if (!parts) return unsplit;
+
+  const { name, numeral, unit = '', packs = 1 } = parts;
+  const quantity = attempt(() => quantityOf(numeral, marks) * Number(packs));
+  if (quantity instanceof RuleError) {
+    return { ...unsplit, problem: quantity.key === 'errors.ambiguousNumber' ? quantity : null };
+  }
+  // "Coke 0" is a name, and "Rice 0 kg" a count for a stocktake.
+  const isAmount = quantity <= LIMITS.quantity && (quantity > 0 || unit !== '');
+  return isAmount ? { ...unsplit, name, quantity, unit } : unsplit;
+}
+
+function readLine(source: string, writing: Writing): ReadLine {
+  const line =
+    source.length > LONGEST_PHRASE
+      ? { name: source, quantity: ONE, unit: '', ticked: false, source, phrase: null, problem: null }
+      : (readOwnForm(source) ?? readFreeForm(source, writing));
+  if (lengthOf(line.name) <= LIMITS.name) return line;
+  return { ...line, problem: new RuleError('errors.tooLong', { values: { limit: LIMITS.name } }) };
+}
+
+/** "milk, eggs, bread" is three things. "Tomatoes, peeled" and "Milk, 2, L" are one. */
+function entriesIn(line: string): string[] {
+  if (BULLET.test(narrowed(line)) || BOX.test(line)) return [line];
+  const parts = line.split(/[,;] |[、，；](?!\d)|(?<!\d)[,;、，；]/).map(tidy).filter(Boolean);
+  const fewest = /[、，]/.test(line) || parts.every((part) => /\d/.test(part)) ? 2 : 3;
+  return parts.length >= fewest && !parts.some(isAmountAlone) ? parts : [line];
+}
+
+/**
+ * Reads a typed or pasted list. What it cannot split becomes a name with quantity 1, so nothing is
+ * dropped. Null for a text past the limit.
+ */
+export function readList(text: string, writing: Writing): ReadLine[] | null {
+  if (text.length > MOST_LINES * LONGEST_PHRASE) return null;
+  const entries = text
+    .split(/[\n\r\v\f\u2028\u2029]/)
+    .map(tidy)
+    .filter(Boolean)
+    .flatMap(entriesIn);
+  return entries.length > MOST_LINES ? null : entries.map((source) => readLine(source, writing));
+}
+
+export type Destination = 'shopping' | 'stock';
+
+/** Why a line cannot go there. Only a stocktake can count none of something. */
+export function problemOf(line: ReadLine, destination: Destination): RuleError | null {
+  const mayBeNone = destination === 'stock' && !line.ticked;
+  return line.problem ?? (line.quantity > 0 || mayBeNone ? null : new RuleError('errors.notPositive'));
+}

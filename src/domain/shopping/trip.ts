@@ -1,0 +1,28 @@
+import type { Day } from '@/utils/days';
+
+import type { Expense } from '../ledger/expense';
+import type { Money } from '../money';
+import type { Priced } from '../price';
+import type { Price } from '../stock/prices';
+import type { Line } from './line';
+
+/** A bought line that waits for its trip to be finished. */
+export interface TripLine extends Line {
+  usualPrice: Price | null;
+  /** Days that it kept last time. */
+  shelfLife: number | null;
+}
+
+export interface Trip {
+  date: Day;
+  lines: (Priced & { id: string; expiryDate: Day | null })[];
+  /** Null finishes with no expense. The receipt's total replaces the sum of the lines. */
+  expense: (Pick<Expense, 'categoryId' | 'note'> & { receipt: Money | null }) | null;
+}
+
+/** The day of the last tick. */
+export const tripDayOf = (lines: readonly Line[]): Day | null =>
+  lines
+    .flatMap(({ boughtOn }) => boughtOn ?? [])
+    .sort()
+    .at(-1) ?? null;
