@@ -1,7 +1,14 @@
 import { eq } from 'drizzle-orm';
 
 import { completeFromStock, namesIn } from '@/domain/paste/from-stock';
-import { type Destination, MOST_LINES, problemOf, type ReadLine, readList, type Writing } from '@/domain/paste/read-list';
+import {
+  type Destination,
+  MOST_LINES,
+  problemOf,
+  type ReadLine,
+  readList,
+  type ListText,
+} from '@/domain/paste/read-list';
 import { RuleError } from '@/domain/rule-error';
 import { summedByKey } from '@/domain/shopping/line';
 import { truncate } from '@/utils/text';
@@ -17,14 +24,11 @@ import { type Stocktake, takeStock } from '../stock/stocktake';
 
 const QUOTED_LENGTH = 30;
 
-/** The writes take the text and read it themselves, so they never save a preview that has fallen behind. */
-export interface ListText extends Writing {
-  text: string;
-}
+// The writes take the text and read it themselves, so they never save a preview that has fallen behind.
 
 /** Null for a text past the limit. */
-export async function readAgainstStock(reader: Reader, { text, ...writing }: ListText): Promise<ReadLine[] | null> {
-  const read = readList(text, writing);
+export async function readAgainstStock(reader: Reader, typed: ListText): Promise<ReadLine[] | null> {
+  const read = readList(typed);
   return read?.length ? completeFromStock(read, await listItemsNamed(reader, namesIn(read))) : read;
 }
 
@@ -35,10 +39,16 @@ async function requireRead(reader: Reader, typed: ListText): Promise<ReadLine[]>
 }
 
 /** The ticked or the unticked lines, once each of them can be saved. */
-async function soundLines(reader: Reader, pasted: ListText, destination: Destination, ticked: boolean): Promise<ReadLine[]> {
+async function soundLines(
+  reader: Reader,
+  pasted: ListText,
+  destination: Destination,
+  ticked: boolean,
+): Promise<ReadLine[]> {
   const read = (await requireRead(reader, pasted)).filter((line) => line.ticked === ticked);
   const faulty = read.find((line) => problemOf(line, destination));
-  if (faulty) throw new RuleError('paste.fixLine', { values: { start: truncate(faulty.source, QUOTED_LENGTH) } });
+  if (faulty)
+    throw new RuleError('paste.fixLine', { values: { start: truncate(faulty.source, QUOTED_LENGTH) } });
   return read;
 }
 
@@ -47,7 +57,10 @@ export async function addTypedLine(writer: Writer, lineId: string, typed: ListTe
   const read = await requireRead(writer, typed);
   const problem = read.map((line) => problemOf(line, 'shopping')).find(Boolean);
   if (problem) throw problem;
-  return addLines(writer, read.map((line, index) => (index === 0 ? { ...line, lineId } : line)));
+  return addLines(
+    writer,
+    read.map((line, index) => (index === 0 ? { ...line, lineId } : line)),
+  );
 }
 
 /** Sets the list's quantities, so pasting twice changes nothing. */
@@ -69,7 +82,10 @@ export async function receiveBought(writer: Writer, id: string, pasted: ListText
   const bought = await soundLines(writer, pasted, 'stock', true);
   const purchases = bought.map((line, index) => ({ ...line, id: index === 0 ? id : writer.newId() }));
   await addPurchases(writer, purchases);
-  return { purchaseIds: purchases.map((purchase) => purchase.id), closed: await removeOpenLines(writer, isOpenFor(bought)) };
+  return {
+    purchaseIds: purchases.map((purchase) => purchase.id),
+    closed: await removeOpenLines(writer, isOpenFor(bought)),
+  };
 }
 
 export async function undoDelivery(writer: Writer, { purchaseIds, closed }: Delivery): Promise<void> {

@@ -80,8 +80,14 @@ export const setLines = (writer: Writer, wanted: readonly NewLine[]): Promise<Li
 /** What was ticked, deleted or listed again since is left as it is now. */
 export async function undoListChange(writer: Writer, { made, replaced }: ListChange): Promise<void> {
   const { db } = writer;
-  const removed = await db.delete(lines).where(and(isAmong(made), isOpen)).returning();
-  const present = await db.select().from(lines).where(or(isAmong(replaced), isOpenFor(replaced)));
+  const removed = await db
+    .delete(lines)
+    .where(and(isAmong(made), isOpen))
+    .returning();
+  const present = await db
+    .select()
+    .from(lines)
+    .where(or(isAmong(replaced), isOpenFor(replaced)));
   const changedSince = new Set([...made, ...present].map(itemKey));
   for (const line of removed) changedSince.delete(itemKey(line));
   await insertMany(
@@ -99,6 +105,9 @@ export async function relist(writer: Writer, line: LineRow): Promise<void> {
 
 /** Lets an open line follow its item to another name or unit. */
 export async function renameOpenLine(writer: Writer, from: Named, { name, unit }: Named): Promise<void> {
-  const [line] = await writer.db.delete(lines).where(isOpenFor([from])).returning();
+  const [line] = await writer.db
+    .delete(lines)
+    .where(isOpenFor([from]))
+    .returning();
   if (line) await relist(writer, { ...line, name, unit });
 }

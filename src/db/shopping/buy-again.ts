@@ -4,8 +4,8 @@ import { FEWEST_PURCHASES, HISTORY_DAYS, type Offer, offersFor } from '@/domain/
 import { addDays } from '@/utils/days';
 
 import type { Reader, Writer } from '../database';
-import { dismissedOffers } from '../schema/shopping';
 import { itemIsUnlisted } from './lines';
+import { dismissedOffers } from '../schema/shopping';
 
 const MOST_OFFERS = 6;
 

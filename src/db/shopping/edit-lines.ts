@@ -6,24 +6,31 @@ import { found } from '@/domain/rule-error';
 import type { NewLine } from '@/domain/shopping/line';
 
 import type { Writer } from '../database';
-import { lines } from '../schema/shopping';
 import { type ListChange, relist } from './add-lines';
 import { isOpen } from './lines';
+import { lines } from '../schema/shopping';
 
 /** A name and unit that another open line has join the two. */
 export async function editLine(writer: Writer, id: string, changes: Partial<NewLine>): Promise<void> {
-  const [line] = await writer.db.delete(lines).where(and(eq(lines.id, id), isOpen)).returning();
+  const [line] = await writer.db
+    .delete(lines)
+    .where(and(eq(lines.id, id), isOpen))
+    .returning();
   await relist(writer, { ...found(line), ...changes });
 }
 
 /** Adds to what is stored, so every tap counts. A step that would leave nothing to buy is not taken. */
 export async function stepLine({ db }: Writer, id: string, step: Quantity): Promise<void> {
   const quantity = sql`${lines.quantity} + ${step}`;
-  await db.update(lines).set({ quantity }).where(and(eq(lines.id, id), isOpen, between(quantity, 1, LIMITS.quantity)));
+  await db
+    .update(lines)
+    .set({ quantity })
+    .where(and(eq(lines.id, id), isOpen, between(quantity, 1, LIMITS.quantity)));
 }
 
 export async function removeOpenLines({ db }: Writer, condition?: SQL): Promise<ListChange> {
   return { made: [], replaced: await db.delete(lines).where(and(isOpen, condition)).returning() };
 }
 
-export const removeLine = (writer: Writer, id: string): Promise<ListChange> => removeOpenLines(writer, eq(lines.id, id));
+export const removeLine = (writer: Writer, id: string): Promise<ListChange> =>
+  removeOpenLines(writer, eq(lines.id, id));

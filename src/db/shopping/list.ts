@@ -6,10 +6,10 @@ import type { Line, ListCounts } from '@/domain/shopping/line';
 
 import type { Reader } from '../database';
 import type { Page } from '../page';
+import { isOpen } from './lines';
 import { categories } from '../schema/categories';
 import { lines } from '../schema/shopping';
 import { items } from '../schema/stock';
-import { isOpen } from './lines';
 
 /** A bought line keeps the item that it went to. An open one finds its item by name and unit. */
 const isItsItem = sql`${items.id} = coalesce(${lines.itemId}, (
@@ -37,7 +37,13 @@ const selectLines = ({ db }: Reader, condition?: SQL) =>
     .leftJoin(items, isItsItem)
     .leftJoin(categories, eq(categories.id, lineColumns.categoryId))
     .where(and(isNull(lines.tripId), condition))
-    .orderBy(desc(isOpen), desc(lines.boughtAt), sql`${categories.sortOrder} NULLS LAST`, lines.createdAt, lines.nameKey);
+    .orderBy(
+      desc(isOpen),
+      desc(lines.boughtAt),
+      sql`${categories.sortOrder} NULLS LAST`,
+      lines.createdAt,
+      lines.nameKey,
+    );
 
 export const pageOfLines = (reader: Reader, { limit, offset }: Page): Promise<Line[]> =>
   selectLines(reader).limit(limit).offset(offset);

@@ -9,10 +9,10 @@ import { foldKey, foldSearch } from '@/utils/text';
 import { among } from '../among';
 import type { Reader } from '../database';
 import { matching } from '../matching';
+import { itemIsUnlisted } from './lines';
 import { lines } from '../schema/shopping';
 import { items, stockChanges } from '../schema/stock';
 import { itemColumns } from '../stock/items';
-import { itemIsUnlisted } from './lines';
 
 const MOST_SUGGESTIONS = 6;
 const RECENT_PURCHASES = 40;
@@ -23,7 +23,10 @@ const lastBought = sql<Quantity | null>`(
 )`;
 
 export const listItemsNamed = ({ db }: Reader, names: readonly string[]): Promise<KnownItem[]> =>
-  db.select({ name: items.name, unit: items.unit, lastBought }).from(items).where(among(items.nameKey, names.map(foldKey)));
+  db
+    .select({ name: items.name, unit: items.unit, lastBought })
+    .from(items)
+    .where(among(items.nameKey, names.map(foldKey)));
 
 async function fromStock({ db }: Reader, typed: string): Promise<Suggestion[]> {
   const recent = db
@@ -45,7 +48,15 @@ async function fromStock({ db }: Reader, typed: string): Promise<Suggestion[]> {
 async function fromEarlierLists({ db }: Reader, typed: string): Promise<Suggestion[]> {
   const { name, unit, categoryId, price, priceQuantity } = lines;
   const rows = await db
-    .select({ name, unit, categoryId, price, priceQuantity, lastBought: lines.quantity, latest: max(lines.createdAt) })
+    .select({
+      name,
+      unit,
+      categoryId,
+      price,
+      priceQuantity,
+      lastBought: lines.quantity,
+      latest: max(lines.createdAt),
+    })
     .from(lines)
     .where(and(isNull(lines.itemId), matching(lines.searchText, typed)))
     .groupBy(lines.nameKey, lines.unitKey)

@@ -3,15 +3,19 @@ import { and, eq, isNull } from 'drizzle-orm';
 import type { Line } from '@/domain/shopping/line';
 
 import type { Writer } from '../database';
-import { lines } from '../schema/shopping';
-import { addPurchases, takeBackPurchases } from '../stock/purchases';
 import { relist } from './add-lines';
 import { isOpen } from './lines';
+import { lines } from '../schema/shopping';
+import { addPurchases, takeBackPurchases } from '../stock/purchases';
 
 /** Marks a line bought and adds it to stock, as a purchase with the line's id. Null if it was not open. */
 export async function tickLine(writer: Writer, id: string): Promise<Line | null> {
   const { db, now, today } = writer;
-  const line = await db.select().from(lines).where(and(eq(lines.id, id), isOpen)).get();
+  const line = await db
+    .select()
+    .from(lines)
+    .where(and(eq(lines.id, id), isOpen))
+    .get();
   if (!line) return null;
   const itemIds = await addPurchases(writer, [line]);
   return db

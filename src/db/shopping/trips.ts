@@ -8,18 +8,22 @@ import { RuleError } from '@/domain/rule-error';
 import type { Trip, TripLine } from '@/domain/shopping/trip';
 
 import type { Reader, Writer } from '../database';
+import { listLines } from './list';
+import { listShelfLives } from './shelf-lives';
 import { saveExpense } from '../ledger/expenses';
 import { lines, trips } from '../schema/shopping';
 import { listUsualPrices } from '../stock/prices';
 import { settlePurchases } from '../stock/purchases';
-import { listShelfLives } from './shelf-lives';
-import { listLines } from './list';
 
 /** The bought lines that have no trip yet, in the order of their ticks. */
 export async function listTripLines(reader: Reader): Promise<TripLine[]> {
   const bought = (await listLines(reader, 'bought')).reverse();
   const itemIds = bought.flatMap(({ itemId }) => itemId ?? []);
-  const usualPrices = await listUsualPrices(reader, itemIds, bought.map(({ id }) => id));
+  const usualPrices = await listUsualPrices(
+    reader,
+    itemIds,
+    bought.map(({ id }) => id),
+  );
   const shelfLives = await listShelfLives(reader, itemIds);
   return bought.map((line) => ({
     ...line,
@@ -33,7 +37,15 @@ async function recordExpense(writer: Writer, { date, expense }: Trip, sum: Money
   if (!expense || amount === 0) return null;
   if (amount > LIMITS.amount) throw new RuleError('shopping.trip.tooLarge');
   const { categoryId, note } = expense;
-  const recorded: Expense = { id: writer.newId(), amount, refund: false, categoryId, date, note, source: 'trip' };
+  const recorded: Expense = {
+    id: writer.newId(),
+    amount,
+    refund: false,
+    categoryId,
+    date,
+    note,
+    source: 'trip',
+  };
   await saveExpense(writer, recorded);
   return recorded;
 }

@@ -2,8 +2,8 @@ import { groupBy } from '@/utils/collections';
 import { foldKey } from '@/utils/text';
 
 import { ONE } from '../quantity';
-import { type KnownItem, oneOf } from '../shopping/suggestion';
 import type { ReadLine } from './read-list';
+import { type KnownItem, oneOf } from '../shopping/suggestion';
 
 /** The names to look up in stock for `completeFromStock`. */
 export const namesIn = (read: readonly ReadLine[]): string[] =>

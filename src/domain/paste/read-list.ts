@@ -13,10 +13,14 @@ export const MOST_LINES = 1000;
 /** No name and amount are this long together, so a longer line is not searched for one. */
 const LONGEST_PHRASE = 300;
 
-/** How the reader's owner writes. */
-export interface Writing {
+/** How the user writes. */
+interface Writing {
   language: Language;
   marks: NumberMarks;
+}
+
+export interface ListText extends Writing {
+  text: string;
 }
 
 export interface ReadLine extends SharedLine {
@@ -48,7 +52,7 @@ function readOwnForm(source: string): ReadLine | null {
   if (!parts) return null;
   const { numeral, ...line } = parts;
   const quantity = attempt(() => parseQuantity(numeral, { decimal: '.', group: '' }));
-  if (quantity instanceof RuleError || (quantity === 0 && line.unit === '')) return null;
+  if (quantity instanceof RuleError) return null;
   return { ...line, quantity, source, phrase: null, problem: null };
 }
 
@@ -87,7 +91,10 @@ function readLine(source: string, writing: Writing): ReadLine {
 /** "milk, eggs, bread" is three things. "Tomatoes, peeled" and "Milk, 2, L" are one. */
 function entriesIn(line: string): string[] {
   if (BULLET.test(narrowed(line)) || BOX.test(line)) return [line];
-  const parts = line.split(/[,;] |[、，；](?!\d)|(?<!\d)[,;、，；]/).map(tidy).filter(Boolean);
+  const parts = line
+    .split(/[,;] |[、，；](?!\d)|(?<!\d)[,;、，；]/)
+    .map(tidy)
+    .filter(Boolean);
   const fewest = /[、，]/.test(line) || parts.every((part) => /\d/.test(part)) ? 2 : 3;
   return parts.length >= fewest && !parts.some(isAmountAlone) ? parts : [line];
 }
@@ -96,7 +103,7 @@ function entriesIn(line: string): string[] {
  * Reads a typed or pasted list. What it cannot split becomes a name with quantity 1, so nothing is
  * dropped. Null for a text past the limit.
  */
-export function readList(text: string, writing: Writing): ReadLine[] | null {
+export function readList({ text, ...writing }: ListText): ReadLine[] | null {
   if (text.length > MOST_LINES * LONGEST_PHRASE) return null;
   const entries = text
     .split(/[\n\r\v\f\u2028\u2029]/)
@@ -106,10 +113,15 @@ export function readList(text: string, writing: Writing): ReadLine[] | null {
   return entries.length > MOST_LINES ? null : entries.map((source) => readLine(source, writing));
 }
 
-export type Destination = 'shopping' | 'stock';
+export const DESTINATIONS = ['shopping', 'stock'] as const;
+export type Destination = (typeof DESTINATIONS)[number];
 
 /** Why a line cannot go there. Only a stocktake can count none of something. */
 export function problemOf(line: ReadLine, destination: Destination): RuleError | null {
   const mayBeNone = destination === 'stock' && !line.ticked;
   return line.problem ?? (line.quantity > 0 || mayBeNone ? null : new RuleError('errors.notPositive'));
 }
+
+/** The text that reads as these lines. */
+export const textOf = (lines: readonly Pick<ReadLine, 'source'>[]): string =>
+  lines.flatMap(({ source }) => source || []).join('\n');

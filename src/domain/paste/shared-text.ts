@@ -2,6 +2,7 @@ import { lengthOf } from '@/utils/text';
 
 import { LIMITS } from '../limits';
 import { QUANTITY_DECIMALS } from '../quantity';
+import type { Line } from '../shopping/line';
 import type { Goods } from '../stock/item';
 import { type DecimalMark, plainNumber } from '../typed-number';
 
@@ -20,8 +21,15 @@ export function sharedText({ name, unit, quantity, ticked }: SharedLine, mark: D
   return ['-', box, name, plainNumber(quantity, QUANTITY_DECIMALS, mark), unit].filter(Boolean).join(' ');
 }
 
+export const sharedList = (lines: readonly Line[], mark: DecimalMark): string =>
+  lines.map((line) => sharedText({ ...line, ticked: line.status === 'bought' }, mark)).join('\n');
+
 /** Splits a line in our own form at its last free-standing number. Null for any other line. */
-export function splitShared(line: string): { name: string; numeral: string; unit: string; ticked: boolean } | null {
+export function splitShared(
+  line: string,
+): { name: string; numeral: string; unit: string; ticked: boolean } | null {
   const [, box = ' ', name, numeral, unit = ''] = OWN_FORM.exec(line) ?? [];
-  return name && numeral && lengthOf(unit) <= LIMITS.unit ? { name, numeral, unit, ticked: box !== ' ' } : null;
+  return name && numeral && lengthOf(unit) <= LIMITS.unit
+    ? { name, numeral, unit, ticked: box !== ' ' }
+    : null;
 }

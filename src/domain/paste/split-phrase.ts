@@ -12,8 +12,10 @@ export interface PhraseParts {
   packs?: string;
 }
 
-const wordsFor = (kind: Exclude<keyof ListWords, 'numbers'>, languages: readonly Language[] = LANGUAGES): string[] =>
-  languages.flatMap((language) => LIST_WORDS[language][kind].split('|'));
+const wordsFor = (
+  kind: Exclude<keyof ListWords, 'numbers'>,
+  languages: readonly Language[] = LANGUAGES,
+): string[] => languages.flatMap((language) => LIST_WORDS[language][kind].split('|'));
 
 const unitsOf = (languages: readonly Language[]): string =>
   anyOf([...wordsFor('measures', languages), ...wordsFor('counters', languages)]);
@@ -31,7 +33,8 @@ const NAME_FIRST = `(?<before>.+?)(?:(?!(?<=\\d)[,:]\\d)${PAUSE}|(?<=${CJK}|\\))
 const shapesFor = memoize((language: Language): RegExp[] => {
   const figure = figurePattern(language === 'fr');
   const count = `(?<numeral>${figure})`;
-  const amount = (units: string): string => `(?<numeral>${figure}|${NUMBER_WORD})[,;]? ?(?<unit>${units})\\.?`;
+  const amount = (units: string): string =>
+    `(?<numeral>${figure}|${NUMBER_WORD})[,;]? ?(?<unit>${units})\\.?`;
   const [measure, counter] = [anyOf(wordsFor('measures')), anyOf(wordsFor('counters'))];
   const chinese = unitsOf(['zh-Hans', 'zh-Hant']);
   const unspaced = unitsOf(['zh-Hans', 'zh-Hant', 'ja']);

@@ -1,3 +1,4 @@
+import type { Allowance } from '../budgets/budget';
 import type { Money } from '../money';
 import { costOf, type Priced } from '../price';
 import type { Quantity } from '../quantity';
@@ -14,4 +15,10 @@ export const canEstimate = (priced: number, all: number): boolean => priced > 0 
 export function estimateOf(lines: readonly (Priced & { quantity: Quantity })[]): Estimate | null {
   const unpriced = lines.filter(({ price }) => price === null).length;
   return canEstimate(lines.length - unpriced, lines.length) ? { total: costOf(lines), unpriced } : null;
+}
+
+/** Whether what is left of the budget covers the total, falls short of it, or is already overspent. */
+export function fitOf(total: Money, { limit, spent }: Allowance): 'fits' | 'short' | 'over' {
+  if (spent > limit) return 'over';
+  return spent + total > limit ? 'short' : 'fits';
 }

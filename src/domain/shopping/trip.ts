@@ -3,8 +3,8 @@ import type { Day } from '@/utils/days';
 import type { Expense } from '../ledger/expense';
 import type { Money } from '../money';
 import type { Priced } from '../price';
-import type { Price } from '../stock/prices';
 import type { Line } from './line';
+import type { Price } from '../stock/prices';
 
 /** A bought line that waits for its trip to be finished. */
 export interface TripLine extends Line {

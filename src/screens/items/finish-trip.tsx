@@ -1,3 +1,30 @@
-export function FinishTripScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { TripForm } from '@/components/trip/trip-form';
+import { Card } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { useCategories } from '@/hooks/use-categories';
+import { useTripLines } from '@/hooks/use-trip';
+
+export function FinishTripScreen(): ReactElement {
+  const { t } = useTranslation();
+  const lines = useTripLines();
+  const categories = useCategories('expense');
+  // The last tick's Undo can still be pressed here, and the form then starts again without that line.
+  if (categories && lines?.length)
+    return <TripForm key={lines.length} lines={lines} expenseCategories={categories} />;
+  return (
+    <Screen title={t('shopping.trip.title')}>
+      {lines?.length === 0 && (
+        <ScrollBody>
+          <Card padded>
+            <EmptyState icon="receipt-outline" message={t('shopping.trip.empty')} />
+          </Card>
+        </ScrollBody>
+      )}
+    </Screen>
+  );
 }

@@ -1,3 +1,114 @@
-export function PasteListScreen(): null {
-  return null;
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { BoughtOffer } from '@/components/paste/bought-offer';
+import { PastePreview } from '@/components/paste/paste-preview';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { ChoiceChips } from '@/components/ui/chip';
+import { InputBox } from '@/components/ui/input-box';
+import { Notice } from '@/components/ui/notice';
+import { Screen, Toolbar } from '@/components/ui/screen';
+import { Caption } from '@/components/ui/text';
+import {
+  type Destination,
+  DESTINATIONS,
+  MOST_LINES,
+  type ReadLine,
+  readList,
+  textOf,
+} from '@/domain/paste/read-list';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useOpenSegment } from '@/hooks/use-navigator';
+import {
+  useListText,
+  usePasteToList,
+  usePasteToStock,
+  useReading,
+  useReceiveBought,
+} from '@/hooks/use-paste';
+import { describeError } from '@/i18n/describe-error';
+
+export function PasteListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const [destination, setDestination] = useState<Destination>('shopping');
+  const [error, setError] = useState<string | null>(null);
+  const pasted = useListText(text);
+  const read = useReading(pasted);
+  const saveTo = { shopping: usePasteToList(), stock: usePasteToStock() };
+  const receive = useReceiveBought();
+  const blank = text.trim() === '';
+  const leave = useLeaveGuard(!blank);
+  const openSegment = useOpenSegment();
+  const bought = read?.filter(({ ticked }) => ticked).length ?? 0;
+
+  const change = (changed: string): void => {
+    setText(changed);
+    setError(null);
+  };
+
+  /** Ticked and unticked lines have a button each. The screen stays while either kind is left. */
+  const settle = (saving: Promise<unknown>, isLeft: (line: ReadLine) => boolean): void =>
+    void saving.then(
+      () => {
+        const left = readList(pasted)?.filter(isLeft) ?? [];
+        if (left.length > 0) return change(textOf(left));
+        leave();
+        openSegment(destination);
+      },
+      (failure: unknown) => setError(describeError(failure)),
+    );
+
+  return (
+    <Screen
+      title={t('paste.title')}
+      actions={
+        <Button
+          label={t(`paste.save.${destination}`)}
+          disabled={blank || read === null || (bought > 0 && bought === read?.length)}
+          onPress={() => settle(saveTo[destination].attempt(pasted), ({ ticked }) => ticked)}
+        />
+      }
+    >
+      <Toolbar>{error !== null && <Notice tone="negative" message={error} />}</Toolbar>
+      <PastePreview
+        read={read ?? []}
+        destination={destination}
+        onRewrite={change}
+        header={
+          <>
+            <Card padded>
+              <InputBox
+                multiline
+                autoFocus
+                label={t('paste.text')}
+                placeholder={t('paste.example')}
+                value={text}
+                onChangeText={change}
+                style={styles.text}
+              />
+              <ChoiceChips
+                label={t('paste.destination')}
+                options={DESTINATIONS.map((value) => ({ value, label: t(`paste.destinations.${value}`) }))}
+                value={destination}
+                onChange={setDestination}
+              />
+              <Caption>{t(`paste.hints.${destination}`)}</Caption>
+            </Card>
+            {read === null && <Notice tone="negative" message={t('paste.tooMany', { limit: MOST_LINES })} />}
+            {bought > 0 && (
+              <BoughtOffer
+                count={bought}
+                onAccept={(id) => settle(receive.attempt(id, pasted), ({ ticked }) => !ticked)}
+              />
+            )}
+          </>
+        }
+      />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ text: { height: 150 } });

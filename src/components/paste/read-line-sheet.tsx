@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { QuantityField } from '@/components/stock/quantity-field';
+import { UnitField } from '@/components/stock/unit-field';
+import { SwitchField, TextField } from '@/components/ui/form/fields';
+import { FormGroup } from '@/components/ui/form/form-group';
+import { FormSheet } from '@/components/ui/form/form-sheet';
+import type { ReadLine } from '@/domain/paste/read-list';
+import { sharedText } from '@/domain/paste/shared-text';
+import { useForm } from '@/hooks/use-form';
+import { useFormat } from '@/hooks/use-settings';
+
+interface Props {
+  line: ReadLine;
+  allowsZero: boolean;
+  /** Gets the line in our own form, which reads back exactly. */
+  onSave(text: string): void;
+}
+
+/** Corrects how one pasted line was read. */
+export function ReadLineSheet({ line, allowsZero, onSave }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const form = useForm({
+    schema: (rules) =>
+      z.object({
+        name: rules.name,
+        quantity: allowsZero ? rules.quantity : rules.positiveQuantity,
+        unit: rules.unit,
+        ticked: z.boolean(),
+      }),
+    initial: {
+      name: line.name,
+      quantity: format.quantity(line.quantity),
+      unit: line.unit,
+      ticked: line.ticked,
+    },
+    save: async (corrected) => onSave(sharedText(corrected, format.marks.decimal)),
+  });
+  const unit = useWatch({ control: form.control, name: 'unit' });
+  return (
+    <FormSheet title={t('shopping.editLine')} form={form}>
+      <FormGroup>
+        <TextField form={form} name="name" label={t('fields.name')} placeholder={t('shopping.nameExample')} />
+        <QuantityField form={form} name="quantity" label={t('fields.quantity')} unit={unit} />
+        <UnitField form={form} name="unit" />
+        <SwitchField form={form} name="ticked" label={t('shopping.bought')} />
+      </FormGroup>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,83 @@
+import { type ReactElement, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/button';
+import { InputBox } from '@/components/ui/input-box';
+import { Caption } from '@/components/ui/text';
+import { SPACE } from '@/constants/theme';
+import type { Goods } from '@/domain/stock/item';
+import { useServices } from '@/hooks/use-app';
+import { useAddTypedLine, useListText } from '@/hooks/use-paste';
+import { useAddLines } from '@/hooks/use-shopping';
+import { describeError } from '@/i18n/describe-error';
+
+import { OneLineReading } from './one-line-reading';
+
+/** Takes "2 kg rice", adds it on Enter and is ready for the next. */
+export function OneLineField(): ReactElement {
+  const { t } = useTranslation();
+  const { newId } = useServices();
+  const field = useRef<{ focus(): void }>(null);
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string | null>(null);
+  const [lineId, setLineId] = useState(newId);
+  const typed = useListText(text);
+  const [addTyped, addPicked] = [useAddTypedLine(), useAddLines()];
+  const blank = text.trim() === '';
+
+  // The field empties at once, so that the first letters of the next line are not wiped with it.
+  const send = (adding: Promise<unknown>): void => {
+    setText('');
+    setError(null);
+    setLineId(newId());
+    field.current?.focus();
+    adding.catch((failure: unknown) => {
+      setText(text);
+      setError(describeError(failure));
+    });
+  };
+  const submit = (): void => {
+    if (!blank) send(addTyped.attempt(lineId, typed));
+  };
+  const pick = (goods: Goods): void => send(addPicked.attempt([{ ...goods, lineId }]));
+
+  return (
+    <>
+      <InputBox
+        keepsFocus={!blank}
+        ref={field}
+        icon="add"
+        label={t('paste.oneLine.label')}
+        placeholder={t('paste.oneLine.example')}
+        enterKeyHint="done"
+        value={text}
+        onChangeText={(changed) => {
+          setText(changed);
+          setError(null);
+        }}
+        onSubmitEditing={submit}
+        trailing={
+          !blank && (
+            <IconButton
+              icon="arrow-up-circle"
+              tone="accentIcon"
+              label={t('paste.save.shopping')}
+              onPress={submit}
+            />
+          )
+        }
+      />
+      {!blank && error !== null && (
+        <View style={styles.error}>
+          <Caption role="alert" tone="negative">
+            {error}
+          </Caption>
+        </View>
+      )}
+      {!blank && error === null && <OneLineReading typed={typed} onPick={pick} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ error: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs } });

@@ -1,0 +1,38 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { FormGroup } from '@/components/ui/form/form-group';
+import { SwitchRow } from '@/components/ui/form/rows';
+import { ShareSheet } from '@/components/ui/overlay/share-sheet';
+import { sharedList } from '@/domain/paste/shared-text';
+import { useFormat } from '@/hooks/use-settings';
+import { useAllLines } from '@/hooks/use-shopping';
+
+export function ShareListSheet(): ReactElement | null {
+  const { t } = useTranslation();
+  const { marks } = useFormat();
+  const lines = useAllLines();
+  const [withBought, setWithBought] = useState(false);
+  if (!lines) return null;
+
+  const open = lines.filter(({ status }) => status === 'open');
+  const hasBoth = open.length > 0 && open.length < lines.length;
+  return (
+    <ShareSheet
+      title={t('shopping.share.title')}
+      fileName="shopping-list.txt"
+      text={sharedList(hasBoth && !withBought ? open : lines, marks.decimal)}
+    >
+      {hasBoth && (
+        <FormGroup>
+          <SwitchRow
+            label={t('shopping.share.withBought')}
+            hint={t('shopping.share.withBoughtHint')}
+            value={withBought}
+            onChange={setWithBought}
+          />
+        </FormGroup>
+      )}
+    </ShareSheet>
+  );
+}

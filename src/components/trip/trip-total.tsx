@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Card, Divider } from '@/components/ui/card';
+import { HeroFigure } from '@/components/ui/figure';
+import { TextField } from '@/components/ui/form/fields';
+import { Stack } from '@/components/ui/layout';
+import { Caption } from '@/components/ui/text';
+import { tallyOf, type TypedTrip } from '@/domain/shopping/trip-form';
+import { type Form, useFieldRules } from '@/hooks/use-form';
+import { useFormat } from '@/hooks/use-settings';
+
+/** The total as it is typed, what it leaves out, and the receipt that can replace it. */
+export function TripTotal({ form }: { form: Form<TypedTrip> }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const rules = useFieldRules();
+  const [lines, typedReceipt, recordsExpense] = useWatch({
+    control: form.control,
+    name: ['lines', 'receipt', 'recordsExpense'],
+  });
+  const { included, unpriced, sum, receipt } = tallyOf({ lines, receipt: typedReceipt }, rules);
+  const leavesOut = recordsExpense && receipt === null && unpriced > 0;
+
+  const basis = (): string => {
+    if (!recordsExpense) return t('shopping.trip.noExpense');
+    if (receipt !== null) return t('shopping.trip.fromReceipt', { sum: format.money(sum) });
+    if (!leavesOut) return t('shopping.trip.lines', { count: included });
+    return sum === 0 ? t('shopping.trip.noPrices') : t('shopping.trip.unpriced', { count: unpriced });
+  };
+
+  return (
+    <Card>
+      <Stack padded gap="xs">
+        <HeroFigure label={t('shopping.trip.total')}>{format.money(receipt ?? sum)}</HeroFigure>
+        <Caption tone={leavesOut ? 'warning' : 'secondary'}>{basis()}</Caption>
+      </Stack>
+      <Divider inset="text" />
+      <TextField
+        form={form}
+        name="receipt"
+        label={t('shopping.trip.receipt')}
+        inputMode="decimal"
+        placeholder={t('fields.optional')}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { finishTrip, listTripLines } from '@/db/shopping/trips';
+import type { TripLine } from '@/domain/shopping/trip';
+
+import { useRead } from './use-read';
+import { useFormat } from './use-settings';
+import { useSpendingWrite } from './use-spending-write';
+import type { ActionOf } from './use-write';
+
+export const useTripLines = (): TripLine[] | undefined => useRead(listTripLines);
+
+export function useFinishTrip(): ActionOf<typeof finishTrip> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return useSpendingWrite(finishTrip, {
+    message: (trip) =>
+      trip?.expense
+        ? t('shopping.trip.recorded', { amount: format.money(trip.expense.amount) })
+        : trip && t('shopping.trip.finished'),
+  });
+}
