@@ -11,11 +11,12 @@ import { targetOf } from '@/domain/reminder/target';
 import { REMINDER_SUBJECTS, type Settings } from '@/domain/settings';
 import { i18n } from '@/i18n/i18n';
 import { reminderText } from '@/i18n/reminder-text';
+import type { Clock } from '@/services/clock';
 import type { DatedReminder } from '@/services/reminders';
 import type { Services } from '@/services/services';
 import { addDays } from '@/utils/days';
 import { instantOf } from '@/utils/instant';
-import { type LocalTime, localTimeAt } from '@/utils/local-time';
+import { localTimeAt } from '@/utils/local-time';
 
 import type { AppContext } from './context';
 
@@ -24,7 +25,8 @@ const FIRST_LOOK = 75;
 
 const NO_PLAN: Plan = { repeats: false, summaries: [] };
 
-async function readPlan(reader: Reader, now: LocalTime, settings: Settings): Promise<Plan> {
+async function readPlan(reader: Reader, clock: Clock, settings: Settings): Promise<Plan> {
+  const now = localTimeAt(clock.now(), clock.timeZone());
   const { mutedSubjects, lookAheadDays } = settings;
   const subjects = REMINDER_SUBJECTS.filter((subject) => !mutedSubjects.includes(subject));
   const planOver = async (length: number): Promise<Plan> =>
@@ -55,37 +57,52 @@ function reminderFor({ clock, shell }: Services, settings: Settings, summary: Da
   };
 }
 
+/** Hands the plan to the system, and gives the instant of its first reminder. */
+async function carryOut(
+  { database, services }: AppContext,
+  settings: Settings,
+  { repeats, summaries }: Plan,
+): Promise<number | null> {
+  const dated = summaries.map((summary) => reminderFor(services, settings, summary));
+  const [next] = dated;
+  if (next) await services.reminders.schedule(settings.reminderTime, repeats ? { daily: next } : { dated });
+  else await services.reminders.cancelAll();
+
+  const nextAt = next?.at ?? null;
+  if (next || settings.nextReminderAt !== null) {
+    await database.write(noteNextReminder, nextAt, summaries[0]?.leads ?? []);
+  }
+  return nextAt;
+}
+
 /**
  * Gives the function that brings the system's notifications in line with the data. Its runs take
- * turns. The first always schedules, and later ones only when the plan has changed.
+ * turns. The first always schedules, and later ones only when something has changed.
  */
 export function reminderPlanner(app: AppContext): () => Promise<void> {
-  const { database, services } = app;
-  const { clock, reminders } = services;
+  const { clock, reminders } = app.services;
   const turns = new Mutex();
-  let scheduled: string | undefined;
+  let scheduled: { basis: string; nextAt: number | null } | undefined;
 
   async function replan(): Promise<void> {
     const settings = await settledSettings(app);
-    const { repeats, summaries } =
+    const plan =
       settings.reminderOn && (await reminders.getPermission()) === 'granted'
-        ? await database.read(readPlan, localTimeAt(clock.now(), clock.timeZone()), settings)
+        ? await app.database.read(readPlan, clock, settings)
         : NO_PLAN;
-    const dated = summaries.map((summary) => reminderFor(services, settings, summary));
-    const [next] = dated;
-    const nextAt = next?.at ?? null;
 
-    const content = JSON.stringify([repeats, dated]);
-    if (content === scheduled && nextAt === settings.nextReminderAt) return;
+    const basis = JSON.stringify([
+      plan,
+      settings.reminderTime,
+      settings.expiryWindow,
+      clock.timeZone(),
+      i18n.language,
+    ]);
+    if (basis === scheduled?.basis && settings.nextReminderAt === scheduled.nextAt) return;
 
+    // If this fails halfway, the system holds neither the old plan nor the new.
     scheduled = undefined;
-    await (next
-      ? reminders.schedule(settings.reminderTime, repeats ? { daily: next } : { dated })
-      : reminders.cancelAll());
-    if (next || settings.nextReminderAt !== null) {
-      await database.write(noteNextReminder, nextAt, summaries[0]?.leads ?? []);
-    }
-    scheduled = content;
+    scheduled = { basis, nextAt: await carryOut(app, settings, plan) };
   }
 
   return () => turns.runExclusive(replan);

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillIcon } from '@/components/bills/bill-icon';
+import { DayLeaf } from '@/components/dates/day-leaf';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import type { AgendaEntry } from '@/domain/reminder/agenda';
@@ -21,12 +22,10 @@ export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
     case 'date':
       return (
         <Row
-          icon={<IconDisc name="calendar" />}
+          icon={<DayLeaf day={day} />}
           title={entry.date.title}
           caption={
-            entry.date.years > 0
-              ? t('reminder.upcoming.years', { count: entry.date.years })
-              : t('reminder.upcoming.date')
+            entry.date.years > 0 ? t('dates.years', { count: entry.date.years }) : t('reminder.upcoming.date')
           }
           onPress={() => navigator.navigate('DateEditor', { id })}
         />
@@ -57,7 +56,7 @@ export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
     case 'chore':
       return (
         <Row
-          icon={<IconDisc name="checkmark-done" tone="positive" />}
+          icon={<IconDisc name="repeat" tone="positive" />}
           title={entry.chore.title}
           caption={t(
             entry.chore.cycle === 'daily' ? 'reminder.upcoming.dailyChore' : 'reminder.upcoming.chore',

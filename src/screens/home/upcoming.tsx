@@ -28,7 +28,7 @@ export function UpcomingScreen(): ReactElement {
     return near ? (
       <Band title={t(near)} note={date} />
     ) : (
-      <Band title={date} note={t('reminder.upcoming.inDays', { count })} />
+      <Band title={date} note={t('dates.inDays', { count })} />
     );
   };
 

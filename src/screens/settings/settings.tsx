@@ -61,9 +61,11 @@ export function SettingsScreen(): ReactElement {
               {pageRow('Import')}
             </Divided>
           </Card>
+          <EraseAllButton />
         </SettingsSection>
-        <Card>{pageRow('About')}</Card>
-        <EraseAllButton />
+        <SettingsSection title="Cubbybook">
+          <Card>{pageRow('About')}</Card>
+        </SettingsSection>
       </ScrollBody>
     </Screen>
   );
