@@ -1,3 +1,15 @@
+import { listBudgets, saveBudget } from '@/db/budgets/budgets';
 import type { Writer } from '@/db/database';
+import { monthOf } from '@/utils/days';
 
-export async function addSampleBudgets(_writer: Writer): Promise<void> {}
+const LIMITS = { groceries: 800_00, eating_out: 180_00, transport: 220_00, utilities: 320_00, leisure: 150_00 };
+const STEP = 5_00;
+
+export async function addSampleBudgets(writer: Writer): Promise<void> {
+  for (const [categoryId, limit] of Object.entries(LIMITS)) await saveBudget(writer, categoryId, limit);
+
+  // One limit stands just above what is spent, so that a warning shows on any day of the month.
+  const budgets = await listBudgets(writer, monthOf(writer.today));
+  const spent = budgets.find(({ category }) => category.id === 'eating_out')?.spent ?? 0;
+  if (spent > 0) await saveBudget(writer, 'eating_out', Math.ceil((spent * 1.08) / STEP) * STEP);
+}
