@@ -40,17 +40,15 @@ export function CravingRow({ craving, jars, onAddThoughts, onDecide }: Props): R
     <View style={status === 'active' && styles.card}>
       <Row
         title={name}
-        caption={
-          status === 'active'
-            ? tags.map((tag) => t(`cravings.tags.${tag}`))
-            : [t(`cravings.statuses.${status}`), decidedOn && dayName(decidedOn)]
-        }
+        caption={status === 'active' ? undefined : [t(`cravings.statuses.${status}`), decidedOn && dayName(decidedOn)]}
         icon={<IconDisc {...DISCS[status]} />}
         figure={price === null ? undefined : format.money(price)}
         figureTone={status === 'resisted' ? 'positive' : 'text'}
         chevron={status === 'active'}
         onPress={() => openSheet(<CravingSheet id={id} />)}
-      />
+      >
+        {status === 'active' && tags.length > 0 && <Caption>{tags.map((tag) => t(`cravings.tags.${tag}`)).join(' · ')}</Caption>}
+      </Row>
       {status === 'active' && (
         <View style={styles.controls}>
           <GoalHint price={price} jars={jars} />

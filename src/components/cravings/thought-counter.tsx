@@ -40,12 +40,14 @@ export function ThoughtCounter({ craving, correctable, onAdd }: Props): ReactEle
   return (
     <Inline nowrap gap="md">
       <Stack fill gap="xs">
-        <Caption tabular aria-live="polite" tone={due ? 'warning' : 'secondary'}>
-          {t(due ? 'cravings.timeToDecide' : 'cravings.thoughts', {
-            thoughts: thoughtCount,
-            count: threshold,
-          })}
-        </Caption>
+        <Inline spread gap="xxs">
+          <Caption tone="text" aria-live="polite">
+            {t('cravings.thoughts', { count: thoughtCount })}
+          </Caption>
+          <Caption tone={due ? 'warning' : 'secondary'}>
+            {due ? t('cravings.timeToDecide') : t('cravings.decideAt', { threshold })}
+          </Caption>
+        </Inline>
         <ProgressBar thin share={thoughtCount / threshold} colour={due ? theme.warning : theme.accent} />
       </Stack>
       {correctable && step('−1', -1)}

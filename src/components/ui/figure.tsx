@@ -11,16 +11,16 @@ const SIGN_SCALE = 2 / 3;
 /** Whatever in a formatted amount is not its number or its minus. */
 const CURRENCY_SIGN = /([^\d\s.,'’−-][^\d−-]*)/;
 
-/** The font size at which a text fits its column, if the usual one is too large. */
-function useShrunkSize(
+/** A style's font size, or the smaller one at which a text fits its column. */
+function useFittedSize(
   text: string,
   variant: TypeStyle,
-): [fontSize: number | null, onLayout: (event: LayoutChangeEvent) => void] {
+): [fontSize: number, onLayout: (event: LayoutChangeEvent) => void] {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
   const fontSize = Math.floor(width / (text.length * CHARACTER_WIDTH * Math.min(fontScale, 2)));
   return [
-    fontSize < TYPE[variant].fontSize ? fontSize : null,
+    Math.min(fontSize, TYPE[variant].fontSize),
     ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width),
   ];
 }
@@ -34,10 +34,10 @@ interface Props {
 
 /** A number on one line, as wide as its column. It shrinks rather than wrap or be cut. */
 export function Figure({ children, variant = 'tile', tone, align }: Props): ReactElement {
-  const [fontSize, onLayout] = useShrunkSize(children, variant);
+  const [fontSize, onLayout] = useFittedSize(children, variant);
   return (
     <View style={styles.column} onLayout={onLayout}>
-      <Text tabular variant={variant} tone={tone} align={align} style={fontSize !== null && { fontSize }}>
+      <Text tabular variant={variant} tone={tone} align={align} style={{ fontSize }}>
         {children}
       </Text>
     </View>
@@ -46,7 +46,7 @@ export function Figure({ children, variant = 'tile', tone, align }: Props): Reac
 
 /** A screen's one large amount under its label, with the currency's sign small and in the accent. */
 export function HeroFigure({ label, children }: { label: string; children: string }): ReactElement {
-  const [fontSize, onLayout] = useShrunkSize(children, 'hero');
+  const [fontSize, onLayout] = useFittedSize(children, 'hero');
   const [before, sign, ...after] = children.split(CURRENCY_SIGN);
   return (
     <View
@@ -57,12 +57,13 @@ export function HeroFigure({ label, children }: { label: string; children: strin
       onLayout={onLayout}
     >
       <Caption>{label}</Caption>
-      <Text tabular variant="hero" style={fontSize !== null && { fontSize }}>
+      <Text tabular variant="hero" style={{ fontSize }}>
         {before}
         <Text
           variant="hero"
-          tone="accentText"
-          style={fontSize === null ? styles.sign : { fontSize: fontSize * SIGN_SCALE }}
+          // The brighter accent has enough contrast only at full size.
+          tone={fontSize < TYPE.hero.fontSize ? 'accentText' : 'accentIcon'}
+          style={[styles.sign, { fontSize: fontSize * SIGN_SCALE }]}
         >
           {sign}
         </Text>
@@ -74,5 +75,5 @@ export function HeroFigure({ label, children }: { label: string; children: strin
 
 const styles = StyleSheet.create({
   column: { alignSelf: 'stretch' },
-  sign: { fontSize: TYPE.hero.fontSize * SIGN_SCALE, letterSpacing: 2 },
+  sign: { letterSpacing: 2 },
 });

@@ -46,19 +46,20 @@ const bothHalvesOf = (id: string): SQL =>
 export async function saveMove(writer: Writer, move: MoveDetails, otherJarId?: string): Promise<void> {
   const { db, now, newId } = writer;
   const { id, jarId, amount, date, note } = move;
-  const changed = await db
+  const effect = { jarId: jarMoves.jarId, amount: jarMoves.amount };
+  let halves = await db
     .update(jarMoves)
     .set({ amount: sql`iif(${jarMoves.id} = ${id}, ${amount}, ${-amount})`, date, note })
     .where(bothHalvesOf(id))
-    .returning({ id: jarMoves.id });
+    .returning(effect);
 
-  if (changed.length === 0) {
+  if (halves.length === 0) {
     const shared = { date, note, transferId: otherJarId && id, createdAt: now };
     const otherHalves = otherJarId ? [{ ...shared, id: newId(), jarId: otherJarId, amount: -amount }] : [];
-    await db.insert(jarMoves).values([{ ...shared, id, jarId, amount }, ...otherHalves]);
+    halves = await db.insert(jarMoves).values([{ ...shared, id, jarId, amount }, ...otherHalves]).returning(effect);
   }
 
-  await checkBalances(writer, amount < 0 ? jarId : undefined);
+  await checkBalances(writer, halves.find((half) => half.amount < 0)?.jarId);
 }
 
 export async function deleteMove(writer: Writer, id: string): Promise<Removed> {
