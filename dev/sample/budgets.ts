@@ -2,7 +2,13 @@ import { listBudgets, saveBudget } from '@/db/budgets/budgets';
 import type { Writer } from '@/db/database';
 import { monthOf } from '@/utils/days';
 
-const LIMITS = { groceries: 800_00, eating_out: 180_00, transport: 220_00, utilities: 320_00, leisure: 150_00 };
+const LIMITS = {
+  groceries: 560_00,
+  eating_out: 180_00,
+  transport: 220_00,
+  utilities: 320_00,
+  leisure: 150_00,
+};
 const STEP = 5_00;
 
 export async function addSampleBudgets(writer: Writer): Promise<void> {

@@ -10,7 +10,14 @@ import { NEST_EGG_ID, REWARD_FUND_ID } from '@/domain/savings/jar';
 
 import { daysAgo } from './days-ago';
 
-type SampleCraving = [name: string, price: Money | null, thoughts: number, CravingStatus, age: number, ...CravingTag[]];
+type SampleCraving = [
+  name: string,
+  price: Money | null,
+  thoughts: number,
+  CravingStatus,
+  age: number,
+  ...CravingTag[],
+];
 
 const CRAVINGS: SampleCraving[] = [
   ['Suede Chelsea boots', 129_00, 4, 'active', 3, 'wait_sale', 'not_needed'],
@@ -29,16 +36,55 @@ const CRAVINGS: SampleCraving[] = [
 type SampleMove = [age: number, amount: Money, note?: string];
 
 const GOALS: [name: string, goal: Money, moves: SampleMove[]][] = [
-  ['Summer holiday', 2400_00, [[127, 300_00], [97, 300_00], [66, 300_00], [50, -180_00, 'Deposit for the cabin'], [36, 450_00, 'Bonus'], [5, 300_00]]],
-  ['New bike for Mia', 380_00, [[70, 100_00, 'From Grandma'], [12, 60_00]]],
-  ['Dishwasher', 500_00, [[120, 250_00], [30, 250_00]]],
+  [
+    'Summer holiday',
+    2400_00,
+    [
+      [127, 300_00],
+      [97, 300_00],
+      [66, 300_00],
+      [50, -180_00, 'Deposit for the cabin'],
+      [36, 450_00, 'Bonus'],
+      [5, 300_00],
+    ],
+  ],
+  [
+    'New bike for Mia',
+    380_00,
+    [
+      [70, 100_00, 'From Grandma'],
+      [12, 60_00],
+    ],
+  ],
+  [
+    'Dishwasher',
+    500_00,
+    [
+      [120, 250_00],
+      [30, 250_00],
+    ],
+  ],
 ];
 
-const REWARDS: SampleMove[] = [[90, 50_00], [60, 50_00], [33, -42_00, 'Cinema and popcorn'], [6, 50_00]];
+const REWARDS: SampleMove[] = [
+  [90, 50_00],
+  [60, 50_00],
+  [33, -42_00, 'Cinema and popcorn'],
+  [6, 50_00],
+];
 
-function addMove(writer: Writer, jarId: string, [age, amount, note]: SampleMove, otherJarId?: string): Promise<void> {
+function addMove(
+  writer: Writer,
+  jarId: string,
+  [age, amount, note]: SampleMove,
+  otherJarId?: string,
+): Promise<void> {
   const then = daysAgo(writer, age);
-  return saveMove(then, { id: writer.newId(), jarId, amount, date: then.today, note: note ?? null }, otherJarId);
+  return saveMove(
+    then,
+    { id: writer.newId(), jarId, amount, date: then.today, note: note ?? null },
+    otherJarId,
+  );
 }
 
 export async function addSampleSavings(writer: Writer): Promise<void> {

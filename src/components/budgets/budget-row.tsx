@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryIcon } from '@/components/categories/category-icon';
-import { Inline, Stack } from '@/components/ui/layout';
+import { Inline } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Caption } from '@/components/ui/text';
 import type { Budget } from '@/domain/budgets/budget';
@@ -24,21 +24,17 @@ export function BudgetRow({ budget, bills }: { budget: Budget; bills: ComingBill
   return (
     <Row
       title={categoryName(t, budget.category)}
-      caption={t('budgets.spentOf', { spent: format.money(spent), limit: format.money(limit) })}
       icon={<CategoryIcon category={budget.category} />}
       figure={t(over ? 'budgets.over' : 'budgets.left', { amount: format.money(Math.abs(limit - spent)) })}
       figureTone={over ? 'negative' : 'text'}
       onPress={() => openSheet(<BudgetSheet budget={budget} />)}
     >
-      <Stack>
-        <BudgetBar thin outlook={outlook} />
-        <Inline>
-          <BudgetBadge outlook={outlook} />
-          {!over && (
-            <Caption>{t(toCome > 0 ? 'budgets.perDayAfterBills' : 'budgets.perDay', perDay)}</Caption>
-          )}
-        </Inline>
-      </Stack>
+      <BudgetBar thin outlook={outlook} />
+      <Inline spread gap="xs">
+        <Caption>{t('budgets.spentOf', { spent: format.money(spent), limit: format.money(limit) })}</Caption>
+        {!over && <Caption>{t(toCome > 0 ? 'budgets.perDayAfterBills' : 'budgets.perDay', perDay)}</Caption>}
+      </Inline>
+      <BudgetBadge outlook={outlook} />
     </Row>
   );
 }

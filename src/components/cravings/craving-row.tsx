@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
+import { Caption } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import type { Craving } from '@/domain/savings/craving';
 import type { Jar } from '@/domain/savings/jar';
@@ -40,14 +41,20 @@ export function CravingRow({ craving, jars, onAddThoughts, onDecide }: Props): R
     <View style={status === 'active' && styles.card}>
       <Row
         title={name}
-        caption={status === 'active' ? undefined : [t(`cravings.statuses.${status}`), decidedOn && dayName(decidedOn)]}
+        caption={
+          status === 'active'
+            ? undefined
+            : [t(`cravings.statuses.${status}`), decidedOn && dayName(decidedOn)]
+        }
         icon={<IconDisc {...DISCS[status]} />}
         figure={price === null ? undefined : format.money(price)}
         figureTone={status === 'resisted' ? 'positive' : 'text'}
         chevron={status === 'active'}
         onPress={() => openSheet(<CravingSheet id={id} />)}
       >
-        {status === 'active' && tags.length > 0 && <Caption>{tags.map((tag) => t(`cravings.tags.${tag}`)).join(' · ')}</Caption>}
+        {status === 'active' && tags.length > 0 && (
+          <Caption>{tags.map((tag) => t(`cravings.tags.${tag}`)).join(' · ')}</Caption>
+        )}
       </Row>
       {status === 'active' && (
         <View style={styles.controls}>

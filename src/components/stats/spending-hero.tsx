@@ -14,6 +14,7 @@ import { useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
 import { useHomeSpending } from '@/hooks/use-stats';
 import { openSheet } from '@/store/sheets.store';
+import { showStatsOf } from '@/store/stats-period.store';
 
 import { changeFigure } from './change-figure';
 
@@ -28,6 +29,11 @@ export function SpendingHero(): ReactElement | null {
   if (!spending || !budgets) return null;
 
   const { total, changeSoFar, resisted, empty } = spending;
+  const openStats = (): void => {
+    showStatsOf(null);
+    openSegment('stats');
+  };
+
   return (
     <>
       <Card padded>
@@ -42,7 +48,7 @@ export function SpendingHero(): ReactElement | null {
               {
                 label: t('stats.changeSoFar.month'),
                 ...changeFigure(format, changeSoFar),
-                onPress: () => openSegment('stats'),
+                onPress: openStats,
               },
               {
                 label: t('stats.resistedThisMonth'),

@@ -1,45 +1,69 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { MonthBars } from '@/components/charts/month-bars';
-import { Card, CardFooter } from '@/components/ui/card';
+import { Card, CardFooter, Divider } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { HeroFigure } from '@/components/ui/figure';
 import { FigureLine } from '@/components/ui/figure-line';
-import type { Period } from '@/domain/stats/period';
+import { Inline, Stack } from '@/components/ui/layout';
+import { StatColumns } from '@/components/ui/stat-columns';
+import { SPACE } from '@/constants/theme';
 import type { Stats } from '@/domain/stats/stats';
 import { useFormat } from '@/hooks/use-settings';
+import { averageText } from '@/i18n/stats-text';
+import { showStatsOf } from '@/store/stats-period.store';
 
 import { changeFigure } from './change-figure';
-import { PeriodBar } from './period-bar';
-import { PeriodFigures } from './period-figures';
+import { PeriodPager } from './period-pager';
 
-interface Props {
-  /** The chosen period. `stats` follows it a moment later. */
-  period: Period;
-  stats: Stats;
-  onChange(period: Period): void;
-}
-
-export function SummaryCard({ period, stats, onChange }: Props): ReactElement {
+/** The choice of period, with its total, daily average, changes and bars. */
+export function SummaryCard({ stats }: { stats: Stats }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { unit, month } = stats.period;
   return (
     <Card>
-      <PeriodBar period={period} onChange={onChange} />
-      <PeriodFigures stats={stats} />
+      <View style={styles.pager}>
+        <PeriodPager />
+      </View>
+      <View style={styles.figures}>
+        <Inline nowrap>
+          <Stack fill>
+            <HeroFigure label={t('stats.total')}>{format.money(stats.total)}</HeroFigure>
+          </Stack>
+          <Chip
+            label={t('stats.year')}
+            selected={unit === 'year'}
+            onPress={() => showStatsOf({ month, unit: unit === 'year' ? 'month' : 'year' })}
+          />
+        </Inline>
+        <Divider />
+        <StatColumns
+          stats={[
+            { label: t('stats.dailyAverage'), figure: averageText(format, stats.dailyAverage) },
+            { label: t(`stats.change.${unit}`), ...changeFigure(format, stats.change) },
+          ]}
+        />
+      </View>
       <MonthBars
         label={t('stats.byMonth')}
         months={stats.trend}
-        accented={stats.period.month}
-        onPress={(month) => onChange({ unit: 'month', month })}
+        accented={month}
+        onPress={(pressed) => showStatsOf({ unit: 'month', month: pressed })}
       />
+      {/* Under the bars, so that they hold still when it comes and goes. */}
       {stats.running && (
         <CardFooter>
-          <FigureLine
-            label={t(`stats.changeSoFar.${stats.period.unit}`)}
-            {...changeFigure(format, stats.changeSoFar)}
-          />
+          <FigureLine label={t(`stats.changeSoFar.${unit}`)} {...changeFigure(format, stats.changeSoFar)} />
         </CardFooter>
       )}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  pager: { paddingVertical: SPACE.xs },
+  figures: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+});

@@ -56,7 +56,10 @@ export async function saveMove(writer: Writer, move: MoveDetails, otherJarId?: s
   if (halves.length === 0) {
     const shared = { date, note, transferId: otherJarId && id, createdAt: now };
     const otherHalves = otherJarId ? [{ ...shared, id: newId(), jarId: otherJarId, amount: -amount }] : [];
-    halves = await db.insert(jarMoves).values([{ ...shared, id, jarId, amount }, ...otherHalves]).returning(effect);
+    halves = await db
+      .insert(jarMoves)
+      .values([{ ...shared, id, jarId, amount }, ...otherHalves])
+      .returning(effect);
   }
 
   await checkBalances(writer, halves.find((half) => half.amount < 0)?.jarId);

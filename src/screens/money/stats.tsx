@@ -1,36 +1,32 @@
-import { type ReactElement, useDeferredValue, useState } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseSheet } from '@/components/ledger/expense-sheet';
 import { CalendarCard } from '@/components/stats/calendar-card';
 import { CategoryCard } from '@/components/stats/category-card';
+import { ShareReportButton } from '@/components/stats/share-report-button';
 import { SummaryCard } from '@/components/stats/summary-card';
 import { WasteCard } from '@/components/stock/waste-card';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import type { Period } from '@/domain/stats/period';
 import type { Stats } from '@/domain/stats/stats';
-import { useFormat, useToday } from '@/hooks/use-settings';
+import { useFormat } from '@/hooks/use-settings';
 import { useStats } from '@/hooks/use-stats';
 import { periodName } from '@/i18n/stats-text';
 import { openSheet } from '@/store/sheets.store';
-import { monthOf } from '@/utils/days';
 
 import type { Segment } from '../segment';
 
 const add = (): void => openSheet(<ExpenseSheet />);
 
 function StatsBody(): ReactElement {
-  const today = useToday();
-  const [chosen, setChosen] = useState<Period | null>(null);
-  const period = chosen ?? { unit: 'month', month: monthOf(today) };
-  const stats = useStats(period);
+  const stats = useStats();
   // The cards below follow the figures, so that a tap does not wait for the ring and the calendar.
   const settled = useDeferredValue(stats);
   return (
     <ScrollBody>
-      {stats && <SummaryCard period={period} stats={stats} onChange={setChosen} />}
+      {stats && <SummaryCard stats={stats} />}
       {settled && <Breakdown stats={settled} />}
     </ScrollBody>
   );
@@ -60,4 +56,4 @@ function Breakdown({ stats }: { stats: Stats }): ReactElement {
   );
 }
 
-export const statsSegment: Segment = { Body: StatsBody, add };
+export const statsSegment: Segment = { Body: StatsBody, Actions: ShareReportButton, add };

@@ -66,7 +66,9 @@ tour('money with long names and nine-digit amounts', async ({ app, look }) => {
     ('c', 40000000000, 1, 'gifts', '2026-11-05', 'manual', '', 3)`);
   await app.sql(`INSERT INTO budgets VALUES ('groceries', 12345678900)`);
   await app.sql(`INSERT INTO jars VALUES ('j', 'goal', ?, 99999999999, 1)`, [LONG_NAME]);
-  await app.sql(`INSERT INTO jar_moves (id, jar_id, amount, date, created_at) VALUES ('m', 'j', 12345678900, '2027-01-05', 1)`);
+  await app.sql(
+    `INSERT INTO jar_moves (id, jar_id, amount, date, created_at) VALUES ('m', 'j', 12345678900, '2027-01-05', 1)`,
+  );
   await app.sql(
     `INSERT INTO cravings (id, name, price, thought_count, threshold, tags, status, search_text, created_at)
     VALUES ('c', ?, 55555555500, 1000, 999, '["over_budget","not_needed","wait_sale","never_tried"]', 'active', '', 1)`,

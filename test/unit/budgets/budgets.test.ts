@@ -38,7 +38,9 @@ test('a write tells of a threshold only as it is crossed', async () => {
   await home.write(saveBudget, 'groceries', 10000);
   const crossingOf = async (amount, categoryId?, date?) => {
     const { crossed } = await home.write((writer) =>
-      watchingBudgets(writer, () => spend({ ...home, write: (write, expense) => write(writer, expense) }, amount, categoryId, date)),
+      watchingBudgets(writer, () =>
+        spend({ ...home, write: (write, expense) => write(writer, expense) }, amount, categoryId, date),
+      ),
     );
     return crossed && budgetStateOf(crossed);
   };
@@ -90,7 +92,8 @@ describe('the suggested limit', () => {
 
   test('rests on the category’s last three full months', async () => {
     const home = await openHousehold();
-    for (const date of ['2026-09-30', '2026-10-01', '2026-12-31', '2027-01-01']) await spend(home, 100, 'gifts', date);
+    for (const date of ['2026-09-30', '2026-10-01', '2026-12-31', '2027-01-01'])
+      await spend(home, 100, 'gifts', date);
     await spend(home, 100, 'groceries', '2026-11-15');
     expect(await home.read(listRecentTotals, 'gifts')).toEqual([
       { month: '2026-10', total: 100 },

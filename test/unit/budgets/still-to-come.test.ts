@@ -10,7 +10,16 @@ import { openHousehold } from '../../support/household';
 import { spend } from '../../support/spending';
 
 const addBill = (home, id, amount, categoryId, dayOfMonth, firstMonth = '2027-01') =>
-  home.write(saveBill, { id, name: id, kind: 'other', amount, categoryId, dayOfMonth, firstMonth, intervalMonths: 1 });
+  home.write(saveBill, {
+    id,
+    name: id,
+    kind: 'other',
+    amount,
+    categoryId,
+    dayOfMonth,
+    firstMonth,
+    intervalMonths: 1,
+  });
 
 const outlook = async (home) =>
   outlookOf((await home.read(getBudgetOverview)).budgets, await home.read(listBillsToCome), '2027-01-08');

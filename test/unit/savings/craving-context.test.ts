@@ -6,7 +6,12 @@ import { foldKey, searchTextOf } from '@/utils/text';
 import { openHousehold } from '../../support/household';
 
 const jar = (id, goal, balance) => ({ id, kind: 'goal' as const, name: id, goal, balance });
-const JARS = [jar('holiday', 200000, 120000), jar('bike', 38000, 28000), jar('done', 500, 900), jar('open', null, 0)];
+const JARS = [
+  jar('holiday', 200000, 120000),
+  jar('bike', 38000, 28000),
+  jar('done', 500, 900),
+  jar('open', null, 0),
+];
 
 describe('a price against a goal', () => {
   test('is a share of what the nearest larger goal lacks', () => {
@@ -53,7 +58,8 @@ describe('what is already owned', () => {
     expect(await home.read(listOwnedAlike, 'Boots')).toEqual([]);
 
     const piece = { type: 'shoes' as const, brand: null, colour: null, photo: null, tags: ['boots'] };
-    for (const name of ['Chelsea boots', 'Sandals']) await home.write(savePiece, { ...piece, id: name, name });
+    for (const name of ['Chelsea boots', 'Sandals'])
+      await home.write(savePiece, { ...piece, id: name, name });
     for (const [name, quantity] of Object.entries({ 'Rubber boots': 1000, 'Ski boots': 0, 耳机: 1000 })) {
       await home.sql(
         `INSERT INTO items (id, name, unit, name_key, unit_key, quantity, search_text, created_at)

@@ -1,5 +1,17 @@
-import { findCraving, findCravingWithEntry, listCravings, listCravingsPastThreshold } from '@/db/savings/craving-queries';
-import { addThoughts, applyDecision, decideCraving, deleteCraving, saveCraving, saveResisted } from '@/db/savings/cravings';
+import {
+  findCraving,
+  findCravingWithEntry,
+  listCravings,
+  listCravingsPastThreshold,
+} from '@/db/savings/craving-queries';
+import {
+  addThoughts,
+  applyDecision,
+  decideCraving,
+  deleteCraving,
+  saveCraving,
+  saveResisted,
+} from '@/db/savings/cravings';
 import { listJars, restoreSavings } from '@/db/savings/jars';
 import { recordCravingExpense } from '@/db/savings/linked-expenses';
 import { saveMove } from '@/db/savings/moves';
@@ -18,7 +30,8 @@ beforeEach(async () => {
 
 const details = (id, price) => ({ id, name: id, price, threshold: 3, tags: [] });
 const decide = async (id, status) => home.write(decideCraving, await home.read(findCraving, id), status);
-const withdraw = (amount) => home.write(saveMove, { id: 'out', jarId: 'nest_egg', amount: -amount, date: '2027-01-08', note: null });
+const withdraw = (amount) =>
+  home.write(saveMove, { id: 'out', jarId: 'nest_egg', amount: -amount, date: '2027-01-08', note: null });
 const nestEgg = async () => ({
   ...(await home.read(sumResisted)),
   balance: (await home.read(listJars)).find(({ id }) => id === 'nest_egg').balance,
@@ -99,9 +112,19 @@ test('a bought craving is an expense only when recorded', async () => {
   await home.write(saveCraving, details('lamp', 4000));
   await decide('lamp', 'bought');
   expect((await home.read(findCravingWithEntry, 'lamp')).entry).toBeNull();
-  const expense = { id: 'e', amount: 3500, refund: false, categoryId: 'household', date: '2027-01-08', note: 'lamp' };
+  const expense = {
+    id: 'e',
+    amount: 3500,
+    refund: false,
+    categoryId: 'household',
+    date: '2027-01-08',
+    note: 'lamp',
+  };
   await twice(() => home.write(recordCravingExpense, 'lamp', expense));
-  expect((await home.read(findCravingWithEntry, 'lamp')).entry).toMatchObject({ ...expense, source: 'craving' });
+  expect((await home.read(findCravingWithEntry, 'lamp')).entry).toMatchObject({
+    ...expense,
+    source: 'craving',
+  });
 });
 
 test('the undecided lead the list, and an index gives its order', async () => {

@@ -18,7 +18,8 @@ beforeEach(async () => {
 const move = (id, amount, jarId = 'trip', otherJarId?) =>
   home.write(saveMove, { id, jarId, amount, date: '2027-01-05', note: null }, otherJarId);
 const movesOf = (jarId) => home.read(listMoves, { limit: 40, offset: 0 }, jarId);
-const balances = async () => Object.fromEntries((await home.read(listJars)).map(({ id, balance }) => [id, balance]));
+const balances = async () =>
+  Object.fromEntries((await home.read(listJars)).map(({ id, balance }) => [id, balance]));
 const twice = (job) => Promise.all([job(), job()]);
 
 test('no withdrawal, edit or deletion takes a balance below zero', async () => {
@@ -56,7 +57,10 @@ test('both halves of a transfer are saved, edited, deleted and restored together
 
   const [arrival] = await movesOf('reward');
   expect(arrival).toMatchObject({ amount: 4000, otherJar: { name: 'Trip' }, craving: null });
-  expect((await movesOf('trip')).map(({ otherJar }) => otherJar)).toEqual([{ kind: 'reward', name: null }, null]);
+  expect((await movesOf('trip')).map(({ otherJar }) => otherJar)).toEqual([
+    { kind: 'reward', name: null },
+    null,
+  ]);
 
   await expect(move(arrival.id, 10001, 'reward')).rejects.toThrow('savings.errors.overdrawn');
   await move(arrival.id, 2500, 'reward');
@@ -88,7 +92,14 @@ test('the two funds cannot be deleted', async () => {
 
 test('a reward is an expense only when recorded, and has one live expense at most', async () => {
   const record = (id) =>
-    home.write(recordRewardExpense, 'treat', { id, amount: 1200, refund: false, categoryId: 'leisure', date: '2027-01-05', note: null });
+    home.write(recordRewardExpense, 'treat', {
+      id,
+      amount: 1200,
+      refund: false,
+      categoryId: 'leisure',
+      date: '2027-01-05',
+      note: null,
+    });
   const liveExpenses = () => home.sql('SELECT id, source FROM expenses WHERE deleted_on IS NULL');
   await move('in', 5000, 'reward');
   await move('treat', -1200, 'reward');
@@ -105,5 +116,7 @@ test('a reward is an expense only when recorded, and has one live expense at mos
 });
 
 test('a page of moves is read in the order of an index', async () => {
-  expect((await planOf(home, () => movesOf('trip'))).filter((step) => !step.startsWith('SEARCH'))).toEqual([]);
+  expect((await planOf(home, () => movesOf('trip'))).filter((step) => !step.startsWith('SEARCH'))).toEqual(
+    [],
+  );
 });

@@ -26,7 +26,10 @@ const household = fc.record({
   today: day,
   currency: fc.constantFrom(...Object.keys(DECIMALS)),
   limits: fc.dictionary(category, amount),
-  entries: fc.array(fc.record({ day, amount, category, refund: seldom, trashed: seldom }), { maxLength: 60, size: 'max' }),
+  entries: fc.array(fc.record({ day, amount, category, refund: seldom, trashed: seldom }), {
+    maxLength: 60,
+    size: 'max',
+  }),
 });
 
 const sum = (entries) => entries.reduce((total, entry) => total + (entry.refund ? -1 : 1) * entry.amount, 0);
@@ -52,7 +55,10 @@ test('Stats, Budgets, Home and the report all agree with a plain sum', async () 
     const month = today.slice(0, 7);
     const format = formatFor({ locale: 'en', currency }, home.services.locale(), today);
     const live = (prefix, id?) =>
-      entries.filter((entry) => !entry.trashed && entry.day.startsWith(prefix) && entry.category === (id ?? entry.category));
+      entries.filter(
+        (entry) =>
+          !entry.trashed && entry.day.startsWith(prefix) && entry.category === (id ?? entry.category),
+      );
 
     for (const [unit, viewed, prefix, before] of [
       ['month', '2028-01', '2028-01', '2027-12'],
@@ -67,12 +73,17 @@ test('Stats, Budgets, Home and the report all agree with a plain sum', async () 
       expect(reported(report, 'Total', DECIMALS[currency])).toBe(total);
       expect(stats.change).toBe(last > 0 ? (total - last) / last : null);
       expect(stats.days).toEqual(
-        [...new Set(live(prefix).map((entry) => entry.day))].sort().map((day) => ({ day, total: sum(live(day)) })),
+        [...new Set(live(prefix).map((entry) => entry.day))]
+          .sort()
+          .map((day) => ({ day, total: sum(live(day)) })),
       );
       for (const bar of stats.trend) expect(bar.total).toBe(sum(live(bar.month)));
 
       expect(stats.ranking).toHaveLength(new Set(live(prefix).map((entry) => entry.category)).size);
-      for (const { category: { id }, ...row } of stats.ranking) {
+      for (const {
+        category: { id },
+        ...row
+      } of stats.ranking) {
         expect(row).toMatchObject({ total: sum(live(prefix, id)), count: live(prefix, id).length });
         expect(reported(report, `- ${NAMES[id]}`, DECIMALS[currency])).toBe(row.total);
         expect(row.share >= 0 && row.share <= 1).toBe(true);

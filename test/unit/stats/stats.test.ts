@@ -75,7 +75,10 @@ test.each([
 });
 
 test('the rent does not bleach the calendar', () => {
-  const days = [125000, 800, 2000, 4500, 1500, -300].map((total, index) => ({ day: `2027-01-0${index + 1}`, total }));
+  const days = [125000, 800, 2000, 4500, 1500, -300].map((total, index) => ({
+    day: `2027-01-0${index + 1}`,
+    total,
+  }));
   const shades = [...shadeDays(days).values()].map(({ shade }) => shade);
   expect(shades).toEqual(['heavy', 'light', 'light', 'medium', 'light', 'none']);
 });

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MonthSheet } from '@/components/ui/calendar/month-sheet';
+import { Pager } from '@/components/ui/calendar/pager';
+import { shifted } from '@/domain/stats/period';
+import { useFormat } from '@/hooks/use-settings';
+import { useStatsPeriod } from '@/hooks/use-stats';
+import { periodName } from '@/i18n/stats-text';
+import { openSheet } from '@/store/sheets.store';
+import { showStatsOf } from '@/store/stats-period.store';
+import { firstDayOf, isDay } from '@/utils/days';
+
+export function PeriodPager(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const period = useStatsPeriod();
+
+  const stepBy = (count: number): (() => void) | undefined => {
+    const next = shifted(period, count);
+    return isDay(firstDayOf(next.month)) ? () => showStatsOf(next) : undefined;
+  };
+  const chooseMonth = (): void =>
+    openSheet(
+      <MonthSheet
+        title={t('stats.chooseMonth')}
+        value={period.month}
+        onPick={(month) => showStatsOf({ unit: 'month', month })}
+      />,
+    );
+
+  return (
+    <Pager
+      title={periodName(format, period)}
+      unit={period.unit}
+      onPrevious={stepBy(-1)}
+      onNext={stepBy(1)}
+      onPressTitle={chooseMonth}
+    />
+  );
+}

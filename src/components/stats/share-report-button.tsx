@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton } from '@/components/ui/button';
+import { ShareSheet } from '@/components/ui/overlay/share-sheet';
+import { useFormat } from '@/hooks/use-settings';
+import { useStats } from '@/hooks/use-stats';
+import { reportText } from '@/i18n/stats-text';
+import { openSheet } from '@/store/sheets.store';
+import { yearOf } from '@/utils/days';
+
+export function ShareReportButton(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const stats = useStats();
+
+  const share = (): void => {
+    if (!stats) return;
+    const { unit, month } = stats.period;
+    openSheet(
+      <ShareSheet
+        title={t('stats.shareReport')}
+        text={reportText(t, format, stats)}
+        fileName={`cubbybook-report-${unit === 'month' ? month : yearOf(month)}.txt`}
+      />,
+    );
+  };
+
+  return <IconButton icon="share-outline" label={t('stats.shareReport')} onPress={share} />;
+}
