@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
@@ -11,19 +10,18 @@ import { usePieces } from '@/hooks/use-wardrobe';
 
 import { PieceTile } from './piece-tile';
 
-const NARROWEST_COLUMN = 124;
+const ROOM_FOR_THREE = 360;
 
 export function PieceGrid({ type }: { type: PieceType | 'all' }): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const { width } = useSafeAreaFrame();
-  const { fontScale } = useWindowDimensions();
+  const { width, fontScale } = useWindowDimensions();
   const { rows, loadMore } = usePieces(type);
   return (
     <List
       rows={rows}
       loadMore={loadMore}
-      columns={Math.max(2, Math.floor(width / fontScale / NARROWEST_COLUMN))}
+      columns={width / fontScale < ROOM_FOR_THREE ? 2 : 3}
       keyOf={(piece) => piece.id}
       renderRow={(piece) => (
         <PieceTile piece={piece} onPress={() => navigator.navigate('Piece', { id: piece.id })} />

@@ -1,3 +1,48 @@
-export function ImportScreen(): null {
-  return null;
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ExportCard } from '@/components/csv/export-card';
+import { ImportDone } from '@/components/csv/import-done';
+import { ImportPreview } from '@/components/csv/import-preview';
+import { TaskCard } from '@/components/csv/task-card';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { Screen } from '@/components/ui/screen';
+import { ScrollBody } from '@/components/ui/scroll-body';
+import { useCsvDraft } from '@/hooks/use-csv';
+import { describeError } from '@/i18n/describe-error';
+
+export function ImportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const draft = useCsvDraft();
+  const [lastImport, setLastImport] = useState<string | null>(null);
+
+  const finish = (id: string): void => {
+    setLastImport(id);
+    draft.close();
+  };
+
+  if (draft.preview) {
+    return (
+      <Screen title={t('csv.title')}>
+        <ImportPreview draft={draft} preview={draft.preview} onImported={finish} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('settings.pages.Import')}>
+      <ScrollBody>
+        {lastImport !== null && <ImportDone id={lastImport} />}
+        <TaskCard icon="download-outline" title={t('csv.title')} about={t('csv.about')}>
+          {draft.error && <Notice tone="negative" message={describeError(draft.error)} />}
+          <Button
+            label={t(draft.reading ? 'csv.reading' : 'csv.chooseFile')}
+            disabled={draft.reading}
+            onPress={draft.choose}
+          />
+        </TaskCard>
+        <ExportCard />
+      </ScrollBody>
+    </Screen>
+  );
 }

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Inline } from '@/components/ui/layout';
+import { useImportSum, useUndoImport } from '@/hooks/use-csv';
+import { useOpenSegment } from '@/hooks/use-navigator';
+import { useFormat } from '@/hooks/use-settings';
+
+import { TaskCard } from './task-card';
+
+/** What an import added. It can be undone here after the toast has gone. */
+export function ImportDone({ id }: { id: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const openSegment = useOpenSegment();
+  const undoImport = useUndoImport();
+  const sum = useImportSum(id);
+  if (!sum?.count) return null;
+  return (
+    <TaskCard
+      icon="checkmark"
+      tone="positive"
+      title={t('csv.done')}
+      about={t('csv.summary', { count: sum.count, total: format.money(sum.total) })}
+    >
+      <Inline>
+        <Button grow variant="secondary" label={t('csv.undoImport')} onPress={() => undoImport.run(id)} />
+        <Button grow label={t('csv.openLedger')} onPress={() => openSegment('ledger')} />
+      </Inline>
+    </TaskCard>
+  );
+}

@@ -1,0 +1,92 @@
+import { foldSearch } from '@/utils/text';
+
+// What files write in their cells, in our eight languages, in lower case and without accents.
+
+export type Direction = 'out' | 'in' | 'refund' | 'neither';
+
+const DIRECTION_WORDS: Record<Direction, string[]> = {
+  out: [
+    'debit,dr,db,dbit,d,expense,expenses,spending,spent,out,outgoing,outflow,withdrawal,purchase,sale',
+    'soll,s,ausgabe,ausgaben,ausgang,belastung,af,depense,depenses,sortie,achat,gasto,gastos,cargo,debito,compra',
+    '支出,支,出金,支払,支払い,消费,消費,借,지출,출금',
+  ],
+  in: [
+    'credit,cr,crdt,c,+,income,salary,in,incoming,inflow,deposit',
+    'haben,h,einnahme,einnahmen,eingang,gutschrift,gehalt,bij,revenu,revenus,recette,entree,salaire',
+    'ingreso,ingresos,abono,credito,nomina,收入,収入,收,入金,給与,給料,工资,薪資,存入,贷,貸,수입,입금,급여',
+  ],
+  refund: ['refund,erstattung,ruckerstattung,remboursement,reembolso,devolucion,返金,退款,환불'],
+  neither: ['transfer,umbuchung,transfert,traspaso,振替,不计收支,转账,轉帳,이체'],
+};
+
+const DIRECTIONS = new Map(
+  Object.entries(DIRECTION_WORDS).flatMap(([direction, lines]) =>
+    lines.flatMap((line) => line.split(',')).map((word) => [word, direction as Direction] as const),
+  ),
+);
+
+/** Which way a cell says that the money went. The whole cell must be the word. */
+export const directionOf = (cell: string): Direction | undefined =>
+  DIRECTIONS.get(foldSearch(cell).replace(/\.$/, ''));
+
+/** In a note, these mark money coming in, and so tell which sign a file gives to spending. */
+export const INCOME_NOTE =
+  /thank you|payment received|autopay|refund|cashback|salary|payroll|gehalt|erstattung|salaire|rembours|nomina|devolucion|給与|返金|工资|退款|还款|급여|환불/;
+
+/** Under such a heading, such a cell says that no money was spent. */
+export const VOID_MARKS = [
+  {
+    heading: /stat(us|e|ut)|etat|estado|[状狀][态態況]|상태|구분|여부/,
+    cell: /^(revert|revers|declin|denied|fail|cancel|void|stornier|abgelehnt|annul|refus|anulad|rechazad)|关闭|關閉|失[败敗]|全[额額]退款|取消|キャンセル|^(승인|전체|매입)? ?취소|거절/,
+  },
+  { heading: /^(is )?(transfer|振替|취소 ?여부)$/, cell: /^(1|y|yes|true)$/ },
+];
+
+/** How each month's name begins. */
+export const MONTHS = [
+  /^(jan|ene)/,
+  /^fe[bv]/,
+  /^(mar|mrz)/,
+  /^a[pvb]r/,
+  /^ma[iy]/,
+  /^jui?n/,
+  /^jui?l/,
+  /^(aug|aou|ago)/,
+  /^se[pt]/,
+  /^o[ck]t/,
+  /^nov/,
+  /^d(e[cz]|ic)/,
+];
+
+const DOLLARS = 'USD CAD AUD NZD HKD SGD TWD MOP MXN ARS CLP COP UYU DOP';
+const YUAN = 'CNY TWD HKD MOP SGD';
+
+/** The currencies that a sign or a word can mean. */
+export const CURRENCY_SIGNS = new Map(
+  Object.entries({
+    '€ euro euros 欧元 歐元': 'EUR',
+    $: DOLLARS,
+    'us$ $us 美元': 'USD',
+    'c$ ca$ $ca': 'CAD',
+    'a$ au$': 'AUD',
+    nz$: 'NZD',
+    s$: 'SGD',
+    mx$: 'MXN',
+    r$: 'BRL',
+    'hk$ 港币 港幣 港元': 'HKD',
+    'nt$ ntd 台幣 臺幣 新台幣 新臺幣': 'TWD',
+    '£': 'GBP EGP',
+    '¥': 'JPY CNY',
+    '円 日元 日圓 jp¥': 'JPY',
+    元: YUAN,
+    'rmb cn¥ 人民币 人民幣': 'CNY',
+    '₩ 원': 'KRW',
+    // Japanese and Korean code pages keep their currency's sign where the backslash is.
+    '\\': 'JPY KRW',
+    '₹': 'INR',
+    rm: 'MYR',
+    fr: 'CHF',
+    kr: 'SEK NOK DKK ISK',
+    zł: 'PLN',
+  }).flatMap(([signs, codes]) => signs.split(' ').map((sign) => [sign, codes.split(' ')] as const)),
+);

@@ -1,0 +1,78 @@
+import { foldSearch } from '@/utils/text';
+
+// What files call their columns, in our eight languages. To teach the reader another file, add its
+// words here, in lower case and without accents. Each is a pattern that may match anywhere.
+
+const LONGEST_HEADING = 60;
+
+export const foldHeading = (name: string): string =>
+  name.length > LONGEST_HEADING ? '' : foldSearch(name.replaceAll('_', ' '));
+
+const anyOf = (...patterns: RegExp[]): RegExp => new RegExp(patterns.map(({ source }) => source).join('|'));
+
+export const HEADINGS = {
+  date: anyOf(
+    /date|datum|^data\b|time|fecha|^f\. |\b(day|when|dia|jour)\b|tag$|^buchung$/,
+    /日|时间|時間|날짜|일자|일시|일$/,
+  ),
+  /** The day of the purchase itself. */
+  purchaseDate: anyOf(
+    /^date$|trans|purchase|started|buchung|umsatztag|beleg|opera[tc]i/,
+    /利用|取引|交易|消[费費]|이용|거래|승인/,
+  ),
+  /** A day on which the bank did something about it. */
+  laterDate: anyOf(
+    /valu|valeur|valor|wertstellung|post|complet|settle|clear|due|updated/,
+    /修改|入[账帳]|支払|결제/,
+  ),
+
+  amount: anyOf(
+    /amount|amt|money|price|cost|total|\bsum\b|value|gross|paid|payment|charge/,
+    /betrag|umsatz|preis|kosten|summe|brut|montant|prix|cout|somme|importe|monto|precio|cantidad|valor/,
+    /[额額]|[价價]|[费費]|料金|値段|合[计計]|금액|가격|비용/,
+  ),
+  moneyOut: anyOf(
+    /debit|withdraw|\bout\b|outflow|outgoing|spen[dt]|expense/,
+    /soll|ausg(abe|ang)|belastung|depense|sortie|cargo|gasto|retiro|\bdebe\b/,
+    /支出|出金|引き?出|利用金?額|消[费費]金|提款|借方|출금|지출|(이용|승인|사용) ?금액|찾으신/,
+  ),
+  moneyIn: anyOf(
+    /credit(?! ?card)|deposit|\bin( ?\(|$)|inflow|incom|received|refund/,
+    /haben|ein(nahme|gang)|gutschrift|recette|revenu|entree|abono|ingreso|haber/,
+    /[收収]入|入金|預|払戻|存[入款]|退款|[贷貸]方|입금|수입|맡기신|취소/,
+  ),
+  balance:
+    /balance|\bbal\b|running|cumul|saldo|kontostand|guthaben|solde|disponible|残|[余餘][额額]|結餘|잔액|잔고/,
+  /** What was paid abroad, before the bank converted it. */
+  foreign:
+    /foreign|original|local|exchange|fremd|ursprung|origine|現地|海外|外[币幣貨]|原[币幣]|해외|현지|외화/,
+  /** Money beside the amount, or a part of it. */
+  extra: anyOf(
+    /\bfees?\b|^(sales )?(tax|vat)|discount|budget|unit|gebuhr|einzel|frais|comision/,
+    /手数料|手[续續][费費]|服务费|[単单單][価价價]|[优優]惠|수수료|할인|부가세|단가/,
+  ),
+  /** Digits that are not money. */
+  counter: anyOf(
+    /\b(id|no|nr|qty|rate|year|month)\b|#|num[bme]|ref|iban|account|card|code|quantit|point|konto|menge|anzahl|kurs/,
+    /[号號]|数量|回数|ポイント|レート|번호|수량|포인트|할부/,
+  ),
+  currency: /currency|\bccy\b|wahrung|devise|monnaie|divisa|moneda|通貨|[币幣]|통화/,
+
+  /** The most telling first: who was paid, what for, and last any remark. */
+  notes: [
+    anyOf(
+      /payee|merchant( name)?$|vendor|counter ?party( name)?$|partner ?name|^(name|shop|store)\b/,
+      /empfanger|begunstigter|handler|beneficia|commercant|comercio|establecimiento/,
+      /店名|利用(先|箇所|場所)|お店|交易[对對]方|商[户戶家]名|가맹점명?$|사용처|이용처|거래처/,
+    ),
+    anyOf(
+      /descri|detail|narrative|particulars|^(item|title|what|expense)\b/,
+      /verwendungszweck|beschreibung|bezeichnung|libelle|intitule|concepto|detalle|omschrijving/,
+      /内容|內容|摘要|商品|品名|[说說]明|[项項]目|내용|내역|적요/,
+    ),
+    /note|memo|comment|remark|purpose|text|notiz|bemerkung|nota|observaci|メモ|備[考註]|备注|메모|비고/,
+  ],
+  category: /[ck]ategor|rubrique|rubro|カテゴリ|大項目|費目|分[类類]|[类類][别別]|카테고리|분류|업종/,
+  direction:
+    /typ|kind|direction|^[cdsh]r? ?\/ ?[cdsh]r?$|art$|sens|tipo|[类類]型|収支|收\/?支|種別|種類|区分|구분|유형|종류/,
+};

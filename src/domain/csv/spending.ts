@@ -1,0 +1,77 @@
+import { foldSearch } from '@/utils/text';
+
+import type { WrittenAmount } from './amounts';
+import { type Direction, INCOME_NOTE } from './cell-words';
+
+/**
+ * Which rows are spending: those of one sign, all of them, those that the direction column calls
+ * spending in words we know, or, after an `=`, those in which it has that very word.
+ */
+export const SPENDING_RULES = ['negative', 'positive', 'all', 'direction'] as const;
+export type Spending = (typeof SPENDING_RULES)[number] | `=${string}`;
+
+/** What one row says about the way its money went. */
+export interface Movement {
+  amount: WrittenAmount;
+  word: string;
+  direction: Direction | undefined;
+  note: string;
+}
+
+interface Clues {
+  /** The amount's column is for money going out. */
+  debitColumn: boolean;
+  /** The file keeps a balance, as an account does and a list of expenses does not. */
+  balance: boolean;
+}
+
+const isNegative = ({ amount }: Movement): boolean => amount.negative;
+
+const mostlyNegative = (movements: Movement[]): boolean =>
+  movements.filter(isNegative).length > movements.length / 2;
+
+/** The sign of spending, when all the rows whose direction is known agree on it. */
+function agreedSign(known: Movement[], isOut: (movement: Movement) => boolean): Spending | null {
+  const signs = new Set(known.map((movement) => isNegative(movement) === isOut(movement)));
+  if (signs.size !== 1) return null;
+  return signs.has(true) ? 'negative' : 'positive';
+}
+
+/** Null when the file does not settle it. */
+export function spendingOf(all: Movement[], { debitColumn, balance }: Clues): Spending | null {
+  const movements = all.filter(({ amount }) => !amount.credit);
+  const negatives = movements.filter(isNegative).length;
+  const typed = movements.filter(({ direction }) => direction && direction !== 'neither');
+  if (debitColumn) return mostlyNegative(movements) ? 'negative' : 'positive';
+  // Signs are preferred where they agree with the words, since they also cover words we do not know.
+  if (typed.length > 0)
+    return (negatives > 0 && agreedSign(typed, (row) => row.direction === 'out')) || 'direction';
+  if (negatives === 0) return balance && movements.length === all.length ? null : 'positive';
+  if (mostlyNegative(movements)) return 'negative';
+
+  // Mostly positive: a card's statement, or an account with more coming in than going out.
+  const income = movements.filter(({ note }) => INCOME_NOTE.test(foldSearch(note)));
+  return (
+    agreedSign(income, () => false) ?? (balance || negatives * 2 === movements.length ? 'negative' : null)
+  );
+}
+
+/** Tells the direction of each of a file's rows under a rule. */
+export function directionReader(movements: Movement[], spending: Spending): (row: Movement) => Direction {
+  const outgoing = movements.filter(({ direction }) => direction === 'out');
+  const outIsNegative = mostlyNegative(outgoing.length > 0 ? outgoing : movements);
+  const unknownMeans = outgoing.length > 0 ? 'neither' : 'out';
+
+  return ({ amount, word, direction }) => {
+    if (direction === 'refund') return direction;
+    if (spending === 'all') return 'out';
+    if (amount.credit) return 'in';
+    if (spending === 'negative' || spending === 'positive') {
+      return amount.negative === (spending === 'negative') ? 'out' : 'in';
+    }
+    if (spending === `=${word}`) return 'out';
+    if (spending !== 'direction') return direction === 'in' ? 'in' : 'neither';
+    const said = direction ?? unknownMeans;
+    return said === 'out' && amount.negative && !outIsNegative ? 'in' : said;
+  };
+}
