@@ -5,6 +5,7 @@ import { getSettings } from '@/db/settings';
 import { CATEGORY_SCOPES } from '@/domain/category';
 import { writeCsv } from '@/domain/csv/write-csv';
 import { type MessageKey, RuleError } from '@/domain/rule-error';
+import { expiryOf } from '@/domain/stock/item';
 import { categoryName } from '@/i18n/category-name';
 import { type Format, formatFor } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
@@ -67,7 +68,7 @@ export const exportStock = (app: AppContext): Promise<void> =>
     ['fields.category', ({ categoryId }, { nameOf }) => nameOf(categoryId)],
     ['fields.place', ({ placeId }, { nameOf }) => nameOf(placeId)],
     ['csv.export.minimum', ({ minStock }, { format }) => format.quantity(minStock)],
-    ['csv.export.expiry', ({ packs }) => packs[0]?.expiryDate],
+    ['csv.export.expiry', expiryOf],
     ['csv.export.purchased', ({ purchaseDate }) => purchaseDate],
     ['fields.price', ({ price }, { format }) => format.typedMoney(price)],
     ['csv.export.priceQuantity', ({ priceQuantity }, { format }) => format.quantity(priceQuantity)],

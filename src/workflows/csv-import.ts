@@ -1,4 +1,3 @@
-import { BUILT_IN_CATEGORIES } from '@/constants/categories';
 import { listCategories } from '@/db/categories';
 import { listCategoriesByNote, listRecorded } from '@/db/csv/import';
 import type { Reader } from '@/db/database';
@@ -11,7 +10,7 @@ import { markRecorded, PAIRING_DAYS } from '@/domain/csv/recorded';
 import { isOurExport } from '@/domain/csv/write-csv';
 import { decimalsOf } from '@/domain/money';
 import { RuleError } from '@/domain/rule-error';
-import { builtInNamesOf } from '@/i18n/built-in-names';
+import { builtInNames } from '@/i18n/built-in-names';
 import { categoryName } from '@/i18n/category-name';
 import { i18n } from '@/i18n/i18n';
 import { addDays } from '@/utils/days';
@@ -20,11 +19,9 @@ import type { AppContext } from './context';
 
 async function knownCategories(reader: Reader): Promise<KnownCategories> {
   const categories = await listCategories(reader, 'expense');
-  const translated = BUILT_IN_CATEGORIES.filter(({ id }) =>
-    categories.some((own) => own.id === id && !own.name),
-  );
+  const translated = categories.filter(({ name }) => name === null);
   const names = [
-    ...translated.flatMap(({ id }) => builtInNamesOf(id).map((name) => ({ id, name }))),
+    ...translated.flatMap(({ id }) => builtInNames(id).map((name) => ({ id, name }))),
     ...categories.map((category) => ({ id: category.id, name: categoryName(i18n.t, category) })),
   ];
   return { names, byNote: await listCategoriesByNote(reader) };
@@ -56,6 +53,7 @@ export async function previewCsv(
     newCategories: unknownCategories(read, known).map((name, index) => ({
       id: `${id}-${index}`,
       name,
+      scope: 'expense',
       icon: 'pricetag',
     })),
     // A bank's dozens of categories are seldom wanted, but our own export must come back whole.

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
+import { SPACE } from '@/constants/theme';
 import { usePhoto } from '@/hooks/use-photo';
 
 import { type PictureProps, PiecePicture } from './piece-picture';
 
-interface Props extends Pick<PictureProps, 'piece'> {
-  size: number;
+interface Props extends Pick<PictureProps, 'piece' | 'size'> {
   children: ReactNode;
 }
 
@@ -18,14 +19,16 @@ export function PhotoCard({ piece, size, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { uri } = usePhoto(piece.photo);
   return (
-    <Card padded>
-      <View style={styles.centred}>
+    <Card>
+      <View style={size !== undefined && styles.inset}>
         <PiecePicture whole piece={piece} size={size} />
       </View>
-      {piece.photo !== null && uri === null && <Notice message={t('wardrobe.photoLost')} />}
-      {children}
+      <Stack padded gap="md">
+        {piece.photo !== null && uri === null && <Notice message={t('wardrobe.photoLost')} />}
+        {children}
+      </Stack>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ centred: { alignItems: 'center' } });
+const styles = StyleSheet.create({ inset: { alignItems: 'center', paddingTop: SPACE.lg } });

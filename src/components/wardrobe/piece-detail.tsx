@@ -26,7 +26,7 @@ export function PieceDetail({ piece }: { piece: Piece }): ReactElement {
   const deletePiece = useDeletePiece(name);
   return (
     <Screen
-      title={name}
+      title={t(`wardrobe.types.${type}`)}
       actions={
         <Button
           variant="plain"
@@ -36,10 +36,15 @@ export function PieceDetail({ piece }: { piece: Piece }): ReactElement {
       }
     >
       <ScrollBody>
-        <PhotoCard piece={piece} size={264}>
-          <Text align="center">
-            {[t(`wardrobe.types.${type}`), brand, colour].filter(Boolean).join(' · ')}
-          </Text>
+        <PhotoCard piece={piece}>
+          <Stack gap="xxs">
+            <Text role="heading" aria-level={2} variant="tile">
+              {name}
+            </Text>
+            {brand || colour ? (
+              <Text tone="secondary">{[brand, colour].filter(Boolean).join(' · ')}</Text>
+            ) : null}
+          </Stack>
           <TagList tags={tags} />
         </PhotoCard>
         <Card>

@@ -9,7 +9,7 @@ import type { Money } from '@/domain/money';
 import { found } from '@/domain/rule-error';
 import type { Day } from '@/utils/days';
 
-import { listCategories } from '../categories';
+import { saveCategory } from '../categories';
 import type { Reader, Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { expenseSearchText } from '../ledger/expenses';
@@ -52,16 +52,6 @@ export async function sumImport({ db }: Reader, id: string): Promise<{ count: nu
   return found(await db.select({ count: count(), total: netTotal }).from(expenses).where(imported).get());
 }
 
-async function addCategories(writer: Writer, added: Preview['newCategories']): Promise<void> {
-  const last = (await listCategories(writer, 'expense')).at(-1)?.sortOrder ?? 0;
-  const rows = added.map((category, index) => ({
-    ...category,
-    scope: 'expense' as const,
-    sortOrder: last + 1 + index,
-  }));
-  await insertMany(writer, categories, rows);
-}
-
 /** Gives the import's id, for Undo, or null when it was done before. `onProgress` gets a share from 0 to 1. */
 export async function importExpenses(
   writer: Writer,
@@ -69,7 +59,9 @@ export async function importExpenses(
   onProgress: (share: number) => void,
 ): Promise<string | null> {
   if ((await writer.db.$count(expenses, beginsBetween(expenses.id, preview.id))) > 0) return null;
-  if (preview.addsCategories) await addCategories(writer, preview.newCategories);
+  for (const category of preview.addsCategories ? preview.newCategories : []) {
+    await saveCategory(writer, category);
+  }
 
   const read = expensesOf(preview);
   const categoryOf = sorterOf(categoriesOf(preview));

@@ -40,6 +40,7 @@ export const VOID_MARKS = [
     cell: /^(revert|revers|declin|denied|fail|cancel|void|stornier|abgelehnt|annul|refus|anulad|rechazad)|关闭|關閉|失[败敗]|全[额額]退款|取消|キャンセル|^(승인|전체|매입)? ?취소|거절/,
   },
   { heading: /^(is )?(transfer|振替|취소 ?여부)$/, cell: /^(1|y|yes|true)$/ },
+  { heading: /balance impact|auswirkung/, cell: /^memo$/ },
 ];
 
 /** How each month's name begins. */

@@ -74,7 +74,12 @@ export function amountColumnsOf(columns: Column[]): Column[] {
     if (column.sample.length === 0) return isMoneyOut(column) && columns.some(isMoneyIn);
     return column.sample.some(writtenAmountOf);
   });
-  const ranks = [isNamedMoney, (column: Column) => !isNamed(column, counter, date), isMoneyOut];
+  const ranks: ((column: Column) => boolean)[] = [
+    isNamedMoney,
+    (column) => !isNamed(column, counter, date),
+    isMoneyOut,
+    ({ sample }) => sample.some(holdsMoney),
+  ];
   const best = ranks.reduce(bestOf, possible);
   return new Set(best.map(({ cells }) => cells.join('\n'))).size === 1 ? best.slice(0, 1) : best;
 }

@@ -48,7 +48,8 @@ export const HEADINGS = {
     /foreign|original|local|exchange|fremd|ursprung|origine|現地|海外|外[币幣貨]|原[币幣]|해외|현지|외화/,
   /** Money beside the amount, or a part of it. */
   extra: anyOf(
-    /\bfees?\b|^(sales )?(tax|vat)|discount|budget|unit|gebuhr|einzel|frais|comision/,
+    /\bfees?\b|^(sales )?(tax|vat)|discount|shipping|insurance|budget|unit/,
+    /gebuhr|steuer|versicherung|einzel|frais|comision/,
     /手数料|手[续續][费費]|服务费|[単单單][価价價]|[优優]惠|수수료|할인|부가세|단가/,
   ),
   /** Digits that are not money. */
@@ -63,7 +64,7 @@ export const HEADINGS = {
     anyOf(
       /payee|merchant( name)?$|vendor|counter ?party( name)?$|partner ?name|^(name|shop|store)\b/,
       /empfanger|begunstigter|handler|beneficia|commercant|comercio|establecimiento/,
-      /店名|利用(先|箇所|場所)|お店|交易[对對]方|商[户戶家]名|가맹점명?$|사용처|이용처|거래처/,
+      /店名|利用(先|箇所|場所)|お店|交易[对對]方|商[户戶家]名|가맹점명?$|사용처|이용처|거래처|받는 ?분/,
     ),
     anyOf(
       /descri|detail|narrative|particulars|^(item|title|what|expense)\b/,

@@ -1,6 +1,7 @@
 import type { Day } from '@/utils/days';
 
-import type { KnownCategories, NamedCategory } from './categories';
+import type { CategoryDraft } from '../category';
+import type { KnownCategories } from './categories';
 import type { Choices, Reading } from './read-csv';
 import type { ReadExpense } from './rows';
 
@@ -16,7 +17,7 @@ export interface Preview extends Reading {
   file: CsvFile;
   corrections: Partial<Choices>;
   known: KnownCategories;
-  newCategories: (NamedCategory & { icon: string })[];
+  newCategories: CategoryDraft[];
   addsCategories: boolean;
   /** The lines that were left out and that the user wants all the same. */
   included: ReadonlySet<number>;

@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Band } from '@/components/ui/band';
+import { Button } from '@/components/ui/button';
+import { Divided } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { List } from '@/components/ui/list';
+import type { Hit, SearchGroup, SearchResults } from '@/domain/search';
+import { useHits } from '@/hooks/use-search';
+import { useFormat } from '@/hooks/use-settings';
+
+import { HitRow } from './hit-row';
+
+const keyOf = ({ group, record }: Hit): string => `${group} ${record.id}`;
+
+interface GroupProps {
+  results: SearchResults;
+  group: SearchGroup;
+}
+
+function GroupBand({ results, group }: GroupProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const count = results.groups.find((found) => found.group === group)?.count ?? 0;
+  return (
+    <Band
+      title={t(`segments.${group}`)}
+      note={t(group === 'ledger' ? 'search.expenses' : 'search.matches', { count })}
+      figure={group === 'ledger' ? format.money(results.total) : undefined}
+    />
+  );
+}
+
+/** All the matches of one group. */
+export function GroupHits({ results, group }: GroupProps): ReactElement {
+  const hits = useHits(group, results.typed);
+  return (
+    <List
+      {...hits}
+      keyOf={keyOf}
+      renderBand={() => <GroupBand results={results} group={group} />}
+      renderRow={(hit) => <HitRow hit={hit} typed={results.typed} />}
+    />
+  );
+}
+
+interface FirstHitsProps {
+  results: SearchResults;
+  onShowAll(group: SearchGroup): void;
+}
+
+/** The first matches of every group. */
+export function FirstHits({ results, onShowAll }: FirstHitsProps): ReactElement {
+  const { t } = useTranslation();
+  const renderRow = (hit: Hit): ReactElement => {
+    const cutShort = results.groups.find(({ hits, count }) => hits.at(-1) === hit && count > hits.length);
+    return (
+      <Divided inset="edge">
+        <HitRow hit={hit} typed={results.typed} />
+        {cutShort && (
+          <Button
+            variant="plain"
+            label={t('search.showAll', { count: cutShort.count })}
+            onPress={() => onShowAll(hit.group)}
+          />
+        )}
+      </Divided>
+    );
+  };
+  return (
+    <List
+      rows={results.groups.flatMap(({ hits }) => hits)}
+      keyOf={keyOf}
+      groupOf={({ group }) => group}
+      renderBand={({ group }) => <GroupBand results={results} group={group} />}
+      renderRow={renderRow}
+      empty={<EmptyState icon="search" message={t('search.nothing')} />}
+    />
+  );
+}

@@ -1,0 +1,84 @@
+import { and, count, desc, isNotNull, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Money } from '@/domain/money';
+import { type Findable, type Hit, type SearchGroup, type SearchResults, wordsOf } from '@/domain/search';
+import { sumOf } from '@/utils/collections';
+
+import type { Reader } from '../database';
+import { entriesWhere } from '../ledger/entries';
+import { isLive, netTotal } from '../ledger/sums';
+import type { Page } from '../page';
+import { conditionsFor, SEARCHED } from './conditions';
+
+/** How many of a group show beside other groups, and when it is the only one. */
+const GLIMPSE = { shared: 3, alone: 12 };
+
+type Finder<Record> = (reader: Reader, page: Page, condition: SQL | undefined) => Promise<Record[]>;
+
+const finder =
+  <Table extends SQLiteTable>(
+    table: Table,
+    orderOf: (table: Table) => (SQL | SQLiteColumn)[],
+  ): Finder<Table['$inferSelect']> =>
+  ({ db }, page, condition) =>
+    db
+      .select()
+      .from(table)
+      .where(condition)
+      .orderBy(...orderOf(table))
+      .limit(page.limit)
+      .offset(page.offset);
+
+const FINDERS: { [Group in SearchGroup]: Finder<Findable[Group]> } = {
+  stock: finder(SEARCHED.stock, (items) => [items.nameKey, items.unitKey]),
+  shopping: finder(SEARCHED.shopping, (lines) => [isNotNull(lines.boughtOn), desc(lines.boughtOn)]),
+  wardrobe: finder(SEARCHED.wardrobe, (pieces) => [desc(pieces.createdAt)]),
+  dates: finder(SEARCHED.dates, (dates) => [desc(dates.pinned), desc(dates.date)]),
+  chores: finder(SEARCHED.chores, (chores) => [chores.searchText]),
+  notes: finder(SEARCHED.notes, (notes) => [desc(notes.pinned), desc(notes.updatedAt)]),
+  repairs: finder(SEARCHED.repairs, (repairs) => [isNotNull(repairs.closedOn), desc(repairs.openedOn)]),
+  cravings: finder(SEARCHED.cravings, (cravings) => [
+    isNotNull(cravings.decidedOn),
+    desc(cravings.createdAt),
+  ]),
+  ledger: entriesWhere,
+};
+
+async function hitsOf<Group extends SearchGroup>(
+  group: Group,
+  ...query: Parameters<Finder<unknown>>
+): Promise<Hit<Group>[]> {
+  return (await FINDERS[group](...query)).map((record) => ({ group, record }));
+}
+
+/** Every match in one group, a page at a time. */
+export const listHits = async (
+  reader: Reader,
+  page: Page,
+  group: SearchGroup,
+  typed: string,
+): Promise<Hit[]> => hitsOf(group, reader, page, (await conditionsFor(reader, typed))(group));
+
+/** One statement counts all the groups, and only those with a match are then read. */
+export async function searchHousehold(reader: Reader, typed: string): Promise<SearchResults> {
+  if (wordsOf(typed).length === 0) return { typed, groups: [], total: 0 };
+  const conditionOf = await conditionsFor(reader, typed);
+  const tallies = (Object.keys(SEARCHED) as SearchGroup[]).map((group) => {
+    const [total, kept] = group === 'ledger' ? [netTotal, isLive] : [sql`0`];
+    return sql`SELECT ${group}, ${count()}, ${total} FROM ${SEARCHED[group]} WHERE ${and(kept, conditionOf(group))}`;
+  });
+  const tallied = await reader.db.values<[SearchGroup, number, Money]>(sql.join(tallies, sql` UNION ALL `));
+  const matched = tallied.filter(([, matches]) => matches > 0);
+
+  const groups: SearchResults['groups'] = [];
+  for (const [group, matches] of matched) {
+    const limit = Math.min(matches, matched.length === 1 ? GLIMPSE.alone : GLIMPSE.shared);
+    groups.push({
+      group,
+      count: matches,
+      hits: await hitsOf(group, reader, { limit, offset: 0 }, conditionOf(group)),
+    });
+  }
+  return { typed, groups, total: sumOf(matched, ([, , total]) => total) };
+}
