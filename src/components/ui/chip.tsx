@@ -1,7 +1,8 @@
-import { type ReactElement, type ReactNode, use } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, type Ref, use } from 'react';
+import { ScrollView, View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
+import { useChosenInView } from '@/hooks/use-chosen-in-view';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { Surface } from './card';
@@ -10,7 +11,7 @@ import type { Option } from './option';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   spokenLabel?: string;
   icon?: IconName;
@@ -21,7 +22,7 @@ interface ChipProps {
   onPress(): void;
 }
 
-export function Chip({ label, spokenLabel, icon, selected, radio, onPress }: ChipProps): ReactElement {
+export function Chip({ label, spokenLabel, icon, selected, radio, ...target }: ChipProps): ReactElement {
   const styles = useStyles();
   const surface = use(Surface);
   const tone = selected ? 'onAccent' : 'text';
@@ -31,7 +32,7 @@ export function Chip({ label, spokenLabel, icon, selected, radio, onPress }: Chi
       label={spokenLabel ?? label}
       role={selected === undefined ? 'button' : role}
       aria-checked={selected}
-      onPress={onPress}
+      {...target}
       style={styles.target}
     >
       <View style={[styles.chip, styles[surface], selected && styles.selected]}>
@@ -47,14 +48,16 @@ export function Chip({ label, spokenLabel, icon, selected, radio, onPress }: Chi
 interface ChipRowProps {
   /** Keeps to one line that scrolls, rather than wrapping. */
   scrolls?: boolean;
+  ref?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function ChipRow({ scrolls, children }: ChipRowProps): ReactElement {
+export function ChipRow({ scrolls, ref, children }: ChipRowProps): ReactElement {
   const styles = useStyles();
   if (!scrolls) return <View style={[styles.row, styles.wrap]}>{children}</View>;
   return (
     <ScrollView
+      ref={ref}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -82,10 +85,11 @@ export function ChoiceChips<Value>({
   onChange,
   scrolls,
 }: ChoiceChipsProps<Value>): ReactElement {
+  const [scroller, { measure }] = useChosenInView(options.findIndex((option) => option.value === value));
   return (
     <View role="radiogroup" aria-label={label}>
-      <ChipRow scrolls={scrolls}>
-        {options.map((option) => (
+      <ChipRow ref={scroller} scrolls={scrolls}>
+        {options.map((option, index) => (
           <Chip
             radio
             key={String(option.value)}
@@ -93,6 +97,7 @@ export function ChoiceChips<Value>({
             icon={option.icon}
             selected={option.value === value}
             onPress={() => onChange(option.value)}
+            onLayout={scrolls ? (event) => measure(index, event) : undefined}
           />
         ))}
       </ChipRow>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACE, type Tone } from '@/constants/theme';
 
@@ -24,6 +24,16 @@ export interface RowProps {
   trailing?: ReactNode;
   /** Badges or a bar, under the words. */
   children?: ReactNode;
+}
+
+const LETTER_WIDTH = 8.5;
+const LONGEST_WORD = 20;
+
+/** The width that keeps the longest word whole. With less beside them, the controls go underneath. */
+function roomFor(words: string, afterIcon: boolean): number {
+  // Chinese, Japanese and Korean break anywhere, so they count as short words.
+  const letters = Math.max(8, ...words.split(/[\s\u2e80-\uffef]/).map((word) => word.length));
+  return (afterIcon ? 64 : 24) + Math.min(letters, LONGEST_WORD) * LETTER_WIDTH * PixelRatio.getFontScale();
 }
 
 export function Row(props: RowProps): ReactElement {
@@ -52,21 +62,29 @@ export function Row(props: RowProps): ReactElement {
   );
   return (
     <View style={styles.row}>
-      {leading ? <View style={styles.leading}>{leading}</View> : null}
-      {onPress ? (
-        <Touchable label={null} onPress={onPress} style={style}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={style}>{content}</View>
-      )}
+      <View
+        style={[
+          styles.start,
+          !!trailing && { flexBasis: roomFor(`${title} ${caption}`, !!(leading || icon)) },
+        ]}
+      >
+        {leading ? <View style={styles.leading}>{leading}</View> : null}
+        {onPress ? (
+          <Touchable label={null} onPress={onPress} style={style}>
+            {content}
+          </Touchable>
+        ) : (
+          <View style={style}>{content}</View>
+        )}
+      </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  start: { flexGrow: 1, flexShrink: 1, flexBasis: '100%', flexDirection: 'row', alignItems: 'center' },
   body: {
     flex: 1,
     flexDirection: 'row',
@@ -79,7 +97,7 @@ const styles = StyleSheet.create({
   afterLeading: { paddingLeft: SPACE.xs },
   beforeTrailing: { paddingRight: SPACE.xs },
   leading: { marginLeft: SPACE.sm },
-  trailing: { flexDirection: 'row', alignItems: 'center', maxWidth: '60%', marginRight: SPACE.sm },
+  trailing: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, marginRight: SPACE.sm },
   icon: { minWidth: SIZE.iconSlot, alignItems: 'center' },
   // A figure too long to stand beside the words wraps under them.
   main: {

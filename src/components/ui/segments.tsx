@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
-import { type LayoutRectangle, ScrollView, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import { DURATION, RADIUS, SPACE } from '@/constants/theme';
+import { useChosenInView } from '@/hooks/use-chosen-in-view';
 import { themedStyles } from '@/hooks/use-theme';
 
 import type { Option } from './option';
@@ -10,8 +11,6 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 const THUMB_INSET = 3;
-/** How much of the track stays in view before the active cell. */
-const LEAD = 96;
 
 interface Props<Value extends string> {
   /** Names the group for screen readers. */
@@ -30,19 +29,9 @@ export function Segments<Value extends string>({
 }: Props<Value>): ReactElement {
   const styles = useStyles();
   const still = useReducedMotion();
-  const track = useRef<ScrollView>(null);
-  const [cells, setCells] = useState<Partial<Record<Value, LayoutRectangle>>>({});
-  const active = cells[value];
-
-  useEffect(() => {
-    if (active) track.current?.scrollTo({ x: Math.max(0, active.x - LEAD), animated: !still });
-  }, [active, still]);
-
-  const measured = (cell: Value, layout: LayoutRectangle): void =>
-    setCells((known) => {
-      const same = known[cell]?.x === layout.x && known[cell]?.width === layout.width;
-      return same || layout.width === 0 ? known : { ...known, [cell]: layout };
-    });
+  const [track, { left, width, measure }] = useChosenInView(
+    options.findIndex((option) => option.value === value),
+  );
 
   return (
     <ScrollView
@@ -54,27 +43,27 @@ export function Segments<Value extends string>({
       contentContainerStyle={styles.content}
     >
       <View role="tablist" aria-label={label} style={styles.cells}>
-        {active && (
+        {width !== undefined && (
           <Animated.View
             style={[
               styles.thumb,
               {
-                left: active.x + THUMB_INSET,
-                width: active.width - 2 * THUMB_INSET,
+                left: left + THUMB_INSET,
+                width: width - 2 * THUMB_INSET,
                 transitionProperty: ['left', 'width'],
                 transitionDuration: still ? 0 : DURATION.thumb,
               },
             ]}
           />
         )}
-        {options.map((option) => (
+        {options.map((option, index) => (
           <Touchable
             key={option.value}
             role="tab"
             label={option.label}
             aria-selected={option.value === value}
             onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent }) => measured(option.value, nativeEvent.layout)}
+            onLayout={(event) => measure(index, event)}
             style={styles.cell}
           >
             <Text variant={option.value === value ? 'chipActive' : 'chip'}>{option.label}</Text>
@@ -93,7 +82,7 @@ const useStyles = themedStyles((theme) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.md + THUMB_INSET,
+    paddingHorizontal: SPACE.sm,
   },
   thumb: {
     position: 'absolute',

@@ -26,7 +26,11 @@ export function CalendarCell({ label, spokenLabel, selected, current, onPress }:
       onPress={onPress}
       style={[styles.cell, current && styles.current, selected && styles.selected]}
     >
-      <Text variant={selected || current ? 'chipActive' : 'chip'} tone={selected ? 'onAccent' : 'text'}>
+      <Text
+        align="center"
+        variant={selected || current ? 'chipActive' : 'chip'}
+        tone={selected ? 'onAccent' : 'text'}
+      >
         {label}
       </Text>
     </Touchable>

@@ -47,6 +47,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
   },
   line: {
+    minHeight: SIZE.touch,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
