@@ -58,7 +58,7 @@ function readOwnForm(source: string): ReadLine | null {
 
 function withoutMarkers(source: string): { phrase: string; ticked: boolean } {
   const after = (marker: RegExp, text: string): string => text.slice(marker.exec(narrowed(text))?.[0].length);
-  const boxed = after(BULLET, after(SENDER, source));
+  const boxed = after(BULLET, source);
   const phrase = after(BOX, boxed).replace(/ ?[,;，；、。]+$/, '');
   return { phrase: phrase.normalize('NFC') || source, ticked: !!BOX.exec(narrowed(boxed))?.[1] };
 }
@@ -107,7 +107,7 @@ export function readList({ text, ...writing }: ListText): ReadLine[] | null {
   if (text.length > MOST_LINES * LONGEST_PHRASE) return null;
   const entries = text
     .split(/[\n\r\v\f\u2028\u2029]/)
-    .map(tidy)
+    .map((line) => tidy(line).replace(SENDER, ''))
     .filter(Boolean)
     .flatMap(entriesIn);
   return entries.length > MOST_LINES ? null : entries.map((source) => readLine(source, writing));

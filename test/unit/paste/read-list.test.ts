@@ -1,0 +1,130 @@
+import { readList } from '@/domain/paste/read-list';
+
+import { writtenIn } from './written-in';
+
+const read = (text, language = 'en') =>
+  readList(writtenIn(language, text)).map(({ name, quantity, unit, ticked }) =>
+    [ticked && '✓', name, String(quantity / 1000), unit].filter(Boolean).join('|'),
+  );
+
+const SPLIT = {
+  en: {
+    '3 kg onions': 'onions|3|kg',
+    'onions 3KG': 'onions|3|KG',
+    '250g of brown sugar': 'brown sugar|250|g',
+    '2 kg offal': 'offal|2|kg',
+    '2 lbs. beef': 'beef|2|lbs',
+    'limes x4': 'limes|4',
+    '2 x oat milk': 'oat milk|2',
+    'limes (4)': 'limes|4',
+    'Juice: 2 L': 'Juice|2|L',
+    'Juice - 2 L,': 'Juice|2|L',
+    'Juice\t1,5\tL': 'Juice|1.5|L',
+    'Juice;2;L': 'Juice|2|L',
+    'juice 2 L (no bits)': 'juice (no bits)|2|L',
+    '4 large lemons': 'large lemons|4',
+    '2 T-shirts': 'T-shirts|2',
+    'two avocados': 'avocados|2',
+    'a dozen eggs': 'eggs|1|dozen',
+    'half a kilo of cherries': 'cherries|0.5|kilo',
+    '3/4 lb ham': 'ham|0.75|lb',
+    '1 1/2 cups sugar': 'sugar|1.5|cups',
+    'plums 2¼ kg': 'plums|2.25|kg',
+    'pasta 2x500g': 'pasta|1000|g',
+    '2 cans tomatoes 400g': 'tomatoes 400g|2|cans',
+    'Cola 1.5L x6': 'Cola 1.5L|6',
+    '7 Up 2 L': '7 Up|2|L',
+    '00 flour 1kg': '00 flour|1|kg',
+    'Rice 0 kg': 'Rice|0|kg',
+    '12) Foil 2 rolls': 'Foil|2|rolls',
+    '- 2 kg rice': 'rice|2|kg',
+    '- [ ] 3 lemons': 'lemons|3',
+    '- [X] bread': '✓|bread|1',
+    '✅ eggs x6': '✓|eggs|6',
+    '[08/01, 10:02] Anna: juice 2 l': 'juice|2|l',
+    '2 Dosen Mais': 'Mais|2|Dosen',
+  },
+  de: {
+    '0,5 kg Möhren': 'Möhren|0.5|kg',
+    'Quark 20% 3 Becher': 'Quark 20%|3|Becher',
+    'Eier 10 Stk.': 'Eier|10|Stk',
+    'Mehl Type 405 1 kg': 'Mehl Type 405|1|kg',
+    'ein halbes Pfund Butter': 'Butter|0.5|Pfund',
+    '0.250 kg Hefe': 'Hefe|0.25|kg',
+  },
+  fr: {
+    '3 boîtes de thon': 'thon|3|boîtes',
+    "une douzaine d'œufs": 'œufs|1|douzaine',
+    '200 g dés de jambon': 'dés de jambon|200|g',
+    'farine 1 500 g': 'farine|1500|g',
+    ['2 boîtes de maïs'.normalize('NFD')]: 'maïs|2|boîtes',
+  },
+  es: { '2 botellas de agua': 'agua|2|botellas', 'medio kilo de fresas': 'fresas|0.5|kilo' },
+  'zh-Hans': {
+    酸奶4杯: '酸奶|4|杯',
+    半斤猪肉: '猪肉|0.5|斤',
+    鸡蛋十二个: '鸡蛋|12|个',
+    五百克牛肉: '牛肉|500|克',
+    '500g五花肉': '五花肉|500|g',
+    '2 包子': '包子|2',
+    '1、可乐*3': '可乐|3',
+  },
+  'zh-Hant': { 兩瓶醬油: '醬油|2|瓶', '雞蛋：１０顆': '雞蛋|10|顆' },
+  ja: { '・玉ねぎ３個': '玉ねぎ|3|個', '2 玉ねぎ': '玉ねぎ|2', '麦茶　１．５Ｌ': '麦茶|1.5|L', 豆腐一丁: '豆腐|1|丁', 'もやし×2': 'もやし|2' },
+  ko: { '라면 5봉지': '라면|5|봉지', '사과 세개': '사과|3|개', '대파 반 단': '대파|0.5|단' },
+};
+
+const NAMES = {
+  en: ['1% milk', 'Vitamin D3', 'Omega 3', 'WD-40', 'Coke 0', '80/20 mince', '2-3 pears', 'nappies size 4', 'five spice powder', 'al dente pasta', 'Tomatoes, peeled', 'call 0176 123456789', 'sand 2000000 kg', '12', '---'],
+  de: ['Mehl Type 405', 'Windeln Gr. 4'],
+  'zh-Hans': ['三明治', '五花肉', '十三香', '7喜'],
+  ja: ['八丁味噌', '九条ねぎ'],
+  ko: ['만두', '세제'],
+};
+
+describe.each(Object.entries(SPLIT))('in %s', (language, cases) => {
+  test.each(Object.entries(cases))('%s is %s', (line, parts) => {
+    expect(read(line, language)).toEqual([parts]);
+  });
+});
+
+describe.each(Object.entries(NAMES))('in %s', (language, names) => {
+  test.each(names)('%s is only a name', (name) => {
+    expect(read(name, language)).toEqual([`${name}|1`]);
+  });
+});
+
+test.each([
+  ['- Chanel 5 2 flacons', 'Chanel 5|2|flacons'],
+  ['- Beer 2 6-pack', 'Beer|2|6-pack'],
+  ['- Mehl 1.250 kg', 'Mehl|1.25|kg'],
+  ['- Mehl 1,250 kg', 'Mehl|1.25|kg'],
+  ['- [x] eggs x 12', '✓|eggs x|12'],
+])('our own form is split at its last free-standing number in any language: %s', (line, parts) => {
+  expect([read(line, 'en'), read(line, 'de')]).toEqual([[parts], [parts]]);
+});
+
+test('one line may list several things', () => {
+  expect(read('milk, rolls, 6 eggs')).toEqual(['milk|1', 'rolls|1', 'eggs|6']);
+  expect(read('1,5 l Milch, 2 kg Äpfel', 'de')).toEqual(['Milch|1.5|l', 'Äpfel|2|kg']);
+  expect(read('牛奶2盒，3个苹果', 'zh-Hans')).toEqual(['牛奶|2|盒', '苹果|3|个']);
+  expect(read('Tomatoes, peeled, 400 g')).toEqual(['Tomatoes, peeled|400|g']);
+});
+
+test('line ends, blank lines, indents and invisible marks make no difference', () => {
+  expect(read('\ufeff  tea\r\n\r\n\t2\u00a0kg  rice\u200b \rjam\n')).toEqual(['tea|1', 'rice|2|kg', 'jam|1']);
+});
+
+test.each([
+  ['1.250 kg Mehl', 'errors.ambiguousNumber'],
+  ['a'.repeat(81), 'errors.tooLong'],
+  ['1 '.repeat(5000).trim(), 'errors.tooLong'],
+])('a line that cannot be saved is kept whole, with the cause (%#)', (line, key) => {
+  expect(readList(writtenIn('de', line))).toMatchObject([{ name: line, problem: { key } }]);
+});
+
+test('the limit is 1,000 lines, blank ones aside', () => {
+  expect(readList(writtenIn('en', 'tea\n\n'.repeat(1000)))).toHaveLength(1000);
+  expect(readList(writtenIn('en', 'tea\n'.repeat(1001)))).toBeNull();
+  expect(readList(writtenIn('en', 'tea'.repeat(1_000_000)))).toBeNull();
+});
