@@ -29,10 +29,13 @@ export const NUMBER_WORD = `${anyOf([...VALUES.keys()].filter((word) => !isHan(w
 // Only kitchen fractions, so that "80/20 mince" and "50/50 bread" stay names.
 const FRACTION = '(?:(?:\\d+ )?(?:1/[2-8]|2/3|3/[48])|(?:\\d+ ?)?[¼½¾⅓⅔⅛])';
 
-/** 2, 1,5, 1 000, 1/2, 1½. A leading zero, as in "00 flour", makes no number. */
+/**
+ * 2, 1,5, 1 500, 1/2, 1½. A leading zero, as in "00 flour", makes no number. Where a space is not the
+ * group mark, "Omega 3 500 mg" holds two numbers.
+ */
 export function figurePattern(spaceGroups: boolean): string {
-  const group = `(?:['’]\\d{3}| ${spaceGroups ? '\\d' : '0'}\\d\\d)`;
-  return `(?:${FRACTION}|(?!0\\d)\\d+${group}*(?:[.,]\\d+)*|\\.\\d+)`;
+  const spaced = spaceGroups ? '\\d \\d{3}' : '1 \\d{3}';
+  return `(?:${FRACTION}|(?!0\\d)(?:${spaced}|\\d+(?:['’]\\d{3}| 0\\d\\d)*)(?:[.,]\\d+)*|\\.\\d+)`;
 }
 
 function hanValue(numeral: string): number {

@@ -2,7 +2,7 @@ import { lengthOf, tidy } from '@/utils/text';
 
 import type { Language } from '../language';
 import { LIMITS } from '../limits';
-import { ONE } from '../quantity';
+import { isSmallUnit, ONE } from '../quantity';
 import { RuleError } from '../rule-error';
 import { type NumberMarks, parseQuantity } from '../typed-number';
 import { quantityOf } from './numerals';
@@ -37,6 +37,10 @@ const SENDER = /^\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\] [^:]{1,40}: /;
 const BULLET = /^(?:[-*+>•◦▪■●○‣⁃·・･–—]+|\(?\d{1,3}\)|\d{1,4}(?:\.(?!\d)|、)|[①-⑳]) ?/;
 const BOX = /^(?:\[ ?\]|[☐□◻⬜]|(\[[x✓✔]\]|[☑☒✅✓✔]))\ufe0f? ?/i;
 
+/** Markdown's bold and the quotes round a spreadsheet's cell. */
+const WRAPPED = /(?<![^ ,;])(\*\*|")(.*?)\1(?![^ ,;:])/g;
+const CODE_FENCE = /^```\w*$/;
+
 /** The result, or the refusal that took its place. */
 function attempt<Result>(read: () => Result): Result | RuleError {
   try {
@@ -58,7 +62,7 @@ function readOwnForm(source: string): ReadLine | null {
 
 function withoutMarkers(source: string): { phrase: string; ticked: boolean } {
   const after = (marker: RegExp, text: string): string => text.slice(marker.exec(narrowed(text))?.[0].length);
-  const boxed = after(BULLET, source);
+  const boxed = after(BULLET, tidy(source.replace(WRAPPED, '$2')));
   const phrase = after(BOX, boxed).replace(/ ?[,;，；、。]+$/, '');
   return { phrase: phrase.normalize('NFC') || source, ticked: !!BOX.exec(narrowed(boxed))?.[1] };
 }
@@ -70,7 +74,9 @@ function readFreeForm(source: string, { language, marks }: Writing): ReadLine {
   if (!parts) return unsplit;
 
   const { name, numeral, unit = '', packs = 1 } = parts;
-  const quantity = attempt(() => quantityOf(numeral, marks) * Number(packs));
+  // Nobody buys 1.500 g, so for grams either mark might be another language's grouping.
+  const group = (isSmallUnit(unit) && /[.,]/.exec(numeral)?.[0]) || marks.group;
+  const quantity = attempt(() => quantityOf(numeral, { ...marks, group }) * Number(packs));
   if (quantity instanceof RuleError) {
     return { ...unsplit, problem: quantity.key === 'errors.ambiguousNumber' ? quantity : null };
   }
@@ -107,7 +113,7 @@ export function readList({ text, ...writing }: ListText): ReadLine[] | null {
   if (text.length > MOST_LINES * LONGEST_PHRASE) return null;
   const entries = text
     .split(/[\n\r\v\f\u2028\u2029]/)
-    .map((line) => tidy(line).replace(SENDER, ''))
+    .map((line) => tidy(line).replace(SENDER, '').replace(CODE_FENCE, ''))
     .filter(Boolean)
     .flatMap(entriesIn);
   return entries.length > MOST_LINES ? null : entries.map((source) => readLine(source, writing));

@@ -1,4 +1,5 @@
 import { memoize } from '@/utils/memoize';
+import { tidy } from '@/utils/text';
 
 import { type Language, LANGUAGES } from '../language';
 import { LIST_WORDS, type ListWords } from './list-words';
@@ -65,6 +66,7 @@ const shapesFor = memoize((language: Language): RegExp[] => {
     `${count}${PAUSE}(?!\\d)${NAME_LAST}`,
     `(?<numeral>${NUMBER_WORD}) (?<after>\\S+)`,
     ...trailing(`(?<!(?:^| )${anyOf(wordsFor('labels'))}\\.? ?)${count}`),
+    `${NAME_FIRST}${count} ?(?<unit>${unitsOf(LANGUAGES)})${PAUSE}${NAME_LAST}`,
   ].map((shape) => new RegExp(`^${shape}$`, 'i'));
 });
 
@@ -77,9 +79,9 @@ export const hasWords = (text: string): boolean => /[^ -@]/.test(narrowed(text))
 function matchShapes(phrase: string, language: Language): PhraseParts | null {
   const plain = narrowed(phrase);
   for (const shape of shapesFor(language)) {
-    const { before, after = '', numeral, unit, packs } = shape.exec(plain)?.groups ?? {};
+    const { before = '', after = '', numeral, unit, packs } = shape.exec(plain)?.groups ?? {};
     if (!numeral) continue;
-    const name = (before ? phrase.slice(0, before.length) : phrase.slice(-after.length)).trim();
+    const name = tidy(`${phrase.slice(0, before.length)} ${phrase.slice(phrase.length - after.length)}`);
     if (hasWords(name)) return { name, numeral, unit: unit?.normalize('NFKC'), packs };
   }
   return null;

@@ -22,6 +22,12 @@ const SPLIT = {
     'Juice\t1,5\tL': 'Juice|1.5|L',
     'Juice;2;L': 'Juice|2|L',
     'juice 2 L (no bits)': 'juice (no bits)|2|L',
+    'juice 2 L no bits': 'juice no bits|2|L',
+    '"Juice","2","L"': 'Juice|2|L',
+    '**Juice**: 2 L': 'Juice|2|L',
+    '```text\nJuice 2 L\n```': 'Juice|2|L',
+    'flour 1 500 g': 'flour|1500|g',
+    'Omega 3 500 mg': 'Omega 3|500|mg',
     '4 large lemons': 'large lemons|4',
     '2 T-shirts': 'T-shirts|2',
     'two avocados': 'avocados|2',
@@ -117,6 +123,7 @@ test('line ends, blank lines, indents and invisible marks make no difference', (
 
 test.each([
   ['1.250 kg Mehl', 'errors.ambiguousNumber'],
+  ['Mehl 1,500 g', 'errors.ambiguousNumber'],
   ['a'.repeat(81), 'errors.tooLong'],
   ['1 '.repeat(5000).trim(), 'errors.tooLong'],
 ])('a line that cannot be saved is kept whole, with the cause (%#)', (line, key) => {
