@@ -13,7 +13,13 @@ import { addDays } from '@/utils/days';
 
 import { daysAgo } from './days-ago';
 
-const line = (name: string, units: number, unit: string, categoryId?: BuiltInCategoryId, price?: Money): NewLine => ({
+const line = (
+  name: string,
+  units: number,
+  unit: string,
+  categoryId?: BuiltInCategoryId,
+  price?: Money,
+): NewLine => ({
   name,
   quantity: units * ONE,
   unit,
@@ -26,7 +32,12 @@ const BREAD = line('Sourdough', 1, 'loaf', 'bakery', 349);
 const JUICE = line('Orange juice', 2, 'L', 'drinks', 189);
 
 /** Bought every week, so they have a rhythm, a usual price and a shelf life. */
-const WEEKLY = [BREAD, JUICE, line('Bananas', 6, '', 'produce', 29), line('Mozzarella', 2, 'pack', 'dairy', 99)];
+const WEEKLY = [
+  BREAD,
+  JUICE,
+  line('Bananas', 6, '', 'produce', 29),
+  line('Mozzarella', 2, 'pack', 'dairy', 99),
+];
 const WEEKLY_SHELF_LIFE = 6;
 
 const OPEN = [
@@ -55,7 +66,7 @@ async function addWeeklyTrip(writer: Writer, days: number): Promise<void> {
     expense: { categoryId: GROCERIES, note: 'Corner shop', receipt: null },
   });
   for (const item of (await findItemsByKey(writer, WEEKLY)).values()) {
-    await changeHolding(daysAgo(writer, days - 5), item, undated(0), { reason: 'used' });
+    await changeHolding(daysAgo(writer, days - 5), item, undated(0), { id: writer.newId(), reason: 'used' });
   }
 }
 

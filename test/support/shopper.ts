@@ -10,7 +10,12 @@ import { tripDayOf } from '@/domain/shopping/trip';
 import { openHousehold } from './household';
 
 /** `goods('Milk', 2, 'L')`, with the quantity in whole units. */
-export const goods = (name, units = 1, unit = '', rest = {}) => ({ name, quantity: Math.round(units * 1000), unit, ...rest });
+export const goods = (name, units = 1, unit = '', rest = {}) => ({
+  name,
+  quantity: Math.round(units * 1000),
+  unit,
+  ...rest,
+});
 
 export const priced = (price, per = 1) => ({ price, priceQuantity: per * 1000 });
 
@@ -19,7 +24,8 @@ export async function openShopper(options?) {
   const home = await openHousehold(options);
   const add = async (...line) => (await home.write(addLines, [goods(...line)])).made[0].id;
   const buy = async (...line) => (await home.write(tickLine, await add(...line))).id;
-  const item = async (name, unit = '') => [...(await home.read(findItemsByKey, [{ name, unit }])).values()][0];
+  const item = async (name, unit = '') =>
+    [...(await home.read(findItemsByKey, [{ name, unit }])).values()][0];
 
   /** What Finish trip would save with nothing changed but `details`, by name, and `expense`. */
   const trip = async (details = {}, expense = {}) => {
@@ -40,6 +46,9 @@ export async function openShopper(options?) {
     finish: async (...changes) => home.write(finishTrip, await trip(...changes)),
     count: (...line) => home.write(takeStock, [goods(...line)]),
     inStock: async (name, unit?) => (await item(name, unit)).quantity / 1000,
-    list: async () => sharedList(await home.read(listLines), '.').split('\n').filter(Boolean),
+    list: async () =>
+      sharedList(await home.read(listLines), '.')
+        .split('\n')
+        .filter(Boolean),
   };
 }

@@ -11,10 +11,12 @@ import { useFormat } from '@/hooks/use-settings';
 import { describeError } from '@/i18n/describe-error';
 import { openSheet } from '@/store/sheets.store';
 import { groupBy } from '@/utils/collections';
+import { truncate } from '@/utils/text';
 
 import { ReadLineSheet } from './read-line-sheet';
 
 const GROUPS = ['faulty', 'shopping', 'stock', 'bought'] as const;
+const MOST_SHOWN = 160;
 
 type NumberedLine = ReadLine & { position: number };
 
@@ -56,8 +58,8 @@ export function PastePreview({ read, destination, onRewrite, header }: Props): R
         const problem = problemOf(line, destination);
         return (
           <Row
-            title={line.name}
-            figure={format.quantity(line.quantity, line.unit)}
+            title={problem ? truncate(line.source, MOST_SHOWN) : line.name}
+            figure={problem ? undefined : format.quantity(line.quantity, line.unit)}
             onPress={() =>
               openSheet(
                 <ReadLineSheet

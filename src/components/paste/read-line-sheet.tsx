@@ -12,6 +12,7 @@ import type { ReadLine } from '@/domain/paste/read-list';
 import { sharedText } from '@/domain/paste/shared-text';
 import { useForm } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
+import { describeError } from '@/i18n/describe-error';
 
 interface Props {
   line: ReadLine;
@@ -24,6 +25,7 @@ interface Props {
 export function ReadLineSheet({ line, allowsZero, onSave }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const doubt = line.problem && line.quantity === 0 ? describeError(line.problem) : undefined;
   const form = useForm({
     schema: (rules) =>
       z.object({
@@ -34,7 +36,7 @@ export function ReadLineSheet({ line, allowsZero, onSave }: Props): ReactElement
       }),
     initial: {
       name: line.name,
-      quantity: format.quantity(line.quantity),
+      quantity: doubt ? '' : format.quantity(line.quantity),
       unit: line.unit,
       ticked: line.ticked,
     },
@@ -45,7 +47,14 @@ export function ReadLineSheet({ line, allowsZero, onSave }: Props): ReactElement
     <FormSheet title={t('shopping.editLine')} form={form}>
       <FormGroup>
         <TextField form={form} name="name" label={t('fields.name')} placeholder={t('shopping.nameExample')} />
-        <QuantityField form={form} name="quantity" label={t('fields.quantity')} unit={unit} />
+        <QuantityField
+          form={form}
+          name="quantity"
+          label={t('fields.quantity')}
+          unit={unit}
+          hint={doubt}
+          autoFocus={!!doubt}
+        />
         <UnitField form={form} name="unit" />
         <SwitchField form={form} name="ticked" label={t('shopping.bought')} />
       </FormGroup>

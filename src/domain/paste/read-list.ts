@@ -78,7 +78,8 @@ function readFreeForm(source: string, { language, marks }: Writing): ReadLine {
   const group = (isSmallUnit(unit) && /[.,]/.exec(numeral)?.[0]) || marks.group;
   const quantity = attempt(() => quantityOf(numeral, { ...marks, group }) * Number(packs));
   if (quantity instanceof RuleError) {
-    return { ...unsplit, problem: quantity.key === 'errors.ambiguousNumber' ? quantity : null };
+    const isDoubtful = quantity.key === 'errors.ambiguousNumber';
+    return isDoubtful ? { ...unsplit, name, unit, quantity: 0, problem: quantity } : unsplit;
   }
   // "Coke 0" is a name, and "Rice 0 kg" a count for a stocktake.
   const isAmount = quantity <= LIMITS.quantity && (quantity > 0 || unit !== '');

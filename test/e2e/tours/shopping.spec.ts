@@ -9,7 +9,13 @@ tour('shopping, empty and at its limits', async ({ app, look }) => {
   await look('shopping-empty');
 
   await app.press('Add first line');
-  await app.fill({ Name: LONG_NAME, Quantity: '999999.999', Unit: 'family-size trays', Price: '999999999.99', 'Price is for': '999999.999' });
+  await app.fill({
+    Name: LONG_NAME,
+    Quantity: '999999.999',
+    Unit: 'family-size trays',
+    Price: '999999999.99',
+    'Price is for': '999999.999',
+  });
   await look('line-sheet-long');
   await app.press('Save');
   await expect(app.field('Name')).toHaveValue('');
@@ -56,7 +62,9 @@ tour('shopping in the sample household', async ({ app, look }) => {
 tour('pasting a list', async ({ app, look }) => {
   await app.open('/paste');
   await look('paste-empty');
-  await app.fill({ 'List text': `1,250 g flour\n2 kg rice\n- ${LONG_NAME} 999999.999 family-size trays\n- [x] Milk 2 L` });
+  await app.fill({
+    'List text': `1,250 g flour\n2 kg rice\n- ${LONG_NAME} 999999.999 family-size trays\n- [x] Milk 2 L`,
+  });
   await expect(app.button('Add to stock')).toBeVisible();
   await look('paste');
 });

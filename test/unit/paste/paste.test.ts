@@ -69,7 +69,11 @@ test('a stocktake sets stock, leaves the list alone and can be undone', async ()
 
   const stocktake = await home.write(pasteToStock, pasted);
   await home.write(pasteToStock, pasted);
-  expect(await home.sql('SELECT name, quantity FROM items ORDER BY name_key')).toEqual([['Milk', 2000], ['rice', 3000], ['Salt', 0]]);
+  expect(await home.sql('SELECT name, quantity FROM items ORDER BY name_key')).toEqual([
+    ['Milk', 2000],
+    ['rice', 3000],
+    ['Salt', 0],
+  ]);
   expect(await home.list()).toEqual([]);
 
   await home.write(undoStocktake, stocktake);
@@ -98,18 +102,29 @@ test.each([
   ['flour 0 g', 'errors.notPositive'],
 ])('%s is refused with its cause, and nothing is added', async (line, key) => {
   await expect(home.write(addTypedLine, 'typed', text(line))).rejects.toMatchObject({ key });
-  await expect(home.write(pasteToList, text('tea', line))).rejects.toMatchObject({ key: 'paste.fixLine', details: { values: { start: line } } });
+  await expect(home.write(pasteToList, text('tea', line))).rejects.toMatchObject({
+    key: 'paste.fixLine',
+    details: { values: { start: line } },
+  });
   expect(await home.list()).toEqual([]);
 });
 
 test.each([
   ['the list', '-', (pasted) => home.write(pasteToList, pasted), 'list_lines'],
   ['stock', '-', (pasted) => home.write(pasteToStock, pasted), 'items'],
-  ['stock as bought', '- [x]', (pasted) => home.write(receiveBought, String(pasted.text.length), pasted), 'items'],
-])('1,000 lines reach %s in as many statements as two, and 1,001 are refused', async (_, bullet, paste, table) => {
-  const lines = (count) => text(...range(count).map((number) => `${bullet} Thing-${number} 2 kg`));
-  const few = await statementsOf(home, () => paste(lines(2)));
-  expect(await statementsOf(home, () => paste(lines(1000)))).toHaveLength(few.length);
-  await expect(paste(lines(1001))).rejects.toMatchObject({ key: 'paste.tooMany' });
-  expect(await home.sql(`SELECT count(*) FROM ${table}`)).toEqual([[1000]]);
-});
+  [
+    'stock as bought',
+    '- [x]',
+    (pasted) => home.write(receiveBought, String(pasted.text.length), pasted),
+    'items',
+  ],
+])(
+  '1,000 lines reach %s in as many statements as two, and 1,001 are refused',
+  async (_, bullet, paste, table) => {
+    const lines = (count) => text(...range(count).map((number) => `${bullet} Thing-${number} 2 kg`));
+    const few = await statementsOf(home, () => paste(lines(2)));
+    expect(await statementsOf(home, () => paste(lines(1000)))).toHaveLength(few.length);
+    await expect(paste(lines(1001))).rejects.toMatchObject({ key: 'paste.tooMany' });
+    expect(await home.sql(`SELECT count(*) FROM ${table}`)).toEqual([[1000]]);
+  },
+);

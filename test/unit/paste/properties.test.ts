@@ -16,7 +16,19 @@ import { writtenIn } from './written-in';
 import { runs } from '../../support/property';
 import { openShopper } from '../../support/shopper';
 
-const PIECES = [...'  -*•.,;:()/%x×½０２0127两半本盒개、，', 'Milk', '[x]', '[ ]', '1.250', '1,5', ' 2 ', ' kg', ' of ', '한 ', '🥛'];
+const PIECES = [
+  ...'  -*•.,;:()/%x×½０２0127两半本盒개、，',
+  'Milk',
+  '[x]',
+  '[ ]',
+  '1.250',
+  '1,5',
+  ' 2 ',
+  ' kg',
+  ' of ',
+  '한 ',
+  '🥛',
+];
 const awkward = (maxLength, extra = []) =>
   fc.string({
     maxLength,
@@ -55,7 +67,9 @@ test.each(LANGUAGES)('what is shared in %s reads back the same in any language',
     fc.property(list, language, (lines, receiver) => {
       const read = readList(writtenIn(receiver, sharedList(lines, decimal)));
       expect(goodsOf(read)).toEqual(goodsOf(lines));
-      expect(read.map(({ ticked }) => (ticked ? 'bought' : 'open'))).toEqual(lines.map(({ status }) => status));
+      expect(read.map(({ ticked }) => (ticked ? 'bought' : 'open'))).toEqual(
+        lines.map(({ status }) => status),
+      );
     }),
     runs(150),
   );
@@ -94,10 +108,16 @@ test('the reader never throws or drops anything, and gives only what can be save
 
 test('the reader comes to an end on long repetitive lines, which make patterns backtrack', () => {
   fc.assert(
-    fc.property(awkward(3), awkward(2), fc.constantFrom(290, 20_000), language, (piece, ending, length, reader) => {
-      const text = `${''.padEnd(length, piece)}${ending}!`;
-      expect(readList(writtenIn(reader, text))).not.toEqual([]);
-    }),
+    fc.property(
+      awkward(3),
+      awkward(2),
+      fc.constantFrom(290, 20_000),
+      language,
+      (piece, ending, length, reader) => {
+        const text = `${''.padEnd(length, piece)}${ending}!`;
+        expect(readList(writtenIn(reader, text))).not.toEqual([]);
+      },
+    ),
     runs(300),
   );
 });

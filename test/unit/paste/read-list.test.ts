@@ -76,12 +76,34 @@ const SPLIT = {
     '1、可乐*3': '可乐|3',
   },
   'zh-Hant': { 兩瓶醬油: '醬油|2|瓶', '雞蛋：１０顆': '雞蛋|10|顆' },
-  ja: { '・玉ねぎ３個': '玉ねぎ|3|個', '2 玉ねぎ': '玉ねぎ|2', '麦茶　１．５Ｌ': '麦茶|1.5|L', 豆腐一丁: '豆腐|1|丁', 'もやし×2': 'もやし|2' },
+  ja: {
+    '・玉ねぎ３個': '玉ねぎ|3|個',
+    '2 玉ねぎ': '玉ねぎ|2',
+    '麦茶　１．５Ｌ': '麦茶|1.5|L',
+    豆腐一丁: '豆腐|1|丁',
+    'もやし×2': 'もやし|2',
+  },
   ko: { '라면 5봉지': '라면|5|봉지', '사과 세개': '사과|3|개', '대파 반 단': '대파|0.5|단' },
 };
 
 const NAMES = {
-  en: ['1% milk', 'Vitamin D3', 'Omega 3', 'WD-40', 'Coke 0', '80/20 mince', '2-3 pears', 'nappies size 4', 'five spice powder', 'al dente pasta', 'Tomatoes, peeled', 'call 0176 123456789', 'sand 2000000 kg', '12', '---'],
+  en: [
+    '1% milk',
+    'Vitamin D3',
+    'Omega 3',
+    'WD-40',
+    'Coke 0',
+    '80/20 mince',
+    '2-3 pears',
+    'nappies size 4',
+    'five spice powder',
+    'al dente pasta',
+    'Tomatoes, peeled',
+    'call 0176 123456789',
+    'sand 2000000 kg',
+    '12',
+    '---',
+  ],
   de: ['Mehl Type 405', 'Windeln Gr. 4'],
   'zh-Hans': ['三明治', '五花肉', '十三香', '7喜'],
   ja: ['八丁味噌', '九条ねぎ'],
@@ -127,7 +149,7 @@ test.each([
   ['a'.repeat(81), 'errors.tooLong'],
   ['1 '.repeat(5000).trim(), 'errors.tooLong'],
 ])('a line that cannot be saved is kept whole, with the cause (%#)', (line, key) => {
-  expect(readList(writtenIn('de', line))).toMatchObject([{ name: line, problem: { key } }]);
+  expect(readList(writtenIn('de', line))).toMatchObject([{ source: line, problem: { key } }]);
 });
 
 test('the limit is 1,000 lines, blank ones aside', () => {

@@ -32,7 +32,9 @@ describe('buy again', () => {
   test('milk bought on 2, 9 and 16 January is offered by the 23rd, every 7 days', async () => {
     await boughtOn(WEEKLY);
     expect(await offersOn('01-20')).toEqual([]);
-    expect(await offersOn('01-23')).toMatchObject([{ name: 'Milk', unit: 'L', quantity: 2000, everyDays: 7 }]);
+    expect(await offersOn('01-23')).toMatchObject([
+      { name: 'Milk', unit: 'L', quantity: 2000, everyDays: 7 },
+    ]);
   });
 
   test.each([
@@ -154,14 +156,22 @@ describe('in Finish trip', () => {
     expect((await nextMilk()).shelfLife).toBeNull();
   });
 
-  test.each(['2026-01-15', '2072-01-15'])('a slip such as %s gives way to the shelf life before it', async (slip) => {
-    await buyMilkOn('01-01', 2, { expiryDate: '2027-01-11' });
-    await buyMilkOn('01-08', 2, { expiryDate: slip });
-    expect((await nextMilk()).shelfLife).toBe(10);
-  });
+  test.each(['2026-01-15', '2072-01-15'])(
+    'a slip such as %s gives way to the shelf life before it',
+    async (slip) => {
+      await buyMilkOn('01-01', 2, { expiryDate: '2027-01-11' });
+      await buyMilkOn('01-08', 2, { expiryDate: slip });
+      expect((await nextMilk()).shelfLife).toBe(10);
+    },
+  );
 
   test('a price well above the usual is marked, and one odd price does not move the usual', async () => {
-    for (const [day, price] of [['01-01', 119], ['01-08', 999], ['01-15', 115]]) await buyMilkOn(day, 2, priced(price));
+    for (const [day, price] of [
+      ['01-01', 119],
+      ['01-08', 999],
+      ['01-15', 115],
+    ])
+      await buyMilkOn(day, 2, priced(price));
     const { usualPrice } = await nextMilk();
     expect([129, 179].map((price) => isWellAbove(priced(price), usualPrice))).toEqual([false, true]);
   });

@@ -45,7 +45,10 @@ describe('adding', () => {
 
   test('a sum past the limit is refused beside the quantity', async () => {
     await home.add('Sand', 1_000_000, 'g');
-    await expect(home.add('Sand', 1, 'g')).rejects.toMatchObject({ key: 'errors.tooLarge', details: { field: 'quantity' } });
+    await expect(home.add('Sand', 1, 'g')).rejects.toMatchObject({
+      key: 'errors.tooLarge',
+      details: { field: 'quantity' },
+    });
   });
 
   test('Undo leaves a line that was ticked since', async () => {
@@ -65,7 +68,14 @@ describe('the list', () => {
     await home.add('Pears', 4, '', { categoryId: 'produce' });
     await home.add('Apples', 6, '', { categoryId: 'produce' });
     await home.buy('Jam');
-    expect(await home.list()).toEqual(['- Pears 4', '- Apples 6', '- Milk 1 L', '- Candles 1', '- [x] Jam 1', '- [x] Tea 1']);
+    expect(await home.list()).toEqual([
+      '- Pears 4',
+      '- Apples 6',
+      '- Milk 1 L',
+      '- Candles 1',
+      '- [x] Jam 1',
+      '- [x] Tea 1',
+    ]);
     expect(await home.read(countLines)).toEqual({ open: 4, bought: 2, priced: 0 });
 
     await home.sql(`UPDATE categories SET sort_order = 0 WHERE id = 'dairy'`);
@@ -148,7 +158,13 @@ describe('suggestions', () => {
     await home.buy('Milk', 3, 'L', { categoryId: 'dairy', ...priced(119) });
     await home.finish({ Milk: { expiryDate: '2027-01-12' } });
     expect(await home.read(suggestGoods, 'mi')).toMatchObject([
-      { name: 'Milk', unit: 'L', categoryId: 'dairy', ...priced(119), atHome: { quantity: 3000, packs: [{ expiryDate: '2027-01-12' }] } },
+      {
+        name: 'Milk',
+        unit: 'L',
+        categoryId: 'dairy',
+        ...priced(119),
+        atHome: { quantity: 3000, packs: [{ expiryDate: '2027-01-12' }] },
+      },
     ]);
   });
 
@@ -164,7 +180,9 @@ describe('suggestions', () => {
       await home.finish();
     }
     await home.sql('DELETE FROM items');
-    expect(await home.read(suggestGoods, 'cand')).toMatchObject([{ unit: 'box', price: 350, atHome: { quantity: 0 } }]);
+    expect(await home.read(suggestGoods, 'cand')).toMatchObject([
+      { unit: 'box', price: 350, atHome: { quantity: 0 } },
+    ]);
   });
 
   test('are recent purchases that are not listed, while nothing is typed', async () => {

@@ -27,13 +27,21 @@ test.each([
 
 test('a tick creates the item with its quantity only', async () => {
   await home.buy('Milk', 2, 'L', { categoryId: 'dairy', ...priced(119) });
-  expect(await home.item('Milk', 'L')).toMatchObject({ quantity: 2000, categoryId: null, price: null, packs: [] });
+  expect(await home.item('Milk', 'L')).toMatchObject({
+    quantity: 2000,
+    categoryId: null,
+    price: null,
+    packs: [],
+  });
 });
 
 test('another unit is another item', async () => {
   await home.count('Milk', 1, 'L');
   await home.buy('Milk', 1, 'bottle');
-  expect(await home.sql('SELECT unit, quantity FROM items ORDER BY unit')).toEqual([['L', 1000], ['bottle', 1000]]);
+  expect(await home.sql('SELECT unit, quantity FROM items ORDER BY unit')).toEqual([
+    ['L', 1000],
+    ['bottle', 1000],
+  ]);
 });
 
 test('Undo subtracts what that tick added: 1, tick 2, tick 3, undo is 3', async () => {

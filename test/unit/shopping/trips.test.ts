@@ -29,7 +29,14 @@ test('2 × 1.19 + 2.49 and an unpriced line make one expense of 4.87, however of
 test.each([
   ['500 g at 1.29 per 500 g', [['Flour', 500, 'g', priced(129, 500)]], 129],
   ['750 g at that price', [['Flour', 750, 'g', priced(129, 500)]], 194],
-  ['two lines of 0.5 × 0.99', [['Leeks', 0.5, 'kg', priced(99)], ['Onions', 0.5, 'kg', priced(99)]], 99],
+  [
+    'two lines of 0.5 × 0.99',
+    [
+      ['Leeks', 0.5, 'kg', priced(99)],
+      ['Onions', 0.5, 'kg', priced(99)],
+    ],
+    99,
+  ],
   ['0.35 kg × 3.50', [['Grapes', 0.35, 'kg', priced(350)]], 123],
 ])('the total is rounded once: %s', async (_, lines, amount) => {
   for (const line of lines) await home.buy(...line);
@@ -53,14 +60,20 @@ test('a line that is left out waits for the next trip, and open lines stay', asy
   await home.write(finishTrip, { ...trip, lines: trip.lines.filter(({ name }) => name === 'Wine') });
   expect(await amounts()).toEqual([2000]);
   expect(await home.list()).toEqual(['- Tea 1', '- [x] Cheese 1']);
-  await expect(home.write(finishTrip, { ...trip, lines: [] })).rejects.toMatchObject({ key: 'shopping.trip.noLines' });
+  await expect(home.write(finishTrip, { ...trip, lines: [] })).rejects.toMatchObject({
+    key: 'shopping.trip.noLines',
+  });
 });
 
 test('the price, the expiry date and a missing category go to the item', async () => {
   await home.count('Milk', 1, 'L');
   await home.buy('Milk', 2, 'L', { categoryId: 'dairy' });
   await home.finish({ Milk: { ...priced(125), expiryDate: '2027-01-15' } });
-  const settled = { categoryId: 'dairy', ...priced(125), packs: [{ quantity: 2000, expiryDate: '2027-01-15' }] };
+  const settled = {
+    categoryId: 'dairy',
+    ...priced(125),
+    packs: [{ quantity: 2000, expiryDate: '2027-01-15' }],
+  };
   expect(await home.item('Milk', 'L')).toMatchObject(settled);
 
   await home.buy('Milk', 1, 'L', { categoryId: 'drinks' });
@@ -113,7 +126,15 @@ test('a long trip takes as many statements as a short one, all on indexes', asyn
 
 describe('the form', () => {
   const rules = fieldRules({ decimal: '.', group: ',' }, 2, ({ key }) => key);
-  const line = (id, price, rest = {}) => ({ id, price, included: true, quantity: 2000, priceQuantity: 1000, expiryDate: null, ...rest });
+  const line = (id, price, rest = {}) => ({
+    id,
+    price,
+    included: true,
+    quantity: 2000,
+    priceQuantity: 1000,
+    expiryDate: null,
+    ...rest,
+  });
   const typed = {
     lines: [line('milk', '1,19'), line('parsley', ''), line('wine', '20', { included: false })],
     date: '2027-01-08',
@@ -125,7 +146,12 @@ describe('the form', () => {
 
   test('totals what is included and readable while it is typed', () => {
     const lines = [...typed.lines, line('jam', '1..2')];
-    expect(tallyOf({ lines, receipt: '5' }, rules)).toEqual({ included: 3, unpriced: 2, sum: 238, receipt: 500 });
+    expect(tallyOf({ lines, receipt: '5' }, rules)).toEqual({
+      included: 3,
+      unpriced: 2,
+      sum: 238,
+      receipt: 500,
+    });
   });
 
   test('saves the included lines, and the expense only if one is wanted', () => {
