@@ -46,7 +46,7 @@ type Spent = [note: string | null, category: BuiltInCategoryId, amount: Money, d
 const ONE_OFFS: Spent[] = [
   ['Winter boots', 'clothing', 7995, 6],
   ['Raincoat', 'clothing', 3499, 6],
-  ['Raincoat, too small', 'clothing', -3499, 1],
+  ['Raincoat, too small', 'clothing', -3499, 3],
   ['Dentist', 'health', 14000, 52],
   ['School trip', 'education', 8500, 96],
   ['Cottage by the lake', 'leisure', 68000, 151],
@@ -84,5 +84,10 @@ export async function addSampleLedger(writer: Writer): Promise<void> {
     ]),
   );
   const trashed = TRASHED.map(rowOf).map((row) => ({ ...row, deletedOn: addDays(row.date, 1) }));
-  await insertMany(writer, expenses, [...habitual.map(rowOf), ...ONE_OFFS.map(rowOf), ...trashed]);
+  const rows = [...habitual.map(rowOf), ...ONE_OFFS.map(rowOf), ...trashed];
+  await insertMany(
+    writer,
+    expenses,
+    rows.sort((a, b) => a.createdAt - b.createdAt),
+  );
 }

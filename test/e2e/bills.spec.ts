@@ -40,7 +40,7 @@ test('after an absence, bills are skipped singly and confirmed all at once', asy
   await app.press('Reopen Internet, Apr 15');
   await expect(app.role('group', 'Left to pay this month $40.00')).toBeVisible();
   await app.press('Internet Due Apr 15 $40.00');
-  await expect(app.screen).toContainText('The last 3 average $40.00');
+  await expect(app.screen).toContainText('Average of the last 3: $40.00');
 });
 
 test('a bill is paid early, offers its trashed expense back, and is paused, edited and deleted', async ({

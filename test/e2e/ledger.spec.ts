@@ -24,8 +24,12 @@ async function swipeLeft({ page }, row, distance) {
 test('12.50 is recorded from Home with three taps besides its digits, and the next with two', async ({
   app,
 }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 });
   await app.open();
   await app.press('Add');
+  for (const control of [app.role('tab', 'Expense'), app.role('radio', 'Gifts'), app.button('Save')]) {
+    await expect(control).toBeInViewport({ ratio: 0.75 });
+  }
   await app.choose('Transport');
   await tapKeys(app, '12.50');
   await app.press('Save');

@@ -50,7 +50,7 @@ export function BillCard({ bill, category, actions }: Props): ReactElement {
               onPress={() => pause.run(bill.id)}
             />
             <BillButton grow variant="secondary" action="skip" due={next} onPress={actions.skip} />
-            <BillButton grow action="payNow" due={next} onPress={actions.pay} />
+            <BillButton grow variant="secondary" action="payNow" due={next} onPress={actions.pay} />
           </Inline>
         </CardFooter>
       ) : (

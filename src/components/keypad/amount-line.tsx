@@ -41,7 +41,7 @@ export function AmountLine({ value, onChange, onSubmit, ref, children }: Props):
         autoComplete="off"
         maxFontSizeMultiplier={1.2}
         placeholder={format.typedMoney(0)}
-        placeholderTextColor={theme.outline}
+        placeholderTextColor={theme.secondary}
         cursorColor={theme.accentIcon}
         value={value}
         onChangeText={onChange}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteButton, type OnDelete } from '@/components/ui/form/delete-button';
 import { FormError } from '@/components/ui/form/form-error';
+import type { IconName } from '@/components/ui/icon';
 import { Sheet, type SheetProps } from '@/components/ui/overlay/sheet';
 import type { KeypadFields } from '@/domain/ledger/keypad';
 import type { Form } from '@/hooks/use-form';
@@ -14,22 +15,19 @@ import { Keypad, type KeypadProps } from './keypad';
 interface Props<Typed extends KeypadFields>
   extends Pick<SheetProps, 'title' | 'heading' | 'children'>, Pick<KeypadProps, 'chips' | 'suggestions'> {
   form: Form<Typed>;
-  /** "Save" unless given. */
-  saveLabel?: string;
-  /** What follows a save. The sheet closes unless this is given. */
-  onSaved?: () => void;
+  saveIcon?: IconName;
   onDelete?: OnDelete;
 }
 
 /** A form that is mostly an amount. Its children scroll above the note, date, amount and keys. */
 export function KeypadSheet<Typed extends KeypadFields>(props: Props<Typed>): ReactElement {
-  const { form, chips, suggestions, saveLabel, onSaved, onDelete, children, ...sheet } = props;
+  const { form, chips, suggestions, saveIcon, onDelete, children, ...sheet } = props;
   const { t } = useTranslation();
   const { close } = useSheet();
   const { isDirty } = useFormState({ control: form.control });
 
   const save = async (): Promise<void> => {
-    if (await form.submit()) (onSaved ?? close)();
+    if (await form.submit()) close();
   };
 
   return (
@@ -40,11 +38,11 @@ export function KeypadSheet<Typed extends KeypadFields>(props: Props<Typed>): Re
         <>
           <FormError form={form} />
           <Keypad
+            // react-hook-form cannot tell that a form with more fields still has these three.
             form={form as unknown as Form<KeypadFields>}
             chips={chips}
             suggestions={suggestions}
-            saveLabel={saveLabel ?? t('actions.save')}
-            onSave={save}
+            save={{ label: t('actions.save'), icon: saveIcon, onPress: save }}
           />
         </>
       }

@@ -17,7 +17,7 @@ import { openSheet } from '@/store/sheets.store';
 import type { Day } from '@/utils/days';
 
 import { AmountLine } from './amount-line';
-import { Keys } from './keys';
+import { Keys, type SaveKey } from './keys';
 
 export interface KeypadProps {
   form: Form<KeypadFields>;
@@ -25,11 +25,10 @@ export interface KeypadProps {
   chips?: ReactNode;
   /** Above the note. */
   suggestions?: ReactNode;
-  saveLabel: string;
-  onSave(): void;
+  save: SaveKey;
 }
 
-export function Keypad({ form, chips, suggestions, saveLabel, onSave }: KeypadProps): ReactElement {
+export function Keypad({ form, chips, suggestions, save }: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const { marks, decimals } = useFormat();
   const [amount, amountInput] = useField<KeypadFields, string>({
@@ -70,15 +69,11 @@ export function Keypad({ form, chips, suggestions, saveLabel, onSave }: KeypadPr
         <DateChip form={form} />
       </Inline>
       <FieldError message={note.error} />
-      <AmountLine ref={amountInput} value={amount.value} onChange={setAmount} onSubmit={onSave}>
+      <AmountLine ref={amountInput} value={amount.value} onChange={setAmount} onSubmit={save.onPress}>
         {chips}
       </AmountLine>
       <FieldError message={amount.error} />
-      {givesWay ? (
-        <Button label={saveLabel} onPress={onSave} />
-      ) : (
-        <Keys saveLabel={saveLabel} onKey={press} onClear={() => setAmount('')} onSave={onSave} />
-      )}
+      {givesWay ? <Button {...save} /> : <Keys save={save} onKey={press} onClear={() => setAmount('')} />}
     </Stack>
   );
 }

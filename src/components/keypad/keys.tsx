@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
+import type { ButtonProps } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -15,14 +16,15 @@ import { range } from '@/utils/collections';
 /** Below this height the keys shrink to a thumb's size, to leave room for what stands above them. */
 const TALL_SCREEN = 700;
 
+export type SaveKey = Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+
 interface Props {
-  saveLabel: string;
+  save: SaveKey;
   onKey(key: Key): void;
   onClear(): void;
-  onSave(): void;
 }
 
-export function Keys({ saveLabel, onKey, onClear, onSave }: Props): ReactElement {
+export function Keys({ save, onKey, onClear }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { shell } = useServices();
@@ -62,9 +64,10 @@ export function Keys({ saveLabel, onKey, onClear, onSave }: Props): ReactElement
           </Touchable>
         </View>
       </View>
-      <Touchable label={saveLabel} onPress={onSave} style={[styles.key, styles.save]}>
+      <Touchable label={save.label} onPress={save.onPress} style={[styles.key, styles.save]}>
+        {save.icon && <Icon name={save.icon} size={22} tone="onAccent" />}
         <Text variant="row" tone="onAccent" align="center" maxFontSizeMultiplier={1.4}>
-          {saveLabel}
+          {save.label}
         </Text>
       </Touchable>
     </View>
@@ -82,5 +85,5 @@ const useStyles = themedStyles((theme) => ({
   },
   tall: { minHeight: SIZE.row },
   fill: { flex: 1 },
-  save: { minWidth: '25%', maxWidth: '45%', padding: SPACE.xs, backgroundColor: theme.accent },
+  save: { minWidth: '25%', maxWidth: '45%', gap: SPACE.xs, padding: SPACE.sm, backgroundColor: theme.accent },
 }));

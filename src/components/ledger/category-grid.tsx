@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CategoryIcon } from '@/components/categories/category-icon';
 import { Text } from '@/components/ui/text';
@@ -19,6 +19,7 @@ interface Props {
 export function CategoryGrid({ categories, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const largeText = useWindowDimensions().fontScale > 1.2;
   return (
     <View role="radiogroup" aria-label={t('fields.category')} style={styles.grid}>
       {categories.map((category) => {
@@ -31,16 +32,10 @@ export function CategoryGrid({ categories, value, onChange }: Props): ReactEleme
             label={name}
             aria-checked={chosen}
             onPress={() => onChange(category.id)}
-            style={[styles.cell, chosen && styles.chosen]}
+            style={[styles.cell, largeText && styles.wide, chosen && styles.chosen]}
           >
             <CategoryIcon category={category} size={34} />
-            <Text
-              variant="tick"
-              tone={chosen ? 'text' : 'secondary'}
-              align="center"
-              numberOfLines={3}
-              style={styles.name}
-            >
+            <Text variant="tick" tone={chosen ? 'text' : 'secondary'} align="center" style={styles.name}>
               {name}
             </Text>
           </Touchable>
@@ -60,6 +55,7 @@ const useStyles = themedStyles((theme) => ({
     paddingVertical: 6,
     borderRadius: RADIUS.button,
   },
+  wide: { width: '50%' },
   chosen: { backgroundColor: wash(theme.accent, 'chosen') },
   name: { alignSelf: 'stretch', letterSpacing: -0.2 },
 }));

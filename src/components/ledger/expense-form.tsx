@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { iconOf } from '@/components/categories/category-icon';
 import { KeypadSheet } from '@/components/keypad/keypad-sheet';
 import { Chip } from '@/components/ui/chip';
 import type { SheetProps } from '@/components/ui/overlay/sheet';
@@ -65,6 +66,8 @@ export function ExpenseForm({
     <KeypadSheet
       {...sheet}
       form={form}
+      // On a small phone the chosen category may be scrolled out of view.
+      saveIcon={iconOf(categories.find(({ id }) => id === categoryId))}
       suggestions={<NoteSuggestions suggestions={suggestions} categories={categories} onPick={accept} />}
       chips={
         refundable && (

@@ -4,6 +4,7 @@ import { typedInFull } from '@/domain/ledger/likely-category';
 
 import { spend } from './spend';
 import { openHousehold } from '../../support/household';
+import { planOf } from '../../support/query-plans';
 
 let home;
 beforeEach(async () => {
@@ -42,6 +43,12 @@ test('an outlier does not change the category, even as the latest use', async ()
 test('a changed habit wins on its third use', async () => {
   await record('Coffee', ...Array(10).fill('eating_out'), 'groceries', 'groceries', 'groceries');
   expect(await offered('cof')).toEqual([{ note: 'Coffee', categoryId: 'groceries' }]);
+});
+
+test('only the end of the table is read', async () => {
+  expect((await planOf(home, () => offered('cof')))[0]).toBe(
+    'SEARCH expenses USING INTEGER PRIMARY KEY (rowid>?)',
+  );
 });
 
 test('the note itself leads, then those that begin so, the most used first', async () => {
