@@ -40,12 +40,14 @@ const setChannel = (): Promise<unknown> =>
   });
 
 /** On Android 13 and later, "never asked" reads as denied with `canAskAgain`. */
-function permissionOf({
+async function permissionOf({
   status,
   canAskAgain,
-}: Notifications.NotificationPermissionsStatus): ReminderPermission {
-  if (status === 'granted') return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+}: Notifications.NotificationPermissionsStatus): Promise<ReminderPermission> {
+  if (status !== 'granted') return canAskAgain ? 'undetermined' : 'denied';
+  // Android also lets the user turn off the channel alone.
+  const channel = await Notifications.getNotificationChannelAsync(CHANNEL);
+  return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
 }
 
 /** Without a handler, a notification that comes while the app is open is dropped. */

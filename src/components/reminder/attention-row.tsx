@@ -35,7 +35,7 @@ export function AttentionRow(): ReactElement | null {
         <Caption role="heading" aria-level={2} tone="accentText">
           {t('reminder.attention')}
         </Caption>
-        <ChipRow scrolls>
+        <ChipRow>
           {waiting.map((subject) => (
             <Chip
               key={subject}
@@ -51,5 +51,5 @@ export function AttentionRow(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingLeft: SPACE.lg, paddingRight: SPACE.xs, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  row: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, paddingBottom: SPACE.sm },
 });

@@ -13,7 +13,7 @@ const mockSizes = [];
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date' },
-  AndroidImportance: { DEFAULT: 5 },
+  AndroidImportance: { NONE: 2, DEFAULT: 5 },
   scheduleNotificationAsync: jest.fn(async (request) =>
     mockSizes.push(mockPending.set(request.identifier, request).size),
   ),
@@ -22,6 +22,7 @@ jest.mock('expo-notifications', () => ({
   cancelAllScheduledNotificationsAsync: async () => mockPending.clear(),
   getAllScheduledNotificationsAsync: async () => [...mockPending.values()],
   setNotificationChannelAsync: jest.fn(),
+  getNotificationChannelAsync: jest.fn(async () => null),
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -105,6 +106,12 @@ test.each([
   expect(firstCallOf(Notifications.setNotificationChannelAsync)).toBeLessThan(
     firstCallOf(Notifications.requestPermissionsAsync),
   );
+});
+
+test('a channel that the user has turned off reads as denied', async () => {
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'granted', canAskAgain: true });
+  Notifications.getNotificationChannelAsync.mockResolvedValueOnce({ importance: 2 });
+  expect(await deviceReminders.getPermission()).toBe('denied');
 });
 
 test('the system settings open through expo-linking', async () => {
