@@ -6,6 +6,7 @@ import { RuleError } from '@/domain/rule-error';
 import { builtInNames } from '@/i18n/built-in-names';
 import { categoryName } from '@/i18n/category-name';
 import { i18n } from '@/i18n/i18n';
+import { unfiledName } from '@/i18n/unfiled-name';
 import { foldKey } from '@/utils/text';
 
 import type { Reader, Writer } from './database';
@@ -26,9 +27,9 @@ export async function saveCategory(writer: Writer, { id, scope, name, icon }: Ca
   const { db } = writer;
   const isTyped = (other: string): boolean => foldKey(other) === foldKey(name);
   const others = (await listCategories(writer, scope)).filter((other) => other.id !== id);
-  // Items without a category are shown under "Uncategorized", so that name is taken too.
-  const shown = scope === 'item' ? [...others, null] : others;
-  if (shown.some((other) => isTyped(categoryName(i18n.t, other)))) {
+  const shown = others.map((other) => categoryName(i18n.t, other));
+  if (scope !== 'expense') shown.push(unfiledName(i18n.t, scope));
+  if (shown.some(isTyped)) {
     throw new RuleError('categories.nameTaken', { field: 'name' });
   }
 

@@ -8,7 +8,6 @@ import {
   stepItem,
   type TakenGoods,
   throwOut,
-  throwOutExpired,
   throwOutPack,
   undoTaking,
 } from '@/db/stock/quantities';
@@ -36,9 +35,6 @@ export const useSetItemQuantity = (): ActionOf<typeof setItemQuantity> =>
   useTaking(setItemQuantity, 'stock.packs.usedUp');
 
 export const useThrowOut = (): ActionOf<typeof throwOut> => useTaking(throwOut, 'stock.thrownOut');
-
-export const useThrowOutExpired = (): ActionOf<typeof throwOutExpired> =>
-  useTaking(throwOutExpired, 'stock.thrownOut');
 
 export const useThrowOutPack = (): ActionOf<typeof throwOutPack> =>
   useTaking(throwOutPack, 'stock.thrownOut');

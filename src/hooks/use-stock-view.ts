@@ -4,8 +4,6 @@ import { useState } from 'react';
 import type { TabRoutes } from '@/constants/routes';
 import { STOCK_FILTERS, type StockFilter, type StockSearch } from '@/domain/stock/item';
 
-const EVERYTHING: StockSearch = { text: '' };
-
 export interface StockView {
   filter: StockFilter;
   search: StockSearch;
@@ -21,13 +19,13 @@ export function useStockView(): StockView {
   const { params } = useRoute<RouteProp<TabRoutes, 'Items'>>();
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Items'>>();
   const filter = STOCK_FILTERS.find((known) => known === params?.filter) ?? 'all';
-  const [search, setSearch] = useState(EVERYTHING);
+  const [search, setSearch] = useState<StockSearch>({ text: '' });
   const [last, setLast] = useState({ params, tappedChip: false });
 
   // Arriving from elsewhere starts afresh, or an old search would hide what a tile had counted.
   if (params !== last.params) {
     setLast({ params, tappedChip: false });
-    if (!last.tappedChip) setSearch(EVERYTHING);
+    if (!last.tappedChip) setSearch({ text: '' });
   }
 
   return {
@@ -39,6 +37,6 @@ export function useStockView(): StockView {
       navigation.setParams({ filter: chosen === 'all' ? undefined : chosen });
     },
     narrow: (by) => setSearch((now) => ({ ...now, ...by })),
-    clearSearch: () => setSearch(EVERYTHING),
+    clearSearch: () => setSearch({ text: '' }),
   };
 }

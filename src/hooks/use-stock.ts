@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { getStockCounts, type StockCounts } from '@/db/stock/alerts';
 import { deleteItem, restoreItem } from '@/db/stock/delete-item';
 import { amendChange, getWaste, listHistory } from '@/db/stock/history';
-import { getListedItem, listStock } from '@/db/stock/listing';
+import { getListedItem } from '@/db/stock/listing';
 import { countUse, setFavourite, uncountUse } from '@/db/stock/marks';
 import { getPriceHistory } from '@/db/stock/prices';
 import { addAllLow } from '@/db/stock/restock';
 import { mergeItem, saveItem } from '@/db/stock/save-item';
-import type { ListedItem, StockChange, StockFilter, StockSearch } from '@/domain/stock/item';
+import type { ListedItem, StockChange } from '@/domain/stock/item';
 import type { PriceHistory } from '@/domain/stock/prices';
 import type { Waste } from '@/domain/stock/waste';
 import type { Month } from '@/utils/days';
@@ -16,9 +16,6 @@ import type { Month } from '@/utils/days';
 import { type Paged, usePagedRead, useRead } from './use-read';
 import { useListWrite } from './use-shopping';
 import { type ActionOf, useWrite } from './use-write';
-
-export const useStock = (filter: StockFilter, search: StockSearch): Paged<ListedItem> =>
-  usePagedRead(listStock, filter, search);
 
 export const useStockCounts = (): StockCounts | undefined => useRead(getStockCounts);
 

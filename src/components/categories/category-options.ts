@@ -4,6 +4,7 @@ import type { Option } from '@/components/ui/option';
 import type { CategoryScope } from '@/domain/category';
 import { useCategories } from '@/hooks/use-categories';
 import { categoryName } from '@/i18n/category-name';
+import { unfiledName } from '@/i18n/unfiled-name';
 
 import { iconOf } from './category-icon';
 
@@ -25,6 +26,6 @@ export function useCategoryOptions(scope: CategoryScope): Option<string>[] {
 export function useFilingOptions(scope: CategoryScope): Option<string | null>[] {
   const { t } = useTranslation();
   const options = useCategoryOptions(scope);
-  const none = scope === 'place' ? t('categories.noPlace') : categoryName(t, null);
+  const none = unfiledName(t, scope);
   return scope === 'expense' ? options : [...options, { value: null, label: none, icon: iconOf(null) }];
 }

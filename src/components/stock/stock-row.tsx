@@ -16,24 +16,28 @@ import { openSheet } from '@/store/sheets.store';
 import { QuantityStepper } from './quantity-stepper';
 import { RestockSheet } from './restock-sheet';
 import { StockBadges, useExpiryState } from './stock-badges';
+import { ThrowOutSheet } from './throw-out-sheet';
+
+export interface StockRowActions {
+  open(item: ListedItem): void;
+  step(item: ListedItem, direction: Direction): void;
+  setQuantity(item: ListedItem, quantity: Quantity): Promise<unknown>;
+}
 
 interface Props {
   item: ListedItem;
-  /** Undefined leaves out the icon, and null is no category. */
-  category: Category | null | undefined;
+  withIcon: boolean;
+  category: Category | undefined;
   place: string | undefined;
-  onOpen(id: string): void;
-  onStep(id: string, direction: Direction): void;
-  onSet(id: string, quantity: Quantity): Promise<unknown>;
-  onThrowOut(id: string): void;
+  actions: StockRowActions;
 }
 
 /** An item with its stepper. Its states, and what they call for, have a line of their own under it. */
-export function StockRow({ item, category, place, onOpen, onStep, onSet, onThrowOut }: Props): ReactElement {
+export function StockRow({ item, withIcon, category, place, actions }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const stateOf = useExpiryState();
-  const { id, name, unit, quantity } = item;
+  const { name, unit, quantity } = item;
   const expiryDate = expiryOf(item);
   const state = stateOf(expiryDate);
   const low = isLow(item);
@@ -43,30 +47,34 @@ export function StockRow({ item, category, place, onOpen, onStep, onSet, onThrow
       <Row
         title={name}
         caption={[
-          place,
           expiryDate && t('stock.until', { date: format.day(expiryDate) }),
           low && t('stock.minimum', { quantity: format.quantity(item.minStock, unit) }),
+          place,
         ]}
-        icon={category !== undefined && <CategoryIcon category={category} />}
-        onPress={() => onOpen(id)}
+        icon={withIcon && <CategoryIcon category={category} />}
+        onPress={() => actions.open(item)}
         trailing={
           <QuantityStepper
             allowsZero
             name={name}
             unit={unit}
             quantity={quantity}
-            onStep={(direction) => onStep(id, direction)}
-            onSet={(typed) => onSet(id, typed)}
+            onStep={(direction) => actions.step(item, direction)}
+            onSet={(typed) => actions.setQuantity(item, typed)}
           />
         }
       />
       {(state !== null || low || listed) && (
-        <View style={[styles.states, category !== undefined && styles.afterIcon]}>
+        <View style={[styles.states, withIcon && styles.afterIcon]}>
           <View style={styles.badges}>
             <StockBadges item={item} />
           </View>
           {state === 'expired' && (
-            <Button variant="plain" label={t('stock.throwOut')} onPress={() => onThrowOut(id)} />
+            <Button
+              variant="plain"
+              label={t('stock.throwOut')}
+              onPress={() => openSheet(<ThrowOutSheet item={item} />)}
+            />
           )}
           {low && !listed && (
             <Button

@@ -5,6 +5,7 @@ import type { Quantity } from '@/domain/quantity';
 import type { ListedItem, StockFilter, StockSearch } from '@/domain/stock/item';
 import type { Day } from '@/utils/days';
 
+import { among } from '../among';
 import type { Reader } from '../database';
 import { matching } from '../matching';
 import type { Page } from '../page';
@@ -63,3 +64,13 @@ export const listStock = (
 
 export const getListedItem = async ({ db }: Reader, id: string): Promise<ListedItem | null> =>
   (await db.select(listedColumns).from(items).where(eq(items.id, id)).get()) ?? null;
+
+/** By id, with null for one that was deleted. */
+export async function getListedItems(
+  { db }: Reader,
+  ids: readonly string[],
+): Promise<Record<string, ListedItem | null>> {
+  if (ids.length === 0) return {};
+  const rows = await db.select(listedColumns).from(items).where(among(items.id, ids));
+  return Object.fromEntries(ids.map((id) => [id, rows.find((item) => item.id === id) ?? null]));
+}

@@ -66,7 +66,8 @@ async function additionsByItem({ db }: Reader, ids: readonly string[]): Promise<
     })
     .from(stockChanges)
     .innerJoin(items, eq(items.id, stockChanges.itemId))
-    .where(among(stockChanges.id, ids));
+    .where(among(stockChanges.id, ids))
+    .orderBy(stockChanges.createdAt);
   return [...groupBy(rows, ({ item }) => item.id).values()].map((group) => [found(group[0]).item, group]);
 }
 
@@ -115,30 +116,37 @@ export interface Settlement extends Priced {
   categoryId: string | null;
 }
 
+function settled(
+  item: StockItem,
+  addition: Addition,
+  { expiryDate, categoryId, ...paid }: Settlement,
+): StockItem {
+  const { price, priceQuantity } = paid.price ? paid : item;
+  const holding =
+    expiryDate && !addition.expiryDate ? dateUndated(item, { quantity: addition.amount, expiryDate }) : item;
+  return { ...item, ...holding, price, priceQuantity, categoryId: item.categoryId ?? categoryId };
+}
+
 /** Prices and dates purchases that are already in stock. Each price becomes its item's. */
 export async function settlePurchases(writer: Writer, settlements: readonly Settlement[]): Promise<void> {
-  const dates = new Map(settlements.flatMap(({ id, expiryDate }) => (expiryDate ? [[id, expiryDate]] : [])));
-  const date = (holding: Holding, { id, amount, expiryDate }: Addition): Holding =>
-    expiryDate ? holding : dateUndated(holding, { quantity: amount, expiryDate: found(dates.get(id)) });
-  const dated = await additionsByItem(writer, [...dates.keys()]);
-  await storeHoldings(
-    writer,
-    dated.map(([item, additions]) => [item, additions.reduce(date, item)]),
+  const byId = new Map(settlements.map((settlement) => [settlement.id, settlement]));
+  const settle = (item: StockItem, addition: Addition): StockItem =>
+    settled(item, addition, found(byId.get(addition.id)));
+  const changed = (await additionsByItem(writer, [...byId.keys()])).map(
+    ([item, additions]): [StockItem, StockItem] => [item, additions.reduce(settle, item)],
   );
-
-  const settled = sql`json_each(${JSON.stringify(settlements)})`;
+  await storeHoldings(writer, changed);
+  await writer.db.run(sql`
+    UPDATE ${items} SET
+      price = value ->> 'price',
+      price_quantity = value ->> 'priceQuantity',
+      category_id = value ->> 'categoryId',
+      provisional = 0
+    FROM json_each(${JSON.stringify(changed.map(([, item]) => item))}) WHERE ${items.id} = value ->> 'id'`);
   await writer.db.run(sql`
     UPDATE ${stockChanges} SET
       price = value ->> 'price',
       price_quantity = value ->> 'priceQuantity',
       expiry_date = coalesce(expiry_date, value ->> 'expiryDate')
-    FROM ${settled} WHERE ${stockChanges.id} = value ->> 'id'`);
-  await writer.db.run(sql`
-    UPDATE ${items} SET
-      price = coalesce(${stockChanges.price}, ${items.price}),
-      price_quantity = coalesce(${stockChanges.priceQuantity}, ${items.priceQuantity}),
-      category_id = coalesce(category_id, value ->> 'categoryId'),
-      provisional = 0
-    FROM ${settled} CROSS JOIN ${stockChanges} ON ${stockChanges.id} = value ->> 'id'
-    WHERE ${items.id} = ${stockChanges.itemId}`);
+    FROM json_each(${JSON.stringify(settlements)}) WHERE ${stockChanges.id} = value ->> 'id'`);
 }

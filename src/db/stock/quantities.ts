@@ -4,7 +4,6 @@ import { ONE, type Quantity, stepFor } from '@/domain/quantity';
 import { RuleError } from '@/domain/rule-error';
 import {
   combine,
-  expiredQuantity,
   holdingOf,
   type Portion,
   quantityDated,
@@ -80,9 +79,6 @@ export async function throwOut(
   if (await isRecorded(writer, changeId)) return null;
   return discard(writer, itemId, (item) => takeEarliest(item, amount), changeId);
 }
-
-export const throwOutExpired = (writer: Writer, itemId: string): Promise<TakenGoods | null> =>
-  discard(writer, itemId, (item) => takeEarliest(item, expiredQuantity(item, writer.today)));
 
 export const throwOutPack = (writer: Writer, itemId: string, expiryDate: Day): Promise<TakenGoods | null> =>
   discard(writer, itemId, (item) => takePortion(item, { quantity: item.quantity, expiryDate }));

@@ -10,7 +10,8 @@ import { SearchBox } from '@/components/ui/input-box';
 import { Toolbar } from '@/components/ui/screen';
 import { STOCK_FILTERS } from '@/domain/stock/item';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useAddAllLow, useStock } from '@/hooks/use-stock';
+import { useAddAllLow } from '@/hooks/use-stock';
+import { useStockRows } from '@/hooks/use-stock-rows';
 import { useStockView } from '@/hooks/use-stock-view';
 
 import type { Segment } from '../segment';
@@ -19,7 +20,7 @@ function Body(): ReactElement {
   const { t } = useTranslation();
   const view = useStockView();
   const { filter, search, narrow } = view;
-  const stock = useStock(filter, search);
+  const stock = useStockRows(filter, search);
   const addAllLow = useAddAllLow();
   return (
     <>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CategoryIcon } from '@/components/categories/category-icon';
 import { kindOf } from '@/components/categories/category-options';
 import { CategorySheet } from '@/components/categories/category-sheet';
-import { Button, IconButton } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { Row } from '@/components/ui/row';
@@ -22,6 +22,10 @@ export function CategoriesScreen({ route, navigation }: ScreenProps<'Categories'
   const scope = CATEGORY_SCOPES.find((known) => known === route.params.scope) ?? 'item';
   const categories = useCategories(scope);
   const move = useMoveCategory();
+  const adding = {
+    label: t(`categories.new.${kindOf(scope)}`),
+    onPress: () => openSheet(<CategorySheet scope={scope} />),
+  };
 
   const renderRow = (category: Category): ReactElement => {
     const name = categoryName(t, category);
@@ -52,7 +56,7 @@ export function CategoriesScreen({ route, navigation }: ScreenProps<'Categories'
   };
 
   return (
-    <Screen title={t('categories.title')}>
+    <Screen title={t('categories.title')} actions={<IconButton icon="add" {...adding} />}>
       <Toolbar>
         <Segments
           label={t('categories.title')}
@@ -65,16 +69,15 @@ export function CategoriesScreen({ route, navigation }: ScreenProps<'Categories'
         rows={categories}
         keyOf={({ id }) => id}
         renderRow={renderRow}
-        empty={<EmptyState icon="pricetags-outline" message={t(`categories.empty.${kindOf(scope)}`)} />}
+        empty={
+          <EmptyState
+            action={adding}
+            icon="pricetags-outline"
+            message={t(`categories.empty.${kindOf(scope)}`)}
+          />
+        }
         footer={scope === 'item' && <Caption align="center">{t('categories.orderHint')}</Caption>}
       />
-      <Toolbar>
-        <Button
-          icon="add"
-          label={t(`categories.new.${kindOf(scope)}`)}
-          onPress={() => openSheet(<CategorySheet scope={scope} />)}
-        />
-      </Toolbar>
     </Screen>
   );
 }

@@ -16,8 +16,7 @@ tour('stock', async ({ app, look }) => {
 
   await app.choose('Low');
   await expect(app.button('Add all low')).toBeVisible();
-  await look('stock-low');
-  await app.button('Add to list').last().click();
+  await app.button('Add to list').first().click();
   await look('stock-add-to-list');
   await app.press('Close');
 
@@ -31,6 +30,18 @@ tour('stock', async ({ app, look }) => {
   await app.press('Edit');
   await expect(app.field('Name')).toHaveValue('Milk');
   await look('item-editor');
+
+  await app.open('/items/stock');
+  await app.role('searchbox', 'Search stock').fill('olive');
+  await row(app, 'Olive oil').click();
+  await app.role('heading', 'History').evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await look('item-prices');
+  await app.open('/money/stats');
+  await app.role('heading', 'Thrown out').evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await look('waste');
+  await app.goTo('Home');
+  await app.button(/^Expired \d/).scrollIntoViewIfNeeded();
+  await look('stock-tiles');
 });
 
 tour('stock with long names and large figures', async ({ app, look }) => {
