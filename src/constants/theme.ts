@@ -100,3 +100,6 @@ export const TYPE = {
 } as const satisfies Record<string, TextStyle>;
 
 export type TypeStyle = keyof typeof TYPE;
+
+/** How far the phone's text size setting may enlarge text. As in the system's apps, large titles and tabs grow less. */
+export const GROWTH = { text: 2, pageTitle: 1.4, tabLabel: 1.1 } as const;

@@ -8,7 +8,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { segmentOf, type TabRoutes } from '@/constants/routes';
-import { RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { GROWTH, RADIUS, SIZE, SPACE } from '@/constants/theme';
 import { useNavigator } from '@/hooks/use-navigator';
 import { themedStyles } from '@/hooks/use-theme';
 import { openSheet } from '@/store/sheets.store';
@@ -80,8 +80,7 @@ function TabButton({
   return (
     <Touchable role="tab" label={label} aria-selected={active} onPress={onPress} style={styles.tab}>
       <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} size={24} tone={tone} />
-      {/* Like the system's tab bars, this one does not grow with large text. */}
-      <Text variant="tick" tone={tone} maxFontSizeMultiplier={1.1}>
+      <Text variant="tick" tone={tone} maxFontSizeMultiplier={GROWTH.tabLabel}>
         {label}
       </Text>
     </Touchable>

@@ -10,7 +10,7 @@ import {
 } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 
-import { SIZE, TYPE } from '@/constants/theme';
+import { GROWTH, SIZE, TYPE } from '@/constants/theme';
 import { SheetContext } from '@/hooks/use-sheet';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -65,7 +65,7 @@ export function Input({
   return (
     <Field
       autoComplete="off"
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={GROWTH.text}
       placeholderTextColor={theme.secondary}
       cursorColor={theme.accentIcon}
       // Phones read the first of these, and browsers the second.

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
-import { type Tone, TONES, TYPE, type TypeStyle } from '@/constants/theme';
+import { GROWTH, type Tone, TONES, TYPE, type TypeStyle } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
 interface Props extends TextProps {
@@ -23,7 +23,7 @@ export function Text({
   const tones = useTones();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={variant === 'pageTitle' ? GROWTH.pageTitle : GROWTH.text}
       {...props}
       style={[styles[variant], tones[tone], align && styles[align], tabular && styles.tabular, style]}
     />

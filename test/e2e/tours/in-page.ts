@@ -49,13 +49,18 @@ export function findBadText({ enlarged }) {
   return faults;
 }
 
-/** Multiplies every font size and line height, as a phone's text size setting does. */
-export function scaleText(factor) {
+/** Enlarges every font size and line height, as a phone's text size setting does. Returns the way back. */
+export function enlargeText({ growth, pageTitle }) {
+  const originals = [];
   for (const { style } of [...document.styleSheets].flatMap((sheet) => [...sheet.cssRules])) {
     for (const property of ['fontSize', 'lineHeight']) {
-      if (style?.[property].endsWith('px')) style[property] = `${parseFloat(style[property]) * factor}px`;
+      if (!style?.[property].endsWith('px')) continue;
+      const size = parseFloat(style[property]);
+      originals.push([style, property, style[property]]);
+      style[property] = `${size * (size === pageTitle[property] ? growth.pageTitle : growth.text)}px`;
     }
   }
+  return () => originals.forEach(([style, property, value]) => (style[property] = value));
 }
 
 /** Resolves once the page has gone three frames without changing. */

@@ -1,9 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 
+import { GROWTH, TYPE } from '@/constants/theme';
 import { LANGUAGES } from '@/domain/language';
 
 import { expect, test } from '../app';
-import { findBadText, scaleText, stillness } from './in-page';
+import { enlargeText, findBadText, stillness } from './in-page';
 
 async function show(app, locale, theme) {
   await app.sql('UPDATE settings SET locale = ?, theme = ?', [locale, theme]);
@@ -41,11 +42,11 @@ async function inspect(app, name) {
     await picture(theme);
   }
 
-  await page.evaluate(scaleText, 2);
+  const shrink = await page.evaluateHandle(enlargeText, { growth: GROWTH, pageTitle: TYPE.pageTitle });
   await page.evaluate(stillness);
   expect.soft(await page.evaluate(findBadText, { enlarged: true }), `${name} with text at 200%`).toEqual([]);
   await picture('text-200');
-  await page.evaluate(scaleText, 0.5);
+  await shrink.evaluate((back) => back());
 }
 
 /**
