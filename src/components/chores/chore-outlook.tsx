@@ -6,15 +6,13 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { StatColumns } from '@/components/ui/stat-columns';
 import { Text } from '@/components/ui/text';
-import { fieldRules } from '@/domain/field-rules';
 import type { TrackedChore } from '@/domain/records/chore';
 import { lacksWeekday, nextDueOnceSaved } from '@/domain/records/chore-edit';
 import { choreSchema, type TypedChore } from '@/domain/records/chore-fields';
 import { useDoChoreToday } from '@/hooks/use-chores';
 import { useDayName } from '@/hooks/use-day-name';
-import type { Form } from '@/hooks/use-form';
+import { type Form, useFieldRules } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
-import { describeError } from '@/i18n/describe-error';
 
 import { cycleWords } from './cycle-words';
 
@@ -32,7 +30,8 @@ export function ChoreOutlook({
   const dayName = useDayName();
   const doToday = useDoChoreToday();
   const typed = useWatch({ control: form.control });
-  const rules = fieldRules(format.marks, format.decimals, describeError);
+  const rules = useFieldRules();
+  // The cycle can be shown before a title is typed.
   const schedule = choreSchema(rules).safeParse({ ...typed, title: t('chores.new') }).data;
   if (!schedule || lacksWeekday(schedule)) return null;
 

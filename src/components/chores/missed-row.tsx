@@ -19,19 +19,17 @@ export function MissedRow({ title, due, onDoToday, onSkip }: Props): ReactElemen
   const format = useFormat();
   return (
     <Row
-      icon={<IconDisc name="alert" tone="warning" />}
+      icon={<IconDisc name="time" tone="warning" />}
       title={title}
       caption={t('chores.wasDue', { day: format.day(due) })}
     >
       <ChipRow>
         <Chip
-          icon="arrow-up"
           label={t('chores.doToday')}
           spokenLabel={t('chores.doTodayNamed', { name: title })}
           onPress={onDoToday}
         />
         <Chip
-          icon="play-skip-forward-outline"
           label={t('chores.skip')}
           spokenLabel={t('chores.skipNamed', { name: title })}
           onPress={onSkip}

@@ -18,22 +18,21 @@ export function TodaysChoresCard(): ReactElement {
   const openSegment = useOpenSegment();
   const tasks = useTodaysTasks();
   const missed = useMissedChoreCount();
-  const note = [
-    tasks?.length &&
-      t('chores.progress', { done: tasks.filter(({ done }) => done).length, total: tasks.length }),
-    missed && t('chores.missedCount', { count: missed }),
-  ];
   const open = (): void => openSegment('chores');
   return (
     <Card>
-      <CardHeader title={t('chores.today')} note={note.filter(Boolean).join(' · ')} onPress={open} />
+      <CardHeader
+        title={t('chores.today')}
+        note={missed ? t('chores.missedCount', { count: missed }) : undefined}
+        onPress={open}
+      />
       {tasks === null && <NoChores />}
-      {tasks && <ShortList tasks={tasks} onMore={open} />}
+      {tasks && <ShortList tasks={tasks} onOpen={open} />}
     </Card>
   );
 }
 
-function ShortList({ tasks, onMore }: { tasks: Task[]; onMore(): void }): ReactElement {
+function ShortList({ tasks, onOpen }: { tasks: Task[]; onOpen(): void }): ReactElement {
   const { t } = useTranslation();
   const tick = useTickTask();
   const [justTicked, setJustTicked] = useState<string[]>([]);
@@ -51,9 +50,9 @@ function ShortList({ tasks, onMore }: { tasks: Task[]; onMore(): void }): ReactE
   return (
     <Divided>
       {shown.map((task) => (
-        <TaskRow key={task.choreId} task={task} onTick={onTick} />
+        <TaskRow key={task.choreId} task={task} onTick={onTick} onPress={onOpen} />
       ))}
-      {more > 0 && <Button variant="plain" label={t('chores.more', { count: more })} onPress={onMore} />}
+      {more > 0 && <Button variant="plain" label={t('chores.more', { count: more })} onPress={onOpen} />}
     </Divided>
   );
 }

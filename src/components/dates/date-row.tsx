@@ -9,7 +9,13 @@ import { useFormat } from '@/hooks/use-settings';
 import { countWords } from './count-words';
 import { DayLeaf } from './day-leaf';
 
-export function DateRow({ date, onPress }: { date: CountedDate; onPress(): void }): ReactElement {
+interface Props {
+  date: CountedDate;
+  withTags?: boolean;
+  onPress(): void;
+}
+
+export function DateRow({ date, withTags, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const past = date.days < 0;
@@ -22,7 +28,7 @@ export function DateRow({ date, onPress }: { date: CountedDate; onPress(): void 
       figureTone={past ? 'secondary' : 'accentText'}
       onPress={onPress}
     >
-      {date.tags.length > 0 && <TagList tags={date.tags} />}
+      {withTags && date.tags.length > 0 && <TagList tags={date.tags} />}
     </Row>
   );
 }

@@ -30,7 +30,7 @@ export function DatesHero({ dates }: { dates: CountedDate[] }): ReactElement | n
         <Inline>
           <Caption>{format.fullDay(shown.day)}</Caption>
           {shown.years > 0 && (
-            <Badge tone="accentText" icon="gift" label={t('dates.years', { count: shown.years })} />
+            <Badge tone="accentText" icon="repeat" label={t('dates.years', { count: shown.years })} />
           )}
         </Inline>
       </Stack>

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { excerptOf } from '@/domain/records/note';
+import { firstWordsOf } from '@/domain/records/note';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { useHomeNotes, useOpenNote } from '@/hooks/use-notes';
 
@@ -25,7 +25,7 @@ export function HomeNotesCard(): ReactElement {
             key={note.id}
             icon={<NoteIcon kind={note.kind} />}
             title={note.title}
-            caption={excerptOf(note)[0]}
+            caption={firstWordsOf(note)}
             onPress={() => openNote(note.id)}
           />
         ))}

@@ -31,7 +31,7 @@ export function NoteCard({ note, onPress }: { note: NoteSummary; onPress(): void
               <Text variant="row">{note.title}</Text>
               <Caption>{`${t(`notes.kinds.${note.kind}`)} · ${dayName(note.date)}`}</Caption>
             </View>
-            {note.pinned && <Badge tone="accentText" icon="pin" label={t('notes.pinned')} />}
+            {note.pinned && <Badge tone="accentText" icon="bookmark" label={t('notes.pinned')} />}
           </Inline>
         </Inline>
         <Excerpt note={note} />

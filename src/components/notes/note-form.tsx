@@ -28,6 +28,7 @@ export function NoteForm({ note, kind: firstKind = 'note' }: Props): ReactElemen
   return (
     <FormScreen title={t(`notes.kinds.${kind}`)} form={form} onDelete={note && (() => remove.attempt(note))}>
       <ChoiceChips
+        scrolls
         label={t('notes.kind')}
         options={NOTE_KINDS.map((value) => ({
           value,

@@ -29,19 +29,16 @@ export function NotePaper({ form, kind, autoFocus }: Props): ReactElement {
         label={t('fields.title')}
         placeholder={t('fields.title')}
         enterKeyHint="next"
-        keepsFocus
+        submitBehavior="blurAndSubmit"
+        blurOnSubmit
         onSubmitEditing={() => form.focus('body')}
-        style={styles.title}
       />
       <Writing
-        multiline
         form={form}
         name="body"
         label={t('notes.body')}
         placeholder={t(`notes.prompt.${kind}`)}
         autoFocus={autoFocus}
-        scrollEnabled={false}
-        style={styles.body}
       />
     </FormGroup>
   );
@@ -60,7 +57,15 @@ function Writing({ form, name, ...input }: WritingProps): ReactElement {
   });
   return (
     <View style={styles.writing}>
-      <Input {...input} ref={focusTarget} value={value} onChangeText={onChange} />
+      <Input
+        {...input}
+        multiline
+        scrollEnabled={false}
+        style={[styles.field, styles[name]]}
+        ref={focusTarget}
+        value={value}
+        onChangeText={onChange}
+      />
       {error ? (
         <Caption role="alert" aria-live="polite" tone="negative">
           {error}
@@ -72,13 +77,8 @@ function Writing({ form, name, ...input }: WritingProps): ReactElement {
 
 const styles = StyleSheet.create({
   writing: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-  title: { fontFamily: TYPE.tile.fontFamily, fontSize: TYPE.tile.fontSize },
   // A phone's field grows with its text unasked; `fieldSizing` makes a browser's do the same.
-  body: {
-    ...TYPE.prose,
-    minHeight: 240,
-    paddingVertical: SPACE.sm,
-    textAlignVertical: 'top',
-    ...{ fieldSizing: 'content' },
-  },
+  field: { paddingVertical: SPACE.sm, textAlignVertical: 'top', ...{ fieldSizing: 'content' } },
+  title: TYPE.tile,
+  body: { ...TYPE.prose, minHeight: 240 },
 });

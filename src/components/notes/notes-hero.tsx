@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardFooter } from '@/components/ui/card';
-import { HeroFigure } from '@/components/ui/figure';
+import { Figure } from '@/components/ui/figure';
 import { Icon } from '@/components/ui/icon';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
@@ -26,8 +26,9 @@ export function NotesHero({ kind, count, memory, onOpen }: Props): ReactElement 
   const format = useFormat();
   return (
     <Card>
-      <Stack padded>
-        <HeroFigure label={t(`notes.kept.${kind ?? 'all'}`)}>{format.number(count)}</HeroFigure>
+      <Stack padded gap="xs">
+        <Caption>{t('notes.notebook')}</Caption>
+        <Figure variant="hero">{t(`notes.count.${kind ?? 'note'}`, { count })}</Figure>
       </Stack>
       {memory && (kind ?? memory.kind) === memory.kind && (
         <Touchable label={null} onPress={() => onOpen(memory.id)}>

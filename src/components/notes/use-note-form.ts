@@ -32,7 +32,7 @@ export function useNoteForm(note: Note | undefined, kind: NoteKind): Form<TypedN
   const typed = useWatch({ control: form.control, compute: (values) => values });
 
   useLeavingApp(async () => {
-    const storable = withinLimits({ ...typed, id, date: typed.date ?? today });
+    const storable = withinLimits({ ...typed, id, date: typed.date ?? today }, note);
     if (!isDirty || titleOf(storable) === '') return;
     if (await form.submit()) form.reset(typed);
     // Something is too long. The form keeps all of it, and what fits is safe meanwhile.

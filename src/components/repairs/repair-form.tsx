@@ -3,18 +3,16 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/button';
 import { ChoiceField, DayField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
-import { Notice } from '@/components/ui/notice';
-import { lacksExpense, type Repair, REPAIR_STATUSES } from '@/domain/records/repair';
+import { type Repair, REPAIR_STATUSES } from '@/domain/records/repair';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useDeleteRepair, useSaveRepair } from '@/hooks/use-repairs';
 import { useFormat, useToday } from '@/hooks/use-settings';
-import { openSheet } from '@/store/sheets.store';
 
-import { offerExpenseAfter, RepairExpenseSheet } from './repair-expense-sheet';
+import { RepairExpense } from './repair-expense';
+import { offerExpenseAfter } from './repair-expense-sheet';
 
 export function RepairForm({ repair }: { repair?: Repair }): ReactElement {
   const { t } = useTranslation();
@@ -89,17 +87,7 @@ export function RepairForm({ repair }: { repair?: Repair }): ReactElement {
         <DayField form={form} name="openedOn" label={t('repairs.openedOn')} />
         {status === 'done' && <DayField form={form} name="closedOn" label={t('repairs.closedOn')} />}
       </FormGroup>
-      {repair?.expenseId ? (
-        <Notice tone="positive" icon="receipt-outline" message={t('repairs.recordedNotice')} />
-      ) : null}
-      {repair && lacksExpense(repair) && !isDirty && (
-        <Button
-          variant="secondary"
-          icon="receipt-outline"
-          label={t('repairs.record')}
-          onPress={() => openSheet(<RepairExpenseSheet repair={repair} />)}
-        />
-      )}
+      {repair && <RepairExpense repair={repair} edited={isDirty} />}
     </FormScreen>
   );
 }

@@ -5,7 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { IconDisc, type IconName } from '@/components/ui/icon';
+import { Inline } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
+import { Caption } from '@/components/ui/text';
 import { SIZE, SPACE, type Tone } from '@/constants/theme';
 import type { Repair, RepairStatus } from '@/domain/records/repair';
 import { useFormat } from '@/hooks/use-settings';
@@ -25,24 +27,26 @@ interface Props {
 export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { title: name, status, cost, openedOn, closedOn } = repair;
+  const { title: name, status, cost, openedOn, closedOn, expenseId, expenseTrashed } = repair;
   return (
     <View>
       <Row
         icon={<IconDisc {...STATUS_SYMBOLS[status]} />}
         title={name}
-        caption={[
-          repair.location,
-          repair.vendor,
-          closedOn
-            ? t('repairs.closedOnDay', { day: format.day(closedOn) })
-            : t('repairs.since', { day: format.day(openedOn) }),
-        ]}
+        caption={[repair.location, repair.vendor]}
         figure={cost === null ? undefined : format.money(cost)}
         onPress={onPress}
       >
-        {repair.expenseId !== null && (
-          <Badge tone="positive" icon="receipt-outline" label={t('repairs.recorded')} />
+        {closedOn !== null && (
+          <Inline gap="xs">
+            <Badge label={t('repairs.closedOnDay', { day: format.day(closedOn) })} />
+            {expenseId !== null && (
+              <Badge
+                tone={expenseTrashed ? 'warning' : 'positive'}
+                label={expenseTrashed ? t('repairs.trashed') : t('repairs.recorded')}
+              />
+            )}
+          </Inline>
         )}
       </Row>
       {status !== 'done' && (
@@ -50,19 +54,18 @@ export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
           <ChipRow>
             {status === 'open' && (
               <Chip
-                icon="play-outline"
                 label={t('repairs.start')}
                 spokenLabel={t('repairs.startNamed', { name })}
                 onPress={() => onMove('in_progress')}
               />
             )}
             <Chip
-              icon="checkmark"
               label={t('repairs.finish')}
               spokenLabel={t('repairs.finishNamed', { name })}
               onPress={() => onMove('done')}
             />
           </ChipRow>
+          <Caption>{t('repairs.since', { day: format.day(openedOn) })}</Caption>
         </View>
       )}
     </View>
@@ -71,6 +74,11 @@ export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   steps: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACE.sm,
     marginTop: -SPACE.xs,
     marginLeft: SPACE.lg + SIZE.iconSlot + SPACE.md,
     marginRight: SPACE.lg,

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, inArray, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, gt, inArray, not, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Expense } from '@/domain/ledger/expense';
 import {
@@ -10,14 +10,24 @@ import {
   type RepairTotals,
 } from '@/domain/records/repair';
 import { found, RuleError } from '@/domain/rule-error';
-import { yearOf } from '@/utils/days';
+import { addDays } from '@/utils/days';
 import { searchTextOf } from '@/utils/text';
 
 import type { Reader, Writer } from '../database';
 import { saveExpense } from '../ledger/expenses';
+import { isLive } from '../ledger/sums';
 import type { Page } from '../page';
 import { type Removed, removeRows } from '../removal';
+import { expenses } from '../schema/expenses';
 import { repairs } from '../schema/repairs';
+
+const COLUMNS = {
+  ...getTableColumns(repairs),
+  expenseTrashed:
+    sql`EXISTS (SELECT 1 FROM ${expenses} WHERE ${and(eq(expenses.id, repairs.expenseId), not(isLive))})`.mapWith(
+      Boolean,
+    ),
+};
 
 const isOpen = inArray(repairs.status, ['open', 'in_progress']);
 
@@ -27,7 +37,7 @@ export const repairSearchText = (repair: Pick<RepairDraft, 'title' | 'vendor' | 
 /** Open, in progress, then done, which is their names' order backwards. The latest lead in each. */
 export const listRepairs = ({ db }: Reader, page: Page): Promise<Repair[]> =>
   db
-    .select()
+    .select(COLUMNS)
     .from(repairs)
     .orderBy(desc(repairs.status), desc(repairs.closedOn), desc(repairs.openedOn))
     .limit(page.limit)
@@ -35,26 +45,22 @@ export const listRepairs = ({ db }: Reader, page: Page): Promise<Repair[]> =>
 
 /** Those that are open or in progress, the oldest first. */
 export const listOpenRepairs = ({ db }: Reader): Promise<Repair[]> =>
-  db.select().from(repairs).where(isOpen).orderBy(repairs.openedOn);
+  db.select(COLUMNS).from(repairs).where(isOpen).orderBy(repairs.openedOn);
 
 export async function sumRepairs({ db, today }: Reader): Promise<RepairTotals> {
-  const year = yearOf(today);
-  const doneThisYear = and(
-    eq(repairs.status, 'done'),
-    between(repairs.closedOn, `${year}-01-01`, `${year}-12-31`),
-  );
+  const pastYear = and(eq(repairs.status, 'done'), gt(repairs.closedOn, addDays(today, -365)));
   const costWhere = (condition?: SQL): SQL<number> =>
     sql`coalesce(sum(${repairs.cost}) FILTER (WHERE ${condition}), 0)`;
   const totals = {
     open: sql<number>`count(*) FILTER (WHERE ${isOpen})`,
     expected: costWhere(isOpen),
-    doneThisYear: costWhere(doneThisYear),
+    pastYear: costWhere(pastYear),
   };
-  return found(await db.select(totals).from(repairs).where(or(isOpen, doneThisYear)).get());
+  return found(await db.select(totals).from(repairs).where(or(isOpen, pastYear)).get());
 }
 
 export async function getRepair({ db }: Reader, id: string): Promise<Repair | null> {
-  return (await db.select().from(repairs).where(eq(repairs.id, id)).get()) ?? null;
+  return (await db.select(COLUMNS).from(repairs).where(eq(repairs.id, id)).get()) ?? null;
 }
 
 export async function saveRepair(writer: Writer, draft: RepairDraft): Promise<RepairChange> {
@@ -63,12 +69,11 @@ export async function saveRepair(writer: Writer, draft: RepairDraft): Promise<Re
     throw new RuleError('repairs.closedBeforeOpened', { field: 'closedOn' });
   }
   const before = await getRepair(writer, draft.id);
-  const [repair] = await writer.db
+  await writer.db
     .insert(repairs)
     .values({ ...row, createdAt: writer.now })
-    .onConflictDoUpdate({ target: repairs.id, set: row })
-    .returning();
-  return { repair: found(repair), was: before?.status ?? null };
+    .onConflictDoUpdate({ target: repairs.id, set: row });
+  return { repair: found(await getRepair(writer, draft.id)), was: before?.status ?? null };
 }
 
 /** Null if it no longer has the status that the screen showed, as on a double tap. */

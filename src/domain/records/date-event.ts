@@ -68,7 +68,7 @@ export const datesBetween = (events: readonly DateEvent[], first: Day, last: Day
     .sort((a, b) => a.days - b.days);
 
 /** How many days before a date the reminder begins to name it, or null if it never does. */
-export const daysOfWarning = (warnDays: number | null, lookAheadDays: number): number | null =>
+const daysOfWarning = (warnDays: number | null, lookAheadDays: number): number | null =>
   warnDays === 0 ? null : (warnDays ?? lookAheadDays);
 
 /** The first day, from today on, on which the reminder names a date. Null if there is none. */

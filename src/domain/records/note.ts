@@ -8,7 +8,7 @@ export type NoteKind = (typeof NOTE_KINDS)[number];
 
 export const PREVIEW_LENGTH = 160;
 const PREVIEW_LINES = 4;
-const BORROWED_TITLE_LENGTH = 40;
+const FIRST_WORDS_LENGTH = 40;
 
 interface NoteHead {
   id: string;
@@ -48,7 +48,7 @@ const withoutBullet = (line: string): string => line.replace(/^(?:[-â€“*]\s+|[â€
 
 /** The title or, when that is blank, the first words. Blank if there are neither. */
 export const titleOf = ({ title, body }: Pick<Note, 'title' | 'body'>): string =>
-  title || shortened(withoutBullet(linesOf(body)[0] ?? ''), BORROWED_TITLE_LENGTH);
+  title || shortened(withoutBullet(linesOf(body)[0] ?? ''), FIRST_WORDS_LENGTH);
 
 /** The lines to show under the title. A wishlist draws its own bullets. */
 export function excerptOf({ kind, title, preview }: NoteSummary): string[] {
@@ -56,11 +56,17 @@ export function excerptOf({ kind, title, preview }: NoteSummary): string[] {
   return kind === 'wishlist' ? lines.map(withoutBullet) : lines;
 }
 
-/** As much of a note as can be stored, for when there is nobody to ask to shorten it. */
-export const withinLimits = (note: Note): Note => ({
+export const firstWordsOf = (note: NoteSummary): string =>
+  shortened(excerptOf(note)[0] ?? '', FIRST_WORDS_LENGTH);
+
+/** As much of a note as can be stored, for when there is nobody to ask. Saved text is never cut off. */
+export const withinLimits = (note: Note, saved?: Note): Note => ({
   ...note,
   title: truncate(tidy(note.title), LIMITS.name),
-  body: truncate(note.body, LIMITS.noteBody),
+  body:
+    saved && lengthOf(note.body) > LIMITS.noteBody && !note.body.startsWith(saved.body)
+      ? saved.body
+      : truncate(note.body, LIMITS.noteBody),
   tags: note.tags
     .map((tag) => truncate(tidy(tag), LIMITS.tag))
     .filter(Boolean)

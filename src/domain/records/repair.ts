@@ -20,6 +20,7 @@ export interface RepairDraft {
 export interface Repair extends RepairDraft {
   /** The one expense that its cost became. The link outlasts the trash, until that is purged. */
   expenseId: string | null;
+  expenseTrashed: boolean;
 }
 
 /** A repair as a write left it, and the status that it had before. Null for a new one. */
@@ -32,7 +33,8 @@ export interface RepairTotals {
   open: number;
   /** The costs of the open ones. */
   expected: Money;
-  doneThisYear: Money;
+  /** The costs of those done in the last twelve months. */
+  pastYear: Money;
 }
 
 export const lacksExpense = ({ status, cost, expenseId }: Repair): boolean =>

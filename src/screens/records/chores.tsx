@@ -12,6 +12,7 @@ import { List } from '@/components/ui/list';
 import { type AgendaEntry, agendaOf } from '@/domain/records/chore-agenda';
 import { useChores, useDoChoreToday, useSkipChores, useTickTask } from '@/hooks/use-chores';
 import { useNavigator } from '@/hooks/use-navigator';
+import { useOneTap } from '@/hooks/use-one-tap';
 import { useFormat, useToday } from '@/hooks/use-settings';
 
 import type { Segment } from '../segment';
@@ -26,8 +27,8 @@ function Chores(): ReactElement {
   const today = useToday();
   const chores = useChores();
   const tick = useTickTask();
-  const doToday = useDoChoreToday();
-  const skip = useSkipChores();
+  const doToday = useOneTap(useDoChoreToday().run);
+  const skip = useOneTap(useSkipChores().run);
   const agenda = chores && agendaOf(chores, today);
   const missed = agenda?.flatMap(({ group, chore }) => (group === 'missed' ? chore : [])) ?? [];
 
@@ -38,7 +39,7 @@ function Chores(): ReactElement {
       <>
         <Band title={t('chores.missed')} />
         {missed.length >= MANY_MISSED && (
-          <Button variant="plain" label={t('chores.skipAll')} onPress={() => skip.run(missed)} />
+          <Button variant="plain" label={t('chores.skipAll')} onPress={() => skip(missed)} />
         )}
       </>
     );
@@ -53,8 +54,8 @@ function Chores(): ReactElement {
       <MissedRow
         title={chore.title}
         due={entry.due}
-        onDoToday={() => doToday.run(chore)}
-        onSkip={() => skip.run([chore])}
+        onDoToday={() => doToday(chore)}
+        onSkip={() => skip([chore])}
       />
     );
   };

@@ -23,7 +23,7 @@ function Dates(): ReactElement {
       groupOf={({ pinned }) => String(pinned)}
       renderBand={({ pinned }) => <Band title={pinned ? t('dates.pinned') : t('dates.nearest')} />}
       renderRow={(date) => (
-        <DateRow date={date} onPress={() => navigator.navigate('DateEditor', { id: date.id })} />
+        <DateRow withTags date={date} onPress={() => navigator.navigate('DateEditor', { id: date.id })} />
       )}
       empty={<NoDates />}
     />

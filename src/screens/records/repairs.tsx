@@ -7,7 +7,9 @@ import { RepairsHero } from '@/components/repairs/repairs-hero';
 import { Band } from '@/components/ui/band';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
+import type { Repair, RepairStatus } from '@/domain/records/repair';
 import { useNavigator } from '@/hooks/use-navigator';
+import { useOneTap } from '@/hooks/use-one-tap';
 import { useMoveRepair, useRepairs, useRepairTotals } from '@/hooks/use-repairs';
 import { showFailure } from '@/hooks/use-write';
 
@@ -18,7 +20,10 @@ function Repairs(): ReactElement {
   const navigator = useNavigator();
   const totals = useRepairTotals();
   const { rows, loadMore } = useRepairs();
-  const move = useMoveRepair();
+  const { attempt } = useMoveRepair();
+  const move = useOneTap((repair: Repair, status: RepairStatus) =>
+    attempt(repair, status).then(offerExpenseAfter, showFailure),
+  );
   return (
     <List
       rows={totals && rows}
@@ -31,7 +36,7 @@ function Repairs(): ReactElement {
         <RepairRow
           repair={repair}
           onPress={() => navigator.navigate('RepairEditor', { id: repair.id })}
-          onMove={(status) => move.attempt(repair, status).then(offerExpenseAfter, showFailure)}
+          onMove={(status) => move(repair, status)}
         />
       )}
       empty={

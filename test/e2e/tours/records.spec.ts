@@ -4,7 +4,7 @@ import { tour } from './tour';
 const LONG = 'A rather long title that someone typed because every single word of it mattered.';
 
 const openRow = async (app, name) => {
-  await app.screen.getByRole('button', { name }).last().click();
+  await app.screen.getByRole('button', { name }).click();
   await expect(app.button('Delete')).toBeVisible();
 };
 
@@ -29,7 +29,7 @@ tour('Dates and Chores of the sample household', async ({ app, look }) => {
   await app.goTo('Chores');
   await expect(app.screen).toContainText('was due Jan 6');
   await look('chores');
-  await openRow(app, 'Put the bins out');
+  await openRow(app, /^Put the bins out$/);
   await look('chore-editor');
   await app.press('Back');
 

@@ -116,6 +116,13 @@ test('whatever was typed can be stored once it is cut to the limits', async () =
   );
 });
 
+test('text that overflows is cut at its end, unless that would cut what was saved before', () => {
+  const saved = note('Diary', { body: 'The end.' });
+  const flood = 'x'.repeat(20_000);
+  expect(withinLimits({ ...saved, body: saved.body + flood }, saved).body).toHaveLength(20_000);
+  expect(withinLimits({ ...saved, body: flood + saved.body }, saved).body).toBe('The end.');
+});
+
 test('lists come in the order of an index and read no body', async () => {
   const home = await withNotes(note('One'));
   const lists = () =>

@@ -45,11 +45,17 @@ beforeEach(async () => {
 });
 
 test('a repair counts as open while open or in progress', async () => {
-  await home.write(saveRepair, { ...TAP, id: 'old', status: 'done', closedOn: '2026-12-31' });
+  await home.write(saveRepair, {
+    ...TAP,
+    id: 'old',
+    status: 'done',
+    openedOn: '2025-12-01',
+    closedOn: '2026-01-08',
+  });
   await home.write(saveRepair, { ...TAP, id: 'roof', status: 'done', cost: 20000 });
   await home.write(saveRepair, { ...TAP, id: 'bike', status: 'in_progress', cost: null });
   expect(await home.read(listOpenRepairs)).toHaveLength(2);
-  expect(await home.read(sumRepairs)).toEqual({ open: 2, expected: 8500, doneThisYear: 20000 });
+  expect(await home.read(sumRepairs)).toEqual({ open: 2, expected: 8500, pastYear: 20000 });
   expect((await home.read(listRepairs, PAGE)).map(({ id }) => id)).toEqual(['tap', 'bike', 'roof', 'old']);
   expect(
     await tablesScannedBy(home, () => Promise.all([home.read(listRepairs, PAGE), home.read(sumRepairs)])),
@@ -86,7 +92,9 @@ test('its cost becomes one expense, even if that is trashed and the repair finis
   const { repair } = await home.write(moveRepair, TAP, 'done');
   await Promise.all(['a', 'b'].map((id) => home.write(recordRepairExpense, 'tap', expense(id))));
   expect(await home.sql('SELECT id, source FROM expenses')).toEqual([['a', 'repair']]);
+  expect(await home.read(getRepair, 'tap')).toMatchObject({ expenseTrashed: false });
   await home.write(trashExpense, 'a');
+  expect(await home.read(getRepair, 'tap')).toMatchObject({ expenseTrashed: true });
   await home.write(moveRepair, repair, 'open');
   expect(offersExpense(await home.write(saveRepair, { ...TAP, status: 'done' }))).toBe(false);
 });

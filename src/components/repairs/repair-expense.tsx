@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { lacksExpense, type Repair } from '@/domain/records/repair';
+import { useRestoreExpense } from '@/hooks/use-ledger';
+import { openSheet } from '@/store/sheets.store';
+
+import { RepairExpenseSheet } from './repair-expense-sheet';
+
+/** What became of a repair's cost. While the form is edited its saved cost may be stale, so it is not offered. */
+export function RepairExpense({ repair, edited }: { repair: Repair; edited: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const restore = useRestoreExpense();
+  const { expenseId, expenseTrashed } = repair;
+  if (expenseId === null) {
+    const offer = (): void => openSheet(<RepairExpenseSheet repair={repair} />);
+    return lacksExpense(repair) && !edited ? (
+      <Button variant="secondary" icon="receipt-outline" label={t('repairs.record')} onPress={offer} />
+    ) : null;
+  }
+  if (!expenseTrashed)
+    return <Notice tone="positive" icon="receipt-outline" message={t('repairs.recordedNotice')} />;
+  return (
+    <Notice icon="trash-outline" message={t('repairs.trashed')}>
+      <Button variant="secondary" label={t('ledger.trash.restore')} onPress={() => restore.run(expenseId)} />
+    </Notice>
+  );
+}
