@@ -12,17 +12,17 @@ import {
   sumRepairs,
 } from '@/db/records/repairs';
 import { restoreRows } from '@/db/removal';
-import type { Repair, RepairTotals } from '@/domain/records/repair';
+import type { RepairTotals, ShownRepair } from '@/domain/records/repair';
 
 import { type Paged, usePagedRead, useRead } from './use-read';
 import { useSpendingWrite } from './use-spending-write';
 import { type ActionOf, useWrite } from './use-write';
 
-export const useRepairs = (): Paged<Repair> => usePagedRead(listRepairs);
+export const useRepairs = (): Paged<ShownRepair> => usePagedRead(listRepairs);
 
 export const useRepairTotals = (): RepairTotals | undefined => useRead(sumRepairs);
 
-export const useRepair = (id: string): Repair | null | undefined => useRead(getRepair, id);
+export const useRepair = (id: string): ShownRepair | null | undefined => useRead(getRepair, id);
 
 export const useSaveRepair = (): ActionOf<typeof saveRepair> => useWrite(saveRepair);
 

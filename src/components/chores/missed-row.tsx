@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { Button } from '@/components/ui/button';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
+import { RowActions } from '@/components/ui/row-actions';
 import { useFormat } from '@/hooks/use-settings';
 import type { Day } from '@/utils/days';
 
@@ -18,23 +19,25 @@ export function MissedRow({ title, due, onDoToday, onSkip }: Props): ReactElemen
   const { t } = useTranslation();
   const format = useFormat();
   return (
-    <Row
-      icon={<IconDisc name="time" tone="warning" />}
-      title={title}
-      caption={t('chores.wasDue', { day: format.day(due) })}
-    >
-      <ChipRow>
-        <Chip
-          label={t('chores.doToday')}
-          spokenLabel={t('chores.doTodayNamed', { name: title })}
-          onPress={onDoToday}
-        />
-        <Chip
+    <>
+      <Row
+        icon={<IconDisc name="time" tone="warning" />}
+        title={title}
+        caption={t('chores.wasDue', { day: format.day(due) })}
+      />
+      <RowActions>
+        <Button
+          variant="secondary"
           label={t('chores.skip')}
           spokenLabel={t('chores.skipNamed', { name: title })}
           onPress={onSkip}
         />
-      </ChipRow>
-    </Row>
+        <Button
+          label={t('chores.doToday')}
+          spokenLabel={t('chores.doTodayNamed', { name: title })}
+          onPress={onDoToday}
+        />
+      </RowActions>
+    </>
   );
 }

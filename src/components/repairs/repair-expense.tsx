@@ -3,14 +3,20 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
-import { lacksExpense, type Repair } from '@/domain/records/repair';
+import { lacksExpense, type ShownRepair } from '@/domain/records/repair';
 import { useRestoreExpense } from '@/hooks/use-ledger';
 import { openSheet } from '@/store/sheets.store';
 
 import { RepairExpenseSheet } from './repair-expense-sheet';
 
 /** What became of a repair's cost. While the form is edited its saved cost may be stale, so it is not offered. */
-export function RepairExpense({ repair, edited }: { repair: Repair; edited: boolean }): ReactElement | null {
+export function RepairExpense({
+  repair,
+  edited,
+}: {
+  repair: ShownRepair;
+  edited: boolean;
+}): ReactElement | null {
   const { t } = useTranslation();
   const restore = useRestoreExpense();
   const { expenseId, expenseTrashed } = repair;

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { ChoiceField, DayField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
-import { type Repair, REPAIR_STATUSES } from '@/domain/records/repair';
+import { type ShownRepair, REPAIR_STATUSES } from '@/domain/records/repair';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useDeleteRepair, useSaveRepair } from '@/hooks/use-repairs';
 import { useFormat, useToday } from '@/hooks/use-settings';
@@ -14,7 +14,7 @@ import { useFormat, useToday } from '@/hooks/use-settings';
 import { RepairExpense } from './repair-expense';
 import { offerExpenseAfter } from './repair-expense-sheet';
 
-export function RepairForm({ repair }: { repair?: Repair }): ReactElement {
+export function RepairForm({ repair }: { repair?: ShownRepair }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();

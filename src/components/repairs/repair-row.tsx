@@ -1,15 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { Button } from '@/components/ui/button';
 import { IconDisc, type IconName } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
+import { RowActions } from '@/components/ui/row-actions';
 import { Caption } from '@/components/ui/text';
-import { SIZE, SPACE, type Tone } from '@/constants/theme';
-import type { Repair, RepairStatus } from '@/domain/records/repair';
+import type { Tone } from '@/constants/theme';
+import type { ShownRepair, RepairStatus } from '@/domain/records/repair';
 import { useFormat } from '@/hooks/use-settings';
 
 const STATUS_SYMBOLS: Record<RepairStatus, { name: IconName; tone: Tone }> = {
@@ -19,7 +20,7 @@ const STATUS_SYMBOLS: Record<RepairStatus, { name: IconName; tone: Tone }> = {
 };
 
 interface Props {
-  repair: Repair;
+  repair: ShownRepair;
   onPress(): void;
   onMove(status: RepairStatus): void;
 }
@@ -29,7 +30,7 @@ export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
   const format = useFormat();
   const { title: name, status, cost, openedOn, closedOn, expenseId, expenseTrashed } = repair;
   return (
-    <View>
+    <>
       <Row
         icon={<IconDisc {...STATUS_SYMBOLS[status]} />}
         title={name}
@@ -50,38 +51,28 @@ export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
         )}
       </Row>
       {status !== 'done' && (
-        <View style={styles.steps}>
-          <ChipRow>
+        <RowActions>
+          <Caption style={styles.since}>{t('repairs.since', { day: format.day(openedOn) })}</Caption>
+          <Inline>
             {status === 'open' && (
-              <Chip
+              <Button
+                variant="secondary"
                 label={t('repairs.start')}
                 spokenLabel={t('repairs.startNamed', { name })}
                 onPress={() => onMove('in_progress')}
               />
             )}
-            <Chip
+            <Button
+              variant={status === 'open' ? 'secondary' : 'primary'}
               label={t('repairs.finish')}
               spokenLabel={t('repairs.finishNamed', { name })}
               onPress={() => onMove('done')}
             />
-          </ChipRow>
-          <Caption>{t('repairs.since', { day: format.day(openedOn) })}</Caption>
-        </View>
+          </Inline>
+        </RowActions>
       )}
-    </View>
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  steps: {
-    flexDirection: 'row',
-    flexWrap: 'wrap-reverse',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-    marginTop: -SPACE.xs,
-    marginLeft: SPACE.lg + SIZE.iconSlot + SPACE.md,
-    marginRight: SPACE.lg,
-    marginBottom: SPACE.sm,
-  },
-});
+const styles = StyleSheet.create({ since: { flexGrow: 1, alignSelf: 'center' } });

@@ -24,7 +24,7 @@ export function TagsField<Typed extends FieldValues>(
   const [draft, setDraft] = useState('');
   const tags = draft === '' ? value : value.slice(0, -1);
   const taken = tags.map(foldKey);
-  const offered = (useRecentTags() ?? [])
+  const offered = tidyTags(useRecentTags() ?? [])
     .filter((tag) => !taken.includes(foldKey(tag)) && foldSearch(tag).includes(foldSearch(draft)))
     .slice(0, MOST_OFFERED);
 

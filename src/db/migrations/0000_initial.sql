@@ -159,6 +159,7 @@ CREATE TABLE `notes` (
 CREATE INDEX `notes_by_recency` ON `notes` (`pinned`,`updated_at`);--> statement-breakpoint
 CREATE INDEX `notes_by_kind` ON `notes` (`kind`,`pinned`,`date`,`updated_at`);--> statement-breakpoint
 CREATE INDEX `notes_by_use` ON `notes` (`pinned`,`open_count`,`updated_at`);--> statement-breakpoint
+CREATE INDEX `notes_tagged` ON `notes` (`tags`,`updated_at`) WHERE tags <> '[]';--> statement-breakpoint
 CREATE TABLE `repairs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,

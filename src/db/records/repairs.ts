@@ -8,6 +8,7 @@ import {
   type RepairDraft,
   type RepairStatus,
   type RepairTotals,
+  type ShownRepair,
 } from '@/domain/records/repair';
 import { found, RuleError } from '@/domain/rule-error';
 import { addDays } from '@/utils/days';
@@ -35,7 +36,7 @@ export const repairSearchText = (repair: Pick<RepairDraft, 'title' | 'vendor' | 
   searchTextOf(repair.title, repair.vendor, repair.location);
 
 /** Open, in progress, then done, which is their names' order backwards. The latest lead in each. */
-export const listRepairs = ({ db }: Reader, page: Page): Promise<Repair[]> =>
+export const listRepairs = ({ db }: Reader, page: Page): Promise<ShownRepair[]> =>
   db
     .select(COLUMNS)
     .from(repairs)
@@ -45,7 +46,7 @@ export const listRepairs = ({ db }: Reader, page: Page): Promise<Repair[]> =>
 
 /** Those that are open or in progress, the oldest first. */
 export const listOpenRepairs = ({ db }: Reader): Promise<Repair[]> =>
-  db.select(COLUMNS).from(repairs).where(isOpen).orderBy(repairs.openedOn);
+  db.select().from(repairs).where(isOpen).orderBy(repairs.openedOn);
 
 export async function sumRepairs({ db, today }: Reader): Promise<RepairTotals> {
   const pastYear = and(eq(repairs.status, 'done'), gt(repairs.closedOn, addDays(today, -365)));
@@ -59,7 +60,7 @@ export async function sumRepairs({ db, today }: Reader): Promise<RepairTotals> {
   return found(await db.select(totals).from(repairs).where(or(isOpen, pastYear)).get());
 }
 
-export async function getRepair({ db }: Reader, id: string): Promise<Repair | null> {
+export async function getRepair({ db }: Reader, id: string): Promise<ShownRepair | null> {
   return (await db.select(COLUMNS).from(repairs).where(eq(repairs.id, id)).get()) ?? null;
 }
 

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { LIMITS } from '@/domain/limits';
@@ -25,6 +26,9 @@ export const notes = sqliteTable(
     index('notes_by_recency').on(t.pinned, t.updatedAt),
     index('notes_by_kind').on(t.kind, t.pinned, t.date, t.updatedAt),
     index('notes_by_use').on(t.pinned, t.openCount, t.updatedAt),
+    index('notes_tagged')
+      .on(t.tags, t.updatedAt)
+      .where(sql`tags <> '[]'`),
     isOneOf(t.kind, NOTE_KINDS),
     isName(t.title),
     isFlag(t.pinned),

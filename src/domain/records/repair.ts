@@ -20,6 +20,9 @@ export interface RepairDraft {
 export interface Repair extends RepairDraft {
   /** The one expense that its cost became. The link outlasts the trash, until that is purged. */
   expenseId: string | null;
+}
+
+export interface ShownRepair extends Repair {
   expenseTrashed: boolean;
 }
 

@@ -8,6 +8,7 @@ import { NoChores } from '@/components/chores/no-chores';
 import { TaskRow } from '@/components/chores/task-row';
 import { Band } from '@/components/ui/band';
 import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/card';
 import { List } from '@/components/ui/list';
 import { type AgendaEntry, agendaOf } from '@/domain/records/chore-agenda';
 import { useChores, useDoChoreToday, useSkipChores, useTickTask } from '@/hooks/use-chores';
@@ -39,7 +40,15 @@ function Chores(): ReactElement {
       <>
         <Band title={t('chores.missed')} />
         {missed.length >= MANY_MISSED && (
-          <Button variant="plain" label={t('chores.skipAll')} onPress={() => skip(missed)} />
+          <>
+            <Button
+              variant="plain"
+              icon="play-skip-forward-outline"
+              label={t('chores.skipAll')}
+              onPress={() => skip(missed)}
+            />
+            <Divider />
+          </>
         )}
       </>
     );

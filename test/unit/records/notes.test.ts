@@ -139,4 +139,5 @@ test('lists come in the order of an index and read no body', async () => {
 test('the tags on the newest records are offered first', async () => {
   const home = await withNotes(note('Old', { tags: ['food'] }), note('New', { tags: ['school'] }));
   expect(await home.read(listRecentTags)).toEqual(['school', 'food']);
+  expect(await tablesScannedBy(home, () => home.read(listRecentTags))).not.toContain('notes');
 });
