@@ -60,7 +60,7 @@ test('Stats adds up a month, opens what is behind each figure and shares a repor
 });
 
 test('charts hold with nothing, one value and a month below zero, at any decimals', async ({ app }) => {
-  const charts = app.screen.locator('svg');
+  const charts = app.screen.locator('[role=img]:has(svg)');
   const expectCharts = async (count) => {
     await expect(charts).toHaveCount(count);
     expect(await app.screen.innerHTML()).not.toMatch(/NaN|Infinity|(width|height)="-/);
