@@ -3,6 +3,7 @@ import { eq, gt, sql } from 'drizzle-orm';
 import type { Budget } from '@/domain/budgets/budget';
 import type { Category } from '@/domain/category';
 import type { Money } from '@/domain/money';
+import { monthSpan } from '@/domain/stats/period';
 import { firstDayOf, lastDayOf, type Month } from '@/utils/days';
 
 import type { Reader, Writer } from '../database';
@@ -12,15 +13,11 @@ import { type Removed, removeRows } from '../removal';
 import { budgets } from '../schema/budgets';
 import { categories } from '../schema/categories';
 import { expenses } from '../schema/expenses';
+import { spendingByCategory } from '../stats/spending-by-category';
 
 /** Every budget with what the month has spent of it, in the categories' order. */
 export function listBudgets({ db }: Reader, month: Month): Promise<Budget[]> {
-  const spending = db
-    .select({ categoryId: expenses.categoryId, total: netTotal.as('total') })
-    .from(expenses)
-    .where(liveBetween(firstDayOf(month), lastDayOf(month)))
-    .groupBy(expenses.categoryId)
-    .as('spending');
+  const spending = spendingByCategory(monthSpan(month));
   return db
     .select({
       category: categories,

@@ -1,4 +1,4 @@
-import { and, count, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import { SUGGESTION_MONTHS } from '@/domain/budgets/suggested-limit';
 import type { Money } from '@/domain/money';
@@ -23,6 +23,7 @@ import {
 import { addMonths, monthOf } from '@/utils/days';
 
 import type { Reader } from '../database';
+import { spendingByCategory } from './spending-by-category';
 import { isLive, liveBetween, netTotal } from '../ledger/sums';
 import { sumResisted } from '../savings/resisted';
 import { categories } from '../schema/categories';
@@ -35,26 +36,32 @@ const sumByDay = ({ db }: Reader, { from, to }: Span, categoryId?: string): Prom
     .where(and(liveBetween(from, to), categoryId ? eq(expenses.categoryId, categoryId) : undefined))
     .groupBy(expenses.date);
 
-const sumByCategory = ({ db }: Reader, { from, to }: Span) =>
-  db
-    .select({ category: categories, total: netTotal, count: count() })
-    .from(expenses)
-    .innerJoin(categories, eq(categories.id, expenses.categoryId))
-    .where(liveBetween(from, to))
-    .groupBy(expenses.categoryId);
+async function getRanking({ db }: Reader, span: Span): Promise<Stats['ranking']> {
+  const spending = spendingByCategory(span);
+  return rankCategories(
+    await db
+      .select({ category: categories, total: spending.total, count: spending.count })
+      .from(spending)
+      .innerJoin(categories, eq(categories.id, spending.categoryId)),
+  );
+}
 
 export async function getStats(reader: Reader, period: Period): Promise<Stats> {
   const span = spanOf(period);
   const months = trendMonthsOf(period, reader.today);
-  const days = await sumByDay(reader, spanAround([...months, monthOf(spanOf(shifted(period, -1)).from)]));
+  const startOfPeriodBefore = monthOf(spanOf(shifted(period, -1)).from);
+  const days = await sumByDay(reader, spanAround([startOfPeriodBefore, ...months]));
   return {
     ...summarise(period, days, reader.today),
     period,
     trend: totalsByMonth(days, months),
-    ranking: rankCategories(await sumByCategory(reader, span)),
+    ranking: await getRanking(reader, span),
     days: days.filter(({ day }) => day >= span.from && day <= span.to),
   };
 }
+
+const hasEntries = async ({ db }: Reader): Promise<boolean> =>
+  (await db.select({ date: expenses.date }).from(expenses).where(isLive).limit(1)).length > 0;
 
 export interface HomeSpending extends Summary {
   resisted: Money;
@@ -63,15 +70,13 @@ export interface HomeSpending extends Summary {
 }
 
 export async function getHomeSpending(reader: Reader): Promise<HomeSpending> {
-  const { db, today } = reader;
+  const { today } = reader;
   const month = monthOf(today);
   const days = await sumByDay(reader, monthSpan(addMonths(month, -1), month));
   return {
     ...summarise({ unit: 'month', month }, days, today),
     resisted: (await sumResisted(reader, monthSpan(month))).amount,
-    empty:
-      days.length === 0 &&
-      !(await db.select({ day: expenses.date }).from(expenses).where(isLive).limit(1).get()),
+    empty: days.length === 0 && !(await hasEntries(reader)),
   };
 }
 

@@ -6,8 +6,10 @@ const LONG_NAME = 'Saving up for the long journey round the world that we promis
 const row = (app, name) => app.page.getByRole('button', { name }).first();
 
 tour('money before anything is recorded', async ({ app, look }) => {
-  await app.open('/money/stats');
+  await app.open();
   await expect(app.button('Add first expense')).toBeVisible();
+  await look('home-hero-empty');
+  await app.goTo('Money', 'Stats');
   await look('stats-empty');
   await app.goTo('Savings');
   await expect(app.button('Add first jar')).toBeVisible();
