@@ -78,6 +78,9 @@ export function List<Row>(props: Props<Row>): ReactElement {
           </View>
         ) : null
       }
+      // By default the first screenful is drawn two rows at a time, with a layout after each pair.
+      overrideProps={{ initialDrawBatchSize: 12 }}
+      drawDistance={120}
       onEndReached={props.loadMore}
       onEndReachedThreshold={1}
       // Otherwise a row added at the top would arrive above the screen's edge.

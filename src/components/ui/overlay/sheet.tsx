@@ -1,5 +1,5 @@
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetView } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { createContext, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -38,7 +38,7 @@ export function Sheet({ title, heading, changed = false, footer, children }: She
   const styles = useStyles();
   const { close, closing, onTop } = useSheet();
   const insets = useSafeAreaInsets();
-  const { height } = useSafeAreaFrame();
+  const [height, setHeight] = useState(useSafeAreaFrame().height);
   const keyboard = useKeyboardState((state) => state.height);
   const sheet = useRef<BottomSheet>(null);
   const position = useSharedValue(-1);
@@ -56,6 +56,7 @@ export function Sheet({ title, heading, changed = false, footer, children }: She
       aria-modal
       aria-label={title}
       onAccessibilityEscape={leave}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={StyleSheet.absoluteFill}
     >
       <Animated.View style={[StyleSheet.absoluteFill, fade]}>
