@@ -48,10 +48,9 @@ function scaleBetween(from: string, to: string): Scale {
   };
 }
 
-const listShortfalls = ({ db }: Reader, scale: Scale): Promise<[jarId: string, shortfall: Money][]> =>
-  db.values(sql`
-    SELECT ${jarMoves.jarId}, -sum(${scale.apply(jarMoves.amount)}) AS shortfall
-    FROM ${jarMoves} GROUP BY 1 HAVING shortfall > 0`);
+/** Each jar's balance once its moves are rescaled. */
+const balancesAfter = ({ db }: Reader, scale: Scale): Promise<[jarId: string, balance: Money][]> =>
+  db.values(sql`SELECT ${jarMoves.jarId}, sum(${scale.apply(jarMoves.amount)}) FROM ${jarMoves} GROUP BY 1`);
 
 export async function previewCurrencyChange(reader: Reader, to: string): Promise<CurrencyChange> {
   const { currency: from } = await getSettings(reader);
@@ -69,13 +68,14 @@ export async function previewCurrencyChange(reader: Reader, to: string): Promise
   const examples = await reader.db.values<[Money, Money]>(sql`
     SELECT DISTINCT ${money}, ${scale.apply(money)} FROM (${amounts})
     WHERE ${rounded > 0 ? scale.rounds(money) : sql`TRUE`} LIMIT ${EXAMPLES}`);
+  const balances = (await balancesAfter(reader, scale)).map(([, balance]) => balance);
   return {
     from,
     to,
     rounded,
     examples: examples.map(([before, after]) => ({ before, after })),
-    correctedJars: (await listShortfalls(reader, scale)).length,
-    tooLarge: (largest ?? 0) > LIMITS.amount,
+    correctedJars: balances.filter((balance) => balance < 0).length,
+    tooLarge: Math.max(largest ?? 0, ...balances) > LIMITS.amount,
   };
 }
 
@@ -87,7 +87,7 @@ export async function rescaleTo(writer: Writer, to: string): Promise<void> {
   if (decimalsOf(from) === decimalsOf(to)) return;
 
   const scale = scaleBetween(from, to);
-  const shortfalls = await listShortfalls(writer, scale);
+  const shortfalls = (await balancesAfter(writer, scale)).filter(([, balance]) => balance < 0);
   for (const column of MONEY_COLUMNS) {
     await db.run(
       sql`UPDATE ${column.table} SET ${sql.identifier(column.name)} = ${scale.apply(column)} WHERE ${column} <> 0`,
@@ -96,10 +96,10 @@ export async function rescaleTo(writer: Writer, to: string): Promise<void> {
   await insertMany(
     writer,
     jarMoves,
-    shortfalls.map(([jarId, amount]) => ({
+    shortfalls.map(([jarId, balance]) => ({
       id: newId(),
       jarId,
-      amount,
+      amount: -balance,
       date: today,
       correction: true,
       createdAt: now,

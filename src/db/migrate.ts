@@ -7,7 +7,7 @@ import { inTransaction } from './transaction';
 /** "Cuby" in ASCII. It marks our databases and backups. */
 export const APPLICATION_ID = 0x43756279;
 
-export const SCHEMA_VERSION = bundled.length;
+export const latestVersion = (): number => bundled.length;
 
 /** How many migrations the database has had. 0 is a new, empty one. */
 export async function versionOf(connection: Connection): Promise<number> {
@@ -18,7 +18,7 @@ export async function versionOf(connection: Connection): Promise<number> {
 /** Whether it holds data that `migrate` would change. */
 export async function isOutdated(connection: Connection): Promise<boolean> {
   const version = await versionOf(connection);
-  return version > 0 && version < SCHEMA_VERSION;
+  return version > 0 && version < latestVersion();
 }
 
 /** Brings a database up to date, one committed migration at a time, and turns foreign keys on. */

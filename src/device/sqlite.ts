@@ -2,6 +2,9 @@ import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 
 import type { Connection, DatabaseService, SqlValue } from '@/services/database';
 
+/** Four times SQLite's default, so bulk work takes a quarter of the reads and writes. Only a new file takes it. */
+const PAGE_SIZE = 16_384;
+
 function connectionTo(database: SQLiteDatabase): Connection {
   return {
     exec: (sql) => database.execAsync(sql),
@@ -38,13 +41,15 @@ export function openedOnce(open: () => Promise<SQLiteDatabase>): DatabaseService
   let opening: Promise<{ database: SQLiteDatabase; connection: Connection }> | undefined;
   return {
     async open() {
-      opening ??= open().then(
-        (database) => ({ database, connection: connectionTo(database) }),
-        (error: unknown) => {
+      opening ??= open()
+        .then(async (database) => {
+          await database.execAsync(`PRAGMA page_size = ${PAGE_SIZE}`);
+          return { database, connection: connectionTo(database) };
+        })
+        .catch((error: unknown) => {
           opening = undefined;
           throw error;
-        },
-      );
+        });
       return (await opening).connection;
     },
     async close() {

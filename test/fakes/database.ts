@@ -15,7 +15,7 @@ export function connectionTo(raw) {
 /** Real SQLite in memory, empty or made from a file's bytes. */
 export async function memoryConnection(bytes?) {
   const { Database } = await (engine ??= initSqlJs());
-  return connectionTo(new Database(bytes && Uint8Array.from(bytes)));
+  return connectionTo(new Database(bytes && new Uint8Array(bytes)));
 }
 
 /** The file's bytes. sql.js reopens the database to get them, so its foreign keys are set again. */

@@ -2,7 +2,7 @@ import { RuleError } from '@/domain/rule-error';
 import type { Connection, SqlValue } from '@/services/database';
 
 import { isDamage, isNotADatabase } from '../damage';
-import { APPLICATION_ID, SCHEMA_VERSION, versionOf } from '../migrate';
+import { APPLICATION_ID, latestVersion, versionOf } from '../migrate';
 
 const pragma = async (connection: Connection, name: string): Promise<SqlValue | undefined> =>
   (await connection.query(`PRAGMA ${name}`))[0]?.[0];
@@ -24,7 +24,7 @@ export async function verifyHeader(backup: Connection): Promise<void> {
     throw new RuleError('backup.refusals.otherApp');
   }
   const version = await versionOf(backup);
-  if (version > SCHEMA_VERSION) throw new RuleError('backup.refusals.newer');
+  if (version > latestVersion()) throw new RuleError('backup.refusals.newer');
   if (version < 1) throw new RuleError('backup.refusals.damaged');
 }
 

@@ -16,8 +16,9 @@ const rule = (column: SQLiteColumn, name: string, condition: SQL): CheckBuilder 
 export const isBetween = (column: SQLiteColumn, min: number, max: number): CheckBuilder =>
   rule(column, 'in_range', sql`${column} BETWEEN ${literal(min)} AND ${literal(max)}`);
 
+/** Not `IN`, for which a CHECK builds a table anew at every row. */
 export const isOneOf = (column: SQLiteColumn, values: readonly (string | number)[]): CheckBuilder =>
-  rule(column, 'known', sql`${column} IN (${sql.join(values.map(literal), sql`, `)})`);
+  rule(column, 'known', sql.join(values.map((value) => sql`${column} = ${literal(value)}`), sql` OR `));
 
 export const hasLength = (column: SQLiteColumn, min: number, max: number): CheckBuilder =>
   rule(column, 'length', sql`length(${column}) BETWEEN ${literal(min)} AND ${literal(max)}`);

@@ -1,0 +1,23 @@
+// Writes a full database and a backup of the current format, which every later version must open.
+// Run it once after adding a migration.
+import { mkdirSync, writeFileSync } from 'node:fs';
+
+import { latestVersion } from '@/db/migrate';
+
+import { bytesOf } from '../../test/fakes/database';
+import { exported } from '../../test/support/backups';
+import { openFullHousehold } from '../../test/support/full-household';
+
+async function makeFixture() {
+  const folder = `test/fixtures/format-${latestVersion()}`;
+  const home = await openFullHousehold();
+  const backup = await exported(home);
+  const database = bytesOf((await home.services.database.open()).raw);
+  mkdirSync(folder, { recursive: true });
+  // `wx` refuses to overwrite: a released format's files must stay as they are.
+  writeFileSync(`${folder}/database.db`, database, { flag: 'wx' });
+  writeFileSync(`${folder}/backup.db`, backup, { flag: 'wx' });
+  console.log(`Wrote ${folder}`);
+}
+
+void makeFixture();
