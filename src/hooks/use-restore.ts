@@ -7,7 +7,7 @@ import { resolveLocale } from '@/domain/language';
 import { type Format, formatFor } from '@/i18n/format';
 import type { Services } from '@/services/services';
 import { localTimeAt } from '@/utils/local-time';
-import { listSafetyCopies } from '@/workflows/backup/safety-copies';
+import { listFinishedCopies } from '@/workflows/backup/safety-copies';
 import { type BackupSource, discardStaged, stageBackup } from '@/workflows/backup/stage';
 
 import { type JobState, useJob } from './use-job';
@@ -39,7 +39,7 @@ export function useRestoreFlow(services: Services, replace: Replace): RestoreFlo
 
   useEffect(() => {
     if (preview) return () => void discardStaged(services, preview);
-    listSafetyCopies(services).then(setCopies, () => setCopies([]));
+    listFinishedCopies(services).then(setCopies, () => setCopies([]));
     return undefined;
   }, [services, preview]);
 

@@ -29,10 +29,10 @@ const catalogueIn = memoize((language: Language) =>
   }),
 );
 
-/** The currencies whose code, name, English name or country holds each typed word. A whole code comes first. */
+/** The currencies whose code, name, English name or country holds each typed word. One that is named in full comes first. */
 export function findCurrencies(typed: string, language: Language): NamedCurrency[] {
   const query = foldSearch(typed);
-  const isExact = ({ code }: NamedCurrency): number => Number(code.toLowerCase() === query);
+  const isExact = ({ searchText }: { searchText: string }): number => Number(searchText.split('\n', 2).includes(query));
   return catalogueIn(language)
     .filter(({ searchText }) => query.split(' ').every((word) => searchText.includes(word)))
     .sort((a, b) => isExact(b) - isExact(a));

@@ -14,7 +14,8 @@ export function connectionTo(raw) {
 
 /** Real SQLite in memory, empty or made from a file's bytes. */
 export async function memoryConnection(bytes?) {
-  const { Database } = await (engine ??= initSqlJs());
+  // Without sql.js's extra functions, which a phone does not have.
+  const { Database } = await (engine ??= initSqlJs({ useOldExtensionFunctions: false }));
   return connectionTo(new Database(bytes && new Uint8Array(bytes)));
 }
 

@@ -9,6 +9,7 @@ import { Inline } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import { MAX_BACKUP_GIGABYTES } from '@/domain/backup/backup';
+import type { SafetyCopy } from '@/domain/backup/safety-copy';
 import type { RestoreFlow } from '@/hooks/use-restore';
 
 import { JobStatus } from './job-status';
@@ -41,21 +42,7 @@ export function RestoreSources({ flow }: { flow: RestoreFlow }): ReactElement {
           {copies.length === 0 && <EmptyState icon="time-outline" message={t('backup.copies.none')} />}
           <Divided inset="text">
             {copies.map((copy) => (
-              <View key={copy.file} style={styles.copy}>
-                <Inline spread>
-                  <View style={styles.words}>
-                    <Text variant="row">{flow.formatMoment(copy.madeAt)}</Text>
-                    <Caption>{t(`backup.copies.reasons.${copy.reason}`)}</Caption>
-                  </View>
-                  <Button
-                    variant="plain"
-                    label={t('backup.copies.restore')}
-                    spokenLabel={t('backup.copies.restoreNamed', { moment: flow.formatMoment(copy.madeAt) })}
-                    disabled={checking.running}
-                    onPress={() => flow.pickCopy(copy)}
-                  />
-                </Inline>
-              </View>
+              <CopyRow key={copy.file} copy={copy} flow={flow} />
             ))}
           </Divided>
           <CardFooter>
@@ -64,6 +51,29 @@ export function RestoreSources({ flow }: { flow: RestoreFlow }): ReactElement {
         </Card>
       )}
     </>
+  );
+}
+
+function CopyRow({ copy, flow }: { copy: SafetyCopy; flow: RestoreFlow }): ReactElement {
+  const { t } = useTranslation();
+  const moment = flow.formatMoment(copy.madeAt);
+  const reason = t(`backup.copies.reasons.${copy.reason}`);
+  return (
+    <View style={styles.copy}>
+      <Inline spread>
+        <View style={styles.words}>
+          <Text variant="row">{moment}</Text>
+          <Caption>{reason}</Caption>
+        </View>
+        <Button
+          variant="plain"
+          label={t('backup.copies.restore')}
+          spokenLabel={t('backup.copies.restoreNamed', { moment, reason })}
+          disabled={flow.checking.running}
+          onPress={() => flow.pickCopy(copy)}
+        />
+      </Inline>
+    </View>
   );
 }
 

@@ -15,6 +15,7 @@ const COMPLAINTS: [pattern: RegExp, suffix: string][] = [
   [/UNIQUE constraint failed: \w+\.(\w+)/, '_unique'],
   [/cannot store \w+ value in \w+ column \w+\.(\w+)/, '_type'],
   [/(datatype) mismatch/, ''],
+  [/non-deterministic use of (date)/, '_is_day'],
 ];
 
 function refuseRowsOf(table: string, error: unknown): never {

@@ -30,8 +30,7 @@ export async function verifyHeader(backup: Connection): Promise<void> {
 
 /** SQLite fills a last page that was cut with zeros, and inside a photo nothing else would notice. */
 export async function verifyLength(backup: Connection, size: number): Promise<void> {
-  const whole = Number(await pragma(backup, 'page_count')) * Number(await pragma(backup, 'page_size'));
-  if (size < whole) throw new RuleError('backup.refusals.cutShort');
+  if (size % Number(await pragma(backup, 'page_size')) !== 0) throw new RuleError('backup.refusals.cutShort');
 }
 
 export async function verifyStructure(backup: Connection): Promise<void> {

@@ -8,8 +8,13 @@ import {
 } from '@/domain/backup/safety-copy';
 import type { Services } from '@/services/services';
 
+import { inTurn } from './in-turn';
+
 export const listSafetyCopies = async ({ backups }: Services): Promise<SafetyCopy[]> =>
   safetyCopiesAmong(await backups.list());
+
+/** The same, once any copy that is being made is finished. */
+export const listFinishedCopies = (services: Services): Promise<SafetyCopy[]> => inTurn(() => listSafetyCopies(services));
 
 /**
  * Copies the household's file, then makes the change. The caller holds the queue, so no transaction

@@ -1,0 +1,68 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { LANGUAGES } from '@/domain/language';
+
+import { expect } from '../app';
+import { addExpenses, chooseBackup, FULL_BACKUP, replaceAllData } from '../backup-page';
+import { findBadText, stillness } from './in-page';
+import { tour } from './tour';
+
+tour('backup and currency', async ({ app, look }) => {
+  await app.open('/settings');
+  await app.button(/^Backup/).click();
+  await expect(app.screen).toContainText('No safety copies yet.');
+  await look('backup-empty');
+
+  await app.loadSample();
+  await addExpenses(app, 1, 99_999_999_950);
+  await app.press('Back');
+  await app.button(/Currency/).click();
+  await expect(app.button(/Japanese yen/)).toBeVisible();
+  await look('currency');
+  await app.button(/Japanese yen/).click();
+  await expect(app.sheet).toContainText('rounded');
+  await look('currency-rounding');
+  await app.press('Change to JPY');
+  await app.press('Erase all');
+  await look('erase-all');
+  await app.press('Cancel');
+
+  await app.button(/^Backup/).click();
+  await chooseBackup(app, Buffer.from('not a backup'));
+  await expect(app.page.getByRole('alert')).toBeVisible();
+  await look('backup-refusal');
+  await chooseBackup(app, FULL_BACKUP);
+  await expect(app.button('Replace all data')).toBeVisible();
+  await look('backup-preview');
+});
+
+tour('the suggestion to export', async ({ app, look }) => {
+  await app.open();
+  await addExpenses(app, 1, 1250);
+  await app.moveClockTo('2027-02-07T10:00');
+  await app.button('Back up now').scrollIntoViewIfNeeded();
+  await look('export-suggestion');
+});
+
+// With no settings to read it follows the system, so `look` cannot drive it.
+tour('recovery', async ({ app, page }) => {
+  await app.open('/settings/backup');
+  await chooseBackup(app, FULL_BACKUP);
+  await replaceAllData(app);
+  await page.evaluate(() => window.controls.sql('PRAGMA user_version = 999'));
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.open();
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await page.evaluate(stillness);
+    expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations).toEqual([]);
+  }
+  for (const language of LANGUAGES) {
+    await page.evaluate((tag) => Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true }).language, language);
+    await page.getByRole('button').first().click();
+    await expect(page.locator('html')).toHaveAttribute('lang', language);
+    await expect(page.getByRole('button')).toHaveCount(4);
+    expect.soft(await page.evaluate(findBadText, { enlarged: false }), language).toEqual([]);
+    await page.screenshot({ path: `/tmp/backup-recovery-${language}.png` });
+  }
+});
