@@ -54,12 +54,15 @@ const inScope = (column: SQLiteColumn, scope: CategoryScope): Invariant =>
     sql`${column} IN (SELECT ${categories.id} FROM ${categories} WHERE ${categories.scope} <> ${scope})`,
   );
 
+/** A CHECK reads text only up to a NUL, and Android reads on. */
+const hasNul = (column: SQLiteColumn): SQL => sql`instr(CAST(${column} AS BLOB), x'00')`;
+
 /** Every entry of the list passes the test, and none comes twice. */
 const listOf = (column: SQLiteColumn, test: SQL): Invariant =>
   forbidden(
     column.table,
     `${column.name}_entries`,
-    sql`${column} <> '[]' AND json_array_length(${column}) <>
+    sql`${hasNul(column)} OR ${column} <> '[]' AND json_array_length(${column}) <>
       (SELECT count(DISTINCT entry.value) FROM json_each(${column}) AS entry WHERE ${test})`,
   );
 
@@ -94,6 +97,7 @@ const invariants = (): Invariant[] => [
   ...[items, pieces, dateEvents, notes].map(({ tags }) =>
     listOf(tags, sql`entry.type = 'text' AND length(entry.value) BETWEEN 1 AND ${LIMITS.tag}`),
   ),
+  forbidden(pieces, 'photo_is_bare_name', hasNul(pieces.photo)),
   listOf(cravings.tags, inArray(sql`entry.value`, [...CRAVING_TAGS])),
   listOf(chores.weekdays, sql`entry.type = 'integer' AND entry.value BETWEEN 0 AND 6`),
 
@@ -117,7 +121,11 @@ const invariants = (): Invariant[] => [
     sql`${jarMoves.transferId} IS NOT NULL GROUP BY ${jarMoves.transferId}
       HAVING count(*) > 2 OR (count(*) = 2 AND sum(${jarMoves.amount}) <> 0)`,
   ),
-  forbidden(jarMoves, 'craving_in_nest_egg', sql`${jarMoves.cravingId} IS NOT NULL AND ${jarMoves.jarId} <> ${NEST_EGG_ID}`),
+  forbidden(
+    jarMoves,
+    'craving_in_nest_egg',
+    sql`${jarMoves.cravingId} IS NOT NULL AND ${jarMoves.jarId} <> ${NEST_EGG_ID}`,
+  ),
   forbidden(
     cravings,
     'resisted_has_its_move',

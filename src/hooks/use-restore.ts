@@ -8,7 +8,7 @@ import { type Format, formatFor } from '@/i18n/format';
 import type { Services } from '@/services/services';
 import { localTimeAt } from '@/utils/local-time';
 import { listFinishedCopies } from '@/workflows/backup/safety-copies';
-import { type BackupSource, discardStaged, stageBackup } from '@/workflows/backup/stage';
+import { discardStaged, stageBackup } from '@/workflows/backup/stage';
 
 import { type JobState, useJob } from './use-job';
 
@@ -18,6 +18,8 @@ export interface RestoreFlow {
   copies: SafetyCopy[] | undefined;
   preview: BackupPreview | null;
   checking: JobState;
+  /** The safety copy that `checking` is about, or null for a file. */
+  checkedCopy: SafetyCopy | null;
   replacing: JobState;
   pickFile(): void;
   pickCopy(copy: SafetyCopy): void;
@@ -34,6 +36,7 @@ export function useRestoreFlow(services: Services, replace: Replace): RestoreFlo
   const { t, i18n } = useTranslation();
   const [copies, setCopies] = useState<SafetyCopy[]>();
   const [preview, setPreview] = useState<BackupPreview | null>(null);
+  const [checkedCopy, setCheckedCopy] = useState<SafetyCopy | null>(null);
   const [checking, startChecking] = useJob();
   const [replacing, startReplacing] = useJob();
 
@@ -43,9 +46,10 @@ export function useRestoreFlow(services: Services, replace: Replace): RestoreFlo
     return undefined;
   }, [services, preview]);
 
-  const check = (choose: () => Promise<BackupSource | null>): void =>
+  const check = (copy: SafetyCopy | null): void =>
     startChecking(async () => {
-      const source = await choose();
+      setCheckedCopy(copy);
+      const source = copy ?? (await services.files.pick());
       if (source) setPreview(await stageBackup(services, source));
     });
 
@@ -61,9 +65,10 @@ export function useRestoreFlow(services: Services, replace: Replace): RestoreFlo
     copies,
     preview,
     checking,
+    checkedCopy,
     replacing,
-    pickFile: () => check(() => services.files.pick()),
-    pickCopy: (copy) => check(async () => copy),
+    pickFile: () => check(null),
+    pickCopy: check,
     confirm: () =>
       startReplacing(async (onProgress) => {
         if (preview) await replace(preview, onProgress);

@@ -32,7 +32,8 @@ const catalogueIn = memoize((language: Language) =>
 /** The currencies whose code, name, English name or country holds each typed word. One that is named in full comes first. */
 export function findCurrencies(typed: string, language: Language): NamedCurrency[] {
   const query = foldSearch(typed);
-  const isExact = ({ searchText }: { searchText: string }): number => Number(searchText.split('\n', 2).includes(query));
+  const isExact = ({ searchText }: { searchText: string }): number =>
+    Number(searchText.split('\n', 2).includes(query));
   return catalogueIn(language)
     .filter(({ searchText }) => query.split(' ').every((word) => searchText.includes(word)))
     .sort((a, b) => isExact(b) - isExact(a));

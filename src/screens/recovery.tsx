@@ -36,7 +36,7 @@ export function RecoveryScreen({ services, error, retry }: Props): ReactElement 
   const explained = error instanceof RuleError;
   return (
     <View role="main" style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <Text role="heading" variant="sheetTitle" style={styles.title}>
+      <Text role="heading" aria-level={1} variant="sheetTitle" style={styles.title}>
         {t('backup.recovery.title')}
       </Text>
       {flow.preview ? (

@@ -1,13 +1,17 @@
-import { memoryConnection } from '../fakes/database';
 import { App, expect, test } from './app';
 import { addExpenses, chooseBackup, downloadBy, FULL_BACKUP, replaceAllData } from './backup-page';
+import { memoryConnection } from '../fakes/database';
 
 async function contentsOf(backup) {
   const file = await memoryConnection(backup);
-  return Promise.all(['expenses', 'items', 'pieces', 'backup_photos'].map((table) => file.query(`SELECT * FROM ${table}`)));
+  return Promise.all(
+    ['expenses', 'items', 'pieces', 'backup_photos'].map((table) => file.query(`SELECT * FROM ${table}`)),
+  );
 }
 
-test('a backup is previewed, imported, exported, and brings everything back after Erase all', async ({ app }) => {
+test('a backup is previewed, imported, exported, and brings everything back after Erase all', async ({
+  app,
+}) => {
   await app.open('/settings');
   await app.button(/^Backup/).click();
   await chooseBackup(app, FULL_BACKUP);

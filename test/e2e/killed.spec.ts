@@ -8,7 +8,10 @@ const test = base.extend({
   start: async ({ playwright, launchOptions }, use, testInfo) => {
     let context;
     await use(async () => {
-      context = await playwright.chromium.launchPersistentContext(testInfo.outputPath('profile'), launchOptions);
+      context = await playwright.chromium.launchPersistentContext(
+        testInfo.outputPath('profile'),
+        launchOptions,
+      );
       const app = new App(await context.newPage());
       await app.open('/settings/backup');
       const session = await context.browser().newBrowserCDPSession();
@@ -36,7 +39,9 @@ async function wholeAmount(app) {
   return groups[0][0];
 }
 
-test('killed during writes, the app reopens with every committed one and no half of another', async ({ start }) => {
+test('killed during writes, the app reopens with every committed one and no half of another', async ({
+  start,
+}) => {
   const { app, kill } = await start();
   await addExpenses(app, ROWS, 1);
   const committed = await app.page.evaluate(async () => {

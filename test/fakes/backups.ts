@@ -1,6 +1,6 @@
 import { LIVE_FILE } from '@/constants/files';
 
-import { bytesOf, connectionTo } from './database';
+import { bytesOf, connectionTo, databaseOf } from './database';
 
 /** Each file is a sql.js database, whose `filename` serves for ATTACH and VACUUM INTO. */
 export function fakeBackups(live) {
@@ -13,7 +13,7 @@ export function fakeBackups(live) {
   };
   const write = (name, bytes) => {
     remove(name);
-    files.set(name, new Database(bytes && new Uint8Array(bytes)));
+    files.set(name, databaseOf(Database, bytes));
     live.raw = files.get(LIVE_FILE);
     return files.get(name);
   };

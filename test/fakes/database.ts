@@ -2,6 +2,9 @@ import initSqlJs from 'sql.js';
 
 let engine;
 
+export const databaseOf = (Database, bytes) =>
+  Object.assign(new Database(bytes && new Uint8Array(bytes)), { firstBytes: bytes });
+
 /** A connection to a sql.js database, which is at hand as `raw`. */
 export function connectionTo(raw) {
   const connection = {
@@ -16,15 +19,16 @@ export function connectionTo(raw) {
 export async function memoryConnection(bytes?) {
   // Without sql.js's extra functions, which a phone does not have.
   const { Database } = await (engine ??= initSqlJs({ useOldExtensionFunctions: false }));
-  return connectionTo(new Database(bytes && new Uint8Array(bytes)));
+  return connectionTo(databaseOf(Database, bytes));
 }
 
-/** The file's bytes. sql.js reopens the database to get them, so its foreign keys are set again. */
+/** sql.js exports only what SQLite can read, and a file that it cannot read is still as it began. */
 export function bytesOf(raw) {
-  const [[foreignKeys]] = raw.exec('PRAGMA foreign_keys')[0].values;
-  const bytes = raw.export();
-  raw.exec(`PRAGMA foreign_keys = ${foreignKeys}`);
-  return bytes;
+  try {
+    return raw.export();
+  } catch {
+    return raw.firstBytes;
+  }
 }
 
 export const fakeDatabase = (connection) => ({ open: async () => connection, close: async () => {} });

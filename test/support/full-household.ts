@@ -1,13 +1,41 @@
 import { openHousehold } from './household';
 
 const expense = (id, source, amount, rest = {}) => ({
-  id, amount, refund: 0, category_id: 'groceries', date: '2027-01-05', source, search_text: '', created_at: 1, ...rest,
+  id,
+  amount,
+  refund: 0,
+  category_id: 'groceries',
+  date: '2027-01-05',
+  source,
+  search_text: '',
+  created_at: 1,
+  ...rest,
 });
-const milk = { name: 'Äpfel 牛乳', unit: 'L', name_key: 'äpfel 牛乳', unit_key: 'l', search_text: 'apfel 牛乳' };
+const milk = {
+  name: 'Äpfel 牛乳',
+  unit: 'L',
+  name_key: 'äpfel 牛乳',
+  unit_key: 'l',
+  search_text: 'apfel 牛乳',
+};
 const priced = { price: 129, price_quantity: 1000 };
-const move = (id, jar, amount, rest = {}) => ({ id, jar_id: jar, amount, date: '2027-01-04', created_at: 1, ...rest });
+const move = (id, jar, amount, rest = {}) => ({
+  id,
+  jar_id: jar,
+  amount,
+  date: '2027-01-04',
+  created_at: 1,
+  ...rest,
+});
 const craving = (id, name, status, rest) => ({
-  id, name, status, threshold: 3, tags: '[]', search_text: name.toLowerCase(), created_at: 1, ...rest,
+  id,
+  name,
+  status,
+  threshold: 3,
+  tags: '[]',
+  search_text: name.toLowerCase(),
+  created_at: 1,
+  ...rest,
 });
 
 /** A value in every column of every table, with nothing left for the catch-up of 8 January 2027 to do. */
@@ -86,7 +114,10 @@ export async function openFullHousehold() {
   for (const [table, rows] of Object.entries(ROWS)) {
     for (const row of rows) {
       const columns = Object.keys(row);
-      await home.sql(`INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})`, Object.values(row));
+      await home.sql(
+        `INSERT INTO ${table} (${columns}) VALUES (${columns.map(() => '?')})`,
+        Object.values(row),
+      );
     }
   }
   await home.sql(`UPDATE settings SET reminder_on = 1, muted_subjects = '["low"]', locale = 'en', theme = 'dark',

@@ -19,7 +19,7 @@ export function Comparison({ rows }: { rows: Difference[] }): ReactElement {
   const styles = useStyles();
   return (
     <View>
-      <View aria-hidden style={styles.pair}>
+      <View aria-hidden style={[styles.pair, styles.heading]}>
         <Caption>{t('backup.restore.now')}</Caption>
         <Icon name="arrow-forward" size={14} />
         <Caption align="right" style={styles.after}>
@@ -62,9 +62,10 @@ const useStyles = themedStyles((theme) => ({
     flexWrap: 'wrap',
     columnGap: SPACE.sm,
     paddingVertical: SPACE.sm,
-    borderBottomWidth: StyleSheet.hairlineWidth,
-    borderBottomColor: theme.muted,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderTopColor: theme.muted,
   },
   pair: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginLeft: 'auto' },
+  heading: { paddingBottom: SPACE.xs },
   after: { minWidth: 64 },
 }));

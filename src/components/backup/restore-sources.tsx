@@ -34,7 +34,7 @@ export function RestoreSources({ flow }: { flow: RestoreFlow }): ReactElement {
           disabled={checking.running}
           onPress={flow.pickFile}
         />
-        <JobStatus job={checking} label={t('backup.import.working')} />
+        {!flow.checkedCopy && <JobStatus job={checking} label={t('backup.import.working')} />}
       </TaskCard>
       {copies && (
         <Card>
@@ -73,11 +73,12 @@ function CopyRow({ copy, flow }: { copy: SafetyCopy; flow: RestoreFlow }): React
           onPress={() => flow.pickCopy(copy)}
         />
       </Inline>
+      {flow.checkedCopy === copy && <JobStatus job={flow.checking} label={t('backup.import.working')} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  copy: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingVertical: SPACE.sm },
+  copy: { gap: SPACE.sm, paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingVertical: SPACE.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
 });

@@ -18,7 +18,14 @@ export const isBetween = (column: SQLiteColumn, min: number, max: number): Check
 
 /** Not `IN`, for which a CHECK builds a table anew at every row. */
 export const isOneOf = (column: SQLiteColumn, values: readonly (string | number)[]): CheckBuilder =>
-  rule(column, 'known', sql.join(values.map((value) => sql`${column} = ${literal(value)}`), sql` OR `));
+  rule(
+    column,
+    'known',
+    sql.join(
+      values.map((value) => sql`${column} = ${literal(value)}`),
+      sql` OR `,
+    ),
+  );
 
 export const hasLength = (column: SQLiteColumn, min: number, max: number): CheckBuilder =>
   rule(column, 'length', sql`length(${column}) BETWEEN ${literal(min)} AND ${literal(max)}`);

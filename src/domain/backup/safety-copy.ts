@@ -2,8 +2,9 @@ const COPY_REASONS = ['weekly', 'import', 'currency', 'migration', 'recovery'] a
 export type CopyReason = (typeof COPY_REASONS)[number];
 
 const WEEK_MS = 7 * 86_400_000;
-const WEEKLY_KEPT = 3;
-const OTHERS_KEPT = 5;
+
+/** Each reason has its own places, so that a run of one kind cannot push the others out. */
+const KEPT: Record<CopyReason, number> = { weekly: 3, import: 5, currency: 3, migration: 2, recovery: 2 };
 
 /** Its file name says all of this, so the copies can be listed when no database will open. */
 export interface SafetyCopy {
@@ -30,15 +31,10 @@ export function nextCopy(copies: readonly SafetyCopy[], reason: CopyReason, made
   return { file: `safety-${serial}-${madeAt}-${reason}.db`, serial, madeAt, reason };
 }
 
-const isWeekly = ({ reason }: SafetyCopy): boolean => reason === 'weekly';
-
-/** Weekly copies have their own places, so that a run of imports cannot push them all out. */
-export const surplusCopies = (copies: readonly SafetyCopy[]): SafetyCopy[] => [
-  ...copies.filter(isWeekly).slice(WEEKLY_KEPT),
-  ...copies.filter((copy) => !isWeekly(copy)).slice(OTHERS_KEPT),
-];
+export const surplusCopies = (copies: readonly SafetyCopy[]): SafetyCopy[] =>
+  COPY_REASONS.flatMap((reason) => copies.filter((copy) => copy.reason === reason).slice(KEPT[reason]));
 
 export function isWeeklyCopyDue(copies: readonly SafetyCopy[], now: number): boolean {
-  const last = copies.find(isWeekly);
+  const last = copies.find(({ reason }) => reason === 'weekly');
   return !last || Math.abs(now - last.madeAt) >= WEEK_MS;
 }

@@ -14,7 +14,8 @@ export const listSafetyCopies = async ({ backups }: Services): Promise<SafetyCop
   safetyCopiesAmong(await backups.list());
 
 /** The same, once any copy that is being made is finished. */
-export const listFinishedCopies = (services: Services): Promise<SafetyCopy[]> => inTurn(() => listSafetyCopies(services));
+export const listFinishedCopies = (services: Services): Promise<SafetyCopy[]> =>
+  inTurn(() => listSafetyCopies(services));
 
 /**
  * Copies the household's file, then makes the change. The caller holds the queue, so no transaction

@@ -14,7 +14,7 @@ import type { Services } from '@/services/services';
 
 import { inTurn } from './in-turn';
 
-export type BackupSource = PickedFile | SafetyCopy;
+type BackupSource = PickedFile | SafetyCopy;
 
 /** The preview of what the staged file holds now. */
 const staged = new WeakMap<Services, BackupPreview>();

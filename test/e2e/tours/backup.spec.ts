@@ -39,7 +39,7 @@ tour('backup and currency', async ({ app, look }) => {
 tour('the suggestion to export', async ({ app, look }) => {
   await app.open();
   await addExpenses(app, 1, 1250);
-  await app.moveClockTo('2027-02-07T10:00');
+  await app.moveClockTo('2027-03-07T10:00');
   await app.button('Back up now').scrollIntoViewIfNeeded();
   await look('export-suggestion');
 });
@@ -58,7 +58,10 @@ tour('recovery', async ({ app, page }) => {
     expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations).toEqual([]);
   }
   for (const language of LANGUAGES) {
-    await page.evaluate((tag) => Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true }).language, language);
+    await page.evaluate(
+      (tag) => Object.defineProperty(navigator, 'languages', { value: [tag], configurable: true }).language,
+      language,
+    );
     await page.getByRole('button').first().click();
     await expect(page.locator('html')).toHaveAttribute('lang', language);
     await expect(page.getByRole('button')).toHaveCount(4);

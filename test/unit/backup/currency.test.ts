@@ -56,12 +56,15 @@ test('every money column is rescaled, and no other', async () => {
   // A column holds money if its CHECK has the limit of amounts, or if it is named like money.
   const isMoney = (table, column) =>
     new RegExp(`"${column}" BETWEEN \\S+ AND ${LIMITS.amount}\\b`).test(definitions[table]) ||
-    (/(amount|price|cost|goal|limit|total|balance)$/.test(column) && `${table}.${column}` !== 'stock_changes.amount');
+    (/(amount|price|cost|goal|limit|total|balance)$/.test(column) &&
+      `${table}.${column}` !== 'stock_changes.amount');
   const valuesOf = async (factor) => {
     const values = {};
     for (const [table, column] of await columnsOf(home)) {
       const scaled = isMoney(table, column) ? ` * ${factor}` : '';
-      values[`${table}.${column}`] = await home.sql(`SELECT "${column}"${scaled} FROM ${table} ORDER BY rowid`);
+      values[`${table}.${column}`] = await home.sql(
+        `SELECT "${column}"${scaled} FROM ${table} ORDER BY rowid`,
+      );
     }
     return values;
   };
@@ -75,8 +78,12 @@ test('a jar that rounding would take below zero gets one correcting move', async
   const home = await withAmounts('EUR', { moved: [140, 140, 140, -420, 0] });
   expect((await home.read(previewCurrencyChange, 'JPY')).correctedJars).toBe(1);
   await changeCurrency(home, 'JPY');
-  expect((await home.sql('SELECT amount FROM jar_moves WHERE NOT correction')).flat()).toEqual([1, 1, 1, -4, 0]);
-  expect(await home.sql('SELECT jar_id, amount, date FROM jar_moves WHERE correction')).toEqual([['reward', 1, '2027-01-08']]);
+  expect((await home.sql('SELECT amount FROM jar_moves WHERE NOT correction')).flat()).toEqual([
+    1, 1, 1, -4, 0,
+  ]);
+  expect(await home.sql('SELECT jar_id, amount, date FROM jar_moves WHERE correction')).toEqual([
+    ['reward', 1, '2027-01-08'],
+  ]);
 });
 
 test('a change fired twice rescales once and makes one safety copy', async () => {
@@ -130,5 +137,9 @@ test.each([
 });
 
 test('currencies are named in the language of the app', () => {
-  expect(['en', 'de', 'zh-Hans'].map((language) => currencyName('USD', language))).toEqual(['US dollar', 'US-Dollar', '美元']);
+  expect(['en', 'de', 'zh-Hans'].map((language) => currencyName('USD', language))).toEqual([
+    'US dollar',
+    'US-Dollar',
+    '美元',
+  ]);
 });

@@ -50,7 +50,9 @@ test('a damaged backup is refused with the data unchanged, or imported as data t
   async function expectSound() {
     expect(await home.sql('PRAGMA integrity_check')).toEqual([['ok']]);
     expect(await home.read(findViolations)).toEqual([]);
-    for (const [name, key] of await home.sql('SELECT name, name_key FROM items UNION SELECT name, name_key FROM list_lines')) {
+    for (const [name, key] of await home.sql(
+      'SELECT name, name_key FROM items UNION SELECT name, name_key FROM list_lines',
+    )) {
       expect(key).toBe(foldKey(name));
     }
   }

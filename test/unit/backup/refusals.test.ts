@@ -1,6 +1,6 @@
 import { LIVE_FILE } from '@/constants/files';
-import { stageBackup } from '@/workflows/backup/stage';
 import { listSafetyCopies } from '@/workflows/backup/safety-copies';
+import { stageBackup } from '@/workflows/backup/stage';
 
 import { edited, exported, importInto, loosened } from '../../support/backups';
 import { openFullHousehold } from '../../support/full-household';
@@ -34,7 +34,11 @@ test.each([
   ['a missing column', 'damaged', () => edited(backup, 'ALTER TABLE expenses RENAME import_key TO other')],
   ['a newer version', 'newer', () => edited(backup, 'PRAGMA user_version = 999')],
   ['a view', 'altered', () => edited(backup, 'CREATE VIEW everything AS SELECT 1')],
-  ['a trigger', 'altered', () => edited(backup, 'CREATE TRIGGER t AFTER UPDATE ON notes BEGIN SELECT 1; END')],
+  [
+    'a trigger',
+    'altered',
+    () => edited(backup, 'CREATE TRIGGER t AFTER UPDATE ON notes BEGIN SELECT 1; END'),
+  ],
 ])('%s is refused as %s', async (_, reason, make) => {
   expect((await refusalOf(await make())).key).toBe(`backup.refusals.${reason}`);
 });
@@ -46,7 +50,10 @@ test.each([
   const { services } = await openHousehold();
   services.backups.freeSpace = async () => free;
   const file = { name: 'large.db', uri: '', size, bytes: jest.fn() };
-  await expect(stageBackup(services, file)).rejects.toMatchObject({ key: `backup.refusals.${reason}`, details: { values } });
+  await expect(stageBackup(services, file)).rejects.toMatchObject({
+    key: `backup.refusals.${reason}`,
+    details: { values },
+  });
   expect(file.bytes).not.toHaveBeenCalled();
   expect(await services.backups.list()).toEqual([LIVE_FILE]);
 });
@@ -75,6 +82,8 @@ test.each([
   ['date_events', 'tags_entries', `UPDATE date_events SET tags = '[null]'`],
   ['pieces', 'tags_is_list', `UPDATE pieces SET tags = 'winter'`],
   ['pieces', 'photo_is_bare_name', `UPDATE pieces SET photo = 'a/../../' || photo`],
+  ['pieces', 'photo_is_bare_name', `UPDATE pieces SET photo = photo || char(0) || '/..'`],
+  ['pieces', 'tags_entries', `UPDATE pieces SET tags = tags || char(0) || 'x'`],
   ['chores', 'weekdays_entries', `UPDATE chores SET weekdays = '[[1]]'`],
   ['cravings', 'tags_entries', `UPDATE cravings SET tags = '["shiny"]'`],
   ['cravings', 'resisted_has_its_move', `DELETE FROM jar_moves WHERE id = 'resisted'`],

@@ -94,7 +94,10 @@ test('keys are worked out from the names, whatever the file says', async () => {
   const before = await dump(home);
   await importInto(
     home,
-    await edited(await exported(home), `UPDATE items SET name_key = 'x'; UPDATE list_lines SET unit_key = id`),
+    await edited(
+      await exported(home),
+      `UPDATE items SET name_key = 'x'; UPDATE list_lines SET unit_key = id`,
+    ),
   );
   expect(await dump(home)).toEqual(before);
 });
@@ -138,7 +141,10 @@ describe('photos', () => {
     const before = await dump(home);
     const preview = await staged(home.services, await exported(await openFullHousehold()));
     const { write } = photos;
-    jest.spyOn(photos, 'write').mockImplementationOnce(write).mockRejectedValueOnce(new Error('No space left'));
+    jest
+      .spyOn(photos, 'write')
+      .mockImplementationOnce(write)
+      .mockRejectedValueOnce(new Error('No space left'));
 
     await expect(restoreBackup(home, preview)).rejects.toThrow('No space left');
     expect(await dump(home)).toEqual(before);

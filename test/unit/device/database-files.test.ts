@@ -1,0 +1,117 @@
+import { shareAsync } from 'expo-sharing';
+import { openDatabaseAsync } from 'expo-sqlite';
+
+import { deviceBackups } from '@/device/backups';
+import { deviceDatabase } from '@/device/database';
+
+import { disk, File, folders, Paths } from '../../fakes/file-system';
+
+jest.mock('expo-file-system', () => jest.requireActual('../../fakes/file-system'));
+jest.mock('expo-document-picker', () => ({}));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+const FOLDER = `${Paths.document}/SQLite`;
+const PICKED = `${Paths.cache}/DocumentPicker`;
+
+const put = (files) =>
+  Object.entries(files).forEach(([name, content]) => disk.set(`${FOLDER}/${name}`, content));
+const contents = () =>
+  Object.fromEntries([...disk].map(([uri, content]) => [uri.replace(`${FOLDER}/`, ''), content]));
+
+let native, statement;
+beforeEach(async () => {
+  await deviceDatabase.close();
+  disk.clear();
+  folders.add(FOLDER).add(PICKED);
+  statement = {
+    executeForRawResultAsync: jest.fn(async () => ({ getAllAsync: async () => [[1, 'a']] })),
+    finalizeAsync: jest.fn(async () => {}),
+  };
+  native = { execAsync: jest.fn(), prepareAsync: jest.fn(async () => statement), closeAsync: jest.fn() };
+  openDatabaseAsync.mockReset().mockResolvedValue(native);
+});
+
+describe('the database', () => {
+  test('opens once, on a connection of its own, in the folder that the backups use', async () => {
+    const [first, second] = await Promise.all([deviceDatabase.open(), deviceDatabase.open()]);
+    expect(first).toBe(second);
+    expect(openDatabaseAsync.mock.calls).toEqual([['cubbybook.db', { useNewConnection: true }, FOLDER]]);
+    expect(native.execAsync.mock.calls).toEqual([['PRAGMA page_size = 16384']]);
+  });
+
+  test('opens again after a failure, and after a close', async () => {
+    openDatabaseAsync.mockRejectedValueOnce(new Error('locked'));
+    await expect(deviceDatabase.open()).rejects.toThrow('locked');
+    const first = await deviceDatabase.open();
+    await deviceDatabase.close();
+    expect(native.closeAsync).toHaveBeenCalledTimes(1);
+    expect(await deviceDatabase.open()).not.toBe(first);
+  });
+
+  test('finalizes every statement, and a failure keeps its first words', async () => {
+    const connection = await deviceDatabase.open();
+    expect(await connection.query('SELECT ?', [7])).toEqual([[1, 'a']]);
+    expect(statement.executeForRawResultAsync).toHaveBeenCalledWith([7]);
+
+    statement.executeForRawResultAsync.mockRejectedValue(new Error('CHECK constraint failed'));
+    statement.finalizeAsync.mockRejectedValue(new Error('Error finalizing statement'));
+    await expect(connection.query('INSERT')).rejects.toThrow('CHECK');
+    expect(statement.finalizeAsync).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('the backup store', () => {
+  test('gives SQL a plain path, and lists bare names', async () => {
+    put({ 'cubbybook.db': 'live' });
+    expect(deviceBackups.pathOf('draft.db')).toBe('/My App/documents/SQLite/draft.db');
+    expect(await deviceBackups.list()).toEqual(['cubbybook.db']);
+    expect(await deviceBackups.freeSpace()).toBe(Paths.availableDiskSpace);
+  });
+
+  test('closes a file after a job that failed', async () => {
+    await expect(deviceBackups.open('staged.db', () => Promise.reject(new Error('damaged')))).rejects.toThrow(
+      'damaged',
+    );
+    expect(openDatabaseAsync).toHaveBeenCalledWith('staged.db', { useNewConnection: true }, FOLDER);
+    expect(native.closeAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test("takes in a picked file unread, over the old one and its journal, and drops the picker's copy", async () => {
+    put({ 'staged.db': 'old', 'staged.db-journal': 'old' });
+    disk.set(`${PICKED}/1.db`, 'picked');
+    await deviceBackups.receive({ uri: `${PICKED}/1.db` }, 'staged.db');
+    expect(contents()).toEqual({ 'staged.db': 'picked' });
+  });
+
+  test('leaves nothing of a copy that fails halfway', async () => {
+    put({ 'cubbybook.db': 'live' });
+    jest.spyOn(File.prototype, 'copy').mockImplementationOnce(async (destination) => {
+      destination.write('li');
+      throw new Error('No space left on device');
+    });
+    await expect(deviceBackups.copy('cubbybook.db', 'safety.db')).rejects.toThrow('No space');
+    expect(contents()).toEqual({ 'cubbybook.db': 'live' });
+    await deviceBackups.copy('cubbybook.db', 'safety.db');
+    expect(contents()).toEqual({ 'cubbybook.db': 'live', 'safety.db': 'live' });
+  });
+
+  test('removes a file with its journal, and is content when there is none', async () => {
+    put({ 'draft.db': 'draft', 'draft.db-journal': 'draft' });
+    await deviceBackups.remove('draft.db');
+    await deviceBackups.remove('draft.db');
+    expect(contents()).toEqual({});
+  });
+
+  test('shares from the outbox, where the file stays until temporary files are cleared', async () => {
+    put({ 'cubbybook.db': 'live', 'draft.db': 'backup', 'unfinished.tmp': 'li' });
+    disk.set(`${PICKED}/1.db`, 'picked');
+    await deviceBackups.share('draft.db', 'cubbybook-2027-01-08.db');
+    const [[uri, options]] = shareAsync.mock.calls;
+    expect(uri).toMatch(/cache\/outbox\/\d+\/cubbybook-2027-01-08\.db$/);
+    expect([disk.get(uri), options]).toEqual(['backup', { mimeType: 'application/octet-stream' }]);
+
+    await deviceBackups.clearTemporaryFiles();
+    expect(contents()).toEqual({ 'cubbybook.db': 'live' });
+  });
+});
