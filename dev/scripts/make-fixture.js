@@ -3,7 +3,6 @@
 import { latestVersion } from '@/db/migrate';
 import { mkdirSync, writeFileSync } from 'node:fs';
 
-
 import { bytesOf } from '../../test/fakes/database';
 import { exported } from '../../test/support/backups';
 import { openFullHousehold } from '../../test/support/full-household';

@@ -1,5 +1,6 @@
 import type { Connection } from '@/services/database';
 
+import { putBack } from './put-back';
 import { inTransaction } from './transaction';
 
 export interface Table {
@@ -31,6 +32,6 @@ export async function refillTables(
       await fill(tables);
     });
   } finally {
-    await connection.exec('PRAGMA foreign_keys = ON');
+    await putBack(connection, 'PRAGMA foreign_keys = ON');
   }
 }

@@ -1,5 +1,7 @@
 import type { Connection } from '@/services/database';
 
+import { putBack } from '../put-back';
+
 const LARGE_KIB = 24_000;
 const USUAL_KIB = 2000;
 
@@ -12,6 +14,6 @@ export async function withLargeCache<Result>(
   try {
     return await job();
   } finally {
-    await connection.exec(`PRAGMA main.cache_size = -${USUAL_KIB}`);
+    await putBack(connection, `PRAGMA main.cache_size = -${USUAL_KIB}`);
   }
 }

@@ -4,6 +4,7 @@ import type { Connection } from '@/services/database';
 
 import type { Writer } from '../database';
 import { findViolations } from '../invariants';
+import { putBack } from '../put-back';
 import { refillTables, type Table } from '../tables';
 import { INCOMING } from './format';
 import { recomputeKeys } from './rekey';
@@ -70,6 +71,6 @@ export async function replaceRows(
       await beforeCommit();
     });
   } finally {
-    await connection.exec(`DETACH ${INCOMING}`);
+    await putBack(connection, `DETACH ${INCOMING}`);
   }
 }

@@ -9,7 +9,7 @@ CREATE TABLE `bill_instances` (
 	FOREIGN KEY (`expense_id`) REFERENCES `expenses`(`id`) ON UPDATE no action ON DELETE set null,
 	CONSTRAINT "due_date_is_day" CHECK("bill_instances"."due_date" IS date("bill_instances"."due_date", '+0 days') AND "bill_instances"."due_date" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "due_date_in_month" CHECK("bill_instances"."month" = substr("bill_instances"."due_date", 1, 7)),
-	CONSTRAINT "status_known" CHECK("bill_instances"."status" IN ('pending', 'confirmed', 'skipped')),
+	CONSTRAINT "status_known" CHECK("bill_instances"."status" = 'pending' OR "bill_instances"."status" = 'confirmed' OR "bill_instances"."status" = 'skipped'),
 	CONSTRAINT "expense_is_confirmed" CHECK("bill_instances"."expense_id" IS NULL OR "bill_instances"."status" = 'confirmed')
 ) STRICT;
 --> statement-breakpoint
@@ -28,11 +28,11 @@ CREATE TABLE `bills` (
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE no action,
 	CONSTRAINT "name_length" CHECK(length("bills"."name") BETWEEN 1 AND 80),
-	CONSTRAINT "kind_known" CHECK("bills"."kind" IN ('water', 'electricity', 'gas', 'internet', 'rent', 'other')),
+	CONSTRAINT "kind_known" CHECK("bills"."kind" = 'water' OR "bills"."kind" = 'electricity' OR "bills"."kind" = 'gas' OR "bills"."kind" = 'internet' OR "bills"."kind" = 'rent' OR "bills"."kind" = 'other'),
 	CONSTRAINT "amount_in_range" CHECK("bills"."amount" BETWEEN 1 AND 100000000000),
 	CONSTRAINT "day_of_month_in_range" CHECK("bills"."day_of_month" BETWEEN 1 AND 31),
 	CONSTRAINT "first_month_is_month" CHECK(("bills"."first_month" || '-01') IS date(("bills"."first_month" || '-01'), '+0 days') AND ("bills"."first_month" || '-01') BETWEEN '1900-01-01' AND '2199-12-31'),
-	CONSTRAINT "interval_months_known" CHECK("bills"."interval_months" IN (1, 2, 3, 6, 12)),
+	CONSTRAINT "interval_months_known" CHECK("bills"."interval_months" = 1 OR "bills"."interval_months" = 2 OR "bills"."interval_months" = 3 OR "bills"."interval_months" = 6 OR "bills"."interval_months" = 12),
 	CONSTRAINT "active_in_range" CHECK("bills"."active" BETWEEN 0 AND 1),
 	CONSTRAINT "created_at_in_range" CHECK("bills"."created_at" BETWEEN 0 AND 100000000000000)
 ) STRICT;
@@ -50,7 +50,7 @@ CREATE TABLE `categories` (
 	`name` text,
 	`icon` text NOT NULL,
 	`sort_order` integer NOT NULL,
-	CONSTRAINT "scope_known" CHECK("categories"."scope" IN ('item', 'expense', 'place')),
+	CONSTRAINT "scope_known" CHECK("categories"."scope" = 'item' OR "categories"."scope" = 'expense' OR "categories"."scope" = 'place'),
 	CONSTRAINT "name_length" CHECK(length("categories"."name") BETWEEN 1 AND 80),
 	CONSTRAINT "icon_length" CHECK(length("categories"."icon") BETWEEN 1 AND 80),
 	CONSTRAINT "sort_order_in_range" CHECK("categories"."sort_order" BETWEEN 0 AND 100000000000000)
@@ -63,7 +63,7 @@ CREATE TABLE `chore_tasks` (
 	PRIMARY KEY(`chore_id`, `date`),
 	FOREIGN KEY (`chore_id`) REFERENCES `chores`(`id`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "date_is_day" CHECK("chore_tasks"."date" IS date("chore_tasks"."date", '+0 days') AND "chore_tasks"."date" BETWEEN '1900-01-01' AND '2199-12-31'),
-	CONSTRAINT "status_known" CHECK("chore_tasks"."status" IN ('open', 'done', 'skipped'))
+	CONSTRAINT "status_known" CHECK("chore_tasks"."status" = 'open' OR "chore_tasks"."status" = 'done' OR "chore_tasks"."status" = 'skipped')
 ) STRICT;
 --> statement-breakpoint
 CREATE INDEX `chore_tasks_by_date` ON `chore_tasks` (`date`);--> statement-breakpoint
@@ -79,7 +79,7 @@ CREATE TABLE `chores` (
 	`search_text` text NOT NULL,
 	`created_at` integer NOT NULL,
 	CONSTRAINT "title_length" CHECK(length("chores"."title") BETWEEN 1 AND 80),
-	CONSTRAINT "cycle_known" CHECK("chores"."cycle" IN ('daily', 'weekly', 'monthly', 'after_done')),
+	CONSTRAINT "cycle_known" CHECK("chores"."cycle" = 'daily' OR "chores"."cycle" = 'weekly' OR "chores"."cycle" = 'monthly' OR "chores"."cycle" = 'after_done'),
 	CONSTRAINT "every_in_range" CHECK("chores"."every" BETWEEN 1 AND 999),
 	CONSTRAINT "weekdays_is_list" CHECK(json_valid("chores"."weekdays") AND json_type("chores"."weekdays") = 'array' AND json_array_length("chores"."weekdays") <= 7),
 	CONSTRAINT "weekdays_known" CHECK(ltrim("chores"."weekdays", '[], 0123456') = '' AND "chores"."weekdays" NOT GLOB '*[0-6][0-6]*'),
@@ -104,7 +104,7 @@ CREATE TABLE `date_events` (
 	CONSTRAINT "date_is_day" CHECK("date_events"."date" IS date("date_events"."date", '+0 days') AND "date_events"."date" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "yearly_in_range" CHECK("date_events"."yearly" BETWEEN 0 AND 1),
 	CONSTRAINT "pinned_in_range" CHECK("date_events"."pinned" BETWEEN 0 AND 1),
-	CONSTRAINT "warn_days_known" CHECK("date_events"."warn_days" IN (0, 1, 3, 7)),
+	CONSTRAINT "warn_days_known" CHECK("date_events"."warn_days" = 0 OR "date_events"."warn_days" = 1 OR "date_events"."warn_days" = 3 OR "date_events"."warn_days" = 7),
 	CONSTRAINT "tags_is_list" CHECK(json_valid("date_events"."tags") AND json_type("date_events"."tags") = 'array' AND json_array_length("date_events"."tags") <= 20),
 	CONSTRAINT "created_at_in_range" CHECK("date_events"."created_at" BETWEEN 0 AND 100000000000000)
 ) STRICT;
@@ -126,7 +126,7 @@ CREATE TABLE `expenses` (
 	CONSTRAINT "refund_in_range" CHECK("expenses"."refund" BETWEEN 0 AND 1),
 	CONSTRAINT "date_is_day" CHECK("expenses"."date" IS date("expenses"."date", '+0 days') AND "expenses"."date" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "note_length" CHECK(length("expenses"."note") BETWEEN 1 AND 500),
-	CONSTRAINT "source_known" CHECK("expenses"."source" IN ('manual', 'trip', 'bill', 'craving', 'reward', 'repair', 'import')),
+	CONSTRAINT "source_known" CHECK("expenses"."source" = 'manual' OR "expenses"."source" = 'trip' OR "expenses"."source" = 'bill' OR "expenses"."source" = 'craving' OR "expenses"."source" = 'reward' OR "expenses"."source" = 'repair' OR "expenses"."source" = 'import'),
 	CONSTRAINT "deleted_on_is_day" CHECK("expenses"."deleted_on" IS date("expenses"."deleted_on", '+0 days') AND "expenses"."deleted_on" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "created_at_in_range" CHECK("expenses"."created_at" BETWEEN 0 AND 100000000000000)
 ) STRICT;
@@ -145,7 +145,7 @@ CREATE TABLE `notes` (
 	`preview` text DEFAULT '' NOT NULL,
 	`body` text NOT NULL,
 	`search_text` text NOT NULL,
-	CONSTRAINT "kind_known" CHECK("notes"."kind" IN ('note', 'wishlist', 'moment')),
+	CONSTRAINT "kind_known" CHECK("notes"."kind" = 'note' OR "notes"."kind" = 'wishlist' OR "notes"."kind" = 'moment'),
 	CONSTRAINT "title_length" CHECK(length("notes"."title") BETWEEN 1 AND 80),
 	CONSTRAINT "pinned_in_range" CHECK("notes"."pinned" BETWEEN 0 AND 1),
 	CONSTRAINT "open_count_in_range" CHECK("notes"."open_count" BETWEEN 0 AND 100000000000000),
@@ -177,7 +177,7 @@ CREATE TABLE `repairs` (
 	CONSTRAINT "vendor_length" CHECK(length("repairs"."vendor") BETWEEN 1 AND 80),
 	CONSTRAINT "location_length" CHECK(length("repairs"."location") BETWEEN 1 AND 80),
 	CONSTRAINT "cost_in_range" CHECK("repairs"."cost" BETWEEN 1 AND 100000000000),
-	CONSTRAINT "status_known" CHECK("repairs"."status" IN ('open', 'in_progress', 'done')),
+	CONSTRAINT "status_known" CHECK("repairs"."status" = 'open' OR "repairs"."status" = 'in_progress' OR "repairs"."status" = 'done'),
 	CONSTRAINT "opened_on_is_day" CHECK("repairs"."opened_on" IS date("repairs"."opened_on", '+0 days') AND "repairs"."opened_on" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "closed_on_is_day" CHECK("repairs"."closed_on" IS date("repairs"."closed_on", '+0 days') AND "repairs"."closed_on" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "done_has_closing_day" CHECK(("repairs"."status" = 'done') = ("repairs"."closed_on" IS NOT NULL)),
@@ -206,7 +206,7 @@ CREATE TABLE `cravings` (
 	CONSTRAINT "thought_count_in_range" CHECK("cravings"."thought_count" BETWEEN 0 AND 100000000000000),
 	CONSTRAINT "threshold_in_range" CHECK("cravings"."threshold" BETWEEN 1 AND 999),
 	CONSTRAINT "tags_is_list" CHECK(json_valid("cravings"."tags") AND json_type("cravings"."tags") = 'array' AND json_array_length("cravings"."tags") <= 4),
-	CONSTRAINT "status_known" CHECK("cravings"."status" IN ('active', 'resisted', 'bought')),
+	CONSTRAINT "status_known" CHECK("cravings"."status" = 'active' OR "cravings"."status" = 'resisted' OR "cravings"."status" = 'bought'),
 	CONSTRAINT "decided_on_is_day" CHECK("cravings"."decided_on" IS date("cravings"."decided_on", '+0 days') AND "cravings"."decided_on" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "decided_has_day" CHECK(("cravings"."status" = 'active') = ("cravings"."decided_on" IS NULL)),
 	CONSTRAINT "last_reminded_count_in_range" CHECK("cravings"."last_reminded_count" BETWEEN 0 AND 100000000000000),
@@ -246,7 +246,7 @@ CREATE TABLE `jars` (
 	`name` text,
 	`goal` integer,
 	`created_at` integer NOT NULL,
-	CONSTRAINT "kind_known" CHECK("jars"."kind" IN ('goal', 'nest_egg', 'reward')),
+	CONSTRAINT "kind_known" CHECK("jars"."kind" = 'goal' OR "jars"."kind" = 'nest_egg' OR "jars"."kind" = 'reward'),
 	CONSTRAINT "one_of_each_fund" CHECK("jars"."kind" = 'goal' OR "jars"."id" = "jars"."kind"),
 	CONSTRAINT "name_length" CHECK(length("jars"."name") BETWEEN 1 AND 80),
 	CONSTRAINT "goal_has_name" CHECK(("jars"."kind" = 'goal') = ("jars"."name" IS NOT NULL)),
@@ -277,7 +277,7 @@ CREATE TABLE `settings` (
 	`started_on` text NOT NULL,
 	`exported_on` text,
 	`export_snoozed_on` text,
-	CONSTRAINT "id_known" CHECK("settings"."id" IN (1)),
+	CONSTRAINT "id_known" CHECK("settings"."id" = 1),
 	CONSTRAINT "reminder_on_in_range" CHECK("settings"."reminder_on" BETWEEN 0 AND 1),
 	CONSTRAINT "reminder_time_is_time" CHECK("settings"."reminder_time" GLOB '[0-2][0-9]:[0-5][0-9]' AND "settings"."reminder_time" < '24:00'),
 	CONSTRAINT "muted_subjects_is_list" CHECK(json_valid("settings"."muted_subjects") AND json_type("settings"."muted_subjects") = 'array' AND json_array_length("settings"."muted_subjects") <= 8),
@@ -285,10 +285,10 @@ CREATE TABLE `settings` (
 	CONSTRAINT "next_reminder_at_in_range" CHECK("settings"."next_reminder_at" BETWEEN 0 AND 100000000000000),
 	CONSTRAINT "reminded_on_is_day" CHECK("settings"."reminded_on" IS date("settings"."reminded_on", '+0 days') AND "settings"."reminded_on" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "look_ahead_days_in_range" CHECK("settings"."look_ahead_days" BETWEEN 0 AND 30),
-	CONSTRAINT "expiry_window_known" CHECK("settings"."expiry_window" IN (3, 7, 14, 30)),
+	CONSTRAINT "expiry_window_known" CHECK("settings"."expiry_window" = 3 OR "settings"."expiry_window" = 7 OR "settings"."expiry_window" = 14 OR "settings"."expiry_window" = 30),
 	CONSTRAINT "currency_is_code" CHECK("settings"."currency" GLOB '[A-Z][A-Z][A-Z]'),
-	CONSTRAINT "locale_known" CHECK("settings"."locale" IN ('en', 'zh-Hans', 'zh-Hant', 'ja', 'ko', 'es', 'fr', 'de')),
-	CONSTRAINT "theme_known" CHECK("settings"."theme" IN ('system', 'light', 'dark')),
+	CONSTRAINT "locale_known" CHECK("settings"."locale" = 'en' OR "settings"."locale" = 'zh-Hans' OR "settings"."locale" = 'zh-Hant' OR "settings"."locale" = 'ja' OR "settings"."locale" = 'ko' OR "settings"."locale" = 'es' OR "settings"."locale" = 'fr' OR "settings"."locale" = 'de'),
+	CONSTRAINT "theme_known" CHECK("settings"."theme" = 'system' OR "settings"."theme" = 'light' OR "settings"."theme" = 'dark'),
 	CONSTRAINT "started_on_is_day" CHECK("settings"."started_on" IS date("settings"."started_on", '+0 days') AND "settings"."started_on" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "exported_on_is_day" CHECK("settings"."exported_on" IS date("settings"."exported_on", '+0 days') AND "settings"."exported_on" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "export_snoozed_on_is_day" CHECK("settings"."export_snoozed_on" IS date("settings"."export_snoozed_on", '+0 days') AND "settings"."export_snoozed_on" BETWEEN '1900-01-01' AND '2199-12-31')
@@ -327,7 +327,7 @@ CREATE TABLE `list_lines` (
 	CONSTRAINT "price_in_range" CHECK("list_lines"."price" BETWEEN 1 AND 100000000000),
 	CONSTRAINT "price_quantity_in_range" CHECK("list_lines"."price_quantity" BETWEEN 1 AND 1000000000),
 	CONSTRAINT "price_has_quantity" CHECK(("list_lines"."price" IS NULL) = ("list_lines"."price_quantity" IS NULL)),
-	CONSTRAINT "status_known" CHECK("list_lines"."status" IN ('open', 'bought')),
+	CONSTRAINT "status_known" CHECK("list_lines"."status" = 'open' OR "list_lines"."status" = 'bought'),
 	CONSTRAINT "bought_at_in_range" CHECK("list_lines"."bought_at" BETWEEN 0 AND 100000000000000),
 	CONSTRAINT "bought_on_is_day" CHECK("list_lines"."bought_on" IS date("list_lines"."bought_on", '+0 days') AND "list_lines"."bought_on" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "bought_has_day" CHECK(("list_lines"."status" = 'bought') = ("list_lines"."bought_on" IS NOT NULL)),
@@ -413,7 +413,7 @@ CREATE TABLE `stock_changes` (
 	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "day_is_day" CHECK("stock_changes"."day" IS date("stock_changes"."day", '+0 days') AND "stock_changes"."day" BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT "amount_in_range" CHECK("stock_changes"."amount" BETWEEN -1000000000 AND 1000000000),
-	CONSTRAINT "reason_known" CHECK("stock_changes"."reason" IN ('bought', 'used', 'thrown_out', 'corrected')),
+	CONSTRAINT "reason_known" CHECK("stock_changes"."reason" = 'bought' OR "stock_changes"."reason" = 'used' OR "stock_changes"."reason" = 'thrown_out' OR "stock_changes"."reason" = 'corrected'),
 	CONSTRAINT "price_in_range" CHECK("stock_changes"."price" BETWEEN 1 AND 100000000000),
 	CONSTRAINT "price_quantity_in_range" CHECK("stock_changes"."price_quantity" BETWEEN 1 AND 1000000000),
 	CONSTRAINT "price_has_quantity" CHECK(("stock_changes"."price" IS NULL) = ("stock_changes"."price_quantity" IS NULL)),
@@ -452,7 +452,7 @@ CREATE TABLE `pieces` (
 	`search_text` text NOT NULL,
 	`created_at` integer NOT NULL,
 	CONSTRAINT "name_length" CHECK(length("pieces"."name") BETWEEN 1 AND 80),
-	CONSTRAINT "type_known" CHECK("pieces"."type" IN ('tops', 'bottoms', 'outerwear', 'shoes', 'accessories')),
+	CONSTRAINT "type_known" CHECK("pieces"."type" = 'tops' OR "pieces"."type" = 'bottoms' OR "pieces"."type" = 'outerwear' OR "pieces"."type" = 'shoes' OR "pieces"."type" = 'accessories'),
 	CONSTRAINT "brand_length" CHECK(length("pieces"."brand") BETWEEN 1 AND 80),
 	CONSTRAINT "colour_length" CHECK(length("pieces"."colour") BETWEEN 1 AND 80),
 	CONSTRAINT "photo_length" CHECK(length("pieces"."photo") BETWEEN 1 AND 80),

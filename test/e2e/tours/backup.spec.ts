@@ -66,6 +66,5 @@ tour('recovery', async ({ app, page }) => {
     await expect(page.locator('html')).toHaveAttribute('lang', language);
     await expect(page.getByRole('button')).toHaveCount(4);
     expect.soft(await page.evaluate(findBadText, { enlarged: false }), language).toEqual([]);
-    await page.screenshot({ path: `/tmp/backup-recovery-${language}.png` });
   }
 });
