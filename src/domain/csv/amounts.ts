@@ -9,7 +9,7 @@ import { CURRENCY_SIGNS } from './cell-words';
 export interface WrittenAmount {
   digits: string;
   negative: boolean;
-  /** Marked "CR", which is money coming in whatever the column's signs mean. */
+  /** Marked "CR" or with a plus, which is money coming in whatever the column's signs mean. */
   credit: boolean;
   /** What the sign or code beside it can mean. Empty when it has none. */
   currencies: string[];
@@ -40,7 +40,7 @@ export function writtenAmountOf(cell: string): WrittenAmount | null {
   const sign = beside.replace(/\b[cd]r\b|[-‐−–—▲△()+ ]/g, '');
   const currencies = currenciesOf(sign);
   if (sign !== '' && currencies.length === 0) return null;
-  return { digits, negative: MINUS.test(beside), credit: /\bcr\b/.test(beside), currencies };
+  return { digits, negative: MINUS.test(beside), credit: /\+|\bcr\b/.test(beside), currencies };
 }
 
 export const isZero = ({ digits }: WrittenAmount): boolean => !/[1-9]/.test(digits);

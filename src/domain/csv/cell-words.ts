@@ -16,7 +16,7 @@ const DIRECTION_WORDS: Record<Direction, string[]> = {
     'ingreso,ingresos,abono,credito,nomina,收入,収入,收,入金,給与,給料,工资,薪資,存入,贷,貸,수입,입금,급여',
   ],
   refund: ['refund,erstattung,ruckerstattung,remboursement,reembolso,devolucion,返金,退款,환불'],
-  neither: ['transfer,umbuchung,transfert,traspaso,振替,不计收支,转账,轉帳,이체'],
+  neither: ['/,transfer,umbuchung,transfert,traspaso,振替,不计收支,转账,轉帳,이체'],
 };
 
 const DIRECTIONS = new Map(
@@ -25,9 +25,12 @@ const DIRECTIONS = new Map(
   ),
 );
 
-/** Which way a cell says that the money went. The whole cell must be the word. */
-export const directionOf = (cell: string): Direction | undefined =>
-  DIRECTIONS.get(foldSearch(cell).replace(/\.$/, ''));
+/** Which way a cell says that the money went. All its words must say so, as in "借 Dr". */
+export function directionOf(cell: string): Direction | undefined {
+  const words = foldSearch(cell).replace(/\.$/, '').split(' ');
+  const [first, ...others] = words.map((word) => DIRECTIONS.get(word));
+  return others.every((other) => other === first) ? first : undefined;
+}
 
 /** In a note, these mark money coming in, and so tell which sign a file gives to spending. */
 export const INCOME_NOTE =

@@ -34,7 +34,7 @@ export const HEADINGS = {
   moneyOut: anyOf(
     /debit|withdraw|\bout\b|outflow|outgoing|spen[dt]|expense/,
     /soll|ausg(abe|ang)|belastung|depense|sortie|cargo|gasto|retiro|\bdebe\b/,
-    /支出|出金|引き?出|利用金?額|消[费費]金|提款|借方|출금|지출|(이용|승인|사용) ?금액|찾으신/,
+    /支出|出金|引き?出|利用金?額|消[费費]金|实付|提款|借方|출금|지출|(이용|승인|사용) ?금액|찾으신/,
   ),
   moneyIn: anyOf(
     /credit(?! ?card)|deposit|\bin( ?\(|$)|inflow|incom|received|refund/,
@@ -64,16 +64,18 @@ export const HEADINGS = {
     anyOf(
       /payee|merchant( name)?$|vendor|counter ?party( name)?$|partner ?name|^(name|shop|store)\b/,
       /empfanger|begunstigter|handler|beneficia|commercant|comercio|establecimiento/,
-      /店名|利用(先|箇所|場所)|お店|交易[对對]方|商[户戶家]名|가맹점명?$|사용처|이용처|거래처|받는 ?분/,
+      /店名|店舗|^名前|利用(先|箇所|場所)|お店|交易[对對]方|商[户戶家]名|가맹점명?$|사용처|이용처|거래처|받는 ?분/,
     ),
     anyOf(
-      /descri|detail|narrative|particulars|^(item|title|what|expense)\b/,
+      /descri|\bdesc\b|detail|narrative|particulars|^(item|title|what|expense)\b/,
       /verwendungszweck|beschreibung|bezeichnung|libelle|intitule|concepto|detalle|omschrijving/,
       /内容|內容|摘要|商品|品名|[说說]明|[项項]目|내용|내역|적요/,
     ),
     /note|memo|comment|remark|purpose|text|notiz|bemerkung|nota|observaci|メモ|備[考註]|备注|메모|비고/,
   ],
   category: /[ck]ategor|rubrique|rubro|カテゴリ|大項目|費目|分[类類]|[类類][别別]|카테고리|분류|업종/,
+  /** Here "Credit" and "Debit" are cards, not directions. */
+  method: /method|paid|pay(ment)? ?(by|mode|type|$)|card|account|zahl(ungs)?(art|mittel)|paiement|pago|方[式法]|수단/,
   direction:
     /typ|kind|direction|^[cdsh]r? ?\/ ?[cdsh]r?$|art$|sens|tipo|[类類]型|収支|收\/?支|種別|種類|区分|구분|유형|종류/,
 };

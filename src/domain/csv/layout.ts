@@ -3,24 +3,14 @@ import { memoize } from '@/utils/memoize';
 import type { DecimalMark } from '../typed-number';
 import { decimalMarkOf, isZero, writtenAmountOf } from './amounts';
 import { directionOf } from './cell-words';
-import {
-  amountColumnsOf,
-  categoryColumnOf,
-  type Column,
-  columnsOf,
-  creditColumnOf,
-  currencyColumnOf,
-  dateColumnOf,
-  directionColumnOf,
-  isMoneyOut,
-  isNamed,
-  noteColumnOf,
-} from './columns';
+import { type Column, columnsOf, dateColumnOf, isNamed } from './columns';
 import { type DateOrder, dateOrderOf, lacksYear, type WrittenDate, writtenDateOf } from './dates';
 import { HEADINGS } from './heading-words';
 import { cellOf, type Line } from './lines';
+import { amountColumnsOf, creditColumnOf, currencyColumnOf, isDoubtful, isMoneyOut } from './money-columns';
 import { type Movement, type Spending, spendingOf } from './spending';
 import type { Table } from './table';
+import { categoryColumnOf, directionColumnOf, noteColumnOf } from './word-columns';
 
 export const COLUMN_ROLES = ['date', 'amount', 'note', 'category', 'direction', 'currency'] as const;
 export type ColumnRole = (typeof COLUMN_ROLES)[number];
@@ -73,7 +63,8 @@ export function survey({ header, rows }: Table, decimals: number, corrections: P
     columns.filter(({ index }) => !taken.includes(index));
 
   const likelyAmounts = amountColumnsOf(besides(date));
-  const amount = settle('amount', likelyAmounts.length === 1 ? likelyAmounts[0] : undefined);
+  const evident = likelyAmounts.length === 1 && !likelyAmounts.some(isDoubtful);
+  const amount = settle('amount', evident ? likelyAmounts[0] : undefined);
   const amounts = columns.find(({ index }) => index === amount);
   const others = besides(date, amount);
   const credit = (amounts && creditColumnOf(others, amounts)?.index) ?? null;

@@ -7,10 +7,11 @@ import { decimalsOf } from '../money';
 import { plainNumber } from '../typed-number';
 import { currenciesOf, moneyOf } from './amounts';
 import { VOID_MARKS } from './cell-words';
-import { type Column, holdsMoney, isBlank, isNamed } from './columns';
+import { isBlank, isNamed } from './columns';
 import { daysOf } from './dates';
 import { isMovement, type Survey } from './layout';
 import { cellOf, type Line } from './lines';
+import { currenciesNamedBy, holdsMoney } from './money-columns';
 import { directionReader } from './spending';
 import { isEntry, type Table } from './table';
 
@@ -45,10 +46,6 @@ export const importKeyOf = ({ date, amount, refund, note }: Spent, decimals: num
 
 const within = (limit: number, cell: string): string =>
   cell.length > limit ? truncate(cell, limit).trim() : cell;
-
-/** "Amount (USD)", "Umsatz in EUR" and "金额(元)" all end in their currency. */
-const currenciesNamedBy = (column: Column | undefined): string[] =>
-  currenciesOf(column?.heading.split(/[ ()[\]]+/).findLast(Boolean) ?? '');
 
 /** One result for each row under the header. None until the layout's questions are answered. */
 export function readRows({ above, header, rows }: Table, found: Survey, currency: string): ReadRow[] {

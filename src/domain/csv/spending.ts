@@ -27,6 +27,8 @@ interface Clues {
 
 const isNegative = ({ amount }: Movement): boolean => amount.negative;
 
+const isOutgoing = ({ direction }: Movement): boolean => direction === 'out';
+
 const mostlyNegative = (movements: Movement[]): boolean =>
   movements.filter(isNegative).length > movements.length / 2;
 
@@ -41,37 +43,41 @@ function agreedSign(known: Movement[], isOut: (movement: Movement) => boolean): 
 export function spendingOf(all: Movement[], { debitColumn, balance }: Clues): Spending | null {
   const movements = all.filter(({ amount }) => !amount.credit);
   const negatives = movements.filter(isNegative).length;
-  const typed = movements.filter(({ direction }) => direction && direction !== 'neither');
-  if (debitColumn) return mostlyNegative(movements) ? 'negative' : 'positive';
+  // A refund can be received or sent, so beside signs it tells nothing.
+  const telling: Movement['direction'][] = negatives > 0 ? ['out', 'in'] : ['out', 'in', 'refund'];
+  const typed = movements.filter(({ direction }) => telling.includes(direction));
+  if (debitColumn && typed.every(isOutgoing)) return mostlyNegative(movements) ? 'negative' : 'positive';
   // Signs are preferred where they agree with the words, since they also cover words we do not know.
-  if (typed.length > 0)
-    return (negatives > 0 && agreedSign(typed, (row) => row.direction === 'out')) || 'direction';
+  if (typed.length > 0) return (negatives > 0 && agreedSign(typed, isOutgoing)) || 'direction';
   if (negatives === 0) return balance && movements.length === all.length ? null : 'positive';
   if (mostlyNegative(movements)) return 'negative';
 
   // Mostly positive: a card's statement, or an account with more coming in than going out.
   const income = movements.filter(({ note }) => INCOME_NOTE.test(foldSearch(note)));
-  return (
-    agreedSign(income, () => false) ?? (balance || negatives * 2 === movements.length ? 'negative' : null)
-  );
+  const hinted = agreedSign(income, () => false);
+  if (balance) return hinted === 'positive' ? null : 'negative';
+  return hinted ?? (negatives * 2 === movements.length ? 'negative' : null);
 }
 
 /** Tells the direction of each of a file's rows under a rule. */
 export function directionReader(movements: Movement[], spending: Spending): (row: Movement) => Direction {
-  const outgoing = movements.filter(({ direction }) => direction === 'out');
-  const outIsNegative = mostlyNegative(outgoing.length > 0 ? outgoing : movements);
-  const unknownMeans = outgoing.length > 0 ? 'neither' : 'out';
+  const outgoing = movements.filter(isOutgoing);
+  const unknown = movements.filter(({ direction }) => !direction);
+  const outIsNegative = mostlyNegative(outgoing.length > 0 ? outgoing : unknown);
+  // Where most words are unknown they are categories, among which only income is named.
+  const unknownMeans = outgoing.length >= unknown.length ? 'neither' : 'out';
 
   return ({ amount, word, direction }) => {
+    if (spending === 'negative' || spending === 'positive') {
+      if (!amount.credit && amount.negative === (spending === 'negative')) return 'out';
+      return direction === 'refund' ? direction : 'in';
+    }
     if (direction === 'refund') return direction;
     if (spending === 'all') return 'out';
-    if (amount.credit) return 'in';
-    if (spending === 'negative' || spending === 'positive') {
-      return amount.negative === (spending === 'negative') ? 'out' : 'in';
-    }
     if (spending === `=${word}`) return 'out';
     if (spending !== 'direction') return direction === 'in' ? 'in' : 'neither';
     const said = direction ?? unknownMeans;
-    return said === 'out' && amount.negative && !outIsNegative ? 'in' : said;
+    const reversed = amount.credit || amount.negative !== outIsNegative;
+    return said === 'out' && reversed ? 'in' : said;
   };
 }

@@ -112,6 +112,7 @@ test('a missing year is asked for, and a list may cross New Year in either direc
 test('it asks when two columns could be the amount, or either sign could be spending', () => {
   const twoColumns = 'Date,Price,Total\n2026-12-14,2.00,6.00';
   expect(read(twoColumns)).toBe('asks amount');
+  expect(read('Date,Steps\n2026-12-14,9000')).toBe('asks amount');
   expect(read(twoColumns, 'EUR', { amount: 2 })).toEqual(['2026-12-14 600 null']);
   expect(read(amounts('5', '6', '-7'))).toBe('asks spending');
   expect(partsOf(read(amounts('5', '6', '-7'), 'EUR', { spending: 'positive' }), 1)).toEqual([

@@ -1,0 +1,33 @@
+import { expect } from '../app';
+import { chooseFile } from '../choose-file';
+import { tour } from './tour';
+
+const STATEMENT = `Date,Description,Category,Amount
+01/02/2027,Corner market,Groceries,-36.60
+01/03/2027,${'The long name of a very large purchase '.repeat(2)},Boats,-999999999.99
+01/05/2027,Salary,,2000.00
+01/06/2027,Pharmacy,Health,-9.00
+pending,Bakery,,-3.00`;
+
+tour('CSV import and export', async ({ app, look }) => {
+  await app.open('/settings/import');
+  await app.sql(`INSERT INTO expenses (id, amount, refund, category_id, date, source, search_text, created_at)
+    VALUES ('typed', 900, 0, 'health', '2027-01-05', 'manual', '', 0)`);
+  await look('csv');
+
+  await chooseFile(app, 'Choose file', 'statement.csv', STATEMENT);
+  await expect(app.role('radio', 'Month first')).toBeVisible();
+  await look('csv-question');
+
+  await app.choose('Month first');
+  await expect(app.button('Import')).toBeEnabled();
+  await look('csv-preview');
+
+  await app.press('Columns and format');
+  await look('csv-choices');
+
+  await app.press('Import');
+  await chooseFile(app, 'Choose file', 'statement.xlsx', 'PK\x03\x04');
+  await expect(app.screen.getByRole('alert')).toBeVisible();
+  await look('csv-done-and-refused');
+});
