@@ -15,8 +15,9 @@ import { truncate } from '@/utils/text';
 const YEARS_OFFERED = 12;
 const WORDS_OFFERED = 8;
 const LONGEST_WORDS = 40;
+const ENDS_IN_YEAR = /^(\d\d?\D){2}\d{4}/;
 
-export type Choice = Choices[keyof Choices];
+type Choice = Choices[keyof Choices];
 
 /** The first few different cells of a column. */
 export const examplesOf = (column: Column | undefined, count: number): string[] =>
@@ -52,8 +53,14 @@ export function optionsFor(
     case 'direction':
     case 'currency':
       return [...anyColumn, { value: null, label: t('fields.none') }];
-    case 'dateOrder':
-      return DATE_ORDERS.map((value) => ({ value, label: t(`csv.dateOrders.${value}`) }));
+    case 'dateOrder': {
+      const [example = ''] = examplesOf(
+        columns.find(({ index }) => index === choices.date),
+        1,
+      );
+      const orders = DATE_ORDERS.filter((order) => order !== 'ymd' || !ENDS_IN_YEAR.test(example));
+      return orders.map((value) => ({ value, label: t(`csv.dateOrders.${value}`) }));
+    }
     case 'year':
       return range(YEARS_OFFERED, yearOf(today) + 1 - YEARS_OFFERED)
         .reverse()

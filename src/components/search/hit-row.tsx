@@ -10,8 +10,9 @@ import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { PiecePicture } from '@/components/wardrobe/piece-picture';
 import { SIZE } from '@/constants/theme';
-import { excerptOf, type Hit } from '@/domain/search';
+import { excerptOf, type Findable, type Hit } from '@/domain/search';
 import { useNavigator } from '@/hooks/use-navigator';
+import { useOpenNote } from '@/hooks/use-notes';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 
@@ -69,14 +70,7 @@ export function HitRow({ hit: { group, record }, typed }: { hit: Hit; typed: str
         />
       );
     case 'notes':
-      return (
-        <Row
-          icon={<NoteIcon kind={record.kind} />}
-          title={record.title}
-          caption={[excerptOf(record.body, typed), hashed(record.tags)]}
-          onPress={() => navigator.navigate('NoteEditor', { id })}
-        />
-      );
+      return <NoteHit note={record} typed={typed} />;
     case 'repairs':
       return (
         <Row
@@ -103,4 +97,16 @@ export function HitRow({ hit: { group, record }, typed }: { hit: Hit; typed: str
     case 'ledger':
       return <ExpenseRow dated entry={record} />;
   }
+}
+
+function NoteHit({ note, typed }: { note: Findable['notes']; typed: string }): ReactElement {
+  const openNote = useOpenNote();
+  return (
+    <Row
+      icon={<NoteIcon kind={note.kind} />}
+      title={note.title}
+      caption={[excerptOf(note.body, typed), hashed(note.tags)]}
+      onPress={() => openNote(note.id)}
+    />
+  );
 }

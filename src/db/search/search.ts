@@ -1,4 +1,4 @@
-import { and, count, desc, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Money } from '@/domain/money';
@@ -9,7 +9,7 @@ import type { Reader } from '../database';
 import { entriesWhere } from '../ledger/entries';
 import { isLive, netTotal } from '../ledger/sums';
 import type { Page } from '../page';
-import { conditionsFor, SEARCHED } from './conditions';
+import { type Conditions, conditionsFor, SEARCHED } from './conditions';
 
 /** How many of a group show beside other groups, and when it is the only one. */
 const GLIMPSE = { shared: 3, alone: 12 };
@@ -60,16 +60,28 @@ export const listHits = async (
   typed: string,
 ): Promise<Hit[]> => hitsOf(group, reader, page, (await conditionsFor(reader, typed))(group));
 
+type Tally = [group: SearchGroup, matches: number, total: Money];
+
+function tally({ db }: Reader, conditionOf: Conditions): Promise<Tally[]> {
+  const tallies = (Object.keys(SEARCHED) as SearchGroup[]).map((group) => {
+    const [total, kept] = group === 'ledger' ? [netTotal, isLive] : [sql`0`];
+    // Every row is read, and a partial index would only add a seek for each.
+    return sql`
+      SELECT ${group}, ${count()}, ${total} FROM ${SEARCHED[group]} NOT INDEXED
+      WHERE ${and(conditionOf(group), kept)}`;
+  });
+  return db.values<Tally>(sql.join(tallies, sql` UNION ALL `));
+}
+
+/** Brings what a search reads into SQLite's cache, so that the first one is as quick as the rest. */
+export const warmUpSearch = (reader: Reader): Promise<unknown> =>
+  tally(reader, (group) => eq(SEARCHED[group].searchText, ''));
+
 /** One statement counts all the groups, and only those with a match are then read. */
 export async function searchHousehold(reader: Reader, typed: string): Promise<SearchResults> {
   if (wordsOf(typed).length === 0) return { typed, groups: [], total: 0 };
   const conditionOf = await conditionsFor(reader, typed);
-  const tallies = (Object.keys(SEARCHED) as SearchGroup[]).map((group) => {
-    const [total, kept] = group === 'ledger' ? [netTotal, isLive] : [sql`0`];
-    return sql`SELECT ${group}, ${count()}, ${total} FROM ${SEARCHED[group]} WHERE ${and(kept, conditionOf(group))}`;
-  });
-  const tallied = await reader.db.values<[SearchGroup, number, Money]>(sql.join(tallies, sql` UNION ALL `));
-  const matched = tallied.filter(([, matches]) => matches > 0);
+  const matched = (await tally(reader, conditionOf)).filter(([, matches]) => matches > 0);
 
   const groups: SearchResults['groups'] = [];
   for (const [group, matches] of matched) {

@@ -75,7 +75,8 @@ export const HEADINGS = {
   ],
   category: /[ck]ategor|rubrique|rubro|カテゴリ|大項目|費目|分[类類]|[类類][别別]|카테고리|분류|업종/,
   /** Here "Credit" and "Debit" are cards, not directions. */
-  method: /method|paid|pay(ment)? ?(by|mode|type|$)|card|account|zahl(ungs)?(art|mittel)|paiement|pago|方[式法]|수단/,
+  method:
+    /method|paid|pay(ment)? ?(by|mode|type|$)|card|account|zahl(ungs)?(art|mittel)|paiement|pago|方[式法]|수단/,
   direction:
     /typ|kind|direction|^[cdsh]r? ?\/ ?[cdsh]r?$|art$|sens|tipo|[类類]型|収支|收\/?支|種別|種類|区分|구분|유형|종류/,
 };

@@ -124,7 +124,7 @@ test('it asks when two columns could be the amount, or either sign could be spen
 
 test('a direction in unknown words can be pointed out', () => {
   const text = 'Dzień;Kwota;Rodzaj;Opis\n14.12.2026;5;Wydatek;Chleb\n15.12.2026;9;Przychód;Zwrot';
-  expect(read(text, 'PLN', { direction: 2, spending: '=Wydatek' })).toEqual([
+  expect(read(text, 'PLN', { amount: 1, direction: 2, spending: '=Wydatek' })).toEqual([
     '2026-12-14 500 Chleb',
     'notSpending',
   ]);
