@@ -2,14 +2,19 @@ import { type ReactElement, useState } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Tone, TYPE, type TypeStyle } from '@/constants/theme';
+import { sumOf } from '@/utils/collections';
 
 import { Caption, Text } from './text';
 
-/** A generous guess at one character of an amount, as a share of the font size. */
-const CHARACTER_WIDTH = 0.64;
 const SIGN_SCALE = 2 / 3;
 /** Whatever in a formatted amount is not its number or its minus. */
 const CURRENCY_SIGN = /([^\d\s.,'’−-][^\d−-]*)/;
+
+/** A generous guess at a character's width, as a share of the font size. */
+function widthOf(character: string): number {
+  if (/\d/.test(character)) return 0.68;
+  return /[\s.,]/.test(character) ? 0.36 : 1;
+}
 
 /** A style's font size, or the smaller one at which a text fits its column. */
 function useFittedSize(
@@ -18,7 +23,7 @@ function useFittedSize(
 ): [fontSize: number, onLayout: (event: LayoutChangeEvent) => void] {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(Infinity);
-  const fontSize = Math.floor(width / (text.length * CHARACTER_WIDTH * Math.min(fontScale, 2)));
+  const fontSize = Math.floor(width / (sumOf([...text], widthOf) * Math.min(fontScale, 2)));
   return [
     Math.min(fontSize, TYPE[variant].fontSize),
     ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width),
