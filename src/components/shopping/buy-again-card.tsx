@@ -5,16 +5,14 @@ import { IconButton } from '@/components/ui/button';
 import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
-import { useFormat, useToday } from '@/hooks/use-settings';
+import { useFormat } from '@/hooks/use-settings';
 import { useAddMissingLines } from '@/hooks/use-shopping';
 import { useDismissOffer, useOffers } from '@/hooks/use-shopping-hints';
-import { addDays } from '@/utils/days';
 
 /** What is due by the household's own rhythm. A tap lists it at the usual amount. */
 export function BuyAgainCard(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const today = useToday();
   const offers = useOffers();
   const add = useAddMissingLines();
   const dismiss = useDismissOffer();
@@ -28,10 +26,7 @@ export function BuyAgainCard(): ReactElement | null {
             key={offer.itemId}
             icon={<IconDisc name="add" />}
             title={offer.name}
-            caption={[
-              t('shopping.again.every', { count: offer.everyDays }),
-              t('shopping.again.last', { date: format.day(addDays(today, -offer.daysSince)) }),
-            ]}
+            caption={t('shopping.again.every', { count: offer.everyDays })}
             figure={format.quantity(offer.quantity, offer.unit)}
             onPress={() => add.run([offer])}
             trailing={

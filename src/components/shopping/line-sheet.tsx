@@ -12,7 +12,7 @@ import { FormGroup } from '@/components/ui/form/form-group';
 import { FormSheet } from '@/components/ui/form/form-sheet';
 import { ONE } from '@/domain/quantity';
 import type { Line } from '@/domain/shopping/line';
-import { oneOf, type Suggestion } from '@/domain/shopping/suggestion';
+import { quantityMeant, type Suggestion } from '@/domain/shopping/suggestion';
 import { pricedFor } from '@/domain/stock/prices';
 import { useServices } from '@/hooks/use-app';
 import { useForm } from '@/hooks/use-form';
@@ -68,7 +68,8 @@ export function LineSheet({ line, heading }: Props): ReactElement {
     form.set('categoryId', suggestion.categoryId);
     form.set('price', format.typedMoney(suggestion.price));
     form.set('priceQuantity', format.quantity(suggestion.priceQuantity));
-    if (quantity === format.quantity(ONE)) form.set('quantity', format.quantity(oneOf(suggestion)));
+    if (quantity === format.quantity(ONE))
+      form.set('quantity', format.quantity(quantityMeant(ONE, suggestion)));
   };
 
   const onSaved = (): void => {
@@ -89,7 +90,11 @@ export function LineSheet({ line, heading }: Props): ReactElement {
       onSaved={onSaved}
       onDelete={line && (() => remove.attempt(line.id))}
     >
-      <SuggestionStrip suggestions={suggestions} onPick={fillFrom} />
+      <SuggestionStrip
+        suggestions={suggestions}
+        onPick={fillFrom}
+        placeholder={t('shopping.noSuggestions')}
+      />
       <FormGroup>
         <TextField
           keepsFocus

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { SPACE } from '@/constants/theme';
-import type { ListText, ReadLine } from '@/domain/paste/read-list';
-import { oneOf, type Suggestion } from '@/domain/shopping/suggestion';
+import { SPACE, TYPE } from '@/constants/theme';
+import { type ListText, problemOf, type ReadLine, readList } from '@/domain/paste/read-list';
+import { quantityMeant, type Suggestion } from '@/domain/shopping/suggestion';
 import type { Goods } from '@/domain/stock/item';
 import { useReading } from '@/hooks/use-paste';
 import { useFormat } from '@/hooks/use-settings';
@@ -26,8 +26,9 @@ export function OneLineReading({ typed, onPick }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const read = (useReading(typed) ?? []).filter(({ problem }) => !problem);
-  const [first, second] = read;
-  if (!first) return null;
+  // A suggestion brings its own unit, so it starts from the line as typed and not as stock completed it.
+  const [first, second] = readList(typed) ?? [];
+  if (!first || problemOf(first, 'shopping')) return null;
   return (
     <>
       <View role="group" aria-label={t('paste.oneLine.reading')} style={styles.reading}>
@@ -48,12 +49,11 @@ export function OneLineReading({ typed, onPick }: Props): ReactElement | null {
 }
 
 function Completions({ line, onPick }: { line: ReadLine } & Pick<Props, 'onPick'>): ReactElement {
-  const hasAmount = line.name !== line.phrase;
   const pick = (known: Suggestion): void =>
     onPick({
       name: known.name,
-      unit: (hasAmount && line.unit) || known.unit,
-      quantity: hasAmount ? line.quantity : oneOf(known),
+      unit: line.unit || known.unit,
+      quantity: line.unit ? line.quantity : quantityMeant(line.quantity, known),
     });
   return <SuggestionStrip suggestions={useSuggestions(line.name)} onPick={pick} />;
 }
@@ -64,6 +64,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACE.sm,
+    minHeight: TYPE.chipActive.lineHeight + 2 * SPACE.xs,
     paddingHorizontal: SPACE.md,
     paddingVertical: SPACE.xs,
   },

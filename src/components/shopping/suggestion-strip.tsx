@@ -1,10 +1,11 @@
 import { type ReactElement, use } from 'react';
+import { View } from 'react-native';
 
 import { Surface } from '@/components/ui/card';
 import { ChipRow } from '@/components/ui/chip';
 import { Caption, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import type { Suggestion } from '@/domain/shopping/suggestion';
 import { itemKey } from '@/domain/stock/item';
 import { themedStyles } from '@/hooks/use-theme';
@@ -14,14 +15,22 @@ import { useAtHome } from './use-at-home';
 interface Props {
   suggestions: readonly Suggestion[] | undefined;
   onPick(suggestion: Suggestion): void;
+  /** Holds the strip's room while it is empty, so the field under it stays put. */
+  placeholder?: string;
 }
 
-/** One line high however many there are, so the field beside it stays put while a name is typed. */
-export function SuggestionStrip({ suggestions, onPick }: Props): ReactElement | null {
+/** Known things, each with what is at home of it. */
+export function SuggestionStrip({ suggestions, onPick, placeholder }: Props): ReactElement | null {
   const styles = useStyles();
   const surface = use(Surface);
   const atHome = useAtHome();
-  if (!suggestions?.length) return null;
+  if (!suggestions?.length) {
+    return placeholder ? (
+      <View style={styles.room}>
+        <Caption>{suggestions && placeholder}</Caption>
+      </View>
+    ) : null;
+  }
   return (
     <ChipRow scrolls>
       {suggestions.map((suggestion) => (
@@ -29,7 +38,7 @@ export function SuggestionStrip({ suggestions, onPick }: Props): ReactElement | 
           key={itemKey(suggestion)}
           label={null}
           onPress={() => onPick(suggestion)}
-          style={[styles.suggestion, styles[surface]]}
+          style={[styles.room, styles.suggestion, styles[surface]]}
         >
           <Text variant="row">
             {suggestion.name} <Caption>{suggestion.unit}</Caption>
@@ -42,7 +51,8 @@ export function SuggestionStrip({ suggestions, onPick }: Props): ReactElement | 
 }
 
 const useStyles = themedStyles((theme) => ({
-  suggestion: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderRadius: RADIUS.button },
+  room: { justifyContent: 'center', minHeight: SIZE.row },
+  suggestion: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS.button },
   page: { backgroundColor: theme.card },
   card: { backgroundColor: theme.page },
 }));

@@ -80,5 +80,5 @@ export function PriceBox({
 
 const styles = StyleSheet.create({
   box: { flexGrow: 1, flexShrink: 1, marginBottom: SPACE.xxs },
-  per: { justifyContent: 'center', maxWidth: '48%', paddingRight: SPACE.md },
+  per: { justifyContent: 'center', maxWidth: '56%', paddingRight: SPACE.md },
 });

@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
   },
-  words: { flexGrow: 100, flexShrink: 1, flexBasis: 130, justifyContent: 'center', minHeight: SIZE.touch },
+  words: { flexGrow: 100, flexShrink: 1, minWidth: 110, justifyContent: 'center', minHeight: SIZE.touch },
 });

@@ -17,14 +17,14 @@ import { itemColumns } from '../stock/items';
 const MOST_SUGGESTIONS = 6;
 const RECENT_PURCHASES = 40;
 
-const lastBought = sql<Quantity | null>`(
+const packSize = sql<Quantity | null>`coalesce((
   SELECT amount FROM stock_changes INDEXED BY stock_changes_by_item
   WHERE item_id = items.id AND reason = 'bought' ORDER BY day DESC, created_at DESC LIMIT 1
-)`;
+), items.price_quantity)`;
 
 export const listItemsNamed = ({ db }: Reader, names: readonly string[]): Promise<KnownItem[]> =>
   db
-    .select({ name: items.name, unit: items.unit, lastBought })
+    .select({ name: items.name, unit: items.unit, packSize })
     .from(items)
     .where(among(items.nameKey, names.map(foldKey)));
 
@@ -36,7 +36,7 @@ async function fromStock({ db }: Reader, typed: string): Promise<Suggestion[]> {
     .orderBy(desc(stockChanges.day))
     .limit(RECENT_PURCHASES);
   const rows = await db
-    .select({ ...itemColumns, lastBought })
+    .select({ ...itemColumns, packSize })
     .from(items)
     .where(matching(items.searchText, typed) ?? and(inArray(items.id, recent), itemIsUnlisted))
     .orderBy(sql`instr(${items.searchText}, ${foldSearch(typed)}) <> 1`, items.nameKey)
@@ -54,7 +54,7 @@ async function fromEarlierLists({ db }: Reader, typed: string): Promise<Suggesti
       categoryId,
       price,
       priceQuantity,
-      lastBought: lines.quantity,
+      packSize: lines.quantity,
       latest: max(lines.createdAt),
     })
     .from(lines)

@@ -3,7 +3,7 @@ import { foldKey } from '@/utils/text';
 
 import { ONE } from '../quantity';
 import type { ReadLine } from './read-list';
-import { type KnownItem, oneOf } from '../shopping/suggestion';
+import { type KnownItem, quantityMeant } from '../shopping/suggestion';
 
 /** The names to look up in stock for `completeFromStock`. */
 export const namesIn = (read: readonly ReadLine[]): string[] =>
@@ -22,6 +22,6 @@ export function completeFromStock(read: readonly ReadLine[], stock: readonly Kno
     const line = isName ? { ...typed, name: phrase, quantity: ONE, unit: '', problem: null } : typed;
     const [item, another] = byName.get(foldKey(line.name)) ?? [];
     if (!item || another || line.unit !== '') return line;
-    return { ...line, unit: item.unit, quantity: isName ? oneOf(item) : line.quantity };
+    return { ...line, unit: item.unit, quantity: quantityMeant(line.quantity, item) };
   });
 }

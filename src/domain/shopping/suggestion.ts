@@ -1,10 +1,11 @@
 import type { Priced } from '../price';
-import { isSmallUnit, ONE, type Quantity } from '../quantity';
+import { isSmallUnit, ONE, type Quantity, stepFor } from '../quantity';
 import type { Holding } from '../stock/holding';
 import type { Named } from '../stock/item';
 
 export interface KnownItem extends Named {
-  lastBought: Quantity | null;
+  /** The amount last bought, or else the one that its price is for. */
+  packSize: Quantity | null;
 }
 
 /** Something from stock or from an earlier list, offered while a name is typed. */
@@ -13,5 +14,10 @@ export interface Suggestion extends KnownItem, Priced {
   atHome: Holding;
 }
 
-/** What "one" of an item is. Nobody buys a gram, so there it is the amount last bought. */
-export const oneOf = ({ unit, lastBought }: KnownItem): Quantity => (isSmallUnit(unit) && lastBought) || ONE;
+const MOST_PACKS = 5 * ONE;
+
+/** What a number with no unit means for an item. Nobody buys 2 g of flour, so that is two packs. */
+export function quantityMeant(count: Quantity, { unit, packSize }: KnownItem): Quantity {
+  const isPacked = isSmallUnit(unit) && packSize !== null && packSize >= stepFor(unit);
+  return isPacked && count <= MOST_PACKS ? Math.round((count * packSize) / ONE) : count;
+}

@@ -53,11 +53,16 @@ describe('with stock', () => {
     expect(await home.list()).toEqual(['- 7 Up 1 can']);
   });
 
-  test('a bare name of something weighed in grams is the amount last bought', async () => {
+  test.each([
+    ['Flour', '- Flour 500 g'],
+    ['2 Flour', '- Flour 1000 g'],
+    ['Flour 750', '- Flour 750 g'],
+    ['Flour 2 g', '- Flour 2 g'],
+  ])('a small count of what is weighed in grams counts packs: %s', async (typed, listed) => {
     await home.buy('Flour', 500, 'g');
     await home.finish();
-    await home.write(pasteToList, text('Flour'));
-    expect(await home.list()).toEqual(['- Flour 500 g']);
+    await home.write(pasteToList, text(typed));
+    expect(await home.list()).toEqual([listed]);
   });
 });
 
