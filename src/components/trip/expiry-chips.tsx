@@ -19,7 +19,7 @@ interface Props {
 export function ExpiryChips({ line: { name, boughtOn, shelfLife }, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const label = t('shopping.trip.expiryDate');
+  const label = t('stock.fields.expiryDate');
   const choose = (): void =>
     openSheet(<DaySheet title={name} value={value} shortcuts="ahead" onPick={onChange} />);
 

@@ -2,6 +2,7 @@ import { groupBy } from '@/utils/collections';
 import { foldKey } from '@/utils/text';
 
 import { ONE } from '../quantity';
+import { PLURAL_ENDINGS } from './list-words';
 import type { ReadLine } from './read-list';
 import { type KnownItem, quantityMeant } from '../shopping/suggestion';
 
@@ -9,9 +10,21 @@ import { type KnownItem, quantityMeant } from '../shopping/suggestion';
 export const namesIn = (read: readonly ReadLine[]): string[] =>
   read.flatMap(({ name, phrase }) => (phrase === null ? [] : [name, phrase]));
 
+/** Whether a typed unit is the item's, with a plural ending or an abbreviation's dot. */
+function isFormOf(typed: string, { unit }: KnownItem): boolean {
+  const stem = foldKey(unit).replace(/\.$/, '');
+  return stem !== '' && PLURAL_ENDINGS.some((ending) => stem + ending === foldKey(typed));
+}
+
+function withUnitFrom(namesakes: readonly KnownItem[], line: ReadLine): ReadLine {
+  const [item, another] = namesakes.filter((known) => line.unit === '' || isFormOf(line.unit, known));
+  if (!item || another) return line;
+  return { ...line, unit: item.unit, quantity: line.unit ? line.quantity : quantityMeant(line.quantity, item) };
+}
+
 /**
- * A line with no unit takes that of the one stock item of its name. A line that is an item's whole
- * name, as "7 Up" is, was not an amount after all.
+ * A line with no unit takes that of the one stock item of its name, and "2 cans" go to an item kept by
+ * the can. A line that is an item's whole name, as "7 Up" is, holds no amount after all.
  */
 export function completeFromStock(read: readonly ReadLine[], stock: readonly KnownItem[]): ReadLine[] {
   const byName = groupBy(stock, ({ name }) => foldKey(name));
@@ -20,8 +33,6 @@ export function completeFromStock(read: readonly ReadLine[], stock: readonly Kno
     if (phrase === null) return typed;
     const isName = byName.has(foldKey(phrase));
     const line = isName ? { ...typed, name: phrase, quantity: ONE, unit: '', problem: null } : typed;
-    const [item, another] = byName.get(foldKey(line.name)) ?? [];
-    if (!item || another || line.unit !== '') return line;
-    return { ...line, unit: item.unit, quantity: quantityMeant(line.quantity, item) };
+    return withUnitFrom(byName.get(foldKey(line.name)) ?? [], line);
   });
 }

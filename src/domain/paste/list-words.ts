@@ -13,6 +13,9 @@ export interface ListWords {
   numbers: Record<number, string>;
 }
 
+export const PLURAL_ENDINGS = ['', 's', 'es', 'x', 'e', 'n', 'en'];
+
+// prettier-ignore
 const HAN_NUMBERS = { 1: '一', 2: '二|两|兩', 3: '三', 4: '四', 5: '五', 6: '六', 7: '七', 8: '八', 9: '九' };
 
 // prettier-ignore
