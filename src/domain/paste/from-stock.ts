@@ -19,7 +19,11 @@ function isFormOf(typed: string, { unit }: KnownItem): boolean {
 function withUnitFrom(namesakes: readonly KnownItem[], line: ReadLine): ReadLine {
   const [item, another] = namesakes.filter((known) => line.unit === '' || isFormOf(line.unit, known));
   if (!item || another) return line;
-  return { ...line, unit: item.unit, quantity: line.unit ? line.quantity : quantityMeant(line.quantity, item) };
+  return {
+    ...line,
+    unit: item.unit,
+    quantity: line.unit ? line.quantity : quantityMeant(line.quantity, item),
+  };
 }
 
 /**

@@ -1,5 +1,6 @@
 import { lengthOf, tidy } from '@/utils/text';
 
+import { readUnit } from '../field-rules';
 import type { Language } from '../language';
 import { LIMITS } from '../limits';
 import { isSmallUnit, ONE } from '../quantity';
@@ -56,7 +57,7 @@ function readOwnForm(source: string): ReadLine | null {
   if (!parts) return null;
   const { numeral, ...line } = parts;
   const quantity = attempt(() => parseQuantity(numeral, { decimal: '.', group: '' }));
-  if (quantity instanceof RuleError) return null;
+  if (quantity instanceof RuleError || attempt(() => readUnit(line.unit)) instanceof RuleError) return null;
   return { ...line, quantity, source, phrase: null, problem: null };
 }
 

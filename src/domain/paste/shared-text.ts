@@ -1,6 +1,3 @@
-import { lengthOf } from '@/utils/text';
-
-import { LIMITS } from '../limits';
 import { QUANTITY_DECIMALS } from '../quantity';
 import type { Line } from '../shopping/line';
 import type { Goods } from '../stock/item';
@@ -29,7 +26,5 @@ export function splitShared(
   line: string,
 ): { name: string; numeral: string; unit: string; ticked: boolean } | null {
   const [, box = ' ', name, numeral, unit = ''] = OWN_FORM.exec(line) ?? [];
-  return name && numeral && lengthOf(unit) <= LIMITS.unit
-    ? { name, numeral, unit, ticked: box !== ' ' }
-    : null;
+  return name && numeral ? { name, numeral, unit, ticked: box !== ' ' } : null;
 }

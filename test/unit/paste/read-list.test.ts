@@ -132,6 +132,12 @@ test.each([
   expect([read(line, 'en'), read(line, 'de')]).toEqual([[parts], [parts]]);
 });
 
+test('a dashed line whose tail could be no unit is read like any other', () => {
+  expect(read('- Milk 2 L but only if the organic one is there')).toEqual([
+    'Milk but only if the organic one is there|2|L',
+  ]);
+});
+
 test('one line may list several things', () => {
   expect(read('milk, rolls, 6 eggs')).toEqual(['milk|1', 'rolls|1', 'eggs|6']);
   expect(read('1,5 l Milch, 2 kg Äpfel', 'de')).toEqual(['Milch|1.5|l', 'Äpfel|2|kg']);
