@@ -15,6 +15,8 @@ import { daysAgo } from './days-ago';
 interface Extras {
   min?: number;
   per?: number;
+  /** How many days ago it was added. */
+  age?: number;
   packs?: [quantity: number, expiresIn: number][];
   /** The prices of earlier purchases, three weeks apart and newest first. */
   paid?: Money[];
@@ -43,13 +45,13 @@ const STOCK: SampleItem[] = [
   ['Cheddar', 350, 'g', 399, 'dairy', 'fridge', { per: 400, packs: [[350, 19]] }],
   ['Chicken thighs', 800, 'g', 649, 'meat_fish', 'fridge', { per: 800, packs: [[800, 2]] }],
   ['Chopped tomatoes', 6, 'cans', 79, 'staples', 'pantry', { min: 2, packs: [[2, 210], [4, 480]] }],
-  ['Coffee', 1, 'bag', 799, 'drinks', 'pantry', { min: 1, favourite: true, tags: ['breakfast'] }],
+  ['Coffee', 1, 'bag', 799, 'drinks', 'pantry', { age: 120, min: 1, favourite: true, tags: ['breakfast'] }],
   ['Dishwasher tablets', 34, 'pcs', 899, 'cleaning', null, { min: 10, per: 60 }],
-  ['Eggs', 8, 'pcs', 329, 'dairy', 'fridge', { min: 4, per: 12, packs: [[8, 16]], tags: ['breakfast'] }],
+  ['Eggs', 8, 'pcs', 329, 'dairy', 'fridge', { age: 120, min: 4, per: 12, packs: [[8, 16]], tags: ['breakfast'] }],
   ['Espresso machine', 1, '', 24900, null, null, { inUse: [412, 655], favourite: true }],
   ['Fish fingers', 2, 'boxes', 349, 'frozen', 'freezer', { packs: [[2, 190]], tags: ['kids'] }],
   ['Flour', 750, 'g', 129, 'staples', 'pantry', { min: 500, per: 1000, tags: ['baking'] }],
-  ['Milk', 3, 'L', 119, 'dairy', 'fridge', { min: 2, packs: [[1, -1], [2, 7]], favourite: true, tags: ['breakfast'] }],
+  ['Milk', 3, 'L', 119, 'dairy', 'fridge', { age: 120, min: 2, packs: [[1, -1], [2, 7]], favourite: true, tags: ['breakfast'] }],
   ['Olive oil', 1, 'bottle', 1149, 'staples', 'pantry', { paid: [1149, 849, 869, 799, 849] }],
   ['Pasta', 4, 'packs', 109, 'staples', 'pantry', { min: 2, tags: ['kids'] }],
   ['Peas', 900, 'g', 199, 'frozen', 'freezer', { per: 1000 }],
@@ -70,7 +72,7 @@ function historyOf(
   itemId: string,
   [, quantity, , price, , , extras = {}]: SampleItem,
 ): Change[] {
-  const { paid, thrownOut, inUse, per = 1 } = extras;
+  const { paid, thrownOut, inUse, per = 1, age = inUse?.[0] ?? 9 } = extras;
   const change = (days: number, amount: number, reason: ChangeReason, at?: Money): Change => {
     const { today, now } = daysAgo(writer, days);
     const priced = at ? { price: at, priceQuantity: per * ONE } : {};
@@ -91,7 +93,7 @@ function historyOf(
     });
   }
   const [lost, lostOn] = thrownOut ?? [0, 0];
-  const first = { ...change(inUse?.[0] ?? 9, quantity + lost, 'corrected'), id: itemId };
+  const first = { ...change(age, quantity + lost, 'corrected'), id: itemId };
   return lost > 0 ? [first, change(lostOn, -lost, 'thrown_out', price)] : [first];
 }
 

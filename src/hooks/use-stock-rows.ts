@@ -21,7 +21,7 @@ function withHeld(
   current: Record<string, ListedItem | null>,
 ): ListedItem[] {
   const rows = [...matching];
-  for (const { item, position } of held) {
+  for (const { item, position } of [...held].sort((a, b) => a.position - b.position)) {
     const latest = current[item.id];
     if (latest !== null && !matching.some(({ id }) => id === item.id))
       rows.splice(position, 0, latest ?? item);
@@ -42,10 +42,14 @@ export function useStockRows(filter: StockFilter, search: StockSearch): StockRow
 
   const rows = matching && withHeld(matching, view.held, current ?? {});
 
-  const hold = (item: ListedItem): void => {
-    if (filter === 'all' || !rows || heldIds.includes(item.id)) return;
-    const held = [...view.held, { item, position: rows.indexOf(item) }];
-    setView({ ...view, held: held.sort((a, b) => a.position - b.position) });
-  };
-  return { rows, loadMore, hold };
+  // The position is found here, as a `hold` that read the rows would change with them and redraw them all.
+  const [stepped, setStepped] = useState<ListedItem | null>(null);
+  if (stepped && rows) {
+    setStepped(null);
+    const position = rows.findIndex(({ id }) => id === stepped.id);
+    if (!heldIds.includes(stepped.id))
+      setView({ ...view, held: [...view.held, { item: stepped, position }] });
+  }
+
+  return { rows, loadMore, hold: (item) => filter !== 'all' && setStepped(item) };
 }

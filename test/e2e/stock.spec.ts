@@ -84,6 +84,7 @@ test('an item keeps several dates, and what is thrown out shows in Stats', async
   await app.choose('Favourites');
   await expect(text(app, '1 L expired')).toBeVisible();
   await app.press('Decrease Milk');
+  await expect(app.button('Milk: 2 L')).toBeVisible();
   await app.press('Undo');
   await app.press('Throw out');
   await expect(app.field('Quantity')).toHaveValue('1');

@@ -109,7 +109,7 @@ export async function takeBackPurchases(writer: Writer, ids: readonly string[]):
 }
 
 /** What the end of a trip tells about a purchase. */
-export interface Settlement extends Priced {
+interface Settlement extends Priced {
   id: string;
   expiryDate: Day | null;
   /** For an item that has none. */

@@ -6,11 +6,11 @@ import { found } from '../rule-error';
 import type { Goods } from './item';
 
 /** How much of an item was thrown out at one price. */
-export interface ThrownOut extends Goods, Priced {
+interface ThrownOut extends Goods, Priced {
   id: string;
 }
 
-export interface WastedItem extends Goods {
+interface WastedItem extends Goods {
   id: string;
   /** Null when its price is unknown. */
   cost: Money | null;

@@ -5,6 +5,8 @@ const LONG_NAME = 'Extra virgin olive oil from the small grove behind grandmothe
 
 const row = (app, name) => app.page.getByRole('button', { name: new RegExp(`^${name}(?!:)`) });
 
+const centre = (locator) => locator.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+
 tour('stock', async ({ app, look }) => {
   await app.open('/items/stock');
   await expect(app.button('Add first item')).toBeVisible();
@@ -34,13 +36,13 @@ tour('stock', async ({ app, look }) => {
   await app.open('/items/stock');
   await app.role('searchbox', 'Search stock').fill('olive');
   await row(app, 'Olive oil').click();
-  await app.role('heading', 'History').evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await centre(app.role('heading', 'History'));
   await look('item-prices');
   await app.open('/money/stats');
-  await app.role('heading', 'Thrown out').evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+  await centre(row(app, 'Spinach'));
   await look('waste');
   await app.goTo('Home');
-  await app.button(/^Expired \d/).scrollIntoViewIfNeeded();
+  await centre(app.button(/^Expired \d/));
   await look('stock-tiles');
 });
 
@@ -64,7 +66,7 @@ tour('stock with long names and large figures', async ({ app, look }) => {
   await look('stock-long');
 
   await row(app, LONG_NAME).click();
-  await app.button('Used').scrollIntoViewIfNeeded();
+  await centre(app.button('Used'));
   await look('item-long');
 });
 
