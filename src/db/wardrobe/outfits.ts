@@ -3,6 +3,7 @@ import { desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { inDressingOrder, type Outfit } from '@/domain/wardrobe/piece';
 import { groupBy } from '@/utils/collections';
 
+import { among } from '../among';
 import type { Reader, Writer } from '../database';
 import type { Page } from '../page';
 import { type Removed, removeRows } from '../removal';
@@ -21,7 +22,7 @@ async function outfitsWhere({ db }: Reader, where: SQL | undefined, page?: Page)
     .select({ outfitId: outfitPieces.outfitId, piece: pieceColumns })
     .from(outfitPieces)
     .innerJoin(pieces, eq(pieces.id, outfitPieces.pieceId))
-    .where(inArray(outfitPieces.outfitId, ids))
+    .where(among(outfitPieces.outfitId, ids))
     .orderBy(pieces.name);
   const byOutfit = groupBy(worn, ({ outfitId }) => outfitId);
   return rows.map((outfit) => ({
@@ -57,7 +58,7 @@ export async function saveOutfit({ db, now }: Writer, { id, name, ...outfit }: O
   await db.delete(outfitPieces).where(eq(outfitPieces.outfitId, id));
   await db
     .insert(outfitPieces)
-    .select(sql`SELECT ${id}, ${pieces.id} FROM ${pieces} WHERE ${inArray(pieces.id, pieceIds)}`);
+    .select(sql`SELECT ${id}, ${pieces.id} FROM ${pieces} WHERE ${among(pieces.id, pieceIds)}`);
 }
 
 export const deleteOutfit = async (writer: Writer, id: string): Promise<Removed | null> =>

@@ -6,7 +6,7 @@ import type { ReadExpense } from './rows';
 /** More than this, and the file's column is not a list of categories. */
 const MOST_NEW = 100;
 
-export interface NamedCategory {
+interface NamedCategory {
   id: string;
   name: string;
 }

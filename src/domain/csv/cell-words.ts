@@ -36,6 +36,9 @@ export function directionOf(cell: string): Direction | undefined {
 export const INCOME_NOTE =
   /thank you|payment received|autopay|refund|cashback|salary|payroll|gehalt|erstattung|salaire|rembours|nomina|devolucion|給与|返金|工资|退款|还款|급여|환불/;
 
+/** A sheet's own sum, which sometimes has a date like any other row. */
+export const SUM_NOTE = /^((sub|grand )?total|sum(me|a)?|gesamt|[合小总總][计計]|[합소총]계):?$/i;
+
 /** Under such a heading, such a cell says that no money was spent. */
 export const VOID_MARKS = [
   {

@@ -32,6 +32,8 @@ function withMonthName(text: string): WrittenDate | null {
   const [name, ...others] = words.filter((word) => /\D/.test(word));
   const month = MONTHS.findIndex((start) => start.test(name ?? '')) + 1;
   if (month === 0 || others.length > 0 || words.length < 2 || words.length > 3) return null;
+  // "March 2026" heads a section.
+  if (words.length === 2 && /\d{3}/.test(text)) return null;
   const order = words[0] === name ? 'mdy' : words[0]?.length === 4 ? 'ymd' : 'dmy';
   return { numbers: words.map((word) => (word === name ? month : Number(word))), order };
 }

@@ -12,8 +12,7 @@ import { type Movement, type Spending, spendingOf } from './spending';
 import type { Table } from './table';
 import { categoryColumnOf, directionColumnOf, noteColumnOf } from './word-columns';
 
-export const COLUMN_ROLES = ['date', 'amount', 'note', 'category', 'direction', 'currency'] as const;
-export type ColumnRole = (typeof COLUMN_ROLES)[number];
+type ColumnRole = 'date' | 'amount' | 'note' | 'category' | 'direction' | 'currency';
 
 /** How a table is read: the column for each role, and what its cells mean. The user can correct each. */
 export interface Layout extends Record<ColumnRole, number | null> {

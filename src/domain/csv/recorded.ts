@@ -1,5 +1,5 @@
-import { groupBy } from '@/utils/collections';
-import { addDays } from '@/utils/days';
+import { groupBy, range } from '@/utils/collections';
+import { addDays, type Day } from '@/utils/days';
 import { memoize } from '@/utils/memoize';
 
 import { importKeyOf, type ReadExpense, type ReadRow } from './rows';
@@ -13,6 +13,8 @@ export interface Recorded extends Omit<Expense, 'id' | 'categoryId'> {
   importKey: string | null;
 }
 
+type Waiting = Map<string | null, Recorded[]>;
+
 /**
  * Marks the rows that the ledger already has. Each recorded expense pairs off with one row at most,
  * so two equal fares on one day stay two.
@@ -21,15 +23,11 @@ export function markRecorded(rows: ReadRow[], recorded: Recorded[], decimals: nu
   const unpaired = new Set(recorded);
   const paired = new Set<ReadRow>();
 
-  const pairOff = (
-    keyOfOurs: (ours: Recorded) => string | null,
-    keyOfRead: (read: ReadExpense) => string,
-  ): void => {
-    if (unpaired.size === 0) return;
-    const waiting = groupBy([...unpaired], keyOfOurs);
+  const waitingBy = (keyOf: (ours: Recorded) => string | null): Waiting => groupBy([...unpaired], keyOf);
+  const pairOff = (waiting: Waiting, keyOf: (read: ReadExpense) => string): void => {
+    if (waiting.size === 0) return;
     for (const row of rows) {
-      const ours =
-        row.expense && !row.reason && !paired.has(row) && waiting.get(keyOfRead(row.expense))?.pop();
+      const ours = row.expense && !row.reason && !paired.has(row) && waiting.get(keyOf(row.expense))?.pop();
       if (!ours) continue;
       unpaired.delete(ours);
       paired.add(row);
@@ -37,19 +35,18 @@ export function markRecorded(rows: ReadRow[], recorded: Recorded[], decimals: nu
   };
 
   // First what a file brought before, then what is the same in every way, as in our own export.
-  const asImported = ({ importKey }: Recorded | ReadExpense): string => importKey ?? '';
-  const asItStands = (expense: Recorded | ReadExpense): string => importKeyOf(expense, decimals);
-  pairOff(asImported, asImported);
-  pairOff(asItStands, asItStands);
+  const asRead = ({ importKey }: ReadExpense): string => importKey;
+  const imported = waitingBy(({ importKey }) => importKey);
+  pairOff(imported, asRead);
+  const asTheyStand = waitingBy((ours) => importKeyOf(ours, decimals));
+  pairOff(asTheyStand, asRead);
 
-  const shifted = memoize(addDays);
-  for (let distance = 0; distance <= PAIRING_DAYS; distance++) {
-    for (const days of new Set([-distance, distance])) {
-      pairOff(
-        (ours) => (ours.source === 'import' ? null : `${ours.date} ${signedAmountOf(ours)}`),
-        (read) => `${shifted(read.date, days)} ${signedAmountOf(read)}`,
-      );
-    }
+  const typed = waitingBy((ours) =>
+    ours.source === 'import' ? null : `${ours.date} ${signedAmountOf(ours)}`,
+  );
+  for (const days of new Set(range(PAIRING_DAYS + 1).flatMap((distance) => [-distance, distance]))) {
+    const shifted = memoize((day: Day) => addDays(day, days));
+    pairOff(typed, (read) => `${shifted(read.date)} ${signedAmountOf(read)}`);
   }
   return rows.map((row) => (paired.has(row) ? { ...row, reason: 'recorded' } : row));
 }

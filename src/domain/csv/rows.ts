@@ -7,7 +7,7 @@ import { decimalsOf } from '../money';
 import { plainNumber } from '../typed-number';
 import { currenciesOf, moneyOf } from './amounts';
 import { VOID_MARKS } from './cell-words';
-import { isBlank, isNamed } from './columns';
+import { type Column, isBlank, isNamed } from './columns';
 import { daysOf } from './dates';
 import { isMovement, type Survey } from './layout';
 import { cellOf, type Line } from './lines';
@@ -47,6 +47,17 @@ export const importKeyOf = ({ date, amount, refund, note }: Spent, decimals: num
 const within = (limit: number, cell: string): string =>
   cell.length > limit ? truncate(cell, limit).trim() : cell;
 
+const noteIn = (line: Line, column: number | null): string | null =>
+  within(LIMITS.memo, cellOf(line, column)) || null;
+
+function voidTest(columns: Column[]): (line: Line) => boolean {
+  const marks = VOID_MARKS.flatMap(({ heading, cell }) =>
+    columns.filter((column) => isNamed(column, heading)).map(({ index }) => ({ index, cell })),
+  );
+  const folded = memoize(foldSearch);
+  return (line) => marks.some(({ index, cell }) => cell.test(folded(cellOf(line, index))));
+}
+
 /** One result for each row under the header. None until the layout's questions are answered. */
 export function readRows({ above, header, rows }: Table, found: Survey, currency: string): ReadRow[] {
   const { layout, columns, movements } = found;
@@ -57,9 +68,7 @@ export function readRows({ above, header, rows }: Table, found: Survey, currency
   const directionOf = directionReader(movements.filter(isMovement), layout.spending);
   const currenciesIn = memoize(currenciesOf);
   const columnCurrencies = currenciesNamedBy(columns.find(({ index }) => index === layout.amount));
-  const voidMarks = VOID_MARKS.flatMap(({ heading, cell }) =>
-    columns.filter((column) => isNamed(column, heading)).map(({ index }) => ({ index, cell })),
-  );
+  const isVoid = voidTest(columns);
 
   const read = (line: Line, row: number): ReadRow => {
     const leftOut = (reason: Reason): ReadRow => ({ line, reason });
@@ -82,17 +91,16 @@ export function readRows({ above, header, rows }: Table, found: Survey, currency
     const amount = moneyOf(movement.amount, layout.decimalMark, decimals);
     if (amount === null) return leftOut('unreadable');
 
-    const spent = { date, amount, refund: direction === 'refund' };
-    const noteIn = (column: number | null): string | null =>
-      within(LIMITS.memo, cellOf(line, column)) || null;
-    const expense = {
-      ...spent,
-      note: noteIn(layout.note),
-      category: within(LIMITS.name, cellOf(line, layout.category)),
-      importKey: importKeyOf({ ...spent, note: noteIn(found.proposedNote) }, decimals),
+    const refund = direction === 'refund';
+    const note = noteIn(line, layout.note);
+    const category = within(LIMITS.name, cellOf(line, layout.category));
+    const importKey = importKeyOf({ date, amount, refund, note: noteIn(line, found.proposedNote) }, decimals);
+    const spent = direction !== 'neither' && !isVoid(line);
+    return {
+      line,
+      expense: { date, amount, refund, note, category, importKey },
+      reason: spent ? undefined : 'notSpending',
     };
-    const isVoid = voidMarks.some(({ index, cell }) => cell.test(foldSearch(cellOf(line, index))));
-    return direction === 'neither' || isVoid ? { line, expense, reason: 'notSpending' } : { line, expense };
   };
 
   // What looks like an entry above the header belongs to some other table.

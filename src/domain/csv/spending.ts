@@ -1,7 +1,7 @@
 import { foldSearch } from '@/utils/text';
 
 import type { WrittenAmount } from './amounts';
-import { type Direction, INCOME_NOTE } from './cell-words';
+import { type Direction, INCOME_NOTE, SUM_NOTE } from './cell-words';
 
 /**
  * Which rows are spending: those of one sign, all of them, those that the direction column calls
@@ -67,14 +67,14 @@ export function directionReader(movements: Movement[], spending: Spending): (row
   // Where most words are unknown they are categories, among which only income is named.
   const unknownMeans = outgoing.length >= unknown.length ? 'neither' : 'out';
 
-  return ({ amount, word, direction }) => {
+  return ({ amount, word, direction, note }) => {
+    if (!direction && !amount.negative && SUM_NOTE.test(note)) return 'neither';
     if (spending === 'negative' || spending === 'positive') {
       if (!amount.credit && amount.negative === (spending === 'negative')) return 'out';
       return direction === 'refund' ? direction : 'in';
     }
     if (direction === 'refund') return direction;
-    if (spending === 'all') return 'out';
-    if (spending === `=${word}`) return 'out';
+    if (spending === 'all' || spending === `=${word}`) return 'out';
     if (spending !== 'direction') return direction === 'in' ? 'in' : 'neither';
     const said = direction ?? unknownMeans;
     const reversed = amount.credit || amount.negative !== outIsNegative;
