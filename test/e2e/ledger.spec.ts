@@ -28,7 +28,7 @@ test('12.50 is recorded from Home with three taps besides its digits, and the ne
   await app.open();
   await app.press('Add');
   for (const control of [app.role('tab', 'Expense'), app.role('radio', 'Gifts'), app.button('Save')]) {
-    await expect(control).toBeInViewport({ ratio: 0.75 });
+    await expect(control).toBeInViewport({ ratio: 0.9 });
   }
   await app.choose('Transport');
   await tapKeys(app, '12.50');
@@ -151,4 +151,22 @@ test('the keypad has no decimal mark for yen, and its switch asks before it drop
   await app.press('Discard');
   await app.goTo('Expense');
   await expect(app.field('Amount')).toBeEmpty();
+});
+
+test('a write that fails keeps the form with its input, and brings a swiped row back', async ({ app }) => {
+  await app.open('/money/ledger');
+  await record(app, { Amount: '8' });
+  await app.press('Groceries $8.00');
+  await app.sql(`CREATE TEMP TRIGGER broken BEFORE UPDATE ON expenses BEGIN SELECT raise(ABORT, 'no'); END`);
+  await app.press('Edit');
+  await tapKeys(app, '9');
+  await app.press('Save');
+  await expect(app.sheet.getByRole('alert')).toContainText('nothing was changed');
+  await expect(app.field('Amount')).toHaveValue('9');
+  await app.press('Close');
+  await app.press('Discard');
+
+  await swipeLeft(app, app.button('Groceries $8.00'), 150);
+  await expect(app.toast).toContainText('nothing was changed');
+  await expect(app.button('Groceries $8.00')).toBeInViewport({ ratio: 1 });
 });

@@ -16,6 +16,7 @@ import { openSheet } from '@/store/sheets.store';
 import { useBillActions } from './bill-actions';
 import { BillCard } from './bill-card';
 import { InstanceRow } from './instance-row';
+import { PaymentsChart } from './payments-chart';
 
 /** A bill over its past amounts. */
 export function BillDetail({ bill }: { bill: TrackedBill }): ReactElement {
@@ -40,7 +41,12 @@ export function BillDetail({ bill }: { bill: TrackedBill }): ReactElement {
       rows={categories && rows}
       loadMore={loadMore}
       keyOf={(instance) => instance.month}
-      header={<BillCard bill={bill} category={categoryOf(bill.categoryId)} actions={actions} />}
+      header={
+        <>
+          <BillCard bill={bill} category={categoryOf(bill.categoryId)} actions={actions} />
+          <PaymentsChart history={rows ?? []} />
+        </>
+      }
       renderBand={() => (
         <Band
           title={t('bills.history')}

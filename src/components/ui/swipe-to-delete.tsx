@@ -1,6 +1,6 @@
 import { useRecyclingState } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
-import { Animated, type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useRef } from 'react';
+import { Animated, type GestureResponderEvent, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { DURATION, SPACE, wash } from '@/constants/theme';
@@ -22,38 +22,37 @@ interface Props {
 }
 
 /**
- * A row that is deleted by a swipe to the left. It uses React Native's own responder, because a
- * gesture detector and its worklets in every row would make a long list slow to open.
+ * A row that is deleted by a swipe to the left. At rest it is one plain view: a gesture detector or
+ * an animated view in every row would make a long list slow to open.
  */
 export function SwipeToDelete({ id, onDelete, children }: Props): ReactElement {
   const styles = useStyles();
-  const still = useReducedMotion();
+  const duration = useReducedMotion() ? 0 : DURATION.thumb;
   const start = useRef({ pageX: 0, pageY: 0 });
-  const [shift] = useState(() => new Animated.Value(0));
-  const [swiping, setSwiping] = useRecyclingState(false, [id]);
-  useLayoutEffect(() => () => shift.setValue(0), [id, shift]);
+  const [shift, setShift] = useRecyclingState(0, [id]);
 
-  const pulled = ({ nativeEvent }: GestureResponderEvent): number => start.current.pageX - nativeEvent.pageX;
+  // The row keeps its height, so the list is spared a new layout.
+  const moveTo = (distance: number): void => setShift(distance, true);
 
-  const slideTo = (toValue: number): Promise<unknown> =>
-    new Promise((resolve) =>
-      Animated.timing(shift, { toValue, duration: still ? 0 : DURATION.thumb, useNativeDriver: false }).start(
-        resolve,
-      ),
-    );
+  const pulled = ({ nativeEvent }: GestureResponderEvent): number =>
+    Math.max(0, start.current.pageX - nativeEvent.pageX);
+
+  const slide = (from: number, toValue: number): Promise<unknown> =>
+    new Promise((resolve) => {
+      const distance = new Animated.Value(from);
+      distance.addListener(({ value }) => moveTo(value));
+      Animated.timing(distance, { toValue, duration, useNativeDriver: false }).start(resolve);
+    });
 
   const letGo = async (distance: number): Promise<void> => {
-    if (distance >= DELETES) {
-      await slideTo(-GONE);
-      if (await onDelete(id)) return;
-    }
-    await slideTo(0);
-    setSwiping(false);
+    const deletes = distance >= DELETES;
+    await slide(distance, deletes ? GONE : 0);
+    if (deletes && !(await onDelete(id))) await slide(GONE, 0);
   };
 
   return (
     <View
-      style={styles.frame}
+      style={[styles.row, shift > 0 && [styles.moving, { transform: [{ translateX: -shift }] }]]}
       onStartShouldSetResponderCapture={({ nativeEvent: { pageX, pageY } }) => {
         start.current = { pageX, pageY };
         return false;
@@ -61,37 +60,35 @@ export function SwipeToDelete({ id, onDelete, children }: Props): ReactElement {
       onMoveShouldSetResponderCapture={(event) =>
         pulled(event) > Math.max(BEGINS, 2 * Math.abs(event.nativeEvent.pageY - start.current.pageY))
       }
-      onResponderGrant={() => {
-        setSwiping(true);
-        // True keeps Android's scroll view from taking the touch over.
-        return true;
-      }}
-      onResponderMove={(event) => shift.setValue(Math.min(0, -pulled(event)))}
+      // True keeps Android's scroll view from taking the touch over.
+      onResponderGrant={() => true}
+      onResponderMove={(event) => moveTo(pulled(event))}
       onResponderTerminationRequest={() => false}
       onResponderRelease={(event) => void letGo(pulled(event))}
-      onResponderTerminate={() => void letGo(0)}
+      onResponderTerminate={() => void slide(shift, 0)}
     >
-      {swiping && (
-        <View style={styles.behind}>
-          <Icon name="trash" size={22} tone="negative" />
+      {children}
+      {shift > 0 && (
+        <View style={[styles.wake, shift >= DELETES && styles.armed, { width: shift }]}>
+          <Icon name={shift >= DELETES ? 'trash' : 'trash-outline'} size={22} tone="negative" />
         </View>
       )}
-      <Animated.View style={[swiping && styles.lifted, { transform: [{ translateX: shift }] }]}>
-        {children}
-      </Animated.View>
     </View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  frame: { userSelect: 'none' },
-  behind: {
-    ...StyleSheet.absoluteFill,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingRight: SPACE.xl,
-    backgroundColor: wash(theme.negative, 'chosen'),
-  },
+  row: { userSelect: 'none' },
   // Deaf to the pointer, or a swipe with a mouse would end in a click on the row.
-  lifted: { backgroundColor: theme.card, pointerEvents: 'none' },
+  moving: { pointerEvents: 'none' },
+  wake: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: '100%',
+    justifyContent: 'center',
+    paddingLeft: SPACE.xl,
+    backgroundColor: wash(theme.negative, 'badge'),
+  },
+  armed: { backgroundColor: wash(theme.negative, 'chosen') },
 }));

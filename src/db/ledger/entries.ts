@@ -23,8 +23,6 @@ export const entryColumns = {
 
 export const itsCategory = eq(categories.id, expenses.categoryId);
 
-export const newestFirst = [desc(expenses.date), desc(expenses.createdAt)];
-
 /** The live entries that meet a condition, the newest first. */
 export const entriesWhere = ({ db }: Reader, page: Page, condition: SQL | undefined): Promise<Entry[]> =>
   db
@@ -32,7 +30,7 @@ export const entriesWhere = ({ db }: Reader, page: Page, condition: SQL | undefi
     .from(expenses)
     .innerJoin(categories, itsCategory)
     .where(and(isLive, condition))
-    .orderBy(...newestFirst)
+    .orderBy(desc(expenses.date), desc(expenses.createdAt))
     .limit(page.limit)
     .offset(page.offset);
 

@@ -5,7 +5,7 @@ import { listEntries } from '@/db/ledger/entries';
 import { restoreExpense, trashExpense } from '@/db/ledger/trash';
 import { restoreRows } from '@/db/removal';
 import { typicalPayment } from '@/domain/bills/bill';
-import { averagePayment, stateOf } from '@/domain/bills/instance';
+import { averagePayment, paymentTrend, stateOf } from '@/domain/bills/instance';
 import { ALL_ENTRIES } from '@/domain/ledger/entry-filter';
 
 import { openBilledHousehold } from './billing';
@@ -137,4 +137,13 @@ test('the average needs two payments and passes over skipped months', async () =
   expect(averagePayment(await history())).toBeNull();
   await confirm([{ ...january, amount: 130001 }]);
   expect(averagePayment(await history())).toEqual({ count: 2, average: 127501 });
+});
+
+test('the chart shows the last six payments, once they differ', async () => {
+  await home.saveRent({ firstMonth: '2026-07', amount: 100 });
+  const dues = await home.waiting();
+  await confirm(dues.slice(0, 6));
+  expect(paymentTrend(await history())).toBeNull();
+  await confirm([{ ...dues[6], amount: 120 }]);
+  expect(paymentTrend(await history()).map(({ total }) => total)).toEqual([100, 100, 100, 100, 100, 120]);
 });
