@@ -32,15 +32,16 @@ test('after an absence, bills are skipped singly and confirmed all at once', asy
   await app.moveClockTo('2027-04-20T10:00');
   await app.press('Skip all');
   await app.press('Undo');
-  await app.press('Skip Internet, Apr 15');
+  await app.button('Skip Internet, Mar 15').dblclick({ delay: 60 });
   await expect(app.screen).toContainText('3 bills are waiting, $120.00 in all.');
   await app.press('Confirm all');
   await expect(app.toast).toContainText('Confirmed 3 bills');
 
-  await app.press('Reopen Internet, Apr 15');
-  await expect(app.role('group', 'Left to pay this month $40.00')).toBeVisible();
-  await app.press('Internet Due Apr 15 $40.00');
+  await app.press('Internet Apr 15 · Paid $40.00');
   await expect(app.screen).toContainText('Average of the last 3: $40.00');
+  await app.press('Reopen Internet, Mar 15');
+  await app.press('Back');
+  await expect(app.role('group', 'Left to pay this month $40.00')).toBeVisible();
 });
 
 test('a bill is paid early, offers its trashed expense back, and is paused, edited and deleted', async ({
@@ -60,6 +61,7 @@ test('a bill is paid early, offers its trashed expense back, and is paused, edit
   await app.press('Pause');
   await expect(app.button('Resume')).toBeVisible();
   await app.moveClockTo('2027-05-02T10:00');
+  await app.page.reload();
   await app.press('Resume');
   await app.press('Edit');
   await expect(app.button('First month: May 2027')).toBeVisible();

@@ -101,9 +101,13 @@ test('acceptance check 8: a deleted expense is gone from the trash 31 days later
   await expect(app.screen).toContainText('The Trash is empty');
 });
 
-test('the trash restores, and purges only after asking', async ({ app }) => {
-  await app.open('/trash');
+test('the ledger leads to its categories, and to the trash, which restores and purges', async ({ app }) => {
+  await app.open('/money/ledger');
   await app.loadSample();
+  await app.press('Categories');
+  await expect(app.page).toHaveURL(/categories\/expense/);
+  await app.press('Back');
+  await app.press('Trash');
   await app.press('Restore Parking');
   await app.press('Purge Coffee, entered twice');
   await app.press('Purge entry');

@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 import type { DueBill } from '@/domain/bills/bill';
 import { useReopenBills, useSkipBills } from '@/hooks/use-bills';
 import { useRestoreExpense } from '@/hooks/use-ledger';
+import { useOneTap } from '@/hooks/use-one-tap';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 
@@ -19,13 +20,13 @@ export interface BillActions {
 
 /** What can be done to one month's bill. A list calls this once and hands it to its rows. */
 export function useBillActions(): BillActions {
-  const skip = useSkipBills();
-  const reopen = useReopenBills();
+  const skip = useOneTap(useSkipBills().run);
+  const reopen = useOneTap(useReopenBills().run);
   const restore = useRestoreExpense();
   return {
     pay: (due) => openSheet(<PaySheet due={due} />),
-    skip: (due) => skip.run([due]),
-    reopen: (due) => reopen.run([due]),
+    skip: (due) => skip([due]),
+    reopen: (due) => reopen([due]),
     restore: restore.run,
   };
 }

@@ -12,6 +12,7 @@ import type { TrackedBill } from '@/domain/bills/bill';
 import { nextDue } from '@/domain/bills/schedule';
 import type { Category } from '@/domain/category';
 import { usePauseBill, useResumeBill } from '@/hooks/use-bills';
+import { useOneTap } from '@/hooks/use-one-tap';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { categoryName } from '@/i18n/category-name';
 
@@ -30,6 +31,7 @@ export function BillCard({ bill, category, actions }: Props): ReactElement {
   const next = nextDue(bill, useToday());
   const pause = usePauseBill(bill.name);
   const resume = useResumeBill(bill.name);
+  const pauseOrResume = useOneTap(() => (bill.active ? pause : resume).run(bill.id));
   return (
     <Card>
       <Stack padded>
@@ -43,12 +45,7 @@ export function BillCard({ bill, category, actions }: Props): ReactElement {
         <CardFooter>
           <Text variant="row">{t('bills.nextDue', { date: format.dayWithWeekday(next.dueDate) })}</Text>
           <Inline>
-            <Button
-              grow
-              variant="secondary"
-              label={t('bills.actions.pause')}
-              onPress={() => pause.run(bill.id)}
-            />
+            <Button grow variant="secondary" label={t('bills.actions.pause')} onPress={pauseOrResume} />
             <BillButton grow variant="secondary" action="skip" due={next} onPress={actions.skip} />
             <BillButton grow variant="secondary" action="payNow" due={next} onPress={actions.pay} />
           </Inline>
@@ -56,7 +53,7 @@ export function BillCard({ bill, category, actions }: Props): ReactElement {
       ) : (
         <CardFooter>
           <Text variant="row">{t('bills.whilePaused')}</Text>
-          <Button label={t('bills.actions.resume')} onPress={() => resume.run(bill.id)} />
+          <Button label={t('bills.actions.resume')} onPress={pauseOrResume} />
         </CardFooter>
       )}
     </Card>

@@ -8,7 +8,7 @@ import { useFormat } from '@/hooks/use-settings';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 /** More characters than this fit a small phone only in smaller type. */
-const LONG_AMOUNT = 8;
+const LONG_AMOUNT = 7;
 
 interface Props {
   value: string;
@@ -57,7 +57,7 @@ const useStyles = themedStyles((theme) => ({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
   amount: {
     flexGrow: 1,
-    width: '50%',
+    width: '40%',
     minHeight: SIZE.touch,
     padding: 0,
     color: theme.text,
@@ -67,5 +67,5 @@ const useStyles = themedStyles((theme) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  long: { fontSize: TYPE.tile.fontSize },
+  long: { width: '50%', fontSize: TYPE.tile.fontSize },
 }));

@@ -37,6 +37,7 @@ export function Keypad({ form, chips, suggestions, save }: KeypadProps): ReactEl
     label: t('fields.amount'),
   });
   const [note, noteInput] = useField<KeypadFields, string>({ form, name: 'note', label: t('fields.note') });
+  const [date] = useField<KeypadFields, Day | null>({ form, name: 'date', label: t('fields.date') });
   const [untouched, setUntouched] = useState(true);
   const [inNote, setInNote] = useState(false);
   // A small phone has no room for two keyboards.
@@ -66,9 +67,9 @@ export function Keypad({ form, chips, suggestions, save }: KeypadProps): ReactEl
             onBlur={() => setInNote(false)}
           />
         </Stack>
-        <DateChip form={form} />
+        <DateChip {...date} />
       </Inline>
-      <FieldError message={note.error} />
+      <FieldError message={note.error ?? date.error} />
       <AmountLine ref={amountInput} value={amount.value} onChange={setAmount} onSubmit={save.onPress}>
         {chips}
       </AmountLine>
@@ -78,14 +79,15 @@ export function Keypad({ form, chips, suggestions, save }: KeypadProps): ReactEl
   );
 }
 
-function DateChip({ form }: Pick<KeypadProps, 'form'>): ReactElement {
+interface DateChipProps {
+  label: string;
+  value: Day | null;
+  onChange(day: Day): void;
+}
+
+function DateChip({ label, value, onChange }: DateChipProps): ReactElement {
   const { t } = useTranslation();
   const dayName = useDayName();
-  const [{ label, value, onChange }] = useField<KeypadFields, Day | null>({
-    form,
-    name: 'date',
-    label: t('fields.date'),
-  });
   const shown = value ? dayName(value) : t('fields.none');
   return (
     <Chip

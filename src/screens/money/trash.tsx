@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import type { Entry } from '@/domain/ledger/expense';
 import { daysLeftInTrash, TRASH_DAYS } from '@/domain/ledger/trash';
 import { useEmptyTrash, usePurgeExpense, useRestoreExpense, useTrash } from '@/hooks/use-ledger';
+import { useOneTap } from '@/hooks/use-one-tap';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { ask } from '@/store/dialog.store';
 import type { Day } from '@/utils/days';
@@ -18,7 +19,7 @@ export function TrashScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const trash = useTrash();
-  const restore = useRestoreExpense();
+  const restore = useOneTap(useRestoreExpense().run);
   const purge = usePurgeExpense();
   const emptyTrash = useEmptyTrash();
 
@@ -47,7 +48,7 @@ export function TrashScreen(): ReactElement {
         keyOf={(entry) => entry.id}
         groupOf={(entry) => entry.deletedOn}
         renderBand={(entry) => <DaysLeftBand deletedOn={entry.deletedOn} />}
-        renderRow={(entry) => <TrashRow entry={entry} onRestore={restore.run} onPurge={purgeOne} />}
+        renderRow={(entry) => <TrashRow entry={entry} onRestore={restore} onPurge={purgeOne} />}
         empty={<EmptyState icon="trash-outline" message={t('ledger.trash.empty', { days: TRASH_DAYS })} />}
       />
     </Screen>
