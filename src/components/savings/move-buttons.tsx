@@ -12,7 +12,9 @@ import { type Direction, MoveSheet } from './move-sheet';
 export function MoveButtons({ jar, children }: { jar: Jar; children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const actionFor = (direction: Direction): { label: string; onPress(): void } => {
-    const label = t(`savings.${jar.kind === 'reward' ? 'rewardActions' : 'jarActions'}.${direction}`);
+    const label = t(
+      jar.kind === 'reward' ? `savings.rewardActions.${direction}` : `savings.jarActions.${direction}`,
+    );
     return { label, onPress: () => openSheet(<MoveSheet title={label} jar={jar} direction={direction} />) };
   };
   return (

@@ -14,7 +14,7 @@ export interface Budget extends Allowance {
 }
 
 const BUDGET_STATES = ['fine', 'warning', 'over'] as const;
-export type BudgetState = (typeof BUDGET_STATES)[number];
+type BudgetState = (typeof BUDGET_STATES)[number];
 
 export function budgetStateOf({ limit, spent }: Allowance): BudgetState {
   if (spent > limit) return 'over';

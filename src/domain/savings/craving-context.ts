@@ -9,7 +9,7 @@ const SHORTEST_ENDING = 4;
 /** Kana, Han and Hangul, in which no space need mark a word. */
 const UNSPACED = /[\u3040-\u30ff\u3400-\u9fff\uac00-\ud7af]/;
 
-export interface GoalShare {
+interface GoalShare {
   jar: Jar;
   /** The price over what the jar lacks. From 1 on, the price would complete it. */
   share: number;
