@@ -48,7 +48,7 @@ function ShortList({ tasks, onOpen }: { tasks: Task[]; onOpen(): void }): ReactE
     tick.run(task, done);
   };
   return (
-    <Divided>
+    <Divided inset="control">
       {shown.map((task) => (
         <TaskRow key={task.choreId} task={task} onTick={onTick} onPress={onOpen} />
       ))}

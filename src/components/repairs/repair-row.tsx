@@ -9,7 +9,7 @@ import { Inline } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { RowActions } from '@/components/ui/row-actions';
 import { Caption } from '@/components/ui/text';
-import type { Tone } from '@/constants/theme';
+import { SIZE, SPACE, type Tone } from '@/constants/theme';
 import type { ShownRepair, RepairStatus } from '@/domain/records/repair';
 import { useFormat } from '@/hooks/use-settings';
 
@@ -75,4 +75,6 @@ export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ since: { flexGrow: 1, alignSelf: 'center' } });
+const styles = StyleSheet.create({
+  since: { flexGrow: 1, alignSelf: 'center', marginLeft: SIZE.iconSlot + SPACE.md },
+});

@@ -71,6 +71,7 @@ function Chores(): ReactElement {
 
   return (
     <List
+      inset="text"
       rows={agenda}
       keyOf={({ group, chore }) => `${group} ${chore.id}`}
       header={!!chores?.length && <ChoresHero chores={chores} />}
