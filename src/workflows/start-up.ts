@@ -2,6 +2,7 @@ import { isDamage } from '@/db/damage';
 import { databaseOn } from '@/db/database';
 import { furnish } from '@/db/first-run';
 import { isOutdated, migrate } from '@/db/migrate';
+import { enlargePageCache } from '@/db/page-cache';
 import type { Services } from '@/services/services';
 
 import { withSafetyCopy } from './backup/safety-copies';
@@ -22,6 +23,7 @@ export async function startUp(services: Services, onSkipped?: (error: unknown) =
   await database.exclusive(async (connection) => {
     if (await isOutdated(connection)) await withSafetyCopy(services, 'migration').catch(skip);
     await migrate(connection);
+    await enlargePageCache(connection);
   });
   await database.write(furnish, services.locale().currency);
   await catchUp(app).catch(skip);

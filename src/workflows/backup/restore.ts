@@ -1,6 +1,5 @@
 import { STAGED_FILE } from '@/constants/files';
 import { hasIncomingPhotos, listNamedPhotos, readIncomingPhoto } from '@/db/backup/format';
-import { withLargeCache } from '@/db/backup/large-cache';
 import { replaceRows } from '@/db/backup/replace';
 import type { Writer } from '@/db/database';
 import type { BackupPreview, OnProgress } from '@/domain/backup/backup';
@@ -37,9 +36,7 @@ export async function importStaged(
   };
 
   try {
-    await withLargeCache(connection, () =>
-      replaceRows(connection, writer, backups.pathOf(STAGED_FILE), unpackPhotos),
-    );
+    await replaceRows(connection, writer, backups.pathOf(STAGED_FILE), unpackPhotos);
   } catch (error) {
     await Promise.allSettled(written.map((name) => photos.remove(name)));
     throw error;

@@ -1,10 +1,10 @@
 import { STAGED_FILE } from '@/constants/files';
 import { getContents } from '@/db/backup/contents';
 import { readMadeAt } from '@/db/backup/format';
-import { withLargeCache } from '@/db/backup/large-cache';
 import { refuseContent, refuseHeader, verifyHeader, verifyLength, verifyStructure } from '@/db/backup/verify';
 import { databaseOn } from '@/db/database';
 import { migrate } from '@/db/migrate';
+import { enlargePageCache } from '@/db/page-cache';
 import { type BackupPreview, brokenRule, checkFileSize, type Contents } from '@/domain/backup/backup';
 import type { SafetyCopy } from '@/domain/backup/safety-copy';
 import { isCurrency } from '@/domain/money';
@@ -33,7 +33,8 @@ const readCurrentContents = (services: Services): Promise<Contents | null> =>
 
 async function examine(services: Services, backup: Connection, source: BackupSource): Promise<BackupPreview> {
   if ('size' in source) await verifyLength(backup, source.size);
-  await withLargeCache(backup, () => verifyStructure(backup));
+  await enlargePageCache(backup);
+  await verifyStructure(backup);
   await migrate(backup);
   const incoming = await databaseOn(backup, services).read(getContents);
   if (!isCurrency(incoming.currency)) throw brokenRule('settings', 'currency_known');
