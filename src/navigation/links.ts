@@ -1,4 +1,4 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
 import type { StackRoutes } from '@/constants/routes';
 import type { Services } from '@/services/services';
@@ -37,7 +37,15 @@ const config: LinkingOptions<StackRoutes>['config'] = {
   },
 };
 
+/** A repeated key would reach a screen as an array, and a bare one as null. Each keeps its last value. */
+function withPlainParams(path: string): string {
+  const [route, query] = path.split('?');
+  const given = [...new URLSearchParams(query)].filter(([, value]) => value !== '');
+  return [route, String(new URLSearchParams(Object.fromEntries(given)))].filter(Boolean).join('?');
+}
+
 export const linkingFor = ({ shell }: Services): LinkingOptions<StackRoutes> => ({
   prefixes: [shell.linkTo('/')],
   config,
+  getStateFromPath: (path, options) => getStateFromPath(withPlainParams(path), options),
 });

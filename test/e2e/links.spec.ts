@@ -66,13 +66,17 @@ test('a link to a record that does not exist leaves a way back to Home', async (
     ...['item', 'piece', 'bill', 'jar', 'categories', ...editors].map((screen) => `/${screen}/constructor`),
     '/edit/note?kind=poem',
     '/edit/outfit?pieceId=none',
-    '/edit/date?id=1&id=2',
+    '/edit/bill?id=a&id=b',
+    '/entries?categoryId=a&categoryId=b',
+    '/entries?day&month=&year',
     '/entries?day=2027-02-30&month=13&year=x&categoryId=none',
   ];
   await app.open();
   for (const path of paths) {
     await test.step(path, async () => {
       await follow(app, path);
+      // This waits in the queue behind the screen's own reads.
+      await app.sql('SELECT 1');
       await app.press('Back');
       await expectTab(app, 'Home');
     });
