@@ -36,7 +36,7 @@ const WEEKLY = [
   BREAD,
   JUICE,
   line('Bananas', 6, '', 'produce', 29),
-  line('Mozzarella', 2, 'pack', 'dairy', 99),
+  line('Mozzarella', 2, 'packs', 'dairy', 99),
 ];
 const WEEKLY_SHELF_LIFE = 6;
 
@@ -47,7 +47,7 @@ const OPEN = [
   line('Eggs', 12, 'pcs'),
   line('Milk', 2, 'L'),
   line('Salmon', 600, 'g'),
-  line('Toilet paper', 12, 'roll'),
+  line('Toilet paper', 12, 'rolls'),
   line('Birthday candles', 1, 'box'),
 ];
 

@@ -122,8 +122,8 @@ test('the add sheet suggests from stock and stays open, and a line can be edited
   await app.press('Clear list');
   await app.press('Add');
   await app.fill({ Name: 'yog' });
-  await app.press('Yoghurt pot At home: 4 pot, expires Wednesday');
-  await expect(app.field('Unit')).toHaveValue('pot');
+  await app.press('Yoghurt pots At home: 4 pots, expires Wednesday');
+  await expect(app.field('Unit')).toHaveValue('pots');
   await expect(app.field('Price')).toHaveValue('0.65');
   await app.press('Save');
 

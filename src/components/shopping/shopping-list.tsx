@@ -29,6 +29,7 @@ export function ShoppingList(): ReactElement | null {
   const step = useStepLine();
   const edit = useEditLine();
   if (!categories || !counts) return null;
+  const isEmpty = counts.open + counts.bought === 0;
 
   const renderBand = ({ id, status, categoryId }: Line): ReactElement | null => {
     if (status === 'bought') return <Band title={t('shopping.bought')} />;
@@ -55,7 +56,7 @@ export function ShoppingList(): ReactElement | null {
           onEdit={edit.attempt}
         />
       )}
-      header={counts.open + counts.bought > 0 && <ListSummary {...counts} />}
+      header={!isEmpty && <ListSummary {...counts} />}
       footer={
         <>
           <BuyAgainCard />
@@ -63,11 +64,13 @@ export function ShoppingList(): ReactElement | null {
         </>
       }
       empty={
-        <EmptyState
-          icon="cart-outline"
-          message={t('shopping.empty')}
-          action={{ label: t('shopping.addFirst'), onPress: () => openSheet(<LineSheet />) }}
-        />
+        isEmpty && (
+          <EmptyState
+            icon="cart-outline"
+            message={t('shopping.empty')}
+            action={{ label: t('shopping.addFirst'), onPress: () => openSheet(<LineSheet />) }}
+          />
+        )
       }
     />
   );

@@ -71,7 +71,7 @@ export const pasteToStock = async (writer: Writer, pasted: ListText): Promise<St
   takeStock(writer, summedByKey(await soundLines(writer, pasted, 'stock', false)));
 
 /** Someone else's shopping, kept for Undo. */
-export interface Delivery {
+interface Delivery {
   purchaseIds: string[];
   closed: ListChange;
 }

@@ -10,10 +10,10 @@ import { type KnownItem, quantityMeant } from '../shopping/suggestion';
 export const namesIn = (read: readonly ReadLine[]): string[] =>
   read.flatMap(({ name, phrase }) => (phrase === null ? [] : [name, phrase]));
 
-/** Whether a typed unit is the item's, with a plural ending or an abbreviation's dot. */
+/** Whether a typed unit is the item's, but for a plural ending or an abbreviation's dot. */
 function isFormOf(typed: string, { unit }: KnownItem): boolean {
-  const stem = foldKey(unit).replace(/\.$/, '');
-  return stem !== '' && PLURAL_ENDINGS.some((ending) => stem + ending === foldKey(typed));
+  const [shorter, longer] = [typed, unit].map((form) => foldKey(form).replace(/\.$/, '')).sort();
+  return !!shorter && PLURAL_ENDINGS.some((ending) => shorter + ending === longer);
 }
 
 function withUnitFrom(namesakes: readonly KnownItem[], line: ReadLine): ReadLine {

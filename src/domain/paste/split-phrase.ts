@@ -6,7 +6,7 @@ import { LIST_WORDS, type ListWords } from './list-words';
 import { anyOf, figurePattern, HAN_NUMERAL, NUMBER_WORD } from './numerals';
 
 /** The parts of "2 x 500 g pasta", as they were typed. */
-export interface PhraseParts {
+interface PhraseParts {
   name: string;
   numeral: string;
   unit?: string;
@@ -74,7 +74,7 @@ const shapesFor = memoize((language: Language): RegExp[] => {
 export const narrowed = (text: string): string => text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
 
 /** Whether there is more to it than figures and punctuation. */
-export const hasWords = (text: string): boolean => /[^ -@]/.test(narrowed(text));
+const hasWords = (text: string): boolean => /[^ -@]/.test(narrowed(text));
 
 function matchShapes(phrase: string, language: Language): PhraseParts | null {
   const plain = narrowed(phrase);

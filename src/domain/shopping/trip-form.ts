@@ -8,7 +8,7 @@ import { costOf, type Priced } from '../price';
 import type { Quantity } from '../quantity';
 import type { Trip } from './trip';
 
-export type TypedTripLine = {
+type TypedTripLine = {
   id: string;
   included: boolean;
   quantity: Quantity;

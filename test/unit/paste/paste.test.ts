@@ -47,11 +47,11 @@ describe('with stock', () => {
     expect(await home.list()).toEqual(['- milk 2 L', '- rice 2', '- Milk 3', '- milk 1 bottle']);
   });
 
-  test('a plural of the unit of an item is that unit, and another unit is not', async () => {
+  test('singular and plural are one unit, unless the line is in our own form', async () => {
     await home.count('Tuna', 1, 'can');
-    await home.count('Wein', 1, 'Flasche');
-    await home.write(pasteToList, text('2 cans of Tuna', '3 Flaschen Wein', 'Tuna 1 jar', '- Tuna 4 cans'));
-    expect(await home.list()).toEqual(['- Tuna 2 can', '- Wein 3 Flasche', '- Tuna 1 jar', '- Tuna 4 cans']);
+    await home.count('Wein', 6, 'Flaschen');
+    await home.write(pasteToList, text('2 cans of Tuna', '1 Flasche Wein', 'Tuna 1 jar', '- Tuna 4 cans'));
+    expect(await home.list()).toEqual(['- Tuna 2 can', '- Wein 1 Flaschen', '- Tuna 1 jar', '- Tuna 4 cans']);
   });
 
   test('the whole name of an item is not read as an amount', async () => {
