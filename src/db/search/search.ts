@@ -32,7 +32,8 @@ const finder =
 
 const FINDERS: { [Group in SearchGroup]: Finder<Findable[Group]> } = {
   stock: finder(SEARCHED.stock, (items) => [items.nameKey, items.unitKey]),
-  shopping: finder(SEARCHED.shopping, (lines) => [isNotNull(lines.boughtOn), desc(lines.boughtOn)]),
+  // The last listed first, which spares sorting years of old lines.
+  shopping: finder(SEARCHED.shopping, () => [desc(sql`rowid`)]),
   wardrobe: finder(SEARCHED.wardrobe, (pieces) => [desc(pieces.createdAt)]),
   dates: finder(SEARCHED.dates, (dates) => [desc(dates.pinned), desc(dates.date)]),
   chores: finder(SEARCHED.chores, (chores) => [chores.searchText]),
