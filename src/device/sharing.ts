@@ -9,7 +9,6 @@ import { outboxFile } from './outbox';
 export const deviceSharing: Sharing = {
   async shareFile({ name, mimeType, text }) {
     const file = outboxFile(name);
-    file.create();
     file.write(text);
     await shareAsync(file.uri, { mimeType });
   },

@@ -7,11 +7,17 @@ import { noteChange } from '@/store/changes.store';
 import { useSettingsStore } from '@/store/settings.store';
 import type { AppContext } from '@/workflows/context';
 
-/** A cache over SQLite: it needs no network, and only `refresh` makes it stale. */
+/** A cache over SQLite: it needs no network, and only `refresh` ages or empties it. */
 export const createQueryClient = (): QueryClient =>
   new QueryClient({
     defaultOptions: {
-      queries: { networkMode: 'always', retry: false, staleTime: Infinity, throwOnError: true },
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: Infinity,
+        gcTime: Infinity,
+        throwOnError: true,
+      },
     },
   });
 

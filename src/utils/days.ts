@@ -1,6 +1,8 @@
 import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
+import { memoize } from './memoize';
+
 dayjs.extend(utc);
 
 /** A local calendar day, `YYYY-MM-DD`. Days compare and sort as text. */
@@ -12,18 +14,20 @@ export const FIRST_DAY: Day = '1900-01-01';
 export const LAST_DAY: Day = '2199-12-31';
 
 // Arithmetic runs in UTC, where every day has 24 hours.
-const toDay = (date: Dayjs): Day => date.toISOString().slice(0, 10);
+const A_DAY_MS = 86_400_000;
+
+const toDay = (date: Date | Dayjs): Day => date.toISOString().slice(0, 10);
 
 export const isDay = (text: string): boolean =>
   /^\d{4}-\d\d-\d\d$/.test(text) && text >= FIRST_DAY && text <= LAST_DAY && toDay(dayjs.utc(text)) === text;
 
-export const addDays = (day: Day, count: number): Day => toDay(dayjs.utc(day).add(count, 'day'));
+export const addDays = (day: Day, count: number): Day => toDay(new Date(Date.parse(day) + count * A_DAY_MS));
 
 /** Whole days from one day to another; negative when `to` is earlier. */
-export const daysBetween = (from: Day, to: Day): number => dayjs.utc(to).diff(dayjs.utc(from), 'day');
+export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / A_DAY_MS;
 
 /** 0 is Sunday. */
-export const weekdayOf = (day: Day): number => dayjs.utc(day).day();
+export const weekdayOf = (day: Day): number => utcDateOf(day).getUTCDay();
 
 export const dayOfMonth = (day: Day): number => Number(day.slice(8));
 
@@ -33,7 +37,7 @@ export const yearOf = (dayOrMonth: Day | Month): number => Number(dayOrMonth.sli
 
 export const firstDayOf = (month: Month): Day => `${month}-01`;
 
-export const daysInMonth = (month: Month): number => dayjs.utc(firstDayOf(month)).daysInMonth();
+export const daysInMonth = memoize((month: Month): number => dayjs.utc(firstDayOf(month)).daysInMonth());
 
 /** That day of the month, or the month's last when it is shorter. */
 export const clampedDay = (month: Month, day: number): Day =>
@@ -48,4 +52,4 @@ export const monthsBetween = (from: Month, to: Month): number =>
   (yearOf(to) - yearOf(from)) * 12 + Number(to.slice(5)) - Number(from.slice(5));
 
 /** Midnight UTC of the day, for formatters that are set to UTC. */
-export const utcDateOf = (day: Day): Date => dayjs.utc(day).toDate();
+export const utcDateOf = (day: Day): Date => new Date(day);

@@ -9,7 +9,7 @@ const missing = [
   [Map, ['groupBy']],
   [RegExp, ['escape']],
   [iterators, Object.getOwnPropertyNames(iterators)],
-  [globalThis, ['Temporal', 'crypto']],
+  [globalThis, ['Buffer', 'Temporal', 'crypto']],
   [Intl, Object.getOwnPropertyNames(Intl).filter((name) => !HERMES_INTL.includes(name))],
   [Intl.NumberFormat.prototype, ['formatToParts']],
 ];
