@@ -12,13 +12,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useUpkeep } from '@/hooks/backup/use-upkeep';
 import { createQueryClient } from '@/hooks/refresh';
+import { useReminderPlanning } from '@/hooks/reminder/use-reminder-planning';
 import { RunningApp } from '@/hooks/use-app';
 import { useCatchUp } from '@/hooks/use-catch-up';
-import { useReminderPlanning } from '@/hooks/use-reminder-planning';
 import { useStartUp } from '@/hooks/use-start-up';
 import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
-import { useUpkeep } from '@/hooks/use-upkeep';
 import { Navigation } from '@/navigation/navigation';
 import { RecoveryScreen } from '@/screens/recovery';
 import type { Services } from '@/services/services';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { useEraseAll } from '@/hooks/use-backup';
+import { useEraseAll } from '@/hooks/backup/use-backup';
 import { ask } from '@/store/dialog.store';
 
 import { JobStatus } from './job-status';

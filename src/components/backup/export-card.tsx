@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import type { JobState } from '@/hooks/use-job';
+import type { JobState } from '@/hooks/backup/use-job';
 import { useFormat, useSettings } from '@/hooks/use-settings';
 
 import { JobStatus } from './job-status';

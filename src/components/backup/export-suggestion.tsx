@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { isExportDue } from '@/domain/backup/backup';
-import { useHasRecords } from '@/hooks/use-backup';
+import { useHasRecords } from '@/hooks/backup/use-backup';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat, useSettings, useToday, useUpdateSettings } from '@/hooks/use-settings';
 

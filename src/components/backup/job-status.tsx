@@ -6,7 +6,7 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Caption, Text } from '@/components/ui/text';
-import type { JobState } from '@/hooks/use-job';
+import type { JobState } from '@/hooks/backup/use-job';
 import { useTheme } from '@/hooks/use-theme';
 import { describeError } from '@/i18n/describe-error';
 

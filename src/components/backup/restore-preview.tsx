@@ -7,7 +7,7 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { Toolbar } from '@/components/ui/screen';
 import { SPACE } from '@/constants/theme';
 import { type BackupPreview, COUNTED_SECTIONS } from '@/domain/backup/backup';
-import type { RestoreFlow } from '@/hooks/use-restore';
+import type { RestoreFlow } from '@/hooks/backup/use-restore';
 
 import { Comparison } from './comparison';
 import { JobStatus } from './job-status';

@@ -10,7 +10,7 @@ import { Caption, Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import { MAX_BACKUP_GIGABYTES } from '@/domain/backup/backup';
 import type { SafetyCopy } from '@/domain/backup/safety-copy';
-import type { RestoreFlow } from '@/hooks/use-restore';
+import type { RestoreFlow } from '@/hooks/backup/use-restore';
 
 import { JobStatus } from './job-status';
 import { TaskCard } from './task-card';

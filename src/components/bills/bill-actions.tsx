@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, type ButtonProps } from '@/components/ui/button';
 import type { DueBill } from '@/domain/bills/bill';
-import { useReopenBills, useSkipBills } from '@/hooks/use-bills';
-import { useRestoreExpense } from '@/hooks/use-ledger';
+import { useReopenBills, useSkipBills } from '@/hooks/bills/use-bills';
+import { useRestoreExpense } from '@/hooks/ledger/use-ledger';
 import { useOneTap } from '@/hooks/use-one-tap';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';

@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import type { TrackedBill } from '@/domain/bills/bill';
 import { nextDue } from '@/domain/bills/schedule';
 import type { Category } from '@/domain/category';
-import { usePauseBill, useResumeBill } from '@/hooks/use-bills';
+import { usePauseBill, useResumeBill } from '@/hooks/bills/use-bills';
 import { useOneTap } from '@/hooks/use-one-tap';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { categoryName } from '@/i18n/category-name';

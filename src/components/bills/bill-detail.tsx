@@ -8,7 +8,7 @@ import { List } from '@/components/ui/list';
 import type { BillInstance, TrackedBill } from '@/domain/bills/bill';
 import { averagePayment } from '@/domain/bills/instance';
 import type { Category } from '@/domain/category';
-import { useBillHistory } from '@/hooks/use-bills';
+import { useBillHistory } from '@/hooks/bills/use-bills';
 import { useCategories } from '@/hooks/use-categories';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';

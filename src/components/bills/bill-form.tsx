@@ -11,7 +11,7 @@ import { ChoiceRow } from '@/components/ui/form/rows';
 import { type BuiltInCategoryId, UNCATEGORIZED } from '@/constants/categories';
 import { type Bill, BILL_INTERVALS, BILL_KINDS, type BillKind } from '@/domain/bills/bill';
 import type { Category } from '@/domain/category';
-import { useSaveBill } from '@/hooks/use-bills';
+import { useSaveBill } from '@/hooks/bills/use-bills';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { dayOfMonth, monthOf } from '@/utils/days';

@@ -9,7 +9,7 @@ import { StatColumns } from '@/components/ui/stat-columns';
 import { Text } from '@/components/ui/text';
 import { typicalPayment } from '@/domain/bills/bill';
 import type { BillsOverview } from '@/domain/bills/overview';
-import { useConfirmBills, useSkipBills } from '@/hooks/use-bills';
+import { useConfirmBills, useSkipBills } from '@/hooks/bills/use-bills';
 import { useFormat } from '@/hooks/use-settings';
 import { sumOf } from '@/utils/collections';
 

@@ -6,7 +6,7 @@ import { KeypadSheet } from '@/components/keypad/keypad-sheet';
 import { Caption } from '@/components/ui/text';
 import { type DueBill, typicalPayment } from '@/domain/bills/bill';
 import { keypadRules } from '@/domain/ledger/keypad';
-import { useConfirmBills } from '@/hooks/use-bills';
+import { useConfirmBills } from '@/hooks/bills/use-bills';
 import { useForm } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
 

@@ -10,7 +10,7 @@ import { FormSheet } from '@/components/ui/form/form-sheet';
 import type { Option } from '@/components/ui/option';
 import { UNCATEGORIZED } from '@/constants/categories';
 import type { Budget } from '@/domain/budgets/budget';
-import { useBudgets, useDeleteBudget, useSaveBudget } from '@/hooks/use-budgets';
+import { useBudgets, useDeleteBudget, useSaveBudget } from '@/hooks/budgets/use-budgets';
 import { useForm } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
 import { categoryName } from '@/i18n/category-name';

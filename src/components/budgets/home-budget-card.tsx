@@ -6,7 +6,7 @@ import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import type { Budget } from '@/domain/budgets/budget';
 import { outlookOf } from '@/domain/budgets/outlook';
-import type { BillsToCome } from '@/hooks/use-budgets';
+import type { BillsToCome } from '@/hooks/budgets/use-budgets';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';

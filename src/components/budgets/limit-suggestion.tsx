@@ -6,7 +6,7 @@ import { Stack } from '@/components/ui/layout';
 import { StatColumns } from '@/components/ui/stat-columns';
 import { suggestedLimit } from '@/domain/budgets/suggested-limit';
 import type { Money } from '@/domain/money';
-import { useRecentTotals } from '@/hooks/use-budgets';
+import { useRecentTotals } from '@/hooks/budgets/use-budgets';
 import { useFormat } from '@/hooks/use-settings';
 
 interface Props {

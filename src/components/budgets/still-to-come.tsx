@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FigureLine } from '@/components/ui/figure-line';
-import type { BillsToCome } from '@/hooks/use-budgets';
+import type { BillsToCome } from '@/hooks/budgets/use-budgets';
 import { useFormat } from '@/hooks/use-settings';
 import { sumOf } from '@/utils/collections';
 

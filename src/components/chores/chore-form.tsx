@@ -7,7 +7,7 @@ import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { CHORE_CYCLES, type TrackedChore } from '@/domain/records/chore';
 import { choreSchema, typedChoreOf } from '@/domain/records/chore-fields';
-import { useDeleteChore, useSaveChore } from '@/hooks/use-chores';
+import { useDeleteChore, useSaveChore } from '@/hooks/records/use-chores';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useToday } from '@/hooks/use-settings';
 

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import type { TrackedChore } from '@/domain/records/chore';
 import { lacksWeekday, nextDueOnceSaved } from '@/domain/records/chore-edit';
 import { choreSchema, type TypedChore } from '@/domain/records/chore-fields';
-import { useDoChoreToday } from '@/hooks/use-chores';
+import { useDoChoreToday } from '@/hooks/records/use-chores';
 import { useDayName } from '@/hooks/use-day-name';
 import { type Form, useFieldRules } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';

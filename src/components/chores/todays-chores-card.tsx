@@ -7,7 +7,7 @@ import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { type Task, tasksForHome } from '@/domain/records/chore-agenda';
-import { useMissedChoreCount, useTickTask, useTodaysTasks } from '@/hooks/use-chores';
+import { useMissedChoreCount, useTickTask, useTodaysTasks } from '@/hooks/records/use-chores';
 import { useOpenSegment } from '@/hooks/use-navigator';
 
 import { NoChores } from './no-chores';

@@ -7,7 +7,7 @@ import { Caption } from '@/components/ui/text';
 import type { Money } from '@/domain/money';
 import { goalShareOf } from '@/domain/savings/craving-context';
 import { type Jar, lackOf } from '@/domain/savings/jar';
-import { useOwnedAlike } from '@/hooks/use-cravings';
+import { useOwnedAlike } from '@/hooks/savings/use-cravings';
 import { useFormat } from '@/hooks/use-settings';
 
 const MOST_NAMED = 3;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Craving } from '@/domain/savings/craving';
-import { useDeleteCraving, useSaveCraving } from '@/hooks/use-cravings';
+import { useDeleteCraving, useSaveCraving } from '@/hooks/savings/use-cravings';
 
 import { CravingForm } from './craving-form';
 

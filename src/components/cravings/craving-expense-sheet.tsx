@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExpenseSheet } from '@/components/ledger/expense-sheet';
 import type { Craving } from '@/domain/savings/craving';
-import { useRecordCravingExpense } from '@/hooks/use-cravings';
+import { useRecordCravingExpense } from '@/hooks/savings/use-cravings';
 import type { Day } from '@/utils/days';
 
 /** Offers a bought craving to the ledger, dated today unless a day is given. */

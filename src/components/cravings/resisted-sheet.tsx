@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Caption, Text } from '@/components/ui/text';
-import { useSaveResisted } from '@/hooks/use-cravings';
+import { useSaveResisted } from '@/hooks/savings/use-cravings';
 
 import { CravingForm } from './craving-form';
 

@@ -1,5 +1,5 @@
 import type { Craving, CravingStatus } from '@/domain/savings/craving';
-import { useDecideCraving } from '@/hooks/use-cravings';
+import { useDecideCraving } from '@/hooks/savings/use-cravings';
 import { useOneTap } from '@/hooks/use-one-tap';
 import { showFailure } from '@/hooks/use-write';
 import { openSheet } from '@/store/sheets.store';

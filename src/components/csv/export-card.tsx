@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/layout';
-import { useCsvExport } from '@/hooks/use-csv';
+import { useCsvExport } from '@/hooks/csv/use-csv';
 
 import { TaskCard } from './task-card';
 

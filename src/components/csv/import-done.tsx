@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/layout';
-import { useImportSum, useUndoImport } from '@/hooks/use-csv';
+import { useImportSum, useUndoImport } from '@/hooks/csv/use-csv';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
 

@@ -7,7 +7,7 @@ import { Notice } from '@/components/ui/notice';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Caption } from '@/components/ui/text';
 import { expensesOf, type Preview } from '@/domain/csv/preview';
-import { type CsvDraft, useImportExpenses } from '@/hooks/use-csv';
+import { type CsvDraft, useImportExpenses } from '@/hooks/csv/use-csv';
 import { useFormat } from '@/hooks/use-settings';
 import { showFailure } from '@/hooks/use-write';
 import { describeError } from '@/i18n/describe-error';

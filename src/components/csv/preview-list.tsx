@@ -9,8 +9,8 @@ import { List } from '@/components/ui/list';
 import { sorterOf } from '@/domain/csv/categories';
 import { categoriesOf, type Preview } from '@/domain/csv/preview';
 import { type ReadRow, REASONS } from '@/domain/csv/rows';
+import type { CsvDraft } from '@/hooks/csv/use-csv';
 import { useCategories } from '@/hooks/use-categories';
-import type { CsvDraft } from '@/hooks/use-csv';
 import { useFormat } from '@/hooks/use-settings';
 import { groupBy, toggled } from '@/utils/collections';
 

@@ -7,7 +7,7 @@ import { Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
 import { expensesOf, type Preview, spanOf } from '@/domain/csv/preview';
 import { signedAmountOf } from '@/domain/ledger/expense';
-import type { CsvDraft } from '@/hooks/use-csv';
+import type { CsvDraft } from '@/hooks/csv/use-csv';
 import { useFormat } from '@/hooks/use-settings';
 import { sumOf } from '@/utils/collections';
 

@@ -8,7 +8,7 @@ import { ChoiceField, DayField, SwitchField, TextField } from '@/components/ui/f
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { countOf, type DateEvent, firstWarningOf, WARN_DAYS } from '@/domain/records/date-event';
-import { useDeleteDateEvent, useSaveDateEvent } from '@/hooks/use-dates';
+import { useDeleteDateEvent, useSaveDateEvent } from '@/hooks/records/use-dates';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useFormat, useSettings, useToday } from '@/hooks/use-settings';
 import type { Day } from '@/utils/days';

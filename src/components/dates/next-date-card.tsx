@@ -5,7 +5,7 @@ import { Card, CardHeader } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { soonestOf } from '@/domain/records/date-event';
-import { useDates } from '@/hooks/use-dates';
+import { useDates } from '@/hooks/records/use-dates';
 import { useOpenSegment } from '@/hooks/use-navigator';
 
 import { DateRow } from './date-row';

@@ -10,7 +10,7 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/overlay/sheet';
 import { Text } from '@/components/ui/text';
 import { type Entry, type Expense, signedAmountOf } from '@/domain/ledger/expense';
-import { useTrashExpense } from '@/hooks/use-ledger';
+import { useTrashExpense } from '@/hooks/ledger/use-ledger';
 import { useFormat } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
 import { categoryName } from '@/i18n/category-name';

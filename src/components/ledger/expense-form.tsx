@@ -11,8 +11,8 @@ import type { Category } from '@/domain/category';
 import type { Expense } from '@/domain/ledger/expense';
 import { type KeypadFields, keypadRules } from '@/domain/ledger/keypad';
 import { type NoteSuggestion, typedInFull } from '@/domain/ledger/likely-category';
+import { useNoteSuggestions } from '@/hooks/ledger/use-ledger';
 import { useForm } from '@/hooks/use-form';
-import { useNoteSuggestions } from '@/hooks/use-ledger';
 
 import { CategoryGrid } from './category-grid';
 import { NoteSuggestions } from './note-suggestions';

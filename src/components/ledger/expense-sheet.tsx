@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { UNCATEGORIZED } from '@/constants/categories';
 import type { Expense } from '@/domain/ledger/expense';
 import type { Money } from '@/domain/money';
+import { useAddExpense, useLastUsedCategory, useSaveExpense } from '@/hooks/ledger/use-ledger';
 import { useCategories } from '@/hooks/use-categories';
 import { useRecordId } from '@/hooks/use-form';
-import { useAddExpense, useLastUsedCategory, useSaveExpense } from '@/hooks/use-ledger';
 import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { ExpenseForm } from './expense-form';

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { firstWordsOf } from '@/domain/records/note';
+import { useHomeNotes, useOpenNote } from '@/hooks/records/use-notes';
 import { useOpenSegment } from '@/hooks/use-navigator';
-import { useHomeNotes, useOpenNote } from '@/hooks/use-notes';
 
 import { NoNotes } from './no-notes';
 import { NoteIcon } from './note-icon';

@@ -8,11 +8,11 @@ import { DayField, SwitchField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { type Note, NOTE_KINDS, type NoteKind } from '@/domain/records/note';
-import { useDeleteNote } from '@/hooks/use-notes';
+import { useNoteForm } from '@/hooks/records/use-note-form';
+import { useDeleteNote } from '@/hooks/records/use-notes';
 
 import { NOTE_SYMBOLS } from './note-icon';
 import { NotePaper } from './note-paper';
-import { useNoteForm } from './use-note-form';
 
 interface Props {
   note?: Note;

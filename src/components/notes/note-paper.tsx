@@ -8,9 +8,8 @@ import { Input, type InputProps } from '@/components/ui/input';
 import { Caption } from '@/components/ui/text';
 import { SPACE, TYPE } from '@/constants/theme';
 import type { NoteKind } from '@/domain/records/note';
+import type { TypedNote } from '@/hooks/records/use-note-form';
 import type { Form } from '@/hooks/use-form';
-
-import type { TypedNote } from './use-note-form';
 
 interface Props {
   form: Form<TypedNote>;

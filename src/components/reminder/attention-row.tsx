@@ -7,8 +7,8 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import type { IconName } from '@/components/ui/icon';
 import { Caption } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
+import { useTodaysSummary } from '@/hooks/reminder/use-reminder';
 import { useOpenSegment } from '@/hooks/use-navigator';
-import { useTodaysSummary } from '@/hooks/use-reminder';
 
 /** Stock and chores have cards of their own on Home. */
 const SUBJECTS = ['bills', 'budgets', 'cravings', 'repairs', 'dates'] as const;

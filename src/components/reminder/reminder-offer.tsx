@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { useHasAnythingAhead, useTurnReminderOn } from '@/hooks/reminder/use-reminder';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useHasAnythingAhead, useTurnReminderOn } from '@/hooks/use-reminder';
 import { useFormat, useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { showFailure } from '@/hooks/use-write';
 import type { ReminderPermission } from '@/services/reminders';

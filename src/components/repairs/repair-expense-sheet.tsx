@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ExpenseSheet } from '@/components/ledger/expense-sheet';
 import type { BuiltInCategoryId } from '@/constants/categories';
 import { offersExpense, type Repair, type RepairChange } from '@/domain/records/repair';
-import { useRecordRepairExpense } from '@/hooks/use-repairs';
+import { useRecordRepairExpense } from '@/hooks/records/use-repairs';
 import { openSheet } from '@/store/sheets.store';
 
 const LIKELY_CATEGORY: BuiltInCategoryId = 'household';

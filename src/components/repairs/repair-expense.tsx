@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { lacksExpense, type ShownRepair } from '@/domain/records/repair';
-import { useRestoreExpense } from '@/hooks/use-ledger';
+import { useRestoreExpense } from '@/hooks/ledger/use-ledger';
 import { openSheet } from '@/store/sheets.store';
 
 import { RepairExpenseSheet } from './repair-expense-sheet';

@@ -7,8 +7,8 @@ import { ChoiceField, DayField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { type ShownRepair, REPAIR_STATUSES } from '@/domain/records/repair';
+import { useDeleteRepair, useSaveRepair } from '@/hooks/records/use-repairs';
 import { useForm, useRecordId } from '@/hooks/use-form';
-import { useDeleteRepair, useSaveRepair } from '@/hooks/use-repairs';
 import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { RepairExpense } from './repair-expense';

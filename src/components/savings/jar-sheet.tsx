@@ -6,9 +6,9 @@ import { TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormSheet } from '@/components/ui/form/form-sheet';
 import type { Jar } from '@/domain/savings/jar';
+import { useDeleteJar, useSaveJar } from '@/hooks/savings/use-savings';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useOpenSegment } from '@/hooks/use-navigator';
-import { useDeleteJar, useSaveJar } from '@/hooks/use-savings';
 import { useFormat } from '@/hooks/use-settings';
 
 /** Adds or edits a goal jar. */

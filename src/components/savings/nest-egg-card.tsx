@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { Stack } from '@/components/ui/layout';
 import { NEST_EGG_ID } from '@/domain/savings/jar';
-import { useJars, useResisted, useResistedTrend } from '@/hooks/use-savings';
+import { useJars, useResisted, useResistedTrend } from '@/hooks/savings/use-savings';
 import { useToday } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 import { monthOf } from '@/utils/days';

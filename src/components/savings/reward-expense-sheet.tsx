@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ExpenseSheet } from '@/components/ledger/expense-sheet';
 import type { MoveDetails } from '@/domain/savings/jar';
-import { useRecordRewardExpense } from '@/hooks/use-savings';
+import { useRecordRewardExpense } from '@/hooks/savings/use-savings';
 
 /** Offers a treat that the reward fund paid for to the ledger. */
 export function RewardExpenseSheet({

@@ -8,8 +8,8 @@ import { SelectField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { keypadRules } from '@/domain/ledger/keypad';
 import { type Jar, lackOf, NEST_EGG_ID } from '@/domain/savings/jar';
+import { useSaveMove } from '@/hooks/savings/use-savings';
 import { useForm, useRecordId } from '@/hooks/use-form';
-import { useSaveMove } from '@/hooks/use-savings';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { jarName } from '@/i18n/jar-name';
 

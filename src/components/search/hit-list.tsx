@@ -7,7 +7,7 @@ import { Divided } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import type { Hit, SearchGroup, SearchResults } from '@/domain/search';
-import { useHits } from '@/hooks/use-search';
+import { useHits } from '@/hooks/search/use-search';
 import { useFormat } from '@/hooks/use-settings';
 
 import { HitRow } from './hit-row';

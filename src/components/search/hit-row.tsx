@@ -11,8 +11,8 @@ import { Row } from '@/components/ui/row';
 import { PiecePicture } from '@/components/wardrobe/piece-picture';
 import { SIZE } from '@/constants/theme';
 import { excerptOf, type Findable, type Hit } from '@/domain/search';
+import { useOpenNote } from '@/hooks/records/use-notes';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useOpenNote } from '@/hooks/use-notes';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
+import { useReminderPermission, useTurnReminderOn } from '@/hooks/reminder/use-reminder';
 import { useServices } from '@/hooks/use-app';
-import { useReminderPermission, useTurnReminderOn } from '@/hooks/use-reminder';
 import { useSettings } from '@/hooks/use-settings';
 import { showFailure } from '@/hooks/use-write';
 

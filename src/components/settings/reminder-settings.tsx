@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { PickerRow, SelectRow, SwitchRow } from '@/components/ui/form/rows';
 import { MAX_LOOK_AHEAD, REMINDER_SUBJECTS } from '@/domain/settings';
-import { useTurnReminderOn } from '@/hooks/use-reminder';
+import { useTurnReminderOn } from '@/hooks/reminder/use-reminder';
 import { useFormat, useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 

@@ -5,7 +5,7 @@ import { FormGroup } from '@/components/ui/form/form-group';
 import { SwitchRow } from '@/components/ui/form/rows';
 import { Sheet } from '@/components/ui/overlay/sheet';
 import { REMINDER_SUBJECTS } from '@/domain/settings';
-import { useIncludeSubject } from '@/hooks/use-reminder';
+import { useIncludeSubject } from '@/hooks/reminder/use-reminder';
 import { useSettings } from '@/hooks/use-settings';
 
 export function SubjectsSheet(): ReactElement {

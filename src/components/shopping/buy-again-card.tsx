@@ -5,9 +5,9 @@ import { IconButton } from '@/components/ui/button';
 import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
+import { useAddMissingLines } from '@/hooks/shopping/use-shopping';
+import { useDismissOffer, useOffers } from '@/hooks/shopping/use-shopping-hints';
 import { useFormat } from '@/hooks/use-settings';
-import { useAddMissingLines } from '@/hooks/use-shopping';
-import { useDismissOffer, useOffers } from '@/hooks/use-shopping-hints';
 
 /** What is due by the household's own rhythm. A tap lists it at the usual amount. */
 export function BuyAgainCard(): ReactElement | null {

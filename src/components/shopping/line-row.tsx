@@ -5,7 +5,7 @@ import { Checkbox } from '@/components/ui/checkbox';
 import { Row } from '@/components/ui/row';
 import { type Quantity, stepFor } from '@/domain/quantity';
 import type { Line } from '@/domain/shopping/line';
-import { usePriceWords } from '@/hooks/use-price-words';
+import { usePriceWords } from '@/hooks/stock/use-price-words';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 

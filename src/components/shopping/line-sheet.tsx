@@ -14,11 +14,11 @@ import { ONE } from '@/domain/quantity';
 import type { Line } from '@/domain/shopping/line';
 import { quantityMeant, type Suggestion } from '@/domain/shopping/suggestion';
 import { pricedFor } from '@/domain/stock/prices';
+import { useAddLines, useEditLine, useRemoveLine, useSuggestions } from '@/hooks/shopping/use-shopping';
 import { useServices } from '@/hooks/use-app';
 import { useForm } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import { useAddLines, useEditLine, useRemoveLine, useSuggestions } from '@/hooks/use-shopping';
 
 import { SuggestionStrip } from './suggestion-strip';
 

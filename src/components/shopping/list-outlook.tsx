@@ -7,8 +7,8 @@ import { SPACE, TYPE } from '@/constants/theme';
 import type { Budget } from '@/domain/budgets/budget';
 import type { Money } from '@/domain/money';
 import { fitOf } from '@/domain/shopping/estimate';
+import { useOutlook } from '@/hooks/shopping/use-shopping-hints';
 import { useFormat } from '@/hooks/use-settings';
-import { useOutlook } from '@/hooks/use-shopping-hints';
 import { categoryName } from '@/i18n/category-name';
 
 const TONES = { fits: 'secondary', short: 'warning', over: 'negative' } as const;

@@ -7,9 +7,9 @@ import { InputBox } from '@/components/ui/input-box';
 import { Caption } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import type { Goods } from '@/domain/stock/item';
+import { useAddTypedLine, useListText } from '@/hooks/paste/use-paste';
+import { useAddLines } from '@/hooks/shopping/use-shopping';
 import { useServices } from '@/hooks/use-app';
-import { useAddTypedLine, useListText } from '@/hooks/use-paste';
-import { useAddLines } from '@/hooks/use-shopping';
 import { describeError } from '@/i18n/describe-error';
 
 import { OneLineReading } from './one-line-reading';

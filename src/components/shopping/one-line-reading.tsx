@@ -8,9 +8,9 @@ import { SPACE, TYPE } from '@/constants/theme';
 import { type ListText, problemOf, type ReadLine, readList } from '@/domain/paste/read-list';
 import { quantityMeant, type Suggestion } from '@/domain/shopping/suggestion';
 import type { Goods } from '@/domain/stock/item';
-import { useReading } from '@/hooks/use-paste';
+import { useReading } from '@/hooks/paste/use-paste';
+import { useSuggestions } from '@/hooks/shopping/use-shopping';
 import { useFormat } from '@/hooks/use-settings';
-import { useSuggestions } from '@/hooks/use-shopping';
 
 import { SuggestionStrip } from './suggestion-strip';
 

@@ -5,8 +5,8 @@ import { FormGroup } from '@/components/ui/form/form-group';
 import { SwitchRow } from '@/components/ui/form/rows';
 import { ShareSheet } from '@/components/ui/overlay/share-sheet';
 import { sharedList } from '@/domain/paste/shared-text';
+import { useAllLines } from '@/hooks/shopping/use-shopping';
 import { useFormat } from '@/hooks/use-settings';
-import { useAllLines } from '@/hooks/use-shopping';
 
 export function ShareListSheet(): ReactElement | null {
   const { t } = useTranslation();

@@ -7,10 +7,16 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Inline } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import type { Line } from '@/domain/shopping/line';
+import {
+  useClearList,
+  useEditLine,
+  useListCounts,
+  usePagedLines,
+  useStepLine,
+} from '@/hooks/shopping/use-shopping';
+import { useTicking } from '@/hooks/shopping/use-ticking';
 import { useCategories } from '@/hooks/use-categories';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useClearList, useEditLine, useListCounts, usePagedLines, useStepLine } from '@/hooks/use-shopping';
-import { useTicking } from '@/hooks/use-ticking';
 import { categoryName } from '@/i18n/category-name';
 import { openSheet } from '@/store/sheets.store';
 

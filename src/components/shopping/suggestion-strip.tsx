@@ -8,9 +8,8 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import type { Suggestion } from '@/domain/shopping/suggestion';
 import { itemKey } from '@/domain/stock/item';
+import { useAtHome } from '@/hooks/shopping/use-at-home';
 import { themedStyles } from '@/hooks/use-theme';
-
-import { useAtHome } from './use-at-home';
 
 interface Props {
   suggestions: readonly Suggestion[] | undefined;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/button';
 import { ShareSheet } from '@/components/ui/overlay/share-sheet';
+import { useStats } from '@/hooks/stats/use-stats';
 import { useFormat } from '@/hooks/use-settings';
-import { useStats } from '@/hooks/use-stats';
 import { reportText } from '@/i18n/stats-text';
 import { openSheet } from '@/store/sheets.store';
 import { yearOf } from '@/utils/days';

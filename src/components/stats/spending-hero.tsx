@@ -9,10 +9,10 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { HeroFigure } from '@/components/ui/figure';
 import { StatColumns } from '@/components/ui/stat-columns';
 import { Touchable } from '@/components/ui/touchable';
-import { useBillsToComeLater, useBudgets } from '@/hooks/use-budgets';
+import { useBillsToComeLater, useBudgets } from '@/hooks/budgets/use-budgets';
+import { useHomeSpending } from '@/hooks/stats/use-stats';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
-import { useHomeSpending } from '@/hooks/use-stats';
 import { openSheet } from '@/store/sheets.store';
 import { showStatsOf } from '@/store/stats-period.store';
 

@@ -7,9 +7,9 @@ import { FormGroup } from '@/components/ui/form/form-group';
 import { FormSheet } from '@/components/ui/form/form-sheet';
 import { CHANGE_REASONS, reasonsFor, type StockChange } from '@/domain/stock/item';
 import { pricedFor } from '@/domain/stock/prices';
+import { useAmendChange } from '@/hooks/stock/use-stock';
 import { useForm } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
-import { useAmendChange } from '@/hooks/use-stock';
 
 import { PriceField } from './price-field';
 

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@/components/ui/empty-state';
+import type { StockView } from '@/hooks/stock/use-stock-view';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useSettings } from '@/hooks/use-settings';
-import type { StockView } from '@/hooks/use-stock-view';
 
 /** Says why the Stock list is empty, and what to do next. */
 export function EmptyStock({ view: { filter, narrowed, clearSearch } }: { view: StockView }): ReactElement {

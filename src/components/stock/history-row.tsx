@@ -5,8 +5,8 @@ import { IconDisc, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import type { Tone } from '@/constants/theme';
 import type { ChangeReason, Item, StockChange } from '@/domain/stock/item';
+import { usePriceWords } from '@/hooks/stock/use-price-words';
 import { useDayName } from '@/hooks/use-day-name';
-import { usePriceWords } from '@/hooks/use-price-words';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 

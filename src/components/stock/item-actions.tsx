@@ -6,8 +6,8 @@ import { IconButton } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
 import type { Item } from '@/domain/stock/item';
+import { useDeleteItem, useSetFavourite } from '@/hooks/stock/use-stock';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useDeleteItem, useSetFavourite } from '@/hooks/use-stock';
 import { showFailure } from '@/hooks/use-write';
 
 /** Favourite, edit and delete, for the header of an item's screen. */

@@ -11,7 +11,7 @@ import { FormScreen } from '@/components/ui/form/form-screen';
 import { MoreFields } from '@/components/ui/form/more-fields';
 import { Text } from '@/components/ui/text';
 import type { StockItem } from '@/domain/stock/item';
-import { useItemForm } from '@/hooks/use-item-form';
+import { useItemForm } from '@/hooks/stock/use-item-form';
 import { useFormat } from '@/hooks/use-settings';
 
 import { PriceField } from './price-field';

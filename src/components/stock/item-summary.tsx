@@ -9,9 +9,9 @@ import { Card, Divider } from '@/components/ui/card';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
 import { isLow, type ListedItem } from '@/domain/stock/item';
+import { useSetItemQuantity, useStepItem } from '@/hooks/stock/use-stock-quantities';
 import { useCategories } from '@/hooks/use-categories';
 import { useFormat } from '@/hooks/use-settings';
-import { useSetItemQuantity, useStepItem } from '@/hooks/use-stock-quantities';
 import { categoryName } from '@/i18n/category-name';
 import { openSheet } from '@/store/sheets.store';
 

@@ -9,10 +9,10 @@ import { FormSheet } from '@/components/ui/form/form-sheet';
 import { stepFor } from '@/domain/quantity';
 import type { Portion } from '@/domain/stock/holding';
 import type { StockItem } from '@/domain/stock/item';
+import { useAddPack, useEditPortion, useThrowOutPack } from '@/hooks/stock/use-stock-quantities';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import { useAddPack, useEditPortion, useThrowOutPack } from '@/hooks/use-stock-quantities';
 
 import { QuantityField } from './quantity-field';
 

@@ -10,7 +10,7 @@ import { Caption, Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import type { Item } from '@/domain/stock/item';
 import { isWellAbove, type PriceHistory, rateOf, usualPrice } from '@/domain/stock/prices';
-import { usePriceWords } from '@/hooks/use-price-words';
+import { usePriceWords } from '@/hooks/stock/use-price-words';
 import { useFormat } from '@/hooks/use-settings';
 
 /** An item's price, and what was paid the last few times. Absent when neither is known. */

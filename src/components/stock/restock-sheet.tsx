@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { ListedItem } from '@/domain/stock/item';
 import { clearingAmount, likelyAmounts, restockAmount } from '@/domain/stock/restock';
+import { useAddLines } from '@/hooks/shopping/use-shopping';
 import { useRecordId } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
-import { useAddLines } from '@/hooks/use-shopping';
 
 import { QuantitySheet } from './quantity-sheet';
 

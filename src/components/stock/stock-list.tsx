@@ -3,10 +3,10 @@ import { useWindowDimensions } from 'react-native';
 
 import { useCategoryOptions } from '@/components/categories/category-options';
 import { List } from '@/components/ui/list';
+import { useSetItemQuantity, useStepItem } from '@/hooks/stock/use-stock-quantities';
+import type { StockRows } from '@/hooks/stock/use-stock-rows';
 import { useCategories } from '@/hooks/use-categories';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useSetItemQuantity, useStepItem } from '@/hooks/use-stock-quantities';
-import type { StockRows } from '@/hooks/use-stock-rows';
 
 import { StockRow, type StockRowActions } from './stock-row';
 

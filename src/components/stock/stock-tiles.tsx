@@ -9,9 +9,9 @@ import { IconDisc, type IconName } from '@/components/ui/icon';
 import { Caption } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE, type Tone } from '@/constants/theme';
+import { useStockCounts } from '@/hooks/stock/use-stock';
 import { useNavigator, useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
-import { useStockCounts } from '@/hooks/use-stock';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { STATE_TONES } from './stock-badges';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { stepFor } from '@/domain/quantity';
 import { expiredQuantity } from '@/domain/stock/holding';
 import type { StockItem } from '@/domain/stock/item';
+import { useThrowOut } from '@/hooks/stock/use-stock-quantities';
 import { useRecordId } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
-import { useThrowOut } from '@/hooks/use-stock-quantities';
 
 import { QuantitySheet } from './quantity-sheet';
 

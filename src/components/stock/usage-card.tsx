@@ -7,8 +7,8 @@ import { StatColumns } from '@/components/ui/stat-columns';
 import { Caption } from '@/components/ui/text';
 import { daysInUse, type Item } from '@/domain/stock/item';
 import { costPerUse, type PriceHistory } from '@/domain/stock/prices';
+import { useCountUse } from '@/hooks/stock/use-stock';
 import { useFormat, useToday } from '@/hooks/use-settings';
-import { useCountUse } from '@/hooks/use-stock';
 
 /** How often and how long an item has been used, and what each use has cost. */
 export function UsageCard({ item, prices }: { item: Item; prices: PriceHistory }): ReactElement {

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/button';
 import { Card, CardFooter, CardHeader, Divided } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Caption } from '@/components/ui/text';
+import { useWaste } from '@/hooks/stock/use-stock';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
-import { useWaste } from '@/hooks/use-stock';
 import type { Month } from '@/utils/days';
 
 const FIRST_SHOWN = 5;

@@ -12,9 +12,9 @@ import type { Category } from '@/domain/category';
 import { defaultPriceQuantity } from '@/domain/price';
 import { tripDayOf, type TripLine } from '@/domain/shopping/trip';
 import { tripSchema } from '@/domain/shopping/trip-form';
+import { useFinishTrip } from '@/hooks/shopping/use-trip';
 import { useForm } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
-import { useFinishTrip } from '@/hooks/use-trip';
 
 import { TripRow } from './trip-row';
 import { TripTotal } from './trip-total';

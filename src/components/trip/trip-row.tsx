@@ -12,8 +12,8 @@ import { costOf } from '@/domain/price';
 import type { TripLine } from '@/domain/shopping/trip';
 import { priceSoFar, type TypedTrip } from '@/domain/shopping/trip-form';
 import { isWellAbove } from '@/domain/stock/prices';
+import { usePriceWords } from '@/hooks/stock/use-price-words';
 import { type Form, useFieldRules } from '@/hooks/use-form';
-import { usePriceWords } from '@/hooks/use-price-words';
 import { useFormat } from '@/hooks/use-settings';
 
 import { ExpiryChips } from './expiry-chips';

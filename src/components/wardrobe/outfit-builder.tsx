@@ -11,7 +11,7 @@ import { SearchBox } from '@/components/ui/input-box';
 import { inDressingOrder, type Outfit, type Piece, PIECE_TYPES } from '@/domain/wardrobe/piece';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useDeleteOutfit, useSaveOutfit } from '@/hooks/use-wardrobe';
+import { useDeleteOutfit, useSaveOutfit } from '@/hooks/wardrobe/use-wardrobe';
 
 import { ChosenPieces } from './chosen-pieces';
 import { PieceShelf } from './piece-shelf';

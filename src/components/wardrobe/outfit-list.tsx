@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useOutfits } from '@/hooks/use-wardrobe';
+import { useOutfits } from '@/hooks/wardrobe/use-wardrobe';
 
 import { OutfitRow } from './outfit-row';
 

@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/card';
 import { Stack } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import { SPACE } from '@/constants/theme';
-import { usePhoto } from '@/hooks/use-photo';
+import { usePhoto } from '@/hooks/wardrobe/use-photo';
 
 import { type PictureProps, PiecePicture } from './piece-picture';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { usePickPhoto } from '@/hooks/use-photo';
+import { usePickPhoto } from '@/hooks/wardrobe/use-photo';
 
 import { PhotoCard } from './photo-card';
 import type { PictureProps } from './piece-picture';

@@ -12,7 +12,7 @@ import { Caption, Text } from '@/components/ui/text';
 import type { Piece } from '@/domain/wardrobe/piece';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useDeletePiece, useOutfitsWith } from '@/hooks/use-wardrobe';
+import { useDeletePiece, useOutfitsWith } from '@/hooks/wardrobe/use-wardrobe';
 
 import { OutfitRow } from './outfit-row';
 import { PhotoCard } from './photo-card';

@@ -10,7 +10,7 @@ import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { type Piece, PIECE_TYPES } from '@/domain/wardrobe/piece';
 import { useForm, useRecordId } from '@/hooks/use-form';
-import { useSavePiece } from '@/hooks/use-wardrobe';
+import { useSavePiece } from '@/hooks/wardrobe/use-wardrobe';
 import { showInWardrobe, useWardrobeStore } from '@/store/wardrobe.store';
 
 import { ColourSwatches } from './colour-swatches';

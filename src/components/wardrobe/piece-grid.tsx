@@ -6,7 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import type { PieceType } from '@/domain/wardrobe/piece';
 import { useNavigator } from '@/hooks/use-navigator';
-import { usePieces } from '@/hooks/use-wardrobe';
+import { usePieces } from '@/hooks/wardrobe/use-wardrobe';
 
 import { PieceTile } from './piece-tile';
 

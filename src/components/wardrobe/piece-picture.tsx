@@ -6,8 +6,8 @@ import Svg, { G, Path } from 'react-native-svg';
 import { RADIUS, wash } from '@/constants/theme';
 import { type Likeness, likenessOf } from '@/domain/wardrobe/likeness';
 import type { Piece } from '@/domain/wardrobe/piece';
-import { usePhoto } from '@/hooks/use-photo';
 import { useTheme } from '@/hooks/use-theme';
+import { usePhoto } from '@/hooks/wardrobe/use-photo';
 
 import { CLOTHS, DRAWINGS } from './drawings';
 

@@ -7,7 +7,7 @@ import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import type { Piece, PieceType } from '@/domain/wardrobe/piece';
-import { usePieces } from '@/hooks/use-wardrobe';
+import { usePieces } from '@/hooks/wardrobe/use-wardrobe';
 
 import { PieceTile } from './piece-tile';
 

@@ -7,7 +7,7 @@ import { ChoiceChips } from '@/components/ui/chip';
 import { SearchBox } from '@/components/ui/input-box';
 import { Screen, Toolbar } from '@/components/ui/screen';
 import { type SearchGroup, wordsOf } from '@/domain/search';
-import { useSearch } from '@/hooks/use-search';
+import { useSearch } from '@/hooks/search/use-search';
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();

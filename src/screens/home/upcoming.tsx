@@ -8,7 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { HeroFigure } from '@/components/ui/figure';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
-import { useAgenda } from '@/hooks/use-reminder';
+import { useAgenda } from '@/hooks/reminder/use-reminder';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { type Day, daysBetween } from '@/utils/days';
 

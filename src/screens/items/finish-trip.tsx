@@ -6,8 +6,8 @@ import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
+import { useTripLines } from '@/hooks/shopping/use-trip';
 import { useCategories } from '@/hooks/use-categories';
-import { useTripLines } from '@/hooks/use-trip';
 
 export function FinishTripScreen(): ReactElement {
   const { t } = useTranslation();

@@ -6,8 +6,8 @@ import { AbsentRecord } from '@/components/ui/absent-record';
 import type { ScreenProps } from '@/constants/routes';
 import { ONE } from '@/domain/quantity';
 import { blankItem } from '@/domain/stock/item';
+import { useItem } from '@/hooks/stock/use-stock';
 import { useRecordId } from '@/hooks/use-form';
-import { useItem } from '@/hooks/use-stock';
 
 export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactElement {
   const { t } = useTranslation();

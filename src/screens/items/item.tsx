@@ -12,7 +12,7 @@ import { CardHeader } from '@/components/ui/card';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
-import { useItem, useItemHistory, usePriceHistory } from '@/hooks/use-stock';
+import { useItem, useItemHistory, usePriceHistory } from '@/hooks/stock/use-stock';
 
 export function ItemScreen({ route }: ScreenProps<'Item'>): ReactElement {
   const { t } = useTranslation();

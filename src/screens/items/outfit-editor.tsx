@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AbsentRecord } from '@/components/ui/absent-record';
 import { OutfitBuilder } from '@/components/wardrobe/outfit-builder';
 import type { ScreenProps } from '@/constants/routes';
-import { useOutfit, usePiece } from '@/hooks/use-wardrobe';
+import { useOutfit, usePiece } from '@/hooks/wardrobe/use-wardrobe';
 
 export function OutfitEditorScreen({ route }: ScreenProps<'OutfitEditor'>): ReactElement {
   const { t } = useTranslation();

@@ -19,15 +19,15 @@ import {
   readList,
   textOf,
 } from '@/domain/paste/read-list';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useOpenSegment } from '@/hooks/use-navigator';
 import {
   useListText,
   usePasteToList,
   usePasteToStock,
   useReading,
   useReceiveBought,
-} from '@/hooks/use-paste';
+} from '@/hooks/paste/use-paste';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useOpenSegment } from '@/hooks/use-navigator';
 import { describeError } from '@/i18n/describe-error';
 
 export function PasteListScreen(): ReactElement {

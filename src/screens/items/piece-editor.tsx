@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AbsentRecord } from '@/components/ui/absent-record';
 import { PieceForm } from '@/components/wardrobe/piece-form';
 import type { ScreenProps } from '@/constants/routes';
-import { usePiece } from '@/hooks/use-wardrobe';
+import { usePiece } from '@/hooks/wardrobe/use-wardrobe';
 
 export function PieceEditorScreen({ route }: ScreenProps<'PieceEditor'>): ReactElement {
   const { t } = useTranslation();

@@ -7,8 +7,8 @@ import { ShareListSheet } from '@/components/shopping/share-list-sheet';
 import { ShoppingList } from '@/components/shopping/shopping-list';
 import { IconButton } from '@/components/ui/button';
 import { Toolbar } from '@/components/ui/screen';
+import { useListCounts } from '@/hooks/shopping/use-shopping';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useListCounts } from '@/hooks/use-shopping';
 import { openSheet } from '@/store/sheets.store';
 
 import type { Segment } from '../segment';

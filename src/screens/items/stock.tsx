@@ -9,10 +9,10 @@ import { ChipRow, ChoiceChips } from '@/components/ui/chip';
 import { SearchBox } from '@/components/ui/input-box';
 import { Toolbar } from '@/components/ui/screen';
 import { STOCK_FILTERS } from '@/domain/stock/item';
+import { useAddAllLow } from '@/hooks/stock/use-stock';
+import { useStockRows } from '@/hooks/stock/use-stock-rows';
+import { useStockView } from '@/hooks/stock/use-stock-view';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useAddAllLow } from '@/hooks/use-stock';
-import { useStockRows } from '@/hooks/use-stock-rows';
-import { useStockView } from '@/hooks/use-stock-view';
 
 import type { Segment } from '../segment';
 

@@ -6,7 +6,7 @@ import { AbsentRecord } from '@/components/ui/absent-record';
 import { IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
-import { useBill, useDeleteBill } from '@/hooks/use-bills';
+import { useBill, useDeleteBill } from '@/hooks/bills/use-bills';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { showFailure } from '@/hooks/use-write';
 

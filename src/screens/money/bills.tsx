@@ -7,7 +7,7 @@ import { BillsSummary } from '@/components/bills/bills-summary';
 import { Band } from '@/components/ui/band';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
-import { useBillsOverview } from '@/hooks/use-bills';
+import { useBillsOverview } from '@/hooks/bills/use-bills';
 import { type Navigator, useNavigator } from '@/hooks/use-navigator';
 
 import type { Segment } from '../segment';

@@ -6,7 +6,7 @@ import { BudgetSheet } from '@/components/budgets/budget-sheet';
 import { BudgetSummary } from '@/components/budgets/budget-summary';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
-import { useBillsToCome, useBudgets } from '@/hooks/use-budgets';
+import { useBillsToCome, useBudgets } from '@/hooks/budgets/use-budgets';
 import { openSheet } from '@/store/sheets.store';
 
 import type { Segment } from '../segment';

@@ -9,8 +9,8 @@ import { Band } from '@/components/ui/band';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
-import { useAddThoughts, useCravings } from '@/hooks/use-cravings';
-import { useJars, useResisted } from '@/hooks/use-savings';
+import { useAddThoughts, useCravings } from '@/hooks/savings/use-cravings';
+import { useJars, useResisted } from '@/hooks/savings/use-savings';
 import { openSheet } from '@/store/sheets.store';
 
 import type { Segment } from '../segment';

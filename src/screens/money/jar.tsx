@@ -14,7 +14,7 @@ import { HeroFigure } from '@/components/ui/figure';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
-import { useJars, useMoves } from '@/hooks/use-savings';
+import { useJars, useMoves } from '@/hooks/savings/use-savings';
 import { useFormat } from '@/hooks/use-settings';
 import { jarName } from '@/i18n/jar-name';
 import { openSheet } from '@/store/sheets.store';

@@ -7,7 +7,7 @@ import { TotalCard } from '@/components/ledger/total-card';
 import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ALL_ENTRIES, entryFilterOf } from '@/domain/ledger/entry-filter';
-import { useEntries, useEntrySum } from '@/hooks/use-ledger';
+import { useEntries, useEntrySum } from '@/hooks/ledger/use-ledger';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';

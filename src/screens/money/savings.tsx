@@ -10,7 +10,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { HeroFigure } from '@/components/ui/figure';
 import { Stack } from '@/components/ui/layout';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { useJars } from '@/hooks/use-savings';
+import { useJars } from '@/hooks/savings/use-savings';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 import { sumOf } from '@/utils/collections';

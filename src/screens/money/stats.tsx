@@ -11,8 +11,8 @@ import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import type { Stats } from '@/domain/stats/stats';
+import { useStats } from '@/hooks/stats/use-stats';
 import { useFormat } from '@/hooks/use-settings';
-import { useStats } from '@/hooks/use-stats';
 import { periodName } from '@/i18n/stats-text';
 import { openSheet } from '@/store/sheets.store';
 

@@ -9,7 +9,7 @@ import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import type { Entry } from '@/domain/ledger/expense';
 import { daysLeftInTrash, TRASH_DAYS } from '@/domain/ledger/trash';
-import { useEmptyTrash, usePurgeExpense, useRestoreExpense, useTrash } from '@/hooks/use-ledger';
+import { useEmptyTrash, usePurgeExpense, useRestoreExpense, useTrash } from '@/hooks/ledger/use-ledger';
 import { useOneTap } from '@/hooks/use-one-tap';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { ask } from '@/store/dialog.store';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ChoreForm } from '@/components/chores/chore-form';
 import { AbsentRecord } from '@/components/ui/absent-record';
 import type { ScreenProps } from '@/constants/routes';
-import { useChore } from '@/hooks/use-chores';
+import { useChore } from '@/hooks/records/use-chores';
 
 export function ChoreEditorScreen({ route }: ScreenProps<'ChoreEditor'>): ReactElement {
   const id = route.params?.id;

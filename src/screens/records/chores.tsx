@@ -11,7 +11,7 @@ import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/card';
 import { List } from '@/components/ui/list';
 import { type AgendaEntry, agendaOf } from '@/domain/records/chore-agenda';
-import { useChores, useDoChoreToday, useSkipChores, useTickTask } from '@/hooks/use-chores';
+import { useChores, useDoChoreToday, useSkipChores, useTickTask } from '@/hooks/records/use-chores';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useOneTap } from '@/hooks/use-one-tap';
 import { useFormat, useToday } from '@/hooks/use-settings';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { DateForm } from '@/components/dates/date-form';
 import { AbsentRecord } from '@/components/ui/absent-record';
 import type { ScreenProps } from '@/constants/routes';
-import { useDateEvent } from '@/hooks/use-dates';
+import { useDateEvent } from '@/hooks/records/use-dates';
 
 export function DateEditorScreen({ route }: ScreenProps<'DateEditor'>): ReactElement {
   const id = route.params?.id;

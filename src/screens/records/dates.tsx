@@ -6,7 +6,7 @@ import { DatesHero } from '@/components/dates/dates-hero';
 import { NoDates } from '@/components/dates/no-dates';
 import { Band } from '@/components/ui/band';
 import { List } from '@/components/ui/list';
-import { useDates } from '@/hooks/use-dates';
+import { useDates } from '@/hooks/records/use-dates';
 import { useNavigator } from '@/hooks/use-navigator';
 
 import type { Segment } from '../segment';

@@ -5,7 +5,7 @@ import { NoteForm } from '@/components/notes/note-form';
 import { AbsentRecord } from '@/components/ui/absent-record';
 import type { ScreenProps } from '@/constants/routes';
 import { NOTE_KINDS } from '@/domain/records/note';
-import { useNote } from '@/hooks/use-notes';
+import { useNote } from '@/hooks/records/use-notes';
 
 export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactElement {
   const id = route.params?.id;

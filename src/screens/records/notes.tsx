@@ -10,7 +10,7 @@ import { SearchBox } from '@/components/ui/input-box';
 import { List } from '@/components/ui/list';
 import { Toolbar } from '@/components/ui/screen';
 import { NOTE_KINDS } from '@/domain/records/note';
-import { useMomentOnThisDay, useNoteCount, useNotes, useOpenNote } from '@/hooks/use-notes';
+import { useMomentOnThisDay, useNoteCount, useNotes, useOpenNote } from '@/hooks/records/use-notes';
 import { useNotesStore } from '@/store/notes.store';
 
 import type { Segment } from '../segment';

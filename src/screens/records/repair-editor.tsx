@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { RepairForm } from '@/components/repairs/repair-form';
 import { AbsentRecord } from '@/components/ui/absent-record';
 import type { ScreenProps } from '@/constants/routes';
-import { useRepair } from '@/hooks/use-repairs';
+import { useRepair } from '@/hooks/records/use-repairs';
 
 export function RepairEditorScreen({ route }: ScreenProps<'RepairEditor'>): ReactElement {
   const id = route.params?.id;

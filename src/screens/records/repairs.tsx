@@ -8,9 +8,9 @@ import { Band } from '@/components/ui/band';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import type { Repair, RepairStatus } from '@/domain/records/repair';
+import { useMoveRepair, useRepairs, useRepairTotals } from '@/hooks/records/use-repairs';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useOneTap } from '@/hooks/use-one-tap';
-import { useMoveRepair, useRepairs, useRepairTotals } from '@/hooks/use-repairs';
 import { showFailure } from '@/hooks/use-write';
 
 import type { Segment } from '../segment';

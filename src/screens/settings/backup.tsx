@@ -7,7 +7,7 @@ import { RestorePreview } from '@/components/backup/restore-preview';
 import { RestoreSources } from '@/components/backup/restore-sources';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { useExportBackup, useRestoreBackup } from '@/hooks/use-backup';
+import { useExportBackup, useRestoreBackup } from '@/hooks/backup/use-backup';
 
 export function BackupScreen(): ReactElement {
   const { t } = useTranslation();

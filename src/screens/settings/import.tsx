@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { useCsvDraft } from '@/hooks/use-csv';
+import { useCsvDraft } from '@/hooks/csv/use-csv';
 import { describeError } from '@/i18n/describe-error';
 
 export function ImportScreen(): ReactElement {

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { watchingBudgets } from '@/db/budgets/watching-budgets';
+import type { Write } from '@/db/database';
+import { type Budget, budgetStateOf } from '@/domain/budgets/budget';
+import { useFormat } from '@/hooks/use-settings';
+import { type Action, useWrite } from '@/hooks/use-write';
+import { categoryName } from '@/i18n/category-name';
+
+/** `useWrite` for whatever records an expense. Its toast also says when a budget passes a threshold. */
+export function useSpendingWrite<Args extends unknown[], Result>(
+  write: Write<Args, Result>,
+  feedback?: Parameters<typeof useWrite<Args, Result>>[1],
+): Action<Args, Result> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const undo = feedback?.undo;
+
+  const warningOf = (budget: Budget): string =>
+    t(budgetStateOf(budget) === 'over' ? 'budgets.crossed.over' : 'budgets.crossed.warning', {
+      name: categoryName(t, budget.category),
+      amount: format.money(Math.abs(budget.limit - budget.spent)),
+    });
+
+  const watched = useWrite((writer, ...args: Args) => watchingBudgets(writer, write, ...args), {
+    message: ({ result, crossed }, ...args) =>
+      [feedback?.message(result, ...args), crossed && warningOf(crossed)].filter(Boolean).join('\n'),
+    undo:
+      undo && (async (writer, { result }) => result !== null && result !== undefined && undo(writer, result)),
+  });
+
+  return { run: watched.run, attempt: async (...args) => (await watched.attempt(...args)).result };
+}

@@ -1,0 +1,76 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { importExpenses, sumImport, undoImport } from '@/db/csv/import';
+import { expensesOf, type Preview } from '@/domain/csv/preview';
+import type { Choices } from '@/domain/csv/read-csv';
+import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
+import { useApp } from '@/hooks/use-app';
+import { useRead } from '@/hooks/use-read';
+import { type ActionOf, showFailure, useWrite } from '@/hooks/use-write';
+import { exportExpenses, exportStock } from '@/workflows/csv-export';
+import { chooseCsv, previewCsv } from '@/workflows/csv-import';
+
+export interface CsvDraft {
+  /** Null until a file is chosen. */
+  preview: Preview | null;
+  reading: boolean;
+  /** Why the last file or correction was refused. */
+  error: Error | null;
+  choose(): void;
+  correct(corrections: Partial<Choices>): void;
+  decide(decisions: Partial<Pick<Preview, 'included' | 'addsCategories'>>): void;
+  close(): void;
+}
+
+/** The file on the Import screen, from being chosen to being imported. */
+export function useCsvDraft(): CsvDraft {
+  const app = useApp();
+  const [preview, setPreview] = useState<Preview | null>(null);
+  const { mutate, isPending, error, reset } = useMutation({
+    networkMode: 'always',
+    mutationFn: async (read: () => Promise<Preview | null>) => {
+      const next = await read();
+      if (next) setPreview(next);
+    },
+  });
+  return {
+    preview,
+    reading: isPending,
+    error,
+    choose: () => mutate(() => chooseCsv(app)),
+    correct: (corrections) =>
+      preview && mutate(() => previewCsv(app, preview.file, { ...preview.corrections, ...corrections })),
+    decide: (decisions) => setPreview((current) => current && { ...current, ...decisions }),
+    close: () => {
+      reset();
+      setPreview(null);
+    },
+  };
+}
+
+export function useImportExpenses(): ActionOf<typeof importExpenses> {
+  const { t } = useTranslation();
+  return useSpendingWrite(importExpenses, {
+    message: (id, preview) => id && t('csv.imported', { count: expensesOf(preview).length }),
+    undo: undoImport,
+  });
+}
+
+export const useImportSum = (id: string): Awaited<ReturnType<typeof sumImport>> | undefined =>
+  useRead(sumImport, id);
+
+export const useUndoImport = (): ActionOf<typeof undoImport> => useWrite(undoImport);
+
+type Exported = 'expenses' | 'stock';
+
+export function useCsvExport(): { share(subject: Exported): void; busy: boolean } {
+  const app = useApp();
+  const { mutate, isPending } = useMutation({
+    networkMode: 'always',
+    mutationFn: (subject: Exported) => (subject === 'stock' ? exportStock(app) : exportExpenses(app)),
+    onError: showFailure,
+  });
+  return { share: mutate, busy: isPending };
+}

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { listEntries, sumEntries } from '@/db/ledger/entries';
+import { addExpense, eraseExpense, saveExpense } from '@/db/ledger/expenses';
+import { lastUsedCategory, listNoteSuggestions } from '@/db/ledger/habits';
+import { emptyTrash, listTrash, purgeExpense, restoreExpense, trashExpense } from '@/db/ledger/trash';
+import type { EntryFilter } from '@/domain/ledger/entry-filter';
+import type { EntrySum, ListedEntry } from '@/domain/ledger/expense';
+import type { NoteSuggestion } from '@/domain/ledger/likely-category';
+import type { TrashedEntry } from '@/domain/ledger/trash';
+import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
+import { type Paged, usePagedRead, useRead, useReadLater } from '@/hooks/use-read';
+import { useFormat } from '@/hooks/use-settings';
+import { type ActionOf, useWrite } from '@/hooks/use-write';
+
+export const useEntries = (filter: EntryFilter): Paged<ListedEntry> => usePagedRead(listEntries, filter);
+
+export const useEntrySum = (filter: EntryFilter): EntrySum | undefined => useRead(sumEntries, filter);
+
+export const useLastUsedCategory = (): string | null | undefined => useRead(lastUsedCategory);
+
+export const useNoteSuggestions = (typed: string): NoteSuggestion[] | undefined =>
+  useReadLater(listNoteSuggestions, typed);
+
+export const useTrash = (): Paged<TrashedEntry> => usePagedRead(listTrash);
+
+export function useAddExpense(): ActionOf<typeof addExpense> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return useSpendingWrite(addExpense, {
+    message: (_, { amount, refund }) =>
+      t(refund ? 'ledger.refundRecorded' : 'ledger.recorded', { amount: format.money(amount) }),
+    undo: eraseExpense,
+  });
+}
+
+export const useSaveExpense = (): ActionOf<typeof saveExpense> => useSpendingWrite(saveExpense);
+
+export function useTrashExpense(): ActionOf<typeof trashExpense> {
+  const { t } = useTranslation();
+  return useSpendingWrite(trashExpense, { message: () => t('ledger.trash.moved'), undo: restoreExpense });
+}
+
+export function useRestoreExpense(): ActionOf<typeof restoreExpense> {
+  const { t } = useTranslation();
+  return useSpendingWrite(restoreExpense, { message: () => t('ledger.trash.restored') });
+}
+
+export const usePurgeExpense = (): ActionOf<typeof purgeExpense> => useWrite(purgeExpense);
+
+export const useEmptyTrash = (): ActionOf<typeof emptyTrash> => useWrite(emptyTrash);

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import {
+  countNotes,
+  countOpening,
+  deleteNote,
+  findMomentOnThisDay,
+  getNote,
+  listHomeNotes,
+  listNotes,
+  saveNote,
+} from '@/db/records/notes';
+import { restoreRows } from '@/db/removal';
+import type { Note, NoteKind, NoteSummary } from '@/domain/records/note';
+import { useNavigator } from '@/hooks/use-navigator';
+import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
+import { type ActionOf, useWrite } from '@/hooks/use-write';
+
+export const useNotes = (kind: NoteKind | null, typed: string): Paged<NoteSummary> =>
+  usePagedRead(listNotes, kind, typed);
+
+export const useHomeNotes = (): NoteSummary[] | undefined => useRead(listHomeNotes);
+
+export const useNoteCount = (kind: NoteKind | null): number | undefined => useRead(countNotes, kind);
+
+export const useMomentOnThisDay = (): NoteSummary | null | undefined => useRead(findMomentOnThisDay);
+
+export const useNote = (id: string): Note | null | undefined => useRead(getNote, id);
+
+export const useSaveNote = (): ActionOf<typeof saveNote> => useWrite(saveNote);
+
+export function useDeleteNote(): ActionOf<typeof deleteNote> {
+  const { t } = useTranslation();
+  return useWrite(deleteNote, {
+    message: (_, { title }) => t('actions.deleted', { name: title }),
+    undo: restoreRows,
+  });
+}
+
+/** Opens a note and counts that. The editor itself does not count, because a link never writes. */
+export function useOpenNote(): (id: string) => void {
+  const navigator = useNavigator();
+  const count = useWrite(countOpening);
+  return (id) => {
+    navigator.navigate('NoteEditor', { id });
+    count.run(id);
+  };
+}

@@ -1,0 +1,48 @@
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useApp } from '@/hooks/use-app';
+import { useSettings } from '@/hooks/use-settings';
+import { i18n } from '@/i18n/i18n';
+import { onDataChange } from '@/store/changes.store';
+import { showToast, useToastStore } from '@/store/toast.store';
+import { reminderPlanner } from '@/workflows/plan-reminder';
+
+/** Long enough for a run of taps to be over, and for the screen to have answered the last. */
+const PAUSE_MS = 700;
+
+/** Gives way to another toast, which may hold an Undo. */
+function reportFailure(): void {
+  if (!useToastStore.getState().toast) showToast({ message: i18n.t('reminder.failed'), failed: true });
+}
+
+/** Replans at the start, after writes and catch-ups, and at once on leaving. While it is off, cancels once. */
+export function useReminderPlanning(): void {
+  const app = useApp();
+  const { reminderOn } = useSettings();
+  const [replan] = useState(() => reminderPlanner(app));
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const now = (): void => {
+      clearTimeout(timer);
+      replan().catch(reportFailure);
+    };
+    if (!reminderOn) return now();
+
+    const soon = (): void => {
+      clearTimeout(timer);
+      timer = setTimeout(now, PAUSE_MS);
+    };
+    soon();
+    const stopListening = onDataChange(soon);
+    const subscription = AppState.addEventListener('change', (state) =>
+      state === 'active' ? soon() : now(),
+    );
+    return () => {
+      clearTimeout(timer);
+      stopListening();
+      subscription.remove();
+    };
+  }, [replan, reminderOn]);
+}

@@ -1,0 +1,61 @@
+import { findCravingWithEntry, listCravings } from '@/db/savings/craving-queries';
+import {
+  addThoughts,
+  applyDecision,
+  decideCraving,
+  deleteCraving,
+  saveCraving,
+  saveResisted,
+} from '@/db/savings/cravings';
+import { restoreSavings } from '@/db/savings/jars';
+import { recordCravingExpense } from '@/db/savings/linked-expenses';
+import { listOwnedAlike } from '@/db/savings/owned-alike';
+import type { Entry } from '@/domain/ledger/expense';
+import type { Craving, CravingDetails, CravingStatus } from '@/domain/savings/craving';
+import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
+import { type Paged, usePagedRead, useRead, useReadLater } from '@/hooks/use-read';
+import { useFormat } from '@/hooks/use-settings';
+import { type ActionOf, useWrite } from '@/hooks/use-write';
+import type { Format } from '@/i18n/format';
+import { i18n } from '@/i18n/i18n';
+
+const decisionText = (format: Format, { name, price }: CravingDetails, status: CravingStatus): string =>
+  status === 'resisted' && price !== null
+    ? i18n.t('cravings.done.saved', { amount: format.money(price) })
+    : i18n.t(`cravings.done.${status}`, { name });
+
+export const useCravings = (): Paged<Craving> => usePagedRead(listCravings);
+
+export const useCraving = (id: string): (Craving & { entry: Entry | null }) | null | undefined =>
+  useRead(findCravingWithEntry, id);
+
+export const useOwnedAlike = (name: string): string[] | undefined => useReadLater(listOwnedAlike, name);
+
+export const useSaveCraving = (): ActionOf<typeof saveCraving> => useWrite(saveCraving);
+
+export const useAddThoughts = (): ActionOf<typeof addThoughts> => useWrite(addThoughts);
+
+export function useDecideCraving(): ActionOf<typeof decideCraving> {
+  const format = useFormat();
+  return useWrite(decideCraving, {
+    message: (_, craving, status) => decisionText(format, craving, status),
+    undo: applyDecision,
+  });
+}
+
+export function useSaveResisted(): ActionOf<typeof saveResisted> {
+  const format = useFormat();
+  return useWrite(saveResisted, {
+    message: (craving) => decisionText(format, craving, 'resisted'),
+    undo: deleteCraving,
+  });
+}
+
+export const useDeleteCraving = (): ActionOf<typeof deleteCraving> =>
+  useWrite(deleteCraving, {
+    message: (_, { name }) => i18n.t('actions.deleted', { name }),
+    undo: restoreSavings,
+  });
+
+export const useRecordCravingExpense = (): ActionOf<typeof recordCravingExpense> =>
+  useSpendingWrite(recordCravingExpense, { message: () => i18n.t('savings.expenseRecorded') });

@@ -1,0 +1,35 @@
+import { deleteJar, listJars, restoreSavings, saveJar } from '@/db/savings/jars';
+import { recordRewardExpense } from '@/db/savings/linked-expenses';
+import { deleteMove, listMoves, saveMove } from '@/db/savings/moves';
+import { getResistedTrend, sumResisted } from '@/db/savings/resisted';
+import type { Resisted } from '@/domain/savings/craving';
+import type { Jar, Move } from '@/domain/savings/jar';
+import type { MonthTotal } from '@/domain/stats/totals';
+import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
+import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
+import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
+
+export const useJars = (): Jar[] | undefined => useRead(listJars);
+
+export const useMoves = (jarId: string): Paged<Move> => usePagedRead(listMoves, jarId);
+
+export const useResisted = (): Resisted | undefined => useRead(sumResisted);
+
+export const useResistedTrend = (): MonthTotal[] | undefined => useRead(getResistedTrend);
+
+export const useSaveJar = (): ActionOf<typeof saveJar> => useWrite(saveJar);
+
+export const useDeleteJar = (): ActionOf<typeof deleteJar> =>
+  useWrite(deleteJar, {
+    message: (_, { name }) => i18n.t('actions.deleted', { name }),
+    undo: restoreSavings,
+  });
+
+export const useSaveMove = (): ActionOf<typeof saveMove> => useWrite(saveMove);
+
+export const useDeleteMove = (): ActionOf<typeof deleteMove> =>
+  useWrite(deleteMove, { message: () => i18n.t('savings.moveDeleted'), undo: restoreSavings });
+
+export const useRecordRewardExpense = (): ActionOf<typeof recordRewardExpense> =>
+  useSpendingWrite(recordRewardExpense, { message: () => i18n.t('savings.expenseRecorded') });

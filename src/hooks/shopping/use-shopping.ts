@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import type { Write } from '@/db/database';
+import { addLines, addMissingLines, type ListChange, undoListChange } from '@/db/shopping/add-lines';
+import { editLine, removeLine, removeOpenLines, stepLine } from '@/db/shopping/edit-lines';
+import { countLines, listLines, pageOfLines } from '@/db/shopping/list';
+import { suggestGoods } from '@/db/shopping/suggestions';
+import type { Line, ListCounts } from '@/domain/shopping/line';
+import type { Suggestion } from '@/domain/shopping/suggestion';
+import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
+import { useFormat } from '@/hooks/use-settings';
+import { type Action, type ActionOf, useWrite } from '@/hooks/use-write';
+
+export const usePagedLines = (): Paged<Line> => usePagedRead(pageOfLines);
+
+export const useAllLines = (): Line[] | undefined => useRead(listLines);
+
+export const useListCounts = (): ListCounts | undefined => useRead(countLines);
+
+export const useSuggestions = (typed: string): Suggestion[] | undefined => useRead(suggestGoods, typed);
+
+/** A write that puts lines on the list, with a toast that says what the list now holds. */
+export function useListWrite<Args extends unknown[]>(
+  write: Write<Args, ListChange>,
+): Action<Args, ListChange> {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return useWrite(write, {
+    message: (...[{ made, replaced }]) => {
+      const [line] = made;
+      if (!line) return null;
+      if (made.length > 1) return t('shopping.addedMany', { count: made.length });
+      const values = { name: line.name, quantity: format.quantity(line.quantity, line.unit) };
+      return t(replaced.length > 0 ? 'shopping.nowListed' : 'shopping.added', values);
+    },
+    undo: undoListChange,
+  });
+}
+
+export const useAddLines = (): ActionOf<typeof addLines> => useListWrite(addLines);
+
+export const useAddMissingLines = (): ActionOf<typeof addMissingLines> => useListWrite(addMissingLines);
+
+export const useEditLine = (): ActionOf<typeof editLine> => useWrite(editLine);
+
+export const useStepLine = (): ActionOf<typeof stepLine> => useWrite(stepLine);
+
+export function useRemoveLine(): ActionOf<typeof removeLine> {
+  const { t } = useTranslation();
+  return useWrite(removeLine, {
+    message: ({ replaced: [line] }) => (line ? t('actions.deleted', { name: line.name }) : null),
+    undo: undoListChange,
+  });
+}
+
+export function useClearList(): ActionOf<typeof removeOpenLines> {
+  const { t } = useTranslation();
+  return useWrite(removeOpenLines, {
+    message: ({ replaced }) =>
+      replaced.length > 0 ? t('shopping.cleared', { count: replaced.length }) : null,
+    undo: undoListChange,
+  });
+}

@@ -1,0 +1,72 @@
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { tickLine, untickLine } from '@/db/shopping/ticks';
+import type { Line } from '@/domain/shopping/line';
+import { showFailure, useWrite } from '@/hooks/use-write';
+
+const HOLD_MS = 700;
+
+/** The list as it stood before a run of ticks, and the lines that have changed sides since. */
+interface Hold {
+  places: Line[];
+  flipped: string[];
+}
+
+interface Ticking {
+  /** The lines in their places. A held line still has the status that it had. */
+  rows: Line[] | undefined;
+  isTicked(line: Line): boolean;
+  toggle(line: Line): void;
+}
+
+/**
+ * Ticks and unticks. The list holds still until the ticks pause, so that the second half of a double
+ * tap lands on the same row, which ignores it.
+ */
+export function useTicking(lines: Line[] | undefined): Ticking {
+  const { t } = useTranslation();
+  const tick = useWrite(tickLine, {
+    message: (line) => line && t('shopping.ticked', { name: line.name }),
+    undo: (writer, { id }) => untickLine(writer, id),
+  });
+  const untick = useWrite(untickLine, {
+    message: (line) => line && t('shopping.unticked', { name: line.name }),
+  });
+
+  const [hold, setHold] = useState<Hold | null>(null);
+  const tapped = useRef(new Set<string>());
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  // Kept in a ref, so that `toggle` stays the same function and untouched rows are not drawn again.
+  const latest = useRef(lines);
+  useEffect(() => {
+    latest.current = lines;
+  }, [lines]);
+  useEffect(() => () => clearTimeout(timer.current), []);
+
+  const releaseSoon = (): void => {
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => {
+      tapped.current.clear();
+      setHold(null);
+    }, HOLD_MS);
+  };
+
+  const toggle = ({ id, status }: Line): void => {
+    if (tapped.current.has(id)) return;
+    tapped.current.add(id);
+    clearTimeout(timer.current);
+    const places = latest.current ?? [];
+    const flip = (): void =>
+      setHold((held) => ({ places: held?.places ?? places, flipped: [...(held?.flipped ?? []), id] }));
+    void (status === 'open' ? tick : untick).attempt(id).then(flip, showFailure).then(releaseSoon);
+  };
+
+  const isFlipped = ({ id }: Line): boolean => hold !== null && hold.flipped.includes(id);
+  const live = new Map(lines?.map((line) => [line.id, line]));
+  return {
+    rows: hold ? hold.places.map((line) => (isFlipped(line) ? line : (live.get(line.id) ?? line))) : lines,
+    isTicked: (line) => (line.status === 'bought') !== isFlipped(line),
+    toggle,
+  };
+}

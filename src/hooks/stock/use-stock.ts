@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+
+import { getStockCounts, type StockCounts } from '@/db/stock/alerts';
+import { deleteItem, restoreItem } from '@/db/stock/delete-item';
+import { amendChange, getWaste, listHistory } from '@/db/stock/history';
+import { getListedItem } from '@/db/stock/listing';
+import { countUse, setFavourite, uncountUse } from '@/db/stock/marks';
+import { getPriceHistory } from '@/db/stock/prices';
+import { addAllLow } from '@/db/stock/restock';
+import { mergeItem, saveItem } from '@/db/stock/save-item';
+import type { ListedItem, StockChange } from '@/domain/stock/item';
+import type { PriceHistory } from '@/domain/stock/prices';
+import type { Waste } from '@/domain/stock/waste';
+import { useListWrite } from '@/hooks/shopping/use-shopping';
+import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
+import { type ActionOf, useWrite } from '@/hooks/use-write';
+import type { Month } from '@/utils/days';
+
+export const useStockCounts = (): StockCounts | undefined => useRead(getStockCounts);
+
+export const useItem = (id: string): ListedItem | null | undefined => useRead(getListedItem, id);
+
+export const useItemHistory = (id: string): Paged<StockChange> => usePagedRead(listHistory, id);
+
+export const usePriceHistory = (id: string): PriceHistory | undefined => useRead(getPriceHistory, id);
+
+export const useWaste = (month: Month): Waste | undefined => useRead(getWaste, month);
+
+export const useSaveItem = (): ActionOf<typeof saveItem> => useWrite(saveItem);
+
+export const useMergeItem = (): ActionOf<typeof mergeItem> => useWrite(mergeItem);
+
+export const useSetFavourite = (): ActionOf<typeof setFavourite> => useWrite(setFavourite);
+
+export const useAmendChange = (): ActionOf<typeof amendChange> => useWrite(amendChange);
+
+export const useAddAllLow = (): ActionOf<typeof addAllLow> => useListWrite(addAllLow);
+
+export function useCountUse(): ActionOf<typeof countUse> {
+  const { t } = useTranslation();
+  return useWrite(countUse, {
+    message: ({ usageCount }) => t('stock.use.counted', { count: usageCount }),
+    undo: uncountUse,
+  });
+}
+
+export function useDeleteItem(): ActionOf<typeof deleteItem> {
+  const { t } = useTranslation();
+  return useWrite(deleteItem, {
+    message: (deleted) => deleted && t('actions.deleted', { name: deleted.item.name }),
+    undo: restoreItem,
+  });
+}
