@@ -19,5 +19,9 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions,
   },
-  webServer: { command: `sirv dist/web --single --quiet --host 127.0.0.1 --port ${port}`, port },
+  webServer: {
+    command: `sirv dist/web --single --quiet --host 127.0.0.1 --port ${port}`,
+    cwd: __dirname,
+    port,
+  },
 });

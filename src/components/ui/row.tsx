@@ -97,7 +97,13 @@ const styles = StyleSheet.create({
   afterLeading: { paddingLeft: SPACE.xs },
   beforeTrailing: { paddingRight: SPACE.xs },
   leading: { marginLeft: SPACE.sm },
-  trailing: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, marginRight: SPACE.sm },
+  trailing: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    marginVertical: SPACE.xs,
+    marginRight: SPACE.sm,
+  },
   icon: { minWidth: SIZE.iconSlot, alignItems: 'center' },
   // A figure too long to stand beside the words wraps under them.
   main: {
