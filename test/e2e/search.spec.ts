@@ -13,7 +13,7 @@ const NAMES = {
   Cravings: 'SELECT name FROM cravings',
 };
 
-test('each kind of result opens its record', async ({ app, page }) => {
+test('each kind of result opens its record', async ({ app }) => {
   await app.open();
   await app.loadSample();
   await app.press('Search');
@@ -22,7 +22,8 @@ test('each kind of result opens its record', async ({ app, page }) => {
     await box(app).fill(name.toUpperCase());
     await app.choose(group);
     await app.screen.getByRole('button', { name }).first().click();
-    await expect(app.role('heading', name).or(page.locator(`[value="${name}"]`))).toBeVisible();
+    if (query.includes('title')) await expect(app.field('Title')).toHaveValue(name);
+    else await expect(app.role('heading', name)).toBeVisible();
     await app.press(group === 'Cravings' ? 'Close' : 'Back');
   }
 });

@@ -30,6 +30,7 @@ test('acceptance check 11: a piece in two outfits is deleted, and neither lists 
   await chooseFile(app, 'Add photo', 'shirt.png', await largePicture(page));
   await expect(app.button('Change photo')).toBeVisible();
   await app.press('Save');
+  await expect(app.button('Linen shirt')).toBeVisible();
 
   await app.choose('Bottoms');
   await app.press('Add');
