@@ -28,11 +28,16 @@ export interface CsvDraft {
 export function useCsvDraft(): CsvDraft {
   const app = useApp();
   const [preview, setPreview] = useState<Preview | null>(null);
+  const lastRead = useRef<Preview | null>(null);
   const { mutate, isPending, error, reset } = useMutation({
     networkMode: 'always',
-    mutationFn: async (read: () => Promise<Preview | null>) => {
-      const next = await read();
-      if (next) setPreview(next);
+    // Readings take turns, so a correction made during one builds on its result.
+    scope: { id: 'csv' },
+    mutationFn: async (read: (last: Preview | null) => Promise<Preview | null>) => {
+      const next = await read(lastRead.current);
+      if (!next) return;
+      lastRead.current = next;
+      setPreview(next);
     },
   });
   return {
@@ -41,7 +46,7 @@ export function useCsvDraft(): CsvDraft {
     error,
     choose: () => mutate(() => chooseCsv(app)),
     correct: (corrections) =>
-      preview && mutate(() => previewCsv(app, preview.file, { ...preview.corrections, ...corrections })),
+      mutate(async (last) => last && previewCsv(app, last.file, { ...last.corrections, ...corrections })),
     decide: (decisions) => setPreview((current) => current && { ...current, ...decisions }),
     close: () => {
       reset();
