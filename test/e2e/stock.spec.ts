@@ -30,7 +30,7 @@ test('acceptance check 2: Rice 1 with minimum 3 is low, and "Add to list" defaul
 
   await app.press('Add to list');
   await expect(app.field('Quantity')).toHaveValue('2');
-  await expect(app.role('radio', '3 kg, to clear Low')).toBeVisible();
+  await expect(app.role('radio', '3 kg, to get above the minimum')).toBeVisible();
   await app.press('Add to list');
   await expect(text(app, '2 kg on the list')).toBeVisible();
   await app.press('Undo');

@@ -38,13 +38,13 @@ test('new and dated things lead with three names at most, and the rest follow as
       'Boots: thought about 3 times',
       'Rent: due today',
       'Party: in 2 days',
-      '1 item low · 1 chore to do · 1 budget over · 1 open repair',
+      '1 item low · 1 chore to do · 1 category over budget · 1 open repair',
     ].join('\n'),
   });
   expect((await reminderOf(home, '2027-01-06')).body.split('\n')).toEqual([
     'Party: tomorrow',
     'Dishes: to do today',
-    '1 item low · 1 bill to confirm · 1 budget over · 1 craving to decide · 1 open repair',
+    '1 item low · 1 bill to confirm · 1 category over budget · 1 craving to decide · 1 open repair',
   ]);
 });
 
