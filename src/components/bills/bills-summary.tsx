@@ -13,7 +13,7 @@ import { useConfirmBills, useSkipBills } from '@/hooks/bills/use-bills';
 import { useFormat } from '@/hooks/use-settings';
 import { sumOf } from '@/utils/collections';
 
-export function BillsSummary({ waiting, leftToPay, paid, perMonth }: BillsOverview): ReactElement {
+export function BillsSummary({ waiting, leftToPay, inArrears, paid, perMonth }: BillsOverview): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirmBills();
@@ -21,7 +21,9 @@ export function BillsSummary({ waiting, leftToPay, paid, perMonth }: BillsOvervi
   return (
     <Card>
       <Stack padded gap="md">
-        <HeroFigure label={t('bills.leftToPay')}>{format.money(leftToPay)}</HeroFigure>
+        <HeroFigure label={t(inArrears ? 'bills.leftWithEarlier' : 'bills.leftToPay')}>
+          {format.money(leftToPay)}
+        </HeroFigure>
         <Divider />
         <StatColumns
           stats={[

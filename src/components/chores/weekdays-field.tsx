@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { FormRow } from '@/components/ui/form/form-row';
 import { useField } from '@/components/ui/form/use-field';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SIZE, SPACE } from '@/constants/theme';
 import type { TypedChore } from '@/domain/records/chore-fields';
 import type { Form } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
@@ -15,10 +15,14 @@ import { toggled } from '@/utils/collections';
 
 import { weekOf } from './cycle-words';
 
+/** The narrowest screen on which seven thumbs fit side by side inside a card. */
+const ONE_ROW_WIDTH = 7 * SIZE.touch + 2 * (SPACE.sm + SPACE.lg);
+
 export function WeekdaysField({ form }: { form: Form<TypedChore> }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const format = useFormat();
+  const narrow = useWindowDimensions().width < ONE_ROW_WIDTH;
   const [{ value, onChange, ...row }] = useField<TypedChore, number[]>({
     form,
     name: 'weekdays',
@@ -26,7 +30,7 @@ export function WeekdaysField({ form }: { form: Form<TypedChore> }): ReactElemen
   });
   return (
     <FormRow stacked {...row}>
-      <View role="group" aria-label={row.label} style={styles.week}>
+      <View role="group" aria-label={row.label} style={[styles.week, narrow && styles.twoRows]}>
         {weekOf(format).map((day) => {
           const chosen = value.includes(day);
           return (
@@ -36,15 +40,17 @@ export function WeekdaysField({ form }: { form: Form<TypedChore> }): ReactElemen
               label={format.weekday(day, 'long')}
               aria-checked={chosen}
               onPress={() => onChange(toggled(value, day))}
-              style={[styles.day, chosen && styles.chosen]}
+              style={[styles.target, narrow ? styles.quarter : styles.seventh]}
             >
-              <Text
-                variant={chosen ? 'chipActive' : 'chip'}
-                tone={chosen ? 'onAccent' : 'text'}
-                align="center"
-              >
-                {format.weekday(day, 'narrow')}
-              </Text>
+              <View style={[styles.day, chosen && styles.chosen]}>
+                <Text
+                  variant={chosen ? 'chipActive' : 'chip'}
+                  tone={chosen ? 'onAccent' : 'text'}
+                  align="center"
+                >
+                  {format.weekday(day, narrow ? 'short' : 'narrow')}
+                </Text>
+              </View>
             </Touchable>
           );
         })}
@@ -54,10 +60,14 @@ export function WeekdaysField({ form }: { form: Form<TypedChore> }): ReactElemen
 }
 
 const useStyles = themedStyles((theme) => ({
-  week: { flexDirection: 'row', gap: SPACE.xs, paddingTop: SPACE.xs, paddingBottom: SPACE.sm },
+  week: { flexDirection: 'row', marginHorizontal: -SPACE.xxs, paddingBottom: SPACE.sm },
+  twoRows: { flexWrap: 'wrap' },
+  // The gaps between the days belong to their targets.
+  target: { padding: SPACE.xxs },
+  seventh: { flex: 1 },
+  quarter: { minWidth: '25%' },
   day: {
-    flex: 1,
-    minWidth: 0,
+    minHeight: SIZE.touch,
     justifyContent: 'center',
     borderRadius: RADIUS.button,
     backgroundColor: theme.page,

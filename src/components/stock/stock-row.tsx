@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryIcon } from '@/components/categories/category-icon';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
 import type { Direction } from '@/components/ui/stepper';
@@ -64,10 +65,11 @@ export function StockRow({ item, withIcon, category, place, actions }: Props): R
           />
         }
       />
-      {(state !== null || low || listed) && (
+      {(state !== null || low || listed || item.favourite) && (
         <View style={[styles.states, withIcon && styles.afterIcon]}>
           <View style={styles.badges}>
             <StockBadges item={item} />
+            {item.favourite && <Badge icon="star" label={t('stock.fields.favourite')} />}
           </View>
           {state === 'expired' && (
             <Button

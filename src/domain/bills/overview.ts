@@ -17,6 +17,8 @@ export interface BillsOverview {
   waiting: DueBill[];
   /** What waits, and what will fall due before the month ends. */
   leftToPay: Money;
+  /** Whether some of that is from earlier months. */
+  inArrears: boolean;
   /** Of this month's bills. */
   paid: Money;
   /** All active bills, spread evenly over the months. */
@@ -44,6 +46,7 @@ export function overviewOf(
     ],
     waiting,
     leftToPay: sumOf([...waiting, ...upcoming.filter(inThisMonth)], (due) => due.amount),
+    inArrears: waiting.some((due) => due.month < monthOf(today)),
     paid: sumOf(settled.filter(inThisMonth), (instance) => amountPaidFor(instance) ?? 0),
     perMonth: divideRounded(perYear, 12),
   };

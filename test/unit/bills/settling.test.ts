@@ -126,7 +126,7 @@ test('the overview groups the bills and sums the month', async () => {
     'settled 2027-01 rent',
     'paused gym',
   ]);
-  expect(figures).toMatchObject({ leftToPay: 16000, paid: 125000, perMonth: 135000 });
+  expect(figures).toMatchObject({ leftToPay: 16000, inArrears: true, paid: 125000, perMonth: 135000 });
 });
 
 test('the average needs two payments and passes over skipped months', async () => {
