@@ -31,7 +31,7 @@ export type StackRoutes = {
   Search: undefined;
   Upcoming: undefined;
   FinishTrip: undefined;
-  PasteList: undefined;
+  PasteList: { text?: string } | undefined;
   Item: { id: string };
   ItemEditor: Editing;
   Categories: { scope: CategoryScope };

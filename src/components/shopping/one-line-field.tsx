@@ -6,23 +6,27 @@ import { IconButton } from '@/components/ui/button';
 import { InputBox } from '@/components/ui/input-box';
 import { Caption } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
+import { unflattened } from '@/domain/paste/read-list';
 import type { Goods } from '@/domain/stock/item';
 import { useAddTypedLine, useListText } from '@/hooks/paste/use-paste';
 import { useAddLines } from '@/hooks/shopping/use-shopping';
 import { useServices } from '@/hooks/use-app';
+import { useNavigator } from '@/hooks/use-navigator';
 import { describeError } from '@/i18n/describe-error';
 
 import { OneLineReading } from './one-line-reading';
 
-/** Takes "2 kg rice", adds it on Enter and is ready for the next. */
+/** Takes "2 kg rice", adds it on Enter and is ready for the next. A whole list goes on to Paste list. */
 export function OneLineField(): ReactElement {
   const { t } = useTranslation();
   const { newId } = useServices();
+  const navigator = useNavigator();
   const field = useRef<{ focus(): void }>(null);
   const [text, setText] = useState('');
   const [error, setError] = useState<string | null>(null);
   const [lineId, setLineId] = useState(newId);
-  const typed = useListText(text);
+  const wholeList = unflattened(text);
+  const typed = useListText(wholeList ?? text);
   const [addTyped, addPicked] = [useAddTypedLine(), useAddLines()];
   const blank = text.trim() === '';
 
@@ -38,7 +42,10 @@ export function OneLineField(): ReactElement {
     });
   };
   const submit = (): void => {
-    if (!blank) send(addTyped.attempt(lineId, typed));
+    if (blank) return;
+    if (wholeList === null) return send(addTyped.attempt(lineId, typed));
+    setText('');
+    navigator.navigate('PasteList', { text: wholeList });
   };
   const pick = (goods: Goods): void => send(addPicked.attempt([{ ...goods, lineId }]));
 

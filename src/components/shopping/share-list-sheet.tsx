@@ -1,19 +1,29 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyState } from '@/components/ui/empty-state';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { SwitchRow } from '@/components/ui/form/rows';
 import { ShareSheet } from '@/components/ui/overlay/share-sheet';
+import { Sheet } from '@/components/ui/overlay/sheet';
+import { Caption } from '@/components/ui/text';
 import { sharedList } from '@/domain/paste/shared-text';
-import { useAllLines } from '@/hooks/shopping/use-shopping';
+import { useLinesToShare } from '@/hooks/shopping/use-shopping';
 import { useFormat } from '@/hooks/use-settings';
 
 export function ShareListSheet(): ReactElement | null {
   const { t } = useTranslation();
   const { marks } = useFormat();
-  const lines = useAllLines();
+  const lines = useLinesToShare();
   const [withBought, setWithBought] = useState(false);
   if (!lines) return null;
+  if (lines.length === 0) {
+    return (
+      <Sheet title={t('shopping.share.title')}>
+        <EmptyState icon="share-outline" message={t('shopping.share.empty')} />
+      </Sheet>
+    );
+  }
 
   const open = lines.filter(({ status }) => status === 'open');
   const hasBoth = open.length > 0 && open.length < lines.length;
@@ -23,6 +33,7 @@ export function ShareListSheet(): ReactElement | null {
       fileName="shopping-list.txt"
       text={sharedList(hasBoth && !withBought ? open : lines, marks.decimal)}
     >
+      {open.length === 0 && <Caption>{t('shopping.share.onlyBought')}</Caption>}
       {hasBoth && (
         <FormGroup>
           <SwitchRow

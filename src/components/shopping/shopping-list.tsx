@@ -28,6 +28,7 @@ import { ListSummary } from './list-summary';
 /** The open lines by category, then Bought, then what is due again. */
 export function ShoppingList(): ReactElement | null {
   const { t } = useTranslation();
+  const navigator = useNavigator();
   const categories = useCategories('item');
   const counts = useListCounts();
   const lines = usePagedLines();
@@ -75,6 +76,11 @@ export function ShoppingList(): ReactElement | null {
             icon="cart-outline"
             message={t('shopping.empty')}
             action={{ label: t('shopping.addFirst'), onPress: () => openSheet(<LineSheet />) }}
+            alternative={{
+              icon: 'clipboard-outline',
+              label: t('shopping.pasteWhole'),
+              onPress: () => navigator.navigate('PasteList'),
+            }}
           />
         )
       }

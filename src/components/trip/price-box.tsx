@@ -21,6 +21,8 @@ interface Props {
   priceQuantity: Quantity;
   onChangePrice(typed: string): void;
   onChangeQuantity(quantity: Quantity): void;
+  /** Moves on to the following price. The last one has none. */
+  onNext: (() => void) | undefined;
   ref: Ref<{ focus(): void }>;
 }
 
@@ -31,6 +33,7 @@ export function PriceBox({
   priceQuantity,
   onChangePrice,
   onChangeQuantity,
+  onNext,
   ref,
 }: Props): ReactElement {
   const { name, unit, quantity } = line;
@@ -66,6 +69,9 @@ export function PriceBox({
         placeholder={t('fields.price')}
         value={price}
         onChangeText={onChangePrice}
+        keepsFocus={!!onNext}
+        enterKeyHint={onNext ? 'next' : 'done'}
+        onSubmitEditing={onNext}
         trailing={
           <Touchable label={null} onPress={askQuantity} style={styles.per}>
             <Caption tone="accentText" align="right">

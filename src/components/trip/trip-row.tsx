@@ -34,6 +34,11 @@ export function TripRow({ form, index, line }: Props): ReactElement {
   const path = `lines.${index}` as const;
   const typed = useWatch({ control: form.control, name: path });
   const [price, focusTarget] = useField<TypedTrip, string>({ form, name: `${path}.price`, label: name });
+  const next = useWatch({
+    control: form.control,
+    name: 'lines',
+    compute: (lines) => lines.findIndex(({ included }, other) => included && other > index),
+  });
   const priced = priceSoFar(typed, useFieldRules());
   const cost = priced.price !== null && format.money(costOf([{ ...priced, quantity }]));
   const caption = [format.quantity(quantity, unit), typed.included ? cost : t('shopping.trip.leftOut')];
@@ -61,6 +66,7 @@ export function TripRow({ form, index, line }: Props): ReactElement {
               priceQuantity={typed.priceQuantity}
               onChangePrice={price.onChange}
               onChangeQuantity={(chosen) => form.set(`${path}.priceQuantity`, chosen)}
+              onNext={next < 0 ? undefined : () => form.focus(`lines.${next}.price`)}
             />
           )}
         </View>

@@ -12,10 +12,12 @@ interface Props {
   message: string;
   /** Usually "Add first…". */
   action?: ButtonProps;
+  /** Another way to start. */
+  alternative?: ButtonProps;
 }
 
 /** Stands inside a card, where its rows would be. */
-export function EmptyState({ icon, message, action }: Props): ReactElement {
+export function EmptyState({ icon, message, action, alternative }: Props): ReactElement {
   return (
     <View style={styles.empty}>
       <Icon name={icon} size={32} tone="outline" />
@@ -23,6 +25,7 @@ export function EmptyState({ icon, message, action }: Props): ReactElement {
         {message}
       </Text>
       {action && <Button variant="secondary" {...action} />}
+      {alternative && <Button variant="plain" {...alternative} />}
     </View>
   );
 }

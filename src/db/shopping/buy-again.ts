@@ -7,8 +7,6 @@ import type { Reader, Writer } from '../database';
 import { itemIsUnlisted } from './lines';
 import { dismissedOffers } from '../schema/shopping';
 
-const MOST_OFFERS = 6;
-
 type HabitRow = [string, string, string, number, number | null, string, number];
 
 /** What is due to be bought again, leaving out what is on the list or was dismissed. */
@@ -43,7 +41,7 @@ export async function listOffers({ db, today }: Reader): Promise<Offer[]> {
     purchases: JSON.parse(purchases),
     loweredSinceBought: lowered === 1,
   }));
-  return offersFor(habits).slice(0, MOST_OFFERS);
+  return offersFor(habits);
 }
 
 export async function dismissOffer({ db, today }: Writer, offer: Offer): Promise<Offer> {

@@ -1,14 +1,15 @@
-import { and, count, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, isNull, type SQL, sql } from 'drizzle-orm';
 
 import type { Money } from '@/domain/money';
 import type { Quantity } from '@/domain/quantity';
 import type { Line, ListCounts } from '@/domain/shopping/line';
+import { addDays } from '@/utils/days';
 
 import type { Reader } from '../database';
 import type { Page } from '../page';
 import { isOpen } from './lines';
 import { categories } from '../schema/categories';
-import { lines } from '../schema/shopping';
+import { lines, trips } from '../schema/shopping';
 import { items } from '../schema/stock';
 
 /** A bought line keeps the item that it went to. An open one finds its item by name and unit. */
@@ -30,13 +31,13 @@ const lineColumns = {
 };
 
 /** Open lines by category in the user's order, then the bought ones, the last tick first. */
-const selectLines = ({ db }: Reader, condition?: SQL) =>
+const selectLines = ({ db }: Reader, condition: SQL | undefined) =>
   db
     .select(lineColumns)
     .from(lines)
     .leftJoin(items, isItsItem)
     .leftJoin(categories, eq(categories.id, lineColumns.categoryId))
-    .where(and(isNull(lines.tripId), condition))
+    .where(condition)
     .orderBy(
       desc(isOpen),
       desc(lines.boughtAt),
@@ -46,11 +47,24 @@ const selectLines = ({ db }: Reader, condition?: SQL) =>
     );
 
 export const pageOfLines = (reader: Reader, { limit, offset }: Page): Promise<Line[]> =>
-  selectLines(reader).limit(limit).offset(offset);
+  selectLines(reader, isNull(lines.tripId)).limit(limit).offset(offset);
 
 /** Every line that no trip has closed. */
 export const listLines = (reader: Reader, status?: Line['status']): Promise<Line[]> =>
-  selectLines(reader, status && eq(lines.status, status)).all();
+  selectLines(reader, and(isNull(lines.tripId), status && eq(lines.status, status))).all();
+
+/** The list, and until the next tick what a trip of today or yesterday bought, so that it can still be sent. */
+export async function listLinesToShare(reader: Reader): Promise<Line[]> {
+  const listed = await listLines(reader);
+  if (listed.some(({ status }) => status === 'bought')) return listed;
+  const recentTrip = reader.db
+    .select({ id: trips.id })
+    .from(trips)
+    .where(between(trips.date, addDays(reader.today, -1), reader.today))
+    .orderBy(sql`rowid DESC`)
+    .limit(1);
+  return [...listed, ...(await selectLines(reader, eq(lines.tripId, recentTrip)))];
+}
 
 export async function countLines({ db }: Reader): Promise<ListCounts> {
   const [{ all = 0, bought = 0, priced = 0 } = {}] = await db

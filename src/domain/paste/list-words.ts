@@ -67,7 +67,7 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     counters: '個|コ|こ|ケ|ヶ|つ|本|枚|袋|箱|缶|瓶|パック|丁|玉|束|把|株|房|切れ|切|尾|匹|斤|ロール|ケース|セット|ダース|人前',
     links: 'の',
     labels: 'サイズ',
-    numbers: { 0.5: '半', ...HAN_NUMBERS },
+    numbers: { 0.5: '半', ...HAN_NUMBERS, 1: '一|ひと', 2: '二|ふた', 3: '三|みっ', 4: '四|よっ' },
   },
   ko: {
     measures: '그램|킬로|키로|킬로그램|리터|근',

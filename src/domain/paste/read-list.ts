@@ -121,6 +121,16 @@ export function readList({ text, ...writing }: ListText): ReadLine[] | null {
   return entries.length > MOST_LINES ? null : entries.map((source) => readLine(source, writing));
 }
 
+/** A single-line field turns a pasted list's breaks into spaces. Gives them back, or null for no list. */
+export function unflattened(text: string): string | null {
+  const bullet = /^(?:[-*–] |[•・])/.exec(text)?.[0];
+  const restored = bullet ? text.replaceAll(` ${bullet}`, `\n${bullet}`) : text;
+  return restored.trim().includes('\n') ? restored : null;
+}
+
+/** Whether it only introduces the lines below, as "Fruit:" and "# Saturday" do. */
+export const isHeading = ({ source }: ReadLine): boolean => /^#+ |[:：]\**$|^【[^】]*】$/.test(source);
+
 export const DESTINATIONS = ['shopping', 'stock'] as const;
 export type Destination = (typeof DESTINATIONS)[number];
 

@@ -9,13 +9,15 @@ export interface SharedLine extends Goods {
   ticked: boolean;
 }
 
-const BOX = /^\[[ x]\]/i;
-const OWN_FORM = /^- (?:\[([ x])\] |(?!\[[ x]\]))(.+) ([\d０-９]+(?:[.,][\d０-９]+)?)(?: (.+))?$/i;
+/** A start that is not read as a name: a box, or the multipack in "- 6 x 1.5 L cola". */
+const NO_NAME = /^(?:\[[ x]\]|\d+ ?[x×] \d)/i;
+const OWN_FORM = /^- (?:\[([ x])\] )?(.+) ([\d０-９]+(?:[.,][\d０-９]+)?)(?: (.+))?$/i;
 
 export function sharedText({ name, unit, quantity, ticked }: SharedLine, mark: DecimalMark): string {
-  // A name that begins like a box gets an empty one before it, or it would be read as the box.
-  const box = ticked ? '[x]' : BOX.test(name) && '[ ]';
-  return ['-', box, name, plainNumber(quantity, QUANTITY_DECIMALS, mark), unit].filter(Boolean).join(' ');
+  const goods = `${name} ${plainNumber(quantity, QUANTITY_DECIMALS, mark)}`;
+  // An empty box marks where the name begins, when that start would be read as something else.
+  const box = ticked ? '[x]' : NO_NAME.test(goods) && '[ ]';
+  return ['-', box, goods, unit].filter(Boolean).join(' ');
 }
 
 export const sharedList = (lines: readonly Line[], mark: DecimalMark): string =>
@@ -25,6 +27,7 @@ export const sharedList = (lines: readonly Line[], mark: DecimalMark): string =>
 export function splitShared(
   line: string,
 ): { name: string; numeral: string; unit: string; ticked: boolean } | null {
-  const [, box = ' ', name, numeral, unit = ''] = OWN_FORM.exec(line) ?? [];
-  return name && numeral ? { name, numeral, unit, ticked: box !== ' ' } : null;
+  const [, box = '', name, numeral, unit = ''] = OWN_FORM.exec(line) ?? [];
+  if (!name || !numeral || (!box && NO_NAME.test(`${name} ${numeral}`))) return null;
+  return { name, numeral, unit, ticked: box.toLowerCase() === 'x' };
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Write } from '@/db/database';
 import { addLines, addMissingLines, type ListChange, undoListChange } from '@/db/shopping/add-lines';
 import { editLine, removeLine, removeOpenLines, stepLine } from '@/db/shopping/edit-lines';
-import { countLines, listLines, pageOfLines } from '@/db/shopping/list';
+import { countLines, listLinesToShare, pageOfLines } from '@/db/shopping/list';
 import { suggestGoods } from '@/db/shopping/suggestions';
 import type { Line, ListCounts } from '@/domain/shopping/line';
 import type { Suggestion } from '@/domain/shopping/suggestion';
@@ -13,7 +13,7 @@ import { type Action, type ActionOf, useWrite } from '@/hooks/use-write';
 
 export const usePagedLines = (): Paged<Line> => usePagedRead(pageOfLines);
 
-export const useAllLines = (): Line[] | undefined => useRead(listLines);
+export const useLinesToShare = (): Line[] | undefined => useRead(listLinesToShare);
 
 export const useListCounts = (): ListCounts | undefined => useRead(countLines);
 

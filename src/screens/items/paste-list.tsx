@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { BoughtOffer } from '@/components/paste/bought-offer';
+import { HeadingsOffer } from '@/components/paste/headings-offer';
 import { PastePreview } from '@/components/paste/paste-preview';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -11,6 +12,7 @@ import { InputBox } from '@/components/ui/input-box';
 import { Notice } from '@/components/ui/notice';
 import { Screen, Toolbar } from '@/components/ui/screen';
 import { Caption } from '@/components/ui/text';
+import type { ScreenProps } from '@/constants/routes';
 import {
   type Destination,
   DESTINATIONS,
@@ -30,9 +32,9 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { describeError } from '@/i18n/describe-error';
 
-export function PasteListScreen(): ReactElement {
+export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(route.params?.text ?? '');
   const [destination, setDestination] = useState<Destination>('shopping');
   const [error, setError] = useState<string | null>(null);
   const pasted = useListText(text);
@@ -98,6 +100,7 @@ export function PasteListScreen(): ReactElement {
               <Caption>{t(`paste.hints.${destination}`)}</Caption>
             </Card>
             {read === null && <Notice tone="negative" message={t('paste.tooMany', { limit: MOST_LINES })} />}
+            {read && <HeadingsOffer read={read} onRewrite={change} />}
             {bought > 0 && (
               <BoughtOffer
                 count={bought}

@@ -7,7 +7,6 @@ import { ShareListSheet } from '@/components/shopping/share-list-sheet';
 import { ShoppingList } from '@/components/shopping/shopping-list';
 import { IconButton } from '@/components/ui/button';
 import { Toolbar } from '@/components/ui/screen';
-import { useListCounts } from '@/hooks/shopping/use-shopping';
 import { useNavigator } from '@/hooks/use-navigator';
 import { openSheet } from '@/store/sheets.store';
 
@@ -27,7 +26,6 @@ function Body(): ReactElement {
 function Actions(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const counts = useListCounts();
   return (
     <>
       <IconButton
@@ -38,7 +36,6 @@ function Actions(): ReactElement {
       <IconButton
         icon="share-outline"
         label={t('shopping.share.action')}
-        disabled={counts?.open === 0 && counts.bought === 0}
         onPress={() => openSheet(<ShareListSheet />)}
       />
     </>

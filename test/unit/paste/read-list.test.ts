@@ -1,4 +1,5 @@
-import { readList } from '@/domain/paste/read-list';
+import { isHeading, readList, unflattened } from '@/domain/paste/read-list';
+import { sharedText } from '@/domain/paste/shared-text';
 
 import { writtenIn } from './written-in';
 
@@ -51,6 +52,7 @@ const SPLIT = {
     '2 Dosen Mais': 'Mais|2|Dosen',
   },
   de: {
+    '- 6 x 1,5 l Cola': 'Cola|9|l',
     '0,5 kg Möhren': 'Möhren|0.5|kg',
     'Quark 20% 3 Becher': 'Quark 20%|3|Becher',
     'Eier 10 Stk.': 'Eier|10|Stk',
@@ -77,6 +79,8 @@ const SPLIT = {
   },
   'zh-Hant': { 兩瓶醬油: '醬油|2|瓶', '雞蛋：１０顆': '雞蛋|10|顆' },
   ja: {
+    'ヨーグルト ふたつ': 'ヨーグルト|2|つ',
+    'もやし ひと袋': 'もやし|1|袋',
     '・玉ねぎ３個': '玉ねぎ|3|個',
     '2 玉ねぎ': '玉ねぎ|2',
     '麦茶　１．５Ｌ': '麦茶|1.5|L',
@@ -106,7 +110,7 @@ const NAMES = {
   ],
   de: ['Mehl Type 405', 'Windeln Gr. 4'],
   'zh-Hans': ['三明治', '五花肉', '十三香', '7喜'],
-  ja: ['八丁味噌', '九条ねぎ'],
+  ja: ['八丁味噌', '九条ねぎ', '鍋のふた', 'ひとくちカツ'],
   ko: ['만두', '세제'],
 };
 
@@ -162,4 +166,25 @@ test('the limit is 1,000 lines, blank ones aside', () => {
   expect(readList(writtenIn('en', 'tea\n\n'.repeat(1000)))).toHaveLength(1000);
   expect(readList(writtenIn('en', 'tea\n'.repeat(1001)))).toBeNull();
   expect(readList(writtenIn('en', 'tea'.repeat(1_000_000)))).toBeNull();
+});
+
+test('a name that begins like a multipack is shared so that it reads back', () => {
+  expect(read(sharedText({ name: '2 x', quantity: 4000, unit: 'm planks', ticked: false }, '.'))).toEqual([
+    '2 x|4|m planks',
+  ]);
+});
+
+test('headings are kept, and can be told from goods', () => {
+  const lines = readList(writtenIn('en', '# Saturday\n**Fruit:**\nLimes: 4\n【野菜】\n#2 pencils\n日用品：'));
+  expect(lines.map(isHeading)).toEqual([true, true, false, true, false, true]);
+});
+
+test.each([
+  ['- Milk 2 L - [x] Eggs 6', '- Milk 2 L\n- [x] Eggs 6'],
+  ['・牛乳 ・卵', '・牛乳\n・卵'],
+  ['Milk\nEggs', 'Milk\nEggs'],
+  ['- Milk 2 L', null],
+  ['Juice - 2 L', null],
+])('%j in a single-line field was the list %j', (text, list) => {
+  expect(unflattened(text)).toBe(list);
 });

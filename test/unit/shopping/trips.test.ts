@@ -1,3 +1,4 @@
+import { listLinesToShare } from '@/db/shopping/list';
 import { finishTrip, listTripLines } from '@/db/shopping/trips';
 import { fieldRules } from '@/domain/field-rules';
 import { tallyOf, tripSchema } from '@/domain/shopping/trip-form';
@@ -165,4 +166,18 @@ describe('the form', () => {
     });
     expect(tripSchema(rules).parse({ ...typed, recordsExpense: false }).expense).toBeNull();
   });
+});
+
+test('the last trip can be shared until the next tick, or the end of the next day', async () => {
+  const shared = async () => (await home.read(listLinesToShare)).map(({ name }) => name);
+  await home.buy('Milk');
+  await home.finish();
+  expect(await shared()).toEqual(['Milk']);
+  await home.buy('Bread');
+  expect(await shared()).toEqual(['Bread']);
+  await home.finish();
+  home.clock.set('2027-01-09');
+  expect(await shared()).toEqual(['Bread']);
+  home.clock.set('2027-01-10');
+  expect(await shared()).toEqual([]);
 });
