@@ -21,7 +21,7 @@ type SampleCraving = [
 
 const CRAVINGS: SampleCraving[] = [
   ['Suede Chelsea boots', 129_00, 4, 'active', 3, 'wait_sale', 'not_needed'],
-  ['Espresso machine', 349_00, 2, 'active', 9, 'over_budget'],
+  ['Robot vacuum', 349_00, 2, 'active', 9, 'over_budget'],
   ['Pottery class', null, 1, 'active', 16, 'never_tried'],
   ['Desk lamp', 45_00, 1, 'resisted', 0],
   ['Board game', 39_90, 3, 'resisted', 5],

@@ -7,7 +7,6 @@ import { Caption } from '@/components/ui/text';
 import type { Money } from '@/domain/money';
 import { goalShareOf } from '@/domain/savings/craving-context';
 import { type Jar, lackOf } from '@/domain/savings/jar';
-import { useOwnedAlike } from '@/hooks/savings/use-cravings';
 import { useFormat } from '@/hooks/use-settings';
 
 const MOST_NAMED = 3;
@@ -32,9 +31,8 @@ export function GoalHint({ price, jars }: { price: Money | null; jars: Jar[] }):
 }
 
 /** What the household already owns of the kind. */
-export function OwnedHint({ name }: { name: string }): ReactElement | null {
+export function OwnedHint({ owned }: { owned: string[] }): ReactElement | null {
   const { t } = useTranslation();
-  const owned = useOwnedAlike(name) ?? [];
   if (owned.length === 0) return null;
   const values = { names: owned.slice(0, MOST_NAMED).join(' · '), more: owned.length - MOST_NAMED };
   return (

@@ -12,7 +12,7 @@ import { useDayName } from '@/hooks/use-day-name';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 
-import { GoalHint } from './craving-context';
+import { GoalHint, OwnedHint } from './craving-context';
 import { CravingSheet } from './craving-sheet';
 import { DecisionButtons } from './decision-buttons';
 import { ThoughtCounter } from './thought-counter';
@@ -27,12 +27,13 @@ const DISCS = {
 interface Props {
   craving: Craving;
   jars: Jar[];
+  owned?: string[];
   onAddThoughts(id: string, count: number): void;
   onDecide: Decide;
 }
 
 /** One line of the history, or for an undecided craving a card with its counter and both answers. */
-export function CravingRow({ craving, jars, onAddThoughts, onDecide }: Props): ReactElement {
+export function CravingRow({ craving, jars, owned, onAddThoughts, onDecide }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const dayName = useDayName();
@@ -59,6 +60,7 @@ export function CravingRow({ craving, jars, onAddThoughts, onDecide }: Props): R
       {status === 'active' && (
         <View style={styles.controls}>
           <GoalHint price={price} jars={jars} />
+          {owned && <OwnedHint owned={owned} />}
           <ThoughtCounter craving={craving} onAdd={onAddThoughts} />
           <DecisionButtons craving={craving} onDecide={onDecide} />
         </View>

@@ -11,7 +11,7 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/overlay/sheet';
 import { Caption } from '@/components/ui/text';
 import type { Craving } from '@/domain/savings/craving';
-import { useAddThoughts, useCraving } from '@/hooks/savings/use-cravings';
+import { useAddThoughts, useCraving, useOwnedAlike } from '@/hooks/savings/use-cravings';
 import { useJars } from '@/hooks/savings/use-savings';
 import { useDayName } from '@/hooks/use-day-name';
 import { useFormat } from '@/hooks/use-settings';
@@ -32,6 +32,7 @@ export function CravingSheet({ id }: { id: string }): ReactElement | null {
   const dayName = useDayName();
   const { close } = useSheet();
   const craving = useCraving(id);
+  const owned = useOwnedAlike(craving?.name ?? '') ?? [];
   const jars = useJars();
   const addThoughts = useAddThoughts();
   if (craving === undefined || !jars) return null;
@@ -64,7 +65,7 @@ export function CravingSheet({ id }: { id: string }): ReactElement | null {
       )}
       {status === 'active' ? (
         <>
-          <OwnedHint name={name} />
+          <OwnedHint owned={owned} />
           <GoalHint price={price} jars={jars} />
           <ThoughtCounter correctable craving={craving} onAdd={addThoughts.run} />
         </>

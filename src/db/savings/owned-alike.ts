@@ -1,22 +1,25 @@
-import { and, gt, or, type SQL, sql } from 'drizzle-orm';
+import { and, desc, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { areAlike, tellingWordsOf } from '@/domain/savings/craving-context';
 
 import type { Reader } from '../database';
 import { matching } from '../matching';
+import { cravings } from '../schema/savings';
 import { items } from '../schema/stock';
 import { pieces } from '../schema/wardrobe';
 
-/** The names of the things in stock and in the wardrobe that are like a craving's. */
-export async function listOwnedAlike({ db }: Reader, name: string): Promise<string[]> {
-  const words = tellingWordsOf(name);
+/** Each craving lengthens the search, so the list looks this far and a craving's sheet does the rest. */
+const MOST_CRAVINGS = 12;
+
+/** What is in stock or in the wardrobe and has something in common with a text. `areAlike` then decides. */
+async function listCandidates({ db }: Reader, text: string): Promise<string[]> {
+  const words = tellingWordsOf(text);
   if (words.length === 0) return [];
 
-  // SQL only narrows the field, and the rule decides.
   const mayBeAlike = (table: typeof items | typeof pieces): SQL | undefined =>
     or(
       ...words.map((word) => matching(table.searchText, word)),
-      sql`instr(lower(${name}), lower(${table.name})) > 0`,
+      sql`instr(lower(${text}), lower(${table.name})) > 0`,
     );
   const candidates = await db
     .select({ name: pieces.name })
@@ -28,5 +31,23 @@ export async function listOwnedAlike({ db }: Reader, name: string): Promise<stri
         .from(items)
         .where(and(gt(items.quantity, 0), mayBeAlike(items))),
     );
-  return candidates.map((owned) => owned.name).filter((owned) => areAlike(owned, name));
+  return candidates.map(({ name }) => name);
+}
+
+/** The names of the things already owned that are like a craving's. */
+export const listOwnedAlike = async (reader: Reader, name: string): Promise<string[]> =>
+  (await listCandidates(reader, name)).filter((owned) => areAlike(owned, name));
+
+/** The same for the newest undecided cravings at once, by their ids. */
+export async function getOwnedByCraving(reader: Reader): Promise<Record<string, string[]>> {
+  const undecided = await reader.db
+    .select({ id: cravings.id, name: cravings.name })
+    .from(cravings)
+    .where(isNull(cravings.decidedOn))
+    .orderBy(desc(cravings.createdAt))
+    .limit(MOST_CRAVINGS);
+  const candidates = await listCandidates(reader, undecided.map(({ name }) => name).join(' '));
+  return Object.fromEntries(
+    undecided.map(({ id, name }) => [id, candidates.filter((owned) => areAlike(owned, name))]),
+  );
 }

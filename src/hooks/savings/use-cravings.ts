@@ -9,11 +9,11 @@ import {
 } from '@/db/savings/cravings';
 import { restoreSavings } from '@/db/savings/jars';
 import { recordCravingExpense } from '@/db/savings/linked-expenses';
-import { listOwnedAlike } from '@/db/savings/owned-alike';
+import { getOwnedByCraving, listOwnedAlike } from '@/db/savings/owned-alike';
 import type { Entry } from '@/domain/ledger/expense';
 import type { Craving, CravingDetails, CravingStatus } from '@/domain/savings/craving';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
-import { type Paged, usePagedRead, useRead, useReadLater } from '@/hooks/use-read';
+import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import type { Format } from '@/i18n/format';
@@ -29,7 +29,9 @@ export const useCravings = (): Paged<Craving> => usePagedRead(listCravings);
 export const useCraving = (id: string): (Craving & { entry: Entry | null }) | null | undefined =>
   useRead(findCravingWithEntry, id);
 
-export const useOwnedAlike = (name: string): string[] | undefined => useReadLater(listOwnedAlike, name);
+export const useOwnedAlike = (name: string): string[] | undefined => useRead(listOwnedAlike, name);
+
+export const useOwnedByCraving = (): Record<string, string[]> | undefined => useRead(getOwnedByCraving);
 
 export const useSaveCraving = (): ActionOf<typeof saveCraving> => useWrite(saveCraving);
 

@@ -9,7 +9,7 @@ import { Band } from '@/components/ui/band';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
-import { useAddThoughts, useCravings } from '@/hooks/savings/use-cravings';
+import { useAddThoughts, useCravings, useOwnedByCraving } from '@/hooks/savings/use-cravings';
 import { useJars, useResisted } from '@/hooks/savings/use-savings';
 import { openSheet } from '@/store/sheets.store';
 
@@ -22,9 +22,11 @@ function CravingsBody(): ReactElement | null {
   const cravings = useCravings();
   const resisted = useResisted();
   const jars = useJars();
+  // Last in the queue, so that a tap's own result does not wait for the search.
+  const owned = useOwnedByCraving();
   const addThoughts = useAddThoughts();
   const decide = useDecide();
-  if (!resisted || !jars) return null;
+  if (!resisted || !jars || !owned) return null;
   return (
     <List
       {...cravings}
@@ -32,7 +34,13 @@ function CravingsBody(): ReactElement | null {
       groupOf={({ id, status }) => (status === 'active' ? id : null)}
       renderBand={({ status }) => status !== 'active' && <Band title={t('cravings.history')} />}
       renderRow={(craving) => (
-        <CravingRow craving={craving} jars={jars} onAddThoughts={addThoughts.run} onDecide={decide} />
+        <CravingRow
+          craving={craving}
+          jars={jars}
+          owned={owned[craving.id]}
+          onAddThoughts={addThoughts.run}
+          onDecide={decide}
+        />
       )}
       header={
         !!cravings.rows?.length && (

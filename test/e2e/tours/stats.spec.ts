@@ -53,6 +53,7 @@ tour('the sample’s savings and cravings', async ({ app, look }) => {
   await app.press('Back');
 
   await app.goTo('Cravings');
+  await expect(app.screen).toContainText('You already have: Chelsea boots');
   await look('cravings');
   await row(app, 'Suede Chelsea boots').click();
   await expect(app.sheet).toContainText('You already have: Chelsea boots');

@@ -1,4 +1,5 @@
-import { listOwnedAlike } from '@/db/savings/owned-alike';
+import { saveCraving } from '@/db/savings/cravings';
+import { getOwnedByCraving, listOwnedAlike } from '@/db/savings/owned-alike';
 import { savePiece } from '@/db/wardrobe/pieces';
 import { areAlike, goalShareOf } from '@/domain/savings/craving-context';
 import { foldKey, searchTextOf } from '@/utils/text';
@@ -71,5 +72,14 @@ describe('what is already owned', () => {
     expect(await home.read(listOwnedAlike, 'Boots')).toEqual(['Chelsea boots', 'Rubber boots']);
     expect(await home.read(listOwnedAlike, '降噪耳机')).toEqual(['耳机']);
     expect(await home.read(listOwnedAlike, '%')).toEqual([]);
+
+    for (const name of ['Red sandals', '降噪耳机', 'Drone']) {
+      await home.write(saveCraving, { id: name, name, price: null, threshold: 3, tags: [] });
+    }
+    expect(await home.read(getOwnedByCraving)).toEqual({
+      'Red sandals': ['Sandals'],
+      降噪耳机: ['耳机'],
+      Drone: [],
+    });
   });
 });
