@@ -22,7 +22,10 @@ test('pictures for the README', async ({ page }) => {
   for (const { name, path, colorScheme, ready } of PICTURES) {
     await page.emulateMedia({ colorScheme });
     await page.goto(path, { waitUntil: 'networkidle' });
-    await expect(page.getByRole('main')).toContainText(ready);
+    const words = page.getByRole('main').getByText(ready).first();
+    await expect
+      .poll(() => words.evaluate((node) => node.checkVisibility({ opacityProperty: true })))
+      .toBe(true);
     await page.screenshot({ path: `docs/pictures/${name}.png` });
   }
 });
