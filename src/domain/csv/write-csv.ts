@@ -12,5 +12,12 @@ export const isOurExport = ({ date, direction, amount, currency, category }: Lay
  * Text that Excel and LibreOffice open rightly. The BOM tells them that it is UTF-8, and where the
  * comma is the decimal mark they expect semicolons.
  */
-export const writeCsv = (rows: string[][], decimalMark: DecimalMark): string =>
-  `\ufeff${Papa.unparse(rows, { delimiter: decimalMark === ',' ? ';' : ',', escapeFormulae: FORMULA_START })}\r\n`;
+export function writeCsv(rows: string[][], decimalMark: DecimalMark): string {
+  const table = Papa.unparse(rows, {
+    delimiter: decimalMark === ',' ? ';' : ',',
+    // A spreadsheet may split at either mark, and would run the second half of `x;=1+1`.
+    quotes: (cell: string) => /[,;]/.test(cell),
+    escapeFormulae: FORMULA_START,
+  });
+  return `\ufeff${table}\r\n`;
+}

@@ -167,7 +167,7 @@ describe('export', () => {
     switchLanguage('de');
     await exportStock(home);
     expect(lastShared(home).text.split('\r\n')[1]).toBe(
-      `"'=Milch";1,5;L;;Kühlschrank;;2027-01-15;;1,19;1;EUR;0;;bio, regional`,
+      `"'=Milch";"1,5";L;;Kühlschrank;;2027-01-15;;"1,19";1;EUR;0;;"bio, regional"`,
     );
   });
 
