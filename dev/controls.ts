@@ -24,6 +24,7 @@ export const controls = {
     setClock(instant);
     resume();
   },
+  writePhoto: services.photos.write,
   sentMessage: useSentMessage.getState,
   async sql(statement: string, params?: SqlValue[]): Promise<SqlValue[][]> {
     const database = databaseOn(await services.database.open(), services);
