@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-const A_DAY_MS = 86_400_000;
+import { A_DAY_MS } from '@/utils/days';
 
 const outbox = (): Directory => new Directory(Paths.cache, 'outbox');
 

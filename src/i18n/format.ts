@@ -44,8 +44,6 @@ export interface Format {
   year(year: number): string;
   weekday(weekday: number, width: 'long' | 'short' | 'narrow'): string;
   time(time: Time): string;
-  /** Orders names as the language does. */
-  compare(a: string, b: string): number;
 }
 
 const A_SUNDAY: Day = '2023-01-01';
@@ -57,7 +55,6 @@ const dateFormatter = memoize(
 const numberFormatter = memoize(
   (tag: string, options: string) => new Intl.NumberFormat(tag, JSON.parse(options)),
 );
-const collator = memoize((tag: string) => new Intl.Collator(tag));
 
 const buildFormat = memoize(
   (language: Language, tag: string, currency: string, firstWeekday: number, thisYear: number): Format => {
@@ -111,7 +108,6 @@ const buildFormat = memoize(
       year: (year) => date(`${year}-01-01`, { year: 'numeric' }),
       weekday: (weekday, width) => date(addDays(A_SUNDAY, weekday), { weekday: width }),
       time: (time) => instant(new Date(`${A_SUNDAY}T${time}:00Z`), { hour: 'numeric', minute: '2-digit' }),
-      compare: (a, b) => collator(tag).compare(a, b),
     };
   },
 );

@@ -2,6 +2,7 @@ import dayjs, { type Dayjs } from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
 import { memoize } from './memoize';
+import { twoDigits } from './text';
 
 dayjs.extend(utc);
 
@@ -14,7 +15,7 @@ export const FIRST_DAY: Day = '1900-01-01';
 export const LAST_DAY: Day = '2199-12-31';
 
 // Arithmetic runs in UTC, where every day has 24 hours.
-const A_DAY_MS = 86_400_000;
+export const A_DAY_MS = 86_400_000;
 
 const toDay = (date: Date | Dayjs): Day => date.toISOString().slice(0, 10);
 
@@ -41,7 +42,7 @@ export const daysInMonth = memoize((month: Month): number => dayjs.utc(firstDayO
 
 /** That day of the month, or the month's last when it is shorter. */
 export const clampedDay = (month: Month, day: number): Day =>
-  `${month}-${String(Math.min(day, daysInMonth(month))).padStart(2, '0')}`;
+  `${month}-${twoDigits(Math.min(day, daysInMonth(month)))}`;
 
 export const lastDayOf = (month: Month): Day => clampedDay(month, 31);
 

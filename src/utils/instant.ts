@@ -1,6 +1,5 @@
+import { A_DAY_MS } from './days';
 import { type LocalTime, localTimeAt } from './local-time';
-
-const DAY_MS = 86_400_000;
 
 const asUtc = ({ day, time }: LocalTime): number => Date.parse(`${day}T${time}:00Z`);
 
@@ -13,8 +12,8 @@ export function instantOf(local: LocalTime, timeZone: string): number {
   const offsetAt = (instant: number): number => asUtc(localTimeAt(instant, timeZone)) - instant;
   const reads = (instant: number): boolean => instant + offsetAt(instant) === wall;
 
-  const byOldOffset = wall - offsetAt(wall - DAY_MS);
+  const byOldOffset = wall - offsetAt(wall - A_DAY_MS);
   if (reads(byOldOffset)) return byOldOffset;
-  const byNewOffset = wall - offsetAt(wall + DAY_MS);
+  const byNewOffset = wall - offsetAt(wall + A_DAY_MS);
   return reads(byNewOffset) ? byNewOffset : byOldOffset;
 }

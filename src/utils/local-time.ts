@@ -1,5 +1,6 @@
 import type { Day } from './days';
 import { memoize } from './memoize';
+import { twoDigits } from './text';
 
 /** A wall-clock time, `HH:mm`. */
 export type Time = string;
@@ -28,5 +29,6 @@ const wallClockIn = memoize(
  */
 export function localTimeAt(instant: number, timeZone: string): LocalTime {
   const [month, day, year, hour, minute] = wallClockIn(timeZone).format(instant).split(/\D+/);
-  return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
+  // Hermes leaves the format to the phone's system, which may call the first hour 24.
+  return { day: `${year}-${month}-${day}`, time: `${twoDigits(Number(hour) % 24)}:${minute}` };
 }

@@ -25,4 +25,6 @@ export const searchTextOf = (...parts: (string | null | undefined)[]): string =>
 /** Length in code points, as SQLite counts it. */
 export const lengthOf = (text: string): number => [...text].length;
 
+export const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
 export const truncate = (text: string, limit: number): string => [...text].slice(0, limit).join('');

@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
+import { TaskCard } from '@/components/ui/task-card';
 import type { JobState } from '@/hooks/backup/use-job';
 import { useFormat, useSettings } from '@/hooks/use-settings';
 
 import { JobStatus } from './job-status';
-import { TaskCard } from './task-card';
 
 export function ExportCard({ job, onExport }: { job: JobState; onExport(): void }): ReactElement {
   const { t } = useTranslation();

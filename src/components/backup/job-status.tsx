@@ -19,11 +19,9 @@ export function JobStatus({ job, label }: { job: JobState; label: string }): Rea
   return (
     <Stack>
       <Inline nowrap>
-        <ActivityIndicator aria-label={label} color={theme.accentIcon} />
+        <ActivityIndicator aria-hidden color={theme.accentIcon} />
         <Stack fill>
-          <Text aria-hidden variant="chip">
-            {label}
-          </Text>
+          <Text variant="chip">{label}</Text>
         </Stack>
       </Inline>
       {job.photos && (

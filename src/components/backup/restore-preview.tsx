@@ -5,13 +5,13 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Toolbar } from '@/components/ui/screen';
+import { TaskCard } from '@/components/ui/task-card';
 import { SPACE } from '@/constants/theme';
 import { type BackupPreview, COUNTED_SECTIONS } from '@/domain/backup/backup';
 import type { RestoreFlow } from '@/hooks/backup/use-restore';
 
 import { Comparison } from './comparison';
 import { JobStatus } from './job-status';
-import { TaskCard } from './task-card';
 
 const UNKNOWN = '—';
 

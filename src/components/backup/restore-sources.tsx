@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { Card, CardFooter, CardHeader, Divided } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Inline } from '@/components/ui/layout';
+import { TaskCard } from '@/components/ui/task-card';
 import { Caption, Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import { MAX_BACKUP_GIGABYTES } from '@/domain/backup/backup';
@@ -13,7 +14,6 @@ import type { SafetyCopy } from '@/domain/backup/safety-copy';
 import type { RestoreFlow } from '@/hooks/backup/use-restore';
 
 import { JobStatus } from './job-status';
-import { TaskCard } from './task-card';
 
 /** The two places that a backup comes from: a file, and the safety copies. */
 export function RestoreSources({ flow }: { flow: RestoreFlow }): ReactElement {
@@ -80,5 +80,5 @@ function CopyRow({ copy, flow }: { copy: SafetyCopy; flow: RestoreFlow }): React
 
 const styles = StyleSheet.create({
   copy: { gap: SPACE.sm, paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingVertical: SPACE.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  words: { flexGrow: 1, flexBasis: '45%' },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { CategoryField } from '@/components/categories/category-field';
-import { SelectField, TextField } from '@/components/ui/form/fields';
+import { AmountField, SelectField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { ChoiceRow } from '@/components/ui/form/rows';
@@ -97,13 +97,7 @@ export function BillForm({ title, saved, categories }: Props): ReactElement {
           label={t('fields.name')}
           placeholder={t('bills.fields.nameExample')}
         />
-        <TextField
-          form={form}
-          name="amount"
-          label={t('bills.fields.amount')}
-          inputMode="decimal"
-          placeholder={format.typedMoney(0)}
-        />
+        <AmountField form={form} name="amount" label={t('bills.fields.amount')} />
         <CategoryField form={form} name="categoryId" scope="expense" />
       </FormGroup>
       <FormGroup>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { useCategoryOptions } from '@/components/categories/category-options';
-import { SelectField, TextField } from '@/components/ui/form/fields';
+import { AmountField, SelectField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormSheet } from '@/components/ui/form/form-sheet';
 import type { Option } from '@/components/ui/option';
@@ -65,13 +65,7 @@ function BudgetForm({ budget, budgets, categories }: FormProps): ReactElement {
             hint={replaced ? t('budgets.replaces', { amount: format.money(replaced) }) : undefined}
           />
         )}
-        <TextField
-          form={form}
-          name="limit"
-          label={t('budgets.limit')}
-          inputMode="decimal"
-          placeholder={format.typedMoney(0)}
-        />
+        <AmountField form={form} name="limit" label={t('budgets.limit')} />
       </FormGroup>
       <LimitSuggestion
         categoryId={categoryId}

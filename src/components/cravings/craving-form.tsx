@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import { Chip, ChipRow } from '@/components/ui/chip';
 import type { OnDelete } from '@/components/ui/form/delete-button';
-import { DayField, TextField } from '@/components/ui/form/fields';
+import { AmountField, DayField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormRow } from '@/components/ui/form/form-row';
 import { FormSheet } from '@/components/ui/form/form-sheet';
@@ -69,13 +69,7 @@ export function CravingForm({ craving, undecided, save, children, ...sheet }: Pr
           placeholder={t('cravings.example')}
           autoFocus={!craving}
         />
-        <TextField
-          form={form}
-          name="price"
-          label={t('fields.price')}
-          inputMode="decimal"
-          placeholder={t('fields.optional')}
-        />
+        <AmountField optional form={form} name="price" label={t('fields.price')} />
         {undecided && (
           <TextField
             form={form}

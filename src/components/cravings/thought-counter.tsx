@@ -41,7 +41,7 @@ export function ThoughtCounter({ craving, correctable, onAdd }: Props): ReactEle
     <Inline nowrap gap="md">
       <Stack fill gap="xs">
         <Inline spread gap="xxs">
-          <Caption tone="text" aria-live="polite">
+          <Caption tone="text" accessibilityLiveRegion="polite">
             {t('cravings.thoughts', { count: thoughtCount })}
           </Caption>
           <Caption tone={due ? 'warning' : 'secondary'}>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/layout';
+import { TaskCard } from '@/components/ui/task-card';
 import { useImportSum, useUndoImport } from '@/hooks/csv/use-csv';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
 
-import { TaskCard } from './task-card';
 
 /** What an import added. It can be undone here after the toast has gone. */
 export function ImportDone({ id }: { id: string }): ReactElement | null {
@@ -22,7 +22,7 @@ export function ImportDone({ id }: { id: string }): ReactElement | null {
       icon="checkmark"
       tone="positive"
       title={t('csv.done')}
-      about={t('csv.summary', { count: sum.count, total: format.money(sum.total) })}
+      explanation={t('csv.summary', { count: sum.count, total: format.money(sum.total) })}
     >
       <Inline>
         <Button grow variant="secondary" label={t('csv.undoImport')} onPress={() => undoImport.run(id)} />

@@ -64,7 +64,9 @@ function ImportBar({ draft, preview, onImported }: Props): ReactElement {
   if (progress !== null) {
     return (
       <Stack padded>
-        <Caption aria-live="polite">{t('csv.importing', { share: format.percent(progress) })}</Caption>
+        <Caption accessibilityLiveRegion="polite">
+          {t('csv.importing', { share: format.percent(progress) })}
+        </Caption>
         <ProgressBar share={progress} />
       </Stack>
     );

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/ui/chip';
 import { Notice } from '@/components/ui/notice';
+import { TaskCard } from '@/components/ui/task-card';
 import type { Question } from '@/domain/csv/layout';
 import type { Choices, Reading } from '@/domain/csv/read-csv';
 import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { columnOption, examplesOf, optionsFor, shortened } from './choice-options';
-import { TaskCard } from './task-card';
 
 interface Props {
   question: Question;
@@ -31,7 +31,7 @@ export function QuestionCard({ question, reading, onAnswer }: Props): ReactEleme
     <TaskCard
       icon="help"
       title={title}
-      about={question === 'amount' ? undefined : examplesOf(inDoubt, 3).map(shortened).join(' · ')}
+      explanation={question === 'amount' ? undefined : examplesOf(inDoubt, 3).map(shortened).join(' · ')}
     >
       <ChoiceChips
         label={title}

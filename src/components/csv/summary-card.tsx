@@ -28,7 +28,7 @@ export function SummaryCard({
   return (
     <FormGroup>
       <Stack padded gap="xxs">
-        <Text role="heading" aria-level={2} aria-live="polite" variant="tile">
+        <Text role="heading" aria-level={2} accessibilityLiveRegion="polite" variant="tile">
           {t('csv.summary', { count: expenses.length, total: format.money(sumOf(expenses, signedAmountOf)) })}
         </Text>
         {span && <Caption>{[...new Set(span)].map(format.fullDay).join(' – ')}</Caption>}

@@ -14,6 +14,7 @@ interface Props {
   value: string;
   onChange(typed: string): void;
   onSubmit(): void;
+  onPressIn(): void;
   ref: Ref<TextInput>;
   /** Chips, at the right. */
   children?: ReactNode;
@@ -23,7 +24,7 @@ interface Props {
  * The amount as it is typed. It is a real field, so that pasting and a hardware keyboard work, but
  * it never calls up the system keyboard. With no composed input to break, it can be controlled.
  */
-export function AmountLine({ value, onChange, onSubmit, ref, children }: Props): ReactElement {
+export function AmountLine({ value, onChange, onSubmit, onPressIn, ref, children }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
@@ -46,6 +47,7 @@ export function AmountLine({ value, onChange, onSubmit, ref, children }: Props):
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
+        onPressIn={onPressIn}
         style={[styles.amount, value.length > LONG_AMOUNT && styles.long]}
       />
       {children}

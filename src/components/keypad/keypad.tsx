@@ -1,14 +1,15 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/button';
 import { DaySheet } from '@/components/ui/calendar/day-sheet';
 import { Chip } from '@/components/ui/chip';
+import { FieldError } from '@/components/ui/form/field-error';
 import { useField } from '@/components/ui/form/use-field';
 import { InputBox } from '@/components/ui/input-box';
 import { Inline, Stack } from '@/components/ui/layout';
-import { Caption } from '@/components/ui/text';
 import { afterKey, type Key, type KeypadFields } from '@/domain/ledger/keypad';
 import { useDayName } from '@/hooks/use-day-name';
 import type { Form } from '@/hooks/use-form';
@@ -70,7 +71,14 @@ export function Keypad({ form, chips, suggestions, save }: KeypadProps): ReactEl
         <DateChip {...date} />
       </Inline>
       <FieldError message={note.error ?? date.error} />
-      <AmountLine ref={amountInput} value={amount.value} onChange={setAmount} onSubmit={save.onPress}>
+      <AmountLine
+        ref={amountInput}
+        value={amount.value}
+        onChange={setAmount}
+        onSubmit={save.onPress}
+        // The amount calls up no keyboard, so its focus would leave the note's in place.
+        onPressIn={() => givesWay && Keyboard.dismiss()}
+      >
         {chips}
       </AmountLine>
       <FieldError message={amount.error} />
@@ -97,12 +105,4 @@ function DateChip({ label, value, onChange }: DateChipProps): ReactElement {
       onPress={() => openSheet(<DaySheet title={label} value={value} onPick={onChange} />)}
     />
   );
-}
-
-function FieldError({ message }: { message?: string }): ReactElement | null {
-  return message ? (
-    <Caption role="alert" aria-live="polite" tone="negative">
-      {message}
-    </Caption>
-  ) : null;
 }

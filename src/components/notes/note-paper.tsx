@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FieldError } from '@/components/ui/form/field-error';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { useField } from '@/components/ui/form/use-field';
 import { Input, type InputProps } from '@/components/ui/input';
-import { Caption } from '@/components/ui/text';
 import { SPACE, TYPE } from '@/constants/theme';
 import type { NoteKind } from '@/domain/records/note';
 import type { TypedNote } from '@/hooks/records/use-note-form';
@@ -65,11 +65,7 @@ function Writing({ form, name, ...input }: WritingProps): ReactElement {
         value={value}
         onChangeText={onChange}
       />
-      {error ? (
-        <Caption role="alert" aria-live="polite" tone="negative">
-          {error}
-        </Caption>
-      ) : null}
+      <FieldError message={error} />
     </View>
   );
 }

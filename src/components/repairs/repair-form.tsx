@@ -3,7 +3,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { ChoiceField, DayField, TextField } from '@/components/ui/form/fields';
+import { AmountField, ChoiceField, DayField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { type ShownRepair, REPAIR_STATUSES } from '@/domain/records/repair';
@@ -69,13 +69,7 @@ export function RepairForm({ repair }: { repair?: ShownRepair }): ReactElement {
             placeholder={t(`repairs.examples.${name}`)}
           />
         ))}
-        <TextField
-          form={form}
-          name="cost"
-          label={t('repairs.cost')}
-          placeholder={t('fields.optional')}
-          inputMode="decimal"
-        />
+        <AmountField optional form={form} name="cost" label={t('repairs.cost')} />
       </FormGroup>
       <FormGroup>
         <ChoiceField

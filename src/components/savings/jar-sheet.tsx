@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { TextField } from '@/components/ui/form/fields';
+import { AmountField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormSheet } from '@/components/ui/form/form-sheet';
 import type { Jar } from '@/domain/savings/jar';
@@ -38,13 +38,7 @@ export function JarSheet({ jar }: { jar?: Jar }): ReactElement {
           placeholder={t('savings.jarExample')}
           autoFocus={!jar}
         />
-        <TextField
-          form={form}
-          name="goal"
-          label={t('savings.goal')}
-          inputMode="decimal"
-          placeholder={t('fields.optional')}
-        />
+        <AmountField optional form={form} name="goal" label={t('savings.goal')} />
       </FormGroup>
     </FormSheet>
   );

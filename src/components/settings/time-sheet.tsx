@@ -10,8 +10,8 @@ import { useFormat, useSettings, useUpdateSettings } from '@/hooks/use-settings'
 import { useSheet } from '@/hooks/use-sheet';
 import { showFailure } from '@/hooks/use-write';
 import { range } from '@/utils/collections';
+import { twoDigits } from '@/utils/text';
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
 const HOURS = range(24).map(twoDigits);
 const MINUTES = range(12).map((step) => twoDigits(step * 5));
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
+import { FieldError } from '@/components/ui/form/field-error';
 import { InputBox } from '@/components/ui/input-box';
-import { Caption } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import { unflattened } from '@/domain/paste/read-list';
 import type { Goods } from '@/domain/stock/item';
@@ -75,13 +75,7 @@ export function OneLineField(): ReactElement {
           )
         }
       />
-      {!blank && error !== null && (
-        <View style={styles.error}>
-          <Caption role="alert" tone="negative">
-            {error}
-          </Caption>
-        </View>
-      )}
+      {!blank && error !== null && <FieldError message={error} style={styles.error} />}
       {!blank && error === null && <OneLineReading typed={typed} onPick={pick} />}
     </>
   );

@@ -37,7 +37,10 @@ export function SpendingHero(): ReactElement | null {
   return (
     <>
       <Card padded>
-        <Touchable label={null} onPress={() => openSegment('ledger')}>
+        <Touchable
+          label={`${t('stats.spentThisMonth')} ${format.money(total)}`}
+          onPress={() => openSegment('ledger')}
+        >
           <HeroFigure label={t('stats.spentThisMonth')}>{format.money(total)}</HeroFigure>
         </Touchable>
         <StillToCome bills={bills} />

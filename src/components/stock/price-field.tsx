@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Divided } from '@/components/ui/card';
-import { TextField } from '@/components/ui/form/fields';
+import { AmountField } from '@/components/ui/form/fields';
 import { isSmallUnit, ONE } from '@/domain/quantity';
 import type { Form } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
@@ -29,13 +29,7 @@ export function PriceField<Typed extends TypedPrice>(props: Props<Typed>): React
   const typed = useWatch({ control: form.control, name: ['price', 'priceQuantity'] });
   return (
     <Divided inset="text">
-      <TextField
-        form={form}
-        name="price"
-        label={t('fields.price')}
-        inputMode="decimal"
-        placeholder={format.typedMoney(0)}
-      />
+      <AmountField form={form} name="price" label={t('fields.price')} />
       {typed.some(Boolean) && (
         <QuantityField
           form={form}

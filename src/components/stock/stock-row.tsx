@@ -102,9 +102,10 @@ const styles = StyleSheet.create({
     paddingRight: SPACE.sm,
   },
   afterIcon: { paddingLeft: SPACE.lg + SIZE.iconSlot + SPACE.md },
+  // If it could shrink, a phone would squeeze it beside the buttons rather than wrap them.
   badges: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: SPACE.xs,

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card, Divider } from '@/components/ui/card';
 import { HeroFigure } from '@/components/ui/figure';
-import { TextField } from '@/components/ui/form/fields';
+import { AmountField } from '@/components/ui/form/fields';
 import { Stack } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/text';
 import { tallyOf, type TypedTrip } from '@/domain/shopping/trip-form';
@@ -37,13 +37,7 @@ export function TripTotal({ form }: { form: Form<TypedTrip> }): ReactElement {
         <Caption tone={leavesOut ? 'warning' : 'secondary'}>{basis()}</Caption>
       </Stack>
       <Divider inset="text" />
-      <TextField
-        form={form}
-        name="receipt"
-        label={t('shopping.trip.receipt')}
-        inputMode="decimal"
-        placeholder={t('fields.optional')}
-      />
+      <AmountField optional form={form} name="receipt" label={t('shopping.trip.receipt')} />
     </Card>
   );
 }

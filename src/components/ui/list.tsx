@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
@@ -86,6 +86,8 @@ export function List<Row>(props: Props<Row>): ReactElement {
       // Otherwise a row added at the top would arrive above the screen's edge.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      // The keyboard would cover the last rows. In a browser, `keyboardDismissMode` answers any scroll.
+      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.content}
     />
   );

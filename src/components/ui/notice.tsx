@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { RADIUS, SPACE, wash } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 import type { StatusTone } from './badge';
@@ -22,6 +23,7 @@ interface Props {
 export function Notice({ message, tone = 'warning', icon = 'alert-circle', children }: Props): ReactElement {
   const styles = useStyles();
   const theme = useTheme();
+  useAnnouncement(tone === 'negative' ? message : undefined);
   return (
     <View style={styles.backing}>
       <View style={[styles.notice, { backgroundColor: wash(theme[tone], 'band') }]}>

@@ -1,7 +1,9 @@
+import { A_DAY_MS } from '@/utils/days';
+
 const COPY_REASONS = ['weekly', 'import', 'currency', 'migration', 'recovery'] as const;
 export type CopyReason = (typeof COPY_REASONS)[number];
 
-const WEEK_MS = 7 * 86_400_000;
+const WEEK_MS = 7 * A_DAY_MS;
 
 /** Each reason has its own places, so that a run of one kind cannot push the others out. */
 const KEPT: Record<CopyReason, number> = { weekly: 3, import: 5, currency: 3, migration: 2, recovery: 2 };

@@ -1,6 +1,6 @@
 import { addDays, type Day, isDay } from '@/utils/days';
 import { memoize } from '@/utils/memoize';
-import { foldSearch } from '@/utils/text';
+import { foldSearch, twoDigits } from '@/utils/text';
 
 import { MONTHS } from './cell-words';
 
@@ -71,8 +71,6 @@ function partsOf(date: WrittenDate, columnOrder: DateOrder): { year?: number; mo
     ? { year: third, month: second, day: first }
     : { year: third, month: first, day: second };
 }
-
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 function spell(date: WrittenDate, order: DateOrder, missingYear: number): string {
   const { year = missingYear, month, day } = partsOf(date, order);

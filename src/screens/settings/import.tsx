@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { ExportCard } from '@/components/csv/export-card';
 import { ImportDone } from '@/components/csv/import-done';
 import { ImportPreview } from '@/components/csv/import-preview';
-import { TaskCard } from '@/components/csv/task-card';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
+import { TaskCard } from '@/components/ui/task-card';
 import { useCsvDraft } from '@/hooks/csv/use-csv';
 import { describeError } from '@/i18n/describe-error';
 
@@ -33,7 +33,7 @@ export function ImportScreen(): ReactElement {
     <Screen title={t('settings.pages.Import')}>
       <ScrollBody>
         {lastImport !== null && <ImportDone id={lastImport} />}
-        <TaskCard icon="download-outline" title={t('csv.title')} about={t('csv.about')}>
+        <TaskCard icon="download-outline" title={t('csv.title')} explanation={t('csv.about')}>
           {draft.error && <Notice tone="negative" message={describeError(draft.error)} />}
           <Button
             label={t(draft.reading ? 'csv.reading' : 'csv.chooseFile')}

@@ -1,10 +1,11 @@
-import { fireEventAsync, render, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { App } from '@/app';
 
 import { fakeServices } from '../../fakes/services';
 
-const PATIENCE = { timeout: 30_000 };
+export const PATIENCE = { timeout: 30_000 };
 
 export const find = (role, name) => screen.findByRole(role, { name }, PATIENCE);
 
@@ -14,6 +15,12 @@ export const press = async (name, role = 'button') => fireEventAsync.press(await
 
 export async function goTo(...tabs) {
   for (const name of tabs) await press(name, 'tab');
+}
+
+/** Opens a link as the system would. */
+export function follow(path) {
+  const [, onLink] = Linking.addEventListener.mock.lastCall;
+  return act(async () => onLink({ url: `cubbybook://${path}` }));
 }
 
 export async function fill(values) {

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useDayName } from '@/hooks/use-day-name';
+import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 import type { Day } from '@/utils/days';
 
@@ -18,7 +20,7 @@ type TextOptions = Pick<
   'placeholder' | 'inputMode' | 'autoFocus' | 'autoCapitalize' | 'onSubmitEditing' | 'keepsFocus'
 >;
 
-/** Text, or with `inputMode="decimal"` or `"numeric"` a typed number. */
+/** Text, or with `inputMode="numeric"` a whole number. */
 export function TextField<Typed extends FieldValues>({
   form,
   name,
@@ -38,6 +40,22 @@ export function TextField<Typed extends FieldValues>({
         style={styles.input}
       />
     </FormRow>
+  );
+}
+
+/** A sum of money. One that is optional says so while it is blank. */
+export function AmountField<Typed extends FieldValues>({
+  optional,
+  ...field
+}: FieldProps<Typed, string> & { optional?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <TextField
+      {...field}
+      inputMode="decimal"
+      placeholder={optional ? t('fields.optional') : format.typedMoney(0)}
+    />
   );
 }
 

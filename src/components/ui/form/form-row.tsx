@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '@/constants/theme';
 
 import { Caption, Text } from '../text';
+import { FieldError } from './field-error';
 
 export interface FormRowProps {
   label: string;
@@ -29,11 +30,7 @@ export function FormRow({ label, hint, error, stacked, children }: Props): React
         </Text>
         {children}
       </View>
-      {error ? (
-        <Caption role="alert" aria-live="polite" tone="negative" style={styles.under}>
-          {error}
-        </Caption>
-      ) : null}
+      <FieldError message={error} style={styles.under} />
       {hint && !error ? <Caption style={styles.under}>{hint}</Caption> : null}
     </View>
   );

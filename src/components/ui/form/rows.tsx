@@ -34,23 +34,29 @@ export function PickerRow({ shown, onPress, onClear, ...row }: PickerRowProps): 
   const { t } = useTranslation();
   const words = shown ?? t('fields.none');
   const clearable = onClear && shown !== null;
+  const picker = (
+    <Touchable
+      label={`${row.label}: ${words}`}
+      onPress={onPress}
+      style={[styles.picker, !clearable && styles.grow]}
+    >
+      <Text align="right" tone={shown === null ? 'secondary' : 'text'} style={styles.value}>
+        {words}
+      </Text>
+      {!clearable && <Icon name="chevron-forward" size={16} />}
+    </Touchable>
+  );
+  if (!clearable) return <FormRow {...row}>{picker}</FormRow>;
   return (
     <FormRow {...row}>
-      <View style={styles.picker}>
-        <Touchable label={`${row.label}: ${words}`} onPress={onPress} style={styles.picker}>
-          <Text align="right" tone={shown === null ? 'secondary' : 'text'} style={styles.value}>
-            {words}
-          </Text>
-          {!clearable && <Icon name="chevron-forward" size={16} />}
-        </Touchable>
-        {clearable && (
-          <IconButton
-            icon="close-circle"
-            tone="secondary"
-            label={t('actions.clearNamed', { name: row.label })}
-            onPress={onClear}
-          />
-        )}
+      <View style={[styles.picker, styles.grow]}>
+        {picker}
+        <IconButton
+          icon="close-circle"
+          tone="secondary"
+          label={t('actions.clearNamed', { name: row.label })}
+          onPress={onClear}
+        />
       </View>
     </FormRow>
   );
@@ -106,7 +112,8 @@ export function SwitchRow({ value, onChange, ...row }: Controlled<boolean>): Rea
   return (
     <FormRow {...row}>
       <Switch
-        aria-label={row.label}
+        // A phone's switch does not read `aria-label`.
+        accessibilityLabel={row.label}
         value={value}
         onValueChange={onChange}
         hitSlop={SPACE.sm}
@@ -121,8 +128,9 @@ export function SwitchRow({ value, onChange, ...row }: Controlled<boolean>): Rea
 }
 
 const styles = StyleSheet.create({
+  // On a phone, a view with a growing child measures as wide as the line, and would drop under the label.
+  grow: { flexGrow: 1 },
   picker: {
-    flexGrow: 1,
     flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetView } from '@gorhom/bottom-sheet';
 import { createContext, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -15,6 +15,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { IconButton } from '../button';
 import { Surface } from '../card';
 import { Text } from '../text';
+import { SheetBody } from './sheet-body';
 
 const HANDLE_HEIGHT = 20;
 
@@ -100,9 +101,7 @@ export function Sheet({ title, heading, changed = false, footer, children }: She
                 </View>
                 <IconButton icon="close" tone="secondary" label={t('actions.close')} onPress={leave} />
               </View>
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
+              <SheetBody>{children}</SheetBody>
               {footer ? <View style={styles.footer}>{footer}</View> : null}
             </Surface>
           </View>
@@ -137,6 +136,5 @@ const useStyles = themedStyles((theme) => ({
   },
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACE.lg, paddingRight: SPACE.xs },
   heading: { flex: 1 },
-  content: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
   footer: { gap: SPACE.sm, paddingHorizontal: SPACE.lg, paddingTop: SPACE.md },
 }));

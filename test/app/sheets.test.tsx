@@ -1,0 +1,47 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, ScrollView, TextInput } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+
+import { fill, find, follow, press, startApp } from './support/phone';
+
+beforeEach(() => {
+  useKeyboardState.mockImplementation((select) => select({ isVisible: true, height: 300 }));
+});
+
+test('a form in a sheet keeps its field above the keyboard, speaks its error and asks before Back drops it', async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  const back = () => act(async () => listen.mock.lastCall[1]());
+  await startApp();
+  await follow('money/savings');
+  await press('Add');
+  await fill({ Goal: '200' });
+
+  const lowField = { measureLayout: (_, report) => report(0, 400, 100, 44) };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(lowField);
+  fireEvent(screen.getByLabelText('Goal'), 'layout', { nativeEvent: { layout: { height: 200 } } });
+  expect(ScrollView.prototype.scrollTo).toHaveBeenLastCalledWith({ y: 248 });
+
+  await press('Save');
+  const error = await find('alert');
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(error.props.children);
+
+  await back();
+  await find('button', 'Keep editing');
+  await back();
+  await find('button', 'Save');
+  await back();
+  await press('Discard');
+  expect(await find('tab', 'Savings')).toBeSelected();
+});
+
+test('touching the amount puts away the keyboard of the note', async () => {
+  await startApp();
+  await press('Add');
+  await find('button', '7');
+  fireEvent(screen.getByLabelText('Note'), 'focus', { nativeEvent: {} });
+  expect(screen.queryByLabelText('7')).toBeNull();
+
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  fireEvent(screen.getByLabelText('Amount'), 'pressIn');
+  expect(dismiss).toHaveBeenCalled();
+});
