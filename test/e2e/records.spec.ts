@@ -35,6 +35,9 @@ test('a chore shows at once, is ticked on Home, and when missed can be skipped o
   await app.press('Add first chore');
   await app.choose('Weekly');
   await app.fill({ Title: 'Bins', 'Weeks apart': '2' });
+  await app.page.setViewportSize({ width: 320, height: 844 });
+  await expect(app.role('checkbox', 'Monday')).toHaveText('Mon');
+  expect((await app.role('checkbox', 'Monday').boundingBox()).width).toBeGreaterThanOrEqual(44);
   await app.role('checkbox', 'Friday').click();
   await app.press('Save');
   await expect(app.screen.getByRole('alert')).toHaveText('Choose at least one day.');

@@ -91,6 +91,7 @@ test('something resisted from Home can be bought after all, which offers its exp
   await expect(app.sheet).toContainText('Waiting for a sale');
   await app.press('Bought after all');
   await expect(app.field('Amount')).toHaveValue('1299.00');
+  await expect(app.role('radio', 'Leisure')).toBeChecked();
   await app.press('Save');
   await figure(app, 'Times resisted 0');
   await app.goTo('Home');

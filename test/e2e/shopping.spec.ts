@@ -199,6 +199,9 @@ test('history offers what is due, the last shelf life and a mark on a high price
   await app.loadSample();
   await expect(app.screen).toContainText(/About \$\d+, 3 unpriced.*in Groceries/);
   await app.press('Clear list');
+  await app.press('Add all 2');
+  await expect(app.screen).toContainText('2 to buy');
+  await app.press('Undo');
   await app.press('Dismiss Mozzarella');
   await expect(app.button('Dismiss Mozzarella')).toBeHidden();
   await app.press(/^Bananas Bought every 7 days/);

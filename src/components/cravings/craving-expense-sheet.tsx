@@ -13,7 +13,7 @@ export function CravingExpenseSheet({ craving, date }: { craving: Craving; date?
   return (
     <ExpenseSheet
       title={t('savings.offerExpense')}
-      draft={{ amount: craving.price, note: craving.name, date }}
+      draft={{ amount: craving.price, note: craving.name, date, categoryId: 'leisure' }}
       save={(expense) => record.attempt(craving.id, expense)}
     />
   );

@@ -10,6 +10,7 @@ import { UnitField } from '@/components/stock/unit-field';
 import { TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormSheet } from '@/components/ui/form/form-sheet';
+import { withAmountFromName } from '@/domain/paste/read-list';
 import { ONE } from '@/domain/quantity';
 import type { Line } from '@/domain/shopping/line';
 import { quantityMeant, type Suggestion } from '@/domain/shopping/suggestion';
@@ -55,7 +56,8 @@ export function LineSheet({ line, heading }: Props): ReactElement {
       priceQuantity: format.quantity(line?.priceQuantity ?? null),
     },
     save: (typed) => {
-      const values = { ...typed, ...pricedFor(typed) };
+      const read = line ? typed : { ...typed, ...withAmountFromName(typed, format) };
+      const values = { ...read, ...pricedFor(read) };
       return line ? edit.attempt(line.id, values) : add.attempt([{ ...values, lineId }]);
     },
   });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/button';
 import { DaySheet } from '@/components/ui/calendar/day-sheet';
-import { Chip, ChipRow } from '@/components/ui/chip';
+import { Chip } from '@/components/ui/chip';
 import type { TripLine } from '@/domain/shopping/trip';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
@@ -25,7 +25,7 @@ export function ExpiryChips({ line: { name, boughtOn, shelfLife }, value, onChan
 
   if (value !== null) {
     return (
-      <ChipRow>
+      <>
         <Chip
           icon="checkmark"
           label={t('shopping.trip.expires', { date: format.day(value) })}
@@ -37,11 +37,11 @@ export function ExpiryChips({ line: { name, boughtOn, shelfLife }, value, onChan
           label={t('actions.clearNamed', { name: label })}
           onPress={() => onChange(null)}
         />
-      </ChipRow>
+      </>
     );
   }
   return (
-    <ChipRow>
+    <>
       <Chip icon="calendar-outline" label={label} onPress={choose} />
       {boughtOn !== null && shelfLife !== null && (
         <Chip
@@ -49,6 +49,6 @@ export function ExpiryChips({ line: { name, boughtOn, shelfLife }, value, onChan
           onPress={() => onChange(addDays(boughtOn, shelfLife))}
         />
       )}
-    </ChipRow>
+    </>
   );
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Checkbox } from '@/components/ui/checkbox';
+import { Chip, ChipRow } from '@/components/ui/chip';
 import { useField } from '@/components/ui/form/use-field';
 import { Caption, Text } from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/theme';
@@ -41,6 +42,8 @@ export function TripRow({ form, index, line }: Props): ReactElement {
   });
   const priced = priceSoFar(typed, useFieldRules());
   const cost = priced.price !== null && format.money(costOf([{ ...priced, quantity }]));
+  // A first price is often copied from the receipt, which shows the whole line's.
+  const mayBeForAll = line.price === null && priced.price !== null && typed.priceQuantity !== quantity;
   const caption = [format.quantity(quantity, unit), typed.included ? cost : t('shopping.trip.leftOut')];
 
   return (
@@ -76,11 +79,19 @@ export function TripRow({ form, index, line }: Props): ReactElement {
           </Caption>
         ) : null}
         {typed.included && (
-          <ExpiryChips
-            line={line}
-            value={typed.expiryDate}
-            onChange={(day) => form.set(`${path}.expiryDate`, day)}
-          />
+          <ChipRow>
+            <ExpiryChips
+              line={line}
+              value={typed.expiryDate}
+              onChange={(day) => form.set(`${path}.expiryDate`, day)}
+            />
+            {mayBeForAll && (
+              <Chip
+                label={t('shopping.trip.forAll', { quantity: format.quantity(quantity, unit) })}
+                onPress={() => form.set(`${path}.priceQuantity`, quantity)}
+              />
+            )}
+          </ChipRow>
         )}
         {typed.included && usualPrice && isWellAbove(priced, usualPrice) && (
           <Badge

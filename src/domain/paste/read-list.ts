@@ -5,6 +5,7 @@ import type { Language } from '../language';
 import { LIMITS } from '../limits';
 import { isSmallUnit, ONE } from '../quantity';
 import { RuleError } from '../rule-error';
+import type { Goods } from '../stock/item';
 import { type NumberMarks, parseQuantity } from '../typed-number';
 import { quantityOf } from './numerals';
 import { type SharedLine, splitShared } from './shared-text';
@@ -119,6 +120,13 @@ export function readList({ text, ...writing }: ListText): ReadLine[] | null {
     .filter(Boolean)
     .flatMap(entriesIn);
   return entries.length > MOST_LINES ? null : entries.map((source) => readLine(source, writing));
+}
+
+/** Reads "2 kg rice" in a form's name, if its quantity and unit were left alone. "7 Up" has no unit, and stays. */
+export function withAmountFromName(typed: Goods, writing: Writing): Goods {
+  if (typed.quantity !== ONE || typed.unit !== '') return typed;
+  const { name, quantity, unit } = readFreeForm(typed.name, writing);
+  return unit !== '' && quantity > 0 ? { name, quantity, unit } : typed;
 }
 
 /** A single-line field turns a pasted list's breaks into spaces. Gives them back, or null for no list. */

@@ -1,4 +1,4 @@
-import { isHeading, readList, unflattened } from '@/domain/paste/read-list';
+import { isHeading, readList, unflattened, withAmountFromName } from '@/domain/paste/read-list';
 import { sharedText } from '@/domain/paste/shared-text';
 
 import { writtenIn } from './written-in';
@@ -187,4 +187,15 @@ test.each([
   ['Juice - 2 L', null],
 ])('%j in a single-line field was the list %j', (text, list) => {
   expect(unflattened(text)).toBe(list);
+});
+
+test('an amount typed in a name counts only with a unit, and while the other fields are untouched', () => {
+  const saved = (typed) => withAmountFromName({ quantity: 1000, unit: '', ...typed }, writtenIn('en', ''));
+  expect(saved({ name: '2 kg rice' })).toEqual({ name: 'rice', quantity: 2000, unit: 'kg' });
+  for (const typed of [
+    { name: '7 Up' },
+    { name: 'Cola 2 L', quantity: 6000 },
+    { name: 'Cola 2 L', unit: 'bottle' },
+  ])
+    expect(saved(typed)).toMatchObject(typed);
 });
