@@ -39,7 +39,12 @@ async function keepItems(app) {
   await app.goTo('Stock');
   await expect(app.button('Rice: 3 kg')).toBeVisible();
 
-  await add(app, ['Wardrobe'], { Name: 'Linen shirt' });
+  await app.goTo('Wardrobe');
+  await app.press('Add');
+  await app.fill({ Name: 'Linen shirt' });
+  await chooseFile(app, 'Add photo', 'shirt.png', await app.page.screenshot());
+  await expect(app.button('Change photo')).toBeVisible();
+  await app.press('Save');
   await expect(app.button('Linen shirt')).toBeVisible();
 }
 
@@ -94,10 +99,16 @@ async function lookAround(app) {
 async function moveData(app) {
   await app.press('Settings');
   await app.press(/^CSV import and export/);
+  expect(String(await download(app, 'Export expenses'))).toContain('Bakery');
+  expect(String(await download(app, 'Export stock'))).toContain('Rice');
   await chooseFile(app, 'Choose file', 'bank.csv', 'Date,Amount,Note\n2027-01-04,-2.50,Bus\n');
   await app.press('Import');
   await expect(app.screen).toContainText('Added to the ledger');
   await app.press('Back');
+
+  await app.press(/^Currency/);
+  await app.press(/^Euro/);
+  await app.press('Change to EUR');
 
   await app.press(/^Backup/);
   const backup = await download(app, 'Export backup');
@@ -125,6 +136,8 @@ test('acceptance check 12: every feature works in airplane mode', async ({ app, 
   }
 
   await app.open();
-  await expect(app.role('group', 'Spent this month $42.50')).toBeVisible();
+  await expect(app.role('group', 'Spent this month €42.50')).toBeVisible();
   await expect.poll(() => page.evaluate(() => window.controls.plannedReminders())).not.toEqual([]);
+  await app.goTo('Items', 'Wardrobe');
+  await expect(app.screen.locator('img')).not.toHaveJSProperty('naturalWidth', 0);
 });
