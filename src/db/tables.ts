@@ -1,7 +1,6 @@
 import type { Connection } from '@/services/database';
 
-import { putBack } from './put-back';
-import { inTransaction } from './transaction';
+import { execQuietly, inTransaction } from './transaction';
 
 export interface Table {
   name: string;
@@ -32,6 +31,6 @@ export async function refillTables(
       await fill(tables);
     });
   } finally {
-    await putBack(connection, 'PRAGMA foreign_keys = ON');
+    await execQuietly(connection, 'PRAGMA foreign_keys = ON');
   }
 }

@@ -1,5 +1,9 @@
 import type { Connection } from '@/services/database';
 
+/** For tidying up after a job. It never throws, or its complaint would hide how the job went. */
+export const execQuietly = (connection: Connection, statement: string): Promise<void> =>
+  connection.exec(statement).catch(() => undefined);
+
 /**
  * The caller must hold the queue. expo-sqlite's own helpers are unsafe: one lets transactions
  * overlap, and the other uses a second connection with foreign keys off.
@@ -14,8 +18,8 @@ export async function inTransaction<Result>(
     await connection.exec('COMMIT');
     return result;
   } catch (error) {
-    // After some errors SQLite has already rolled back, and its complaint must not hide the cause.
-    await connection.exec('ROLLBACK').catch(() => undefined);
+    // After some errors SQLite has already rolled back.
+    await execQuietly(connection, 'ROLLBACK');
     throw error;
   }
 }

@@ -27,6 +27,9 @@ export const addDays = (day: Day, count: number): Day => toDay(new Date(Date.par
 /** Whole days from one day to another; negative when `to` is earlier. */
 export const daysBetween = (from: Day, to: Day): number => (Date.parse(to) - Date.parse(from)) / A_DAY_MS;
 
+/** For `sort`: the earlier first. */
+export const compareDays = (a: Day, b: Day): number => Number(a > b) - Number(a < b);
+
 /** 0 is Sunday. */
 export const weekdayOf = (day: Day): number => utcDateOf(day).getUTCDay();
 

@@ -8,13 +8,14 @@ import { StatColumns } from '@/components/ui/stat-columns';
 import { Caption, Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import { budgetStateOf } from '@/domain/budgets/budget';
-import type { Outlook } from '@/domain/budgets/outlook';
+import type { BudgetOutlook } from '@/domain/budgets/outlook';
+import { shareReached } from '@/domain/money';
 import { useFormat } from '@/hooks/use-settings';
 
 import { BudgetBadge, BudgetBar } from './budget-bar';
 
 interface Props {
-  outlook: Outlook;
+  outlook: BudgetOutlook;
   /** Until the bills to come are known, what is left per day stays blank. */
   awaitsBills?: boolean;
 }
@@ -24,8 +25,7 @@ export function BudgetPace({ outlook, awaitsBills }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { limit, spent, elapsed, spentPerDay, leftPerDay } = outlook;
-  // Rounded down, so that it reads 80% only once the warning shows.
-  const used = Math.floor((Math.max(0, spent) * 100) / limit) / 100;
+  const used = shareReached(spent, limit);
   const onTrack = used <= elapsed;
   return (
     <>

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Inline, Stack } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Caption } from '@/components/ui/text';
+import { shareReached } from '@/domain/money';
 import { type Jar, lackOf } from '@/domain/savings/jar';
 import { useFormat } from '@/hooks/use-settings';
 import { useTheme } from '@/hooks/use-theme';
@@ -16,8 +17,7 @@ export function GoalProgress({ jar, thin }: { jar: Jar; thin?: boolean }): React
   if (jar.goal === null) return null;
 
   const lack = lackOf(jar);
-  // Rounded down, so that it reads 100% only when nothing is missing.
-  const share = Math.floor((jar.balance * 100) / jar.goal) / 100;
+  const share = shareReached(jar.balance, jar.goal);
   return (
     <Stack gap="xs">
       <ProgressBar thin={thin} share={share} colour={lack > 0 ? theme.accent : theme.positive} />

@@ -7,7 +7,7 @@ import { SPACE, TYPE } from '@/constants/theme';
 import type { Budget } from '@/domain/budgets/budget';
 import type { Money } from '@/domain/money';
 import { fitOf } from '@/domain/shopping/estimate';
-import { useOutlook } from '@/hooks/shopping/use-shopping-hints';
+import { useShoppingOutlook } from '@/hooks/shopping/use-shopping-hints';
 import { useFormat } from '@/hooks/use-settings';
 import { categoryName } from '@/i18n/category-name';
 
@@ -17,7 +17,7 @@ const TONES = { fits: 'secondary', short: 'warning', over: 'negative' } as const
 export function ListOutlook(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const outlook = useOutlook();
+  const outlook = useShoppingOutlook();
   if (!outlook) return <View style={styles.outlook} />;
 
   const { total, unpriced, budget } = outlook;

@@ -6,11 +6,12 @@ import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { portionsOf } from '@/domain/stock/holding';
 import type { StockItem } from '@/domain/stock/item';
+import { useExpiryState } from '@/hooks/stock/use-expiry-state';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 
 import { PackSheet } from './pack-sheet';
-import { ExpiryBadge, useExpiryState } from './stock-badges';
+import { ExpiryBadge } from './stock-badges';
 
 /** An item's quantity by expiry date, with the undated rest last. */
 export function PacksCard({ item }: { item: StockItem }): ReactElement {

@@ -3,17 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
 import { expiredQuantity } from '@/domain/stock/holding';
-import { expiryOf, type ExpiryState, expiryState, isLow, type ListedItem } from '@/domain/stock/item';
-import { useFormat, useSettings, useToday } from '@/hooks/use-settings';
-import type { Day } from '@/utils/days';
+import { expiryOf, type ExpiryState, isLow, type ListedItem } from '@/domain/stock/item';
+import { useExpiryState } from '@/hooks/stock/use-expiry-state';
+import { useFormat, useToday } from '@/hooks/use-settings';
 
 export const STATE_TONES = { low: 'accentText', expiring: 'warning', expired: 'negative' } as const;
-
-export function useExpiryState(): (expiryDate: Day | null) => ExpiryState {
-  const today = useToday();
-  const { expiryWindow } = useSettings();
-  return (expiryDate) => expiryState(expiryDate, today, expiryWindow);
-}
 
 export function ExpiryBadge({ state, label }: { state: ExpiryState; label?: string }): ReactElement | null {
   const { t } = useTranslation();

@@ -11,12 +11,13 @@ import { SIZE, SPACE } from '@/constants/theme';
 import type { Category } from '@/domain/category';
 import type { Quantity } from '@/domain/quantity';
 import { expiryOf, isLow, type ListedItem } from '@/domain/stock/item';
+import { useExpiryState } from '@/hooks/stock/use-expiry-state';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 
 import { QuantityStepper } from './quantity-stepper';
 import { RestockSheet } from './restock-sheet';
-import { StockBadges, useExpiryState } from './stock-badges';
+import { StockBadges } from './stock-badges';
 import { ThrowOutSheet } from './throw-out-sheet';
 
 export interface StockRowActions {

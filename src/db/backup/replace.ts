@@ -4,10 +4,10 @@ import type { Connection } from '@/services/database';
 
 import type { Writer } from '../database';
 import { findViolations } from '../invariants';
-import { putBack } from '../put-back';
 import { refillTables, type Table } from '../tables';
 import { INCOMING } from './format';
 import { recomputeKeys } from './rekey';
+import { execQuietly } from '../transaction';
 
 /** SQLite's complaints about a row, each with the name that a refusal gives the rule. */
 const COMPLAINTS: [pattern: RegExp, suffix: string][] = [
@@ -71,6 +71,6 @@ export async function replaceRows(
       await beforeCommit();
     });
   } finally {
-    await putBack(connection, `DETACH ${INCOMING}`);
+    await execQuietly(connection, `DETACH ${INCOMING}`);
   }
 }

@@ -7,12 +7,12 @@ import { listBudgets } from '../budgets/budgets';
 import type { Reader } from '../database';
 import { listLines } from './list';
 
-export interface Outlook extends Estimate {
+export interface ShoppingOutlook extends Estimate {
   budget: Budget | null;
 }
 
 /** The list against the grocery budget. Ticked lines count, since the ledger does not have them yet. */
-export async function getOutlook(reader: Reader): Promise<Outlook | null> {
+export async function getOutlook(reader: Reader): Promise<ShoppingOutlook | null> {
   const estimate = estimateOf(await listLines(reader));
   if (!estimate) return null;
   const budgets = await listBudgets(reader, monthOf(reader.today));

@@ -8,7 +8,7 @@ import type { Allowance, Budget } from './budget';
 export type ComingBill = Pick<DueBill, 'amount' | 'categoryId'>;
 
 /** How the rest of the present month looks, for one budget or for several together. */
-export interface Outlook extends Allowance {
+export interface BudgetOutlook extends Allowance {
   /** The unconfirmed bills in these budgets' categories. */
   toCome: Money;
   /** Today counts as elapsed. */
@@ -19,7 +19,11 @@ export interface Outlook extends Allowance {
   elapsed: number;
 }
 
-export function outlookOf(budgets: readonly Budget[], bills: readonly ComingBill[], today: Day): Outlook {
+export function outlookOf(
+  budgets: readonly Budget[],
+  bills: readonly ComingBill[],
+  today: Day,
+): BudgetOutlook {
   const limit = sumOf(budgets, (budget) => budget.limit);
   const spent = sumOf(budgets, (budget) => budget.spent);
   const budgeted = new Set(budgets.map(({ category }) => category.id));

@@ -1,5 +1,5 @@
 import { sumOf } from '@/utils/collections';
-import { addDays, type Day } from '@/utils/days';
+import { addDays, compareDays, type Day } from '@/utils/days';
 
 import type { DueBill } from '../bills/bill';
 import type { Money } from '../money';
@@ -24,8 +24,6 @@ export interface Agenda {
   billTotal: Money;
 }
 
-const byDay = (a: AgendaEntry, b: AgendaEntry): number => Number(a.day > b.day) - Number(a.day < b.day);
-
 export function agendaOf({ today, bills, expiries, chores }: Outlook, dates: readonly CountedDate[]): Agenda {
   // A daily chore is listed on its first day alone, or it would bury the rest.
   const listedDailies = new Set<string>();
@@ -46,7 +44,7 @@ export function agendaOf({ today, bills, expiries, chores }: Outlook, dates: rea
         .filter(({ expiryDate }) => expiryDate >= today)
         .map((item): AgendaEntry => ({ kind: 'expiry', id: item.id, day: item.expiryDate, item })),
       ...choreEntries,
-    ].sort(byDay),
+    ].sort((a, b) => compareDays(a.day, b.day)),
     billCount: bills.length,
     billTotal: sumOf(bills, ({ amount }) => amount),
   };

@@ -1,5 +1,5 @@
 import { groupBy, sumOf } from '@/utils/collections';
-import type { Day } from '@/utils/days';
+import { compareDays, type Day } from '@/utils/days';
 
 import { LIMITS } from '../limits';
 import { ONE, type Quantity } from '../quantity';
@@ -30,7 +30,7 @@ const tidyPacks = (packs: readonly Pack[]): Pack[] =>
   [...groupBy(packs, (pack) => pack.expiryDate)]
     .map(([expiryDate, same]) => ({ expiryDate, quantity: totalOf(same) }))
     .filter((pack) => pack.quantity > 0)
-    .sort((a, b) => (a.expiryDate < b.expiryDate ? -1 : 1));
+    .sort((a, b) => compareDays(a.expiryDate, b.expiryDate));
 
 /** Cuts the packs in two, after the earliest `amount`. */
 function cut(packs: readonly Pack[], amount: Quantity): [earlier: Pack[], later: Pack[]] {

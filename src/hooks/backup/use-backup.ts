@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
-
 import { hasRecords } from '@/db/backup/contents';
 import { useServices } from '@/hooks/use-app';
 import { useRead } from '@/hooks/use-read';
 import { useWorkflow } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 import { hideToast, showToast } from '@/store/toast.store';
 import { exportBackup } from '@/workflows/backup/export';
 import { restoreBackup } from '@/workflows/backup/restore';
@@ -23,23 +22,24 @@ export function useExportBackup(): [state: JobState, run: () => void] {
 // These two first hide the toast, because its Undo belongs to the data that is about to go.
 
 export function useRestoreBackup(): RestoreFlow {
-  const { t } = useTranslation();
   const { attempt } = useWorkflow(restoreBackup);
   return useRestoreFlow(useServices(), async (preview, onProgress) => {
     hideToast();
     await attempt(preview, onProgress);
-    showToast({ message: t('backup.restore.done') });
+    showToast({ message: i18n.t('backup.restore.done') });
   });
 }
 
 export function useEraseAll(): [state: JobState, run: () => void] {
-  const { t } = useTranslation();
   const { attempt } = useWorkflow(eraseAll);
   const [state, start] = useJob();
   const erase = async (): Promise<void> => {
     hideToast();
     const complete = await attempt();
-    showToast({ message: t(complete ? 'backup.erase.done' : 'backup.erase.incomplete'), failed: !complete });
+    showToast({
+      message: i18n.t(complete ? 'backup.erase.done' : 'backup.erase.incomplete'),
+      failed: !complete,
+    });
   };
   return [state, () => start(erase)];
 }

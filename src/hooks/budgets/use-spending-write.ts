@@ -1,24 +1,22 @@
-import { useTranslation } from 'react-i18next';
-
 import { watchingBudgets } from '@/db/budgets/watching-budgets';
 import type { Write } from '@/db/database';
 import { type Budget, budgetStateOf } from '@/domain/budgets/budget';
 import { useFormat } from '@/hooks/use-settings';
 import { type Action, useWrite } from '@/hooks/use-write';
 import { categoryName } from '@/i18n/category-name';
+import { i18n } from '@/i18n/i18n';
 
 /** `useWrite` for whatever records an expense. Its toast also says when a budget passes a threshold. */
 export function useSpendingWrite<Args extends unknown[], Result>(
   write: Write<Args, Result>,
   feedback?: Parameters<typeof useWrite<Args, Result>>[1],
 ): Action<Args, Result> {
-  const { t } = useTranslation();
   const format = useFormat();
   const undo = feedback?.undo;
 
   const warningOf = (budget: Budget): string =>
-    t(budgetStateOf(budget) === 'over' ? 'budgets.crossed.over' : 'budgets.crossed.warning', {
-      name: categoryName(t, budget.category),
+    i18n.t(budgetStateOf(budget) === 'over' ? 'budgets.crossed.over' : 'budgets.crossed.warning', {
+      name: categoryName(i18n.t, budget.category),
       amount: format.money(Math.abs(budget.limit - budget.spent)),
     });
 

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { importExpenses, sumImport, undoImport } from '@/db/csv/import';
 import { expensesOf, type Preview } from '@/domain/csv/preview';
@@ -9,6 +8,7 @@ import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
 import { useApp } from '@/hooks/use-app';
 import { useRead } from '@/hooks/use-read';
 import { type ActionOf, showFailure, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 import { exportExpenses, exportStock } from '@/workflows/csv-export';
 import { chooseCsv, previewCsv } from '@/workflows/csv-import';
 
@@ -55,13 +55,11 @@ export function useCsvDraft(): CsvDraft {
   };
 }
 
-export function useImportExpenses(): ActionOf<typeof importExpenses> {
-  const { t } = useTranslation();
-  return useSpendingWrite(importExpenses, {
-    message: (id, preview) => id && t('csv.imported', { count: expensesOf(preview).length }),
+export const useImportExpenses = (): ActionOf<typeof importExpenses> =>
+  useSpendingWrite(importExpenses, {
+    message: (id, preview) => id && i18n.t('csv.imported', { count: expensesOf(preview).length }),
     undo: undoImport,
   });
-}
 
 export const useImportSum = (id: string): Awaited<ReturnType<typeof sumImport>> | undefined =>
   useRead(sumImport, id);

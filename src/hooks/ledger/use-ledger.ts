@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { listEntries, sumEntries } from '@/db/ledger/entries';
 import { addExpense, eraseExpense, saveExpense } from '@/db/ledger/expenses';
 import { lastUsedCategory, listNoteSuggestions } from '@/db/ledger/habits';
@@ -12,6 +10,7 @@ import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
 import { type Paged, usePagedRead, useRead, useReadLater } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 
 export const useEntries = (filter: EntryFilter): Paged<ListedEntry> => usePagedRead(listEntries, filter);
 
@@ -25,26 +24,21 @@ export const useNoteSuggestions = (typed: string): NoteSuggestion[] | undefined 
 export const useTrash = (): Paged<TrashedEntry> => usePagedRead(listTrash);
 
 export function useAddExpense(): ActionOf<typeof addExpense> {
-  const { t } = useTranslation();
   const format = useFormat();
   return useSpendingWrite(addExpense, {
     message: (_, { amount, refund }) =>
-      t(refund ? 'ledger.refundRecorded' : 'ledger.recorded', { amount: format.money(amount) }),
+      i18n.t(refund ? 'ledger.refundRecorded' : 'ledger.recorded', { amount: format.money(amount) }),
     undo: eraseExpense,
   });
 }
 
 export const useSaveExpense = (): ActionOf<typeof saveExpense> => useSpendingWrite(saveExpense);
 
-export function useTrashExpense(): ActionOf<typeof trashExpense> {
-  const { t } = useTranslation();
-  return useSpendingWrite(trashExpense, { message: () => t('ledger.trash.moved'), undo: restoreExpense });
-}
+export const useTrashExpense = (): ActionOf<typeof trashExpense> =>
+  useSpendingWrite(trashExpense, { message: () => i18n.t('ledger.trash.moved'), undo: restoreExpense });
 
-export function useRestoreExpense(): ActionOf<typeof restoreExpense> {
-  const { t } = useTranslation();
-  return useSpendingWrite(restoreExpense, { message: () => t('ledger.trash.restored') });
-}
+export const useRestoreExpense = (): ActionOf<typeof restoreExpense> =>
+  useSpendingWrite(restoreExpense, { message: () => i18n.t('ledger.trash.restored') });
 
 export const usePurgeExpense = (): ActionOf<typeof purgeExpense> => useWrite(purgeExpense);
 

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   addTypedLine,
   pasteToList,
@@ -14,6 +12,7 @@ import { useListWrite } from '@/hooks/shopping/use-shopping';
 import { useRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 
 export function useListText(text: string): ListText {
   const { language, marks } = useFormat();
@@ -28,21 +27,17 @@ export const useAddTypedLine = (): ActionOf<typeof addTypedLine> => useListWrite
 
 export const usePasteToList = (): ActionOf<typeof pasteToList> => useListWrite(pasteToList);
 
-export function usePasteToStock(): ActionOf<typeof pasteToStock> {
-  const { t } = useTranslation();
-  return useWrite(pasteToStock, {
+export const usePasteToStock = (): ActionOf<typeof pasteToStock> =>
+  useWrite(pasteToStock, {
     message: ({ raised, lowered }) => {
       const count = raised.length + lowered.length;
-      return count > 0 ? t('paste.stocked', { count }) : null;
+      return count > 0 ? i18n.t('paste.stocked', { count }) : null;
     },
     undo: undoStocktake,
   });
-}
 
-export function useReceiveBought(): ActionOf<typeof receiveBought> {
-  const { t } = useTranslation();
-  return useWrite(receiveBought, {
-    message: (delivery) => delivery && t('paste.stocked', { count: delivery.purchaseIds.length }),
+export const useReceiveBought = (): ActionOf<typeof receiveBought> =>
+  useWrite(receiveBought, {
+    message: (delivery) => delivery && i18n.t('paste.stocked', { count: delivery.purchaseIds.length }),
     undo: undoDelivery,
   });
-}

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   countMissedChores,
   doChoreToday,
@@ -14,10 +12,11 @@ import type { TrackedChore } from '@/domain/records/chore';
 import type { Task } from '@/domain/records/chore-agenda';
 import { useRead, useReadLater } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 
 export const useChores = (): TrackedChore[] | undefined => useRead(listChores);
 
-export const useChore = (id: string): TrackedChore | null | undefined => useRead(getChore, id);
+export const useChore = (id = ''): TrackedChore | null | undefined => useRead(getChore, id);
 
 export const useTodaysTasks = (): Task[] | null | undefined => useRead(listTodaysTasks);
 
@@ -27,27 +26,21 @@ export const useSaveChore = (): ActionOf<typeof saveChore> => useWrite(saveChore
 
 export const useTickTask = (): ActionOf<typeof tickTask> => useWrite(tickTask);
 
-export function useDeleteChore(): ActionOf<typeof deleteChore> {
-  const { t } = useTranslation();
-  return useWrite(deleteChore, {
-    message: (_, { title }) => t('actions.deleted', { name: title }),
+export const useDeleteChore = (): ActionOf<typeof deleteChore> =>
+  useWrite(deleteChore, {
+    message: (_, { title }) => i18n.t('actions.deleted', { name: title }),
     undo: restoreChore,
   });
-}
 
-export function useDoChoreToday(): ActionOf<typeof doChoreToday> {
-  const { t } = useTranslation();
-  return useWrite(doChoreToday, {
-    message: (added, { title }) => added && t('chores.addedToToday', { name: title }),
+export const useDoChoreToday = (): ActionOf<typeof doChoreToday> =>
+  useWrite(doChoreToday, {
+    message: (added, { title }) => added && i18n.t('chores.addedToToday', { name: title }),
     undo: takeTasksBack,
   });
-}
 
-export function useSkipChores(): ActionOf<typeof skipChores> {
-  const { t } = useTranslation();
-  return useWrite(skipChores, {
+export const useSkipChores = (): ActionOf<typeof skipChores> =>
+  useWrite(skipChores, {
     message: (skipped, [first, second]) =>
-      skipped && (second ? t('chores.skippedAll') : t('chores.skipped', { name: first?.title })),
+      skipped && (second ? i18n.t('chores.skippedAll') : i18n.t('chores.skipped', { name: first?.title })),
     undo: takeTasksBack,
   });
-}

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   countNotes,
   countOpening,
@@ -15,6 +13,7 @@ import type { Note, NoteKind, NoteSummary } from '@/domain/records/note';
 import { useNavigator } from '@/hooks/use-navigator';
 import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 
 export const useNotes = (kind: NoteKind | null, typed: string): Paged<NoteSummary> =>
   usePagedRead(listNotes, kind, typed);
@@ -25,17 +24,15 @@ export const useNoteCount = (kind: NoteKind | null): number | undefined => useRe
 
 export const useMomentOnThisDay = (): NoteSummary | null | undefined => useRead(findMomentOnThisDay);
 
-export const useNote = (id: string): Note | null | undefined => useRead(getNote, id);
+export const useNote = (id = ''): Note | null | undefined => useRead(getNote, id);
 
 export const useSaveNote = (): ActionOf<typeof saveNote> => useWrite(saveNote);
 
-export function useDeleteNote(): ActionOf<typeof deleteNote> {
-  const { t } = useTranslation();
-  return useWrite(deleteNote, {
-    message: (_, { title }) => t('actions.deleted', { name: title }),
+export const useDeleteNote = (): ActionOf<typeof deleteNote> =>
+  useWrite(deleteNote, {
+    message: (_, { title }) => i18n.t('actions.deleted', { name: title }),
     undo: restoreRows,
   });
-}
 
 /** Opens a note and counts that. The editor itself does not count, because a link never writes. */
 export function useOpenNote(): (id: string) => void {

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { eraseExpense } from '@/db/ledger/expenses';
 import {
   deleteRepair,
@@ -16,36 +14,32 @@ import type { RepairTotals, ShownRepair } from '@/domain/records/repair';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
 import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 
 export const useRepairs = (): Paged<ShownRepair> => usePagedRead(listRepairs);
 
 export const useRepairTotals = (): RepairTotals | undefined => useRead(sumRepairs);
 
-export const useRepair = (id: string): ShownRepair | null | undefined => useRead(getRepair, id);
+export const useRepair = (id = ''): ShownRepair | null | undefined => useRead(getRepair, id);
 
 export const useSaveRepair = (): ActionOf<typeof saveRepair> => useWrite(saveRepair);
 
-export function useMoveRepair(): ActionOf<typeof moveRepair> {
-  const { t } = useTranslation();
-  return useWrite(moveRepair, {
+export const useMoveRepair = (): ActionOf<typeof moveRepair> =>
+  useWrite(moveRepair, {
     message: (change, _, status) =>
-      change && t(status === 'done' ? 'repairs.finished' : 'repairs.started', { name: change.repair.title }),
+      change &&
+      i18n.t(status === 'done' ? 'repairs.finished' : 'repairs.started', { name: change.repair.title }),
     undo: moveRepairBack,
   });
-}
 
-export function useRecordRepairExpense(): ActionOf<typeof recordRepairExpense> {
-  const { t } = useTranslation();
-  return useSpendingWrite(recordRepairExpense, {
-    message: (id) => id && t('repairs.recorded'),
+export const useRecordRepairExpense = (): ActionOf<typeof recordRepairExpense> =>
+  useSpendingWrite(recordRepairExpense, {
+    message: (id) => id && i18n.t('repairs.recorded'),
     undo: eraseExpense,
   });
-}
 
-export function useDeleteRepair(): ActionOf<typeof deleteRepair> {
-  const { t } = useTranslation();
-  return useWrite(deleteRepair, {
-    message: (_, { title }) => t('actions.deleted', { name: title }),
+export const useDeleteRepair = (): ActionOf<typeof deleteRepair> =>
+  useWrite(deleteRepair, {
+    message: (_, { title }) => i18n.t('actions.deleted', { name: title }),
     undo: restoreRows,
   });
-}

@@ -1,19 +1,16 @@
-import { useTranslation } from 'react-i18next';
-
 import { dismissOffer, listOffers, restoreOffer } from '@/db/shopping/buy-again';
-import { getOutlook, type Outlook } from '@/db/shopping/outlook';
+import { getOutlook, type ShoppingOutlook } from '@/db/shopping/outlook';
 import type { Offer } from '@/domain/shopping/buy-again';
 import { useReadLater } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 
-export const useOutlook = (): Outlook | null | undefined => useReadLater(getOutlook);
+export const useShoppingOutlook = (): ShoppingOutlook | null | undefined => useReadLater(getOutlook);
 
 export const useOffers = (): Offer[] | undefined => useReadLater(listOffers);
 
-export function useDismissOffer(): ActionOf<typeof dismissOffer> {
-  const { t } = useTranslation();
-  return useWrite(dismissOffer, {
-    message: ({ name }) => t('shopping.again.dismissed', { name }),
+export const useDismissOffer = (): ActionOf<typeof dismissOffer> =>
+  useWrite(dismissOffer, {
+    message: ({ name }) => i18n.t('shopping.again.dismissed', { name }),
     undo: restoreOffer,
   });
-}

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Write } from '@/db/database';
 import { addLines, addMissingLines, type ListChange, undoListChange } from '@/db/shopping/add-lines';
 import { editLine, removeLine, removeOpenLines, stepLine } from '@/db/shopping/edit-lines';
@@ -10,6 +8,7 @@ import type { Suggestion } from '@/domain/shopping/suggestion';
 import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
 import { type Action, type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 
 export const usePagedLines = (): Paged<Line> => usePagedRead(pageOfLines);
 
@@ -23,15 +22,14 @@ export const useSuggestions = (typed: string): Suggestion[] | undefined => useRe
 export function useListWrite<Args extends unknown[]>(
   write: Write<Args, ListChange>,
 ): Action<Args, ListChange> {
-  const { t } = useTranslation();
   const format = useFormat();
   return useWrite(write, {
     message: (...[{ made, replaced }]) => {
       const [line] = made;
       if (!line) return null;
-      if (made.length > 1) return t('shopping.addedMany', { count: made.length });
+      if (made.length > 1) return i18n.t('shopping.addedMany', { count: made.length });
       const values = { name: line.name, quantity: format.quantity(line.quantity, line.unit) };
-      return t(replaced.length > 0 ? 'shopping.nowListed' : 'shopping.added', values);
+      return i18n.t(replaced.length > 0 ? 'shopping.nowListed' : 'shopping.added', values);
     },
     undo: undoListChange,
   });
@@ -45,19 +43,15 @@ export const useEditLine = (): ActionOf<typeof editLine> => useWrite(editLine);
 
 export const useStepLine = (): ActionOf<typeof stepLine> => useWrite(stepLine);
 
-export function useRemoveLine(): ActionOf<typeof removeLine> {
-  const { t } = useTranslation();
-  return useWrite(removeLine, {
-    message: ({ replaced: [line] }) => (line ? t('actions.deleted', { name: line.name }) : null),
+export const useRemoveLine = (): ActionOf<typeof removeLine> =>
+  useWrite(removeLine, {
+    message: ({ replaced: [line] }) => (line ? i18n.t('actions.deleted', { name: line.name }) : null),
     undo: undoListChange,
   });
-}
 
-export function useClearList(): ActionOf<typeof removeOpenLines> {
-  const { t } = useTranslation();
-  return useWrite(removeOpenLines, {
+export const useClearList = (): ActionOf<typeof removeOpenLines> =>
+  useWrite(removeOpenLines, {
     message: ({ replaced }) =>
-      replaced.length > 0 ? t('shopping.cleared', { count: replaced.length }) : null,
+      replaced.length > 0 ? i18n.t('shopping.cleared', { count: replaced.length }) : null,
     undo: undoListChange,
   });
-}

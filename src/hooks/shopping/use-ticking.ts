@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { tickLine, untickLine } from '@/db/shopping/ticks';
 import type { Line } from '@/domain/shopping/line';
 import { showFailure, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 
 const HOLD_MS = 700;
 
@@ -25,13 +25,12 @@ interface Ticking {
  * tap lands on the same row, which ignores it.
  */
 export function useTicking(lines: Line[] | undefined): Ticking {
-  const { t } = useTranslation();
   const tick = useWrite(tickLine, {
-    message: (line) => line && t('shopping.ticked', { name: line.name }),
+    message: (line) => line && i18n.t('shopping.ticked', { name: line.name }),
     undo: (writer, { id }) => untickLine(writer, id),
   });
   const untick = useWrite(untickLine, {
-    message: (line) => line && t('shopping.unticked', { name: line.name }),
+    message: (line) => line && i18n.t('shopping.unticked', { name: line.name }),
   });
 
   const [hold, setHold] = useState<Hold | null>(null);

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { RuleError } from '@/domain/rule-error';
@@ -7,6 +6,7 @@ import { expiryOf, MOST_USES, type StockItem } from '@/domain/stock/item';
 import { pricedFor } from '@/domain/stock/prices';
 import { type Form, useForm } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
+import { i18n } from '@/i18n/i18n';
 import { ask } from '@/store/dialog.store';
 
 import { useMergeItem, useSaveItem } from './use-stock';
@@ -16,7 +16,6 @@ type TypedItem = Omit<ItemDraft, 'id' | NumberField> & Record<NumberField, strin
 
 /** An item's form. Saving under another item's name and unit offers to merge the two. */
 export function useItemForm(item: StockItem): Form<TypedItem> {
-  const { t } = useTranslation();
   const format = useFormat();
   const save = useSaveItem();
   const merge = useMergeItem();
@@ -25,11 +24,11 @@ export function useItemForm(item: StockItem): Form<TypedItem> {
     const namesake = await save.attempt(draft);
     if (!namesake) return;
     const agreed = await ask({
-      title: t('stock.merge.title', { name: namesake.name }),
-      message: t('stock.merge.message', {
+      title: i18n.t('stock.merge.title', { name: namesake.name }),
+      message: i18n.t('stock.merge.message', {
         total: format.quantity(namesake.quantity + draft.quantity, namesake.unit),
       }),
-      confirmLabel: t('stock.merge.confirm'),
+      confirmLabel: i18n.t('stock.merge.confirm'),
     });
     if (!agreed) throw new RuleError('stock.errors.nameTaken', { field: 'name' });
     await merge.attempt(draft);

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import type { Write } from '@/db/database';
 import {
   addPack,
@@ -13,17 +11,17 @@ import {
 } from '@/db/stock/quantities';
 import { useFormat } from '@/hooks/use-settings';
 import { type Action, type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 
 /** A write that may take stock away, with a toast that can put it back. */
 function useTaking<Args extends unknown[]>(
   write: Write<Args, TakenGoods | null>,
   words: 'stock.packs.usedUp' | 'stock.thrownOut',
 ): Action<Args, TakenGoods | null> {
-  const { t } = useTranslation();
   const format = useFormat();
   return useWrite(write, {
     message: (...[taken]) =>
-      taken && t(words, { name: taken.name, quantity: format.quantity(taken.quantity, taken.unit) }),
+      taken && i18n.t(words, { name: taken.name, quantity: format.quantity(taken.quantity, taken.unit) }),
     undo: undoTaking,
   });
 }

@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import { getStockCounts, type StockCounts } from '@/db/stock/alerts';
 import { deleteItem, restoreItem } from '@/db/stock/delete-item';
 import { amendChange, getWaste, listHistory } from '@/db/stock/history';
@@ -14,6 +12,7 @@ import type { Waste } from '@/domain/stock/waste';
 import { useListWrite } from '@/hooks/shopping/use-shopping';
 import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 import type { Month } from '@/utils/days';
 
 export const useStockCounts = (): StockCounts | undefined => useRead(getStockCounts);
@@ -36,18 +35,14 @@ export const useAmendChange = (): ActionOf<typeof amendChange> => useWrite(amend
 
 export const useAddAllLow = (): ActionOf<typeof addAllLow> => useListWrite(addAllLow);
 
-export function useCountUse(): ActionOf<typeof countUse> {
-  const { t } = useTranslation();
-  return useWrite(countUse, {
-    message: ({ usageCount }) => t('stock.use.counted', { count: usageCount }),
+export const useCountUse = (): ActionOf<typeof countUse> =>
+  useWrite(countUse, {
+    message: ({ usageCount }) => i18n.t('stock.use.counted', { count: usageCount }),
     undo: uncountUse,
   });
-}
 
-export function useDeleteItem(): ActionOf<typeof deleteItem> {
-  const { t } = useTranslation();
-  return useWrite(deleteItem, {
-    message: (deleted) => deleted && t('actions.deleted', { name: deleted.item.name }),
+export const useDeleteItem = (): ActionOf<typeof deleteItem> =>
+  useWrite(deleteItem, {
+    message: (deleted) => deleted && i18n.t('actions.deleted', { name: deleted.item.name }),
     undo: restoreItem,
   });
-}

@@ -10,7 +10,7 @@ import { showInWardrobe, useWardrobeStore, type WardrobeView } from '@/store/war
 
 import type { Segment } from '../segment';
 
-function Wardrobe(): ReactElement {
+function Body(): ReactElement {
   const { t } = useTranslation();
   const { view } = useWardrobeStore();
   return (
@@ -34,7 +34,7 @@ function Wardrobe(): ReactElement {
 }
 
 export const wardrobeSegment: Segment = {
-  Body: Wardrobe,
+  Body,
   add: (navigator) =>
     navigator.navigate(useWardrobeStore.getState().view === 'outfits' ? 'OutfitEditor' : 'PieceEditor'),
 };

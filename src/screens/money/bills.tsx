@@ -14,7 +14,7 @@ import type { Segment } from '../segment';
 
 const add = (navigator: Navigator): void => navigator.navigate('BillEditor');
 
-function Bills(): ReactElement {
+function Body(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const overview = useBillsOverview();
@@ -39,4 +39,4 @@ function Bills(): ReactElement {
   );
 }
 
-export const billsSegment: Segment = { Body: Bills, add };
+export const billsSegment: Segment = { Body, add };

@@ -13,7 +13,7 @@ import type { Segment } from '../segment';
 
 const add = (): void => openSheet(<BudgetSheet />);
 
-function BudgetsBody(): ReactElement | null {
+function Body(): ReactElement | null {
   const { t } = useTranslation();
   const budgets = useBudgets();
   const bills = useBillsToCome();
@@ -35,4 +35,4 @@ function BudgetsBody(): ReactElement | null {
   );
 }
 
-export const budgetsSegment: Segment = { Body: BudgetsBody, add };
+export const budgetsSegment: Segment = { Body, add };

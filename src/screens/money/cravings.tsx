@@ -17,7 +17,7 @@ import type { Segment } from '../segment';
 
 const add = (): void => openSheet(<CravingEditor />);
 
-function CravingsBody(): ReactElement | null {
+function Body(): ReactElement | null {
   const { t } = useTranslation();
   const cravings = useCravings();
   const resisted = useResisted();
@@ -60,4 +60,4 @@ function CravingsBody(): ReactElement | null {
   );
 }
 
-export const cravingsSegment: Segment = { Body: CravingsBody, add };
+export const cravingsSegment: Segment = { Body, add };

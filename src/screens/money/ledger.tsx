@@ -17,7 +17,7 @@ import type { Segment } from '../segment';
 
 const add = (): void => openSheet(<ExpenseSheet />);
 
-function Ledger(): ReactElement {
+function Body(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const month = monthOf(useToday());
@@ -59,4 +59,4 @@ function Actions(): ReactElement {
   );
 }
 
-export const ledgerSegment: Segment = { Body: Ledger, Actions, add };
+export const ledgerSegment: Segment = { Body, Actions, add };

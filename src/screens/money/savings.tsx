@@ -19,7 +19,7 @@ import type { Segment } from '../segment';
 
 const add = (): void => openSheet(<JarSheet />);
 
-function SavingsBody(): ReactElement {
+function Body(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const jars = useJars();
@@ -63,4 +63,4 @@ function SavingsBody(): ReactElement {
   );
 }
 
-export const savingsSegment: Segment = { Body: SavingsBody, add };
+export const savingsSegment: Segment = { Body, add };

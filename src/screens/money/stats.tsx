@@ -20,7 +20,7 @@ import type { Segment } from '../segment';
 
 const add = (): void => openSheet(<ExpenseSheet />);
 
-function StatsBody(): ReactElement {
+function Body(): ReactElement {
   const stats = useStats();
   // The cards below follow the figures, so that a tap does not wait for the ring and the calendar.
   const settled = useDeferredValue(stats);
@@ -56,4 +56,4 @@ function Breakdown({ stats }: { stats: Stats }): ReactElement {
   );
 }
 
-export const statsSegment: Segment = { Body: StatsBody, Actions: ShareReportButton, add };
+export const statsSegment: Segment = { Body, Actions: ShareReportButton, add };

@@ -7,12 +7,9 @@ import type { ScreenProps } from '@/constants/routes';
 import { useChore } from '@/hooks/records/use-chores';
 
 export function ChoreEditorScreen({ route }: ScreenProps<'ChoreEditor'>): ReactElement {
-  const id = route.params?.id;
-  return id ? <SavedChore key={id} id={id} /> : <ChoreForm />;
-}
-
-function SavedChore({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
+  const id = route.params?.id;
   const chore = useChore(id);
-  return chore ? <ChoreForm chore={chore} /> : <AbsentRecord title={t('chores.edit')} record={chore} />;
+  if (id && !chore) return <AbsentRecord title={t('chores.edit')} record={chore} />;
+  return <ChoreForm key={chore?.id} chore={chore ?? undefined} />;
 }

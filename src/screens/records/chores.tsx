@@ -21,7 +21,7 @@ import type { Segment } from '../segment';
 /** From this many missed chores on, as after a holiday, they can be skipped at once. */
 const MANY_MISSED = 3;
 
-function Chores(): ReactElement {
+function Body(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const format = useFormat();
@@ -83,4 +83,4 @@ function Chores(): ReactElement {
   );
 }
 
-export const choresSegment: Segment = { Body: Chores, add: (navigator) => navigator.navigate('ChoreEditor') };
+export const choresSegment: Segment = { Body, add: (navigator) => navigator.navigate('ChoreEditor') };

@@ -7,12 +7,9 @@ import type { ScreenProps } from '@/constants/routes';
 import { useDateEvent } from '@/hooks/records/use-dates';
 
 export function DateEditorScreen({ route }: ScreenProps<'DateEditor'>): ReactElement {
-  const id = route.params?.id;
-  return id ? <SavedDate key={id} id={id} /> : <DateForm />;
-}
-
-function SavedDate({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
+  const id = route.params?.id;
   const event = useDateEvent(id);
-  return event ? <DateForm event={event} /> : <AbsentRecord title={t('dates.edit')} record={event} />;
+  if (id && !event) return <AbsentRecord title={t('dates.edit')} record={event} />;
+  return <DateForm key={event?.id} event={event ?? undefined} />;
 }

@@ -11,7 +11,7 @@ import { useNavigator } from '@/hooks/use-navigator';
 
 import type { Segment } from '../segment';
 
-function Dates(): ReactElement {
+function Body(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const dates = useDates();
@@ -30,4 +30,4 @@ function Dates(): ReactElement {
   );
 }
 
-export const datesSegment: Segment = { Body: Dates, add: (navigator) => navigator.navigate('DateEditor') };
+export const datesSegment: Segment = { Body, add: (navigator) => navigator.navigate('DateEditor') };

@@ -8,16 +8,15 @@ import { NOTE_KINDS } from '@/domain/records/note';
 import { useNote } from '@/hooks/records/use-notes';
 
 export function NoteEditorScreen({ route }: ScreenProps<'NoteEditor'>): ReactElement {
-  const id = route.params?.id;
-  return id ? (
-    <SavedNote key={id} id={id} />
-  ) : (
-    <NoteForm kind={NOTE_KINDS.find((kind) => kind === route.params?.kind)} />
-  );
-}
-
-function SavedNote({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
+  const id = route.params?.id;
   const note = useNote(id);
-  return note ? <NoteForm note={note} /> : <AbsentRecord title={t('notes.kinds.note')} record={note} />;
+  if (id && !note) return <AbsentRecord title={t('notes.kinds.note')} record={note} />;
+  return (
+    <NoteForm
+      key={note?.id}
+      note={note ?? undefined}
+      kind={NOTE_KINDS.find((kind) => kind === route.params?.kind)}
+    />
+  );
 }

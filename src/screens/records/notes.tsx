@@ -15,7 +15,7 @@ import { useNotesStore } from '@/store/notes.store';
 
 import type { Segment } from '../segment';
 
-function Notes(): ReactElement {
+function Body(): ReactElement {
   const { t } = useTranslation();
   const { kind } = useNotesStore();
   const [typed, setTyped] = useState('');
@@ -64,6 +64,6 @@ function Notes(): ReactElement {
 }
 
 export const notesSegment: Segment = {
-  Body: Notes,
+  Body,
   add: (navigator) => navigator.navigate('NoteEditor', { kind: useNotesStore.getState().kind ?? 'note' }),
 };

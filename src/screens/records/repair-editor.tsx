@@ -7,12 +7,9 @@ import type { ScreenProps } from '@/constants/routes';
 import { useRepair } from '@/hooks/records/use-repairs';
 
 export function RepairEditorScreen({ route }: ScreenProps<'RepairEditor'>): ReactElement {
-  const id = route.params?.id;
-  return id ? <SavedRepair key={id} id={id} /> : <RepairForm />;
-}
-
-function SavedRepair({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
+  const id = route.params?.id;
   const repair = useRepair(id);
-  return repair ? <RepairForm repair={repair} /> : <AbsentRecord title={t('repairs.edit')} record={repair} />;
+  if (id && !repair) return <AbsentRecord title={t('repairs.edit')} record={repair} />;
+  return <RepairForm key={repair?.id} repair={repair ?? undefined} />;
 }

@@ -15,7 +15,7 @@ import { showFailure } from '@/hooks/use-write';
 
 import type { Segment } from '../segment';
 
-function Repairs(): ReactElement {
+function Body(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const totals = useRepairTotals();
@@ -51,6 +51,6 @@ function Repairs(): ReactElement {
 }
 
 export const repairsSegment: Segment = {
-  Body: Repairs,
+  Body,
   add: (navigator) => navigator.navigate('RepairEditor'),
 };

@@ -1,3 +1,5 @@
+import { readdirSync, readFileSync } from 'node:fs';
+
 import { LANGUAGES } from '@/domain/language';
 import { i18n, switchLanguage } from '@/i18n/i18n';
 
@@ -28,4 +30,25 @@ test.each(LANGUAGES)('%s has the keys and placeholders of English, with its own 
   const texts = textsOf(language);
   expect(shapeOf(texts)).toEqual(shapeOf(expected));
   expect(texts.filter(([, text]) => text === '')).toEqual([]);
+});
+
+test('the source uses every key, whole or with one of its own words in a template', () => {
+  const source = readdirSync('src', { recursive: true, encoding: 'utf8' })
+    .filter((path) => /\.tsx?$/.test(path))
+    .map((path) => readFileSync(`src/${path}`, 'utf8'))
+    .join('\n');
+  const words = new Set(source.match(/[\w-]+/g));
+  const templates = [...source.matchAll(/`(\w+\.[\w.]*\$\{[^`\n]+)`/g)].map(
+    ([, template]) => new RegExp(`^${template.replace(/\$\{.+?\}/g, '([\\w-]+)')}$`),
+  );
+  const fits = (key, template) =>
+    template
+      .exec(key)
+      ?.slice(1)
+      .every((word) => words.has(word));
+  const isUsed = (key) => source.includes(`'${key}'`) || templates.some((template) => fits(key, template));
+
+  const keys = textsOf('en').map(([key]) => key.replace(PLURAL, ''));
+  // The app's config reads this one.
+  expect(keys.filter((key) => !isUsed(key))).toEqual(['permissions.photos']);
 });

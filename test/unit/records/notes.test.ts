@@ -63,6 +63,7 @@ test('search finds titles, text and tags within the kind shown', async () => {
   expect(await found(null, 'eponge')).toEqual(['Éponge']);
   expect(await found('wishlist', '乳')).toEqual(['Tokyo']);
   expect(await found(null, 'winter')).toEqual(['Snow']);
+  expect(await found(null, '#Winter')).toEqual(['Snow']);
   expect(await found('note', 'winter')).toEqual([]);
   expect(await found(null, '%')).toEqual([]);
   expect([await home.read(countNotes, null), await home.read(countNotes, 'moment')]).toEqual([3, 1]);
