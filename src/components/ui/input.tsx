@@ -3,12 +3,13 @@ import {
   type ReactElement,
   type Ref,
   use,
+  useEffect,
   useImperativeHandle,
   useLayoutEffect,
   useRef,
   useState,
 } from 'react';
-import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 
 import { GROWTH, SIZE, TYPE } from '@/constants/theme';
 import { SheetContext } from '@/hooks/use-sheet';
@@ -45,18 +46,27 @@ export function Input({
   const theme = useTheme();
   const field = useRef<TextInput>(null);
   const typed = useRef(value);
-  const [start, setStart] = useState({ key: 0, text: value, autoFocus });
+  const look = `${theme.text} ${useWindowDimensions().fontScale}`;
+  const [start, setStart] = useState({ key: 0, text: value, look, autoFocus });
 
   useImperativeHandle(ref, () => ({ focus: () => field.current?.focus() }), []);
 
   useLayoutEffect(() => {
-    if (value === typed.current) return;
+    // When its colour or size changes, as at sunset, a phone's field goes back to its first text.
+    const restyled = look !== start.look;
+    if (value === typed.current && !restyled) return;
     typed.current = value;
     const focused = field.current?.isFocused();
     // Clearing in place keeps the keyboard up for the next entry.
-    if (value === '') field.current?.clear();
-    else setStart(({ key }) => ({ key: key + 1, text: value, autoFocus: focused }));
-  }, [value]);
+    if (value === '' && !restyled) field.current?.clear();
+    else setStart(({ key }) => ({ key: key + 1, text: value, look, autoFocus: focused }));
+  }, [value, look, start.look]);
+
+  // iOS ignores `selectTextOnFocus` when the focus comes from `autoFocus`.
+  const selects = Platform.OS === 'ios' && props.selectTextOnFocus;
+  useEffect(() => {
+    if (selects && start.autoFocus) field.current?.setSelection(0, start.text.length);
+  }, [selects, start]);
 
   // The sheet's own input lifts it above the keyboard. It throws on blur in a browser, which has none.
   const inSheet = use(SheetContext) !== null && Platform.OS !== 'web';

@@ -14,3 +14,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(60),
   };
 });
+require('react-native').TextInput.prototype.setSelection = jest.fn();
