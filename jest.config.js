@@ -32,6 +32,8 @@ module.exports = {
       displayName: 'unit',
       testEnvironment: 'node',
       roots: ['<rootDir>/test/unit'],
+      // A global is slow to reach in Jest's sandbox, and Drizzle reaches for these at every step.
+      sandboxInjectedGlobals: ['Object', 'Array', 'Math', 'Number', 'JSON'],
       moduleNameMapper: alias,
       transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED}))`],
     },
