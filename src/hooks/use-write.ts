@@ -21,7 +21,7 @@ export type ActionOf<Job> = Job extends (context: never, ...args: infer Args) =>
   : never;
 
 interface Feedback<Args extends unknown[], Result> {
-  /** The toast to show once the write is committed, if any. */
+  /** The toast to show once the write is committed, if any. A write that gives null shows none. */
   message(result: Result, ...args: Args): string | null;
   /** The write that the toast's Undo runs, given the first one's result. */
   undo?: Write<[NonNullable<Result>], unknown>;
@@ -64,7 +64,8 @@ export function useWrite<Args extends unknown[], Result>(
 
   return useWorkflow(async ({ database }, ...args: Args) => {
     const result = await database.write(write, ...args);
-    const message = feedback?.message(result, ...args);
+    // A second tap finds nothing to do, and must leave the first one's Undo on offer.
+    const message = result !== null && feedback?.message(result, ...args);
     if (message) showToast({ message, undo: undoFor(result) });
     return result;
   });

@@ -26,7 +26,7 @@ export function HistoryRow({ item, change }: { item: Item; change: StockChange }
   const dayName = useDayName();
   const priceWords = usePriceWords();
   const reason = change.id === item.id && change.reason === 'corrected' ? 'added' : change.reason;
-  const figure = (change.amount > 0 ? '+' : '−') + format.quantity(Math.abs(change.amount), item.unit);
+  const figure = (change.amount < 0 ? '−' : '+') + format.quantity(Math.abs(change.amount), item.unit);
   const day = dayName(change.day);
   return (
     <Row

@@ -1,12 +1,13 @@
-import { and, eq, gte, sql } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 
 import type { Bill, TrackedBill } from '@/domain/bills/bill';
 import { type BillsOverview, overviewOf } from '@/domain/bills/overview';
-import { firstMonthAfterEdit } from '@/domain/bills/schedule';
+import { firstMonthAfterEdit, firstMonthAfterPause } from '@/domain/bills/schedule';
+import { found } from '@/domain/rule-error';
 import { monthOf } from '@/utils/days';
 
 import type { Reader, Writer } from '../database';
-import { type Removed, removeRows } from '../removal';
+import { type Removed, removeRows, restoreRows } from '../removal';
 import { listBillsDue, listSettledBills, listTrackedBills } from './due';
 import { addDueInstances, dropEarlyInstances, isPending } from './instances';
 import { billInstances, bills } from '../schema/bills';
@@ -60,19 +61,28 @@ export async function pauseBill(writer: Writer, id: string): Promise<string | nu
   return paused?.id ?? null;
 }
 
-export async function undoPause({ db }: Writer, id: string): Promise<void> {
-  await db.update(bills).set({ active: true }).where(eq(bills.id, id));
+export async function undoPause(writer: Writer, id: string): Promise<void> {
+  await writer.db.update(bills).set({ active: true }).where(eq(bills.id, id));
+  await addDueInstances(writer);
 }
 
-/** It starts again from this month, so the months of the pause never fall due. */
+/** The months of the pause never fall due. */
 export async function resumeBill(writer: Writer, id: string): Promise<void> {
+  const bill = found(await getBill(writer, id));
+  if (bill.active) return;
   await writer.db
     .update(bills)
-    .set({ active: true, firstMonth: sql`max(${bills.firstMonth}, ${monthOf(writer.today)})` })
-    .where(and(eq(bills.id, id), eq(bills.active, false)));
+    .set({ active: true, firstMonth: firstMonthAfterPause(bill, writer.today) })
+    .where(eq(bills.id, id));
   await addDueInstances(writer);
 }
 
 /** Its expenses stay in the ledger. */
-export const deleteBill = (writer: Writer, id: string): Promise<Removed> =>
+export const deleteBill = (writer: Writer, id: string): Promise<Removed | null> =>
   removeRows(writer, [bills, eq(bills.id, id)], [billInstances, eq(billInstances.billId, id)]);
+
+/** Undoes a deletion, which may have been before midnight. */
+export async function restoreBill(writer: Writer, removed: Removed): Promise<void> {
+  await restoreRows(writer, removed);
+  await addDueInstances(writer);
+}

@@ -1,6 +1,6 @@
 import { and, desc, eq, getTableColumns, gte, inArray, lte, not, or, type SQL } from 'drizzle-orm';
 
-import type { BillInstance, DueBill, TrackedBill } from '@/domain/bills/bill';
+import { type BillInstance, type DueBill, instanceId, type TrackedBill } from '@/domain/bills/bill';
 import { byDueDate, comingUntil } from '@/domain/bills/schedule';
 import { type Day, firstDayOf, monthOf } from '@/utils/days';
 
@@ -38,16 +38,22 @@ export const listTrackedBills = ({ db, today }: Reader, condition?: SQL): Promis
 /** Every bill that is neither confirmed nor skipped and is due by a day, the earliest first. */
 export async function listBillsDue(reader: Reader, until: Day): Promise<DueBill[]> {
   const { db, today } = reader;
-  const waiting = await db
+  const pending = await db
     .select(dueColumns)
     .from(billInstances)
     .innerJoin(bills, itsBill)
-    .where(and(isPending, lte(billInstances.dueDate, until < today ? until : today)))
+    .where(and(isPending, until <= today ? lte(billInstances.dueDate, until) : undefined))
     .orderBy(billInstances.dueDate, bills.createdAt);
-  if (until <= today) return waiting;
+  if (until <= today) return pending;
 
   const active = await listTrackedBills(reader, eq(bills.active, true));
-  return [...waiting, ...active.flatMap((bill) => comingUntil(bill, today, until)).sort(byDueDate)];
+  // An instance that a wrong clock left will wait on its day, whatever has become of its bill's schedule.
+  const stored = new Set(pending.map(instanceId));
+  const coming = active.flatMap((bill) => comingUntil(bill, today, until));
+  return [
+    ...pending.filter(({ dueDate }) => dueDate <= until),
+    ...coming.filter((due) => !stored.has(instanceId(due))),
+  ].sort(byDueDate);
 }
 
 const selectInstances = ({ db }: Reader, condition: SQL | undefined) =>

@@ -55,5 +55,7 @@ export async function saveBudget({ db }: Writer, categoryId: string, monthlyLimi
     .onConflictDoUpdate({ target: budgets.categoryId, set: { monthlyLimit } });
 }
 
-export const deleteBudget = (writer: Writer, { id }: Pick<Category, 'id' | 'name'>): Promise<Removed> =>
-  removeRows(writer, [budgets, eq(budgets.categoryId, id)]);
+export const deleteBudget = (
+  writer: Writer,
+  { id }: Pick<Category, 'id' | 'name'>,
+): Promise<Removed | null> => removeRows(writer, [budgets, eq(budgets.categoryId, id)]);

@@ -79,11 +79,12 @@ export async function skipChores(writer: Writer, named: readonly Named[]): Promi
   return skipped.length > 0 ? skipped : null;
 }
 
-/** Undoes "Do today" or "Skip". A task that has been ticked since stays. */
-export async function takeTasksBack({ db }: Writer, tasks: readonly TaskRow[]): Promise<void> {
-  await db.delete(choreTasks).where(sql`
+/** Undoes "Do today" or "Skip". A task that has since been ticked, or fallen due, stays. */
+export async function takeTasksBack(writer: Writer, tasks: readonly TaskRow[]): Promise<void> {
+  await writer.db.delete(choreTasks).where(sql`
     (${choreTasks.choreId}, ${choreTasks.date}, ${choreTasks.status}) IN (
       SELECT value ->> 'choreId', value ->> 'date', value ->> 'status' FROM json_each(${JSON.stringify(tasks)}))`);
+  await createTodaysTasks(writer);
 }
 
 /** Undoes a deletion, which may have been before midnight. */

@@ -64,5 +64,5 @@ export async function saveChore(writer: Writer, edited: Chore): Promise<void> {
   }
 }
 
-export const deleteChore = (writer: Writer, { id }: Pick<Chore, 'id' | 'title'>): Promise<Removed> =>
+export const deleteChore = (writer: Writer, { id }: Pick<Chore, 'id' | 'title'>): Promise<Removed | null> =>
   removeRows(writer, [chores, eq(chores.id, id)], [choreTasks, eq(choreTasks.choreId, id)]);

@@ -28,5 +28,7 @@ export async function saveDateEvent({ db, now }: Writer, event: DateEvent): Prom
     .onConflictDoUpdate({ target: dateEvents.id, set: row });
 }
 
-export const deleteDateEvent = (writer: Writer, { id }: Pick<DateEvent, 'id' | 'title'>): Promise<Removed> =>
-  removeRows(writer, [dateEvents, eq(dateEvents.id, id)]);
+export const deleteDateEvent = (
+  writer: Writer,
+  { id }: Pick<DateEvent, 'id' | 'title'>,
+): Promise<Removed | null> => removeRows(writer, [dateEvents, eq(dateEvents.id, id)]);

@@ -96,5 +96,5 @@ export async function countOpening({ db }: Writer, id: string): Promise<void> {
     .where(eq(notes.id, id));
 }
 
-export const deleteNote = (writer: Writer, { id }: Pick<Note, 'id' | 'title'>): Promise<Removed> =>
+export const deleteNote = (writer: Writer, { id }: Pick<Note, 'id' | 'title'>): Promise<Removed | null> =>
   removeRows(writer, [notes, eq(notes.id, id)]);

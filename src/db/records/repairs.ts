@@ -103,5 +103,5 @@ export async function recordRepairExpense(
   return expense.id;
 }
 
-export const deleteRepair = (writer: Writer, { id }: Pick<Repair, 'id' | 'title'>): Promise<Removed> =>
+export const deleteRepair = (writer: Writer, { id }: Pick<Repair, 'id' | 'title'>): Promise<Removed | null> =>
   removeRows(writer, [repairs, eq(repairs.id, id)]);

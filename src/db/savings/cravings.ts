@@ -83,7 +83,10 @@ export async function saveResisted(writer: Writer, details: CravingDetails): Pro
   return craving;
 }
 
-export async function deleteCraving(writer: Writer, { id }: Pick<Craving, 'id' | 'name'>): Promise<Removed> {
+export async function deleteCraving(
+  writer: Writer,
+  { id }: Pick<Craving, 'id' | 'name'>,
+): Promise<Removed | null> {
   const removed = await removeRows(
     writer,
     [cravings, eq(cravings.id, id)],

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 
 import { LIMITS } from '@/domain/limits';
 import type { Money } from '@/domain/money';
@@ -55,5 +55,13 @@ export async function deleteJar(writer: Writer, { id }: Pick<Jar, 'id' | 'name'>
 /** Undoes the deletion of a jar, a move or a craving. */
 export async function restoreSavings(writer: Writer, removed: Removed): Promise<void> {
   await restoreRows(writer, removed);
+  // Half of a transfer may have been edited while the other was gone. Each then stands on its own.
+  const uneven = writer.db
+    .select({ transferId: jarMoves.transferId })
+    .from(jarMoves)
+    .where(isNotNull(jarMoves.transferId))
+    .groupBy(jarMoves.transferId)
+    .having(sql`count(*) > 1 AND ${movedTotal} <> 0`);
+  await writer.db.update(jarMoves).set({ transferId: null }).where(inArray(jarMoves.transferId, uneven));
   await checkBalances(writer);
 }

@@ -65,7 +65,7 @@ export async function saveMove(writer: Writer, move: MoveDetails, otherJarId?: s
   await checkBalances(writer, halves.find((half) => half.amount < 0)?.jarId);
 }
 
-export async function deleteMove(writer: Writer, id: string): Promise<Removed> {
+export async function deleteMove(writer: Writer, id: string): Promise<Removed | null> {
   const removed = await removeRows(writer, [jarMoves, bothHalvesOf(id)]);
   await checkBalances(writer);
   return removed;

@@ -1,13 +1,14 @@
 import { and, or } from 'drizzle-orm';
 
 import type { Quantity } from '@/domain/quantity';
-import { type NewLine, summedByKey, totalQuantity } from '@/domain/shopping/line';
+import { type NewLine, quantityUndone, summedByKey, totalQuantity } from '@/domain/shopping/line';
 import { type Goods, itemKey, keyColumnsOf, type Named } from '@/domain/stock/item';
 
 import { among } from '../among';
 import type { Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { isAmong, isOpen, isOpenFor, type LineRow, lineSearchText } from './lines';
+import { reinsert } from '../reinsert';
 import { lines } from '../schema/shopping';
 
 /** The open lines that a write made, and those that it took away. Undo swaps them back. */
@@ -77,6 +78,16 @@ export const addMissingLines = (writer: Writer, wanted: readonly NewLine[]): Pro
 export const setLines = (writer: Writer, wanted: readonly NewLine[]): Promise<ListChange> =>
   putOnList(writer, wanted, (_, line) => line.quantity);
 
+/** The line from before a change, with whatever was done to it since. */
+function undone(before: LineRow, { quantity, ...made }: LineRow, now: LineRow): LineRow {
+  const edited = Object.entries(made).some(([field, value]) => now[field as keyof LineRow] !== value);
+  return {
+    ...(edited ? now : before),
+    id: before.id,
+    quantity: quantityUndone(before.quantity, quantity, now.quantity),
+  };
+}
+
 /** What was ticked, deleted or listed again since is left as it is now. */
 export async function undoListChange(writer: Writer, { made, replaced }: ListChange): Promise<void> {
   const { db } = writer;
@@ -88,13 +99,17 @@ export async function undoListChange(writer: Writer, { made, replaced }: ListCha
     .select()
     .from(lines)
     .where(or(isAmong(replaced), isOpenFor(replaced)));
-  const changedSince = new Set([...made, ...present].map(itemKey));
-  for (const line of removed) changedSince.delete(itemKey(line));
-  await insertMany(
-    writer,
-    lines,
-    replaced.filter((line) => !changedSince.has(itemKey(line))),
-  );
+
+  const listedAgain = new Set(present.map(itemKey));
+  const madeByKey = new Map(made.map((line) => [itemKey(line), line]));
+  const removedById = new Map(removed.map((line) => [line.id, line]));
+  const restored = replaced.flatMap((before) => {
+    const successor = madeByKey.get(itemKey(before));
+    if (!successor) return listedAgain.has(itemKey(before)) ? [] : before;
+    const now = removedById.get(successor.id);
+    return now ? undone(before, successor, now) : [];
+  });
+  await reinsert(writer, lines, restored);
 }
 
 /** Puts a deleted row back as an open line in its old place, or adds it to the open line of its key. */

@@ -1,11 +1,13 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
 import type { Line } from '@/domain/shopping/line';
+import { itemKey } from '@/domain/stock/item';
 
 import type { Writer } from '../database';
 import { relist } from './add-lines';
 import { isOpen } from './lines';
 import { lines } from '../schema/shopping';
+import { findItem } from '../stock/items';
 import { addPurchases, takeBackPurchases } from '../stock/purchases';
 
 /** Marks a line bought and adds it to stock, as a purchase with the line's id. Null if it was not open. */
@@ -33,7 +35,10 @@ export async function untickLine(writer: Writer, id: string): Promise<Line | nul
     .where(and(eq(lines.id, id), eq(lines.status, 'bought'), isNull(lines.tripId)))
     .returning();
   if (!line) return null;
+  const item = line.itemId ? await findItem(writer, line.itemId) : undefined;
+  // Under its old name, the line of a renamed item would make a second item at the next tick.
+  const { name, unit } = item && itemKey(item) !== itemKey(line) ? item : line;
   await takeBackPurchases(writer, [id]);
-  await relist(writer, line);
+  await relist(writer, { ...line, name, unit });
   return line;
 }

@@ -28,7 +28,7 @@ export async function deleteItem(writer: Writer, id: string): Promise<DeletedIte
     [stockChanges, eq(stockChanges.itemId, id)],
     [dismissedOffers, eq(dismissedOffers.itemId, id)],
   );
-  return { item, lineIds: linked.map((line) => line.id), removed };
+  return removed && { item, lineIds: linked.map((line) => line.id), removed };
 }
 
 export async function restoreItem(writer: Writer, { item, lineIds, removed }: DeletedItem): Promise<void> {

@@ -40,13 +40,13 @@ export async function storeHoldings(writer: Writer, holdings: NewHoldings): Prom
 
 type NewChange = Omit<typeof stockChanges.$inferInsert, 'day' | 'createdAt'>;
 
-/** Adds today's rows to the history. A change of nothing leaves none. */
+/** Adds today's rows to the history. A change of nothing leaves none, unless it is the item's arrival. */
 export const recordChanges = (writer: Writer, changes: readonly NewChange[]): Promise<void> =>
   insertMany(
     writer,
     stockChanges,
     changes
-      .filter(({ amount }) => amount !== 0)
+      .filter(({ id, itemId, amount }) => amount !== 0 || id === itemId)
       .map((change) => ({ ...change, day: writer.today, createdAt: writer.now })),
   );
 

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { found } from '@/domain/rule-error';
 import { combine, type Holding } from '@/domain/stock/holding';
+import type { StockItem } from '@/domain/stock/item';
 
 import { among } from '../among';
 import type { Writer } from '../database';
@@ -23,9 +24,12 @@ export async function putBack(writer: Writer, taken: readonly Taken[]): Promise<
     .from(stockChanges)
     .innerJoin(items, eq(items.id, stockChanges.itemId))
     .where(theirs);
-  await storeHoldings(
-    writer,
-    rows.map(({ item, changeId }) => [item, combine(item, found(byChange.get(changeId)))]),
-  );
+  // After a merge, several parts return to one item.
+  const holdings = new Map<string, [StockItem, Holding]>();
+  for (const { item, changeId } of rows) {
+    const soFar = holdings.get(item.id)?.[1] ?? item;
+    holdings.set(item.id, [item, combine(soFar, found(byChange.get(changeId)))]);
+  }
+  await storeHoldings(writer, holdings.values());
   await writer.db.delete(stockChanges).where(theirs);
 }

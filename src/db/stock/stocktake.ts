@@ -4,7 +4,7 @@ import { type Goods, itemKey } from '@/domain/stock/item';
 
 import type { Writer } from '../database';
 import { recordChanges, storeHoldings } from './holdings';
-import { findOrCreateItems } from './items';
+import { findItemsByKey, findOrCreateItems } from './items';
 import { takeBackPurchases } from './purchases';
 import { putBack, type Taken } from './put-back';
 
@@ -17,11 +17,17 @@ export interface Stocktake {
 
 /** Sets each item's quantity to what was counted, creating those that are missing. */
 export async function takeStock(writer: Writer, counted: readonly Goods[]): Promise<Stocktake> {
+  const emptied = await findItemsByKey(
+    writer,
+    counted.filter(({ quantity }) => quantity === 0),
+  );
   const byKey = await findOrCreateItems(writer, counted);
   const counts = [...new Map(counted.map((goods) => [itemKey(goods), goods.quantity]))].map(
     ([key, quantity]) => {
       const item = found(byKey.get(key));
-      return { id: writer.newId(), item, quantity, amount: quantity - item.quantity };
+      // An item that arrives empty needs a row too: this Undo removes it by that, and no other may.
+      const id = quantity === 0 && !emptied.has(key) ? item.id : writer.newId();
+      return { id, item, quantity, amount: quantity - item.quantity };
     },
   );
   await storeHoldings(
@@ -33,7 +39,7 @@ export async function takeStock(writer: Writer, counted: readonly Goods[]): Prom
     counts.map(({ id, item, amount }) => ({ id, itemId: item.id, amount, reason: 'corrected' })),
   );
   return {
-    raised: counts.filter(({ amount }) => amount > 0).map(({ id }) => id),
+    raised: counts.filter(({ id, item, amount }) => amount > 0 || id === item.id).map(({ id }) => id),
     lowered: counts
       .filter(({ amount }) => amount < 0)
       .map(({ id, item, amount }) => ({ ...takeEarliest(item, -amount).taken, changeId: id })),

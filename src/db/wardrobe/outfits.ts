@@ -61,6 +61,5 @@ export async function saveOutfit({ db, now }: Writer, { id, name, ...outfit }: O
     .select(sql`SELECT ${id}, ${pieces.id} FROM ${pieces} WHERE ${among(pieces.id, pieceIds)}`);
 }
 
-export const deleteOutfit = async (writer: Writer, id: string): Promise<Removed | null> =>
-  (await getOutfit(writer, id)) &&
+export const deleteOutfit = (writer: Writer, id: string): Promise<Removed | null> =>
   removeRows(writer, [outfits, eq(outfits.id, id)], [outfitPieces, eq(outfitPieces.outfitId, id)]);

@@ -49,6 +49,5 @@ export async function savePiece({ db, now }: Writer, { id, ...piece }: Piece): P
 }
 
 /** Takes the piece out of its outfits too. Its photo stays, for Undo and for safety copies. */
-export const deletePiece = async (writer: Writer, id: string): Promise<Removed | null> =>
-  (await getPiece(writer, id)) &&
+export const deletePiece = (writer: Writer, id: string): Promise<Removed | null> =>
   removeRows(writer, [pieces, eq(pieces.id, id)], [outfitPieces, eq(outfitPieces.pieceId, id)]);

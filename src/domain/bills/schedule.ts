@@ -63,3 +63,7 @@ export function firstMonthAfterEdit(
   const earliest = keepsPast ? saved.firstMonth : monthOf(today);
   return edited.firstMonth < earliest ? earliest : edited.firstMonth;
 }
+
+/** Its first turn from this month on, so a yearly June bill that is resumed in January stays one of June. */
+export const firstMonthAfterPause = (schedule: Schedule, today: Day): Month =>
+  monthOf(nextOccurrence(recurrenceOf(schedule), firstDayOf(monthOf(today))));

@@ -45,3 +45,9 @@ export const summedByKey = <Entry extends Goods>(entries: readonly Entry[]): Ent
     ...found(same[0]),
     quantity: totalQuantity(same),
   }));
+
+/** Undo takes back only the difference that a change made. If that cannot be listed, the old quantity returns. */
+export function quantityUndone(before: Quantity, after: Quantity, now: Quantity): Quantity {
+  const quantity = now - (after - before);
+  return quantity > 0 && quantity <= LIMITS.quantity ? quantity : before;
+}

@@ -5,13 +5,13 @@ import {
   getBill,
   getBillsOverview,
   pauseBill,
+  restoreBill,
   resumeBill,
   saveBill,
   undoPause,
 } from '@/db/bills/bills';
 import { listBillHistory } from '@/db/bills/due';
 import { confirmBills, reopenBills, skipBills, undoConfirm } from '@/db/bills/settling';
-import { restoreRows } from '@/db/removal';
 import type { BillInstance, TrackedBill } from '@/domain/bills/bill';
 import type { BillsOverview } from '@/domain/bills/overview';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
@@ -28,7 +28,7 @@ export const useSaveBill = (): ActionOf<typeof saveBill> => useWrite(saveBill);
 
 export function useDeleteBill(name: string): ActionOf<typeof deleteBill> {
   const { t } = useTranslation();
-  return useWrite(deleteBill, { message: () => t('actions.deleted', { name }), undo: restoreRows });
+  return useWrite(deleteBill, { message: () => t('actions.deleted', { name }), undo: restoreBill });
 }
 
 export function usePauseBill(name: string): ActionOf<typeof pauseBill> {

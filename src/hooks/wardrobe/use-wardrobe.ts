@@ -17,7 +17,7 @@ export const useSavePiece = (): ActionOf<typeof savePiece> => useWrite(savePiece
 export function useDeletePiece(name: string): ActionOf<typeof deletePiece> {
   const { t } = useTranslation();
   return useWrite(deletePiece, {
-    message: (gone) => gone && t('actions.deleted', { name }),
+    message: () => t('actions.deleted', { name }),
     undo: restoreRows,
   });
 }
@@ -33,7 +33,7 @@ export const useSaveOutfit = (): ActionOf<typeof saveOutfit> => useWrite(saveOut
 export function useDeleteOutfit(name: string): ActionOf<typeof deleteOutfit> {
   const { t } = useTranslation();
   return useWrite(deleteOutfit, {
-    message: (gone) => gone && t('actions.deleted', { name }),
+    message: () => t('actions.deleted', { name }),
     undo: restoreRows,
   });
 }

@@ -42,6 +42,16 @@ describe('catching up', () => {
     expect((await home.read(getBillsOverview)).rows.at(-1)).toMatchObject({ due: { dueDate: '2027-03-01' } });
   });
 
+  test('what a wrong clock left of a bill that was paused then is foreseen, as it will wait', async () => {
+    await home.saveRent();
+    await home.openOn('2031-06-15');
+    await home.write(pauseBill, 'rent');
+    await home.openOn('2027-01-10');
+    const foreseen = await home.read(listBillsDue, '2027-02-10');
+    await home.openOn('2027-02-10');
+    expect(await home.waiting()).toEqual(foreseen);
+  });
+
   test('a month that is missing between others is filled', async () => {
     await home.saveRent({ firstMonth: '2026-10' });
     await home.sql(`DELETE FROM bill_instances WHERE month = '2026-11'`);
@@ -138,6 +148,19 @@ describe('changing a template', () => {
     expect(await home.read(listBillsDue, '2027-12-31')).toMatchObject([{ dueDate: '2027-01-01' }]);
     await home.write(resumeBill, 'rent');
     expect(await home.waitingDays()).toEqual(['2027-01-01', '2027-04-01']);
+  });
+
+  test.each([
+    ['2027-01-08', []],
+    ['2027-06-20', ['2027-06-01']],
+  ])('a yearly June bill that is resumed on %s stays one of June', async (day, waiting) => {
+    await home.openOn('2025-05-01');
+    await home.saveRent({ firstMonth: '2025-06', intervalMonths: 12 });
+    await home.write(pauseBill, 'rent');
+    await home.openOn(day);
+    await home.write(resumeBill, 'rent');
+    expect(await home.waitingDays()).toEqual(waiting);
+    expect(await home.read(listBillsDue, '2028-05-31')).toMatchObject([{ dueDate: '2027-06-01' }]);
   });
 
   test('undoing a pause keeps the rhythm', async () => {
