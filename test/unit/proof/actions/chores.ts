@@ -1,0 +1,48 @@
+import {
+  doChoreToday,
+  listTodaysTasks,
+  restoreChore,
+  skipChores,
+  takeTasksBack,
+  tickTask,
+} from '@/db/records/chore-tasks';
+import { deleteChore, listChores, saveChore } from '@/db/records/chores';
+import { CHORE_CYCLES, missedOn } from '@/domain/records/chore';
+
+import * as chores from '../reference/chores';
+
+const aChore = (user) => user.oneOf(listChores);
+
+export const CHORES = [
+  {
+    write: saveChore,
+    async choose(user) {
+      const [saved, cycle] = [await user.edited(listChores), user.pick(CHORE_CYCLES)];
+      return {
+        id: saved?.id ?? user.newId(),
+        title: user.text(),
+        cycle,
+        every: cycle === 'daily' ? 1 : user.int(1, 3),
+        weekdays: cycle === 'weekly' ? user.someOf([0, 1, 2, 3, 4, 5, 6]) : [],
+        monthDay: cycle === 'monthly' ? user.pick([user.int(1, 28), 31]) : null,
+        startsOn: user.day(saved ? 0 : -20, 1),
+      };
+    },
+    effect: chores.save,
+  },
+  {
+    write: tickTask,
+    choose: async (user) => user.pick((await user.home.read(listTodaysTasks)) ?? []),
+    args: (task) => [task, !task.done],
+    effect: chores.tick,
+  },
+  { write: doChoreToday, undo: takeTasksBack, odds: 0.5, choose: aChore, effect: chores.doToday },
+  {
+    write: skipChores,
+    undo: takeTasksBack,
+    choose: async (user) =>
+      user.someOf((await user.home.read(listChores)).filter((chore) => missedOn(chore, user.today()))),
+    effect: chores.skip,
+  },
+  { write: deleteChore, undo: restoreChore, odds: 0.3, choose: aChore, effect: chores.deleteChore },
+];

@@ -1,0 +1,39 @@
+import { dayIn, daysFrom, monthNumber } from './basics';
+import { spentIn } from './ledger';
+import { lowItems } from './list';
+import { datesOf } from './lots';
+
+function daysUntil({ date, yearly }, today) {
+  let day = date;
+  while (yearly && day < today) day = dayIn(monthNumber(day) + 12, Number(date.slice(8)));
+  return daysFrom(today, day);
+}
+
+/** How many records need attention today, by the reminder's topics. */
+export function attentionOf(ref) {
+  const { today, lookAheadDays } = ref;
+  const count = (records, test) => Object.values(records).filter(test).length;
+  const isWithin = (days, most) => days >= 0 && days <= most;
+  const daysLeft = ref.items.flatMap((item) => datesOf(item).slice(0, 1)).map((day) => daysFrom(today, day));
+  const instances = Object.values(ref.bills).flatMap(({ months }) => Object.values(months));
+  return {
+    expired: count(daysLeft, (days) => days < 0),
+    expiring: count(daysLeft, (days) => isWithin(days, lookAheadDays)),
+    low: lowItems(ref).length,
+    bills: count(instances, ({ status, dueDate }) => status === 'pending' && dueDate <= today),
+    dates: count(
+      ref.dates,
+      (date) => date.warnDays !== 0 && isWithin(daysUntil(date, today), date.warnDays ?? lookAheadDays),
+    ),
+    chores: count(ref.chores, ({ tasks }) => tasks[today] === 'open'),
+    budgets: count(
+      Object.entries(ref.budgets),
+      ([id, { limit }]) => spentIn(ref, today.slice(0, 7), id) > limit,
+    ),
+    cravings: count(
+      ref.cravings,
+      ({ status, thoughts, threshold }) => status === 'active' && thoughts >= threshold,
+    ),
+    repairs: count(ref.repairs, ({ status }) => status !== 'done'),
+  };
+}

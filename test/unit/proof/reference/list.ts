@@ -1,0 +1,120 @@
+import { keyOf, MOST_MONEY, MOST_QUANTITY, refuseIf, serial, sum, without } from './basics';
+import { spend } from './ledger';
+import { buy, itemChangedBy, put, quantityOf, take, takeBack, UNDATED } from './lots';
+
+const canBeListed = (quantity) => quantity > 0 && quantity <= MOST_QUANTITY;
+const lineOf = (ref, key) => ref.open.find((line) => line.key === key);
+
+function pull(ref, named) {
+  const line = lineOf(ref, keyOf(named));
+  ref.open = without(ref.open, line);
+  return line;
+}
+
+/** One open line a key: two that meet become a new one. */
+function relist(ref, { id, key, quantity }) {
+  const listed = lineOf(ref, key);
+  if (listed) Object.assign(listed, { id: serial(), quantity: listed.quantity + quantity });
+  else ref.open.push({ id, key, quantity });
+  refuseIf(lineOf(ref, key).quantity > MOST_QUANTITY);
+}
+
+/** Undo takes back the difference, and never removes a line that was there before. */
+function change(ref, key, quantityAfter) {
+  const before = lineOf(ref, key)?.quantity ?? 0;
+  const more = quantityAfter(before) - before;
+  if (more === 0) return () => {};
+  relist(ref, { id: serial(), key, quantity: more });
+  const { id } = lineOf(ref, key);
+  return () => {
+    const line = ref.open.find((other) => other.id === id);
+    if (before === 0) ref.open = without(ref.open, line);
+    else if (line) line.quantity = canBeListed(line.quantity - more) ? line.quantity - more : before;
+  };
+}
+
+const changing = (combine) => (ref, wanted) => {
+  const undos = wanted.map((goods) =>
+    change(ref, goods.key ?? keyOf(goods), (listed) => combine(listed, goods.quantity)),
+  );
+  return () => undos.forEach((undo) => undo());
+};
+
+export const add = changing((listed, quantity) => listed + quantity);
+export const addMissing = changing((listed, quantity) => listed || quantity);
+export const set = changing((_, quantity) => quantity);
+
+export const lowItems = (ref) =>
+  ref.items.filter((item) => item.minStock !== null && quantityOf(item) <= item.minStock);
+
+export const addAllLow = (ref) =>
+  addMissing(
+    ref,
+    lowItems(ref).map((item) => ({
+      key: item.key,
+      quantity: Math.max(1000, item.minStock - quantityOf(item)),
+    })),
+  );
+
+export const edit = (ref, { line, changes }) =>
+  relist(ref, { ...pull(ref, line), key: keyOf(changes), quantity: changes.quantity });
+
+export function followItem(ref, from, to) {
+  const line = pull(ref, from);
+  if (line) relist(ref, { ...line, key: keyOf(to) });
+}
+
+export function step(ref, { line: named, by }) {
+  const line = lineOf(ref, keyOf(named));
+  if (canBeListed(line.quantity + by)) line.quantity += by;
+}
+
+function close(ref, lines) {
+  ref.open = ref.open.filter((line) => !lines.includes(line));
+  return () => void ref.open.push(...lines.filter(({ key }) => !lineOf(ref, key)));
+}
+
+export const clear = (ref) => close(ref, ref.open);
+export const removeLine = (ref, named) => close(ref, [lineOf(ref, keyOf(named))]);
+
+export function untick(ref, { id }) {
+  const line = ref.bought.find(({ lineId }) => lineId === id);
+  if (!line) return;
+  const { key } = itemChangedBy(ref, line.change) ?? line;
+  ref.bought = without(ref.bought, line);
+  takeBack(ref, line);
+  relist(ref, { ...line, key });
+}
+
+export function tick(ref, named) {
+  const line = pull(ref, named);
+  ref.bought.push({ ...line, ...buy(ref, { ...named, quantity: line.quantity }), lineId: named.id });
+  return () => untick(ref, named);
+}
+
+export function receive(ref, delivered) {
+  const purchases = delivered.map((goods) => buy(ref, goods));
+  const reopen = close(
+    ref,
+    delivered.flatMap((goods) => lineOf(ref, keyOf(goods)) ?? []),
+  );
+  return () => {
+    purchases.forEach((purchase) => takeBack(ref, purchase));
+    reopen();
+  };
+}
+
+export function finishTrip(ref, { date, lines, expense }) {
+  const costs = lines.map(({ id, price, priceQuantity, expiryDate }) => {
+    const line = ref.bought.find(({ lineId }) => lineId === id);
+    ref.bought = without(ref.bought, line);
+    const item = itemChangedBy(ref, line.change);
+    if (item) Object.assign(item, { price: price ?? item.price, touched: true });
+    if (item) put(item, quantityOf(take(item, line.quantity, [UNDATED])), expiryDate);
+    // In thousandths of a minor unit, which are whole for the quantities that prices are given for.
+    return price ? line.quantity * price * (1000 / priceQuantity) : 0;
+  });
+  const amount = expense ? (expense.receipt ?? Math.floor((sum(costs) + 500) / 1000)) : 0;
+  refuseIf(amount > MOST_MONEY);
+  if (amount > 0) spend(ref, { ...expense, amount, date });
+}
