@@ -27,7 +27,7 @@ import { pieces } from './schema/wardrobe';
 // The rules that no CHECK can hold, because they span rows or look inside a list. An import is
 // refused if it breaks one, so each must be true of every state that the app itself can reach.
 
-export interface Violation {
+interface Violation {
   table: string;
   rule: string;
 }

@@ -8,7 +8,7 @@ export interface Table {
 }
 
 /** Read from the database itself, so that a table added later cannot be left out. */
-export async function listTables(connection: Connection): Promise<Table[]> {
+async function listTables(connection: Connection): Promise<Table[]> {
   const rows = await connection.query(`
     SELECT name, (SELECT json_group_array(name) FROM pragma_table_info(own.name, 'main'))
     FROM main.sqlite_schema AS own WHERE type = 'table' AND name NOT GLOB 'sqlite_*'`);

@@ -9,7 +9,7 @@ function languageOfTag(tag: string): Language | undefined {
   return rest.some((part) => ['Hant', 'TW', 'HK', 'MO'].includes(part)) ? 'zh-Hant' : 'zh-Hans';
 }
 
-export interface ResolvedLocale {
+interface ResolvedLocale {
   language: Language;
   /** The tag for formatters. It keeps the phone's region, so `en-GB` writes 8 Jan and `es-MX` 1.5. */
   tag: string;

@@ -1,6 +1,6 @@
 import { createContext, use } from 'react';
 
-export interface SheetHandle {
+interface SheetHandle {
   close(): void;
   closing: boolean;
   /** Whether no other sheet or dialog covers it. */

@@ -22,7 +22,7 @@ export type ActionOf<Job> = Job extends (context: never, ...args: infer Args) =>
 
 interface Feedback<Args extends unknown[], Result> {
   /** The toast to show once the write is committed, if any. A write that gives null shows none. */
-  message(result: Result, ...args: Args): string | null;
+  message(result: Exclude<Result, null>, ...args: Args): string | null;
   /** The write that the toast's Undo runs, given the first one's result. */
   undo?: Write<[NonNullable<Result>], unknown>;
 }
@@ -65,7 +65,7 @@ export function useWrite<Args extends unknown[], Result>(
   return useWorkflow(async ({ database }, ...args: Args) => {
     const result = await database.write(write, ...args);
     // A second tap finds nothing to do, and must leave the first one's Undo on offer.
-    const message = result !== null && feedback?.message(result, ...args);
+    const message = result !== null && feedback?.message(result as Exclude<Result, null>, ...args);
     if (message) showToast({ message, undo: undoFor(result) });
     return result;
   });

@@ -1,7 +1,7 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
-export interface Question {
+interface Question {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/ui/badge';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { FieldError } from '@/components/ui/form/field-error';
 import { useField } from '@/components/ui/form/use-field';
 import { Caption, Text } from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/theme';
@@ -73,11 +74,7 @@ export function TripRow({ form, index, line }: Props): ReactElement {
             />
           )}
         </View>
-        {price.error ? (
-          <Caption role="alert" tone="negative">
-            {price.error}
-          </Caption>
-        ) : null}
+        <FieldError message={price.error} />
         {typed.included && (
           <ChipRow>
             <ExpiryChips

@@ -49,7 +49,7 @@ export async function getStockCounts({ db, today }: Reader): Promise<StockCounts
 export const countLowItems = async ({ db }: Reader): Promise<number> => db.$count(items, itemIsLow);
 
 /** An item's earliest pack. The quantity is the pack's. */
-export interface Expiry extends Goods {
+interface Expiry extends Goods {
   id: string;
   expiryDate: Day;
   low: boolean;

@@ -15,7 +15,7 @@ import { findOrCreateItems, itemColumns } from './items';
 import { items, stockChanges } from '../schema/stock';
 
 /** Its id becomes that of its row in the history. */
-export interface Purchase extends Goods, Partial<Priced> {
+interface Purchase extends Goods, Partial<Priced> {
   id: string;
 }
 

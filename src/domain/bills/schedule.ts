@@ -1,4 +1,4 @@
-import { addDays, type Day, firstDayOf, type Month, monthOf } from '@/utils/days';
+import { addDays, compareDays, type Day, firstDayOf, type Month, monthOf } from '@/utils/days';
 
 import { nextOccurrence, occurrencesBetween, previousOccurrence, type Recurrence } from '../recurrence';
 import type { Bill, DueBill, Schedule, TrackedBill } from './bill';
@@ -20,8 +20,7 @@ const dueOn = ({ id, name, kind, amount, categoryId }: Bill, dueDate: Day): DueB
   categoryId,
 });
 
-export const byDueDate = (a: DueBill, b: DueBill): number =>
-  Number(a.dueDate > b.dueDate) - Number(a.dueDate < b.dueDate);
+export const byDueDate = (a: DueBill, b: DueBill): number => compareDays(a.dueDate, b.dueDate);
 
 /** What will fall due after today and up to a day, leaving out what was settled early. */
 export const comingUntil = (bill: TrackedBill, today: Day, until: Day): DueBill[] =>

@@ -10,7 +10,7 @@ const LATEST_PURCHASES = 8;
 /** A habit has ended once it is this overdue and has also missed three turns. */
 const LAPSE_DAYS = 90;
 
-export interface Habit extends Pick<Item, 'id' | 'name' | 'unit' | 'quantity' | 'minStock'> {
+interface Habit extends Pick<Item, 'id' | 'name' | 'unit' | 'quantity' | 'minStock'> {
   /** One for each day on which it was bought, the latest first. */
   purchases: [daysAgo: number, amount: Quantity][];
   loweredSinceBought: boolean;

@@ -66,7 +66,7 @@ export const tripSchema = (rules: FieldRules): z.ZodType<Trip, TypedTrip> =>
 export const priceSoFar = ({ price, priceQuantity }: TypedTripLine, rules: FieldRules): Priced =>
   pricedAs(rules.optionalAmount.safeParse(price).data ?? null, priceQuantity);
 
-export interface Tally {
+interface Tally {
   included: number;
   unpriced: number;
   sum: Money;

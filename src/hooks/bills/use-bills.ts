@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-
 import {
   deleteBill,
   getBill,
@@ -17,6 +15,7 @@ import type { BillsOverview } from '@/domain/bills/overview';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
 import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 
 export const useBillsOverview = (): BillsOverview | undefined => useRead(getBillsOverview);
 
@@ -26,35 +25,25 @@ export const useBillHistory = (id: string): Paged<BillInstance> => usePagedRead(
 
 export const useSaveBill = (): ActionOf<typeof saveBill> => useWrite(saveBill);
 
-export function useDeleteBill(name: string): ActionOf<typeof deleteBill> {
-  const { t } = useTranslation();
-  return useWrite(deleteBill, { message: () => t('actions.deleted', { name }), undo: restoreBill });
-}
+export const useDeleteBill = (name: string): ActionOf<typeof deleteBill> =>
+  useWrite(deleteBill, { message: () => i18n.t('actions.deleted', { name }), undo: restoreBill });
 
-export function usePauseBill(name: string): ActionOf<typeof pauseBill> {
-  const { t } = useTranslation();
-  return useWrite(pauseBill, { message: () => t('bills.done.paused', { name }), undo: undoPause });
-}
+export const usePauseBill = (name: string): ActionOf<typeof pauseBill> =>
+  useWrite(pauseBill, { message: () => i18n.t('bills.done.paused', { name }), undo: undoPause });
 
-export function useResumeBill(name: string): ActionOf<typeof resumeBill> {
-  const { t } = useTranslation();
-  return useWrite(resumeBill, { message: () => t('bills.done.resumed', { name }) });
-}
+export const useResumeBill = (name: string): ActionOf<typeof resumeBill> =>
+  useWrite(resumeBill, { message: () => i18n.t('bills.done.resumed', { name }) });
 
-export function useConfirmBills(): ActionOf<typeof confirmBills> {
-  const { t } = useTranslation();
-  return useSpendingWrite(confirmBills, {
-    message: (confirmed) => confirmed && t('bills.done.confirmed', { count: confirmed.length }),
+export const useConfirmBills = (): ActionOf<typeof confirmBills> =>
+  useSpendingWrite(confirmBills, {
+    message: (confirmed) => i18n.t('bills.done.confirmed', { count: confirmed.length }),
     undo: undoConfirm,
   });
-}
 
-export function useSkipBills(): ActionOf<typeof skipBills> {
-  const { t } = useTranslation();
-  return useWrite(skipBills, {
-    message: (skipped) => skipped && t('bills.done.skipped', { count: skipped.length }),
+export const useSkipBills = (): ActionOf<typeof skipBills> =>
+  useWrite(skipBills, {
+    message: (skipped) => i18n.t('bills.done.skipped', { count: skipped.length }),
     undo: reopenBills,
   });
-}
 
 export const useReopenBills = (): ActionOf<typeof reopenBills> => useWrite(reopenBills);

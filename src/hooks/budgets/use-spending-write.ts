@@ -22,7 +22,12 @@ export function useSpendingWrite<Args extends unknown[], Result>(
 
   const watched = useWrite((writer, ...args: Args) => watchingBudgets(writer, write, ...args), {
     message: ({ result, crossed }, ...args) =>
-      [feedback?.message(result, ...args), crossed && warningOf(crossed)].filter(Boolean).join('\n'),
+      [
+        result !== null && feedback?.message(result as Exclude<Result, null>, ...args),
+        crossed && warningOf(crossed),
+      ]
+        .filter(Boolean)
+        .join('\n'),
     undo:
       undo && (async (writer, { result }) => result !== null && result !== undefined && undo(writer, result)),
   });

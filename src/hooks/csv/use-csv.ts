@@ -57,7 +57,7 @@ export function useCsvDraft(): CsvDraft {
 
 export const useImportExpenses = (): ActionOf<typeof importExpenses> =>
   useSpendingWrite(importExpenses, {
-    message: (id, preview) => id && i18n.t('csv.imported', { count: expensesOf(preview).length }),
+    message: (id, preview) => i18n.t('csv.imported', { count: expensesOf(preview).length }),
     undo: undoImport,
   });
 

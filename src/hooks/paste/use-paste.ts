@@ -38,6 +38,6 @@ export const usePasteToStock = (): ActionOf<typeof pasteToStock> =>
 
 export const useReceiveBought = (): ActionOf<typeof receiveBought> =>
   useWrite(receiveBought, {
-    message: (delivery) => delivery && i18n.t('paste.stocked', { count: delivery.purchaseIds.length }),
+    message: (delivery) => i18n.t('paste.stocked', { count: delivery.purchaseIds.length }),
     undo: undoDelivery,
   });

@@ -34,13 +34,13 @@ export const useDeleteChore = (): ActionOf<typeof deleteChore> =>
 
 export const useDoChoreToday = (): ActionOf<typeof doChoreToday> =>
   useWrite(doChoreToday, {
-    message: (added, { title }) => added && i18n.t('chores.addedToToday', { name: title }),
+    message: (added, { title }) => i18n.t('chores.addedToToday', { name: title }),
     undo: takeTasksBack,
   });
 
 export const useSkipChores = (): ActionOf<typeof skipChores> =>
   useWrite(skipChores, {
     message: (skipped, [first, second]) =>
-      skipped && (second ? i18n.t('chores.skippedAll') : i18n.t('chores.skipped', { name: first?.title })),
+      second ? i18n.t('chores.skippedAll') : i18n.t('chores.skipped', { name: first?.title }),
     undo: takeTasksBack,
   });

@@ -27,14 +27,13 @@ export const useSaveRepair = (): ActionOf<typeof saveRepair> => useWrite(saveRep
 export const useMoveRepair = (): ActionOf<typeof moveRepair> =>
   useWrite(moveRepair, {
     message: (change, _, status) =>
-      change &&
       i18n.t(status === 'done' ? 'repairs.finished' : 'repairs.started', { name: change.repair.title }),
     undo: moveRepairBack,
   });
 
 export const useRecordRepairExpense = (): ActionOf<typeof recordRepairExpense> =>
   useSpendingWrite(recordRepairExpense, {
-    message: (id) => id && i18n.t('repairs.recorded'),
+    message: (id) => i18n.t('repairs.recorded'),
     undo: eraseExpense,
   });
 

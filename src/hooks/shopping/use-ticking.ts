@@ -26,11 +26,11 @@ interface Ticking {
  */
 export function useTicking(lines: Line[] | undefined): Ticking {
   const tick = useWrite(tickLine, {
-    message: (line) => line && i18n.t('shopping.ticked', { name: line.name }),
+    message: (line) => i18n.t('shopping.ticked', { name: line.name }),
     undo: (writer, { id }) => untickLine(writer, id),
   });
   const untick = useWrite(untickLine, {
-    message: (line) => line && i18n.t('shopping.unticked', { name: line.name }),
+    message: (line) => i18n.t('shopping.unticked', { name: line.name }),
   });
 
   const [hold, setHold] = useState<Hold | null>(null);

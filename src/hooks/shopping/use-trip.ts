@@ -12,8 +12,8 @@ export function useFinishTrip(): ActionOf<typeof finishTrip> {
   const format = useFormat();
   return useSpendingWrite(finishTrip, {
     message: (trip) =>
-      trip?.expense
+      trip.expense
         ? i18n.t('shopping.trip.recorded', { amount: format.money(trip.expense.amount) })
-        : trip && i18n.t('shopping.trip.finished'),
+        : i18n.t('shopping.trip.finished'),
   });
 }

@@ -21,7 +21,7 @@ function useTaking<Args extends unknown[]>(
   const format = useFormat();
   return useWrite(write, {
     message: (...[taken]) =>
-      taken && i18n.t(words, { name: taken.name, quantity: format.quantity(taken.quantity, taken.unit) }),
+      i18n.t(words, { name: taken.name, quantity: format.quantity(taken.quantity, taken.unit) }),
     undo: undoTaking,
   });
 }

@@ -43,6 +43,6 @@ export const useCountUse = (): ActionOf<typeof countUse> =>
 
 export const useDeleteItem = (): ActionOf<typeof deleteItem> =>
   useWrite(deleteItem, {
-    message: (deleted) => deleted && i18n.t('actions.deleted', { name: deleted.item.name }),
+    message: (deleted) => i18n.t('actions.deleted', { name: deleted.item.name }),
     undo: restoreItem,
   });

@@ -3,7 +3,7 @@ import { skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
 import { photoNameOf } from '@/domain/wardrobe/photo';
 import { useServices } from '@/hooks/use-app';
 
-export interface Photo {
+interface Photo {
   /** Undefined while it is looked for. Null when there is none, or it is missing or unreadable. */
   uri: string | null | undefined;
   /** For the image view to say that it cannot draw the file. */

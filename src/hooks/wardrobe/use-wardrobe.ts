@@ -1,11 +1,10 @@
-import { useTranslation } from 'react-i18next';
-
 import { restoreRows } from '@/db/removal';
 import { deleteOutfit, getOutfit, listOutfits, listOutfitsWith, saveOutfit } from '@/db/wardrobe/outfits';
 import { deletePiece, getPiece, listPieces, savePiece } from '@/db/wardrobe/pieces';
 import type { Outfit, Piece, PieceType } from '@/domain/wardrobe/piece';
 import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
 
 export const usePieces = (type: PieceType | 'all', typed = ''): Paged<Piece> =>
   usePagedRead(listPieces, type, typed);
@@ -14,13 +13,11 @@ export const usePiece = (id = ''): Piece | null | undefined => useRead(getPiece,
 
 export const useSavePiece = (): ActionOf<typeof savePiece> => useWrite(savePiece);
 
-export function useDeletePiece(name: string): ActionOf<typeof deletePiece> {
-  const { t } = useTranslation();
-  return useWrite(deletePiece, {
-    message: () => t('actions.deleted', { name }),
+export const useDeletePiece = (name: string): ActionOf<typeof deletePiece> =>
+  useWrite(deletePiece, {
+    message: () => i18n.t('actions.deleted', { name }),
     undo: restoreRows,
   });
-}
 
 export const useOutfits = (): Paged<Outfit> => usePagedRead(listOutfits);
 
@@ -30,10 +27,8 @@ export const useOutfit = (id = ''): Outfit | null | undefined => useRead(getOutf
 
 export const useSaveOutfit = (): ActionOf<typeof saveOutfit> => useWrite(saveOutfit);
 
-export function useDeleteOutfit(name: string): ActionOf<typeof deleteOutfit> {
-  const { t } = useTranslation();
-  return useWrite(deleteOutfit, {
-    message: () => t('actions.deleted', { name }),
+export const useDeleteOutfit = (name: string): ActionOf<typeof deleteOutfit> =>
+  useWrite(deleteOutfit, {
+    message: () => i18n.t('actions.deleted', { name }),
     undo: restoreRows,
   });
-}
