@@ -26,6 +26,7 @@ const phone = (platform) => ({
 });
 
 module.exports = {
+  maxWorkers: '100%',
   testTimeout: 120_000,
   projects: [
     {

@@ -1,12 +1,27 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { launchOptions } from './dev/scripts/chromium';
 
 const port = Number(process.env.PORT ?? 4173);
 
+// The first two draw the address bar's pop-ups, at a second of CPU for each test. The flag replaces
+// Playwright's own, so the features that call out are named again.
+const UNUSED_FEATURES = [
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
+  workers: Math.min(4, availableParallelism()),
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },
@@ -17,7 +32,10 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 15_000,
-    launchOptions,
+    launchOptions: {
+      ...launchOptions,
+      args: [...launchOptions.args, `--disable-features=${UNUSED_FEATURES}`],
+    },
   },
   webServer: {
     command: `sirv dist/web --single --quiet --host 127.0.0.1 --port ${port}`,
