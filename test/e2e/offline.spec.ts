@@ -1,15 +1,8 @@
 import { readFileSync } from 'node:fs';
 
+import { add } from './add';
 import { expect, test } from './app';
 import { chooseFile } from './choose-file';
-
-async function add(app, place, fields, choice?) {
-  await app.goTo(...place);
-  await app.press('Add');
-  if (choice) await app.choose(choice);
-  await app.fill(fields);
-  await app.press('Save');
-}
 
 async function download(app, button) {
   const [file] = await Promise.all([app.page.waitForEvent('download'), app.press(button)]);
@@ -112,6 +105,7 @@ async function moveData(app) {
 
   await app.press(/^Backup/);
   const backup = await download(app, 'Export backup');
+  await expect(app.button('Export backup')).toBeEnabled();
   await app.press('Back');
   await app.press('Erase all');
   await app.dialog.getByRole('button', { name: /^Erase/ }).click();

@@ -7,6 +7,7 @@ import { InputBox } from '@/components/ui/input-box';
 import { Caption } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/theme';
+import { singularUnit } from '@/domain/paste/singular-unit';
 import { ONE, type Quantity } from '@/domain/quantity';
 import type { Goods } from '@/domain/stock/item';
 import { useFormat } from '@/hooks/use-settings';
@@ -40,7 +41,7 @@ export function PriceBox({
   const { t } = useTranslation();
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
-  const forQuantity = priceQuantity === ONE ? unit : format.quantity(priceQuantity, unit);
+  const forQuantity = priceQuantity === ONE ? singularUnit(unit) : format.quantity(priceQuantity, unit);
   const per = forQuantity ? t('shopping.trip.per', { quantity: forQuantity }) : t('shopping.trip.each');
   // A field has no width of its own, so a long price asks for its room.
   const flexBasis = Math.max(USUAL_CHARACTERS, price.length + per.length) * CHARACTER_WIDTH * fontScale;
@@ -86,5 +87,5 @@ export function PriceBox({
 
 const styles = StyleSheet.create({
   box: { flexGrow: 1, flexShrink: 1, marginBottom: SPACE.xxs },
-  per: { justifyContent: 'center', maxWidth: '56%', paddingRight: SPACE.md },
+  per: { justifyContent: 'center', maxWidth: '62%', paddingRight: SPACE.md },
 });

@@ -25,7 +25,7 @@ export function TripTotal({ form }: { form: Form<TypedTrip> }): ReactElement {
 
   const basis = (): string => {
     if (!recordsExpense) return t('shopping.trip.noExpense');
-    if (receipt !== null) return t('shopping.trip.fromReceipt', { sum: format.money(sum) });
+    if (receipt !== null && sum > 0) return t('shopping.trip.fromReceipt', { sum: format.money(sum) });
     if (!leavesOut) return t('shopping.trip.lines', { count: included });
     return sum === 0 ? t('shopping.trip.noPrices') : t('shopping.trip.unpriced', { count: unpriced });
   };

@@ -29,7 +29,7 @@ export const LIST_WORDS: Record<Language, ListWords> = {
   },
   de: {
     measures: 'gramm|kilogramm|pfund|pfd',
-    counters: 'stück|stk|stck|st|packung|packungen|päckchen|paket|pakete|pck|flasche|flaschen|fl|dose|dosen|glas|gläser|becher|beutel|tüte|tüten|bund|rolle|rollen|scheibe|scheiben|tafel|tafeln|kasten|kästen|kiste|kisten|netz|netze|schale|schalen|kopf|köpfe|tuben|stange|stangen|laib|sack|paar|dutzend',
+    counters: 'stück|stk|stck|st|packung|packungen|päckchen|paket|pakete|pck|flasche|flaschen|fl|dose|dosen|glas|gläser|becher|beutel|tüte|tüten|bund|rolle|rollen|scheibe|scheiben|tafel|tafeln|kasten|kästen|kiste|kisten|netz|netze|schale|schalen|kopf|köpfe|tube|tuben|stange|stangen|laib|sack|paar|dutzend',
     links: '',
     labels: 'größe|gr|typ|nr|lsf',
     numbers: { 0.5: 'halbes|halber|ein halbes|ein halber|eine halbe', 1: 'ein|eine|einen', 2: 'zwei', 3: 'drei', 4: 'vier', 5: 'fünf', 6: 'sechs', 7: 'sieben', 8: 'acht', 9: 'neun', 10: 'zehn', 12: 'zwölf' },

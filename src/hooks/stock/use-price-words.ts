@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { singularUnit } from '@/domain/paste/singular-unit';
 import type { Priced } from '@/domain/price';
 import { ONE } from '@/domain/quantity';
 import { useFormat } from '@/hooks/use-settings';
@@ -10,7 +11,11 @@ export function usePriceWords(): (priced: Priced, unit: string) => string | null
   const format = useFormat();
   return ({ price, priceQuantity }, unit) => {
     if (price === null) return null;
-    const values = { price: format.money(price), unit, quantity: format.quantity(priceQuantity, unit) };
+    const values = {
+      price: format.money(price),
+      unit: singularUnit(unit),
+      quantity: format.quantity(priceQuantity, unit),
+    };
     if (priceQuantity !== ONE) return t('stock.price.perQuantity', values);
     return unit === '' ? t('stock.price.each', values) : t('stock.price.perUnit', values);
   };

@@ -1,14 +1,7 @@
+import { add } from '../add';
 import { expect, test } from '../app';
 
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
-
-async function add(app, place, fields, choice?) {
-  await app.goTo(...place);
-  await app.press('Add');
-  if (choice) await app.choose(choice);
-  await app.fill(fields);
-  await app.press('Save');
-}
 
 async function listMilk(app) {
   await app.fill({ 'One line': 'Milk 2 L' });

@@ -1,14 +1,9 @@
+import { addingWith } from '../add';
 import { expect, test } from '../app';
 
 test.use({ locale: 'zh-CN', timezoneId: 'Asia/Shanghai', contextOptions: { reducedMotion: 'reduce' } });
 
-async function add(app, place, fields, choose?) {
-  await app.goTo(...place);
-  await app.press('添加');
-  await choose?.();
-  await app.fill(fields);
-  await app.press('保存');
-}
+const add = addingWith('添加', '保存');
 
 test('someone sets up a home in Chinese, and catches up after two months away', async ({ app, page }) => {
   const figure = (name) => expect(app.role('group', name)).toBeVisible();
@@ -25,9 +20,9 @@ test('someone sets up a home in Chinese, and catches up after two months away', 
     },
   );
   await add(app, ['记录', '家务'], { 标题: '倒垃圾' });
-  await add(app, ['家务'], { 标题: '洗滤网' }, () => app.choose('每月'));
+  await add(app, ['家务'], { 标题: '洗滤网' }, '每月');
   await add(app, ['财务'], { 金额: '35。5', 备注: '午饭' });
-  await add(app, ['账单'], { 平时金额: '3,200', 每月几号: '31' }, () => app.choose('房租'));
+  await add(app, ['账单'], { 平时金额: '3,200', 每月几号: '31' }, '房租');
   await app.goTo('首页');
   await app.press('提醒我');
   await expect(app.toast).toContainText('左右提醒');

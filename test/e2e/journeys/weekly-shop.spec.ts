@@ -44,7 +44,10 @@ async function pasteList(app) {
 }
 
 async function tick(app, names) {
-  for (const name of names) await app.role('checkbox', name).click();
+  for (const name of names) {
+    await app.role('checkbox', name).click();
+    await expect(app.role('checkbox', name)).toBeChecked();
+  }
 }
 
 test('a German family pastes, buys and prices 45 lines, and shops again a week later', async ({
@@ -66,6 +69,7 @@ test('a German family pastes, buys and prices 45 lines, and shops again a week l
   }
   await expect(app.role('group', 'Summe 8,02 €')).toBeVisible();
   await expect(app.screen).toContainText('41 Einträge haben keinen Preis');
+  await expect(app.role('group', 'Nudeln').getByText('pro Packung', { exact: true })).toBeVisible();
   await app.fill({ Bonsumme: '142,37' });
   await app.press('Speichern');
   await expect(app.toast).toContainText('142,37 € erfasst');

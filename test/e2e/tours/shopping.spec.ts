@@ -63,7 +63,7 @@ tour('pasting a list', async ({ app, look }) => {
   await app.open('/paste');
   await look('paste-empty');
   await app.fill({
-    'List text': `1,250 g flour\n2 kg rice\n- ${LONG_NAME} 999999.999 family-size trays\n- [x] Milk 2 L`,
+    'List text': `Saturday:\n1,250 g flour\n2 kg rice\n- ${LONG_NAME} 999999.999 family-size trays\n- [x] Milk 2 L`,
   });
   await expect(app.button('Add to stock')).toBeVisible();
   await look('paste');
