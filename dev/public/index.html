@@ -21,6 +21,11 @@
       [role='dialog'] > div {
         overflow: clip !important;
       }
+      /* A covered screen keeps its layout, as on a phone. With none, a list takes every row to be in view. */
+      .app [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       .app {
         display: flex;
         flex: 1;

@@ -1,0 +1,97 @@
+import { getBillsOverview } from '@/db/bills/bills';
+import { getBudgetOverview, listBillsToCome } from '@/db/budgets/overview';
+import { watchingBudgets } from '@/db/budgets/watching-budgets';
+import { listEntries, sumEntries } from '@/db/ledger/entries';
+import { addExpense } from '@/db/ledger/expenses';
+import { lastUsedCategory, listNoteSuggestions } from '@/db/ledger/habits';
+import { listTrash, trashExpense } from '@/db/ledger/trash';
+import { addTypedLine } from '@/db/paste/paste';
+import { countMissedChores, listTodaysTasks, tickTask } from '@/db/records/chore-tasks';
+import { listChores } from '@/db/records/chores';
+import { listCountedDates } from '@/db/records/dates';
+import { countNotes, findMomentOnThisDay, listHomeNotes, listNotes } from '@/db/records/notes';
+import { listRepairs, sumRepairs } from '@/db/records/repairs';
+import { readAgenda } from '@/db/reminder/agenda';
+import { readTodaysSummary } from '@/db/reminder/outlook';
+import { listCravings } from '@/db/savings/craving-queries';
+import { listJars } from '@/db/savings/jars';
+import { getResistedTrend, sumResisted } from '@/db/savings/resisted';
+import { listOffers } from '@/db/shopping/buy-again';
+import { stepLine } from '@/db/shopping/edit-lines';
+import { countLines, pageOfLines } from '@/db/shopping/list';
+import { getOutlook } from '@/db/shopping/outlook';
+import { tickLine, untickLine } from '@/db/shopping/ticks';
+import { finishTrip, listTripLines } from '@/db/shopping/trips';
+import { getHomeSpending, getStats } from '@/db/stats/stats';
+import { getStockCounts } from '@/db/stock/alerts';
+import { getWaste, listHistory } from '@/db/stock/history';
+import { getListedItem, listStock } from '@/db/stock/listing';
+import { getPriceHistory } from '@/db/stock/prices';
+import { stepItem } from '@/db/stock/quantities';
+import { listPieces } from '@/db/wardrobe/pieces';
+import { ALL_ENTRIES, entryFilterOf } from '@/domain/ledger/entry-filter';
+import { ONE } from '@/domain/quantity';
+import { REMINDER_SUBJECTS } from '@/domain/settings';
+import { STOCK_FILTERS } from '@/domain/stock/item';
+
+const page = { limit: 40, offset: 0 };
+const month = '2027-01';
+const text = (typed) => ({ text: typed, language: 'en', marks: { decimal: '.', group: ',' } });
+
+const finishWholeTrip = async (writer) =>
+  finishTrip(writer, {
+    date: writer.today,
+    lines: (await listTripLines(writer)).map((line) => ({ ...line, expiryDate: '2027-02-01' })),
+    expense: { categoryId: 'groceries', note: null, receipt: null },
+  });
+
+/** What each everyday screen reads and each everyday tap writes, as `[function, ...arguments]`. */
+export function everydayJobs({ today, expenses, items: [item], lines, chores: [chore] }) {
+  const line = lines.find(({ status }) => status === 'open');
+  return {
+    Home: [
+      [readTodaysSummary, REMINDER_SUBJECTS, 3],
+      ...[getHomeSpending, getStockCounts, listTodaysTasks, countMissedChores, listHomeNotes].map((job) => [
+        job,
+      ]),
+    ],
+    Upcoming: [[readAgenda]],
+    Shopping: [[pageOfLines, page], [countLines], [getOutlook], [listOffers]],
+    Stock: STOCK_FILTERS.map((filter) => [listStock, page, filter, { text: '' }]),
+    'an item': [
+      [getListedItem, item.id],
+      [listHistory, page, item.id],
+      [getPriceHistory, item.id],
+    ],
+    Wardrobe: [[listPieces, page, 'all', '']],
+    Dates: [[listCountedDates]],
+    Chores: [[listChores]],
+    Notes: [[listNotes, page, null, ''], [countNotes, null], [findMomentOnThisDay]],
+    Repairs: [[listRepairs, page], [sumRepairs]],
+    Ledger: [
+      [listEntries, page, ALL_ENTRIES],
+      [sumEntries, entryFilterOf({ month })],
+      [listTrash, page],
+    ],
+    Stats: [
+      [getStats, { unit: 'month', month }],
+      [getWaste, month],
+    ],
+    Budgets: [[getBudgetOverview], [listBillsToCome]],
+    Bills: [[getBillsOverview]],
+    Savings: [[listJars], [getResistedTrend]],
+    Cravings: [[listCravings, page], [sumResisted]],
+    'the keypad': [[lastUsedCategory], [listNoteSuggestions, 'cof']],
+    'saving an expense': [[watchingBudgets, addExpense, { ...expenses.at(-1), id: 'new' }]],
+    'deleting an expense': [[watchingBudgets, trashExpense, expenses[0].id]],
+    'a chore tick': [[tickTask, { choreId: chore.id, date: today }, true]],
+    'a stock step': [[stepItem, item.id, -1]],
+    'a typed line': [[addTypedLine, 'typed', text('2 kg rice')]],
+    'a line step': [[stepLine, line.id, ONE]],
+    'a tick and its undo': [
+      [tickLine, line.id],
+      [untickLine, line.id],
+    ],
+    'Finish trip': [[finishWholeTrip]],
+  };
+}
