@@ -1,4 +1,4 @@
-import { Mutex } from 'async-mutex';
+import { Semaphore } from 'async-mutex';
 import { DrizzleQueryError } from 'drizzle-orm';
 import { drizzle, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
@@ -46,26 +46,32 @@ function throwCause(error: unknown): never {
   throw error instanceof DrizzleQueryError ? error.cause : error;
 }
 
+/** A read takes one of the queue's places, so a screen's reads overlap. Anything else takes them all. */
+const PLACES = 16;
+
 type Surroundings = Pick<Services, 'clock' | 'newId'>;
 
 function createDatabase(connection: Connection, { clock, newId }: Surroundings): Database {
-  const queue = new Mutex();
+  const queue = new Semaphore(PLACES);
   const db = drizzle(async (sql, params, method) => {
     const rows = await connection.query(sql, params.map(bindable));
     return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
   });
 
-  const exclusive: Database['exclusive'] = (job) =>
-    queue.runExclusive(() => {
-      const now = clock.now();
-      return job(connection, { db, now, newId, today: localTimeAt(now, clock.timeZone()).day }).catch(
-        throwCause,
-      );
-    });
+  const taking =
+    (places: number): Database['exclusive'] =>
+    (job) =>
+      queue.runExclusive(() => {
+        const now = clock.now();
+        return job(connection, { db, now, newId, today: localTimeAt(now, clock.timeZone()).day }).catch(
+          throwCause,
+        );
+      }, places);
+  const [shared, exclusive] = [taking(1), taking(PLACES)];
 
   return {
     exclusive,
-    read: (query, ...args) => exclusive((_, reader) => query(reader, ...args)),
+    read: (query, ...args) => shared((_, reader) => query(reader, ...args)),
     write: (write, ...args) =>
       exclusive((_, writer) => inTransaction(connection, () => write(writer, ...args))),
   };

@@ -1,22 +1,52 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 
 import type { Connection, DatabaseService, SqlValue } from '@/services/database';
 
 /** Four times SQLite's default, so bulk work takes a quarter of the reads and writes. Only a new file takes it. */
 const PAGE_SIZE = 16_384;
 
-function connectionTo(database: SQLiteDatabase): Connection {
+/** Enough for all that a write and the screens after it run. */
+const KEPT_STATEMENTS = 64;
+
+type OpenConnection = Connection & { close(): Promise<void> };
+
+/** After a failure, finalizing throws the same error again in vaguer words. */
+const finalize = (statement: SQLiteStatement): Promise<void> =>
+  statement.finalizeAsync().catch(() => undefined);
+
+function connectionTo(database: SQLiteDatabase): OpenConnection {
+  // Statements that ran to their end, the least recent first. Using one again saves two of five native calls.
+  const kept = new Map<string, SQLiteStatement>();
+
+  async function keepOnly(count: number): Promise<void> {
+    for (const [sql, statement] of kept) {
+      if (kept.size <= count) return;
+      kept.delete(sql);
+      await finalize(statement);
+    }
+  }
+
   return {
     exec: (sql) => database.execAsync(sql),
     async query(sql, params = []) {
-      const statement = await database.prepareAsync(sql);
+      const statement = kept.get(sql) ?? (await database.prepareAsync(sql));
+      kept.delete(sql);
       try {
         const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-        return await result.getAllAsync();
-      } finally {
-        // After a failure, finalizing throws the same error again in vaguer words.
-        await statement.finalizeAsync().catch(() => undefined);
+        const rows = await result.getAllAsync();
+        // Two reads may have run the same SQL at once.
+        if (kept.has(sql)) await finalize(statement);
+        else kept.set(sql, statement);
+        await keepOnly(KEPT_STATEMENTS);
+        return rows;
+      } catch (error) {
+        await finalize(statement);
+        throw error;
       }
+    },
+    async close() {
+      await keepOnly(0);
+      await database.closeAsync();
     },
   };
 }
@@ -29,33 +59,34 @@ export async function closingAfter<Result>(
   database: SQLiteDatabase,
   job: (connection: Connection) => Promise<Result>,
 ): Promise<Result> {
+  const connection = connectionTo(database);
   try {
-    return await job(connectionTo(database));
+    return await job(connection);
   } finally {
-    await database.closeAsync();
+    await connection.close();
   }
 }
 
 /** Opens the database when it is first asked for, and again only after a failure or a close. */
 export function openedOnce(open: () => Promise<SQLiteDatabase>): DatabaseService {
-  let opening: Promise<{ database: SQLiteDatabase; connection: Connection }> | undefined;
+  let opening: Promise<OpenConnection> | undefined;
   return {
-    async open() {
+    open() {
       opening ??= open()
         .then(async (database) => {
           await database.execAsync(`PRAGMA page_size = ${PAGE_SIZE}`);
-          return { database, connection: connectionTo(database) };
+          return connectionTo(database);
         })
         .catch((error: unknown) => {
           opening = undefined;
           throw error;
         });
-      return (await opening).connection;
+      return opening;
     },
     async close() {
       const opened = await opening;
       opening = undefined;
-      await opened?.database.closeAsync();
+      await opened?.close();
     },
   };
 }

@@ -49,15 +49,34 @@ describe('the database', () => {
     expect(await deviceDatabase.open()).not.toBe(first);
   });
 
-  test('finalizes every statement, and a failure keeps its first words', async () => {
+  test('prepares a statement once, but anew after a failure, which keeps its first words', async () => {
     const connection = await deviceDatabase.open();
+    await connection.query('SELECT ?', [6]);
     expect(await connection.query('SELECT ?', [7])).toEqual([[1, 'a']]);
-    expect(statement.executeForRawResultAsync).toHaveBeenCalledWith([7]);
+    expect(statement.executeForRawResultAsync).toHaveBeenLastCalledWith([7]);
+    expect(native.prepareAsync).toHaveBeenCalledTimes(1);
 
-    statement.executeForRawResultAsync.mockRejectedValue(new Error('CHECK constraint failed'));
+    statement.executeForRawResultAsync.mockRejectedValueOnce(new Error('CHECK constraint failed'));
     statement.finalizeAsync.mockRejectedValue(new Error('Error finalizing statement'));
-    await expect(connection.query('INSERT')).rejects.toThrow('CHECK');
-    expect(statement.finalizeAsync).toHaveBeenCalledTimes(2);
+    await expect(connection.query('SELECT ?', [8])).rejects.toThrow('CHECK');
+    expect(statement.finalizeAsync).toHaveBeenCalledTimes(1);
+    await connection.query('SELECT ?', [9]);
+    expect(native.prepareAsync).toHaveBeenCalledTimes(2);
+  });
+
+  test('never shares a running statement, keeps few, and finalizes them all before it closes', async () => {
+    const open = () => native.prepareAsync.mock.calls.length - statement.finalizeAsync.mock.calls.length;
+    const connection = await deviceDatabase.open();
+    await connection.query('SELECT ?', [0]);
+    await Promise.all([1, 2, 3].map((value) => connection.query('SELECT ?', [value])));
+    expect(native.prepareAsync).toHaveBeenCalledTimes(3);
+    expect(open()).toBe(1);
+
+    for (let value = 0; value < 200; value++) await connection.query(`SELECT ${value}`);
+    expect(open()).toBe(64);
+    native.closeAsync.mockImplementation(open);
+    await deviceDatabase.close();
+    expect(native.closeAsync).toHaveReturnedWith(0);
   });
 });
 

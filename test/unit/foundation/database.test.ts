@@ -29,6 +29,18 @@ test('of two writes at once, the one that fails leaves nothing and the other is 
   expect(await home.sql('SELECT id FROM outfits')).toEqual([['b'], ['c']]);
 });
 
+test('reads overlap, but never with a write, and none jumps the queue', async () => {
+  const home = await openHousehold();
+  const steps = [];
+  const job = async ({ db }, name) => {
+    steps.push(`+${name}`);
+    await db.$count(outfits);
+    steps.push(`-${name}`);
+  };
+  await Promise.all([home.read(job, 'a'), home.read(job, 'b'), home.write(job, 'W'), home.read(job, 'c')]);
+  expect(steps.join(' ')).toBe('+a +b -a -b +W -W +c -c');
+});
+
 test('a failed rollback does not hide the first error', async () => {
   const home = await openHousehold();
   const write = async ({ db }) => {
