@@ -13,7 +13,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useUpkeep } from '@/hooks/backup/use-upkeep';
-import { createQueryClient } from '@/hooks/refresh';
+import { createQueryClient } from '@/hooks/query-client';
 import { useReminderPlanning } from '@/hooks/reminder/use-reminder-planning';
 import { RunningApp } from '@/hooks/use-app';
 import { useCatchUp } from '@/hooks/use-catch-up';
@@ -27,10 +27,11 @@ const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700B
 
 /** The whole app. An entry point hands in everything that touches the device. */
 export function App({ services }: { services: Services }): ReactElement | null {
-  const [fontsLoaded, fontError] = useFonts(FONTS);
   const [start, retry] = useStartUp(services);
+  const [fontsLoaded, fontError] = useFonts(FONTS);
   const [choice, theme] = useChosenTheme();
-  const waiting = start.status === 'opening' || !(fontsLoaded || fontError);
+  const hasFonts = fontsLoaded || fontError !== null;
+  const waiting = start.status === 'opening' || !hasFonts;
 
   useEffect(() => {
     if (waiting) return;
@@ -38,7 +39,8 @@ export function App({ services }: { services: Services }): ReactElement | null {
     services.shell.hideSplash();
   }, [services, waiting, choice, theme]);
 
-  if (waiting) return null;
+  // The providers do not wait for the database, so that their libraries load while it opens.
+  if (!hasFonts) return null;
 
   const recovery = ({ error }: { error: unknown }): ReactElement => (
     <RecoveryScreen services={services} error={error} retry={retry} />
@@ -50,9 +52,8 @@ export function App({ services }: { services: Services }): ReactElement | null {
         <KeyboardProvider>
           <ThemeContext value={theme}>
             <StatusBar style={theme.dark ? 'light' : 'dark'} />
-            {start.status === 'failed' ? (
-              recovery(start)
-            ) : (
+            {start.status === 'failed' && recovery(start)}
+            {start.status === 'ready' && (
               <ErrorBoundary fallbackRender={recovery}>
                 <RunningApp value={start.app}>
                   <Cached />

@@ -24,7 +24,7 @@
       /* A covered screen keeps its layout, as on a phone. With none, a list takes every row to be in view. */
       .app [aria-hidden='true'][style*='display: none'] {
         display: flex !important;
-        visibility: hidden;
+        content-visibility: hidden;
       }
       .app {
         display: flex;

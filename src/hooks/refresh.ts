@@ -1,4 +1,4 @@
-import { QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 
 import { getSettings } from '@/db/settings';
 import { formatFor } from '@/i18n/format';
@@ -6,20 +6,6 @@ import { switchLanguage } from '@/i18n/i18n';
 import { noteChange } from '@/store/changes.store';
 import { useSettingsStore } from '@/store/settings.store';
 import type { AppContext } from '@/workflows/context';
-
-/** A cache over SQLite: it needs no network, and only `refresh` ages or empties it. */
-export const createQueryClient = (): QueryClient =>
-  new QueryClient({
-    defaultOptions: {
-      queries: {
-        networkMode: 'always',
-        retry: false,
-        staleTime: Infinity,
-        gcTime: Infinity,
-        throwOnError: true,
-      },
-    },
-  });
 
 /** Copies the settings and the day into the store, and follows their language. */
 export async function loadSettings({ database, services }: AppContext): Promise<void> {

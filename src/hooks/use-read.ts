@@ -6,11 +6,12 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 
 import type { Query } from '@/db/database';
 import type { Page } from '@/db/page';
 
+import { isReading } from './query-client';
 import { useApp } from './use-app';
 
 const PAGE_SIZE = 40;
@@ -22,6 +23,14 @@ const queryIds = new Map<unknown, number>();
 function keyOf(urgency: 'now' | 'later', query: unknown, args: unknown[]): QueryKey {
   if (!queryIds.has(query)) queryIds.set(query, queryIds.size);
   return [urgency, queryIds.get(query), ...args];
+}
+
+/** Lets a screen that is not yet in view read what it will show. */
+export const ReadingAhead = createContext(false);
+
+function useIsLive(): boolean {
+  const ahead = use(ReadingAhead);
+  return useIsFocused() || ahead;
 }
 
 /**
@@ -38,7 +47,7 @@ export function useRead<Args extends unknown[], Result>(
     queryKey: keyOf('now', query, args),
     queryFn: () => database.read(query, ...args),
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    subscribed: useIsLive(),
   }).data;
 }
 
@@ -77,7 +86,7 @@ export function usePagedRead<Args extends unknown[], Row>(
     initialPageParam: 0,
     getNextPageParam: (page, _, offset) => (page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE),
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    subscribed: useIsLive(),
   });
   return {
     rows: data?.pages.flat(),
@@ -94,7 +103,7 @@ export function useFirstReadsDone(): boolean {
   useEffect(() => {
     if (done) return;
     const check = (): void => {
-      if (client.isFetching({ queryKey: ['now'] }) === 0) setDone(true);
+      if (!isReading(client)) setDone(true);
     };
     check();
     return client.getQueryCache().subscribe((event) => event.type === 'updated' && check());
