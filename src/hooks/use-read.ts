@@ -13,6 +13,7 @@ import type { Page } from '@/db/page';
 
 import { isReading } from './query-client';
 import { useApp } from './use-app';
+import { SheetContext } from './use-sheet';
 
 const PAGE_SIZE = 40;
 const HINT_DELAY_MS = 200;
@@ -28,9 +29,11 @@ function keyOf(urgency: 'now' | 'later', query: unknown, args: unknown[]): Query
 /** Lets a screen that is not yet in view read what it will show. */
 export const ReadingAhead = createContext(false);
 
+/** A sheet that is sliding out keeps what it showed. */
 function useIsLive(): boolean {
   const ahead = use(ReadingAhead);
-  return useIsFocused() || ahead;
+  const closing = use(SheetContext)?.closing;
+  return (useIsFocused() || ahead) && !closing;
 }
 
 /**

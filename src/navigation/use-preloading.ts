@@ -7,7 +7,7 @@ import { z } from 'zod';
 import type { SegmentedTab } from '@/constants/routes';
 import { useFirstReadsDone } from '@/hooks/use-read';
 
-/** Those that open on the ledger and the shopping list, which are used every day. */
+/** They open on the ledger and the shopping list. */
 const TABS: SegmentedTab[] = ['Money', 'Items'];
 
 /** Between two steps, so that a tap waits for one at most. */
@@ -17,7 +17,7 @@ const PAUSE_MS = 200;
 const loadFormLibraries = (): unknown[] => [z, zodResolver, BottomSheet, GestureDetector];
 
 /**
- * Once the first screen shows, gets those tabs ready one by one, and then the forms. Gives the
+ * Once the first screen shows, gets the everyday tabs ready one by one, and then the forms. Gives the
  * tabs that should be mounted by now.
  */
 export function usePreloading(): string[] {

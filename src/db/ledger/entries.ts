@@ -1,4 +1,4 @@
-import { and, count, desc, eq, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, type SQL } from 'drizzle-orm';
 
 import type { EntryFilter } from '@/domain/ledger/entry-filter';
 import type { Entry, EntrySum, ListedEntry } from '@/domain/ledger/expense';
@@ -39,15 +39,22 @@ const passes = ({ from, to, categoryId }: EntryFilter): SQL | undefined =>
 
 /** Each entry carries its whole day's total, which is right even when the page ends within that day. */
 export async function listEntries(reader: Reader, page: Page, filter: EntryFilter): Promise<ListedEntry[]> {
-  const entries = await entriesWhere(reader, page, passes(filter));
-  const [from, to] = [entries.at(-1)?.date, entries[0]?.date];
-  if (!from || !to) return [];
-
-  const days = await reader.db
-    .select({ date: expenses.date, total: netTotal })
+  const { db } = reader;
+  const daysOnPage = db
+    .select({ date: expenses.date })
     .from(expenses)
-    .where(passes({ ...filter, from, to }))
-    .groupBy(expenses.date);
+    .where(passes(filter))
+    .orderBy(desc(expenses.date))
+    .limit(page.limit)
+    .offset(page.offset);
+  const [entries, days] = await Promise.all([
+    entriesWhere(reader, page, passes(filter)),
+    db
+      .select({ date: expenses.date, total: netTotal })
+      .from(expenses)
+      .where(and(passes(filter), inArray(expenses.date, daysOnPage)))
+      .groupBy(expenses.date),
+  ]);
   const totals = new Map(days.map(({ date, total }) => [date, total]));
   return entries.map((entry) => ({ ...entry, dayTotal: totals.get(entry.date) ?? 0 }));
 }

@@ -50,12 +50,15 @@ export async function getStats(reader: Reader, period: Period): Promise<Stats> {
   const span = spanOf(period);
   const months = trendMonthsOf(period, reader.today);
   const startOfPeriodBefore = monthOf(spanOf(shifted(period, -1)).from);
-  const days = await sumByDay(reader, spanAround([startOfPeriodBefore, ...months]));
+  const [days, ranking] = await Promise.all([
+    sumByDay(reader, spanAround([startOfPeriodBefore, ...months])),
+    getRanking(reader, span),
+  ]);
   return {
     ...summarise(period, days, reader.today),
     period,
     trend: totalsByMonth(days, months),
-    ranking: await getRanking(reader, span),
+    ranking,
     days: days.filter(({ day }) => day >= span.from && day <= span.to),
   };
 }

@@ -153,7 +153,7 @@ test('the ledger is read in index order, its sums from the index alone, and noth
   const [{ id }] = await spend(home, {});
   const plan = (await planOf(home, () => Promise.all([entries(), sum({ month: '2027-01' })]))).join('\n');
   expect(plan).not.toMatch(/TEMP B-TREE|SCAN/);
-  expect(plan.match(/COVERING INDEX expenses_live_by_date/g)).toHaveLength(2);
+  expect(plan.match(/COVERING INDEX expenses_live_by_date/g)).toHaveLength(3);
 
   const scanned = await tablesScannedBy(home, async () => {
     await home.read(lastUsedCategory);

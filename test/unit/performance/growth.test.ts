@@ -1,10 +1,12 @@
+import { listEntries } from '@/db/ledger/entries';
+import { ALL_ENTRIES } from '@/domain/ledger/entry-filter';
 import { catchUp } from '@/workflows/catch-up';
 
 import { everydayJobs } from './everyday';
 import { makeHousehold } from '../../../dev/bench/data/household';
 import { insertRows } from '../../../dev/bench/data/tables';
 import { openHousehold } from '../../support/household';
-import { statementsOf } from '../../support/query-plans';
+import { planOf, statementsOf } from '../../support/query-plans';
 
 const TODAY = '2027-01-08';
 
@@ -50,4 +52,11 @@ describe('ten times the data takes no more statements, and none reads a long tab
       home.clock.set('2028-01-08');
       return catchUp(home);
     }));
+});
+
+test('a page of the ledger sums only its own days', async () => {
+  const plan = await planOf(homes[1], () =>
+    homes[1].read(listEntries, { limit: 40, offset: 0 }, ALL_ENTRIES),
+  );
+  expect(plan).toContain('SEARCH expenses USING COVERING INDEX expenses_live_by_date (date=?)');
 });
