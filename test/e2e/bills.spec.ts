@@ -41,7 +41,7 @@ test('after an absence, bills are skipped singly and confirmed all at once', asy
   await expect(app.screen).toContainText('Average of the last 3: $40.00');
   await app.press('Reopen Internet, Mar 15');
   await app.press('Back');
-  await expect(app.role('group', 'Left to pay this month $40.00')).toBeVisible();
+  await expect(app.role('group', 'Left to pay, earlier months included $40.00')).toBeVisible();
 });
 
 test('a bill is paid early, offers its trashed expense back, and is paused, edited and deleted', async ({
