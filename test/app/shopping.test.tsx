@@ -1,4 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+
+import { databaseOn } from '@/db/database';
 
 import { fill, find, findText, goTo, press, startApp } from './support/phone';
 
@@ -44,4 +46,32 @@ test('a failed write shows an error and keeps the form, and saving again makes o
   await press('Save');
   await find('tab', 'Home');
   expect(await connection.query('SELECT amount FROM expenses')).toEqual([[1250]]);
+});
+
+test('a ticked line stays ticked while the next tick waits for a slow disk', async () => {
+  const services = await startApp();
+  const database = databaseOn(await services.database.open(), services);
+  const stall = () => {
+    let resume;
+    const stalled = new Promise((resolve) => (resume = resolve));
+    void database.exclusive(() => stalled);
+    return resume;
+  };
+  await goTo('Items');
+  await fill({ 'One line': '2 Tea, 3 Jam' });
+  await press('Add to list');
+  await find('checkbox', 'Jam');
+
+  const saveTea = stall();
+  await press('Tea', 'checkbox');
+  const saveJam = stall();
+  await press('Jam', 'checkbox');
+  saveTea();
+  await findText(/Tea bought/);
+  // Longer than the list holds still after a tick.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 1000)));
+  expect(await find('checkbox', 'Tea')).toBeChecked();
+
+  saveJam();
+  await findText('All bought');
 });

@@ -109,6 +109,7 @@ async function moveData(app) {
   await app.press('Back');
   await app.press('Erase all');
   await app.dialog.getByRole('button', { name: /^Erase/ }).click();
+  await expect(app.toast).toContainText('Everything was erased');
   await expect.poll(() => app.page.evaluate(() => window.controls.plannedReminders())).toEqual([]);
 
   await app.open('/settings/backup');

@@ -35,6 +35,7 @@ export function useTicking(lines: Line[] | undefined): Ticking {
 
   const [hold, setHold] = useState<Hold | null>(null);
   const tapped = useRef(new Set<string>());
+  const saving = useRef(0);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   // Kept in a ref, so that `toggle` stays the same function and untouched rows are not drawn again.
   const latest = useRef(lines);
@@ -44,7 +45,9 @@ export function useTicking(lines: Line[] | undefined): Ticking {
   useEffect(() => () => clearTimeout(timer.current), []);
 
   const releaseSoon = (): void => {
-    clearTimeout(timer.current);
+    saving.current -= 1;
+    // The list is read again only after the ticks that still wait. Until then it would show none as made.
+    if (saving.current > 0) return;
     timer.current = setTimeout(() => {
       tapped.current.clear();
       setHold(null);
@@ -54,6 +57,7 @@ export function useTicking(lines: Line[] | undefined): Ticking {
   const toggle = ({ id, status }: Line): void => {
     if (tapped.current.has(id)) return;
     tapped.current.add(id);
+    saving.current += 1;
     clearTimeout(timer.current);
     const places = latest.current ?? [];
     const flip = (): void =>
