@@ -50,6 +50,7 @@ function hanValue(numeral: string): number {
 
 /** Reads what one of the patterns above matched. Throws a `RuleError` for a figure that is no quantity. */
 export function quantityOf(numeral: string, marks: NumberMarks): Quantity {
+  if (/.半$/.test(numeral)) return quantityOf(numeral.slice(0, -1), marks) + ONE / 2;
   const spelled = isHan(numeral) ? hanValue(numeral) : VALUES.get(numeral.toLowerCase());
   if (spelled !== undefined) return spelled * ONE;
 

@@ -23,6 +23,8 @@ const unitsOf = (languages: readonly Language[]): string =>
 
 const CJK = '[\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af\\uff66-\\uff9f]';
 const PAUSE = '(?: ?[,;:=|] ?| [-–—] | )';
+/** 一斤半 is one and a half. */
+const AND_A_HALF = '(?<half>(?<=斤)半)?';
 const NAME_LAST = '(?<after>[^%].*)';
 /** Chinese, Japanese and Korean need no space before a figure. */
 const NAME_FIRST = `(?<before>.+?)(?:(?!(?<=\\d)[,:]\\d)${PAUSE}|(?<=${CJK}|\\))(?=[\\d(]))`;
@@ -43,7 +45,7 @@ const shapesFor = memoize((language: Language): RegExp[] => {
 
   const leading = (front: string): string => `${front}(?:${PAUSE}|(?<=[a-z])(?=${CJK}))${link}${NAME_LAST}`;
   const trailing = (back: string): string[] => [`${NAME_FIRST}${back}`, `${NAME_FIRST}\\(${back}\\)`];
-  const joined = (front: string): string => `${front}(?!子) ?${link}${NAME_LAST}`;
+  const joined = (front: string): string => `${front}${AND_A_HALF}(?!子) ?${link}${NAME_LAST}`;
   const multipack = `(?<packs>[1-9]\\d?) ?[x×*] ?${amount(measure)}`;
 
   return [
@@ -60,7 +62,7 @@ const shapesFor = memoize((language: Language): RegExp[] => {
     joined(`${count}(?<unit>${unspaced})`),
     joined(`${count} (?<unit>${chinese})`),
     ...trailing(amount(measure)),
-    `(?<before>.+?)${PAUSE}?(?<numeral>${HAN_NUMERAL})(?<unit>${unspaced})`,
+    `(?<before>.+?)${PAUSE}?(?<numeral>${HAN_NUMERAL})(?<unit>${unspaced})${AND_A_HALF}`,
     // In Japanese a numeral and a counter begin a name: 八丁味噌, 九条ねぎ.
     ...(language === 'ja' ? [] : [joined(`(?<numeral>${HAN_NUMERAL})(?<unit>${chinese})`)]),
     `${count}${PAUSE}(?!\\d)${NAME_LAST}`,
@@ -79,10 +81,10 @@ const hasWords = (text: string): boolean => /[^ -@]/.test(narrowed(text));
 function matchShapes(phrase: string, language: Language): PhraseParts | null {
   const plain = narrowed(phrase);
   for (const shape of shapesFor(language)) {
-    const { before = '', after = '', numeral, unit, packs } = shape.exec(plain)?.groups ?? {};
+    const { before = '', after = '', numeral, half = '', unit, packs } = shape.exec(plain)?.groups ?? {};
     if (!numeral) continue;
     const name = tidy(`${phrase.slice(0, before.length)} ${phrase.slice(phrase.length - after.length)}`);
-    if (hasWords(name)) return { name, numeral, unit: unit?.normalize('NFKC'), packs };
+    if (hasWords(name)) return { name, numeral: numeral + half, unit: unit?.normalize('NFKC'), packs };
   }
   return null;
 }
