@@ -130,7 +130,8 @@ test('a suggested limit is taken, and what is left per day allows for bills to c
   await figure(app, 'Left per day $5.00');
   await app.press('Budget $60.00 of $300.00');
   await row(app, '$5.00 a day, after $120.00 in bills').click();
-  await app.press('Delete');
+  // The second of two taps must not take the Undo away.
+  await app.button('Delete').evaluate((button) => [button.click(), button.click()]);
   await expect(app.button('Add first budget')).toBeVisible();
   await app.press('Undo');
   await figure(app, 'Left this month $240.00');

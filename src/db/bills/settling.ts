@@ -6,7 +6,7 @@ import { RuleError } from '@/domain/rule-error';
 import { among } from '../among';
 import type { Writer } from '../database';
 import { insertMany } from '../insert-many';
-import { dropEarlyInstances, isAmong, isPending } from './instances';
+import { addDueInstances, dropEarlyInstances, isAmong, isPending } from './instances';
 import { expenseSearchText } from '../ledger/expenses';
 import { billInstances, bills } from '../schema/bills';
 import { expenses } from '../schema/expenses';
@@ -64,6 +64,8 @@ export async function reopenBills(writer: Writer, keys: readonly InstanceKey[]):
     .set({ status: 'pending' })
     .where(and(isAmong(keys), isNull(billInstances.expenseId)));
   await dropEarlyInstances(writer, isAmong(keys));
+  // The bill's day may have been moved up since the month was settled.
+  await addDueInstances(writer);
 }
 
 export async function undoConfirm(writer: Writer, confirmed: Confirmed): Promise<void> {

@@ -3,30 +3,29 @@ import type { Day } from '@/utils/days';
 import { tidyTags } from '../field-rules';
 import { LIMITS } from '../limits';
 import { RuleError } from '../rule-error';
-import { type Holding, holdingOf, type Portion, resize } from './holding';
+import { type Holding, holdingOf, resize } from './holding';
 import { expiryOf, type Item, MOST_USES } from './item';
 
 /** An item as its form has it, with one plain expiry date. */
 export interface ItemDraft extends Item {
-  expiryDate: Day | null;
+  /** Absent when the user left it alone, or a second Save could give a used-up pack's date to the rest. */
+  expiryDate?: Day | null;
 }
 
 /**
  * What an item holds once its form is saved. A new date covers the whole quantity, unless it
  * replaces that of a pack that was only a part. Several packs keep their own dates.
  */
-export function holdingAfterEdit(before: Holding, typed: Portion): Holding {
-  const resized = resize(before, typed.quantity);
+export function holdingAfterEdit(before: Holding, { quantity, expiryDate }: ItemDraft): Holding {
+  const resized = resize(before, quantity);
   const [pack, ...others] = before.packs;
-  if (others.length > 0 || typed.expiryDate === expiryOf(before)) return resized;
-  if (typed.expiryDate !== null && typed.quantity === 0) {
+  if (others.length > 0 || expiryDate === undefined || expiryDate === expiryOf(before)) return resized;
+
+  if (expiryDate !== null && quantity === 0) {
     throw new RuleError('stock.errors.dateWithoutStock', { field: 'expiryDate' });
   }
   const part = pack && pack.quantity < before.quantity ? resized.packs[0] : undefined;
-  return {
-    quantity: typed.quantity,
-    packs: holdingOf({ ...typed, quantity: (part ?? typed).quantity }).packs,
-  };
+  return { quantity, packs: holdingOf({ expiryDate, quantity: part?.quantity ?? quantity }).packs };
 }
 
 /** Two items as one, under the spelling that was there first. Where both say something, the edited one wins. */

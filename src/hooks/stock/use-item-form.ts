@@ -12,7 +12,7 @@ import { ask } from '@/store/dialog.store';
 import { useMergeItem, useSaveItem } from './use-stock';
 
 type NumberField = 'quantity' | 'minStock' | 'price' | 'priceQuantity' | 'usageCount';
-type TypedItem = Omit<ItemDraft, 'id' | NumberField> & Record<NumberField, string>;
+type TypedItem = Omit<Required<ItemDraft>, 'id' | NumberField> & Record<NumberField, string>;
 
 /** An item's form. Saving under another item's name and unit offers to merge the two. */
 export function useItemForm(item: StockItem): Form<TypedItem> {
@@ -60,6 +60,12 @@ export function useItemForm(item: StockItem): Form<TypedItem> {
       priceQuantity: format.quantity(item.priceQuantity),
       usageCount: String(item.usageCount),
     },
-    save: (values) => saveOrMerge({ ...values, ...pricedFor(values), id: item.id }),
+    save: (values) =>
+      saveOrMerge({
+        ...values,
+        ...pricedFor(values),
+        id: item.id,
+        expiryDate: values.expiryDate === expiryOf(item) ? undefined : values.expiryDate,
+      }),
   });
 }

@@ -1,4 +1,6 @@
 import { deleteBill, getBill, pauseBill, restoreBill, undoPause } from '@/db/bills/bills';
+import { listBillsDue } from '@/db/bills/due';
+import { reopenBills, skipBills } from '@/db/bills/settling';
 import { deleteCategory } from '@/db/categories';
 import { findViolations } from '@/db/invariants';
 import { doChoreToday, listTodaysTasks, takeTasksBack } from '@/db/records/chore-tasks';
@@ -102,6 +104,15 @@ test.each([
   await billed.openOn('2027-01-09');
   await billed.write(undo, result);
   expect(await billed.waitingDays()).toEqual(['2027-01-09']);
+});
+
+test('Undo of an early skip makes the bill wait if its day has since been moved to one that has come', async () => {
+  const billed = await openBilledHousehold();
+  await billed.saveRent({ dayOfMonth: 29 });
+  const skipped = await billed.write(skipBills, await billed.read(listBillsDue, '2027-01-31'));
+  await billed.saveRent({ dayOfMonth: 6 });
+  await billed.write(reopenBills, skipped);
+  expect(await billed.waitingDays()).toEqual(['2027-01-06']);
 });
 
 test('Undo of "Do today" leaves a chore that an edit has since made due', async () => {

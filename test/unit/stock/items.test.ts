@@ -140,3 +140,11 @@ test.each([
 ])('bought on %s, it has %s days in use on 29 March', (purchaseDate, days) => {
   expect(daysInUse({ purchaseDate }, '2027-03-29')).toBe(days);
 });
+
+test('a form that uses up an old pack and is saved twice leaves the fresh rest undated', async () => {
+  await home.add('Milk', 'L', 1000, { expiryDate: '2027-01-05' });
+  await home.buy('fresh', 'Milk', 'L', 2000);
+  const changes = { quantity: 2000, expiryDate: undefined };
+  await Promise.all([home.edit('Milk', changes), home.edit('Milk', changes)]);
+  expect(await home.item('Milk')).toMatchObject({ quantity: 2000, packs: [] });
+});

@@ -29,13 +29,16 @@ const aPack = (user) => ({ quantity: user.quantity(), expiryDate: user.maybe(use
 
 async function itemForm(user, saved, { name, unit }) {
   const before = saved ?? blankItem(user.newId(), { name, unit });
+  const priced = user.priced();
+  const quantity = user.pick([before.quantity, user.quantity(), user.quantity()]);
+  const date = user.pick([expiryOf(before), null, user.day(-3, 12)]);
   const draft = {
     ...before,
-    ...user.priced(),
+    ...priced,
     name,
     unit,
-    quantity: user.pick([before.quantity, user.quantity(), user.quantity()]),
-    expiryDate: user.pick([expiryOf(before), null, user.day(-3, 12)]),
+    quantity,
+    expiryDate: before.packs.length > 1 || date === expiryOf(before) ? undefined : date,
     minStock: user.maybe(2000),
     categoryId: user.chance(0.5) ? await user.categoryId('item') : null,
     placeId: user.chance(0.3) ? await user.categoryId('place') : null,

@@ -54,11 +54,11 @@ export function count(ref, counted) {
 
 /** A new date in the form covers the whole quantity, unless the old one covered only a part. */
 function fillIn(item, { quantity, expiryDate, minStock, price, usageCount, ...named }) {
-  const [date = null, ...laterDates] = datesOf(item);
+  const [date] = datesOf(item);
   const wasPart = UNDATED in item.lots;
   take(item, Math.max(0, quantityOf(item) - quantity));
   put(item, quantity - quantityOf(item));
-  if (laterDates.length === 0 && expiryDate !== date) {
+  if (expiryDate !== undefined) {
     refuseIf(expiryDate && quantity === 0);
     put(item, quantityOf(take(item, Infinity, wasPart && item.lots[date] ? [date] : undefined)), expiryDate);
   }
