@@ -2,7 +2,6 @@ import { App } from '@/app';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
-
 import { Panel } from './panel/panel';
 import { services } from './services';
 
@@ -12,6 +11,8 @@ const WIDE = 800;
 // A browser lets one tab hold the database. The lock is kept until this tab closes.
 const ownsDatabase = new Promise<void>((resolve) => {
   void navigator.locks.request('database', () => {
+    // SQLite's worker starts while the app's code loads. The app meets any failure itself.
+    services.database.open().catch(() => undefined);
     resolve();
     return new Promise(() => undefined);
   });

@@ -19,7 +19,7 @@ import { RunningApp } from '@/hooks/use-app';
 import { useCatchUp } from '@/hooks/use-catch-up';
 import { useStartUp } from '@/hooks/use-start-up';
 import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
-import { Navigation } from '@/navigation/navigation';
+import { loadNavigators, Navigation } from '@/navigation/navigation';
 import { RecoveryScreen } from '@/screens/recovery';
 import type { Services } from '@/services/services';
 
@@ -39,7 +39,10 @@ export function App({ services }: { services: Services }): ReactElement | null {
     services.shell.hideSplash();
   }, [services, waiting, choice, theme]);
 
-  // The providers do not wait for the database, so that their libraries load while it opens.
+  // The navigators and the providers load while the database opens.
+  useEffect(() => {
+    if (hasFonts) loadNavigators();
+  }, [hasFonts]);
   if (!hasFonts) return null;
 
   const recovery = ({ error }: { error: unknown }): ReactElement => (

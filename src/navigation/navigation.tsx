@@ -8,6 +8,10 @@ import { useTheme } from '@/hooks/use-theme';
 import { linkingFor } from './links';
 import { ReminderTaps } from './reminder-taps';
 import { RootStack } from './root-stack';
+import { Tabs } from './tabs';
+
+/** Requires are inlined, so naming these is what evaluates them. */
+export const loadNavigators = (): unknown[] => [NavigationContainer, RootStack, Tabs];
 
 export function Navigation(): ReactElement {
   const services = useServices();

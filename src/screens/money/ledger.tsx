@@ -21,13 +21,14 @@ function Body(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const month = monthOf(useToday());
+  const label = format.month(month);
   const sum = useEntrySum(entryFilterOf({ month }));
   const { rows, loadMore } = useEntries(ALL_ENTRIES);
   return (
     <EntryList
       rows={sum && rows}
       loadMore={loadMore}
-      header={sum && rows?.length !== 0 && <TotalCard label={format.month(month)} {...sum} />}
+      header={sum && rows?.length !== 0 && <TotalCard label={label} {...sum} />}
       empty={
         <EmptyState
           icon="receipt-outline"
