@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /** For an action that moves its row away: the second half of a double tap must not hit what takes its place. */
 export function useOneTap<Args extends unknown[]>(

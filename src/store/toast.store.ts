@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-interface Toast {
+export interface Toast {
   message: string;
   failed?: boolean;
   undo?: () => void;

@@ -1,12 +1,13 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DURATION, RADIUS, SIZE, SPACE } from '@/constants/theme';
+import { DOUBLE_TAP_MS } from '@/hooks/use-one-tap';
 import { themedStyles } from '@/hooks/use-theme';
-import { hideToast, useToastStore } from '@/store/toast.store';
+import { hideToast, type Toast, useToastStore } from '@/store/toast.store';
 
 import { Button } from '../button';
 import { Icon } from '../icon';
@@ -19,13 +20,18 @@ export function ToastPill({ overSheet }: { overSheet: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
   const typing = useKeyboardState((state) => state.isVisible);
   const toast = useToastStore((state) => state.toast);
+  // Undo may appear under the finger, so it waits out the second half of a double tap.
+  const [settled, setSettled] = useState<Toast | null>(null);
 
   useEffect(() => {
     if (!toast) return;
     // iOS has no live regions.
     if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(hideToast, DURATION.toast);
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(() => setSettled(toast), DOUBLE_TAP_MS),
+      setTimeout(hideToast, DURATION.toast),
+    ];
+    return () => timers.forEach((timer) => clearTimeout(timer));
   }, [toast]);
 
   const undo = (): void => {
@@ -46,7 +52,9 @@ export function ToastPill({ overSheet }: { overSheet: boolean }): ReactElement {
               {toast.message}
             </Text>
           </View>
-          {toast.undo && <Button variant="plain" label={t('actions.undo')} onPress={undo} />}
+          {toast.undo && (
+            <Button variant="plain" label={t('actions.undo')} disabled={settled !== toast} onPress={undo} />
+          )}
         </View>
       )}
     </View>
