@@ -1,9 +1,8 @@
-import { LIVE_FILE } from '@/constants/files';
-import { openDatabase, openedOnce } from '@/device/sqlite';
 import type { Services } from '@/services/services';
 
 import { browserBackups } from './stand-ins/backups';
 import { browserClock } from './stand-ins/clock';
+import { browserDatabase } from './stand-ins/database';
 import { browserFiles } from './stand-ins/files';
 import { browserLocale } from './stand-ins/locale';
 import { browserPhotos } from './stand-ins/photos';
@@ -13,7 +12,7 @@ import { browserShell } from './stand-ins/shell';
 
 /** The real expo-sqlite, which runs in a browser, and stand-ins for the rest of a phone. */
 export const services: Services = {
-  database: openedOnce(() => openDatabase(LIVE_FILE)),
+  database: browserDatabase,
   backups: browserBackups,
   reminders: browserReminders,
   files: browserFiles,

@@ -44,3 +44,15 @@ test('a second tab says that it must wait, and takes over when the first closes'
   await app.page.close();
   await expect(second.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
+
+test('a reload while the database is busy opens the app, not the recovery screen', async ({ app, page }) => {
+  await app.open();
+  const slow =
+    'WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n LIMIT 20000000) SELECT count(*) FROM n';
+  await page.evaluate((statement) => {
+    void window.controls.sql(statement);
+    return new Promise((resolve) => setTimeout(resolve, 300));
+  }, slow);
+  await page.reload();
+  await expect(app.role('tab', 'Home')).toBeVisible({ timeout: 60_000 });
+});

@@ -53,7 +53,9 @@ export function ToastPill({ overSheet }: { overSheet: boolean }): ReactElement {
             </Text>
           </View>
           {toast.undo && (
-            <Button variant="plain" label={t('actions.undo')} disabled={settled !== toast} onPress={undo} />
+            <View style={settled !== toast && styles.waiting}>
+              <Button variant="plain" label={t('actions.undo')} onPress={undo} />
+            </View>
           )}
         </View>
       )}
@@ -88,5 +90,6 @@ const useStyles = themedStyles((theme) => ({
     padding: SPACE.sm,
     pointerEvents: 'none',
   },
+  waiting: { pointerEvents: 'box-only' },
   words: { flexShrink: 1 },
 }));
