@@ -68,6 +68,8 @@ export async function stillness() {
   let quietFrames = 0;
   const observer = new MutationObserver(() => (quietFrames = 0));
   observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
-  while (quietFrames++ < 3 || document.getAnimations().length > 0) await new Promise(requestAnimationFrame);
+  // A finished transition can stay listed for good.
+  const moving = () => document.getAnimations().some(({ playState }) => playState === 'running');
+  while (quietFrames++ < 3 || moving()) await new Promise(requestAnimationFrame);
   observer.disconnect();
 }
