@@ -6,10 +6,10 @@ import { version } from './package.json';
 const CATALOGUES = `${__dirname}/src/i18n/catalogues`;
 const ACCENT = '#F5A95C';
 
-const languages = readdirSync(CATALOGUES);
+const languages = readdirSync(CATALOGUES).map((file) => file.replace('.json', ''));
 
 const photosPermission = (language: string): string =>
-  JSON.parse(readFileSync(`${CATALOGUES}/${language}/common.json`, 'utf8')).permissions.photos;
+  JSON.parse(readFileSync(`${CATALOGUES}/${language}.json`, 'utf8')).permissions.photos;
 
 // Only a development build may use the network, to reach Metro.
 const network = process.env.APP_VARIANT === 'development' ? [] : ['INTERNET'];
