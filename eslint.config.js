@@ -68,6 +68,7 @@ module.exports = defineConfig([
         {
           groups: [['builtin', 'external'], 'internal', ['parent', 'sibling']],
           pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
           alphabetize: { order: 'asc' },
           'newlines-between': 'always',
         },

@@ -1,6 +1,7 @@
-import { App } from '@/app';
 import { type ReactElement, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+
+import { App } from '@/app';
 
 import { Panel } from './panel/panel';
 import { services } from './services';

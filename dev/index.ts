@@ -1,6 +1,6 @@
-import { i18n } from '@/i18n/i18n';
 import { registerRootComponent } from 'expo';
 
+import { i18n } from '@/i18n/i18n';
 
 import { BrowserApp } from './browser-app';
 import { controls } from './controls';

@@ -1,5 +1,6 @@
-import { useSettingsStore } from '@/store/settings.store';
 import { type ReactElement, useState } from 'react';
+
+import { useSettingsStore } from '@/store/settings.store';
 
 import { RemindersPanel } from './reminders';
 import { controls } from '../controls';

@@ -1,6 +1,6 @@
-import type { ReminderPermission } from '@/services/reminders';
 import type { ReactElement } from 'react';
 
+import type { ReminderPermission } from '@/services/reminders';
 
 import { controls } from '../controls';
 import { reminderControls, useNotificationCentre } from '../stand-ins/reminders';

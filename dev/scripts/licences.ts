@@ -1,9 +1,10 @@
 // Lists the packages that the phone bundles hold, with their licences, for About and NOTICES.md.
 // It reads the source maps, so run `npm run build:phone` first.
-import { groupBy } from '@/utils/collections';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { format, resolveConfig } from 'prettier';
+
+import { groupBy } from '@/utils/collections';
 
 const BUNDLES = 'dist/phone';
 /** A licence's title and copyright lines are shorter than this, and its first term is longer. */

@@ -1,7 +1,8 @@
 // Writes a full database and a backup of the current format, which every later version must open.
 // Run it once after adding a migration.
-import { latestVersion } from '@/db/migrate';
 import { mkdirSync, writeFileSync } from 'node:fs';
+
+import { latestVersion } from '@/db/migrate';
 
 import { bytesOf } from '../../test/fakes/database';
 import { exported } from '../../test/support/backups';

@@ -1,10 +1,11 @@
+import { backupDatabaseAsync, deleteDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
+import { createStore, del, get, keys, set } from 'idb-keyval';
+
 import { DRAFT_FILE, LIVE_FILE, STAGED_FILE } from '@/constants/files';
 import { isDamage } from '@/db/damage';
 import { closingAfter, openDatabase } from '@/device/sqlite';
 import { found } from '@/domain/rule-error';
 import type { BackupStore } from '@/services/backups';
-import { backupDatabaseAsync, deleteDatabaseAsync, deserializeDatabaseAsync } from 'expo-sqlite';
-import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import { download } from './download';
 

@@ -1,7 +1,7 @@
+import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import { bareName, keptSize, PHOTO_QUALITY } from '@/domain/wardrobe/photo';
 import type { PhotoStore } from '@/services/photos';
-import { createStore, del, get, keys, set } from 'idb-keyval';
 
 import { chooseFile } from './files';
 

@@ -1,9 +1,9 @@
+import { create } from 'zustand';
+import { persist } from 'zustand/middleware';
 
 import type { Reminder, ReminderPermission, ReminderScheduler } from '@/services/reminders';
 import type { Day } from '@/utils/days';
 import type { Time } from '@/utils/local-time';
-import { create } from 'zustand';
-import { persist } from 'zustand/middleware';
 
 interface PlannedReminder extends Reminder {
   /** Null on the one that repeats. */

@@ -1,5 +1,6 @@
-import type { Sharing } from '@/services/sharing';
 import { create } from 'zustand';
+
+import type { Sharing } from '@/services/sharing';
 
 import { download } from './download';
 

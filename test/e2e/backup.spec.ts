@@ -1,3 +1,5 @@
+import { DURATION } from '@/constants/theme';
+
 import { App, expect, test } from './app';
 import { addExpenses, chooseBackup, downloadBy, FULL_BACKUP, replaceAllData } from './backup-page';
 import { memoryConnection } from '../fakes/database';
@@ -83,6 +85,28 @@ test('a change of currency shows what rounds, and its safety copy takes it back'
   await app.button(/^Restore.*change of currency/).click();
   await replaceAllData(app);
   expect(await app.sql('SELECT currency, amount FROM settings, expenses')).toEqual([['USD', 1250]]);
+});
+
+test('a change of currency withdraws an Undo that holds amounts of the old one', async ({ app }) => {
+  await app.open('/records/repairs');
+  await app.press('Add');
+  await app.fill({ Title: 'Tap', Cost: '12.50' });
+  await app.press('Save');
+  await app.button(/^Tap/).click();
+  // The toast outlasts the walk to Settings, however slow the machine.
+  await app.page.evaluate((toastMs) => {
+    const { setTimeout } = window;
+    window.setTimeout = (job, delay, ...rest) =>
+      setTimeout(job, delay === toastMs ? 600_000 : delay, ...rest);
+  }, DURATION.toast);
+  await app.press('Delete');
+  await app.goTo('Home');
+  await app.press('Settings');
+  await app.button(/Currency/).click();
+  await app.button(/Japanese yen/).click();
+  await expect(app.button('Undo')).toBeVisible();
+  await app.press('Change to JPY');
+  await expect(app.button('Undo')).toBeHidden();
 });
 
 test('Home suggests an export after 30 days with data, and a weekly copy is kept', async ({ app }) => {

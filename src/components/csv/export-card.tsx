@@ -6,7 +6,6 @@ import { Inline } from '@/components/ui/layout';
 import { TaskCard } from '@/components/ui/task-card';
 import { useCsvExport } from '@/hooks/csv/use-csv';
 
-
 export function ExportCard(): ReactElement {
   const { t } = useTranslation();
   const { share, busy } = useCsvExport();

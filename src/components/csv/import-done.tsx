@@ -8,7 +8,6 @@ import { useImportSum, useUndoImport } from '@/hooks/csv/use-csv';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
 
-
 /** What an import added. It can be undone here after the toast has gone. */
 export function ImportDone({ id }: { id: string }): ReactElement | null {
   const { t } = useTranslation();
