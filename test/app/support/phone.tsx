@@ -32,6 +32,8 @@ export async function fill(values) {
 /** Starts the whole app on fakes, and gives them back. */
 export async function startApp(given?) {
   const services = given ?? (await fakeServices());
+  // The app runs on real timers, so it also updates between one step of a test and the next.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(<App services={services} />);
   await find('tab', 'Home');
   return services;

@@ -73,7 +73,7 @@ test('a damaged backup is refused with the data unchanged, or imported as data t
       }
       before = after;
     }),
-    runs(500, 10_000),
+    runs(1000, 10_000),
   );
   expect([...outcomes]).toEqual(expect.arrayContaining(['imported', 'cutShort', 'damaged', 'brokenRule']));
 }, 900_000);
