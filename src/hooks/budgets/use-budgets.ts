@@ -1,5 +1,6 @@
 import { deleteBudget, saveBudget } from '@/db/budgets/budgets';
 import { getBudgetOverview, listBillsToCome } from '@/db/budgets/overview';
+import type { Reader } from '@/db/database';
 import { restoreRows } from '@/db/removal';
 import { listRecentTotals } from '@/db/stats/stats';
 import type { Budget } from '@/domain/budgets/budget';
@@ -18,11 +19,21 @@ export type BillsToCome = ComingBill[] | null | undefined;
 /** For Budgets, whose rows would jump if the bills came after them. */
 export const useBillsToCome = (): ComingBill[] | undefined => useRead(listBillsToCome);
 
-/** For Home, whose first figures must not wait. */
+const stampedBills = async (
+  reader: Reader,
+  stamp: string,
+): Promise<{ stamp: string; bills: ComingBill[] }> => ({ stamp, bills: await listBillsToCome(reader) });
+
+/**
+ * For Home, whose first figures must not wait. Bills read before the budgets last changed are
+ * withheld, or one just confirmed would count both as spent and as still to come.
+ */
 export function useBillsToComeLater(): BillsToCome {
-  const hasBills = useRead(getBudgetOverview)?.hasBills;
-  const bills = useReadLater(listBillsToCome);
-  return hasBills ? bills : null;
+  const overview = useRead(getBudgetOverview);
+  const stamp = JSON.stringify(overview ?? null);
+  const read = useReadLater(stampedBills, stamp);
+  if (!overview?.hasBills) return null;
+  return read?.stamp === stamp ? read.bills : undefined;
 }
 
 export const useRecentTotals = (categoryId: string): MonthTotal[] | undefined =>

@@ -9,6 +9,8 @@ test('with the sample household, each figure on Home is the one in its section',
   await app.open();
   await app.loadSample();
   await expect(app.button('2 bills to confirm')).toBeVisible();
+  // From its first showing it allows for the bills, which are read later than the budgets.
+  expect(await figureOf('group', 'Left per day')).toBe('$32.19');
 
   for (const tile of ['To buy', 'Low', 'Expiring', 'Expired']) {
     const count = await figureOf('button', tile);
