@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import type { Day } from '@/utils/days';
 import { localTimeAt } from '@/utils/local-time';
 
+import { Changes, type MayDiffer } from './changes';
 import { inTransaction } from './transaction';
 
 /** What a query gets. */
@@ -23,6 +24,7 @@ export interface Writer extends Reader {
 
 export type Query<Args extends unknown[], Result> = (reader: Reader, ...args: Args) => Promise<Result>;
 export type Write<Args extends unknown[], Result> = (writer: Writer, ...args: Args) => Promise<Result>;
+type Job<Result> = (connection: Connection, writer: Writer) => Promise<Result>;
 
 /** One connection behind one queue, so nothing ever sees half of a write. */
 export interface Database {
@@ -30,7 +32,11 @@ export interface Database {
   /** Runs in one transaction. If it throws, nothing has changed. */
   write<Args extends unknown[], Result>(write: Write<Args, Result>, ...args: Args): Promise<Result>;
   /** Holds the queue with no transaction open, for ATTACH and VACUUM. */
-  exclusive<Result>(job: (connection: Connection, writer: Writer) => Promise<Result>): Promise<Result>;
+  exclusive<Result>(job: Job<Result>): Promise<Result>;
+  /** The same, for a job that changes no row, such as copying the file. */
+  holdStill<Result>(job: Job<Result>): Promise<Result>;
+  /** Tells which queries are affected by what has happened since the last call. */
+  takeChanges(): MayDiffer;
 }
 
 /** iOS cuts text at a NUL and binds NaN as NULL, so neither may reach it. */
@@ -53,27 +59,43 @@ type Surroundings = Pick<Services, 'clock' | 'newId'>;
 
 function createDatabase(connection: Connection, { clock, newId }: Surroundings): Database {
   const queue = new Semaphore(PLACES);
-  const db = drizzle(async (sql, params, method) => {
-    const rows = await connection.query(sql, params.map(bindable));
-    return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
-  });
+  const changes = new Changes();
 
-  const taking =
-    (places: number): Database['exclusive'] =>
-    (job) =>
-      queue.runExclusive(() => {
-        const now = clock.now();
-        return job(connection, { db, now, newId, today: localTimeAt(now, clock.timeZone()).day }).catch(
-          throwCause,
-        );
-      }, places);
-  const [shared, exclusive] = [taking(1), taking(PLACES)];
+  function readClock(): Pick<Writer, 'now' | 'today'> {
+    const now = clock.now();
+    const today = localTimeAt(now, clock.timeZone()).day;
+    changes.noteDay(today);
+    return { now, today };
+  }
+
+  function inQueue<Result>(places: number, job: Job<Result>, note?: (sql: string) => void): Promise<Result> {
+    const db = drizzle(async (sql, params, method) => {
+      note?.(sql);
+      const rows = await connection.query(sql, params.map(bindable));
+      return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
+    });
+    return queue.runExclusive(() => job(connection, { db, newId, ...readClock() }).catch(throwCause), places);
+  }
 
   return {
-    exclusive,
-    read: (query, ...args) => shared((_, reader) => query(reader, ...args)),
+    read: (query, ...args) =>
+      inQueue(
+        1,
+        (_, reader) => query(reader, ...args),
+        (sql) => changes.noteRead(query, sql),
+      ),
     write: (write, ...args) =>
-      exclusive((_, writer) => inTransaction(connection, () => write(writer, ...args))),
+      inQueue(
+        PLACES,
+        (_, writer) => inTransaction(connection, () => write(writer, ...args)),
+        (sql) => changes.noteWrite(sql),
+      ),
+    exclusive: (job) => inQueue(PLACES, job).finally(() => changes.noteAnything()),
+    holdStill: (job) => inQueue(PLACES, job),
+    takeChanges() {
+      readClock();
+      return changes.take();
+    },
   };
 }
 

@@ -5,8 +5,8 @@ import type { Connection, DatabaseService, SqlValue } from '@/services/database'
 /** Four times SQLite's default, so bulk work takes a quarter of the reads and writes. Only a new file takes it. */
 const PAGE_SIZE = 16_384;
 
-/** Enough for all that a write and the screens after it run. */
-const KEPT_STATEMENTS = 64;
+/** Enough for what all the tabs read, and the everyday writes. */
+const KEPT_STATEMENTS = 128;
 
 type OpenConnection = Connection & { close(): Promise<void> };
 

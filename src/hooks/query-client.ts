@@ -20,6 +20,17 @@ function drawAnswersTogether(client: QueryClient): void {
   client.getQueryCache().subscribe(releaseSoon);
 }
 
+/** On a slow disk the reads may be queued behind another write. */
+const LONGEST_HOLD_MS = 100;
+
+/** After a write, holds a change to the screen back until the new answers are in, so that one render draws all. */
+export function withAnswers(change: () => void): void {
+  const waiting = [change];
+  const release = (): void => waiting.pop()?.();
+  notifyManager.schedule(release);
+  setTimeout(release, LONGEST_HOLD_MS);
+}
+
 /** A cache over SQLite: it needs no network, and only `refresh` ages or empties it. */
 export function createQueryClient(): QueryClient {
   const client = new QueryClient({

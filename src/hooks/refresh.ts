@@ -1,17 +1,25 @@
-import { type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { type Query, type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 
+import type { Reader } from '@/db/database';
 import { getSettings } from '@/db/settings';
+import type { Settings } from '@/domain/settings';
 import { formatFor } from '@/i18n/format';
 import { switchLanguage } from '@/i18n/i18n';
 import { noteChange } from '@/store/changes.store';
 import { useSettingsStore } from '@/store/settings.store';
+import type { Day } from '@/utils/days';
 import type { AppContext } from '@/workflows/context';
+
+const readSettings = async (reader: Reader): Promise<[Settings, Day]> => [
+  await getSettings(reader),
+  reader.today,
+];
+
+const isMarked = ({ state }: Query): boolean => state.isInvalidated && !state.error;
 
 /** Copies the settings and the day into the store, and follows their language. */
 export async function loadSettings({ database, services }: AppContext): Promise<void> {
-  const [settings, today] = await database.read(
-    async (reader) => [await getSettings(reader), reader.today] as const,
-  );
+  const [settings, today] = await database.read(readSettings);
   const format = formatFor(settings, services.locale(), today);
   switchLanguage(format.language);
   useSettingsStore.setState((state) => ({
@@ -22,11 +30,28 @@ export async function loadSettings({ database, services }: AppContext): Promise<
 }
 
 /**
- * Runs after every change. What is on screen is read again and the rest is forgotten, so no write
- * has to know which queries it touches and no screen can open on stale data.
+ * Runs after every change. Of the answers that it may affect, those in view are read again, those out
+ * of view are marked, and the rest are forgotten. So no write has to know which queries it touches.
  */
 export async function refresh(app: AppContext, client: QueryClient): Promise<void> {
   noteChange();
-  client.removeQueries({ type: 'inactive' });
-  await Promise.all([client.invalidateQueries(), loadSettings(app)]);
+  const mayDiffer = app.database.takeChanges();
+  // What does not come from the database is always asked again.
+  const predicate = ({ meta }: Query): boolean => !meta || mayDiffer(meta.query as object);
+  client.removeQueries({ predicate: (answer) => answer.getObserversCount() === 0 && predicate(answer) });
+  // A list that is being read page by page may hold a page from before the change.
+  void client.cancelQueries({ predicate });
+  await Promise.all([client.invalidateQueries({ predicate }), mayDiffer(readSettings) && loadSettings(app)]);
+}
+
+/** Reads again what was marked and has since come into view. */
+export const refreshInView = (client: QueryClient): Promise<void> =>
+  client.refetchQueries({ predicate: isMarked }, { cancelRefetch: false });
+
+/** Reads again what `refresh` has marked, hints aside. False if there was nothing. */
+export function refreshOutOfView(client: QueryClient): boolean {
+  const marked = client.getQueryCache().findAll({ queryKey: ['now'], predicate: isMarked });
+  // A failure stays with its query, and is thrown by the screen that shows it.
+  for (const answer of marked) answer.fetch().catch(() => undefined);
+  return marked.length > 0;
 }

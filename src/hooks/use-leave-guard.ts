@@ -1,12 +1,13 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { i18n } from '@/i18n/i18n';
 import { ask, useDialogStore } from '@/store/dialog.store';
 import { sheetExits } from '@/store/sheets.store';
 
 import { useNavigator } from './use-navigator';
-import { useSheet } from './use-sheet';
+import { SheetState, useSheet } from './use-sheet';
 
 /** Whether a form may be left: at once if it is unchanged, and otherwise if the user says so. */
 export const mayDiscard = async (changed: boolean): Promise<boolean> =>
@@ -35,19 +36,18 @@ export function useLeaveGuard(changed: boolean): () => void {
 
 /** A sheet's way out, which asks first when it is changed. It resolves to whether the sheet was left. */
 export function useSheetExit(changed: boolean): () => Promise<boolean> {
-  const { close, closing } = useSheet();
-  const leave = async (): Promise<boolean> => {
+  const { close } = useSheet();
+  const closing = use(SheetState) === 'closing';
+  const leave = useLatestCallback(async () => {
     const allowed = await mayDiscard(changed && !closing);
     if (allowed) close();
     return allowed;
-  };
+  });
 
-  const leaveFromOutside = useEffectEvent(leave);
   useEffect(() => {
-    const exit = (): Promise<boolean> => leaveFromOutside();
-    sheetExits.add(exit);
-    return () => void sheetExits.delete(exit);
-  }, []);
+    sheetExits.add(leave);
+    return () => void sheetExits.delete(leave);
+  }, [leave]);
   return leave;
 }
 

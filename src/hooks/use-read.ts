@@ -1,57 +1,75 @@
-import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   type QueryKey,
+  type QueryState,
   useInfiniteQuery,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { createContext, use, useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 
 import type { Query } from '@/db/database';
 import type { Page } from '@/db/page';
 
 import { isReading } from './query-client';
 import { useApp } from './use-app';
-import { SheetContext } from './use-sheet';
+import { useIdleWork } from './use-idle-work';
+import { useInView } from './use-in-view';
+import { SheetState } from './use-sheet';
 
 const PAGE_SIZE = 40;
 const HINT_DELAY_MS = 200;
 
-const queryIds = new Map<unknown, number>();
+const queryIds = new Map<object, number>();
 
 /** A query is known by its function and arguments, so there are no keys to keep in step. */
-function keyOf(urgency: 'now' | 'later', query: unknown, args: unknown[]): QueryKey {
+function keyOf(urgency: 'now' | 'later', query: object, args: unknown[]): QueryKey {
   if (!queryIds.has(query)) queryIds.set(query, queryIds.size);
   return [urgency, queryIds.get(query), ...args];
 }
 
-/** Lets a screen that is not yet in view read what it will show. */
-export const ReadingAhead = createContext(false);
+interface ReadOptions {
+  queryKey: QueryKey;
+  meta: { query: object };
+  placeholderData: typeof keepPreviousData;
+  enabled(answer: { state: QueryState }): boolean;
+}
+
+function useReadOptions(urgency: 'now' | 'later', query: object, args: unknown[]): ReadOptions {
+  const inView = useInView();
+  return {
+    queryKey: keyOf(urgency, query, args),
+    meta: { query },
+    placeholderData: keepPreviousData,
+    // Out of view it is read once, and from then on only while the app is idle.
+    enabled: ({ state }) => !state.isInvalidated || inView(),
+  };
+}
 
 /** A sheet that is sliding out keeps what it showed. */
-function useIsLive(): boolean {
-  const ahead = use(ReadingAhead);
-  const closing = use(SheetContext)?.closing;
-  return (useIsFocused() || ahead) && !closing;
+function useKeptWhileClosing<Result>(result: Result): Result {
+  const sheet = use(SheetState);
+  const [kept, setKept] = useState(sheet ? result : undefined);
+  if (sheet === 'closing') return kept as Result;
+  if (sheet && kept !== result) setKept(result);
+  return result;
 }
 
 /**
  * The live result of a query from `db/`: undefined until it is first read, and the last result
- * while new arguments load. A screen out of view reads nothing until it is back. The query must be
- * a module's own function, and gives null rather than undefined for "none".
+ * while new arguments load. The query must be a module's own function, and gives null rather than
+ * undefined for "none".
  */
 export function useRead<Args extends unknown[], Result>(
   query: Query<Args, Result>,
   ...args: Args
 ): Result | undefined {
   const { database } = useApp();
-  return useQuery<Result>({
-    queryKey: keyOf('now', query, args),
+  const { data } = useQuery<Result>({
+    ...useReadOptions('now', query, args),
     queryFn: () => database.read(query, ...args),
-    placeholderData: keepPreviousData,
-    subscribed: useIsLive(),
-  }).data;
+  });
+  return useKeptWhileClosing(data);
 }
 
 /** Like `useRead`, for hints: it waits until the tap or the screen's own figures are done. */
@@ -60,16 +78,31 @@ export function useReadLater<Args extends unknown[], Result>(
   ...args: Args
 ): Result | undefined {
   const { database } = useApp();
-  return useQuery<Result>({
-    queryKey: keyOf('later', query, args),
+  const { data } = useQuery<Result>({
+    ...useReadOptions('later', query, args),
     queryFn: async ({ signal }) => {
       await new Promise((resolve) => setTimeout(resolve, HINT_DELAY_MS));
       if (signal.aborted) throw new Error('A newer read replaced this one');
       return database.read(query, ...args);
     },
-    placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
-  }).data;
+  });
+  return useKeptWhileClosing(data);
+}
+
+/** Reads in a pause what the likely next tap will need, so that its `useRead` has the answer at once. */
+export function useReadAhead<Args extends unknown[], Result>(
+  query: Query<Args, Result>,
+  ...args: Args
+): void {
+  const { database } = useApp();
+  const client = useQueryClient();
+  const inView = useInView();
+  useIdleWork(() => {
+    const queryFn = (): Promise<Result> => database.read(query, ...args);
+    if (inView())
+      void client.prefetchQuery({ queryKey: keyOf('now', query, args), meta: { query }, queryFn });
+    return false;
+  });
 }
 
 export interface Paged<Row> {
@@ -84,15 +117,13 @@ export function usePagedRead<Args extends unknown[], Row>(
 ): Paged<Row> {
   const { database } = useApp();
   const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    queryKey: keyOf('now', query, args),
+    ...useReadOptions('now', query, args),
     queryFn: ({ pageParam }) => database.read(query, { limit: PAGE_SIZE, offset: pageParam }, ...args),
     initialPageParam: 0,
     getNextPageParam: (page, _, offset) => (page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE),
-    placeholderData: keepPreviousData,
-    subscribed: useIsLive(),
   });
   return {
-    rows: data?.pages.flat(),
+    rows: useKeptWhileClosing(data)?.pages.flat(),
     loadMore: () => {
       if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
     },

@@ -2,12 +2,12 @@ import { createContext, use } from 'react';
 
 interface SheetHandle {
   close(): void;
-  closing: boolean;
-  /** Whether no other sheet or dialog covers it. */
-  onTop: boolean;
 }
 
 export const SheetContext = createContext<SheetHandle | null>(null);
+
+/** Apart from the handle, so that a form is not drawn again as its sheet closes. */
+export const SheetState = createContext<'onTop' | 'covered' | 'closing' | null>(null);
 
 /** The sheet that this component was opened as, or stands in. */
 export function useSheet(): SheetHandle {

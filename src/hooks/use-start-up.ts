@@ -19,6 +19,8 @@ async function open(services: Services): Promise<Start> {
   try {
     const skipped: unknown[] = [];
     const app = await startUp(services, (error) => skipped.push(error));
+    // Nothing has been read yet, so what start-up changed outdates nothing.
+    app.database.takeChanges();
     await loadSettings(app);
     skipped.forEach(showFailure);
     return { status: 'ready', app };

@@ -1,10 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
+import useLatestCallback from 'use-latest-callback';
 
 import type { Write } from '@/db/database';
 import { describeError } from '@/i18n/describe-error';
 import { showToast } from '@/store/toast.store';
 import type { Workflow } from '@/workflows/context';
 
+import { withAnswers } from './query-client';
 import { refresh } from './refresh';
 import { useApp } from './use-app';
 
@@ -30,18 +32,25 @@ interface Feedback<Args extends unknown[], Result> {
 export const showFailure = (error: unknown): void =>
   showToast({ message: describeError(error), failed: true });
 
+/** It stays the same from render to render, so rows that hold it are not drawn again. */
+export function useAction<Args extends unknown[], Result>(
+  job: (...args: Args) => Promise<Result>,
+): Action<Args, Result> {
+  const attempt = useLatestCallback(job);
+  return { attempt, run: (...args) => void attempt(...args).catch(showFailure) };
+}
+
 /** Runs a workflow that changes data, then refreshes every screen. */
 export function useWorkflow<Args extends unknown[], Result>(
   workflow: Workflow<Args, Result>,
 ): Action<Args, Result> {
   const app = useApp();
   const client = useQueryClient();
-  const attempt = async (...args: Args): Promise<Result> => {
+  return useAction(async (...args: Args) => {
     const result = await workflow(app, ...args);
     refresh(app, client).catch(showFailure);
     return result;
-  };
-  return { attempt, run: (...args) => void attempt(...args).catch(showFailure) };
+  });
 }
 
 /** Runs a write from `db/` in one transaction, refreshes every screen, and offers Undo. */
@@ -49,6 +58,7 @@ export function useWrite<Args extends unknown[], Result>(
   write: Write<Args, Result>,
   feedback?: NoInfer<Feedback<Args, Result>>,
 ): Action<Args, Result> {
+  const writing = useWorkflow(({ database }, ...args: Args) => database.write(write, ...args));
   const reversal = useWorkflow(({ database }, revert: Write<[], unknown>) => database.write(revert));
 
   const undoFor = (result: Result): (() => void) | undefined => {
@@ -62,11 +72,11 @@ export function useWrite<Args extends unknown[], Result>(
     return undo;
   };
 
-  return useWorkflow(async ({ database }, ...args: Args) => {
-    const result = await database.write(write, ...args);
+  return useAction(async (...args: Args) => {
+    const result = await writing.attempt(...args);
     // A second tap finds nothing to do, and must leave the first one's Undo on offer.
     const message = result !== null && feedback?.message(result as Exclude<Result, null>, ...args);
-    if (message) showToast({ message, undo: undoFor(result) });
+    if (message) withAnswers(() => showToast({ message, undo: undoFor(result) }));
     return result;
   });
 }

@@ -1,12 +1,17 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
+import { Stack } from '@/components/ui/layout';
 import { Screen, Toolbar } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
-import { type SegmentedTab, segmentOf, SEGMENTS, type TabRoutes } from '@/constants/routes';
-import { ReadingAhead, useFirstReadsDone } from '@/hooks/use-read';
+import { type SegmentedTab, type SegmentName, segmentOf, SEGMENTS, type TabRoutes } from '@/constants/routes';
+import { IsChosenSegment } from '@/hooks/use-in-view';
 
+import { Pane } from './pane';
+import { Prepared } from './preparation';
 import { SEGMENT_SCREENS } from './segments';
 
 /** Items, Records or Money: a header, the segment track and the segment that the route names. */
@@ -17,21 +22,46 @@ export function SegmentedTabScreen({
   const { t } = useTranslation();
   const title = t(`tabs.${route.name}`);
   const showing = segmentOf(route.name, route.params);
-  const { Body, Actions } = SEGMENT_SCREENS[showing]();
-  const loaded = useFirstReadsDone();
+  const { Actions } = SEGMENT_SCREENS[showing]();
+
+  const open = (segment: SegmentName): void => {
+    Keyboard.dismiss();
+    navigation.replaceParams({ segment });
+  };
+
   return (
-    <ReadingAhead value={!loaded}>
-      <Screen tab title={title} actions={Actions && <Actions />}>
-        <Toolbar>
-          <Segments
-            label={title}
-            options={SEGMENTS[route.name].map((value) => ({ value, label: t(`segments.${value}`) }))}
-            value={showing}
-            onChange={(segment) => navigation.replaceParams({ segment })}
-          />
-        </Toolbar>
+    <Screen tab title={title} actions={Actions && <Actions />}>
+      <Toolbar>
+        <Segments
+          label={title}
+          options={SEGMENTS[route.name].map((value) => ({ value, label: t(`segments.${value}`) }))}
+          value={showing}
+          onChange={open}
+        />
+      </Toolbar>
+      <Stack fill>
+        {SEGMENTS[route.name].map((name) => (
+          <SegmentPane key={name} name={name} shown={name === showing} />
+        ))}
+      </Stack>
+    </Screen>
+  );
+}
+
+/** Mounted from when it is prepared or first opened. */
+function SegmentPane({ name, shown }: { name: SegmentName; shown: boolean }): ReactElement | null {
+  const isShown = useLatestCallback(() => shown);
+  const wanted = use(Prepared).includes(name) || shown;
+  const [mounted, setMounted] = useState(wanted);
+  if (wanted && !mounted) setMounted(true);
+  if (!mounted) return null;
+
+  const { Body } = SEGMENT_SCREENS[name]();
+  return (
+    <Pane shown={shown}>
+      <IsChosenSegment value={isShown}>
         <Body />
-      </Screen>
-    </ReadingAhead>
+      </IsChosenSegment>
+    </Pane>
   );
 }

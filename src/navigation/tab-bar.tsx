@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { QuickAddSheet } from '@/components/ledger/quick-add-sheet';
 import { Icon, type IconName } from '@/components/ui/icon';
@@ -38,12 +39,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     else SEGMENT_SCREENS[segmentOf(showing, route?.params)]().add(navigator);
   };
 
+  const open = useLatestCallback((name: string) => navigation.navigate(name, undefined, { merge: true }));
   const tab = (name: keyof TabRoutes): ReactElement => (
-    <TabButton
-      name={name}
-      active={name === showing}
-      onPress={() => navigation.navigate(name, undefined, { merge: true })}
-    />
+    <TabButton name={name} active={name === showing} onOpen={open} />
   );
 
   return (
@@ -67,18 +65,24 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 function TabButton({
   name,
   active,
-  onPress,
+  onOpen,
 }: {
   name: keyof TabRoutes;
   active: boolean;
-  onPress(): void;
+  onOpen(name: string): void;
 }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`tabs.${name}`);
   const tone = active ? 'text' : 'secondary';
   return (
-    <Touchable role="tab" label={label} aria-selected={active} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={active}
+      onPress={() => onOpen(name)}
+      style={styles.tab}
+    >
       <Icon name={active ? ICONS[name] : `${ICONS[name]}-outline`} size={24} tone={tone} />
       <Text variant="tick" tone={tone} maxFontSizeMultiplier={GROWTH.tabLabel}>
         {label}

@@ -1,26 +1,42 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, type ReactNode, use } from 'react';
 
-import type { TabRoutes } from '@/constants/routes';
+import { tabOf, type TabRoutes } from '@/constants/routes';
 import { HomeScreen } from '@/screens/home/home';
 
+import { Pane } from './pane';
+import { Prepared, usePreparation } from './preparation';
 import { SegmentedTabScreen } from './segmented-tab';
 import { TabBar } from './tab-bar';
-import { usePreloading } from './use-preloading';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+const ChosenTab = createContext<string | undefined>(undefined);
+
 export function Tabs(): ReactElement {
-  const preloaded = usePreloading();
+  const prepared = usePreparation();
   return (
-    <Tab.Navigator
-      screenOptions={({ route }) => ({ headerShown: false, lazy: !preloaded.includes(route.name) })}
-      tabBar={(props) => <TabBar {...props} />}
-    >
-      <Tab.Screen name="Home" component={HomeScreen} />
-      <Tab.Screen name="Items" component={SegmentedTabScreen} />
-      <Tab.Screen name="Records" component={SegmentedTabScreen} />
-      <Tab.Screen name="Money" component={SegmentedTabScreen} />
-    </Tab.Navigator>
+    <Prepared value={prepared}>
+      <Tab.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          lazy: !prepared.some((segment) => tabOf(segment) === route.name),
+        })}
+        layout={({ state, children }) => (
+          <ChosenTab value={state.routeNames[state.index]}>{children}</ChosenTab>
+        )}
+        screenLayout={({ route, children }) => <TabPane name={route.name}>{children}</TabPane>}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tab.Screen name="Home" component={HomeScreen} />
+        <Tab.Screen name="Items" component={SegmentedTabScreen} />
+        <Tab.Screen name="Records" component={SegmentedTabScreen} />
+        <Tab.Screen name="Money" component={SegmentedTabScreen} />
+      </Tab.Navigator>
+    </Prepared>
   );
+}
+
+function TabPane({ name, children }: { name: string; children: ReactNode }): ReactElement {
+  return <Pane shown={use(ChosenTab) === name}>{children}</Pane>;
 }

@@ -36,6 +36,10 @@ function ShortList({ tasks, onOpen }: { tasks: Task[]; onOpen(): void }): ReactE
   const { t } = useTranslation();
   const tick = useTickTask();
   const [justTicked, setJustTicked] = useState<string[]>([]);
+  const onTick = (task: Task, done: boolean): void => {
+    setJustTicked((ids) => [...ids, task.choreId]);
+    tick.run(task, done);
+  };
   if (!useIsFocused() && justTicked.length > 0) setJustTicked([]);
 
   if (tasks.length === 0)
@@ -43,10 +47,6 @@ function ShortList({ tasks, onOpen }: { tasks: Task[]; onOpen(): void }): ReactE
 
   const shown = tasksForHome(tasks, justTicked);
   const more = tasks.filter((task) => !task.done && !shown.includes(task)).length;
-  const onTick = (task: Task, done: boolean): void => {
-    setJustTicked([...justTicked, task.choreId]);
-    tick.run(task, done);
-  };
   return (
     <Divided inset="control">
       {shown.map((task) => (

@@ -37,7 +37,7 @@ export function EntryList(list: Props): ReactElement {
   );
 }
 
-function DayBand({ date, dayTotal }: Pick<ListedEntry, 'date' | 'dayTotal'>): ReactElement {
+function DayBand({ date, dayTotal = 0 }: Pick<ListedEntry, 'date' | 'dayTotal'>): ReactElement {
   const format = useFormat();
   const name = useDayName()(date);
   const note =

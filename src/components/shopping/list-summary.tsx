@@ -8,6 +8,7 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { canEstimate } from '@/domain/shopping/estimate';
 import type { ListCounts } from '@/domain/shopping/line';
+import { useTripLinesAhead } from '@/hooks/shopping/use-trip';
 import { useNavigator } from '@/hooks/use-navigator';
 
 import { ListOutlook } from './list-outlook';
@@ -16,6 +17,7 @@ import { ListOutlook } from './list-outlook';
 export function ListSummary({ open, bought, priced }: ListCounts): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
+  useTripLinesAhead();
   return (
     <Card>
       <Inline padded nowrap gap="lg">

@@ -6,7 +6,6 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Inline } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
-import type { Line } from '@/domain/shopping/line';
 import {
   useClearList,
   useEditLine,
@@ -14,7 +13,7 @@ import {
   usePagedLines,
   useStepLine,
 } from '@/hooks/shopping/use-shopping';
-import { useTicking } from '@/hooks/shopping/use-ticking';
+import { type TickedLine, useTicking } from '@/hooks/shopping/use-ticking';
 import { useCategories } from '@/hooks/use-categories';
 import { useNavigator } from '@/hooks/use-navigator';
 import { categoryName } from '@/i18n/category-name';
@@ -32,16 +31,17 @@ export function ShoppingList(): ReactElement | null {
   const categories = useCategories('item');
   const counts = useListCounts();
   const lines = usePagedLines();
-  const { rows, isTicked, toggle } = useTicking(lines.rows);
+  const { rows, toggle } = useTicking(lines.rows);
   const step = useStepLine();
   const edit = useEditLine();
   if (!categories || !counts) return null;
   const isEmpty = counts.open + counts.bought === 0;
+  const firstId = rows?.[0]?.id;
 
-  const renderBand = ({ id, status, categoryId }: Line): ReactElement | null => {
+  const renderBand = ({ id, status, categoryId }: TickedLine): ReactElement | null => {
     if (status === 'bought') return <Band title={t('shopping.bought')} />;
     // Uncategorized comes last, so when it is also first there is nothing to tell it from.
-    if (categoryId === null && id === rows?.[0]?.id) return null;
+    if (categoryId === null && id === firstId) return null;
     const category = categories.find((known) => known.id === categoryId);
     return <Band title={categoryName(t, category)} />;
   };
@@ -55,13 +55,7 @@ export function ShoppingList(): ReactElement | null {
       groupOf={({ status, categoryId }) => (status === 'bought' ? status : categoryId)}
       renderBand={renderBand}
       renderRow={(line) => (
-        <LineRow
-          line={line}
-          ticked={isTicked(line)}
-          onToggle={toggle}
-          onStep={step.run}
-          onEdit={edit.attempt}
-        />
+        <LineRow line={line} ticked={line.ticked} onToggle={toggle} onStep={step.run} onEdit={edit.attempt} />
       )}
       header={!isEmpty && <ListSummary {...counts} />}
       footer={

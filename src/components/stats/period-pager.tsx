@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MonthSheet } from '@/components/ui/calendar/month-sheet';
 import { Pager } from '@/components/ui/calendar/pager';
 import { shifted } from '@/domain/stats/period';
-import { useStatsPeriod } from '@/hooks/stats/use-stats';
+import { usePreviousStatsAhead, useStatsPeriod } from '@/hooks/stats/use-stats';
 import { useFormat } from '@/hooks/use-settings';
 import { periodName } from '@/i18n/stats-text';
 import { openSheet } from '@/store/sheets.store';
@@ -15,6 +15,7 @@ export function PeriodPager(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const period = useStatsPeriod();
+  usePreviousStatsAhead();
 
   const stepBy = (count: number): (() => void) | undefined => {
     const next = shifted(period, count);

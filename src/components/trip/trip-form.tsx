@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -18,6 +18,9 @@ import { useFormat } from '@/hooks/use-settings';
 
 import { TripRow } from './trip-row';
 import { TripTotal } from './trip-total';
+
+/** As many lines as a tall phone shows. */
+const FIRST_SCREENFUL = 6;
 
 interface Props {
   lines: TripLine[];
@@ -48,30 +51,34 @@ export function TripForm({ lines, expenseCategories }: Props): ReactElement {
     save: finish.attempt,
   });
   const recordsExpense = useWatch({ control: form.control, name: 'recordsExpense' });
+  // What lies below the screen follows a moment later, so a long trip opens as fast as a short one.
+  const drawn = useDeferredValue(lines.length, FIRST_SCREENFUL);
 
   return (
     <FormScreen title={t('shopping.trip.title')} form={form}>
       <TripTotal form={form} />
       <Card>
         <Divided inset="control">
-          {lines.map((line, index) => (
+          {lines.slice(0, drawn).map((line, index) => (
             <TripRow key={line.id} form={form} index={index} line={line} />
           ))}
         </Divided>
       </Card>
-      <FormGroup>
-        <DayField form={form} name="date" label={t('fields.date')} />
-        <SwitchField form={form} name="recordsExpense" label={t('shopping.trip.recordExpense')} />
-        {recordsExpense && <CategoryField form={form} name="categoryId" scope="expense" />}
-        {recordsExpense && (
-          <TextField
-            form={form}
-            name="note"
-            label={t('fields.note')}
-            placeholder={t('shopping.trip.noteExample')}
-          />
-        )}
-      </FormGroup>
+      {drawn >= lines.length && (
+        <FormGroup>
+          <DayField form={form} name="date" label={t('fields.date')} />
+          <SwitchField form={form} name="recordsExpense" label={t('shopping.trip.recordExpense')} />
+          {recordsExpense && <CategoryField form={form} name="categoryId" scope="expense" />}
+          {recordsExpense && (
+            <TextField
+              form={form}
+              name="note"
+              label={t('fields.note')}
+              placeholder={t('shopping.trip.noteExample')}
+            />
+          )}
+        </FormGroup>
+      )}
     </FormScreen>
   );
 }

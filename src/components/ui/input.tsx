@@ -14,6 +14,7 @@ import { Platform, TextInput, type TextInputProps, useWindowDimensions } from 'r
 import { GROWTH, SIZE, TYPE } from '@/constants/theme';
 import { SheetContext } from '@/hooks/use-sheet';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
+import { noteActivity } from '@/store/activity.store';
 
 export interface InputProps extends Omit<
   TextInputProps,
@@ -88,6 +89,7 @@ export function Input({
       defaultValue={start.text}
       onChangeText={(text) => {
         typed.current = text;
+        noteActivity();
         onChangeText(text);
       }}
       style={[styles.input, style]}

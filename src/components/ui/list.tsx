@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACE } from '@/constants/theme';
-import { themedStyles } from '@/hooks/use-theme';
+import { SPACE } from '@/constants/theme';
+import { noteActivity } from '@/store/activity.store';
 
-import { Card, Divider, type Inset, Surface } from './card';
+import { Card, type Inset } from './card';
+import { Cell } from './list-cell';
 
 interface Props<Row> {
   /** Undefined while loading. */
@@ -41,23 +42,10 @@ export function List<Row>(props: Props<Row>): ReactElement {
     footer,
     empty,
   } = props;
-  const styles = useStyles();
   if (!rows) return <View style={styles.loading} />;
 
   const apart = (row: Row, other: Row | undefined): boolean =>
     other === undefined || groupOf?.(row) !== groupOf?.(other);
-
-  const renderCardRow = (row: Row, index: number): ReactElement => {
-    const first = apart(row, rows[index - 1]);
-    return (
-      <View style={[styles.row, first && styles.first, apart(row, rows[index + 1]) && styles.last]}>
-        <Surface value="card">
-          {first ? renderBand?.(row) : <Divider inset={inset} />}
-          {renderRow(row)}
-        </Surface>
-      </View>
-    );
-  };
 
   return (
     <FlashList
@@ -65,9 +53,15 @@ export function List<Row>(props: Props<Row>): ReactElement {
       keyExtractor={keyOf}
       numColumns={columns}
       renderItem={({ item, index }) => (
-        <View style={[styles.cell, !!columns && styles.tile]}>
-          {columns ? renderRow(item) : renderCardRow(item, index)}
-        </View>
+        <Cell
+          row={item}
+          first={apart(item, rows[index - 1])}
+          last={apart(item, rows[index + 1])}
+          tile={!!columns}
+          inset={inset}
+          renderRow={renderRow}
+          renderBand={renderBand}
+        />
       )}
       ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
@@ -81,6 +75,7 @@ export function List<Row>(props: Props<Row>): ReactElement {
       // By default the first screenful is drawn two rows at a time, with a layout after each pair.
       overrideProps={{ initialDrawBatchSize: 12 }}
       drawDistance={120}
+      onScroll={noteActivity}
       onEndReached={props.loadMore}
       onEndReachedThreshold={1}
       // Otherwise a row added at the top would arrive above the screen's edge.
@@ -93,13 +88,8 @@ export function List<Row>(props: Props<Row>): ReactElement {
   );
 }
 
-const useStyles = themedStyles((theme) => ({
+const styles = StyleSheet.create({
   loading: { flex: 1 },
   content: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.listEnd },
-  cell: { paddingHorizontal: SPACE.xs },
-  tile: { flexGrow: 1, paddingBottom: SPACE.sm },
   block: { gap: SPACE.sm, paddingHorizontal: SPACE.xs, paddingBottom: SPACE.sm },
-  row: { backgroundColor: theme.card, overflow: 'hidden' },
-  first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card, marginBottom: SPACE.sm },
-}));
+});

@@ -37,7 +37,7 @@ export const entriesWhere = ({ db }: Reader, page: Page, condition: SQL | undefi
 const passes = ({ from, to, categoryId }: EntryFilter): SQL | undefined =>
   and(liveBetween(from, to), categoryId ? eq(expenses.categoryId, categoryId) : undefined);
 
-/** Each entry carries its whole day's total, which is right even when the page ends within that day. */
+/** A day's first entry carries the whole day's total, which is right even when the page ends within that day. */
 export async function listEntries(reader: Reader, page: Page, filter: EntryFilter): Promise<ListedEntry[]> {
   const { db } = reader;
   const daysOnPage = db
@@ -56,7 +56,9 @@ export async function listEntries(reader: Reader, page: Page, filter: EntryFilte
       .groupBy(expenses.date),
   ]);
   const totals = new Map(days.map(({ date, total }) => [date, total]));
-  return entries.map((entry) => ({ ...entry, dayTotal: totals.get(entry.date) ?? 0 }));
+  return entries.map((entry, index) =>
+    entry.date === entries[index - 1]?.date ? entry : { ...entry, dayTotal: totals.get(entry.date) },
+  );
 }
 
 export async function sumEntries({ db }: Reader, filter: EntryFilter): Promise<EntrySum> {

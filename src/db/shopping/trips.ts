@@ -18,13 +18,13 @@ import { settlePurchases } from '../stock/purchases';
 /** The bought lines that have no trip yet, in the order of their ticks. */
 export async function listTripLines(reader: Reader): Promise<TripLine[]> {
   const bought = (await listLines(reader, 'bought')).reverse();
+  if (bought.length === 0) return [];
   const itemIds = bought.flatMap(({ itemId }) => itemId ?? []);
-  const usualPrices = await listUsualPrices(
-    reader,
-    itemIds,
-    bought.map(({ id }) => id),
-  );
-  const shelfLives = await listShelfLives(reader, itemIds);
+  const lineIds = bought.map(({ id }) => id);
+  const [usualPrices, shelfLives] = await Promise.all([
+    listUsualPrices(reader, itemIds, lineIds),
+    listShelfLives(reader, itemIds),
+  ]);
   return bought.map((line) => ({
     ...line,
     usualPrice: usualPrices[line.itemId ?? ''] ?? null,

@@ -23,7 +23,8 @@ export interface Entry extends Expense {
 }
 
 export interface ListedEntry extends Entry {
-  dayTotal: Money;
+  /** Only on a day's first entry, so that a new expense leaves the others as they were. */
+  dayTotal?: Money;
 }
 
 export interface EntrySum {

@@ -2,7 +2,7 @@ import { watchingBudgets } from '@/db/budgets/watching-budgets';
 import type { Write } from '@/db/database';
 import { type Budget, budgetStateOf } from '@/domain/budgets/budget';
 import { useFormat } from '@/hooks/use-settings';
-import { type Action, useWrite } from '@/hooks/use-write';
+import { type Action, useAction, useWrite } from '@/hooks/use-write';
 import { categoryName } from '@/i18n/category-name';
 import { i18n } from '@/i18n/i18n';
 
@@ -32,5 +32,5 @@ export function useSpendingWrite<Args extends unknown[], Result>(
       undo && (async (writer, { result }) => result !== null && result !== undefined && undo(writer, result)),
   });
 
-  return { run: watched.run, attempt: async (...args) => (await watched.attempt(...args)).result };
+  return useAction(async (...args: Args) => (await watched.attempt(...args)).result);
 }

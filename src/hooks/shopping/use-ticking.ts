@@ -1,7 +1,9 @@
 import { useEffect, useRef, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { tickLine, untickLine } from '@/db/shopping/ticks';
 import type { Line } from '@/domain/shopping/line';
+import { withAnswers } from '@/hooks/query-client';
 import { showFailure, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
@@ -13,10 +15,13 @@ interface Hold {
   flipped: string[];
 }
 
+export interface TickedLine extends Line {
+  ticked: boolean;
+}
+
 interface Ticking {
   /** The lines in their places. A held line still has the status that it had. */
-  rows: Line[] | undefined;
-  isTicked(line: Line): boolean;
+  rows: TickedLine[] | undefined;
   toggle(line: Line): void;
 }
 
@@ -37,11 +42,6 @@ export function useTicking(lines: Line[] | undefined): Ticking {
   const tapped = useRef(new Set<string>());
   const saving = useRef(0);
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  // Kept in a ref, so that `toggle` stays the same function and untouched rows are not drawn again.
-  const latest = useRef(lines);
-  useEffect(() => {
-    latest.current = lines;
-  }, [lines]);
   useEffect(() => () => clearTimeout(timer.current), []);
 
   const releaseSoon = (): void => {
@@ -54,22 +54,27 @@ export function useTicking(lines: Line[] | undefined): Ticking {
     }, HOLD_MS);
   };
 
-  const toggle = ({ id, status }: Line): void => {
+  const toggle = useLatestCallback(({ id, status }: Line) => {
     if (tapped.current.has(id)) return;
     tapped.current.add(id);
     saving.current += 1;
     clearTimeout(timer.current);
-    const places = latest.current ?? [];
+    const places = lines ?? [];
     const flip = (): void =>
       setHold((held) => ({ places: held?.places ?? places, flipped: [...(held?.flipped ?? []), id] }));
-    void (status === 'open' ? tick : untick).attempt(id).then(flip, showFailure).then(releaseSoon);
-  };
+    void (status === 'open' ? tick : untick)
+      .attempt(id)
+      .then(() => withAnswers(flip), showFailure)
+      .then(releaseSoon);
+  });
 
   const isFlipped = ({ id }: Line): boolean => hold !== null && hold.flipped.includes(id);
   const live = new Map(lines?.map((line) => [line.id, line]));
+  const placed = hold
+    ? hold.places.map((line) => (isFlipped(line) ? line : (live.get(line.id) ?? line)))
+    : lines;
   return {
-    rows: hold ? hold.places.map((line) => (isFlipped(line) ? line : (live.get(line.id) ?? line))) : lines,
-    isTicked: (line) => (line.status === 'bought') !== isFlipped(line),
+    rows: placed?.map((line) => ({ ...line, ticked: (line.status === 'bought') !== isFlipped(line) })),
     toggle,
   };
 }

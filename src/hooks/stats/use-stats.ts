@@ -1,7 +1,7 @@
 import { getHomeSpending, getStats, type HomeSpending } from '@/db/stats/stats';
-import type { Period } from '@/domain/stats/period';
+import { type Period, shifted } from '@/domain/stats/period';
 import type { Stats } from '@/domain/stats/stats';
-import { useRead } from '@/hooks/use-read';
+import { useRead, useReadAhead } from '@/hooks/use-read';
 import { useToday } from '@/hooks/use-settings';
 import { useStatsPeriodStore } from '@/store/stats-period.store';
 import { monthOf } from '@/utils/days';
@@ -12,5 +12,7 @@ export function useStatsPeriod(): Period {
 }
 
 export const useStats = (): Stats | undefined => useRead(getStats, useStatsPeriod());
+
+export const usePreviousStatsAhead = (): void => useReadAhead(getStats, shifted(useStatsPeriod(), -1));
 
 export const useHomeSpending = (): HomeSpending | undefined => useRead(getHomeSpending);

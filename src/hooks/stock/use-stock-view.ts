@@ -4,6 +4,8 @@ import { useState } from 'react';
 import type { TabRoutes } from '@/constants/routes';
 import { STOCK_FILTERS, type StockFilter, type StockSearch } from '@/domain/stock/item';
 
+const NO_SEARCH: StockSearch = { text: '' };
+
 export interface StockView {
   filter: StockFilter;
   search: StockSearch;
@@ -19,13 +21,13 @@ export function useStockView(): StockView {
   const { params } = useRoute<RouteProp<TabRoutes, 'Items'>>();
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Items'>>();
   const filter = STOCK_FILTERS.find((known) => known === params?.filter) ?? 'all';
-  const [search, setSearch] = useState<StockSearch>({ text: '' });
+  const [search, setSearch] = useState(NO_SEARCH);
   const [last, setLast] = useState({ params, tappedChip: false });
 
   // Arriving from elsewhere starts afresh, or an old search would hide what a tile had counted.
   if (params !== last.params) {
     setLast({ params, tappedChip: false });
-    if (!last.tappedChip) setSearch({ text: '' });
+    if (!last.tappedChip) setSearch(NO_SEARCH);
   }
 
   return {
@@ -37,6 +39,6 @@ export function useStockView(): StockView {
       navigation.setParams({ filter: chosen === 'all' ? undefined : chosen });
     },
     narrow: (by) => setSearch((now) => ({ ...now, ...by })),
-    clearSearch: () => setSearch({ text: '' }),
+    clearSearch: () => setSearch(NO_SEARCH),
   };
 }

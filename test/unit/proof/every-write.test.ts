@@ -1,9 +1,12 @@
+import { sql } from 'drizzle-orm';
+
 import { describeError } from '@/i18n/describe-error';
 import { i18n } from '@/i18n/i18n';
 
 import { addBallast, saboteurOf } from './faults';
 import { dataOf, JOBS, sceneFor } from './scene';
 import { offersUndo, outcomeOf } from './table';
+import { dump } from '../../support/household';
 
 const failureOf = (running) =>
   running.then(
@@ -70,6 +73,22 @@ describe.each(JOBS)('$name', (job) => {
 
   // It writes to a new file, and none of the old one's pages.
   if (action.replacesFile) return;
+
+  test('a query of any table that it changes is known to be outdated', () =>
+    scene.play(async (home, run) => {
+      const queries = Object.keys(await dump(home)).map((table) => [
+        table,
+        ({ db }) => db.values(sql`SELECT * FROM ${sql.identifier(table)}`),
+      ]);
+      const readAll = () => Promise.all(queries.map(([, query]) => home.read(query).then(JSON.stringify)));
+      const before = await readAll();
+      home.database.takeChanges();
+      await run();
+      const mayDiffer = home.database.takeChanges();
+      const after = await readAll();
+      const changed = queries.filter((_, index) => before[index] !== after[index]);
+      expect(changed.filter(([, query]) => !mayDiffer(query))).toEqual([]);
+    }));
 
   test('on a full database it changes nothing and says why, and with room again it gives one result', () =>
     scene.play(async (home, run) => {

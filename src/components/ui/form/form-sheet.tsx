@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { withAnswers } from '@/hooks/query-client';
 import type { Form } from '@/hooks/use-form';
 import { useSheet } from '@/hooks/use-sheet';
 
@@ -33,7 +34,9 @@ export function FormSheet<Typed extends FieldValues>({
   const { isDirty } = useFormState({ control: form.control });
 
   const save = async (): Promise<void> => {
-    if (await form.submit()) (onSaved ?? close)();
+    if (!(await form.submit())) return;
+    if (onSaved) onSaved();
+    else withAnswers(close);
   };
 
   return (

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SheetContext } from '@/hooks/use-sheet';
+import { SheetContext, SheetState } from '@/hooks/use-sheet';
+import { noteActivity } from '@/store/activity.store';
 import { useDialogStore } from '@/store/dialog.store';
 import { closeSheet, type OpenSheet, topSheetOf, useSheetsStore } from '@/store/sheets.store';
 
@@ -14,7 +15,13 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
   const dialog = useDialogStore((state) => state.dialog);
   const top = topSheetOf(sheets);
   return (
-    <View style={styles.window}>
+    <View
+      style={styles.window}
+      onStartShouldSetResponderCapture={() => {
+        noteActivity();
+        return false;
+      }}
+    >
       <Layer active={!top && !dialog}>{children}</Layer>
       {sheets.map((sheet) => (
         <SheetLayer key={sheet.id} {...sheet} onTop={sheet === top && !dialog} />
@@ -26,21 +33,31 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
 }
 
 function SheetLayer({ id, element, closing, onTop }: OpenSheet & { onTop: boolean }): ReactElement {
+  const place = onTop ? 'onTop' : 'covered';
   return (
-    <Layer active={onTop}>
-      <SheetContext value={{ close: () => closeSheet(id), closing, onTop }}>{element}</SheetContext>
+    <Layer active={onTop} leaving={closing}>
+      <SheetContext value={{ close: () => closeSheet(id) }}>
+        <SheetState value={closing ? 'closing' : place}>{element}</SheetState>
+      </SheetContext>
     </Layer>
   );
 }
 
-/** Only the active layer can be touched, focused or heard. `inert` is the browser's word for that. */
-function Layer({ active, children }: { active: boolean; children: ReactNode }): ReactElement {
+interface LayerProps {
+  /** Only the active layer can be heard. It covers the others, so they get no touches either. */
+  active: boolean;
+  /** Lets touches through to the layer beneath. */
+  leaving?: boolean;
+  children: ReactNode;
+}
+
+function Layer({ active, leaving, children }: LayerProps): ReactElement {
   return (
     <View
+      testID="layer"
       aria-hidden={!active}
-      {...{ inert: !active }}
       collapsable={false}
-      style={[StyleSheet.absoluteFill, !active && styles.covered]}
+      style={[StyleSheet.absoluteFill, leaving && styles.leaving]}
     >
       {children}
     </View>
@@ -49,5 +66,5 @@ function Layer({ active, children }: { active: boolean; children: ReactNode }): 
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
-  covered: { pointerEvents: 'none' },
+  leaving: { pointerEvents: 'none' },
 });

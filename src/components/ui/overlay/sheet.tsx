@@ -1,5 +1,5 @@
 import BottomSheet, { type BottomSheetBackgroundProps, BottomSheetView } from '@gorhom/bottom-sheet';
-import { createContext, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, use, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -9,7 +9,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { DURATION, RADIUS, SPACE } from '@/constants/theme';
 import { useBack } from '@/hooks/use-back';
 import { useSheetExit } from '@/hooks/use-leave-guard';
-import { useSheet } from '@/hooks/use-sheet';
+import { SheetState, useSheet } from '@/hooks/use-sheet';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { IconButton } from '../button';
@@ -37,7 +37,8 @@ export interface SheetProps {
 export function Sheet({ title, heading, changed = false, footer, children }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { close, closing, onTop } = useSheet();
+  const { close } = useSheet();
+  const state = use(SheetState);
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(useSafeAreaFrame().height);
   const keyboard = useKeyboardState((state) => state.height);
@@ -46,10 +47,10 @@ export function Sheet({ title, heading, changed = false, footer, children }: She
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
   const leave = useSheetExit(changed);
-  useBack(onTop, leave);
+  useBack(state === 'onTop', leave);
   useEffect(() => {
-    if (closing) sheet.current?.forceClose();
-  }, [closing]);
+    if (state === 'closing') sheet.current?.forceClose();
+  }, [state]);
 
   return (
     <View

@@ -1,0 +1,24 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StyleSheet, View } from 'react-native';
+
+/** One of several tabs or segments that lie on top of each other. A hidden one keeps its state and its layout. */
+export function Pane({ shown, children }: { shown: boolean; children: ReactNode }): ReactElement {
+  // A pane that nobody has opened must not bring the app down.
+  const rethrowIfShown = ({ error }: { error: unknown }): null => {
+    if (shown) throw error;
+    return null;
+  };
+
+  return (
+    <View aria-hidden={!shown} collapsable={false} style={[styles.pane, !shown && styles.hidden]}>
+      <ErrorBoundary fallbackRender={rethrowIfShown}>{children}</ErrorBoundary>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { ...StyleSheet.absoluteFill, pointerEvents: 'auto' },
+  // `contentVisibility` is the browser's word for neither drawing nor focusing what is inside.
+  hidden: { opacity: 0, zIndex: -1, ...{ contentVisibility: 'hidden' } },
+});

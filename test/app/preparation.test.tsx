@@ -1,0 +1,59 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import { find, goTo, PATIENCE, press, startApp } from './support/phone';
+import { fakeServices } from '../fakes/services';
+
+const hiddenText = (text) => screen.findAllByText(text, { includeHiddenElements: true }, PATIENCE);
+
+/** Cravings is the last to be prepared. */
+const allPrepared = () => hiddenText(/craving/);
+
+async function spend(key) {
+  await press('Add');
+  await press(key);
+  await press('Save');
+}
+
+test('a prepared segment opens without a statement, and a tap reads only for the one in view', async () => {
+  const services = await startApp();
+  await allPrepared();
+  const query = jest.spyOn(await services.database.open(), 'query');
+  await goTo('Records', 'Chores', 'Notes', 'Repairs', 'Money', 'Budgets', 'Bills', 'Savings', 'Cravings');
+  expect(query).not.toHaveBeenCalled();
+
+  await goTo('Ledger');
+  await spend('7');
+  await find('button', 'Undo');
+  const readsOfRepairs = () => query.mock.calls.filter(([sql]) => sql.includes('repairs'));
+  expect(readsOfRepairs()).toEqual([]);
+  // Repairs name their expenses, so they follow once the app is idle.
+  await waitFor(() => expect(readsOfRepairs()).not.toEqual([]), PATIENCE);
+});
+
+test('a segment that is opened before the app was idle reads again at once', async () => {
+  await startApp();
+  await goTo('Money', 'Stats', 'Ledger');
+  const { setTimeout: later } = globalThis;
+  const timers = jest.spyOn(globalThis, 'setTimeout');
+  timers.mockImplementation((job, ms) => later(ms === 200 ? () => {} : job, ms));
+  await spend('7');
+  await goTo('Stats');
+  expect(await find('group', 'Total €7.00')).toBeOnTheScreen();
+  timers.mockRestore();
+});
+
+test('a segment that cannot be read stops the app only when it is opened', async () => {
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const services = await fakeServices();
+  const connection = await services.database.open();
+  const { query } = connection;
+  connection.query = (sql, params) =>
+    sql.includes('"brand"') ? Promise.reject(new Error('disk I/O error')) : query(sql, params);
+
+  await startApp(services);
+  await allPrepared();
+  await act(async () => {});
+  await goTo('Items', 'Stock', 'Wardrobe');
+  expect(await find('button', 'Try again')).toBeOnTheScreen();
+  quiet.mockRestore();
+});
