@@ -6,6 +6,7 @@ import type { Settings } from '@/domain/settings';
 import { formatFor } from '@/i18n/format';
 import { switchLanguage } from '@/i18n/i18n';
 import { noteChange } from '@/store/changes.store';
+import { noteActivity } from '@/store/idle.store';
 import { useSettingsStore } from '@/store/settings.store';
 import type { Day } from '@/utils/days';
 import type { AppContext } from '@/workflows/context';
@@ -35,6 +36,7 @@ export async function loadSettings({ database, services }: AppContext): Promise<
  */
 export async function refresh(app: AppContext, client: QueryClient): Promise<void> {
   noteChange();
+  noteActivity();
   const mayDiffer = app.database.takeChanges();
   // What does not come from the database is always asked again.
   const predicate = ({ meta }: Query): boolean => !meta || mayDiffer(meta.query as object);

@@ -4,6 +4,8 @@ import { create } from 'zustand';
 
 import { DURATION } from '@/constants/theme';
 
+import { noteActivity } from './idle.store';
+
 export interface OpenSheet {
   id: number;
   element: ReactElement;
@@ -16,6 +18,7 @@ export const sheetExits = new Set<() => Promise<boolean>>();
 
 /** The open sheets, the topmost last. */
 export const useSheetsStore = create<{ sheets: OpenSheet[] }>(() => ({ sheets: [] }));
+useSheetsStore.subscribe(noteActivity);
 
 const update = (change: (sheets: OpenSheet[]) => OpenSheet[]): void =>
   useSheetsStore.setState(({ sheets }) => ({ sheets: change(sheets) }));

@@ -14,7 +14,7 @@ import { Platform, TextInput, type TextInputProps, useWindowDimensions } from 'r
 import { GROWTH, SIZE, TYPE } from '@/constants/theme';
 import { SheetContext } from '@/hooks/use-sheet';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { noteActivity } from '@/store/activity.store';
+import { noteActivity } from '@/store/idle.store';
 
 export interface InputProps extends Omit<
   TextInputProps,

@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { noteActivity } from '@/store/activity.store';
+import { noteActivity } from '@/store/idle.store';
 
 import { Card, type Inset } from './card';
 import { Cell } from './list-cell';

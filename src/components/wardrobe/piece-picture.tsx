@@ -24,16 +24,17 @@ export function PiecePicture({ piece, size, whole }: PictureProps): ReactElement
   const { uri, reportUnreadable } = usePhoto(piece.photo);
   return (
     <View aria-hidden style={[styles.square, size !== undefined && [styles.rounded, { width: size }]]}>
-      {uri === null && <Drawing {...likenessOf(piece)} />}
-      {uri ? (
+      {uri === null ? (
+        <Drawing {...likenessOf(piece)} />
+      ) : (
         <Image
-          source={{ uri }}
-          recyclingKey={uri}
+          source={uri && { uri }}
+          recyclingKey={piece.photo}
           contentFit={whole ? 'contain' : 'cover'}
           onError={reportUnreadable}
           style={StyleSheet.absoluteFill}
         />
-      ) : null}
+      )}
     </View>
   );
 }

@@ -9,6 +9,9 @@ export interface JobState {
   error?: unknown;
 }
 
+/** Drawing the progress can take longer than copying a photo. */
+const MOST_REPORTS = 50;
+
 type Start = (work: (onProgress: OnProgress) => Promise<unknown>) => void;
 
 /** Long work behind a button: its progress and its failure. A second tap while it runs does nothing. */
@@ -20,11 +23,14 @@ export function useJob(): [state: JobState, start: Start] {
     busy.current = false;
     setState({ running: false, error });
   };
+  const report: OnProgress = (photos) => {
+    if (photos.done % Math.ceil(photos.total / MOST_REPORTS) === 0) setState({ running: true, photos });
+  };
   const start: Start = (work) => {
     if (busy.current) return;
     busy.current = true;
     setState({ running: true });
-    work((photos) => setState({ running: true, photos })).then(() => finish(), finish);
+    work(report).then(() => finish(), finish);
   };
   return [state, start];
 }

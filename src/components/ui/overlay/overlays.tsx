@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SheetContext, SheetState } from '@/hooks/use-sheet';
-import { noteActivity } from '@/store/activity.store';
 import { useDialogStore } from '@/store/dialog.store';
+import { noteActivity } from '@/store/idle.store';
 import { closeSheet, type OpenSheet, topSheetOf, useSheetsStore } from '@/store/sheets.store';
 
 import { Dialog } from './dialog';
@@ -46,7 +46,7 @@ function SheetLayer({ id, element, closing, onTop }: OpenSheet & { onTop: boolea
 interface LayerProps {
   /** Only the active layer can be heard. It covers the others, so they get no touches either. */
   active: boolean;
-  /** Lets touches through to the layer beneath. */
+  /** Lets touches through to the layer beneath. `inert` is the browser's word for that. */
   leaving?: boolean;
   children: ReactNode;
 }
@@ -56,6 +56,7 @@ function Layer({ active, leaving, children }: LayerProps): ReactElement {
     <View
       testID="layer"
       aria-hidden={!active}
+      {...{ inert: leaving }}
       collapsable={false}
       style={[StyleSheet.absoluteFill, leaving && styles.leaving]}
     >
