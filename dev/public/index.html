@@ -18,11 +18,12 @@
         display: flex;
       }
       /* A browser would scroll a sheet's frame to reach a field that takes focus while it slides in. */
-      [role='dialog'] > div {
+      [role='dialog'],
+      [role='dialog'] > div > div {
         overflow: clip !important;
       }
       /* A covered screen keeps its layout, as on a phone. With none, a list takes every row to be in view. */
-      .app [aria-hidden='true'][style*='display: none'] {
+      [data-testid='layer']:first-child > div > [aria-hidden='true'] {
         display: flex !important;
         content-visibility: hidden;
       }

@@ -5,7 +5,6 @@ import { getSettings } from '@/db/settings';
 import type { Settings } from '@/domain/settings';
 import { formatFor } from '@/i18n/format';
 import { switchLanguage } from '@/i18n/i18n';
-import { noteChange } from '@/store/changes.store';
 import { noteActivity } from '@/store/idle.store';
 import { useSettingsStore } from '@/store/settings.store';
 import type { Day } from '@/utils/days';
@@ -35,7 +34,6 @@ export async function loadSettings({ database, services }: AppContext): Promise<
  * of view are marked, and the rest are forgotten. So no write has to know which queries it touches.
  */
 export async function refresh(app: AppContext, client: QueryClient): Promise<void> {
-  noteChange();
   noteActivity();
   const mayDiffer = app.database.takeChanges();
   // What does not come from the database is always asked again.

@@ -13,7 +13,7 @@ import type { Page } from '@/db/page';
 
 import { isReading } from './query-client';
 import { useApp } from './use-app';
-import { useIdleWork } from './use-idle-work';
+import { useIdleWorkInView } from './use-idle-work';
 import { useInView } from './use-in-view';
 import { SheetState } from './use-sheet';
 
@@ -96,11 +96,9 @@ export function useReadAhead<Args extends unknown[], Result>(
 ): void {
   const { database } = useApp();
   const client = useQueryClient();
-  const inView = useInView();
-  useIdleWork(() => {
+  useIdleWorkInView(() => {
     const queryFn = (): Promise<Result> => database.read(query, ...args);
-    if (inView())
-      void client.prefetchQuery({ queryKey: keyOf('now', query, args), meta: { query }, queryFn });
+    void client.prefetchQuery({ queryKey: keyOf('now', query, args), meta: { query }, queryFn });
     return false;
   });
 }

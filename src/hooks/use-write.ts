@@ -3,6 +3,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import type { Write } from '@/db/database';
 import { describeError } from '@/i18n/describe-error';
+import { noteChange } from '@/store/changes.store';
 import { showToast } from '@/store/toast.store';
 import type { Workflow } from '@/workflows/context';
 
@@ -48,6 +49,7 @@ export function useWorkflow<Args extends unknown[], Result>(
   const client = useQueryClient();
   return useAction(async (...args: Args) => {
     const result = await workflow(app, ...args);
+    noteChange();
     refresh(app, client).catch(showFailure);
     return result;
   });

@@ -11,7 +11,12 @@ export function Pane({ shown, children }: { shown: boolean; children: ReactNode 
   };
 
   return (
-    <View aria-hidden={!shown} collapsable={false} style={[styles.pane, !shown && styles.hidden]}>
+    <View
+      testID="pane"
+      aria-hidden={!shown}
+      collapsable={false}
+      style={[styles.pane, !shown && styles.hidden]}
+    >
       <ErrorBoundary fallbackRender={rethrowIfShown}>{children}</ErrorBoundary>
     </View>
   );

@@ -34,9 +34,10 @@ export class App {
     );
   }
 
-  /** The screen that shows, when no sheet covers it. */
+  /** The screen that shows, when no sheet covers it. Of a tab it is the chosen segment, without the hidden ones. */
   get screen() {
-    return this.page.getByRole('main');
+    const main = this.page.getByRole('main');
+    return main.or(main.locator('[data-testid="pane"]:not([aria-hidden="true"])')).last();
   }
 
   get sheet() {

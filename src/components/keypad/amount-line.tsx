@@ -5,6 +5,7 @@ import { TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { SIZE, SPACE, TYPE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-settings';
+import { useIsPrepared } from '@/hooks/use-sheet';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 /** More characters than this fit a small phone only in smaller type. */
@@ -29,13 +30,15 @@ export function AmountLine({ value, onChange, onSubmit, onPressIn, ref, children
   const styles = useStyles();
   const theme = useTheme();
   const format = useFormat();
+  const open = !useIsPrepared();
   return (
     <View style={styles.line}>
       <Text variant="tile" tone="accentIcon" maxFontSizeMultiplier={1.2}>
         {format.symbol}
       </Text>
       <TextInput
-        autoFocus
+        key={String(open)}
+        autoFocus={open}
         ref={ref}
         aria-label={t('fields.amount')}
         inputMode="none"

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UNCATEGORIZED } from '@/constants/categories';
@@ -8,6 +8,7 @@ import { useAddExpense, useLastUsedCategory, useSaveExpense } from '@/hooks/ledg
 import { useCategories } from '@/hooks/use-categories';
 import { useRecordId } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
+import { useIsPrepared } from '@/hooks/use-sheet';
 
 import { ExpenseForm } from './expense-form';
 
@@ -30,13 +31,22 @@ export function ExpenseSheet({ title, heading, draft = {}, save }: Props): React
   const lastUsed = useLastUsedCategory();
   const add = useAddExpense();
   const edit = useSaveExpense();
-  if (!categories || lastUsed === undefined) return null;
+  const prepared = useIsPrepared();
 
   // A draft may name a built-in category that the user has deleted.
-  const wanted = draft.categoryId ?? lastUsed ?? categories[0]?.id;
+  const wanted = draft.categoryId ?? lastUsed ?? categories?.[0]?.id;
+  const categoryId = categories?.find((category) => category.id === wanted)?.id ?? UNCATEGORIZED;
+
+  // Until a prepared sheet opens, its form starts anew when the day or the usual category changes.
+  const start = `${today} ${categoryId}`;
+  const [formKey, setFormKey] = useState(start);
+  if (prepared && formKey !== start) setFormKey(start);
+  if (!categories || lastUsed === undefined) return null;
+
   const record = save ?? (draft.id ? edit : add).attempt;
   return (
     <ExpenseForm
+      key={formKey}
       title={title ?? t(draft.id ? 'ledger.edit' : 'ledger.new')}
       heading={heading}
       categories={categories}
@@ -47,9 +57,11 @@ export function ExpenseSheet({ title, heading, draft = {}, save }: Props): React
         date: draft.date ?? today,
         note: draft.note ?? '',
         refund: draft.refund ?? false,
-        categoryId: categories.find((category) => category.id === wanted)?.id ?? UNCATEGORIZED,
+        categoryId,
       }}
       save={(values) => record({ ...values, id, source: draft.source ?? 'manual' })}
     />
   );
 }
+
+export const NEW_EXPENSE = <ExpenseSheet />;

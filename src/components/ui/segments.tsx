@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 
 import { DURATION, RADIUS, SPACE } from '@/constants/theme';
 import { useChosenInView } from '@/hooks/use-chosen-in-view';
@@ -28,6 +29,7 @@ export function Segments<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
+  const choose = useLatestCallback(onChange);
   const still = useReducedMotion();
   const [track, { left, width, measure }] = useChosenInView(
     options.findIndex((option) => option.value === value),
@@ -57,20 +59,39 @@ export function Segments<Value extends string>({
           />
         )}
         {options.map((option, index) => (
-          <Touchable
+          <Cell
             key={option.value}
-            role="tab"
-            label={option.label}
-            aria-selected={option.value === value}
-            onPress={() => onChange(option.value)}
-            onLayout={(event) => measure(index, event)}
-            style={styles.cell}
-          >
-            <Text variant={option.value === value ? 'chipActive' : 'chip'}>{option.label}</Text>
-          </Touchable>
+            {...option}
+            index={index}
+            chosen={option.value === value}
+            onChoose={choose}
+            onMeasure={measure}
+          />
         ))}
       </View>
     </ScrollView>
+  );
+}
+
+interface CellProps<Value> extends Option<Value> {
+  index: number;
+  chosen: boolean;
+  onChoose(value: Value): void;
+  onMeasure(index: number, event: LayoutChangeEvent): void;
+}
+
+function Cell<Value>({ value, label, index, chosen, onChoose, onMeasure }: CellProps<Value>): ReactElement {
+  return (
+    <Touchable
+      role="tab"
+      label={label}
+      aria-selected={chosen}
+      onPress={() => onChoose(value)}
+      onLayout={(event) => onMeasure(index, event)}
+      style={useStyles().cell}
+    >
+      <Text variant={chosen ? 'chipActive' : 'chip'}>{label}</Text>
+    </Touchable>
   );
 }
 

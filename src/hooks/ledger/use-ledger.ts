@@ -1,4 +1,3 @@
-import { listCategories } from '@/db/categories';
 import { listEntries, sumEntries } from '@/db/ledger/entries';
 import { addExpense, eraseExpense, saveExpense } from '@/db/ledger/expenses';
 import { lastUsedCategory, listNoteSuggestions } from '@/db/ledger/habits';
@@ -8,7 +7,7 @@ import type { EntrySum, ListedEntry } from '@/domain/ledger/expense';
 import type { NoteSuggestion } from '@/domain/ledger/likely-category';
 import type { TrashedEntry } from '@/domain/ledger/trash';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
-import { type Paged, usePagedRead, useRead, useReadAhead, useReadLater } from '@/hooks/use-read';
+import { type Paged, usePagedRead, useRead, useReadLater } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
@@ -18,11 +17,6 @@ export const useEntries = (filter: EntryFilter): Paged<ListedEntry> => usePagedR
 export const useEntrySum = (filter: EntryFilter): EntrySum | undefined => useRead(sumEntries, filter);
 
 export const useLastUsedCategory = (): string | null | undefined => useRead(lastUsedCategory);
-
-export function useKeypadAhead(): void {
-  useReadAhead(listCategories, 'expense');
-  useReadAhead(lastUsedCategory);
-}
 
 export const useNoteSuggestions = (typed: string): NoteSuggestion[] | undefined =>
   useReadLater(listNoteSuggestions, typed);

@@ -1,6 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { refresh } from '@/hooks/refresh';
 import { useApp } from '@/hooks/use-app';
 import { useSettings } from '@/hooks/use-settings';
 import { i18n } from '@/i18n/i18n';
@@ -19,6 +21,7 @@ function reportFailure(): void {
 /** Replans at the start, after writes and catch-ups, and at once on leaving. While it is off, cancels once. */
 export function useReminderPlanning(): void {
   const app = useApp();
+  const client = useQueryClient();
   const { reminderOn } = useSettings();
   const [replan] = useState(() => reminderPlanner(app));
 
@@ -26,7 +29,9 @@ export function useReminderPlanning(): void {
     let timer: ReturnType<typeof setTimeout> | undefined;
     const now = (): void => {
       clearTimeout(timer);
-      replan().catch(reportFailure);
+      replan()
+        .then(() => refresh(app, client))
+        .catch(reportFailure);
     };
     if (!reminderOn) return now();
 
@@ -44,5 +49,5 @@ export function useReminderPlanning(): void {
       stopListening();
       subscription.remove();
     };
-  }, [replan, reminderOn]);
+  }, [app, client, replan, reminderOn]);
 }

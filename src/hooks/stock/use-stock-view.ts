@@ -1,5 +1,6 @@
 import { type NavigationProp, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import type { TabRoutes } from '@/constants/routes';
 import { STOCK_FILTERS, type StockFilter, type StockSearch } from '@/domain/stock/item';
@@ -30,14 +31,16 @@ export function useStockView(): StockView {
     if (!last.tappedChip) setSearch(NO_SEARCH);
   }
 
+  const setFilter = useLatestCallback((chosen: StockFilter) => {
+    setLast({ params, tappedChip: true });
+    navigation.setParams({ filter: chosen === 'all' ? undefined : chosen });
+  });
+
   return {
     filter,
     search,
     narrowed: search.text !== '' || search.categoryId !== undefined || search.placeId !== undefined,
-    setFilter: (chosen) => {
-      setLast({ params, tappedChip: true });
-      navigation.setParams({ filter: chosen === 'all' ? undefined : chosen });
-    },
+    setFilter,
     narrow: (by) => setSearch((now) => ({ ...now, ...by })),
     clearSearch: () => setSearch(NO_SEARCH),
   };

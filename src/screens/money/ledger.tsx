@@ -2,22 +2,24 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryList } from '@/components/ledger/entry-list';
-import { ExpenseSheet } from '@/components/ledger/expense-sheet';
+import { NEW_EXPENSE } from '@/components/ledger/expense-sheet';
 import { TotalCard } from '@/components/ledger/total-card';
 import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ALL_ENTRIES, entryFilterOf } from '@/domain/ledger/entry-filter';
 import { useEntries, useEntrySum } from '@/hooks/ledger/use-ledger';
 import { useNavigator } from '@/hooks/use-navigator';
+import { usePreparedSheet } from '@/hooks/use-idle-work';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 import { monthOf } from '@/utils/days';
 
 import type { Segment } from '../segment';
 
-const add = (): void => openSheet(<ExpenseSheet />);
+const add = (): void => openSheet(NEW_EXPENSE);
 
 function Body(): ReactElement {
+  usePreparedSheet(NEW_EXPENSE);
   const { t } = useTranslation();
   const format = useFormat();
   const month = monthOf(useToday());

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ContextType, ReactElement, ReactNode } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SheetContext, SheetState } from '@/hooks/use-sheet';
 import { useDialogStore } from '@/store/dialog.store';
@@ -11,9 +11,16 @@ import { ToastPill } from './toast';
 
 /** The screens, and over them the open sheets, the dialog and the toast. */
 export function Overlays({ children }: { children: ReactNode }): ReactElement {
-  const sheets = useSheetsStore((state) => state.sheets);
+  const { sheets, prepared } = useSheetsStore();
   const dialog = useDialogStore((state) => state.dialog);
   const top = topSheetOf(sheets);
+
+  const stateOf = (sheet: OpenSheet): SheetLayerProps['state'] => {
+    if (sheet === prepared) return 'prepared';
+    if (sheet.closing) return 'closing';
+    return sheet === top && !dialog ? 'onTop' : 'covered';
+  };
+
   return (
     <View
       style={styles.window}
@@ -22,9 +29,9 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
         return false;
       }}
     >
-      <Layer active={!top && !dialog}>{children}</Layer>
-      {sheets.map((sheet) => (
-        <SheetLayer key={sheet.id} {...sheet} onTop={sheet === top && !dialog} />
+      <Layer aria-hidden={!!(top ?? dialog)}>{children}</Layer>
+      {(prepared ? [...sheets, prepared] : sheets).map((sheet) => (
+        <SheetLayer key={sheet.id} {...sheet} state={stateOf(sheet)} />
       ))}
       {dialog && <Dialog {...dialog} />}
       <ToastPill overSheet={top !== undefined} />
@@ -32,40 +39,33 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-function SheetLayer({ id, element, closing, onTop }: OpenSheet & { onTop: boolean }): ReactElement {
-  const place = onTop ? 'onTop' : 'covered';
+interface SheetLayerProps extends OpenSheet {
+  state: ContextType<typeof SheetState>;
+}
+
+function SheetLayer({ id, element, state }: SheetLayerProps): ReactElement {
+  // It lets touches through to the layer beneath. `inert` is the browser's word for that.
+  const inert = state === 'prepared' || state === 'closing';
   return (
-    <Layer active={onTop} leaving={closing}>
+    <Layer
+      aria-hidden={state !== 'onTop'}
+      {...{ inert }}
+      style={[inert && styles.deaf, state === 'prepared' && styles.unseen]}
+    >
       <SheetContext value={{ close: () => closeSheet(id) }}>
-        <SheetState value={closing ? 'closing' : place}>{element}</SheetState>
+        <SheetState value={state}>{element}</SheetState>
       </SheetContext>
     </Layer>
   );
 }
 
-interface LayerProps {
-  /** Only the active layer can be heard. It covers the others, so they get no touches either. */
-  active: boolean;
-  /** Lets touches through to the layer beneath. `inert` is the browser's word for that. */
-  leaving?: boolean;
-  children: ReactNode;
-}
-
-function Layer({ active, leaving, children }: LayerProps): ReactElement {
-  return (
-    <View
-      testID="layer"
-      aria-hidden={!active}
-      {...{ inert: leaving }}
-      collapsable={false}
-      style={[StyleSheet.absoluteFill, leaving && styles.leaving]}
-    >
-      {children}
-    </View>
-  );
+/** It fills the window, so the layers under it get no touches. */
+function Layer({ style, ...props }: ViewProps): ReactElement {
+  return <View {...props} testID="layer" collapsable={false} style={[StyleSheet.absoluteFill, style]} />;
 }
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
-  leaving: { pointerEvents: 'none' },
+  deaf: { pointerEvents: 'none' },
+  unseen: { opacity: 0 },
 });
