@@ -3,7 +3,9 @@
  * whole screen, so it is set only for the moment of the key.
  */
 export function keepKeysOnTopLayer(event: KeyboardEvent): void {
-  for (const layer of document.querySelectorAll<HTMLElement>('[data-testid="layer"][aria-hidden="true"]')) {
+  for (const layer of document.querySelectorAll<HTMLElement>(
+    '[data-testid="layer"][aria-hidden="true"]:not([inert])',
+  )) {
     if (event.target instanceof HTMLElement && layer.contains(event.target)) {
       event.target.blur();
       event.stopPropagation();

@@ -1,4 +1,4 @@
-import { type Query, type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { type InfiniteData, type Query, type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Reader } from '@/db/database';
 import { getSettings } from '@/db/settings';
@@ -48,9 +48,17 @@ export async function refresh(app: AppContext, client: QueryClient): Promise<voi
 export const refreshInView = (client: QueryClient): Promise<void> =>
   client.refetchQueries({ predicate: isMarked }, { cancelRefetch: false });
 
-/** Reads again what `refresh` has marked, hints aside. False if there was nothing. */
+/** A list that was scrolled further waits until it is in view, since each page is a read. */
+const MOST_HIDDEN_PAGES = 3;
+
+const pagesOf = ({ state }: Query): number =>
+  (state.data as Partial<InfiniteData<unknown>> | null)?.pages?.length ?? 1;
+
+/** Reads again what `refresh` has marked. False if there was nothing. */
 export function refreshOutOfView(client: QueryClient): boolean {
-  const marked = client.getQueryCache().findAll({ queryKey: ['now'], predicate: isMarked });
+  const marked = client
+    .getQueryCache()
+    .findAll({ predicate: (answer) => isMarked(answer) && pagesOf(answer) <= MOST_HIDDEN_PAGES });
   // A failure stays with its query, and is thrown by the screen that shows it.
   for (const answer of marked) answer.fetch().catch(() => undefined);
   return marked.length > 0;

@@ -1,4 +1,6 @@
-import { createContext, use } from 'react';
+import { createContext, use, useRef } from 'react';
+
+import { withAnswers } from './query-client';
 
 interface SheetHandle {
   close(): void;
@@ -17,4 +19,15 @@ export function useSheet(): SheetHandle {
   const sheet = use(SheetContext);
   if (!sheet) throw new Error('Show a sheet with openSheet()');
   return sheet;
+}
+
+/** A sheet's Save. The sheet closes as the new rows are drawn, and until then a second tap does nothing. */
+export function useSaveAndClose({ submit }: { submit(): Promise<boolean> }): () => Promise<void> {
+  const { close } = useSheet();
+  const saved = useRef(false);
+  return async () => {
+    if (saved.current || !(await submit())) return;
+    saved.current = true;
+    withAnswers(close);
+  };
 }

@@ -1,13 +1,22 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 
 /** One of several tabs or segments that lie on top of each other. A hidden one keeps its state and its layout. */
 export function Pane({ shown, children }: { shown: boolean; children: ReactNode }): ReactElement {
-  // A pane that nobody has opened must not bring the app down.
+  const client = useQueryClient();
+  const [failed, setFailed] = useState(false);
+  if (failed && shown) setFailed(false);
+
+  // A hidden pane that fails must not stop the app. It starts again when it is opened.
   const rethrowIfShown = ({ error }: { error: unknown }): null => {
     if (shown) throw error;
     return null;
+  };
+  const setAside = (): void => {
+    client.removeQueries({ predicate: ({ state }) => state.status === 'error' });
+    setFailed(true);
   };
 
   return (
@@ -17,7 +26,11 @@ export function Pane({ shown, children }: { shown: boolean; children: ReactNode 
       collapsable={false}
       style={[styles.pane, !shown && styles.hidden]}
     >
-      <ErrorBoundary fallbackRender={rethrowIfShown}>{children}</ErrorBoundary>
+      {!failed && (
+        <ErrorBoundary fallbackRender={rethrowIfShown} onError={setAside}>
+          {children}
+        </ErrorBoundary>
+      )}
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { type ReactElement, use, useState } from 'react';
+import { type ReactElement, use, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -24,10 +24,8 @@ export function SegmentedTabScreen({
   const showing = segmentOf(route.name, route.params);
   const { Actions } = SEGMENT_SCREENS[showing]();
 
-  const open = (segment: SegmentName): void => {
-    Keyboard.dismiss();
-    navigation.replaceParams({ segment });
-  };
+  // A field in the segment that is left would keep its focus.
+  useEffect(() => () => Keyboard.dismiss(), [showing]);
 
   return (
     <Screen tab title={title} actions={Actions && <Actions />}>
@@ -36,7 +34,7 @@ export function SegmentedTabScreen({
           label={title}
           options={SEGMENTS[route.name].map((value) => ({ value, label: t(`segments.${value}`) }))}
           value={showing}
-          onChange={open}
+          onChange={(segment) => navigation.replaceParams({ segment })}
         />
       </Toolbar>
       <Stack fill>

@@ -1,4 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { idleSteps } from '@/store/idle.store';
 
 import { find, goTo, PATIENCE, press, startApp } from './support/phone';
 import { fakeServices } from '../fakes/services';
@@ -24,7 +26,7 @@ test('a prepared segment opens without a statement, and a tap reads only for the
   await goTo('Ledger');
   await spend('7');
   await find('button', 'Undo');
-  const readsOfRepairs = () => query.mock.calls.filter(([sql]) => sql.includes('repairs'));
+  const readsOfRepairs = () => query.mock.calls.filter(([sql]) => sql.includes('from "repairs"'));
   expect(readsOfRepairs()).toEqual([]);
   // Repairs name their expenses, so they follow once the app is idle.
   await waitFor(() => expect(readsOfRepairs()).not.toEqual([]), PATIENCE);
@@ -33,27 +35,30 @@ test('a prepared segment opens without a statement, and a tap reads only for the
 test('a segment that is opened before the app was idle reads again at once', async () => {
   await startApp();
   await goTo('Money', 'Stats', 'Ledger');
-  const { setTimeout: later } = globalThis;
-  const timers = jest.spyOn(globalThis, 'setTimeout');
-  timers.mockImplementation((job, ms) => later(ms === 200 ? () => {} : job, ms));
+  idleSteps.clear();
   await spend('7');
   await goTo('Stats');
   expect(await find('group', 'Total €7.00')).toBeOnTheScreen();
-  timers.mockRestore();
 });
 
-test('a segment that cannot be read stops the app only when it is opened', async () => {
-  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
-  const services = await fakeServices();
-  const connection = await services.database.open();
-  const { query } = connection;
-  connection.query = (sql, params) =>
-    sql.includes('"brand"') ? Promise.reject(new Error('disk I/O error')) : query(sql, params);
+test.each([
+  ['lasts', true, 'Try again'],
+  ['has passed', false, 'Add first piece'],
+])(
+  'a hidden segment that cannot be read is tried again when opened: the fault %s',
+  async (_, lasts, button) => {
+    const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const services = await fakeServices();
+    const connection = await services.database.open();
+    const { query } = connection;
+    connection.query = (sql, params) =>
+      sql.includes('"brand"') ? Promise.reject(new Error('disk I/O error')) : query(sql, params);
 
-  await startApp(services);
-  await allPrepared();
-  await act(async () => {});
-  await goTo('Items', 'Stock', 'Wardrobe');
-  expect(await find('button', 'Try again')).toBeOnTheScreen();
-  quiet.mockRestore();
-});
+    await startApp(services);
+    await allPrepared();
+    if (!lasts) connection.query = query;
+    await goTo('Items', 'Stock', 'Wardrobe');
+    expect(await find('button', button)).toBeOnTheScreen();
+    quiet.mockRestore();
+  },
+);

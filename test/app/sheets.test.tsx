@@ -34,6 +34,24 @@ test('a form in a sheet keeps its field above the keyboard, speaks its error and
   expect(await find('tab', 'Savings')).toBeSelected();
 });
 
+test('a sheet that is saved takes no second Save while it waits for the new rows', async () => {
+  const services = await startApp();
+  await press('Add');
+  await press('7');
+  const save = await find('button', 'Save');
+  const connection = await services.database.open();
+  const [{ query }, exec] = [connection, jest.spyOn(connection, 'exec')];
+  // Home asks what was resisted only after the commit.
+  connection.query = (sql, params) => {
+    if (sql.includes('from "jar_moves"')) setImmediate(() => fireEvent.press(save));
+    return new Promise((resolve) => setImmediate(resolve)).then(() => query(sql, params));
+  };
+  fireEvent.press(save);
+  await find('tab', 'Home');
+  await find('group', 'Spent this month €7.00');
+  expect(exec.mock.calls.filter(([sql]) => sql === 'COMMIT')).toHaveLength(1);
+});
+
 test('touching the amount puts away the keyboard of the note', async () => {
   await startApp();
   await press('Add');

@@ -7,9 +7,8 @@ import { FormError } from '@/components/ui/form/form-error';
 import type { IconName } from '@/components/ui/icon';
 import { Sheet, type SheetProps } from '@/components/ui/overlay/sheet';
 import type { KeypadFields } from '@/domain/ledger/keypad';
-import { withAnswers } from '@/hooks/query-client';
 import type { Form } from '@/hooks/use-form';
-import { useSheet } from '@/hooks/use-sheet';
+import { useSaveAndClose, useSheet } from '@/hooks/use-sheet';
 
 import { Keypad, type KeypadProps } from './keypad';
 
@@ -26,10 +25,7 @@ export function KeypadSheet<Typed extends KeypadFields>(props: Props<Typed>): Re
   const { t } = useTranslation();
   const { close } = useSheet();
   const { isDirty } = useFormState({ control: form.control });
-
-  const save = async (): Promise<void> => {
-    if (await form.submit()) withAnswers(close);
-  };
+  const save = useSaveAndClose(form);
 
   return (
     <Sheet

@@ -28,7 +28,8 @@ export function useStockView(): StockView {
   // Arriving from elsewhere starts afresh, or an old search would hide what a tile had counted.
   if (params !== last.params) {
     setLast({ params, tappedChip: false });
-    if (!last.tappedChip) setSearch(NO_SEARCH);
+    // Only a new search lets go of the rows that a filter holds.
+    if (!last.tappedChip) setSearch(filter === 'all' ? NO_SEARCH : { ...NO_SEARCH });
   }
 
   const setFilter = useLatestCallback((chosen: StockFilter) => {

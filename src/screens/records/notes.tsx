@@ -1,5 +1,7 @@
+import { useRoute } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import useLatestCallback from 'use-latest-callback';
 
 import { NoNotes } from '@/components/notes/no-notes';
 import { NoteCard } from '@/components/notes/note-card';
@@ -18,7 +20,11 @@ import type { Segment } from '../segment';
 function Body(): ReactElement {
   const { t } = useTranslation();
   const { kind } = useNotesStore();
-  const [typed, setTyped] = useState('');
+  const { params } = useRoute();
+  const [search, setSearch] = useState({ params, text: '' });
+  // Arriving from elsewhere starts afresh, or an old search would hide the notes.
+  const typed = search.params === params ? search.text : '';
+  const setTyped = useLatestCallback((text: string) => setSearch({ params, text }));
   const { rows, loadMore } = useNotes(kind, typed);
   const count = useNoteCount(kind);
   const memory = useMomentOnThisDay();

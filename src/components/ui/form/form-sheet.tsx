@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { type FieldValues, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { withAnswers } from '@/hooks/query-client';
 import type { Form } from '@/hooks/use-form';
-import { useSheet } from '@/hooks/use-sheet';
+import { useSaveAndClose, useSheet } from '@/hooks/use-sheet';
 
 import { Button } from '../button';
 import { Inline } from '../layout';
@@ -32,12 +31,8 @@ export function FormSheet<Typed extends FieldValues>({
   const { t } = useTranslation();
   const { close } = useSheet();
   const { isDirty } = useFormState({ control: form.control });
-
-  const save = async (): Promise<void> => {
-    if (!(await form.submit())) return;
-    if (onSaved) onSaved();
-    else withAnswers(close);
-  };
+  const saveAndClose = useSaveAndClose(form);
+  const save = onSaved ? async () => (await form.submit()) && onSaved() : saveAndClose;
 
   return (
     <Sheet

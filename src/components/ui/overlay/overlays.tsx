@@ -7,6 +7,7 @@ import { noteActivity } from '@/store/idle.store';
 import { closeSheet, type OpenSheet, topSheetOf, useSheetsStore } from '@/store/sheets.store';
 
 import { Dialog } from './dialog';
+import { EntryShield } from './entry-shield';
 import { ToastPill } from './toast';
 
 /** The screens, and over them the open sheets, the dialog and the toast. */
@@ -55,6 +56,7 @@ function SheetLayer({ id, element, state }: SheetLayerProps): ReactElement {
       <SheetContext value={{ close: () => closeSheet(id) }}>
         <SheetState value={state}>{element}</SheetState>
       </SheetContext>
+      {state !== 'prepared' && <EntryShield />}
     </Layer>
   );
 }
