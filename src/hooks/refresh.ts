@@ -51,14 +51,14 @@ export const refreshInView = (client: QueryClient): Promise<void> =>
 /** A list that was scrolled further waits until it is in view, since each page is a read. */
 const MOST_HIDDEN_PAGES = 3;
 
-const pagesOf = ({ state }: Query): number =>
-  (state.data as Partial<InfiniteData<unknown>> | null)?.pages?.length ?? 1;
+function isShortRead({ meta, state }: Query): boolean {
+  const pages = (state.data as Partial<InfiniteData<unknown>> | null)?.pages ?? [];
+  return meta !== undefined && pages.length <= MOST_HIDDEN_PAGES;
+}
 
-/** Reads again what `refresh` has marked. False if there was nothing. */
+/** Reads again from the database what `refresh` has marked. False if there was nothing. */
 export function refreshOutOfView(client: QueryClient): boolean {
-  const marked = client
-    .getQueryCache()
-    .findAll({ predicate: (answer) => isMarked(answer) && pagesOf(answer) <= MOST_HIDDEN_PAGES });
+  const marked = client.getQueryCache().findAll({ predicate: isMarked }).filter(isShortRead);
   // A failure stays with its query, and is thrown by the screen that shows it.
   for (const answer of marked) answer.fetch().catch(() => undefined);
   return marked.length > 0;

@@ -1,4 +1,6 @@
 import { expect, test } from './app';
+import { stillness } from './tours/in-page';
+import { SEGMENTS } from '../../src/constants/routes';
 
 // The segments and the keypad are mounted before they are opened. None may show its age.
 
@@ -64,4 +66,43 @@ test('a hidden list drops its hints when their data goes', async ({ app, page })
   await app.goTo('Stock');
   await app.sql('DELETE FROM items');
   await expect(hint).not.toBeAttached();
+});
+
+test('hidden segments follow a change, and then open as they would after a restart', async ({
+  app,
+  page,
+}) => {
+  await app.open('/');
+  await expect(page.getByText('Add first craving')).toBeAttached({ timeout: 60_000 });
+  await app.loadSample();
+  await expect(page.getByText('Merino jumper')).toBeAttached();
+  await app.moveClockTo('2027-02-03T10:00');
+  // Hints are the last to follow.
+  const [[limit]] = await app.sql(`SELECT monthly_limit / 100 FROM budgets WHERE category_id = 'groceries'`);
+  await expect(page.getByText(`$${limit} left in Groceries`)).toBeAttached();
+
+  const places = Object.entries(SEGMENTS).flatMap(([tab, names]) =>
+    names.map((name) => [tab, new RegExp(`^${name}$`, 'i')]),
+  );
+  // A list reuses its rows, so the order in the page says nothing.
+  const wordsInView = () =>
+    app.screen.locator('[dir="auto"]').evaluateAll((all) =>
+      all
+        .filter((words) => words.getBoundingClientRect().bottom < 700)
+        .map((words) => words.textContent)
+        .sort(),
+    );
+  const seen = [];
+  for (const place of places) {
+    await app.goTo(...place);
+    await page.evaluate(stillness);
+    seen.push(await wordsInView());
+  }
+
+  await page.reload();
+  for (const [index, place] of places.entries()) {
+    await app.goTo(...place);
+    expect(seen[index].length).toBeGreaterThan(3);
+    await expect.poll(wordsInView).toEqual(seen[index]);
+  }
 });
