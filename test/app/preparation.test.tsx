@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { idleSteps } from '@/store/idle.store';
+import { idleSteps, noteActivity } from '@/store/idle.store';
 
 import { find, goTo, PATIENCE, press, startApp } from './support/phone';
 import { fakeServices } from '../fakes/services';
@@ -8,7 +8,7 @@ import { fakeServices } from '../fakes/services';
 const hiddenText = (text) => screen.findAllByText(text, { includeHiddenElements: true }, PATIENCE);
 
 /** Cravings is the last to be prepared. */
-const allPrepared = () => hiddenText(/craving/);
+const allPrepared = () => hiddenText('Add first craving');
 
 async function spend(key) {
   await press('Add');
@@ -17,19 +17,29 @@ async function spend(key) {
 }
 
 test('a prepared segment opens without a statement, and a tap reads only for the one in view', async () => {
-  const services = await startApp();
-  await allPrepared();
+  const services = await fakeServices();
   const query = jest.spyOn(await services.database.open(), 'query');
+  const statementsWith = (words) => query.mock.calls.filter(([sql]) => sql.includes(words));
+  await startApp(services);
+  await allPrepared();
+  // The weekly safety copy asks this, a few seconds after the start.
+  await waitFor(() => expect(statementsWith('SELECT EXISTS')).not.toEqual([]), PATIENCE);
+
+  query.mockClear();
   await goTo('Records', 'Chores', 'Notes', 'Repairs', 'Money', 'Budgets', 'Bills', 'Savings', 'Cravings');
   expect(query).not.toHaveBeenCalled();
 
   await goTo('Ledger');
+  const steps = [...idleSteps];
+  idleSteps.clear();
   await spend('7');
   await find('button', 'Undo');
-  const readsOfRepairs = () => query.mock.calls.filter(([sql]) => sql.includes('from "repairs"'));
-  expect(readsOfRepairs()).toEqual([]);
+  expect(statementsWith('from "repairs"')).toEqual([]);
+
   // Repairs name their expenses, so they follow once the app is idle.
-  await waitFor(() => expect(readsOfRepairs()).not.toEqual([]), PATIENCE);
+  for (const step of steps) idleSteps.add(step);
+  noteActivity();
+  await waitFor(() => expect(statementsWith('from "repairs"')).not.toEqual([]), PATIENCE);
 });
 
 test('a segment that is opened before the app was idle reads again at once', async () => {
