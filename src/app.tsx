@@ -25,6 +25,8 @@ import type { Services } from '@/services/services';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
 
+const loadProviders = (): unknown[] => [GestureHandlerRootView, SafeAreaProvider, KeyboardProvider];
+
 /** The whole app. An entry point hands in everything that touches the device. */
 export function App({ services }: { services: Services }): ReactElement | null {
   const [start, retry] = useStartUp(services);
@@ -39,10 +41,11 @@ export function App({ services }: { services: Services }): ReactElement | null {
     services.shell.hideSplash();
   }, [services, waiting, choice, theme]);
 
-  // The navigators and the providers load while the database opens.
+  // The providers and the navigators load while the fonts do, and the database opens.
   useEffect(() => {
-    if (hasFonts) loadNavigators();
-  }, [hasFonts]);
+    loadProviders();
+    loadNavigators();
+  }, []);
   if (!hasFonts) return null;
 
   const recovery = ({ error }: { error: unknown }): ReactElement => (
