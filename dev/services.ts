@@ -1,3 +1,5 @@
+import { v7 } from 'uuid';
+
 import type { Services } from '@/services/services';
 
 import { browserBackups } from './stand-ins/backups';
@@ -21,5 +23,5 @@ export const services: Services = {
   shell: browserShell,
   clock: browserClock,
   locale: browserLocale,
-  newId: () => crypto.randomUUID(),
+  newId: () => v7(),
 };

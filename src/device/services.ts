@@ -1,4 +1,5 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
+import { v7 } from 'uuid';
 
 import type { Services } from '@/services/services';
 
@@ -22,5 +23,6 @@ export const deviceServices: Services = {
   shell: deviceShell,
   clock: deviceClock,
   locale: deviceLocale,
-  newId: randomUUID,
+  // Ids in order of time go to the end of an index, where random ones would touch every page of it.
+  newId: () => v7({ random: getRandomValues(new Uint8Array(16)) }),
 };
