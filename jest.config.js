@@ -18,6 +18,13 @@ const phone = (platform) => ({
   roots: ['<rootDir>/test/app'],
   resolver: '<rootDir>/test/app/support/resolver.js',
   moduleNameMapper: alias,
+  // As Metro builds it, with React Compiler.
+  transform: {
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/app/support/libraries.js', '<rootDir>/test/app/support/hermes.js'],
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>

@@ -32,6 +32,8 @@ export default defineConfig({
     locale: 'en-US',
     timezoneId: 'Europe/Berlin',
     actionTimeout: 15_000,
+    // Without a GPU, each frame of a sliding sheet is drawn by the CPU.
+    contextOptions: { reducedMotion: process.env.LONG ? 'no-preference' : 'reduce' },
     launchOptions: {
       ...launchOptions,
       args: [...launchOptions.args, `--disable-features=${UNUSED_FEATURES}`],

@@ -4,6 +4,7 @@ import { i18n } from '@/i18n/i18n';
 
 import { BrowserApp } from './browser-app';
 import { controls } from './controls';
+import { dropClicksAfterDrags } from './drags';
 import { keepKeysOnTopLayer } from './top-layer';
 
 Object.assign(window, { controls });
@@ -12,5 +13,6 @@ Object.assign(window, { controls });
 i18n.on('languageChanged', (language) => document.documentElement.setAttribute('lang', language));
 
 document.addEventListener('keydown', keepKeysOnTopLayer, true);
+dropClicksAfterDrags();
 
 registerRootComponent(BrowserApp);

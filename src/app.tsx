@@ -13,19 +13,17 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { useUpkeep } from '@/hooks/backup/use-upkeep';
-import { createQueryClient } from '@/hooks/query-client';
+import { createQueryClient } from '@/hooks/refresh';
 import { useReminderPlanning } from '@/hooks/reminder/use-reminder-planning';
 import { RunningApp } from '@/hooks/use-app';
 import { useCatchUp } from '@/hooks/use-catch-up';
 import { useStartUp } from '@/hooks/use-start-up';
 import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
-import { loadNavigators, Navigation } from '@/navigation/navigation';
+import { Navigation } from '@/navigation/navigation';
 import { RecoveryScreen } from '@/screens/recovery';
 import type { Services } from '@/services/services';
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
-
-const loadProviders = (): unknown[] => [GestureHandlerRootView, SafeAreaProvider, KeyboardProvider];
 
 /** The whole app. An entry point hands in everything that touches the device. */
 export function App({ services }: { services: Services }): ReactElement | null {
@@ -41,11 +39,6 @@ export function App({ services }: { services: Services }): ReactElement | null {
     services.shell.hideSplash();
   }, [services, waiting, choice, theme]);
 
-  // The providers and the navigators load while the fonts do, and the database opens.
-  useEffect(() => {
-    loadProviders();
-    loadNavigators();
-  }, []);
   if (!hasFonts) return null;
 
   const recovery = ({ error }: { error: unknown }): ReactElement => (

@@ -5,8 +5,7 @@ import type { Writer } from '@/db/database';
 import { type Bill, type DueBill, typicalPayment } from '@/domain/bills/bill';
 import { addDays, addMonths, dayOfMonth, monthOf } from '@/utils/days';
 
-import { daysAgo } from './days-ago';
-import { varied } from './varied';
+import { daysAgo, varied } from './history';
 
 type Template = Pick<Bill, 'name' | 'kind' | 'amount' | 'categoryId' | 'intervalMonths'>;
 

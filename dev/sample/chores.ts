@@ -4,7 +4,7 @@ import { saveChore } from '@/db/records/chores';
 import type { Chore, Schedule } from '@/domain/records/chore';
 import { addDays, dayOfMonth, weekdayOf } from '@/utils/days';
 
-import { daysAgo } from './days-ago';
+import { daysAgo } from './history';
 
 export async function addSampleChores(writer: Writer): Promise<void> {
   const weekdaysAgo = (...counts: number[]): number[] =>

@@ -1,14 +1,13 @@
 import type { BuiltInCategoryId } from '@/constants/categories';
 import type { Writer } from '@/db/database';
 import { insertMany } from '@/db/insert-many';
-import { expenseSearchText } from '@/db/ledger/expenses';
 import { expenses } from '@/db/schema/expenses';
+import { searchTextFor } from '@/db/schema/traits';
 import type { Money } from '@/domain/money';
 import { range } from '@/utils/collections';
 import { addDays } from '@/utils/days';
 
-import { daysAgo } from './days-ago';
-import { varied } from './varied';
+import { daysAgo, varied } from './history';
 
 const DAYS = 425;
 
@@ -70,7 +69,7 @@ export async function addSampleLedger(writer: Writer): Promise<void> {
       date: today,
       note,
       source: 'manual',
-      searchText: expenseSearchText({ note }),
+      searchText: searchTextFor(expenses, { note }),
       createdAt: now,
     };
   };

@@ -2,8 +2,7 @@ import type { Writer } from '@/db/database';
 import { countOpening, saveNote } from '@/db/records/notes';
 import type { Note, NoteKind } from '@/domain/records/note';
 
-import { daysAgo } from './days-ago';
-import { yearsBefore } from './years-before';
+import { daysAgo, yearsBefore } from './history';
 
 export async function addSampleNotes(writer: Writer): Promise<void> {
   const add = async (

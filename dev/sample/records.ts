@@ -6,8 +6,8 @@ import type { RepairStatus } from '@/domain/records/repair';
 import { addDays } from '@/utils/days';
 
 import { addSampleChores } from './chores';
+import { yearsBefore } from './history';
 import { addSampleNotes } from './notes';
-import { yearsBefore } from './years-before';
 
 async function addSampleDates(writer: Writer): Promise<void> {
   const add = (title: string, inDays: number, yearsOld: number, more?: Partial<DateEvent>): Promise<void> =>

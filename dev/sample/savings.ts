@@ -8,7 +8,7 @@ import { found } from '@/domain/rule-error';
 import { type CravingStatus, type CravingTag, DEFAULT_THRESHOLD } from '@/domain/savings/craving';
 import { NEST_EGG_ID, REWARD_FUND_ID } from '@/domain/savings/jar';
 
-import { daysAgo } from './days-ago';
+import { daysAgo } from './history';
 
 type SampleCraving = [
   name: string,

@@ -11,7 +11,7 @@ import type { Line, NewLine } from '@/domain/shopping/line';
 import { undated } from '@/domain/stock/holding';
 import { addDays } from '@/utils/days';
 
-import { daysAgo } from './days-ago';
+import { daysAgo } from './history';
 
 const line = (
   name: string,

@@ -3,13 +3,13 @@ import type { Writer } from '@/db/database';
 import { insertMany } from '@/db/insert-many';
 import { categories } from '@/db/schema/categories';
 import { items, packs, stockChanges } from '@/db/schema/stock';
-import { itemSearchText } from '@/db/stock/items';
+import { searchTextFor } from '@/db/schema/traits';
 import type { Money } from '@/domain/money';
 import { ONE } from '@/domain/quantity';
 import { type ChangeReason, keyColumnsOf } from '@/domain/stock/item';
 import { addDays } from '@/utils/days';
 
-import { daysAgo } from './days-ago';
+import { daysAgo } from './history';
 
 /** Quantities are in whole units, and days count from today. */
 interface Extras {
@@ -112,7 +112,7 @@ export async function addSampleStock(writer: Writer): Promise<void> {
         priceQuantity: per * ONE,
         purchaseDate: inUse && addDays(today, -inUse[0]),
         usageCount: inUse?.[1],
-        searchText: itemSearchText({ name, unit, tags }),
+        searchText: searchTextFor(items, { name, unit, tags }),
         createdAt: now,
       },
       packs: (extras.packs ?? []).map(([part, days]) => ({

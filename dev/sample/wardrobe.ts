@@ -3,7 +3,7 @@ import { saveOutfit } from '@/db/wardrobe/outfits';
 import { savePiece } from '@/db/wardrobe/pieces';
 import type { PieceType } from '@/domain/wardrobe/piece';
 
-import { daysAgo } from './days-ago';
+import { daysAgo } from './history';
 
 const PIECES: [name: string, type: PieceType, colour: string, brand: string | null, ...tags: string[]][] = [
   ['Merino jumper', 'tops', 'Forest green', 'Fell & Fold', 'winter'],

@@ -3,10 +3,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import { UNCATEGORIZED } from '@/constants/categories';
 import type { Category, CategoryDraft, CategoryScope, CategoryUse } from '@/domain/category';
 import { RuleError } from '@/domain/rule-error';
-import { builtInNames } from '@/i18n/built-in-names';
-import { categoryName } from '@/i18n/category-name';
 import { i18n } from '@/i18n/i18n';
-import { unfiledName } from '@/i18n/unfiled-name';
+import { builtInNames, categoryName, unfiledName } from '@/i18n/names';
 import { foldKey } from '@/utils/text';
 
 import type { Reader, Writer } from './database';

@@ -6,30 +6,12 @@ import { decimalsOf, type Money } from '@/domain/money';
 
 import type { Reader, Writer } from './database';
 import { insertMany } from './insert-many';
-import { bills } from './schema/bills';
-import { budgets } from './schema/budgets';
-import { expenses } from './schema/expenses';
-import { repairs } from './schema/repairs';
-import { cravings, jarMoves, jars } from './schema/savings';
+import { MONEY_COLUMNS } from './schema/all';
+import { jarMoves } from './schema/savings';
 import { settings } from './schema/settings';
-import { lines } from './schema/shopping';
-import { items, stockChanges } from './schema/stock';
 import { getSettings } from './settings';
 
 const EXAMPLES = 3;
-
-const MONEY_COLUMNS = [
-  expenses.amount,
-  bills.amount,
-  budgets.monthlyLimit,
-  items.price,
-  stockChanges.price,
-  lines.price,
-  repairs.cost,
-  cravings.price,
-  jars.goal,
-  jarMoves.amount,
-];
 
 interface Scale {
   /** The amount in the new minor units: half away from zero, and never to zero. */

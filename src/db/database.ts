@@ -34,7 +34,7 @@ export interface Database {
   /** Holds the queue with no transaction open, for ATTACH and VACUUM. */
   exclusive<Result>(job: Job<Result>): Promise<Result>;
   /** The same, for a job that changes no row, such as copying the file. */
-  holdStill<Result>(job: Job<Result>): Promise<Result>;
+  readExclusive<Result>(job: Job<Result>): Promise<Result>;
   /** Tells which queries are affected by what has happened since the last call. */
   takeChanges(): MayDiffer;
 }
@@ -52,13 +52,13 @@ function throwCause(error: unknown): never {
   throw error instanceof DrizzleQueryError ? error.cause : error;
 }
 
-/** A read takes one of the queue's places, so a screen's reads overlap. Anything else takes them all. */
-const PLACES = 16;
+/** A read takes one of the queue's slots, so a screen's reads overlap. Anything else takes them all. */
+const QUEUE_SLOTS = 16;
 
 type Surroundings = Pick<Services, 'clock' | 'newId'>;
 
 function createDatabase(connection: Connection, { clock, newId }: Surroundings): Database {
-  const queue = new Semaphore(PLACES);
+  const queue = new Semaphore(QUEUE_SLOTS);
   const changes = new Changes();
 
   function readClock(): Pick<Writer, 'now' | 'today'> {
@@ -68,13 +68,13 @@ function createDatabase(connection: Connection, { clock, newId }: Surroundings):
     return { now, today };
   }
 
-  function inQueue<Result>(places: number, job: Job<Result>, note?: (sql: string) => void): Promise<Result> {
+  function inQueue<Result>(slots: number, job: Job<Result>, note?: (sql: string) => void): Promise<Result> {
     const db = drizzle(async (sql, params, method) => {
       note?.(sql);
       const rows = await connection.query(sql, params.map(bindable));
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     });
-    return queue.runExclusive(() => job(connection, { db, newId, ...readClock() }).catch(throwCause), places);
+    return queue.runExclusive(() => job(connection, { db, newId, ...readClock() }).catch(throwCause), slots);
   }
 
   return {
@@ -86,12 +86,12 @@ function createDatabase(connection: Connection, { clock, newId }: Surroundings):
       ),
     write: (write, ...args) =>
       inQueue(
-        PLACES,
+        QUEUE_SLOTS,
         (_, writer) => inTransaction(connection, () => write(writer, ...args)),
         (sql) => changes.noteWrite(sql),
       ),
-    exclusive: (job) => inQueue(PLACES, job).finally(() => changes.noteAnything()),
-    holdStill: (job) => inQueue(PLACES, job),
+    exclusive: (job) => inQueue(QUEUE_SLOTS, job).finally(() => changes.noteAnything()),
+    readExclusive: (job) => inQueue(QUEUE_SLOTS, job),
     takeChanges() {
       readClock();
       return changes.take();
@@ -107,3 +107,38 @@ export function databaseOn(connection: Connection, surroundings: Surroundings): 
   databases.set(connection, database);
   return database;
 }
+
+/** A slice of a long list. */
+export interface Page {
+  limit: number;
+  offset: number;
+}
+
+export interface SummarisedPage<Row, Summary> {
+  rows: Row[];
+  /** Only on the first page. */
+  summary?: Summary;
+}
+
+/** Makes one query of a long list and the figures above it, so that the two always agree. */
+export const withSummary =
+  <Args extends unknown[], Row, Summary>(
+    list: Query<[Page, ...Args], Row[]>,
+    summarise: (reader: Reader, ...args: Args) => Promise<Summary>,
+  ): Query<[Page, ...Args], SummarisedPage<Row, Summary>> =>
+  async (reader, page, ...args) => {
+    const [rows, summary] = await Promise.all([
+      list(reader, page, ...args),
+      page.offset === 0 ? summarise(reader, ...args) : undefined,
+    ]);
+    return { rows, summary };
+  };
+
+const CACHE_KIB = 32_000;
+
+/**
+ * With SQLite's 2 MB, a search or an import over years of records reads the same pages again and
+ * again. The memory is taken only as it is needed.
+ */
+export const enlargePageCache = (connection: Connection): Promise<void> =>
+  connection.exec(`PRAGMA cache_size = -${CACHE_KIB}`);

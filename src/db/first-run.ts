@@ -9,7 +9,7 @@ import { jars } from './schema/savings';
 import { settings } from './schema/settings';
 
 /** Gives an empty database its settings, built-in categories and two funds. Leaves any other alone. */
-export async function furnish({ db, today, now }: Writer, regionCurrency: string | null): Promise<void> {
+export async function addDefaults({ db, today, now }: Writer, regionCurrency: string | null): Promise<void> {
   if ((await db.$count(settings)) > 0) return;
 
   const currency = regionCurrency !== null && isCurrency(regionCurrency) ? regionCurrency : 'USD';

@@ -1,13 +1,17 @@
 import { getTableColumns, sql } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Writer } from './database';
 
-/** Inserts any number of rows with one statement. Building an INSERT for each is far slower on a phone. */
+/**
+ * Inserts any number of rows with one statement. Building an INSERT for each is far slower on a phone.
+ * Given `overwritten`, a row that exists already has those columns changed.
+ */
 export async function insertMany<Table extends SQLiteTable>(
   { db }: Writer,
   table: Table,
   rows: readonly Table['$inferInsert'][],
+  overwritten: readonly SQLiteColumn[] = [],
 ): Promise<void> {
   if (rows.length === 0) return;
   const columns = Object.entries(getTableColumns(table as SQLiteTable));
@@ -22,7 +26,10 @@ export async function insertMany<Table extends SQLiteTable>(
     sql`, `,
   );
   const cells = sql.raw(columns.map((_, index) => `value ->> ${index}`).join(', '));
+  const changes = overwritten.map(({ name }) => `"${name}" = excluded."${name}"`).join(', ');
+  // Without a WHERE, SQLite would take this ON for a join's.
+  const upsert = sql.raw(changes && ` WHERE TRUE ON CONFLICT DO UPDATE SET ${changes}`);
   await db.run(
-    sql`INSERT INTO ${table} (${names}) SELECT ${cells} FROM json_each(${JSON.stringify(values)})`,
+    sql`INSERT INTO ${table} (${names}) SELECT ${cells} FROM json_each(${JSON.stringify(values)})${upsert}`,
   );
 }

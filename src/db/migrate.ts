@@ -21,6 +21,10 @@ export async function isOutdated(connection: Connection): Promise<boolean> {
   return version > 0 && version < latestVersion();
 }
 
+/** SQLite reads an unknown name in double quotes as a string. In backticks it is an error. */
+const withStrictNames = (sql: string): string =>
+  sql.replace(/--.*|'[^']*'|"([^"]*)"/g, (whole, name?: string) => (name ? `\`${name}\`` : whole));
+
 /** Brings a database up to date, one committed migration at a time, and turns foreign keys on. */
 export async function migrate(
   connection: Connection,
@@ -34,7 +38,7 @@ export async function migrate(
   for (const [index, migration] of migrations.entries()) {
     if (index < version) continue;
     await inTransaction(connection, async () => {
-      await connection.exec(migration);
+      await connection.exec(withStrictNames(migration));
       const [orphan] = await connection.query('PRAGMA foreign_key_check');
       if (orphan) throw new Error(`Migration ${index + 1} breaks a foreign key of ${orphan[0]}`);
       await connection.exec(`PRAGMA application_id = ${APPLICATION_ID}; PRAGMA user_version = ${index + 1}`);

@@ -4,7 +4,7 @@ import { type ForeignKey, getTableConfig, type SQLiteTable } from 'drizzle-orm/s
 import { UNCATEGORIZED } from '@/constants/categories';
 import { found } from '@/domain/rule-error';
 
-import { among } from './among';
+import { among } from './conditions';
 import type { Reader, Writer } from './database';
 import { insertMany } from './insert-many';
 

@@ -1,18 +1,15 @@
-import { sql } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 
 import type { Reader } from './database';
-import { dateEvents } from './schema/dates';
-import { notes } from './schema/notes';
-import { items } from './schema/stock';
-import { pieces } from './schema/wardrobe';
+import { TAG_COLUMNS } from './schema/all';
 
 const MOST_OFFERED = 50;
 
 /** The household's tags, those on the newest records first. */
 export async function listRecentTags({ db }: Reader): Promise<string[]> {
-  const tagged = [items, pieces, dateEvents, notes].map((table) => {
-    const at = 'updatedAt' in table ? table.updatedAt : table.createdAt;
-    return sql`SELECT ${table.tags} AS tags, ${at} AS at FROM ${table} WHERE ${table.tags} <> '[]'`;
+  const tagged = TAG_COLUMNS.map((tags) => {
+    const { updatedAt, createdAt } = getTableColumns(tags.table);
+    return sql`SELECT ${tags} AS tags, ${updatedAt ?? createdAt} AS at FROM ${tags.table} WHERE ${tags} <> '[]'`;
   });
   const rows = await db.values<[string]>(sql`
     SELECT tag.value FROM (${sql.join(tagged, sql` UNION ALL `)}) AS record, json_each(record.tags) AS tag

@@ -12,3 +12,5 @@ export const LIMITS = {
   tag: 40,
   tags: 20,
 } as const;
+
+export const CSV_LIMITS = { megabytes: 5, rows: 100_000 } as const;

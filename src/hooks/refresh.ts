@@ -1,14 +1,27 @@
-import { type InfiniteData, type Query, type QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { type Query, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Reader } from '@/db/database';
 import { getSettings } from '@/db/settings';
 import type { Settings } from '@/domain/settings';
 import { formatFor } from '@/i18n/format';
 import { switchLanguage } from '@/i18n/i18n';
-import { noteActivity } from '@/store/idle.store';
 import { useSettingsStore } from '@/store/settings.store';
 import type { Day } from '@/utils/days';
 import type { AppContext } from '@/workflows/context';
+
+/** A cache over SQLite: it needs no network, and only `refresh` ages or empties it. */
+export const createQueryClient = (): QueryClient =>
+  new QueryClient({
+    defaultOptions: {
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        staleTime: Infinity,
+        gcTime: Infinity,
+        throwOnError: true,
+      },
+    },
+  });
 
 const readSettings = async (reader: Reader): Promise<[Settings, Day]> => [
   await getSettings(reader),
@@ -34,7 +47,6 @@ export async function loadSettings({ database, services }: AppContext): Promise<
  * of view are marked, and the rest are forgotten. So no write has to know which queries it touches.
  */
 export async function refresh(app: AppContext, client: QueryClient): Promise<void> {
-  noteActivity();
   const mayDiffer = app.database.takeChanges();
   // What does not come from the database is always asked again.
   const predicate = ({ meta }: Query): boolean => !meta || mayDiffer(meta.query as object);
@@ -47,19 +59,3 @@ export async function refresh(app: AppContext, client: QueryClient): Promise<voi
 /** Reads again what was marked and has since come into view. */
 export const refreshInView = (client: QueryClient): Promise<void> =>
   client.refetchQueries({ predicate: isMarked }, { cancelRefetch: false });
-
-/** A list that was scrolled further waits until it is in view, since each page is a read. */
-const MOST_HIDDEN_PAGES = 3;
-
-function isShortRead({ meta, state }: Query): boolean {
-  const pages = (state.data as Partial<InfiniteData<unknown>> | null)?.pages ?? [];
-  return meta !== undefined && pages.length <= MOST_HIDDEN_PAGES;
-}
-
-/** Reads again from the database what `refresh` has marked. False if there was nothing. */
-export function refreshOutOfView(client: QueryClient): boolean {
-  const marked = client.getQueryCache().findAll({ predicate: isMarked }).filter(isShortRead);
-  // A failure stays with its query, and is thrown by the screen that shows it.
-  for (const answer of marked) answer.fetch().catch(() => undefined);
-  return marked.length > 0;
-}

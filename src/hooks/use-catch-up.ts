@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
 
+import { resetViews } from '@/store/segments.store';
 import { localTimeAt } from '@/utils/local-time';
 import { catchUp } from '@/workflows/catch-up';
 
@@ -21,6 +22,9 @@ export function useCatchUp(): void {
   const checkDay = useEffectEvent(() => {
     if (localTimeAt(clock.now(), clock.timeZone()).day !== today) run();
   });
+
+  // A phone keeps the app alive for weeks, and yesterday's month or filter is long forgotten.
+  useEffect(() => resetViews, [today]);
 
   useEffect(() => {
     const timer = setInterval(() => checkDay(), DAY_CHECK_MS);

@@ -8,12 +8,9 @@ import {
 } from '@tanstack/react-query';
 import { use, useEffect, useState } from 'react';
 
-import type { Query } from '@/db/database';
-import type { Page } from '@/db/page';
+import type { Page, Query, SummarisedPage } from '@/db/database';
 
-import { isReading } from './query-client';
 import { useApp } from './use-app';
-import { useIdleWorkInView } from './use-idle-work';
 import { useInView } from './use-in-view';
 import { SheetState } from './use-sheet';
 
@@ -41,7 +38,7 @@ function useReadOptions(urgency: 'now' | 'later', query: object, args: unknown[]
     queryKey: keyOf(urgency, query, args),
     meta: { query },
     placeholderData: keepPreviousData,
-    // Out of view it is read once, and from then on only while the app is idle.
+    // Out of view it is read once, and again only when it comes into view.
     enabled: ({ state }) => !state.isInvalidated || inView(),
   };
 }
@@ -89,23 +86,28 @@ export function useReadLater<Args extends unknown[], Result>(
   return useKeptWhileClosing(data);
 }
 
-/** Reads in a pause what the likely next tap will need, so that its `useRead` has the answer at once. */
-export function useReadAhead<Args extends unknown[], Result>(
-  query: Query<Args, Result>,
-  ...args: Args
-): void {
-  const { database } = useApp();
-  const client = useQueryClient();
-  useIdleWorkInView(() => {
-    const queryFn = (): Promise<Result> => database.read(query, ...args);
-    void client.prefetchQuery({ queryKey: keyOf('now', query, args), meta: { query }, queryFn });
-    return false;
-  });
-}
-
 export interface Paged<Row> {
   rows: Row[] | undefined;
   loadMore(): void;
+}
+
+function usePages<Args extends unknown[], Result, Row>(
+  query: Query<[Page, ...Args], Result>,
+  args: Args,
+  rowsOf: (page: Result) => Row[],
+): [Paged<Row>, first: Result | undefined] {
+  const { database } = useApp();
+  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+    ...useReadOptions('now', query, args),
+    queryFn: ({ pageParam }) => database.read(query, { limit: PAGE_SIZE, offset: pageParam }, ...args),
+    initialPageParam: 0,
+    getNextPageParam: (page, _, offset) => (rowsOf(page).length < PAGE_SIZE ? undefined : offset + PAGE_SIZE),
+  });
+  const pages = useKeptWhileClosing(data)?.pages;
+  const loadMore = (): void => {
+    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+  };
+  return [{ rows: pages?.flatMap(rowsOf), loadMore }, pages?.[0]];
 }
 
 /** Like `useRead`, for a list too long to read at once. */
@@ -113,19 +115,20 @@ export function usePagedRead<Args extends unknown[], Row>(
   query: Query<[Page, ...Args], Row[]>,
   ...args: Args
 ): Paged<Row> {
-  const { database } = useApp();
-  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
-    ...useReadOptions('now', query, args),
-    queryFn: ({ pageParam }) => database.read(query, { limit: PAGE_SIZE, offset: pageParam }, ...args),
-    initialPageParam: 0,
-    getNextPageParam: (page, _, offset) => (page.length < PAGE_SIZE ? undefined : offset + PAGE_SIZE),
-  });
-  return {
-    rows: useKeptWhileClosing(data)?.pages.flat(),
-    loadMore: () => {
-      if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
-    },
-  };
+  return usePages(query, args, (rows) => rows)[0];
+}
+
+export interface SummarisedPages<Row, Summary> extends Paged<Row> {
+  summary: Summary | undefined;
+}
+
+/** Like `usePagedRead`, for a query made by `withSummary`. */
+export function useSummarisedRead<Args extends unknown[], Row, Summary>(
+  query: Query<[Page, ...Args], SummarisedPage<Row, Summary>>,
+  ...args: Args
+): SummarisedPages<Row, Summary> {
+  const [paged, first] = usePages(query, args, ({ rows }) => rows);
+  return { ...paged, summary: first?.summary };
 }
 
 /** False until the reads that began with this component have all answered, then true for good. */
@@ -135,7 +138,7 @@ export function useFirstReadsDone(): boolean {
   useEffect(() => {
     if (done) return;
     const check = (): void => {
-      if (!isReading(client)) setDone(true);
+      if (client.isFetching({ queryKey: ['now'] }) === 0) setDone(true);
     };
     check();
     return client.getQueryCache().subscribe((event) => event.type === 'updated' && check());

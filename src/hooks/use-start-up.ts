@@ -32,7 +32,7 @@ async function open(services: Services): Promise<Start> {
 
 /** A sheet may be what failed, and an Undo must not outlive the data that it was for. */
 function closeOverlays(): void {
-  useSheetsStore.setState({ sheets: [], prepared: null });
+  useSheetsStore.setState({ sheets: [] });
   useDialogStore.getState().dialog?.answer(false);
   hideToast();
 }

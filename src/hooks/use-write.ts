@@ -7,7 +7,6 @@ import { noteChange } from '@/store/changes.store';
 import { showToast } from '@/store/toast.store';
 import type { Workflow } from '@/workflows/context';
 
-import { withAnswers } from './query-client';
 import { refresh } from './refresh';
 import { useApp } from './use-app';
 
@@ -78,7 +77,7 @@ export function useWrite<Args extends unknown[], Result>(
     const result = await writing.attempt(...args);
     // A second tap finds nothing to do, and must leave the first one's Undo on offer.
     const message = result !== null && feedback?.message(result as Exclude<Result, null>, ...args);
-    if (message) withAnswers(() => showToast({ message, undo: undoFor(result) }));
+    if (message) showToast({ message, undo: undoFor(result) });
     return result;
   });
 }

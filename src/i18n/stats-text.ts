@@ -5,8 +5,8 @@ import type { Period } from '@/domain/stats/period';
 import type { Stats } from '@/domain/stats/stats';
 import { yearOf } from '@/utils/days';
 
-import { categoryName } from './category-name';
 import type { Format } from './format';
+import { categoryName } from './names';
 
 const NO_FIGURE = '—';
 

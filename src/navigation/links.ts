@@ -1,6 +1,12 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { findFocusedRoute, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 
-import type { StackRoutes } from '@/constants/routes';
+import {
+  type SegmentedTab,
+  type SegmentName,
+  segmentOf,
+  SEGMENTS,
+  type StackRoutes,
+} from '@/constants/routes';
 import type { Services } from '@/services/services';
 
 /** The paths after `cubbybook://`, which are also the browser's addresses. A link never writes. */
@@ -49,3 +55,10 @@ export const linkingFor = ({ shell }: Services): LinkingOptions<StackRoutes> => 
   config,
   getStateFromPath: (path, options) => getStateFromPath(withPlainParams(path), options),
 });
+
+/** The segment that a path opens, if any. */
+export function segmentAt(path: string): SegmentName | null {
+  const state = getStateFromPath(withPlainParams(path), config);
+  const route = state && findFocusedRoute(state);
+  return route && route.name in SEGMENTS ? segmentOf(route.name as SegmentedTab, route.params) : null;
+}

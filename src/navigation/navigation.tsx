@@ -7,13 +7,9 @@ import { refreshInView } from '@/hooks/refresh';
 import { useServices } from '@/hooks/use-app';
 import { useTheme } from '@/hooks/use-theme';
 
+import { IncomingLinks } from './incoming-links';
 import { linkingFor } from './links';
-import { ReminderTaps } from './reminder-taps';
 import { RootStack } from './root-stack';
-import { Tabs } from './tabs';
-
-/** Requires are inlined, so naming these is what evaluates them. */
-export const loadNavigators = (): unknown[] => [NavigationContainer, RootStack, Tabs];
 
 export function Navigation(): ReactElement {
   const services = useServices();
@@ -29,7 +25,7 @@ export function Navigation(): ReactElement {
       <Overlays>
         <RootStack />
       </Overlays>
-      <ReminderTaps />
+      <IncomingLinks />
     </NavigationContainer>
   );
 }

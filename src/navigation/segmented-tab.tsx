@@ -1,5 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { type ReactElement, use, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -9,9 +9,9 @@ import { Screen, Toolbar } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { type SegmentedTab, type SegmentName, segmentOf, SEGMENTS, type TabRoutes } from '@/constants/routes';
 import { IsChosenSegment } from '@/hooks/use-in-view';
+import { useSegmentsStore } from '@/store/segments.store';
 
 import { Pane } from './pane';
-import { Prepared } from './preparation';
 import { SEGMENT_SCREENS } from './segments';
 
 /** Items, Records or Money: a header, the segment track and the segment that the route names. */
@@ -46,19 +46,19 @@ export function SegmentedTabScreen({
   );
 }
 
-/** Mounted from when it is prepared or first opened. */
+/** Mounted from its first visit on. */
 function SegmentPane({ name, shown }: { name: SegmentName; shown: boolean }): ReactElement | null {
   const isShown = useLatestCallback(() => shown);
-  const wanted = use(Prepared).includes(name) || shown;
-  const [mounted, setMounted] = useState(wanted);
-  if (wanted && !mounted) setMounted(true);
+  const restarts = useSegmentsStore((state) => state.restarts[name]);
+  const [mounted, setMounted] = useState(shown);
+  if (shown && !mounted) setMounted(true);
   if (!mounted) return null;
 
   const { Body } = SEGMENT_SCREENS[name]();
   return (
     <Pane shown={shown}>
       <IsChosenSegment value={isShown}>
-        <Body />
+        <Body key={restarts} />
       </IsChosenSegment>
     </Pane>
   );

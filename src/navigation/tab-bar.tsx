@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import { QUICK_ADD } from '@/components/ledger/quick-add-sheet';
+import { QuickAddSheet } from '@/components/ledger/quick-add-sheet';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -35,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   const showing = route?.name as keyof TabRoutes;
 
   const add = (): void => {
-    if (showing === 'Home') openSheet(QUICK_ADD);
+    if (showing === 'Home') openSheet(<QuickAddSheet />);
     else SEGMENT_SCREENS[segmentOf(showing, route?.params)]().add(navigator);
   };
 

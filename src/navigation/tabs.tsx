@@ -1,11 +1,10 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createContext, type ReactElement, type ReactNode, use } from 'react';
 
-import { tabOf, type TabRoutes } from '@/constants/routes';
+import { type TabRoutes } from '@/constants/routes';
 import { HomeScreen } from '@/screens/home/home';
 
 import { Pane } from './pane';
-import { Prepared, usePreparation } from './preparation';
 import { SegmentedTabScreen } from './segmented-tab';
 import { TabBar } from './tab-bar';
 
@@ -14,26 +13,20 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const ChosenTab = createContext<string | undefined>(undefined);
 
 export function Tabs(): ReactElement {
-  const prepared = usePreparation();
   return (
-    <Prepared value={prepared}>
-      <Tab.Navigator
-        screenOptions={({ route }) => ({
-          headerShown: false,
-          lazy: !prepared.some((segment) => tabOf(segment) === route.name),
-        })}
-        layout={({ state, children }) => (
-          <ChosenTab value={state.routeNames[state.index]}>{children}</ChosenTab>
-        )}
-        screenLayout={({ route, children }) => <TabPane name={route.name}>{children}</TabPane>}
-        tabBar={(props) => <TabBar {...props} />}
-      >
-        <Tab.Screen name="Home" component={HomeScreen} />
-        <Tab.Screen name="Items" component={SegmentedTabScreen} />
-        <Tab.Screen name="Records" component={SegmentedTabScreen} />
-        <Tab.Screen name="Money" component={SegmentedTabScreen} />
-      </Tab.Navigator>
-    </Prepared>
+    <Tab.Navigator
+      screenOptions={{ headerShown: false }}
+      layout={({ state, children }) => (
+        <ChosenTab value={state.routeNames[state.index]}>{children}</ChosenTab>
+      )}
+      screenLayout={({ route, children }) => <TabPane name={route.name}>{children}</TabPane>}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Items" component={SegmentedTabScreen} />
+      <Tab.Screen name="Records" component={SegmentedTabScreen} />
+      <Tab.Screen name="Money" component={SegmentedTabScreen} />
+    </Tab.Navigator>
   );
 }
 

@@ -23,3 +23,10 @@ export const toggled = <T>(items: readonly T[], item: T): T[] =>
 /** `length` whole numbers, counting up from `first`. */
 export const range = (length: number, first = 0): number[] =>
   Array.from({ length }, (_, index) => first + index);
+
+/** Those that share the highest score, in their order. */
+export function bestOf<T>(candidates: readonly T[], scoreOf: (candidate: T) => number | boolean): T[] {
+  const scores = candidates.map((candidate) => Number(scoreOf(candidate)));
+  const highest = Math.max(...scores);
+  return candidates.filter((_, index) => scores[index] === highest);
+}

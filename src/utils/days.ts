@@ -50,7 +50,7 @@ export const clampedDay = (month: Month, day: number): Day =>
 export const lastDayOf = (month: Month): Day => clampedDay(month, 31);
 
 export const addMonths = (month: Month, count: number): Month =>
-  monthOf(toDay(dayjs.utc(firstDayOf(month)).add(count, 'month')));
+  monthOf(toDay(new Date(Date.UTC(yearOf(month), Number(month.slice(5)) - 1 + count))));
 
 export const monthsBetween = (from: Month, to: Month): number =>
   (yearOf(to) - yearOf(from)) * 12 + Number(to.slice(5)) - Number(from.slice(5));

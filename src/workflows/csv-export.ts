@@ -6,9 +6,9 @@ import { CATEGORY_SCOPES } from '@/domain/category';
 import { writeCsv } from '@/domain/csv/write-csv';
 import { type MessageKey, RuleError } from '@/domain/rule-error';
 import { expiryOf } from '@/domain/stock/item';
-import { categoryName } from '@/i18n/category-name';
 import { type Format, formatFor } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
+import { categoryName } from '@/i18n/names';
 
 import type { AppContext } from './context';
 

@@ -3,16 +3,15 @@ import { listCategoriesByNote, listRecorded } from '@/db/csv/import';
 import type { Reader } from '@/db/database';
 import { getSettings } from '@/db/settings';
 import { type KnownCategories, unknownCategories } from '@/domain/csv/categories';
-import { CSV_LIMITS } from '@/domain/csv/limits';
 import { type CsvFile, type Preview, spanOf } from '@/domain/csv/preview';
 import { type Choices, readCsv } from '@/domain/csv/read-csv';
 import { markRecorded, PAIRING_DAYS } from '@/domain/csv/recorded';
 import { isOurExport } from '@/domain/csv/write-csv';
+import { CSV_LIMITS } from '@/domain/limits';
 import { decimalsOf } from '@/domain/money';
 import { RuleError } from '@/domain/rule-error';
-import { builtInNames } from '@/i18n/built-in-names';
-import { categoryName } from '@/i18n/category-name';
 import { i18n } from '@/i18n/i18n';
+import { builtInNames, categoryName } from '@/i18n/names';
 import { addDays } from '@/utils/days';
 
 import type { AppContext } from './context';

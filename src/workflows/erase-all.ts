@@ -1,5 +1,5 @@
 import { DRAFT_FILE, STAGED_FILE } from '@/constants/files';
-import { furnish } from '@/db/first-run';
+import { addDefaults } from '@/db/first-run';
 import { refillTables } from '@/db/tables';
 import type { Services } from '@/services/services';
 
@@ -23,7 +23,7 @@ async function removePhotos({ photos }: Services): Promise<void> {
 export const eraseAll = ({ database, services }: AppContext): Promise<boolean> =>
   inTurn(async () => {
     await database.exclusive((connection, writer) =>
-      refillTables(connection, () => furnish(writer, services.locale().currency)),
+      refillTables(connection, () => addDefaults(writer, services.locale().currency)),
     );
     const removals = await Promise.allSettled([
       services.reminders.cancelAll(),

@@ -2,9 +2,9 @@ import { Mutex } from 'async-mutex';
 
 import { tabOf } from '@/constants/routes';
 import type { Reader } from '@/db/database';
+import { readForecast } from '@/db/reminder/forecast';
 import { noteNextReminder, noteReminderGiven } from '@/db/reminder/markers';
-import { readOutlook } from '@/db/reminder/outlook';
-import { getSettings } from '@/db/settings';
+import { getSettings, updateSettings } from '@/db/settings';
 import { isFull, type Plan, planFor, YEAR_AHEAD } from '@/domain/reminder/plan';
 import type { DaySummary } from '@/domain/reminder/summary';
 import { targetOf } from '@/domain/reminder/target';
@@ -12,7 +12,7 @@ import { REMINDER_SUBJECTS, type Settings } from '@/domain/settings';
 import { i18n } from '@/i18n/i18n';
 import { reminderText } from '@/i18n/reminder-text';
 import type { Clock } from '@/services/clock';
-import type { DatedReminder } from '@/services/reminders';
+import type { DatedReminder, ReminderPermission } from '@/services/reminders';
 import type { Services } from '@/services/services';
 import { addDays } from '@/utils/days';
 import { instantOf } from '@/utils/instant';
@@ -30,7 +30,7 @@ async function readPlan(reader: Reader, clock: Clock, settings: Settings): Promi
   const { mutedSubjects, lookAheadDays } = settings;
   const subjects = REMINDER_SUBJECTS.filter((subject) => !mutedSubjects.includes(subject));
   const planOver = async (length: number): Promise<Plan> =>
-    planFor(await readOutlook(reader, subjects, { length, lookAheadDays }), now, settings);
+    planFor(await readForecast(reader, subjects, { length, lookAheadDays }), now, settings);
   const plan = await planOver(FIRST_LOOK);
   return isFull(plan) ? plan : planOver(YEAR_AHEAD);
 }
@@ -106,4 +106,11 @@ export function reminderPlanner(app: AppContext): () => Promise<void> {
   }
 
   return () => turns.runExclusive(replan);
+}
+
+/** The reminder is on whatever the answer, so that allowing it later in the system's settings is enough. */
+export async function turnReminderOn({ database, services }: AppContext): Promise<ReminderPermission> {
+  const permission = await services.reminders.requestPermission();
+  await database.write(updateSettings, { reminderOn: true, reminderOffered: true });
+  return permission;
 }

@@ -1,8 +1,7 @@
 import { isDamage } from '@/db/damage';
-import { databaseOn } from '@/db/database';
-import { furnish } from '@/db/first-run';
+import { databaseOn, enlargePageCache } from '@/db/database';
+import { addDefaults } from '@/db/first-run';
 import { isOutdated, migrate } from '@/db/migrate';
-import { enlargePageCache } from '@/db/page-cache';
 import type { Services } from '@/services/services';
 
 import { withSafetyCopy } from './backup/safety-copies';
@@ -25,7 +24,7 @@ export async function startUp(services: Services, onSkipped?: (error: unknown) =
     await migrate(connection);
     await enlargePageCache(connection);
   });
-  await database.write(furnish, services.locale().currency);
+  await database.write(addDefaults, services.locale().currency);
   await catchUp(app).catch(skip);
   return app;
 }

@@ -1,7 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { reminderPlanner } from '@/workflows/plan-reminder';
-import { turnReminderOn } from '@/workflows/turn-reminder-on';
+import { reminderPlanner, turnReminderOn } from '@/workflows/plan-reminder';
 
 import { addSampleStock } from '../../dev/sample/stock';
 import { openHousehold } from '../support/household';

@@ -26,3 +26,14 @@ export async function dump(home) {
   }
   return tables;
 }
+
+/** The same of any database, with each row's cells by name, in the order in which the rows were added. */
+export async function cellsOf(connection) {
+  const tables = {};
+  for (const [name] of await connection.query(`SELECT name FROM sqlite_schema WHERE type = 'table'`)) {
+    const columns = (await connection.query('SELECT name FROM pragma_table_info(?)', [name])).flat();
+    const rows = await connection.query(`SELECT * FROM "${name}" ORDER BY rowid`);
+    tables[name] = rows.map((row) => Object.fromEntries(columns.map((column, at) => [column, row[at]])));
+  }
+  return tables;
+}

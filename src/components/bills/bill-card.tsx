@@ -14,7 +14,7 @@ import type { Category } from '@/domain/category';
 import { usePauseBill, useResumeBill } from '@/hooks/bills/use-bills';
 import { useOneTap } from '@/hooks/use-one-tap';
 import { useFormat, useToday } from '@/hooks/use-settings';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 
 import { type BillActions, BillButton } from './bill-actions';
 

@@ -4,28 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { budgetStateOf } from '@/domain/budgets/budget';
-import type { BudgetOutlook } from '@/domain/budgets/outlook';
+import type { Pace } from '@/domain/budgets/pace';
 import { useTheme } from '@/hooks/use-theme';
 
 const COLOURS = { fine: 'accent', warning: 'warning', over: 'negative' } as const;
 
 /** What is spent of a limit, with a tick at today's place in the month. */
-export function BudgetBar({ outlook, thin }: { outlook: BudgetOutlook; thin?: boolean }): ReactElement {
+export function BudgetBar({ pace, thin }: { pace: Pace; thin?: boolean }): ReactElement {
   const theme = useTheme();
   return (
     <ProgressBar
       thin={thin}
-      share={outlook.spent / outlook.limit}
-      mark={outlook.elapsed}
-      colour={theme[COLOURS[budgetStateOf(outlook)]]}
+      share={pace.spent / pace.limit}
+      mark={pace.elapsed}
+      colour={theme[COLOURS[budgetStateOf(pace)]]}
     />
   );
 }
 
 /** The bar's colour in words, when it is not the usual one. */
-export function BudgetBadge({ outlook }: { outlook: BudgetOutlook }): ReactElement | null {
+export function BudgetBadge({ pace }: { pace: Pace }): ReactElement | null {
   const { t } = useTranslation();
-  const state = budgetStateOf(outlook);
+  const state = budgetStateOf(pace);
   if (state === 'fine') return null;
   return (
     <Badge

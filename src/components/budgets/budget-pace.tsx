@@ -8,23 +8,17 @@ import { StatColumns } from '@/components/ui/stat-columns';
 import { Caption, Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import { budgetStateOf } from '@/domain/budgets/budget';
-import type { BudgetOutlook } from '@/domain/budgets/outlook';
+import type { Pace } from '@/domain/budgets/pace';
 import { shareReached } from '@/domain/money';
 import { useFormat } from '@/hooks/use-settings';
 
 import { BudgetBadge, BudgetBar } from './budget-bar';
 
-interface Props {
-  outlook: BudgetOutlook;
-  /** Until the bills to come are known, what is left per day stays blank. */
-  awaitsBills?: boolean;
-}
-
 /** The end of a card: all budgets on one bar against today's place in the month, then the daily figures. */
-export function BudgetPace({ outlook, awaitsBills }: Props): ReactElement {
+export function BudgetPace({ pace }: { pace: Pace }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { limit, spent, elapsed, spentPerDay, leftPerDay } = outlook;
+  const { limit, spent, elapsed, spentPerDay, leftPerDay } = pace;
   const used = shareReached(spent, limit);
   const onTrack = used <= elapsed;
   return (
@@ -35,13 +29,13 @@ export function BudgetPace({ outlook, awaitsBills }: Props): ReactElement {
           <Text variant="tick">{t('days.today')}</Text>
           <View style={{ flex: 1 - elapsed }} />
         </View>
-        <BudgetBar outlook={outlook} />
+        <BudgetBar pace={pace} />
         <Inline spread>
           <Text variant="chipActive" style={styles.used}>
             {t('budgets.used', { percent: format.percent(used) })}
           </Text>
-          <BudgetBadge outlook={outlook} />
-          {budgetStateOf(outlook) === 'fine' && (
+          <BudgetBadge pace={pace} />
+          {budgetStateOf(pace) === 'fine' && (
             <Caption tone={onTrack ? 'positive' : 'secondary'}>
               {t(onTrack ? 'budgets.onTrack' : 'budgets.fast')}
             </Caption>
@@ -54,7 +48,7 @@ export function BudgetPace({ outlook, awaitsBills }: Props): ReactElement {
             { label: t('budgets.spentPerDay'), figure: format.money(spentPerDay) },
             {
               label: t('budgets.leftPerDay'),
-              figure: awaitsBills ? '' : format.money(leftPerDay),
+              figure: format.money(leftPerDay),
               tone: leftPerDay > 0 ? 'accentText' : 'negative',
             },
           ]}

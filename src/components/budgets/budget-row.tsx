@@ -6,9 +6,9 @@ import { Inline } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
 import { Caption } from '@/components/ui/text';
 import type { Budget } from '@/domain/budgets/budget';
-import { type ComingBill, outlookOf } from '@/domain/budgets/outlook';
+import { type ComingBill, paceOf } from '@/domain/budgets/pace';
 import { useFormat, useToday } from '@/hooks/use-settings';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
 import { BudgetBadge, BudgetBar } from './budget-bar';
@@ -17,8 +17,8 @@ import { BudgetSheet } from './budget-sheet';
 export function BudgetRow({ budget, bills }: { budget: Budget; bills: ComingBill[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const outlook = outlookOf([budget], bills, useToday());
-  const { limit, spent, toCome, leftPerDay } = outlook;
+  const pace = paceOf([budget], bills, useToday());
+  const { limit, spent, toCome, leftPerDay } = pace;
   const over = spent > limit;
   const perDay = { amount: format.money(leftPerDay), bills: format.money(toCome) };
   return (
@@ -29,12 +29,12 @@ export function BudgetRow({ budget, bills }: { budget: Budget; bills: ComingBill
       figureTone={over ? 'negative' : 'text'}
       onPress={() => openSheet(<BudgetSheet budget={budget} />)}
     >
-      <BudgetBar thin outlook={outlook} />
+      <BudgetBar thin pace={pace} />
       <Inline spread gap="xs">
         <Caption>{t('budgets.spentOf', { spent: format.money(spent), limit: format.money(limit) })}</Caption>
         {!over && <Caption>{t(toCome > 0 ? 'budgets.perDayAfterBills' : 'budgets.perDay', perDay)}</Caption>}
       </Inline>
-      <BudgetBadge outlook={outlook} />
+      <BudgetBadge pace={pace} />
     </Row>
   );
 }

@@ -10,16 +10,16 @@ import { FormSheet } from '@/components/ui/form/form-sheet';
 import type { Option } from '@/components/ui/option';
 import { UNCATEGORIZED } from '@/constants/categories';
 import type { Budget } from '@/domain/budgets/budget';
-import { useBudgets, useDeleteBudget, useSaveBudget } from '@/hooks/budgets/use-budgets';
+import { useBudgetOverview, useDeleteBudget, useSaveBudget } from '@/hooks/budgets/use-budgets';
 import { useForm } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 
 import { LimitSuggestion } from './limit-suggestion';
 
 /** Changes a budget's limit, or with no budget given sets one for a category. */
 export function BudgetSheet({ budget }: { budget?: Budget }): ReactElement | null {
-  const budgets = useBudgets();
+  const budgets = useBudgetOverview()?.budgets;
   const categories = useCategoryOptions('expense');
   if (!budgets || categories.length === 0) return null;
   return <BudgetForm budget={budget} budgets={budgets} categories={categories} />;

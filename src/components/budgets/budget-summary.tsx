@@ -6,7 +6,7 @@ import { HeroFigure } from '@/components/ui/figure';
 import { FigureLine } from '@/components/ui/figure-line';
 import { Stack } from '@/components/ui/layout';
 import type { Budget } from '@/domain/budgets/budget';
-import { type ComingBill, outlookOf } from '@/domain/budgets/outlook';
+import { type ComingBill, paceOf } from '@/domain/budgets/pace';
 import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { BudgetPace } from './budget-pace';
@@ -16,8 +16,8 @@ import { StillToCome } from './still-to-come';
 export function BudgetSummary({ budgets, bills }: { budgets: Budget[]; bills: ComingBill[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const outlook = outlookOf(budgets, bills, useToday());
-  const { limit, spent } = outlook;
+  const pace = paceOf(budgets, bills, useToday());
+  const { limit, spent } = pace;
   return (
     <Card>
       <Stack padded>
@@ -29,10 +29,10 @@ export function BudgetSummary({ budgets, bills }: { budgets: Budget[]; bills: Co
             label={t('budgets.spent')}
             figure={t('budgets.spentOf', { spent: format.money(spent), limit: format.money(limit) })}
           />
-          {bills.length > 0 && <StillToCome bills={bills} />}
+          <StillToCome bills={bills} />
         </Stack>
       </Stack>
-      <BudgetPace outlook={outlook} />
+      <BudgetPace pace={pace} />
     </Card>
   );
 }

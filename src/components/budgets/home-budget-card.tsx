@@ -5,8 +5,7 @@ import { Card, CardHeader } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import type { Budget } from '@/domain/budgets/budget';
-import { outlookOf } from '@/domain/budgets/outlook';
-import type { BillsToCome } from '@/hooks/budgets/use-budgets';
+import { type ComingBill, paceOf } from '@/domain/budgets/pace';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
@@ -15,7 +14,7 @@ import { BudgetPace } from './budget-pace';
 import { BudgetSheet } from './budget-sheet';
 
 /** Sets only the budgeted categories against the limits, or unbudgeted rent would read as overspending. */
-export function HomeBudgetCard({ budgets, bills }: { budgets: Budget[]; bills: BillsToCome }): ReactElement {
+export function HomeBudgetCard({ budgets, bills }: { budgets: Budget[]; bills: ComingBill[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -34,18 +33,18 @@ export function HomeBudgetCard({ budgets, bills }: { budgets: Budget[]; bills: B
     );
   }
 
-  const outlook = outlookOf(budgets, bills ?? [], today);
+  const pace = paceOf(budgets, bills, today);
   return (
     <Card>
       <CardHeader
         title={t('budgets.budget')}
         note={t('budgets.spentOf', {
-          spent: format.money(outlook.spent),
-          limit: format.money(outlook.limit),
+          spent: format.money(pace.spent),
+          limit: format.money(pace.limit),
         })}
         onPress={() => openSegment('budgets')}
       />
-      <BudgetPace outlook={outlook} awaitsBills={bills === undefined} />
+      <BudgetPace pace={pace} />
     </Card>
   );
 }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Option } from '@/components/ui/option';
 import type { CategoryScope } from '@/domain/category';
 import { useCategories } from '@/hooks/use-categories';
-import { categoryName } from '@/i18n/category-name';
-import { unfiledName } from '@/i18n/unfiled-name';
+import { categoryName, unfiledName } from '@/i18n/names';
 
 import { iconOf } from './category-icon';
 

@@ -9,7 +9,7 @@ import { UNCATEGORIZED } from '@/constants/categories';
 import type { Category, CategoryScope } from '@/domain/category';
 import { useSaveCategory } from '@/hooks/use-categories';
 import { useForm, useRecordId } from '@/hooks/use-form';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
 import { kindOf } from './category-options';

@@ -12,7 +12,7 @@ import type { Category } from '@/domain/category';
 import { useCategoryUse, useDeleteCategory } from '@/hooks/use-categories';
 import { useFormat } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 
 import { useFilingOptions } from './category-options';
 

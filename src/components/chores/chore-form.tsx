@@ -11,7 +11,7 @@ import { useDeleteChore, useSaveChore } from '@/hooks/records/use-chores';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useToday } from '@/hooks/use-settings';
 
-import { ChoreOutlook } from './chore-outlook';
+import { CyclePreview } from './cycle-preview';
 import { WeekdaysField } from './weekdays-field';
 
 export function ChoreForm({ chore }: { chore?: TrackedChore }): ReactElement {
@@ -71,7 +71,7 @@ export function ChoreForm({ chore }: { chore?: TrackedChore }): ReactElement {
         )}
         <DayField form={form} name="startsOn" label={t('chores.startsOn')} shortcuts="ahead" />
       </FormGroup>
-      <ChoreOutlook form={form} chore={chore} />
+      <CyclePreview form={form} chore={chore} />
     </FormScreen>
   );
 }

@@ -8,7 +8,7 @@ import type { Category } from '@/domain/category';
 import type { ReadRow } from '@/domain/csv/rows';
 import { signedAmountOf } from '@/domain/ledger/expense';
 import { useFormat } from '@/hooks/use-settings';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 import { truncate } from '@/utils/text';
 
 const LONGEST_EXCERPT = 160;

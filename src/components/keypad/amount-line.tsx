@@ -5,7 +5,6 @@ import { TextInput, View } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { SIZE, SPACE, TYPE } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-settings';
-import { useIsPrepared } from '@/hooks/use-sheet';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 /** More characters than this fit a small phone only in smaller type. */
@@ -30,15 +29,13 @@ export function AmountLine({ value, onChange, onSubmit, onPressIn, ref, children
   const styles = useStyles();
   const theme = useTheme();
   const format = useFormat();
-  const open = !useIsPrepared();
   return (
     <View style={styles.line}>
       <Text variant="tile" tone="accentIcon" maxFontSizeMultiplier={1.2}>
         {format.symbol}
       </Text>
       <TextInput
-        key={String(open)}
-        autoFocus={open}
+        autoFocus
         ref={ref}
         aria-label={t('fields.amount')}
         inputMode="none"

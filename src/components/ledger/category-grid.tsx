@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, wash } from '@/constants/theme';
 import type { Category } from '@/domain/category';
 import { themedStyles } from '@/hooks/use-theme';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 
 interface Props {
   categories: readonly Category[];

@@ -5,7 +5,7 @@ import { CategoryIcon } from '@/components/categories/category-icon';
 import { Row, type RowProps } from '@/components/ui/row';
 import { type Entry, signedAmountOf } from '@/domain/ledger/expense';
 import { useFormat } from '@/hooks/use-settings';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 
 export interface EntryRowProps extends Pick<RowProps, 'onPress' | 'children'> {
   entry: Entry;

@@ -13,7 +13,7 @@ import { type Entry, type Expense, signedAmountOf } from '@/domain/ledger/expens
 import { useTrashExpense } from '@/hooks/ledger/use-ledger';
 import { useFormat } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
 import { ExpenseSheet } from './expense-sheet';

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { UNCATEGORIZED } from '@/constants/categories';
@@ -8,7 +8,6 @@ import { useAddExpense, useLastUsedCategory, useSaveExpense } from '@/hooks/ledg
 import { useCategories } from '@/hooks/use-categories';
 import { useRecordId } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
-import { useIsPrepared } from '@/hooks/use-sheet';
 
 import { ExpenseForm } from './expense-form';
 
@@ -31,22 +30,15 @@ export function ExpenseSheet({ title, heading, draft = {}, save }: Props): React
   const lastUsed = useLastUsedCategory();
   const add = useAddExpense();
   const edit = useSaveExpense();
-  const prepared = useIsPrepared();
+  if (!categories || lastUsed === undefined) return null;
 
   // A draft may name a built-in category that the user has deleted.
-  const wanted = draft.categoryId ?? lastUsed ?? categories?.[0]?.id;
-  const categoryId = categories?.find((category) => category.id === wanted)?.id ?? UNCATEGORIZED;
-
-  // Until a prepared sheet opens, its form starts anew when the day or the usual category changes.
-  const start = `${today} ${categoryId}`;
-  const [formKey, setFormKey] = useState(start);
-  if (prepared && formKey !== start) setFormKey(start);
-  if (!categories || lastUsed === undefined) return null;
+  const wanted = draft.categoryId ?? lastUsed ?? categories[0]?.id;
+  const categoryId = categories.find((category) => category.id === wanted)?.id ?? UNCATEGORIZED;
 
   const record = save ?? (draft.id ? edit : add).attempt;
   return (
     <ExpenseForm
-      key={formKey}
       title={title ?? t(draft.id ? 'ledger.edit' : 'ledger.new')}
       heading={heading}
       categories={categories}
@@ -63,5 +55,3 @@ export function ExpenseSheet({ title, heading, draft = {}, save }: Props): React
     />
   );
 }
-
-export const NEW_EXPENSE = <ExpenseSheet />;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import type { Category } from '@/domain/category';
 import type { NoteSuggestion } from '@/domain/ledger/likely-category';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 
 interface Props {
   suggestions: readonly NoteSuggestion[];

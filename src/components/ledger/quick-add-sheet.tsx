@@ -21,8 +21,6 @@ export function QuickAddSheet(): ReactElement {
   return <ExpenseSheet heading={heading} />;
 }
 
-export const QUICK_ADD = <QuickAddSheet />;
-
 function KindSwitch({ value, onChange }: { value: Kind; onChange(kind: Kind): void }): ReactElement {
   const { t } = useTranslation();
   const unsaved = use(UnsavedInput);

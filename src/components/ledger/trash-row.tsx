@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { RowActions } from '@/components/ui/row-actions';
 import type { Entry } from '@/domain/ledger/expense';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 
 import { EntryRow } from './entry-row';
 

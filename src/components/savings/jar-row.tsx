@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/row';
 import type { Jar } from '@/domain/savings/jar';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
-import { jarName } from '@/i18n/jar-name';
+import { jarName } from '@/i18n/names';
 
 import { GoalProgress } from './goal-progress';
 

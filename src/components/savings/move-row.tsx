@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/row';
 import { isRewardSpent, type Jar, type Move } from '@/domain/savings/jar';
 import { useDayName } from '@/hooks/use-day-name';
 import { useFormat } from '@/hooks/use-settings';
-import { jarName } from '@/i18n/jar-name';
+import { jarName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
 import { type Direction, MoveSheet } from './move-sheet';

@@ -10,7 +10,7 @@ import { isRewardSpent, type Jar, type Move } from '@/domain/savings/jar';
 import { useDeleteMove, useSaveMove } from '@/hooks/savings/use-savings';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
-import { jarName } from '@/i18n/jar-name';
+import { jarName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
 import { RewardExpenseSheet } from './reward-expense-sheet';

@@ -11,7 +11,7 @@ import { type Jar, lackOf, NEST_EGG_ID } from '@/domain/savings/jar';
 import { useSaveMove } from '@/hooks/savings/use-savings';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
-import { jarName } from '@/i18n/jar-name';
+import { jarName } from '@/i18n/names';
 
 /** Moves money from one jar to another, at first to a goal that still lacks some. */
 export function TransferSheet({ from, jars }: { from: Jar; jars: Jar[] }): ReactElement {

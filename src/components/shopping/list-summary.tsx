@@ -8,16 +8,14 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { canEstimate } from '@/domain/shopping/estimate';
 import type { ListCounts } from '@/domain/shopping/line';
-import { useTripLinesAhead } from '@/hooks/shopping/use-trip';
 import { useNavigator } from '@/hooks/use-navigator';
 
-import { ListOutlook } from './list-outlook';
+import { ListEstimate } from './list-estimate';
 
 /** How far the shopping has come. A tick never changes its height, so the rows under it stay put. */
 export function ListSummary({ open, bought, priced }: ListCounts): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  useTripLinesAhead();
   return (
     <Card>
       <Inline padded nowrap gap="lg">
@@ -36,7 +34,7 @@ export function ListSummary({ open, bought, priced }: ListCounts): ReactElement 
       </Inline>
       {canEstimate(priced, open + bought) && (
         <CardFooter>
-          <ListOutlook />
+          <ListEstimate />
         </CardFooter>
       )}
     </Card>

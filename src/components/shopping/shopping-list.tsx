@@ -6,17 +6,11 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Inline } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
-import {
-  useClearList,
-  useEditLine,
-  useListCounts,
-  usePagedLines,
-  useStepLine,
-} from '@/hooks/shopping/use-shopping';
+import { useClearList, useEditLine, usePagedLines, useStepLine } from '@/hooks/shopping/use-shopping';
 import { type TickedLine, useTicking } from '@/hooks/shopping/use-ticking';
 import { useCategories } from '@/hooks/use-categories';
 import { useNavigator } from '@/hooks/use-navigator';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
 import { BuyAgainCard } from './buy-again-card';
@@ -29,8 +23,7 @@ export function ShoppingList(): ReactElement | null {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const categories = useCategories('item');
-  const counts = useListCounts();
-  const lines = usePagedLines();
+  const { summary: counts, ...lines } = usePagedLines();
   const { rows, toggle } = useTicking(lines.rows);
   const step = useStepLine();
   const edit = useEditLine();

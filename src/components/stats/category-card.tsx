@@ -13,7 +13,7 @@ import { type Portion, type Stats, sumPortions } from '@/domain/stats/stats';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
 import { useTheme } from '@/hooks/use-theme';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 import { yearOf } from '@/utils/days';
 
 /** How many categories have a colour of their own. */

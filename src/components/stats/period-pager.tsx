@@ -4,29 +4,28 @@ import { useTranslation } from 'react-i18next';
 import { MonthSheet } from '@/components/ui/calendar/month-sheet';
 import { Pager } from '@/components/ui/calendar/pager';
 import { shifted } from '@/domain/stats/period';
-import { usePreviousStatsAhead, useStatsPeriod } from '@/hooks/stats/use-stats';
+import { useStatsPeriod } from '@/hooks/stats/use-stats';
 import { useFormat } from '@/hooks/use-settings';
 import { periodName } from '@/i18n/stats-text';
+import { setView } from '@/store/segments.store';
 import { openSheet } from '@/store/sheets.store';
-import { showStatsOf } from '@/store/stats-period.store';
 import { firstDayOf, isDay } from '@/utils/days';
 
 export function PeriodPager(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const period = useStatsPeriod();
-  usePreviousStatsAhead();
 
   const stepBy = (count: number): (() => void) | undefined => {
     const next = shifted(period, count);
-    return isDay(firstDayOf(next.month)) ? () => showStatsOf(next) : undefined;
+    return isDay(firstDayOf(next.month)) ? () => setView('stats', next) : undefined;
   };
   const chooseMonth = (): void =>
     openSheet(
       <MonthSheet
         title={t('stats.chooseMonth')}
         value={period.month}
-        onPick={(month) => showStatsOf({ unit: 'month', month })}
+        onPick={(month) => setView('stats', { unit: 'month', month })}
       />,
     );
 

@@ -9,12 +9,10 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { HeroFigure } from '@/components/ui/figure';
 import { StatColumns } from '@/components/ui/stat-columns';
 import { Touchable } from '@/components/ui/touchable';
-import { useBillsToComeLater, useBudgets } from '@/hooks/budgets/use-budgets';
 import { useHomeSpending } from '@/hooks/stats/use-stats';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
-import { showStatsOf } from '@/store/stats-period.store';
 
 import { changeFigure } from './change-figure';
 
@@ -24,15 +22,9 @@ export function SpendingHero(): ReactElement | null {
   const format = useFormat();
   const openSegment = useOpenSegment();
   const spending = useHomeSpending();
-  const budgets = useBudgets();
-  const bills = useBillsToComeLater();
-  if (!spending || !budgets) return null;
+  if (!spending) return null;
 
-  const { total, changeSoFar, resisted, empty } = spending;
-  const openStats = (): void => {
-    showStatsOf(null);
-    openSegment('stats');
-  };
+  const { total, changeSoFar, resisted, empty, budgets, bills } = spending;
 
   return (
     <>
@@ -51,7 +43,7 @@ export function SpendingHero(): ReactElement | null {
               {
                 label: t('stats.changeSoFar.month'),
                 ...changeFigure(format, changeSoFar),
-                onPress: openStats,
+                onPress: () => openSegment('stats'),
               },
               {
                 label: t('stats.resistedThisMonth'),

@@ -13,7 +13,7 @@ import { SPACE } from '@/constants/theme';
 import type { Stats } from '@/domain/stats/stats';
 import { useFormat } from '@/hooks/use-settings';
 import { averageText } from '@/i18n/stats-text';
-import { showStatsOf } from '@/store/stats-period.store';
+import { setView } from '@/store/segments.store';
 
 import { changeFigure } from './change-figure';
 import { PeriodPager } from './period-pager';
@@ -36,7 +36,7 @@ export function SummaryCard({ stats }: { stats: Stats }): ReactElement {
           <Chip
             label={t('stats.year')}
             selected={unit === 'year'}
-            onPress={() => showStatsOf({ month, unit: unit === 'year' ? 'month' : 'year' })}
+            onPress={() => setView('stats', { month, unit: unit === 'year' ? 'month' : 'year' })}
           />
         </Inline>
         <Divider />
@@ -51,7 +51,7 @@ export function SummaryCard({ stats }: { stats: Stats }): ReactElement {
         label={t('stats.byMonth')}
         months={stats.trend}
         accented={month}
-        onPress={(pressed) => showStatsOf({ unit: 'month', month: pressed })}
+        onPress={(pressed) => setView('stats', { unit: 'month', month: pressed })}
       />
       {/* Under the bars, so that they hold still when it comes and goes. */}
       {stats.running && (

@@ -12,7 +12,7 @@ import { isLow, type ListedItem } from '@/domain/stock/item';
 import { useSetItemQuantity, useStepItem } from '@/hooks/stock/use-stock-quantities';
 import { useCategories } from '@/hooks/use-categories';
 import { useFormat } from '@/hooks/use-settings';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
 import { QuantityStepper } from './quantity-stepper';

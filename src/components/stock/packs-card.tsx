@@ -6,7 +6,7 @@ import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { portionsOf } from '@/domain/stock/holding';
 import type { StockItem } from '@/domain/stock/item';
-import { useExpiryState } from '@/hooks/stock/use-expiry-state';
+import { useExpiryState } from '@/hooks/stock/use-stock';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 

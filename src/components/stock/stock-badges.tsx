@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
 import { expiredQuantity } from '@/domain/stock/holding';
 import { expiryOf, type ExpiryState, isLow, type ListedItem } from '@/domain/stock/item';
-import { useExpiryState } from '@/hooks/stock/use-expiry-state';
+import { useExpiryState } from '@/hooks/stock/use-stock';
 import { useFormat, useToday } from '@/hooks/use-settings';
 
 export const STATE_TONES = { low: 'accentText', expiring: 'warning', expired: 'negative' } as const;

@@ -11,7 +11,7 @@ import { SIZE, SPACE } from '@/constants/theme';
 import type { Category } from '@/domain/category';
 import type { Quantity } from '@/domain/quantity';
 import { expiryOf, isLow, type ListedItem } from '@/domain/stock/item';
-import { useExpiryState } from '@/hooks/stock/use-expiry-state';
+import { useExpiryState } from '@/hooks/stock/use-stock';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 

@@ -14,7 +14,6 @@ import { Platform, TextInput, type TextInputProps, useWindowDimensions } from 'r
 import { GROWTH, SIZE, TYPE } from '@/constants/theme';
 import { SheetContext } from '@/hooks/use-sheet';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
-import { noteActivity } from '@/store/idle.store';
 
 export interface InputProps extends Omit<
   TextInputProps,
@@ -89,7 +88,6 @@ export function Input({
       defaultValue={start.text}
       onChangeText={(text) => {
         typed.current = text;
-        noteActivity();
         onChangeText(text);
       }}
       style={[styles.input, style]}

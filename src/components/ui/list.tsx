@@ -3,7 +3,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
-import { noteActivity } from '@/store/idle.store';
 
 import { Card, type Inset } from './card';
 import { Cell } from './list-cell';
@@ -72,10 +71,7 @@ export function List<Row>(props: Props<Row>): ReactElement {
           </View>
         ) : null
       }
-      // By default the first screenful is drawn two rows at a time, with a layout after each pair.
-      overrideProps={{ initialDrawBatchSize: 12 }}
       drawDistance={120}
-      onScroll={noteActivity}
       onEndReached={props.loadMore}
       onEndReachedThreshold={1}
       // Otherwise a row added at the top would arrive above the screen's edge.

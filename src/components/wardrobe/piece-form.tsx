@@ -11,7 +11,7 @@ import { FormScreen } from '@/components/ui/form/form-screen';
 import { type Piece, PIECE_TYPES } from '@/domain/wardrobe/piece';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useSavePiece } from '@/hooks/wardrobe/use-wardrobe';
-import { showInWardrobe, useWardrobeStore } from '@/store/wardrobe.store';
+import { setView, useSegmentsStore } from '@/store/segments.store';
 
 import { ColourSwatches } from './colour-swatches';
 import { PhotoPicker } from './photo-picker';
@@ -21,7 +21,7 @@ export function PieceForm({ piece }: { piece: Piece | null }): ReactElement {
   const { t } = useTranslation();
   const id = useRecordId(piece?.id);
   const savePiece = useSavePiece();
-  const shownType = useWardrobeStore(({ view }) => PIECE_TYPES.find((type) => type === view));
+  const shownType = useSegmentsStore(({ wardrobe }) => PIECE_TYPES.find((type) => type === wardrobe));
   const form = useForm({
     schema: (rules) =>
       z.object({
@@ -43,7 +43,7 @@ export function PieceForm({ piece }: { piece: Piece | null }): ReactElement {
     save: async (values) => {
       await savePiece.attempt({ id, ...values });
       // A piece that the filter hid would look as if it had not been saved.
-      if (shownType) showInWardrobe(values.type);
+      if (shownType) setView('wardrobe', values.type);
     },
   });
   const [name, type, colour, photo] = useWatch({

@@ -1,5 +1,9 @@
+import { getTableName } from 'drizzle-orm';
+
 import type { Connection } from '@/services/database';
 import { type Day, LAST_DAY, utcDateOf } from '@/utils/days';
+
+import { PHOTO_COLUMNS } from '../schema/all';
 
 // A backup is the household's database with two more tables. A safety copy, or the bare file that
 // the recovery screen shares, has neither.
@@ -28,10 +32,17 @@ export async function readMadeAt(backup: Connection): Promise<number | null> {
   return row ? Number(row[0]) : null;
 }
 
-/** The photos that a database's rows name. */
+/** The photos that a database's rows name. One of an earlier format may lack some of the columns. */
 export async function listNamedPhotos(connection: Connection): Promise<string[]> {
-  const rows = await connection.query('SELECT DISTINCT photo FROM main.pieces WHERE photo IS NOT NULL');
-  return rows.map(([name]) => String(name));
+  const names = new Set<string>();
+  for (const column of PHOTO_COLUMNS) {
+    const table = getTableName(column.table);
+    const known = await connection.query(`SELECT name FROM pragma_table_info(?, 'main')`, [table]);
+    if (!known.flat().includes(column.name)) continue;
+    const rows = await connection.query(`SELECT "${column.name}" FROM main."${table}"`);
+    for (const [name] of rows) if (name !== null) names.add(String(name));
+  }
+  return [...names];
 }
 
 export async function addPhoto(backup: Connection, name: string, bytes: Uint8Array): Promise<void> {

@@ -3,7 +3,7 @@ import { RuleError } from '@/domain/rule-error';
 import type { Connection } from '@/services/database';
 
 import type { Writer } from '../database';
-import { findViolations } from '../invariants';
+import { findViolations } from '../invariants/violations';
 import { refillTables, type Table } from '../tables';
 import { INCOMING } from './format';
 import { recomputeKeys } from './rekey';

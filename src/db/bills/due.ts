@@ -4,8 +4,7 @@ import { type BillInstance, type DueBill, instanceId, type TrackedBill } from '@
 import { byDueDate, comingUntil } from '@/domain/bills/schedule';
 import { type Day, firstDayOf, monthOf } from '@/utils/days';
 
-import type { Reader } from '../database';
-import type { Page } from '../page';
+import type { Page, Reader } from '../database';
 import { isPending, monthsOfInstances } from './instances';
 import { billInstances, bills } from '../schema/bills';
 import { expenses } from '../schema/expenses';

@@ -3,11 +3,11 @@ import { and, isNull } from 'drizzle-orm';
 import { type DueBill, instanceId, type InstanceKey, type Payment } from '@/domain/bills/bill';
 import { RuleError } from '@/domain/rule-error';
 
-import { among } from '../among';
+import { among } from '../conditions';
 import type { Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { addDueInstances, dropEarlyInstances, isAmong, isPending } from './instances';
-import { expenseSearchText } from '../ledger/expenses';
+import { saveExpenses } from '../ledger/expenses';
 import { billInstances, bills } from '../schema/bills';
 import { expenses } from '../schema/expenses';
 
@@ -37,11 +37,9 @@ export async function confirmBills(writer: Writer, payments: readonly Payment[])
     categoryId: due.categoryId,
     refund: false,
     source: 'bill' as const,
-    searchText: expenseSearchText(payment),
-    createdAt: writer.now,
   }));
   const confirmed = open.map(({ due, id }) => ({ ...due, status: 'confirmed' as const, expenseId: id }));
-  await insertMany(writer, expenses, recorded);
+  await saveExpenses(writer, recorded);
   await insertMany(writer, billInstances, confirmed);
   return confirmed.length > 0 ? confirmed : null;
 }

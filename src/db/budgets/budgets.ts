@@ -8,7 +8,6 @@ import { firstDayOf, lastDayOf, type Month } from '@/utils/days';
 
 import type { Reader, Writer } from '../database';
 import { liveBetween, netTotal } from '../ledger/sums';
-import { monthOfColumn } from '../month-of-column';
 import { type Removed, removeRows } from '../removal';
 import { budgets } from '../schema/budgets';
 import { categories } from '../schema/categories';
@@ -36,7 +35,7 @@ export function listOverBudgets(
   from: Month,
   to: Month,
 ): Promise<{ month: Month; category: Category }[]> {
-  const month = monthOfColumn(expenses.date);
+  const month = sql<Month>`substr(${expenses.date}, 1, 7)`;
   return db
     .select({ month, category: categories })
     .from(expenses)

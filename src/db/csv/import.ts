@@ -11,8 +11,7 @@ import type { Day } from '@/utils/days';
 
 import { saveCategory } from '../categories';
 import type { Reader, Writer } from '../database';
-import { insertMany } from '../insert-many';
-import { expenseSearchText } from '../ledger/expenses';
+import { saveExpenses } from '../ledger/expenses';
 import { isLive, liveBetween, netTotal } from '../ledger/sums';
 import { bills } from '../schema/bills';
 import { budgets } from '../schema/budgets';
@@ -71,11 +70,10 @@ export async function importExpenses(
       id: `${preview.id}-${start + index}`,
       categoryId: categoryOf(expense) ?? UNCATEGORIZED,
       source: 'import' as const,
-      searchText: expenseSearchText(expense),
       // Within a day, the ledger then keeps the file's order.
       createdAt: writer.now - read.length + start + index,
     }));
-    await insertMany(writer, expenses, rows);
+    await saveExpenses(writer, rows);
     onProgress((start + rows.length) / read.length);
   }
   return preview.id;

@@ -1,23 +1,21 @@
-import { and, count, desc, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 
 import type { EntryFilter } from '@/domain/ledger/entry-filter';
 import type { Entry, EntrySum, ListedEntry } from '@/domain/ledger/expense';
 import { found } from '@/domain/rule-error';
 
-import type { Reader } from '../database';
-import type { Page } from '../page';
+import type { Page, Reader } from '../database';
 import { isLive, liveBetween, netTotal } from './sums';
 import { categories } from '../schema/categories';
 import { expenses } from '../schema/expenses';
 
+const { deletedOn, importKey, searchText, createdAt, ...shown } = getTableColumns(expenses);
+
+/** Those of an `Expense`. */
+export const expenseColumns = shown;
+
 export const entryColumns = {
-  id: expenses.id,
-  amount: expenses.amount,
-  refund: expenses.refund,
-  categoryId: expenses.categoryId,
-  date: expenses.date,
-  note: expenses.note,
-  source: expenses.source,
+  ...expenseColumns,
   category: { id: categories.id, name: categories.name, icon: categories.icon },
 };
 

@@ -1,22 +1,29 @@
 import { eq } from 'drizzle-orm';
 
 import type { Expense } from '@/domain/ledger/expense';
-import { searchTextOf } from '@/utils/text';
 
+import { insertMany } from '../insert-many';
+import { expenseColumns } from './entries';
 import type { Writer } from '../database';
 import { expenses } from '../schema/expenses';
+import { searchTextFor } from '../schema/traits';
 
-export const expenseSearchText = ({ note }: Pick<Expense, 'note'>): string => searchTextOf(note);
+/** An expense, and what only the one that adds it can say. */
+type Recorded = Expense & Partial<Pick<typeof expenses.$inferInsert, 'importKey' | 'createdAt'>>;
 
-/** Adds the expense, or changes the one with its id, which keeps its source. */
-export async function saveExpense({ db, now }: Writer, expense: Expense): Promise<void> {
-  const { id, source, amount, refund, categoryId, date, note } = expense;
-  const fields = { amount, refund, categoryId, date, note, searchText: expenseSearchText(expense) };
-  await db
-    .insert(expenses)
-    .values({ ...fields, id, source, createdAt: now })
-    .onConflictDoUpdate({ target: expenses.id, set: fields });
+/** The one writer of expenses. It adds each, or changes the one with its id, which keeps its source. */
+export async function saveExpenses(writer: Writer, saved: readonly Recorded[]): Promise<void> {
+  const { id, source, ...editable } = expenseColumns;
+  const rows = saved.map((expense) => ({
+    createdAt: writer.now,
+    ...expense,
+    searchText: searchTextFor(expenses, expense),
+  }));
+  await insertMany(writer, expenses, rows, [...Object.values(editable), expenses.searchText]);
 }
+
+export const saveExpense = (writer: Writer, expense: Expense): Promise<void> =>
+  saveExpenses(writer, [expense]);
 
 /** Gives the id back, for Undo. */
 export async function addExpense(writer: Writer, expense: Expense): Promise<string> {

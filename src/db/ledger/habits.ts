@@ -2,8 +2,8 @@ import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import { type NoteSuggestion, type PastNote, suggestNotes } from '@/domain/ledger/likely-category';
 
+import { matching } from '../conditions';
 import type { Reader } from '../database';
-import { matching } from '../matching';
 import { isLive } from './sums';
 import { expenses } from '../schema/expenses';
 

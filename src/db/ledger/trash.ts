@@ -4,8 +4,7 @@ import { oldestKeptDay, type TrashedEntry } from '@/domain/ledger/trash';
 import { found } from '@/domain/rule-error';
 import type { Day } from '@/utils/days';
 
-import type { Reader, Writer } from '../database';
-import type { Page } from '../page';
+import type { Page, Reader, Writer } from '../database';
 import { entryColumns, itsCategory } from './entries';
 import { isLive } from './sums';
 import { categories } from '../schema/categories';

@@ -4,13 +4,11 @@ import { type Chore, isScheduled, type Progress, type TrackedChore } from '@/dom
 import { dropsTodaysTask, lacksWeekday, rescheduled } from '@/domain/records/chore-edit';
 import { found, RuleError } from '@/domain/rule-error';
 import type { Day } from '@/utils/days';
-import { searchTextOf } from '@/utils/text';
 
 import type { Reader, Writer } from '../database';
 import { type Removed, removeRows } from '../removal';
 import { chores, choreTasks } from '../schema/chores';
-
-export const choreSearchText = ({ title }: Pick<Chore, 'title'>): string => searchTextOf(title);
+import { searchTextFor } from '../schema/traits';
 
 // Each of these seeks in the tasks' primary key, so years of history cost nothing.
 const ownTasks = sql`FROM ${choreTasks} WHERE ${choreTasks.choreId} = ${chores.id}`;
@@ -48,7 +46,7 @@ export async function saveChore(writer: Writer, edited: Chore): Promise<void> {
   const { db, today, now } = writer;
   if (lacksWeekday(edited)) throw new RuleError('chores.chooseWeekday', { field: 'weekdays' });
   const before = await getChore(writer, edited.id);
-  const row = { ...rescheduled(before, edited, today), searchText: choreSearchText(edited) };
+  const row = { ...rescheduled(before, edited, today), searchText: searchTextFor(chores, edited) };
   await db
     .insert(chores)
     .values({ ...row, createdAt: now })

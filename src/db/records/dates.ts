@@ -1,14 +1,11 @@
 import { eq } from 'drizzle-orm';
 
 import { type CountedDate, countedDates, type DateEvent } from '@/domain/records/date-event';
-import { searchTextOf } from '@/utils/text';
 
 import type { Reader, Writer } from '../database';
 import { type Removed, removeRows } from '../removal';
 import { dateEvents } from '../schema/dates';
-
-export const dateSearchText = ({ title, tags }: Pick<DateEvent, 'title' | 'tags'>): string =>
-  searchTextOf(title, ...tags);
+import { searchTextFor } from '../schema/traits';
 
 export const listDateEvents = ({ db }: Reader): Promise<DateEvent[]> =>
   db.select().from(dateEvents).orderBy(dateEvents.createdAt);
@@ -21,7 +18,7 @@ export async function getDateEvent({ db }: Reader, id: string): Promise<DateEven
 }
 
 export async function saveDateEvent({ db, now }: Writer, event: DateEvent): Promise<void> {
-  const row = { ...event, searchText: dateSearchText(event) };
+  const row = { ...event, searchText: searchTextFor(dateEvents, event) };
   await db
     .insert(dateEvents)
     .values({ ...row, createdAt: now })

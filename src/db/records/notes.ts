@@ -2,13 +2,12 @@ import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
 
 import { type Note, type NoteKind, type NoteSummary, previewOf, titleOf } from '@/domain/records/note';
 import { RuleError } from '@/domain/rule-error';
-import { searchTextOf } from '@/utils/text';
 
-import type { Reader, Writer } from '../database';
-import { matching } from '../matching';
-import type { Page } from '../page';
+import { matching } from '../conditions';
+import type { Page, Reader, Writer } from '../database';
 import { type Removed, removeRows } from '../removal';
 import { notes } from '../schema/notes';
+import { searchTextFor } from '../schema/traits';
 
 const FEWEST_ON_HOME = 3;
 const MOST_ON_HOME = 8;
@@ -24,9 +23,6 @@ const SUMMARY = {
 };
 
 const ofKind = (kind: NoteKind | null): SQL | undefined => (kind ? eq(notes.kind, kind) : undefined);
-
-export const noteSearchText = ({ title, tags, body }: Pick<Note, 'title' | 'tags' | 'body'>): string =>
-  searchTextOf(title, ...tags, body);
 
 /** Pinned first, then the last written. Moments on their own go by when they happened. */
 export const listNotes = (
@@ -85,7 +81,12 @@ export async function saveNote({ db, now, today }: Writer, written: Note): Promi
     date: written.kind === 'moment' ? written.date : today,
   };
   if (note.title === '') throw new RuleError('notes.blank', { field: 'title' });
-  const row = { ...note, preview: previewOf(note.body), searchText: noteSearchText(note), updatedAt: now };
+  const row = {
+    ...note,
+    preview: previewOf(note.body),
+    searchText: searchTextFor(notes, note),
+    updatedAt: now,
+  };
   await db.insert(notes).values(row).onConflictDoUpdate({ target: notes.id, set: row });
 }
 

@@ -12,15 +12,14 @@ import {
 } from '@/domain/records/repair';
 import { found, RuleError } from '@/domain/rule-error';
 import { addDays } from '@/utils/days';
-import { searchTextOf } from '@/utils/text';
 
-import type { Reader, Writer } from '../database';
+import type { Page, Reader, Writer } from '../database';
 import { saveExpense } from '../ledger/expenses';
 import { isLive } from '../ledger/sums';
-import type { Page } from '../page';
 import { type Removed, removeRows } from '../removal';
 import { expenses } from '../schema/expenses';
 import { repairs } from '../schema/repairs';
+import { searchTextFor } from '../schema/traits';
 
 const COLUMNS = {
   ...getTableColumns(repairs),
@@ -31,9 +30,6 @@ const COLUMNS = {
 };
 
 const isOpen = inArray(repairs.status, ['open', 'in_progress']);
-
-export const repairSearchText = (repair: Pick<RepairDraft, 'title' | 'vendor' | 'location'>): string =>
-  searchTextOf(repair.title, repair.vendor, repair.location);
 
 /** Open, in progress, then done, which is their names' order backwards. The latest lead in each. */
 export const listRepairs = ({ db }: Reader, page: Page): Promise<ShownRepair[]> =>
@@ -65,7 +61,11 @@ export async function getRepair({ db }: Reader, id: string): Promise<ShownRepair
 }
 
 export async function saveRepair(writer: Writer, draft: RepairDraft): Promise<RepairChange> {
-  const row = { ...draft, closedOn: closingDayOf(draft, writer.today), searchText: repairSearchText(draft) };
+  const row = {
+    ...draft,
+    closedOn: closingDayOf(draft, writer.today),
+    searchText: searchTextFor(repairs, draft),
+  };
   if (row.closedOn !== null && row.closedOn < row.openedOn) {
     throw new RuleError('repairs.closedBeforeOpened', { field: 'closedOn' });
   }

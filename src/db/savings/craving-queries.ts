@@ -3,9 +3,8 @@ import { and, desc, eq, gte, isNull, sql } from 'drizzle-orm';
 import type { Entry } from '@/domain/ledger/expense';
 import type { Craving } from '@/domain/savings/craving';
 
-import type { Reader } from '../database';
+import type { Page, Reader } from '../database';
 import { entriesWhere } from '../ledger/entries';
-import type { Page } from '../page';
 import { expenses } from '../schema/expenses';
 import { cravings } from '../schema/savings';
 

@@ -4,15 +4,13 @@ import { found } from '@/domain/rule-error';
 import type { Craving, CravingDetails, CravingStatus } from '@/domain/savings/craving';
 import { NEST_EGG_ID } from '@/domain/savings/jar';
 import type { Day } from '@/utils/days';
-import { searchTextOf } from '@/utils/text';
 
 import type { Writer } from '../database';
 import { type Removed, removeRows } from '../removal';
 import { findCraving } from './craving-queries';
 import { checkBalances } from './jars';
 import { cravings, jarMoves } from '../schema/savings';
-
-export const cravingSearchText = ({ name }: Pick<Craving, 'name'>): string => searchTextOf(name);
+import { searchTextFor } from '../schema/traits';
 
 /** A resisted craving has one move of its price in the nest egg, and any other craving has none. */
 async function settleNestEgg(writer: Writer, { id, status, price, decidedOn }: Craving): Promise<void> {
@@ -31,7 +29,7 @@ async function settleNestEgg(writer: Writer, { id, status, price, decidedOn }: C
 /** Adds the craving or changes the one with its id. A decided one can be given another day. */
 export async function saveCraving(writer: Writer, details: CravingDetails, decidedOn?: Day): Promise<void> {
   const { id, name, price, threshold, tags } = details;
-  const fields = { name, price, threshold, tags, searchText: cravingSearchText(details) };
+  const fields = { name, price, threshold, tags, searchText: searchTextFor(cravings, details) };
   if (decidedOn) {
     await writer.db
       .update(cravings)

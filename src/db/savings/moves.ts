@@ -3,9 +3,8 @@ import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Move, MoveDetails } from '@/domain/savings/jar';
 
-import type { Reader, Writer } from '../database';
+import type { Page, Reader, Writer } from '../database';
 import { isLive } from '../ledger/sums';
-import type { Page } from '../page';
 import { type Removed, removeRows } from '../removal';
 import { checkBalances } from './jars';
 import { expenses } from '../schema/expenses';

@@ -2,8 +2,8 @@ import { and, desc, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
 
 import { areAlike, tellingWordsOf } from '@/domain/savings/craving-context';
 
+import { matching } from '../conditions';
 import type { Reader } from '../database';
-import { matching } from '../matching';
 import { cravings } from '../schema/savings';
 import { items } from '../schema/stock';
 import { pieces } from '../schema/wardrobe';

@@ -4,53 +4,66 @@ import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-or
 import { CHORE_CYCLES, MAX_EVERY, TASK_STATUSES } from '@/domain/records/chore';
 
 import { isBetween, isCount, isDay, isList, isName, isOneOf } from './checks';
+import { withTraits } from './traits';
 
-export const chores = sqliteTable(
-  'chores',
+export const chores = withTraits(
+  sqliteTable(
+    'chores',
+    {
+      id: text('id').primaryKey(),
+      title: text('title').notNull(),
+      cycle: text('cycle', { enum: CHORE_CYCLES }).notNull(),
+      every: integer('every').notNull(),
+      weekdays: text('weekdays', { mode: 'json' }).$type<number[]>().notNull(),
+      monthDay: integer('month_day'),
+      startsOn: text('starts_on').notNull(),
+      searchText: text('search_text').notNull(),
+      createdAt: integer('created_at').notNull(),
+    },
+    (t) => [
+      isName(t.title),
+      isOneOf(t.cycle, CHORE_CYCLES),
+      isBetween(t.every, 1, MAX_EVERY),
+      isList(t.weekdays, 7),
+      check(
+        'weekdays_known',
+        sql`ltrim(${t.weekdays}, '[], 0123456') = '' AND ${t.weekdays} NOT GLOB '*[0-6][0-6]*'`,
+      ),
+      check('weekly_has_weekday', sql`${t.cycle} <> 'weekly' OR json_array_length(${t.weekdays}) > 0`),
+      isBetween(t.monthDay, 1, 31),
+      check('monthly_has_day', sql`${t.cycle} <> 'monthly' OR ${t.monthDay} IS NOT NULL`),
+      isDay(t.startsOn),
+      isCount(t.createdAt),
+    ],
+  ),
   {
-    id: text('id').primaryKey(),
-    title: text('title').notNull(),
-    cycle: text('cycle', { enum: CHORE_CYCLES }).notNull(),
-    every: integer('every').notNull(),
-    weekdays: text('weekdays', { mode: 'json' }).$type<number[]>().notNull(),
-    monthDay: integer('month_day'),
-    startsOn: text('starts_on').notNull(),
-    searchText: text('search_text').notNull(),
-    createdAt: integer('created_at').notNull(),
+    numbers: { every: 'plain', monthDay: 'plain' },
+    photos: [],
+    tags: [],
+    search: { group: 'chores', fields: ['title'] },
+    records: { section: 'chores' },
   },
-  (t) => [
-    isName(t.title),
-    isOneOf(t.cycle, CHORE_CYCLES),
-    isBetween(t.every, 1, MAX_EVERY),
-    isList(t.weekdays, 7),
-    check(
-      'weekdays_known',
-      sql`ltrim(${t.weekdays}, '[], 0123456') = '' AND ${t.weekdays} NOT GLOB '*[0-6][0-6]*'`,
-    ),
-    check('weekly_has_weekday', sql`${t.cycle} <> 'weekly' OR json_array_length(${t.weekdays}) > 0`),
-    isBetween(t.monthDay, 1, 31),
-    check('monthly_has_day', sql`${t.cycle} <> 'monthly' OR ${t.monthDay} IS NOT NULL`),
-    isDay(t.startsOn),
-    isCount(t.createdAt),
-  ],
 );
 
-export const choreTasks = sqliteTable(
-  'chore_tasks',
-  {
-    choreId: text('chore_id')
-      .notNull()
-      .references(() => chores.id, { onDelete: 'cascade' }),
-    date: text('date').notNull(),
-    status: text('status', { enum: TASK_STATUSES }).notNull(),
-  },
-  (t) => [
-    primaryKey({ columns: [t.choreId, t.date] }),
-    index('chore_tasks_by_date').on(t.date),
-    index('chore_tasks_open')
-      .on(t.date)
-      .where(sql`status = 'open'`),
-    isDay(t.date),
-    isOneOf(t.status, TASK_STATUSES),
-  ],
+export const choreTasks = withTraits(
+  sqliteTable(
+    'chore_tasks',
+    {
+      choreId: text('chore_id')
+        .notNull()
+        .references(() => chores.id, { onDelete: 'cascade' }),
+      date: text('date').notNull(),
+      status: text('status', { enum: TASK_STATUSES }).notNull(),
+    },
+    (t) => [
+      primaryKey({ columns: [t.choreId, t.date] }),
+      index('chore_tasks_by_date').on(t.date),
+      index('chore_tasks_open')
+        .on(t.date)
+        .where(sql`status = 'open'`),
+      isDay(t.date),
+      isOneOf(t.status, TASK_STATUSES),
+    ],
+  ),
+  { numbers: {}, photos: [], tags: [], search: null, records: null },
 );

@@ -5,35 +5,45 @@ import { REPAIR_STATUSES } from '@/domain/records/repair';
 
 import { isAmount, isCount, isDay, isName, isOneOf } from './checks';
 import { expenses } from './expenses';
+import { withTraits } from './traits';
 
-export const repairs = sqliteTable(
-  'repairs',
+export const repairs = withTraits(
+  sqliteTable(
+    'repairs',
+    {
+      id: text('id').primaryKey(),
+      title: text('title').notNull(),
+      vendor: text('vendor'),
+      location: text('location'),
+      cost: integer('cost'),
+      status: text('status', { enum: REPAIR_STATUSES }).notNull(),
+      openedOn: text('opened_on').notNull(),
+      closedOn: text('closed_on'),
+      expenseId: text('expense_id')
+        .unique()
+        .references(() => expenses.id, { onDelete: 'set null' }),
+      searchText: text('search_text').notNull(),
+      createdAt: integer('created_at').notNull(),
+    },
+    (t) => [
+      index('repairs_by_status').on(t.status, t.closedOn, t.openedOn),
+      isName(t.title),
+      isName(t.vendor),
+      isName(t.location),
+      isAmount(t.cost),
+      isOneOf(t.status, REPAIR_STATUSES),
+      isDay(t.openedOn),
+      isDay(t.closedOn),
+      check('done_has_closing_day', sql`(${t.status} = 'done') = (${t.closedOn} IS NOT NULL)`),
+      check('closed_after_opened', sql`${t.closedOn} >= ${t.openedOn}`),
+      isCount(t.createdAt),
+    ],
+  ),
   {
-    id: text('id').primaryKey(),
-    title: text('title').notNull(),
-    vendor: text('vendor'),
-    location: text('location'),
-    cost: integer('cost'),
-    status: text('status', { enum: REPAIR_STATUSES }).notNull(),
-    openedOn: text('opened_on').notNull(),
-    closedOn: text('closed_on'),
-    expenseId: text('expense_id')
-      .unique()
-      .references(() => expenses.id, { onDelete: 'set null' }),
-    searchText: text('search_text').notNull(),
-    createdAt: integer('created_at').notNull(),
+    numbers: { cost: 'money' },
+    photos: [],
+    tags: [],
+    search: { group: 'repairs', fields: ['title', 'vendor', 'location'] },
+    records: { section: 'repairs' },
   },
-  (t) => [
-    index('repairs_by_status').on(t.status, t.closedOn, t.openedOn),
-    isName(t.title),
-    isName(t.vendor),
-    isName(t.location),
-    isAmount(t.cost),
-    isOneOf(t.status, REPAIR_STATUSES),
-    isDay(t.openedOn),
-    isDay(t.closedOn),
-    check('done_has_closing_day', sql`(${t.status} = 'done') = (${t.closedOn} IS NOT NULL)`),
-    check('closed_after_opened', sql`${t.closedOn} >= ${t.openedOn}`),
-    isCount(t.createdAt),
-  ],
 );

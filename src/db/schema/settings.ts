@@ -13,57 +13,70 @@ import {
 
 import { isBetween, isCount, isDay, isFlag, isList, isOneOf } from './checks';
 import { cravings } from './savings';
+import { withTraits } from './traits';
 
 /** One row. */
-export const settings = sqliteTable(
-  'settings',
+export const settings = withTraits(
+  sqliteTable(
+    'settings',
+    {
+      id: integer('id').primaryKey(),
+      reminderOn: integer('reminder_on', { mode: 'boolean' }).notNull(),
+      reminderTime: text('reminder_time').notNull(),
+      mutedSubjects: text('muted_subjects', { mode: 'json' }).$type<ReminderSubject[]>().notNull(),
+      reminderOffered: integer('reminder_offered', { mode: 'boolean' }).notNull(),
+      nextReminderAt: integer('next_reminder_at'),
+      remindedOn: text('reminded_on'),
+      lookAheadDays: integer('look_ahead_days').notNull(),
+      expiryWindow: integer('expiry_window').$type<Settings['expiryWindow']>().notNull(),
+      currency: text('currency').notNull(),
+      locale: text('locale', { enum: LANGUAGES }),
+      theme: text('theme', { enum: THEME_CHOICES }).notNull(),
+      startedOn: text('started_on').notNull(),
+      exportedOn: text('exported_on'),
+      exportSnoozedOn: text('export_snoozed_on'),
+    },
+    (t) => [
+      isOneOf(t.id, [1]),
+      isFlag(t.reminderOn),
+      check(
+        'reminder_time_is_time',
+        sql`${t.reminderTime} GLOB '[0-2][0-9]:[0-5][0-9]' AND ${t.reminderTime} < '24:00'`,
+      ),
+      isList(t.mutedSubjects, REMINDER_SUBJECTS.length),
+      isFlag(t.reminderOffered),
+      isCount(t.nextReminderAt),
+      isDay(t.remindedOn),
+      isBetween(t.lookAheadDays, 0, MAX_LOOK_AHEAD),
+      isOneOf(t.expiryWindow, EXPIRY_WINDOWS),
+      check('currency_is_code', sql`${t.currency} GLOB '[A-Z][A-Z][A-Z]'`),
+      isOneOf(t.locale, LANGUAGES),
+      isOneOf(t.theme, THEME_CHOICES),
+      isDay(t.startedOn),
+      isDay(t.exportedOn),
+      isDay(t.exportSnoozedOn),
+    ],
+  ),
   {
-    id: integer('id').primaryKey(),
-    reminderOn: integer('reminder_on', { mode: 'boolean' }).notNull(),
-    reminderTime: text('reminder_time').notNull(),
-    mutedSubjects: text('muted_subjects', { mode: 'json' }).$type<ReminderSubject[]>().notNull(),
-    reminderOffered: integer('reminder_offered', { mode: 'boolean' }).notNull(),
-    nextReminderAt: integer('next_reminder_at'),
-    remindedOn: text('reminded_on'),
-    lookAheadDays: integer('look_ahead_days').notNull(),
-    expiryWindow: integer('expiry_window').$type<Settings['expiryWindow']>().notNull(),
-    currency: text('currency').notNull(),
-    locale: text('locale', { enum: LANGUAGES }),
-    theme: text('theme', { enum: THEME_CHOICES }).notNull(),
-    startedOn: text('started_on').notNull(),
-    exportedOn: text('exported_on'),
-    exportSnoozedOn: text('export_snoozed_on'),
+    numbers: { id: 'plain', nextReminderAt: 'plain', lookAheadDays: 'plain', expiryWindow: 'plain' },
+    photos: [],
+    tags: [],
+    search: null,
+    records: null,
   },
-  (t) => [
-    isOneOf(t.id, [1]),
-    isFlag(t.reminderOn),
-    check(
-      'reminder_time_is_time',
-      sql`${t.reminderTime} GLOB '[0-2][0-9]:[0-5][0-9]' AND ${t.reminderTime} < '24:00'`,
-    ),
-    isList(t.mutedSubjects, REMINDER_SUBJECTS.length),
-    isFlag(t.reminderOffered),
-    isCount(t.nextReminderAt),
-    isDay(t.remindedOn),
-    isBetween(t.lookAheadDays, 0, MAX_LOOK_AHEAD),
-    isOneOf(t.expiryWindow, EXPIRY_WINDOWS),
-    check('currency_is_code', sql`${t.currency} GLOB '[A-Z][A-Z][A-Z]'`),
-    isOneOf(t.locale, LANGUAGES),
-    isOneOf(t.theme, THEME_CHOICES),
-    isDay(t.startedOn),
-    isDay(t.exportedOn),
-    isDay(t.exportSnoozedOn),
-  ],
 );
 
 /** The cravings that the next reminder names, each with the count that it gives. */
-export const namedCravings = sqliteTable(
-  'named_cravings',
-  {
-    cravingId: text('craving_id')
-      .primaryKey()
-      .references(() => cravings.id, { onDelete: 'cascade' }),
-    thoughtCount: integer('thought_count').notNull(),
-  },
-  (t) => [isCount(t.thoughtCount)],
+export const namedCravings = withTraits(
+  sqliteTable(
+    'named_cravings',
+    {
+      cravingId: text('craving_id')
+        .primaryKey()
+        .references(() => cravings.id, { onDelete: 'cascade' }),
+      thoughtCount: integer('thought_count').notNull(),
+    },
+    (t) => [isCount(t.thoughtCount)],
+  ),
+  { numbers: { thoughtCount: 'plain' }, photos: [], tags: [], search: null, records: null },
 );

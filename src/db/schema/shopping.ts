@@ -8,66 +8,82 @@ import { categories } from './categories';
 import { hasLength, isCount, isDay, isName, isOneOf, isPriced, isQuantity } from './checks';
 import { expenses } from './expenses';
 import { items } from './stock';
+import { withTraits } from './traits';
 
-export const trips = sqliteTable(
-  'trips',
-  {
-    id: text('id').primaryKey(),
-    date: text('date').notNull(),
-    expenseId: text('expense_id')
-      .unique()
-      .references(() => expenses.id, { onDelete: 'set null' }),
-  },
-  (t) => [isDay(t.date)],
+export const trips = withTraits(
+  sqliteTable(
+    'trips',
+    {
+      id: text('id').primaryKey(),
+      date: text('date').notNull(),
+      expenseId: text('expense_id')
+        .unique()
+        .references(() => expenses.id, { onDelete: 'set null' }),
+    },
+    (t) => [isDay(t.date)],
+  ),
+  { numbers: {}, photos: [], tags: [], search: null, records: null },
 );
 
-export const lines = sqliteTable(
-  'list_lines',
+export const lines = withTraits(
+  sqliteTable(
+    'list_lines',
+    {
+      id: text('id').primaryKey(),
+      name: text('name').notNull(),
+      unit: text('unit').notNull(),
+      nameKey: text('name_key').notNull(),
+      unitKey: text('unit_key').notNull(),
+      quantity: integer('quantity').notNull(),
+      itemId: text('item_id').references(() => items.id, { onDelete: 'set null' }),
+      categoryId: text('category_id').references(() => categories.id, { onDelete: 'set null' }),
+      price: integer('price'),
+      priceQuantity: integer('price_quantity'),
+      status: text('status', { enum: LINE_STATUSES }).notNull(),
+      boughtAt: integer('bought_at'),
+      boughtOn: text('bought_on'),
+      tripId: text('trip_id').references(() => trips.id),
+      searchText: text('search_text').notNull(),
+      createdAt: integer('created_at').notNull(),
+    },
+    (t) => [
+      uniqueIndex('list_lines_one_open_per_key')
+        .on(t.nameKey, t.unitKey)
+        .where(sql`status = 'open'`),
+      index('list_lines_by_trip').on(t.tripId),
+      index('list_lines_by_item').on(t.itemId),
+      isName(t.name),
+      hasLength(t.unit, 0, LIMITS.unit),
+      isQuantity(t.quantity, 1),
+      ...isPriced(t),
+      isOneOf(t.status, LINE_STATUSES),
+      isCount(t.boughtAt),
+      isDay(t.boughtOn),
+      check('bought_has_day', sql`(${t.status} = 'bought') = (${t.boughtOn} IS NOT NULL)`),
+      check('trip_is_bought', sql`${t.tripId} IS NULL OR ${t.status} = 'bought'`),
+      isCount(t.createdAt),
+    ],
+  ),
   {
-    id: text('id').primaryKey(),
-    name: text('name').notNull(),
-    unit: text('unit').notNull(),
-    nameKey: text('name_key').notNull(),
-    unitKey: text('unit_key').notNull(),
-    quantity: integer('quantity').notNull(),
-    itemId: text('item_id').references(() => items.id, { onDelete: 'set null' }),
-    categoryId: text('category_id').references(() => categories.id, { onDelete: 'set null' }),
-    price: integer('price'),
-    priceQuantity: integer('price_quantity'),
-    status: text('status', { enum: LINE_STATUSES }).notNull(),
-    boughtAt: integer('bought_at'),
-    boughtOn: text('bought_on'),
-    tripId: text('trip_id').references(() => trips.id),
-    searchText: text('search_text').notNull(),
-    createdAt: integer('created_at').notNull(),
+    numbers: { quantity: 'plain', price: 'money', priceQuantity: 'plain', boughtAt: 'plain' },
+    photos: [],
+    tags: [],
+    search: { group: 'shopping', fields: ['name'] },
+    records: { section: 'shopping', where: sql`status = 'open'` },
   },
-  (t) => [
-    uniqueIndex('list_lines_one_open_per_key')
-      .on(t.nameKey, t.unitKey)
-      .where(sql`status = 'open'`),
-    index('list_lines_by_trip').on(t.tripId),
-    index('list_lines_by_item').on(t.itemId),
-    isName(t.name),
-    hasLength(t.unit, 0, LIMITS.unit),
-    isQuantity(t.quantity, 1),
-    ...isPriced(t),
-    isOneOf(t.status, LINE_STATUSES),
-    isCount(t.boughtAt),
-    isDay(t.boughtOn),
-    check('bought_has_day', sql`(${t.status} = 'bought') = (${t.boughtOn} IS NOT NULL)`),
-    check('trip_is_bought', sql`${t.tripId} IS NULL OR ${t.status} = 'bought'`),
-    isCount(t.createdAt),
-  ],
 );
 
 /** Offers to buy again that the user waved away. Each holds until the item is next bought. */
-export const dismissedOffers = sqliteTable(
-  'dismissed_offers',
-  {
-    itemId: text('item_id')
-      .primaryKey()
-      .references(() => items.id, { onDelete: 'cascade' }),
-    lastBoughtOn: text('last_bought_on').notNull(),
-  },
-  (t) => [isDay(t.lastBoughtOn)],
+export const dismissedOffers = withTraits(
+  sqliteTable(
+    'dismissed_offers',
+    {
+      itemId: text('item_id')
+        .primaryKey()
+        .references(() => items.id, { onDelete: 'cascade' }),
+      lastBoughtOn: text('last_bought_on').notNull(),
+    },
+    (t) => [isDay(t.lastBoughtOn)],
+  ),
+  { numbers: {}, photos: [], tags: [], search: null, records: null },
 );

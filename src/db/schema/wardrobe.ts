@@ -4,53 +4,72 @@ import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-or
 import { PIECE_TYPES } from '@/domain/wardrobe/piece';
 
 import { isCount, isList, isName, isOneOf } from './checks';
+import { withTraits } from './traits';
 
-export const pieces = sqliteTable(
-  'pieces',
+export const pieces = withTraits(
+  sqliteTable(
+    'pieces',
+    {
+      id: text('id').primaryKey(),
+      name: text('name').notNull(),
+      type: text('type', { enum: PIECE_TYPES }).notNull(),
+      brand: text('brand'),
+      colour: text('colour'),
+      /** A bare file name, because iOS moves the document folder at updates. */
+      photo: text('photo'),
+      tags: text('tags', { mode: 'json' }).$type<string[]>().notNull(),
+      searchText: text('search_text').notNull(),
+      createdAt: integer('created_at').notNull(),
+    },
+    (t) => [
+      index('pieces_by_age').on(t.createdAt),
+      isName(t.name),
+      isOneOf(t.type, PIECE_TYPES),
+      isName(t.brand),
+      isName(t.colour),
+      isName(t.photo),
+      check(
+        'photo_is_bare_name',
+        sql`${t.photo} GLOB '[0-9a-z]*.jpg' AND ${t.photo} NOT GLOB '*[^0-9a-z.-]*'`,
+      ),
+      isList(t.tags),
+      isCount(t.createdAt),
+    ],
+  ),
   {
-    id: text('id').primaryKey(),
-    name: text('name').notNull(),
-    type: text('type', { enum: PIECE_TYPES }).notNull(),
-    brand: text('brand'),
-    colour: text('colour'),
-    /** A bare file name, because iOS moves the document folder at updates. */
-    photo: text('photo'),
-    tags: text('tags', { mode: 'json' }).$type<string[]>().notNull(),
-    searchText: text('search_text').notNull(),
-    createdAt: integer('created_at').notNull(),
+    numbers: {},
+    photos: ['photo'],
+    tags: ['tags'],
+    search: { group: 'wardrobe', fields: ['name', 'brand', 'colour', 'tags'] },
+    records: { section: 'wardrobe' },
   },
-  (t) => [
-    index('pieces_by_age').on(t.createdAt),
-    isName(t.name),
-    isOneOf(t.type, PIECE_TYPES),
-    isName(t.brand),
-    isName(t.colour),
-    isName(t.photo),
-    check('photo_is_bare_name', sql`${t.photo} GLOB '[0-9a-z]*.jpg' AND ${t.photo} NOT GLOB '*[^0-9a-z.-]*'`),
-    isList(t.tags),
-    isCount(t.createdAt),
-  ],
 );
 
-export const outfits = sqliteTable(
-  'outfits',
-  {
-    id: text('id').primaryKey(),
-    name: text('name').notNull(),
-    createdAt: integer('created_at').notNull(),
-  },
-  (t) => [index('outfits_by_age').on(t.createdAt), isName(t.name), isCount(t.createdAt)],
+export const outfits = withTraits(
+  sqliteTable(
+    'outfits',
+    {
+      id: text('id').primaryKey(),
+      name: text('name').notNull(),
+      createdAt: integer('created_at').notNull(),
+    },
+    (t) => [index('outfits_by_age').on(t.createdAt), isName(t.name), isCount(t.createdAt)],
+  ),
+  { numbers: {}, photos: [], tags: [], search: null, records: {} },
 );
 
-export const outfitPieces = sqliteTable(
-  'outfit_pieces',
-  {
-    outfitId: text('outfit_id')
-      .notNull()
-      .references(() => outfits.id, { onDelete: 'cascade' }),
-    pieceId: text('piece_id')
-      .notNull()
-      .references(() => pieces.id, { onDelete: 'cascade' }),
-  },
-  (t) => [primaryKey({ columns: [t.outfitId, t.pieceId] }), index('outfit_pieces_by_piece').on(t.pieceId)],
+export const outfitPieces = withTraits(
+  sqliteTable(
+    'outfit_pieces',
+    {
+      outfitId: text('outfit_id')
+        .notNull()
+        .references(() => outfits.id, { onDelete: 'cascade' }),
+      pieceId: text('piece_id')
+        .notNull()
+        .references(() => pieces.id, { onDelete: 'cascade' }),
+    },
+    (t) => [primaryKey({ columns: [t.outfitId, t.pieceId] }), index('outfit_pieces_by_piece').on(t.pieceId)],
+  ),
+  { numbers: {}, photos: [], tags: [], search: null, records: null },
 );

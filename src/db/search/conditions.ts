@@ -1,36 +1,26 @@
 import { and, inArray, or, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import { CRAVING_TAGS } from '@/domain/savings/craving';
 import { type SearchGroup, wordsOf } from '@/domain/search';
-import { categoryName } from '@/i18n/category-name';
 import { i18n } from '@/i18n/i18n';
+import { categoryName } from '@/i18n/names';
 import { foldSearch } from '@/utils/text';
 
 import { listCategories } from '../categories';
+import { matching } from '../conditions';
 import type { Reader } from '../database';
-import { matching } from '../matching';
-import { chores } from '../schema/chores';
-import { dateEvents } from '../schema/dates';
+import { TABLES } from '../schema/all';
 import { expenses } from '../schema/expenses';
-import { notes } from '../schema/notes';
-import { repairs } from '../schema/repairs';
 import { cravings } from '../schema/savings';
-import { lines } from '../schema/shopping';
-import { items } from '../schema/stock';
-import { pieces } from '../schema/wardrobe';
+import { TRAITS } from '../schema/traits';
 
-/** In the order in which results are shown. */
-export const SEARCHED = {
-  stock: items,
-  shopping: lines,
-  wardrobe: pieces,
-  dates: dateEvents,
-  chores,
-  notes,
-  repairs,
-  cravings,
-  ledger: expenses,
-} satisfies Record<SearchGroup, unknown>;
+/** The table of each group. */
+export const SEARCHED = Object.fromEntries(
+  TABLES.flatMap((table) =>
+    table[TRAITS].search ? [[table[TRAITS].search.group, table as SQLiteTable]] : [],
+  ),
+) as Record<SearchGroup, SQLiteTable & { searchText: SQLiteColumn }>;
 
 export type Conditions = (group: SearchGroup) => SQL | undefined;
 

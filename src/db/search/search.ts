@@ -1,15 +1,22 @@
-import { and, count, desc, eq, isNotNull, type SQL, sql } from 'drizzle-orm';
+import { and, count, desc, isNotNull, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 import type { Money } from '@/domain/money';
 import { type Findable, type Hit, type SearchGroup, type SearchResults, wordsOf } from '@/domain/search';
 import { sumOf } from '@/utils/collections';
 
-import type { Reader } from '../database';
+import type { Page, Reader } from '../database';
+import { type Conditions, conditionsFor, SEARCHED } from './conditions';
 import { entriesWhere } from '../ledger/entries';
 import { isLive, netTotal } from '../ledger/sums';
-import type { Page } from '../page';
-import { type Conditions, conditionsFor, SEARCHED } from './conditions';
+import { chores } from '../schema/chores';
+import { dateEvents } from '../schema/dates';
+import { notes } from '../schema/notes';
+import { repairs } from '../schema/repairs';
+import { cravings } from '../schema/savings';
+import { lines } from '../schema/shopping';
+import { items } from '../schema/stock';
+import { pieces } from '../schema/wardrobe';
 
 /** How many of a group show beside other groups, and when it is the only one. */
 const GLIMPSE = { shared: 3, alone: 12 };
@@ -17,32 +24,27 @@ const GLIMPSE = { shared: 3, alone: 12 };
 type Finder<Record> = (reader: Reader, page: Page, condition: SQL | undefined) => Promise<Record[]>;
 
 const finder =
-  <Table extends SQLiteTable>(
-    table: Table,
-    orderOf: (table: Table) => (SQL | SQLiteColumn)[],
-  ): Finder<Table['$inferSelect']> =>
+  <Table extends SQLiteTable>(table: Table, order: (SQL | SQLiteColumn)[]): Finder<Table['$inferSelect']> =>
   ({ db }, page, condition) =>
     db
       .select()
       .from(table)
       .where(condition)
-      .orderBy(...orderOf(table))
+      .orderBy(...order)
       .limit(page.limit)
       .offset(page.offset);
 
+/** In the order in which results are shown. */
 const FINDERS: { [Group in SearchGroup]: Finder<Findable[Group]> } = {
-  stock: finder(SEARCHED.stock, (items) => [items.nameKey, items.unitKey]),
+  stock: finder(items, [items.nameKey, items.unitKey]),
   // The last listed first, which spares sorting years of old lines.
-  shopping: finder(SEARCHED.shopping, () => [desc(sql`rowid`)]),
-  wardrobe: finder(SEARCHED.wardrobe, (pieces) => [desc(pieces.createdAt)]),
-  dates: finder(SEARCHED.dates, (dates) => [desc(dates.pinned), desc(dates.date)]),
-  chores: finder(SEARCHED.chores, (chores) => [chores.searchText]),
-  notes: finder(SEARCHED.notes, (notes) => [desc(notes.pinned), desc(notes.updatedAt)]),
-  repairs: finder(SEARCHED.repairs, (repairs) => [isNotNull(repairs.closedOn), desc(repairs.openedOn)]),
-  cravings: finder(SEARCHED.cravings, (cravings) => [
-    isNotNull(cravings.decidedOn),
-    desc(cravings.createdAt),
-  ]),
+  shopping: finder(lines, [desc(sql`rowid`)]),
+  wardrobe: finder(pieces, [desc(pieces.createdAt)]),
+  dates: finder(dateEvents, [desc(dateEvents.pinned), desc(dateEvents.date)]),
+  chores: finder(chores, [chores.searchText]),
+  notes: finder(notes, [desc(notes.pinned), desc(notes.updatedAt)]),
+  repairs: finder(repairs, [isNotNull(repairs.closedOn), desc(repairs.openedOn)]),
+  cravings: finder(cravings, [isNotNull(cravings.decidedOn), desc(cravings.createdAt)]),
   ledger: entriesWhere,
 };
 
@@ -64,7 +66,7 @@ export const listHits = async (
 type Tally = [group: SearchGroup, matches: number, total: Money];
 
 function tally({ db }: Reader, conditionOf: Conditions): Promise<Tally[]> {
-  const tallies = (Object.keys(SEARCHED) as SearchGroup[]).map((group) => {
+  const tallies = (Object.keys(FINDERS) as SearchGroup[]).map((group) => {
     const [total, kept] = group === 'ledger' ? [netTotal, isLive] : [sql`0`];
     // Every row is read, and a partial index would only add a seek for each.
     return sql`
@@ -73,10 +75,6 @@ function tally({ db }: Reader, conditionOf: Conditions): Promise<Tally[]> {
   });
   return db.values<Tally>(sql.join(tallies, sql` UNION ALL `));
 }
-
-/** Brings what a search reads into SQLite's cache, so that the first one is as quick as the rest. */
-export const warmUpSearch = (reader: Reader): Promise<unknown> =>
-  tally(reader, (group) => eq(SEARCHED[group].searchText, ''));
 
 /** One statement counts all the groups, and only those with a match are then read. */
 export async function searchHousehold(reader: Reader, typed: string): Promise<SearchResults> {

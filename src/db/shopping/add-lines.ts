@@ -4,12 +4,13 @@ import type { Quantity } from '@/domain/quantity';
 import { type NewLine, quantityUndone, summedByKey, totalQuantity } from '@/domain/shopping/line';
 import { type Goods, itemKey, keyColumnsOf, type Named } from '@/domain/stock/item';
 
-import { among } from '../among';
+import { among } from '../conditions';
 import type { Writer } from '../database';
 import { insertMany } from '../insert-many';
-import { isAmong, isOpen, isOpenFor, type LineRow, lineSearchText } from './lines';
+import { isAmong, isOpen, isOpenFor, type LineRow } from './lines';
 import { reinsert } from '../reinsert';
 import { lines } from '../schema/shopping';
+import { searchTextFor } from '../schema/traits';
 
 /** The open lines that a write made, and those that it took away. Undo swaps them back. */
 export interface ListChange {
@@ -34,7 +35,7 @@ function rowFor(id: string, line: NewLine, listed: LineRow | undefined, createdA
     boughtAt: null,
     boughtOn: null,
     tripId: null,
-    searchText: lineSearchText({ name }),
+    searchText: searchTextFor(lines, { name }),
     createdAt: listed?.createdAt ?? createdAt,
   };
 }

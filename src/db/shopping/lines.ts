@@ -1,10 +1,8 @@
 import { type SQL, sql } from 'drizzle-orm';
 
-import type { Line } from '@/domain/shopping/line';
 import { keyColumnsOf, type Named } from '@/domain/stock/item';
-import { searchTextOf } from '@/utils/text';
 
-import { among } from '../among';
+import { among } from '../conditions';
 import { lines } from '../schema/shopping';
 
 export type LineRow = typeof lines.$inferSelect;
@@ -22,8 +20,6 @@ export const isAmong = (known: readonly { id: string }[]): SQL =>
     lines.id,
     known.map(({ id }) => id),
   );
-
-export const lineSearchText = ({ name }: Pick<Line, 'name'>): string => searchTextOf(name);
 
 /** For a query on `items`: the item has no open line. */
 export const itemIsUnlisted = sql`NOT EXISTS (

@@ -5,8 +5,7 @@ import type { Quantity } from '@/domain/quantity';
 import type { Line, ListCounts } from '@/domain/shopping/line';
 import { addDays } from '@/utils/days';
 
-import type { Reader } from '../database';
-import type { Page } from '../page';
+import type { Page, Reader } from '../database';
 import { isOpen } from './lines';
 import { categories } from '../schema/categories';
 import { lines, trips } from '../schema/shopping';

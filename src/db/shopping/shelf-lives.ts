@@ -1,8 +1,8 @@
 import { sql } from 'drizzle-orm';
 
-import { lastShelfLife } from '@/domain/shopping/shelf-life';
+import { lastShelfLife } from '@/domain/shopping/trip';
 
-import { among } from '../among';
+import { among } from '../conditions';
 import type { Reader } from '../database';
 import { items } from '../schema/stock';
 

@@ -6,9 +6,8 @@ import { undated } from '@/domain/stock/holding';
 import { itemKey } from '@/domain/stock/item';
 import { foldKey, foldSearch } from '@/utils/text';
 
-import { among } from '../among';
+import { among, matching } from '../conditions';
 import type { Reader } from '../database';
-import { matching } from '../matching';
 import { itemIsUnlisted } from './lines';
 import { lines } from '../schema/shopping';
 import { items, stockChanges } from '../schema/stock';

@@ -1,5 +1,6 @@
 import { and, eq } from 'drizzle-orm';
 
+import type { BudgetOverview } from '@/domain/budgets/pace';
 import { SUGGESTION_MONTHS } from '@/domain/budgets/suggested-limit';
 import type { Money } from '@/domain/money';
 import {
@@ -22,6 +23,7 @@ import {
 } from '@/domain/stats/totals';
 import { addMonths, monthOf } from '@/utils/days';
 
+import { getBudgetOverview } from '../budgets/overview';
 import type { Reader } from '../database';
 import { spendingByCategory } from './spending-by-category';
 import { isLive, liveBetween, netTotal } from '../ledger/sums';
@@ -66,7 +68,7 @@ export async function getStats(reader: Reader, period: Period): Promise<Stats> {
 const hasEntries = async ({ db }: Reader): Promise<boolean> =>
   (await db.select({ date: expenses.date }).from(expenses).where(isLive).limit(1)).length > 0;
 
-export interface HomeSpending extends Summary {
+export interface HomeSpending extends Summary, BudgetOverview {
   resisted: Money;
   /** Whether the ledger has no entry at all. */
   empty: boolean;
@@ -75,10 +77,15 @@ export interface HomeSpending extends Summary {
 export async function getHomeSpending(reader: Reader): Promise<HomeSpending> {
   const { today } = reader;
   const month = monthOf(today);
-  const days = await sumByDay(reader, monthSpan(addMonths(month, -1), month));
+  const [days, resisted, overview] = await Promise.all([
+    sumByDay(reader, monthSpan(addMonths(month, -1), month)),
+    sumResisted(reader, monthSpan(month)),
+    getBudgetOverview(reader),
+  ]);
   return {
+    ...overview,
     ...summarise({ unit: 'month', month }, days, today),
-    resisted: (await sumResisted(reader, monthSpan(month))).amount,
+    resisted: resisted.amount,
     empty: days.length === 0 && !(await hasEntries(reader)),
   };
 }

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { RuleError } from '@/domain/rule-error';
 import type { Item } from '@/domain/stock/item';
 
-import { among } from '../among';
+import { among } from '../conditions';
 import type { Writer } from '../database';
 import { type Removed, removeRows, restoreRows } from '../removal';
 import { findItem, findNamesake } from './items';

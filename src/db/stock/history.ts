@@ -4,8 +4,7 @@ import type { StockChange } from '@/domain/stock/item';
 import { type Waste, wasteOf } from '@/domain/stock/waste';
 import { firstDayOf, lastDayOf, type Month } from '@/utils/days';
 
-import type { Reader, Writer } from '../database';
-import type { Page } from '../page';
+import type { Page, Reader, Writer } from '../database';
 import { items, stockChanges } from '../schema/stock';
 
 const { id, itemId, day, amount, reason, price, priceQuantity, createdAt } = stockChanges;

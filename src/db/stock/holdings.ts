@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { type Holding, samePacks } from '@/domain/stock/holding';
 import type { StockItem } from '@/domain/stock/item';
 
-import { among } from '../among';
+import { among } from '../conditions';
 import type { Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { items, packs, stockChanges } from '../schema/stock';

@@ -3,11 +3,11 @@ import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { found } from '@/domain/rule-error';
 import type { Pack } from '@/domain/stock/holding';
 import { blankItem, type Item, itemKey, keyColumnsOf, type Named, type StockItem } from '@/domain/stock/item';
-import { searchTextOf } from '@/utils/text';
 
 import type { Reader, Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { items } from '../schema/stock';
+import { searchTextFor } from '../schema/traits';
 
 const { nameKey, unitKey, provisional, searchText, createdAt, ...ownColumns } = getTableColumns(items);
 
@@ -19,9 +19,6 @@ export const itemColumns = {
     FROM packs WHERE packs.item_id = items.id
   )`.mapWith((json: string): Pack[] => JSON.parse(json)),
 };
-
-export const itemSearchText = ({ name, unit, tags }: Named & Pick<Item, 'tags'>): string =>
-  searchTextOf(name, unit, ...tags);
 
 export const findItem = async ({ db }: Reader, id: string): Promise<StockItem | undefined> =>
   db.select(itemColumns).from(items).where(eq(items.id, id)).get();
@@ -70,7 +67,7 @@ export const insertItems = (writer: Writer, added: readonly Item[]): Promise<voi
     added.map((item) => ({
       ...item,
       ...keyColumnsOf(item),
-      searchText: itemSearchText(item),
+      searchText: searchTextFor(items, item),
       provisional: true,
       createdAt: writer.now,
     })),

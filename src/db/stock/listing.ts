@@ -5,10 +5,8 @@ import type { Quantity } from '@/domain/quantity';
 import type { ListedItem, StockFilter, StockSearch } from '@/domain/stock/item';
 import type { Day } from '@/utils/days';
 
-import { among } from '../among';
-import type { Reader } from '../database';
-import { matching } from '../matching';
-import type { Page } from '../page';
+import { among, matching } from '../conditions';
+import type { Page, Reader } from '../database';
 import { expiredIds, expiringIds, itemIsLow } from './alerts';
 import { itemColumns } from './items';
 import { items } from '../schema/stock';

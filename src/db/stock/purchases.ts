@@ -8,7 +8,7 @@ import { type Goods, itemKey, type StockItem } from '@/domain/stock/item';
 import { groupBy, sumOf } from '@/utils/collections';
 import type { Day } from '@/utils/days';
 
-import { among } from '../among';
+import { among } from '../conditions';
 import type { Reader, Writer } from '../database';
 import { recordChanges, storeHoldings } from './holdings';
 import { findOrCreateItems, itemColumns } from './items';

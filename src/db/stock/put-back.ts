@@ -4,7 +4,7 @@ import { found } from '@/domain/rule-error';
 import { combine, type Holding } from '@/domain/stock/holding';
 import type { StockItem } from '@/domain/stock/item';
 
-import { among } from '../among';
+import { among } from '../conditions';
 import type { Writer } from '../database';
 import { storeHoldings } from './holdings';
 import { itemColumns } from './items';

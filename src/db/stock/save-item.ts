@@ -6,13 +6,14 @@ import { blankItem, type Item, keyColumnsOf, type StockItem } from '@/domain/sto
 
 import type { Writer } from '../database';
 import { recordChanges, storeHoldings } from './holdings';
-import { findItem, findNamesake, insertItems, itemSearchText, updateItem } from './items';
+import { findItem, findNamesake, insertItems, updateItem } from './items';
 import { lines } from '../schema/shopping';
 import { items, stockChanges } from '../schema/stock';
+import { searchTextFor } from '../schema/traits';
 import { renameOpenLine } from '../shopping/add-lines';
 
 const writeFields = (writer: Writer, { id, quantity, ...fields }: Item): Promise<void> =>
-  updateItem(writer, id, { ...fields, ...keyColumnsOf(fields), searchText: itemSearchText(fields) });
+  updateItem(writer, id, { ...fields, ...keyColumnsOf(fields), searchText: searchTextFor(items, fields) });
 
 /** An item's first row in the history has the item's own id. */
 const recordEdit = (writer: Writer, saved: Item | undefined, draft: ItemDraft): Promise<void> =>

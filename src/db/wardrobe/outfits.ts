@@ -3,9 +3,8 @@ import { desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 import { inDressingOrder, type Outfit } from '@/domain/wardrobe/piece';
 import { groupBy } from '@/utils/collections';
 
-import { among } from '../among';
-import type { Reader, Writer } from '../database';
-import type { Page } from '../page';
+import { among } from '../conditions';
+import type { Page, Reader, Writer } from '../database';
 import { type Removed, removeRows } from '../removal';
 import { pieceColumns } from './pieces';
 import { outfitPieces, outfits, pieces } from '../schema/wardrobe';

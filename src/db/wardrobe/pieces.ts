@@ -1,12 +1,11 @@
 import { and, desc, eq } from 'drizzle-orm';
 
 import type { Piece, PieceType } from '@/domain/wardrobe/piece';
-import { searchTextOf } from '@/utils/text';
 
-import type { Reader, Writer } from '../database';
-import { matching } from '../matching';
-import type { Page } from '../page';
+import { matching } from '../conditions';
+import type { Page, Reader, Writer } from '../database';
 import { type Removed, removeRows } from '../removal';
+import { searchTextFor } from '../schema/traits';
 import { outfitPieces, pieces } from '../schema/wardrobe';
 
 export const pieceColumns = {
@@ -18,9 +17,6 @@ export const pieceColumns = {
   photo: pieces.photo,
   tags: pieces.tags,
 };
-
-export const pieceSearchText = (piece: Pick<Piece, 'name' | 'brand' | 'colour' | 'tags'>): string =>
-  searchTextOf(piece.name, piece.brand, piece.colour, ...piece.tags);
 
 /** The newest first. */
 export const listPieces = (
@@ -41,7 +37,7 @@ export const getPiece = async ({ db }: Reader, id: string): Promise<Piece | null
   (await db.select(pieceColumns).from(pieces).where(eq(pieces.id, id)).get()) ?? null;
 
 export async function savePiece({ db, now }: Writer, { id, ...piece }: Piece): Promise<void> {
-  const fields = { ...piece, searchText: pieceSearchText(piece) };
+  const fields = { ...piece, searchText: searchTextFor(pieces, piece) };
   await db
     .insert(pieces)
     .values({ id, ...fields, createdAt: now })

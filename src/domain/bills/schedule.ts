@@ -1,6 +1,6 @@
 import { addDays, compareDays, type Day, firstDayOf, type Month, monthOf } from '@/utils/days';
 
-import { nextOccurrence, occurrencesBetween, previousOccurrence, type Recurrence } from '../recurrence';
+import { nextOccurrence, occurrencesBetween, type Recurrence } from '../recurrence';
 import type { Bill, DueBill, Schedule, TrackedBill } from './bill';
 
 const recurrenceOf = ({ firstMonth, intervalMonths, dayOfMonth }: Schedule): Recurrence => ({
@@ -34,21 +34,11 @@ export function nextDue(bill: TrackedBill, after: Day): DueBill {
   return bill.takenMonths.includes(monthOf(day)) ? nextDue(bill, day) : dueOn(bill, day);
 }
 
-/** The due days of the months that have no instance. It looks back only until it has found `count`. */
-export function missingDueDates(
-  schedule: Schedule,
-  known: readonly Month[],
-  count: number,
-  today: Day,
-): Day[] {
+/** The due days up to today whose months have no instance. */
+export function missingDueDates(schedule: Schedule, known: readonly Month[], today: Day): Day[] {
   const recurrence = recurrenceOf(schedule);
-  const missing: Day[] = [];
-  let day = previousOccurrence(recurrence, addDays(today, 1));
-  while (day && missing.length < count) {
-    if (!known.includes(monthOf(day))) missing.push(day);
-    day = previousOccurrence(recurrence, day);
-  }
-  return missing;
+  const months = new Set(known);
+  return occurrencesBetween(recurrence, recurrence.from, today).filter((day) => !months.has(monthOf(day)));
 }
 
 /** An edit invents no past month: the first month never moves further back, and a new interval starts now. */

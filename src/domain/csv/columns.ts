@@ -1,6 +1,5 @@
-import { range } from '@/utils/collections';
+import { bestOf, range } from '@/utils/collections';
 
-import { bestOf } from './best';
 import { looksLikeDate, writtenDateOf } from './dates';
 import { foldHeading, HEADINGS } from './heading-words';
 import { cellOf, type Line } from './lines';

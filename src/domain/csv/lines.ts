@@ -2,8 +2,6 @@ import Papa from 'papaparse';
 
 import { tidy } from '@/utils/text';
 
-import { unguarded } from './formula';
-
 /** The comma is last, since it also stands inside amounts and so wins no tie. */
 export const SEPARATORS = { tab: '\t', semicolon: ';', bar: '|', comma: ',' } as const;
 export type Separator = keyof typeof SEPARATORS;
@@ -47,3 +45,10 @@ export function linesOf(text: string, separator: Separator, limit: number): Line
   });
   return lines;
 }
+
+/** Text that a spreadsheet would run as a formula. An export puts an apostrophe before it. */
+export const FORMULA_START = /^'*[=+\-@＝＋－＠]/;
+
+/** A cell without what kept a spreadsheet from changing it: that apostrophe, or a bank's `="…"`. */
+export const unguarded = (cell: string): string =>
+  cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell.replace(/^="(.*)"$/, '$1');

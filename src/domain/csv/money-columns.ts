@@ -1,5 +1,6 @@
+import { bestOf } from '@/utils/collections';
+
 import { currenciesOf, isZero, writtenAmountOf } from './amounts';
-import { bestOf } from './best';
 import { type Column, isNamed, mostly } from './columns';
 import { HEADINGS } from './heading-words';
 

@@ -1,9 +1,10 @@
+import { bestOf } from '@/utils/collections';
+
 import { RuleError } from '../rule-error';
 import { writtenAmountOf } from './amounts';
-import { bestOf } from './best';
 import { looksLikeDate } from './dates';
 import { foldHeading, HEADINGS } from './heading-words';
-import { CSV_LIMITS } from './limits';
+import { CSV_LIMITS } from '../limits';
 import { type Line, linesOf, type Separator, SEPARATORS } from './lines';
 
 export interface Table {

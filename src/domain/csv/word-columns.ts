@@ -1,5 +1,6 @@
+import { bestOf } from '@/utils/collections';
+
 import { writtenAmountOf } from './amounts';
-import { bestOf } from './best';
 import { directionOf } from './cell-words';
 import { type Column, isBlank, isNamed, mostly } from './columns';
 import { looksLikeDate } from './dates';

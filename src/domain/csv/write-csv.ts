@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 
 import type { DecimalMark } from '../typed-number';
-import { FORMULA_START } from './formula';
 import type { Layout } from './layout';
+import { FORMULA_START } from './lines';
 
 /** Whether a file's columns stand as they do in our own export of expenses. */
 export const isOurExport = ({ date, direction, amount, currency, category }: Layout): boolean =>

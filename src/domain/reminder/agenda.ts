@@ -3,7 +3,7 @@ import { addDays, compareDays, type Day } from '@/utils/days';
 
 import type { DueBill } from '../bills/bill';
 import type { Money } from '../money';
-import type { Outlook } from './outlook';
+import type { Forecast } from './forecast';
 import type { Chore } from '../records/chore';
 import type { CountedDate } from '../records/date-event';
 
@@ -13,7 +13,7 @@ export const AGENDA_LENGTH = 31;
 export type AgendaEntry = { id: string; day: Day } & (
   | { kind: 'date'; date: CountedDate }
   | { kind: 'bill'; bill: DueBill }
-  | { kind: 'expiry'; item: Outlook['expiries'][number] }
+  | { kind: 'expiry'; item: Forecast['expiries'][number] }
   | { kind: 'chore'; chore: Chore }
 );
 
@@ -24,7 +24,10 @@ export interface Agenda {
   billTotal: Money;
 }
 
-export function agendaOf({ today, bills, expiries, chores }: Outlook, dates: readonly CountedDate[]): Agenda {
+export function agendaOf(
+  { today, bills, expiries, chores }: Forecast,
+  dates: readonly CountedDate[],
+): Agenda {
   // A daily chore is listed on its first day alone, or it would bury the rest.
   const listedDailies = new Set<string>();
   const choreEntries = chores.flatMap((due, index) => {

@@ -3,7 +3,7 @@ import { addDays, type Day, daysBetween } from '@/utils/days';
 import type { LocalTime } from '@/utils/local-time';
 
 import type { Settings } from '../settings';
-import type { Outlook } from './outlook';
+import type { Forecast } from './forecast';
 import { type DaySummary, summaryFor, totalOf } from './summary';
 
 /** Today and a whole year after it, even a leap year. */
@@ -23,9 +23,9 @@ export const isFull = (plan: Plan): boolean => plan.summaries.length === MOST_RE
 const wordingOf = ({ leads, counts }: DaySummary): string => JSON.stringify([leads, counts]);
 
 /** Tells whether something is first mentioned on a day, or reaches its date then. */
-function newsOf(outlook: Outlook): (day: Day, index: number) => boolean {
-  const expiryDates = new Set(outlook.expiries.map(({ expiryDate }) => expiryDate));
-  const dueDates = new Set(outlook.bills.map(({ dueDate }) => dueDate));
+function newsOf(forecast: Forecast): (day: Day, index: number) => boolean {
+  const expiryDates = new Set(forecast.expiries.map(({ expiryDate }) => expiryDate));
+  const dueDates = new Set(forecast.bills.map(({ dueDate }) => dueDate));
 
   const gains = (byDay: { id: string }[][], index: number): boolean => {
     const before = new Set(byDay[index - 1]?.map(({ id }) => id));
@@ -35,34 +35,34 @@ function newsOf(outlook: Outlook): (day: Day, index: number) => boolean {
   return (day, index) =>
     dueDates.has(day) ||
     expiryDates.has(day) ||
-    expiryDates.has(addDays(day, outlook.lookAheadDays)) ||
-    (outlook.dates[index] ?? []).some(({ days }) => days === 0) ||
-    gains(outlook.dates, index) ||
-    gains(outlook.chores, index);
+    expiryDates.has(addDays(day, forecast.lookAheadDays)) ||
+    (forecast.dates[index] ?? []).some(({ days }) => days === 0) ||
+    gains(forecast.dates, index) ||
+    gains(forecast.chores, index);
 }
 
 /**
- * One repeating reminder if every day of the outlook reads the same. Otherwise one for each of the
+ * One repeating reminder if every day of the forecast reads the same. Otherwise one for each of the
  * next 30 days that has something, and then for later days that bring something new.
  */
 export function planFor(
-  outlook: Outlook,
+  forecast: Forecast,
   now: LocalTime,
   { reminderTime, remindedOn }: Pick<Settings, 'reminderTime' | 'remindedOn'>,
 ): Plan {
   const timeIsAhead = now.time < reminderTime;
   const givenToday = remindedOn === now.day;
-  const first = daysBetween(outlook.today, now.day) + (timeIsAhead && !givenToday ? 0 : 1);
-  const indexes = range(outlook.length - first, first);
-  const dayAt = (index: number): Day => addDays(outlook.today, index);
+  const first = daysBetween(forecast.today, now.day) + (timeIsAhead && !givenToday ? 0 : 1);
+  const indexes = range(forecast.length - first, first);
+  const dayAt = (index: number): Day => addDays(forecast.today, index);
 
   // The first reminder names the new cravings, and those after it only count them.
   const later = {
-    ...outlook,
-    cravings: outlook.cravings.map((craving) => ({ ...craving, lastRemindedCount: craving.thoughtCount })),
+    ...forecast,
+    cravings: forecast.cravings.map((craving) => ({ ...craving, lastRemindedCount: craving.thoughtCount })),
   };
   const summaryAt = (index: number): DaySummary =>
-    summaryFor(index === first ? outlook : later, dayAt(index));
+    summaryFor(index === first ? forecast : later, dayAt(index));
 
   const opening = summaryAt(first);
   const wording = wordingOf(opening);
@@ -72,7 +72,7 @@ export function planFor(
     return { repeats: true, summaries: [opening] };
   }
 
-  const bringsNews = newsOf(outlook);
+  const bringsNews = newsOf(forecast);
   const plan: Plan = { repeats: false, summaries: [] };
   for (const index of indexes) {
     if (index >= first + NEAR_DAYS && !bringsNews(dayAt(index), index)) continue;

@@ -2,7 +2,7 @@ import { sumOf } from '@/utils/collections';
 import { type Day, daysBetween, monthOf } from '@/utils/days';
 
 import { REMINDER_SUBJECTS } from '../settings';
-import type { Outlook } from './outlook';
+import type { Forecast } from './forecast';
 import { expiryState } from '../stock/item';
 
 const MOST_NAMES = 3;
@@ -50,12 +50,12 @@ const lead = (topic: Lead['topic'], id: string, name: string, count = 0): Lead =
 
 const few = <Row>(rows: readonly Row[]): Row[] => rows.slice(0, MOST_NAMES);
 
-/** What needs attention on any day of an outlook. The reminder and Home both say this. */
-export function summaryFor(outlook: Outlook, day: Day): DaySummary {
-  const { expiries, bills, cravings, lookAheadDays } = outlook;
-  const index = daysBetween(outlook.today, day);
-  const dates = outlook.dates[index] ?? [];
-  const chores = outlook.chores[index] ?? [];
+/** What needs attention on any day of a forecast. The reminder and Home both say this. */
+export function summaryFor(forecast: Forecast, day: Day): DaySummary {
+  const { expiries, bills, cravings, lookAheadDays } = forecast;
+  const index = daysBetween(forecast.today, day);
+  const dates = forecast.dates[index] ?? [];
+  const chores = forecast.chores[index] ?? [];
 
   const stateOf = ({ expiryDate }: { expiryDate: Day }) => expiryState(expiryDate, day, lookAheadDays);
   const dated = expiries.slice(
@@ -90,16 +90,16 @@ export function summaryFor(outlook: Outlook, day: Day): DaySummary {
     counts: {
       expired: dated.length - expiring.length,
       expiring: expiring.length,
-      low: outlook.lowItems,
+      low: forecast.lowItems,
       bills: waiting.length,
       dates: dates.length,
       chores: chores.length,
-      budgets: outlook.overBudgets.filter(({ month }) => month === monthOf(day)).length,
+      budgets: forecast.overBudgets.filter(({ month }) => month === monthOf(day)).length,
       cravings: cravings.length,
-      repairs: outlook.openRepairs,
+      repairs: forecast.openRepairs,
     },
     // While low stock is switched off, it counts none of the items that are both.
-    stockItems: Math.max(dated.length, outlook.lowItems + dated.filter(({ low }) => !low).length),
+    stockItems: Math.max(dated.length, forecast.lowItems + dated.filter(({ low }) => !low).length),
     soonestExpiry: soonest[0]?.count ?? null,
   };
 }

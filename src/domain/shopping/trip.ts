@@ -1,4 +1,4 @@
-import type { Day } from '@/utils/days';
+import { type Day, daysBetween } from '@/utils/days';
 
 import type { Expense } from '../ledger/expense';
 import type { Money } from '../money';
@@ -26,3 +26,12 @@ export const tripDayOf = (lines: readonly Line[]): Day | null =>
     .flatMap(({ boughtOn }) => boughtOn ?? [])
     .sort()
     .at(-1) ?? null;
+
+/** Anything longer is a slip in the year. */
+const LONGEST_DAYS = 6 * 365;
+
+/** How many days an item kept when it was last bought with a believable date. Give the latest first. */
+export const lastShelfLife = (purchases: readonly { day: Day; expiryDate: Day }[]): number | null =>
+  purchases
+    .map(({ day, expiryDate }) => daysBetween(day, expiryDate))
+    .find((days) => days > 0 && days <= LONGEST_DAYS) ?? null;

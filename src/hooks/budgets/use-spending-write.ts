@@ -3,8 +3,8 @@ import type { Write } from '@/db/database';
 import { type Budget, budgetStateOf } from '@/domain/budgets/budget';
 import { useFormat } from '@/hooks/use-settings';
 import { type Action, useAction, useWrite } from '@/hooks/use-write';
-import { categoryName } from '@/i18n/category-name';
 import { i18n } from '@/i18n/i18n';
+import { categoryName } from '@/i18n/names';
 
 /** `useWrite` for whatever records an expense. Its toast also says when a budget passes a threshold. */
 export function useSpendingWrite<Args extends unknown[], Result>(

@@ -1,20 +1,38 @@
+import { type Page, type Reader, withSummary } from '@/db/database';
 import { listEntries, sumEntries } from '@/db/ledger/entries';
 import { addExpense, eraseExpense, saveExpense } from '@/db/ledger/expenses';
 import { lastUsedCategory, listNoteSuggestions } from '@/db/ledger/habits';
 import { emptyTrash, listTrash, purgeExpense, restoreExpense, trashExpense } from '@/db/ledger/trash';
-import type { EntryFilter } from '@/domain/ledger/entry-filter';
+import { ALL_ENTRIES, type EntryFilter, entryFilterOf } from '@/domain/ledger/entry-filter';
 import type { EntrySum, ListedEntry } from '@/domain/ledger/expense';
 import type { NoteSuggestion } from '@/domain/ledger/likely-category';
 import type { TrashedEntry } from '@/domain/ledger/trash';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
-import { type Paged, usePagedRead, useRead, useReadLater } from '@/hooks/use-read';
+import {
+  type Paged,
+  type SummarisedPages,
+  usePagedRead,
+  useRead,
+  useReadLater,
+  useSummarisedRead,
+} from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
+import { monthOf } from '@/utils/days';
 
-export const useEntries = (filter: EntryFilter): Paged<ListedEntry> => usePagedRead(listEntries, filter);
+const entriesWithSum = withSummary(listEntries, sumEntries);
 
-export const useEntrySum = (filter: EntryFilter): EntrySum | undefined => useRead(sumEntries, filter);
+const ledgerWithMonthSum = withSummary(
+  (reader: Reader, page: Page) => listEntries(reader, page, ALL_ENTRIES),
+  (reader) => sumEntries(reader, entryFilterOf({ month: monthOf(reader.today) })),
+);
+
+export const useEntries = (filter: EntryFilter): SummarisedPages<ListedEntry, EntrySum> =>
+  useSummarisedRead(entriesWithSum, filter);
+
+/** Every entry, under the sum of the present month's. */
+export const useLedger = (): SummarisedPages<ListedEntry, EntrySum> => useSummarisedRead(ledgerWithMonthSum);
 
 export const useLastUsedCategory = (): string | null | undefined => useRead(lastUsedCategory);
 

@@ -1,15 +1,23 @@
+import { useEffect, useEffectEvent } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
+import { AppState } from 'react-native';
 import { z } from 'zod';
 
 import { type Note, NOTE_KINDS, type NoteKind, titleOf, withinLimits } from '@/domain/records/note';
 import { type Form, useForm, useRecordId } from '@/hooks/use-form';
-import { useLeavingApp } from '@/hooks/use-leaving-app';
 import { useToday } from '@/hooks/use-settings';
+import { setView, useSegmentsStore } from '@/store/segments.store';
 import type { Day } from '@/utils/days';
 
 import { useSaveNote } from './use-notes';
 
 export type TypedNote = Omit<Note, 'id' | 'date'> & { date: Day | null };
+
+/** Keeps the list's filter and search from hiding a note that was just written. */
+function revealNotesOf(kind: NoteKind): void {
+  const shown = useSegmentsStore.getState().notes.kind;
+  setView('notes', { kind: shown === kind ? kind : null, typed: '' });
+}
 
 /** The form of a note, which also saves itself when the app is left in mid-sentence. */
 export function useNoteForm(note: Note | undefined, kind: NoteKind): Form<TypedNote> {
@@ -27,7 +35,10 @@ export function useNoteForm(note: Note | undefined, kind: NoteKind): Form<TypedN
         tags: rules.tags,
       }),
     initial: note ?? { kind, title: '', body: '', date: today, pinned: false, tags: [] },
-    save: (values) => save.attempt({ ...values, id, title: values.title ?? '' }),
+    save: async (values) => {
+      await save.attempt({ ...values, id, title: values.title ?? '' });
+      if (values.kind !== note?.kind) revealNotesOf(values.kind);
+    },
   });
   const { isDirty } = useFormState({ control: form.control });
   const typed = useWatch({ control: form.control, compute: (values) => values });
@@ -41,4 +52,13 @@ export function useNoteForm(note: Note | undefined, kind: NoteKind): Form<TypedN
   });
 
   return form;
+}
+
+/** Calls back when the app leaves the foreground, after which the system may end it unannounced. */
+function useLeavingApp(onLeave: () => void): void {
+  const leave = useEffectEvent(onLeave);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (state) => state !== 'active' && leave());
+    return () => subscription.remove();
+  }, []);
 }

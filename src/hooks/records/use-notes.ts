@@ -1,3 +1,4 @@
+import { withSummary } from '@/db/database';
 import {
   countNotes,
   countOpening,
@@ -11,16 +12,16 @@ import {
 import { restoreRows } from '@/db/removal';
 import type { Note, NoteKind, NoteSummary } from '@/domain/records/note';
 import { useNavigator } from '@/hooks/use-navigator';
-import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
+import { type SummarisedPages, useRead, useSummarisedRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
-export const useNotes = (kind: NoteKind | null, typed: string): Paged<NoteSummary> =>
-  usePagedRead(listNotes, kind, typed);
+const notesWithCount = withSummary(listNotes, countNotes);
+
+export const useNotes = (kind: NoteKind | null, typed: string): SummarisedPages<NoteSummary, number> =>
+  useSummarisedRead(notesWithCount, kind, typed);
 
 export const useHomeNotes = (): NoteSummary[] | undefined => useRead(listHomeNotes);
-
-export const useNoteCount = (kind: NoteKind | null): number | undefined => useRead(countNotes, kind);
 
 export const useMomentOnThisDay = (): NoteSummary | null | undefined => useRead(findMomentOnThisDay);
 

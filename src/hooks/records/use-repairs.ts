@@ -1,3 +1,4 @@
+import { withSummary } from '@/db/database';
 import { eraseExpense } from '@/db/ledger/expenses';
 import {
   deleteRepair,
@@ -12,13 +13,14 @@ import {
 import { restoreRows } from '@/db/removal';
 import type { RepairTotals, ShownRepair } from '@/domain/records/repair';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
-import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
+import { type SummarisedPages, useRead, useSummarisedRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
-export const useRepairs = (): Paged<ShownRepair> => usePagedRead(listRepairs);
+const repairsWithTotals = withSummary(listRepairs, sumRepairs);
 
-export const useRepairTotals = (): RepairTotals | undefined => useRead(sumRepairs);
+export const useRepairs = (): SummarisedPages<ShownRepair, RepairTotals> =>
+  useSummarisedRead(repairsWithTotals);
 
 export const useRepair = (id = ''): ShownRepair | null | undefined => useRead(getRepair, id);
 

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { readAgenda } from '@/db/reminder/agenda';
-import { hasAnythingAhead, readTodaysSummary } from '@/db/reminder/outlook';
+import { hasAnythingAhead, readTodaysSummary } from '@/db/reminder/forecast';
 import { includeSubject } from '@/db/reminder/subjects';
 import type { Agenda } from '@/domain/reminder/agenda';
 import type { DaySummary } from '@/domain/reminder/summary';
@@ -11,7 +11,7 @@ import { useRead, useReadLater } from '@/hooks/use-read';
 import { useSettings } from '@/hooks/use-settings';
 import { type ActionOf, useWorkflow, useWrite } from '@/hooks/use-write';
 import type { ReminderPermission } from '@/services/reminders';
-import { turnReminderOn } from '@/workflows/turn-reminder-on';
+import { turnReminderOn } from '@/workflows/plan-reminder';
 
 /** Read again with everything else, so also on returning from the system's settings. */
 export function useReminderPermission(): ReminderPermission | undefined {

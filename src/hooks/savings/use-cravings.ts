@@ -1,3 +1,4 @@
+import { withSummary } from '@/db/database';
 import { findCravingWithEntry, listCravings } from '@/db/savings/craving-queries';
 import {
   addThoughts,
@@ -10,10 +11,11 @@ import {
 import { restoreSavings } from '@/db/savings/jars';
 import { recordCravingExpense } from '@/db/savings/linked-expenses';
 import { getOwnedByCraving, listOwnedAlike } from '@/db/savings/owned-alike';
+import { sumResisted } from '@/db/savings/resisted';
 import type { Entry } from '@/domain/ledger/expense';
-import type { Craving, CravingDetails, CravingStatus } from '@/domain/savings/craving';
+import type { Craving, CravingDetails, CravingStatus, Resisted } from '@/domain/savings/craving';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
-import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
+import { type SummarisedPages, useRead, useSummarisedRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import type { Format } from '@/i18n/format';
@@ -24,7 +26,9 @@ const decisionText = (format: Format, { name, price }: CravingDetails, status: C
     ? i18n.t('cravings.done.saved', { amount: format.money(price) })
     : i18n.t(`cravings.done.${status}`, { name });
 
-export const useCravings = (): Paged<Craving> => usePagedRead(listCravings);
+const cravingsWithResisted = withSummary(listCravings, sumResisted);
+
+export const useCravings = (): SummarisedPages<Craving, Resisted> => useSummarisedRead(cravingsWithResisted);
 
 export const useCraving = (id: string): (Craving & { entry: Entry | null }) | null | undefined =>
   useRead(findCravingWithEntry, id);

@@ -1,3 +1,4 @@
+import { withSummary } from '@/db/database';
 import { deleteJar, listJars, restoreSavings, saveJar } from '@/db/savings/jars';
 import { recordRewardExpense } from '@/db/savings/linked-expenses';
 import { deleteMove, listMoves, saveMove } from '@/db/savings/moves';
@@ -6,13 +7,16 @@ import type { Resisted } from '@/domain/savings/craving';
 import type { Jar, Move } from '@/domain/savings/jar';
 import type { MonthTotal } from '@/domain/stats/totals';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
-import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
+import { type SummarisedPages, useRead, useSummarisedRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
 export const useJars = (): Jar[] | undefined => useRead(listJars);
 
-export const useMoves = (jarId: string): Paged<Move> => usePagedRead(listMoves, jarId);
+const movesWithJars = withSummary(listMoves, listJars);
+
+export const useMoves = (jarId: string): SummarisedPages<Move, Jar[]> =>
+  useSummarisedRead(movesWithJars, jarId);
 
 export const useResisted = (): Resisted | undefined => useRead(sumResisted);
 

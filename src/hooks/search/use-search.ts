@@ -1,14 +1,13 @@
 import { useState } from 'react';
 
-import { listHits, searchHousehold, warmUpSearch } from '@/db/search/search';
+import { listHits, searchHousehold } from '@/db/search/search';
 import type { Hit, SearchGroup, SearchResults } from '@/domain/search';
-import { type Paged, usePagedRead, useRead, useReadLater } from '@/hooks/use-read';
+import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
 
 /** One search runs at a time. Of what is typed meanwhile, only the last text is searched for. */
 export function useSearch(typed: string): SearchResults | undefined {
   const [asked, setAsked] = useState(typed);
   const results = useRead(searchHousehold, asked);
-  useReadLater(warmUpSearch);
   if (asked !== typed && results?.typed === asked) setAsked(typed);
   return results;
 }

@@ -1,11 +1,11 @@
 import { dismissOffer, listOffers, restoreOffer } from '@/db/shopping/buy-again';
-import { getOutlook, type ShoppingOutlook } from '@/db/shopping/outlook';
+import { getListEstimate, type BudgetedEstimate } from '@/db/shopping/estimate';
 import type { Offer } from '@/domain/shopping/buy-again';
 import { useReadLater } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
-export const useShoppingOutlook = (): ShoppingOutlook | null | undefined => useReadLater(getOutlook);
+export const useListEstimate = (): BudgetedEstimate | null | undefined => useReadLater(getListEstimate);
 
 export const useOffers = (): Offer[] | undefined => useReadLater(listOffers);
 

@@ -1,16 +1,18 @@
-import type { Write } from '@/db/database';
+import { withSummary, type Write } from '@/db/database';
 import { addLines, addMissingLines, type ListChange, undoListChange } from '@/db/shopping/add-lines';
 import { editLine, removeLine, removeOpenLines, stepLine } from '@/db/shopping/edit-lines';
 import { countLines, listLinesToShare, pageOfLines } from '@/db/shopping/list';
 import { suggestGoods } from '@/db/shopping/suggestions';
 import type { Line, ListCounts } from '@/domain/shopping/line';
 import type { Suggestion } from '@/domain/shopping/suggestion';
-import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
+import { type SummarisedPages, useRead, useSummarisedRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
 import { type Action, type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
-export const usePagedLines = (): Paged<Line> => usePagedRead(pageOfLines);
+const linesWithCounts = withSummary(pageOfLines, countLines);
+
+export const usePagedLines = (): SummarisedPages<Line, ListCounts> => useSummarisedRead(linesWithCounts);
 
 export const useLinesToShare = (): Line[] | undefined => useRead(listLinesToShare);
 

@@ -3,7 +3,6 @@ import useLatestCallback from 'use-latest-callback';
 
 import { tickLine, untickLine } from '@/db/shopping/ticks';
 import type { Line } from '@/domain/shopping/line';
-import { withAnswers } from '@/hooks/query-client';
 import { showFailure, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
@@ -62,10 +61,7 @@ export function useTicking(lines: Line[] | undefined): Ticking {
     const places = lines ?? [];
     const flip = (): void =>
       setHold((held) => ({ places: held?.places ?? places, flipped: [...(held?.flipped ?? []), id] }));
-    void (status === 'open' ? tick : untick)
-      .attempt(id)
-      .then(() => withAnswers(flip), showFailure)
-      .then(releaseSoon);
+    void (status === 'open' ? tick : untick).attempt(id).then(flip, showFailure).then(releaseSoon);
   });
 
   const isFlipped = ({ id }: Line): boolean => hold !== null && hold.flipped.includes(id);

@@ -1,6 +1,5 @@
 import { type NavigationProp, type RouteProp, useNavigation, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
-import useLatestCallback from 'use-latest-callback';
 
 import type { TabRoutes } from '@/constants/routes';
 import { STOCK_FILTERS, type StockFilter, type StockSearch } from '@/domain/stock/item';
@@ -23,25 +22,12 @@ export function useStockView(): StockView {
   const navigation = useNavigation<NavigationProp<TabRoutes, 'Items'>>();
   const filter = STOCK_FILTERS.find((known) => known === params?.filter) ?? 'all';
   const [search, setSearch] = useState(NO_SEARCH);
-  const [last, setLast] = useState({ params, tappedChip: false });
-
-  // Arriving from elsewhere starts afresh, or an old search would hide what a tile had counted.
-  if (params !== last.params) {
-    setLast({ params, tappedChip: false });
-    // Only a new search lets go of the rows that a filter holds.
-    if (!last.tappedChip) setSearch(filter === 'all' ? NO_SEARCH : { ...NO_SEARCH });
-  }
-
-  const setFilter = useLatestCallback((chosen: StockFilter) => {
-    setLast({ params, tappedChip: true });
-    navigation.setParams({ filter: chosen === 'all' ? undefined : chosen });
-  });
 
   return {
     filter,
     search,
     narrowed: search.text !== '' || search.categoryId !== undefined || search.placeId !== undefined,
-    setFilter,
+    setFilter: (chosen) => navigation.setParams({ filter: chosen === 'all' ? undefined : chosen }),
     narrow: (by) => setSearch((now) => ({ ...now, ...by })),
     clearSearch: () => setSearch(NO_SEARCH),
   };

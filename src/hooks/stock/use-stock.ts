@@ -6,14 +6,15 @@ import { countUse, setFavourite, uncountUse } from '@/db/stock/marks';
 import { getPriceHistory } from '@/db/stock/prices';
 import { addAllLow } from '@/db/stock/restock';
 import { mergeItem, saveItem } from '@/db/stock/save-item';
-import type { ListedItem, StockChange } from '@/domain/stock/item';
+import { type ExpiryState, expiryState, type ListedItem, type StockChange } from '@/domain/stock/item';
 import type { PriceHistory } from '@/domain/stock/prices';
 import type { Waste } from '@/domain/stock/waste';
 import { useListWrite } from '@/hooks/shopping/use-shopping';
 import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
+import { useSettings, useToday } from '@/hooks/use-settings';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
-import type { Month } from '@/utils/days';
+import type { Day, Month } from '@/utils/days';
 
 export const useStockCounts = (): StockCounts | undefined => useRead(getStockCounts);
 
@@ -46,3 +47,9 @@ export const useDeleteItem = (): ActionOf<typeof deleteItem> =>
     message: (deleted) => i18n.t('actions.deleted', { name: deleted.item.name }),
     undo: restoreItem,
   });
+
+export function useExpiryState(): (expiryDate: Day | null) => ExpiryState {
+  const today = useToday();
+  const { expiryWindow } = useSettings();
+  return (expiryDate) => expiryState(expiryDate, today, expiryWindow);
+}

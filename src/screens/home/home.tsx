@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { ExportSuggestion } from '@/components/backup/export-suggestion';
 import { TodaysChoresCard } from '@/components/chores/todays-chores-card';
 import { NextDateCard } from '@/components/dates/next-date-card';
-import { QUICK_ADD } from '@/components/ledger/quick-add-sheet';
 import { HomeNotesCard } from '@/components/notes/home-notes-card';
 import { AttentionRow } from '@/components/reminder/attention-row';
 import { ReminderOffer } from '@/components/reminder/reminder-offer';
@@ -13,7 +12,6 @@ import { StockTiles } from '@/components/stock/stock-tiles';
 import { IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { usePreparedSheet } from '@/hooks/use-idle-work';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { monthOf, yearOf } from '@/utils/days';
@@ -23,7 +21,6 @@ export function HomeScreen(): ReactElement {
   const navigator = useNavigator();
   const format = useFormat();
   const today = useToday();
-  usePreparedSheet(QUICK_ADD);
   return (
     <Screen
       tab

@@ -6,13 +6,13 @@ import { Toolbar } from '@/components/ui/screen';
 import { OutfitList } from '@/components/wardrobe/outfit-list';
 import { PieceGrid } from '@/components/wardrobe/piece-grid';
 import { PIECE_TYPES } from '@/domain/wardrobe/piece';
-import { showInWardrobe, useWardrobeStore, type WardrobeView } from '@/store/wardrobe.store';
+import { setView, useSegmentsStore, useView, type WardrobeView } from '@/store/segments.store';
 
 import type { Segment } from '../segment';
 
 function Body(): ReactElement {
   const { t } = useTranslation();
-  const { view } = useWardrobeStore();
+  const view = useView('wardrobe');
   return (
     <>
       <Toolbar>
@@ -25,7 +25,7 @@ function Body(): ReactElement {
             ...PIECE_TYPES.map((value) => ({ value, label: t(`wardrobe.types.${value}`) })),
           ]}
           value={view}
-          onChange={showInWardrobe}
+          onChange={(chosen) => setView('wardrobe', chosen)}
         />
       </Toolbar>
       {view === 'outfits' ? <OutfitList /> : <PieceGrid key={view} type={view} />}
@@ -36,5 +36,5 @@ function Body(): ReactElement {
 export const wardrobeSegment: Segment = {
   Body,
   add: (navigator) =>
-    navigator.navigate(useWardrobeStore.getState().view === 'outfits' ? 'OutfitEditor' : 'PieceEditor'),
+    navigator.navigate(useSegmentsStore.getState().wardrobe === 'outfits' ? 'OutfitEditor' : 'PieceEditor'),
 };

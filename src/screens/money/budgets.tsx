@@ -6,7 +6,7 @@ import { BudgetSheet } from '@/components/budgets/budget-sheet';
 import { BudgetSummary } from '@/components/budgets/budget-summary';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
-import { useBillsToCome, useBudgets } from '@/hooks/budgets/use-budgets';
+import { useBudgetOverview } from '@/hooks/budgets/use-budgets';
 import { openSheet } from '@/store/sheets.store';
 
 import type { Segment } from '../segment';
@@ -15,9 +15,9 @@ const add = (): void => openSheet(<BudgetSheet />);
 
 function Body(): ReactElement | null {
   const { t } = useTranslation();
-  const budgets = useBudgets();
-  const bills = useBillsToCome();
-  if (!budgets || !bills) return null;
+  const overview = useBudgetOverview();
+  if (!overview) return null;
+  const { budgets, bills } = overview;
   return (
     <List
       rows={budgets}

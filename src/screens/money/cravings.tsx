@@ -10,7 +10,7 @@ import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { useAddThoughts, useCravings, useOwnedByCraving } from '@/hooks/savings/use-cravings';
-import { useJars, useResisted } from '@/hooks/savings/use-savings';
+import { useJars } from '@/hooks/savings/use-savings';
 import { openSheet } from '@/store/sheets.store';
 
 import type { Segment } from '../segment';
@@ -19,8 +19,7 @@ const add = (): void => openSheet(<CravingEditor />);
 
 function Body(): ReactElement | null {
   const { t } = useTranslation();
-  const cravings = useCravings();
-  const resisted = useResisted();
+  const { summary: resisted, ...cravings } = useCravings();
   const jars = useJars();
   // Last in the queue, so that a tap's own result does not wait for the search.
   const owned = useOwnedByCraving();

@@ -10,10 +10,10 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
 import { dayWithin, entryFilterOf } from '@/domain/ledger/entry-filter';
-import { useEntries, useEntrySum } from '@/hooks/ledger/use-ledger';
+import { useEntries } from '@/hooks/ledger/use-ledger';
 import { useCategories } from '@/hooks/use-categories';
 import { useFormat, useToday } from '@/hooks/use-settings';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 import { monthOf, yearOf } from '@/utils/days';
 
@@ -23,8 +23,7 @@ export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactElement {
   const today = useToday();
   const filter = entryFilterOf(route.params);
   const categories = useCategories('expense');
-  const sum = useEntrySum(filter);
-  const { rows, loadMore } = useEntries(filter);
+  const { rows, summary: sum, loadMore } = useEntries(filter);
 
   const category = categories && (categories.find(({ id }) => id === filter.categoryId) ?? null);
   if (filter.categoryId && !category)
@@ -45,7 +44,7 @@ export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactElement {
       actions={<IconButton icon="add" label={t('ledger.entries.add')} onPress={add} />}
     >
       <EntryList
-        rows={sum && rows}
+        rows={rows}
         loadMore={loadMore}
         header={sum && <TotalCard label={span} {...sum} />}
         empty={

@@ -14,16 +14,15 @@ import { HeroFigure } from '@/components/ui/figure';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
-import { useJars, useMoves } from '@/hooks/savings/use-savings';
+import { useMoves } from '@/hooks/savings/use-savings';
 import { useFormat } from '@/hooks/use-settings';
-import { jarName } from '@/i18n/jar-name';
+import { jarName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
 export function JarScreen({ route }: ScreenProps<'Jar'>): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const jars = useJars();
-  const moves = useMoves(route.params.id);
+  const { summary: jars, ...moves } = useMoves(route.params.id);
   const jar = jars?.find(({ id }) => id === route.params.id);
   if (!jars || !jar) return <AbsentRecord title={t('segments.savings')} record={jars && null} />;
 

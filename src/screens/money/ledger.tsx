@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EntryList } from '@/components/ledger/entry-list';
-import { NEW_EXPENSE } from '@/components/ledger/expense-sheet';
+import { ExpenseSheet } from '@/components/ledger/expense-sheet';
 import { TotalCard } from '@/components/ledger/total-card';
 import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { ALL_ENTRIES, entryFilterOf } from '@/domain/ledger/entry-filter';
-import { useEntries, useEntrySum } from '@/hooks/ledger/use-ledger';
-import { usePreparedSheet } from '@/hooks/use-idle-work';
+import { useLedger } from '@/hooks/ledger/use-ledger';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
@@ -16,19 +14,16 @@ import { monthOf } from '@/utils/days';
 
 import type { Segment } from '../segment';
 
-const add = (): void => openSheet(NEW_EXPENSE);
+const add = (): void => openSheet(<ExpenseSheet />);
 
 function Body(): ReactElement {
-  usePreparedSheet(NEW_EXPENSE);
   const { t } = useTranslation();
   const format = useFormat();
-  const month = monthOf(useToday());
-  const label = format.month(month);
-  const sum = useEntrySum(entryFilterOf({ month }));
-  const { rows, loadMore } = useEntries(ALL_ENTRIES);
+  const label = format.month(monthOf(useToday()));
+  const { rows, summary: sum, loadMore } = useLedger();
   return (
     <EntryList
-      rows={sum && rows}
+      rows={rows}
       loadMore={loadMore}
       header={sum && rows?.length !== 0 && <TotalCard label={label} {...sum} />}
       empty={

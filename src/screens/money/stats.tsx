@@ -1,7 +1,7 @@
 import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NEW_EXPENSE } from '@/components/ledger/expense-sheet';
+import { ExpenseSheet } from '@/components/ledger/expense-sheet';
 import { CalendarCard } from '@/components/stats/calendar-card';
 import { CategoryCard } from '@/components/stats/category-card';
 import { ShareReportButton } from '@/components/stats/share-report-button';
@@ -12,17 +12,15 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import type { Stats } from '@/domain/stats/stats';
 import { useStats } from '@/hooks/stats/use-stats';
-import { usePreparedSheet } from '@/hooks/use-idle-work';
 import { useFormat } from '@/hooks/use-settings';
 import { periodName } from '@/i18n/stats-text';
 import { openSheet } from '@/store/sheets.store';
 
 import type { Segment } from '../segment';
 
-const add = (): void => openSheet(NEW_EXPENSE);
+const add = (): void => openSheet(<ExpenseSheet />);
 
 function Body(): ReactElement {
-  usePreparedSheet(NEW_EXPENSE);
   const stats = useStats();
   // The cards below follow the figures, so that a tap does not wait for the ring and the calendar.
   const settled = useDeferredValue(stats);

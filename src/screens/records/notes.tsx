@@ -1,7 +1,5 @@
-import { useRoute } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import useLatestCallback from 'use-latest-callback';
 
 import { NoNotes } from '@/components/notes/no-notes';
 import { NoteCard } from '@/components/notes/note-card';
@@ -12,21 +10,15 @@ import { SearchBox } from '@/components/ui/input-box';
 import { List } from '@/components/ui/list';
 import { Toolbar } from '@/components/ui/screen';
 import { NOTE_KINDS } from '@/domain/records/note';
-import { useMomentOnThisDay, useNoteCount, useNotes, useOpenNote } from '@/hooks/records/use-notes';
-import { useNotesStore } from '@/store/notes.store';
+import { useMomentOnThisDay, useNotes, useOpenNote } from '@/hooks/records/use-notes';
+import { setView, useSegmentsStore, useView } from '@/store/segments.store';
 
 import type { Segment } from '../segment';
 
 function Body(): ReactElement {
   const { t } = useTranslation();
-  const { kind } = useNotesStore();
-  const { params } = useRoute();
-  const [search, setSearch] = useState({ params, text: '' });
-  // Arriving from elsewhere starts afresh, or an old search would hide the notes.
-  const typed = search.params === params ? search.text : '';
-  const setTyped = useLatestCallback((text: string) => setSearch({ params, text }));
-  const { rows, loadMore } = useNotes(kind, typed);
-  const count = useNoteCount(kind);
+  const { kind, typed } = useView('notes');
+  const { rows, summary: count, loadMore } = useNotes(kind, typed);
   const memory = useMomentOnThisDay();
   const open = useOpenNote();
   const searching = typed.trim() !== '';
@@ -34,7 +26,11 @@ function Body(): ReactElement {
   return (
     <>
       <Toolbar>
-        <SearchBox label={t('notes.search')} value={typed} onChangeText={setTyped} />
+        <SearchBox
+          label={t('notes.search')}
+          value={typed}
+          onChangeText={(text) => setView('notes', { kind, typed: text })}
+        />
         <ChoiceChips
           scrolls
           label={t('notes.kind')}
@@ -43,7 +39,7 @@ function Body(): ReactElement {
             label: t(`notes.kinds.${value ?? 'all'}`),
           }))}
           value={kind}
-          onChange={(value) => useNotesStore.setState({ kind: value })}
+          onChange={(value) => setView('notes', { kind: value, typed })}
         />
       </Toolbar>
       <List
@@ -71,5 +67,6 @@ function Body(): ReactElement {
 
 export const notesSegment: Segment = {
   Body,
-  add: (navigator) => navigator.navigate('NoteEditor', { kind: useNotesStore.getState().kind ?? 'note' }),
+  add: (navigator) =>
+    navigator.navigate('NoteEditor', { kind: useSegmentsStore.getState().notes.kind ?? 'note' }),
 };

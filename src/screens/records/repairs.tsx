@@ -8,7 +8,7 @@ import { Band } from '@/components/ui/band';
 import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import type { Repair, RepairStatus } from '@/domain/records/repair';
-import { useMoveRepair, useRepairs, useRepairTotals } from '@/hooks/records/use-repairs';
+import { useMoveRepair, useRepairs } from '@/hooks/records/use-repairs';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useOneTap } from '@/hooks/use-one-tap';
 import { showFailure } from '@/hooks/use-write';
@@ -18,15 +18,14 @@ import type { Segment } from '../segment';
 function Body(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const totals = useRepairTotals();
-  const { rows, loadMore } = useRepairs();
+  const { rows, summary: totals, loadMore } = useRepairs();
   const { attempt } = useMoveRepair();
   const move = useOneTap((repair: Repair, status: RepairStatus) =>
     attempt(repair, status).then(offerExpenseAfter, showFailure),
   );
   return (
     <List
-      rows={totals && rows}
+      rows={rows}
       loadMore={loadMore}
       keyOf={({ id }) => id}
       header={totals && !!rows?.length && <RepairsHero totals={totals} />}

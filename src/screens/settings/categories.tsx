@@ -14,7 +14,7 @@ import { Caption } from '@/components/ui/text';
 import type { ScreenProps } from '@/constants/routes';
 import { type Category, CATEGORY_SCOPES } from '@/domain/category';
 import { useCategories, useMoveCategory } from '@/hooks/use-categories';
-import { categoryName } from '@/i18n/category-name';
+import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
 export function CategoriesScreen({ route, navigation }: ScreenProps<'Categories'>): ReactElement {

@@ -25,7 +25,7 @@ export const exportBackup = ({ database, services }: AppContext, onProgress?: On
     const { backups, photos } = services;
     await backups.remove(DRAFT_FILE);
     try {
-      const { now, today } = await database.holdStill(async (connection, moment) => {
+      const { now, today } = await database.readExclusive(async (connection, moment) => {
         await connection.query('VACUUM INTO ?', [backups.pathOf(DRAFT_FILE)]);
         return moment;
       });

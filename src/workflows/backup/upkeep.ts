@@ -12,7 +12,8 @@ import { listSafetyCopies, withSafetyCopy } from './safety-copies';
 export const keepWeeklyCopy = ({ database, services }: AppContext): Promise<void> =>
   inTurn(async () => {
     if (!isWeeklyCopyDue(await listSafetyCopies(services), services.clock.now())) return;
-    if (await database.read(hasRecords)) await database.holdStill(() => withSafetyCopy(services, 'weekly'));
+    if (await database.read(hasRecords))
+      await database.readExclusive(() => withSafetyCopy(services, 'weekly'));
   });
 
 /**
@@ -21,7 +22,7 @@ export const keepWeeklyCopy = ({ database, services }: AppContext): Promise<void
  */
 export const findLeftovers = ({ database, services }: AppContext): Promise<string[]> =>
   inTurn(async () => {
-    const named = new Set(await database.holdStill(listNamedPhotos));
+    const named = new Set(await database.readExclusive(listNamedPhotos));
     const strays = (await services.photos.list()).filter((name) => !named.has(name));
     for (const file of [STAGED_FILE, DRAFT_FILE]) await services.backups.remove(file);
     return strays;
@@ -39,7 +40,7 @@ export const sweepPhotos = ({ database, services }: AppContext, strays: readonly
     if (strays.length === 0) return;
     const unneeded = new Set(strays);
     const spare = (names: string[]): void => names.forEach((name) => unneeded.delete(name));
-    spare(await database.holdStill(listNamedPhotos));
+    spare(await database.readExclusive(listNamedPhotos));
     for (const { file } of await listSafetyCopies(services)) {
       if (unneeded.size > 0) spare(await services.backups.open(file, listNamedPhotos).catch(noneIfDamaged));
     }

@@ -19,8 +19,8 @@ export async function goTo(...tabs) {
 
 /** Opens a link as the system would. */
 export function follow(path) {
-  const [, onLink] = Linking.addEventListener.mock.lastCall;
-  return act(async () => onLink({ url: `cubbybook://${path}` }));
+  const listeners = Linking.addEventListener.mock.calls.map(([, listener]) => listener);
+  return act(async () => listeners.forEach((listener) => listener({ url: `cubbybook://${path}` })));
 }
 
 export async function fill(values) {
@@ -34,6 +34,7 @@ export async function startApp(given?) {
   const services = given ?? (await fakeServices());
   // The app runs on real timers, so it also updates between one step of a test and the next.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  Linking.addEventListener.mockClear();
   render(<App services={services} />);
   await find('tab', 'Home');
   return services;

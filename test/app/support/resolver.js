@@ -7,5 +7,7 @@ module.exports = (request, options) =>
   worklets(request, {
     ...options,
     packageFilter: (manifest) =>
-      FROM_SOURCE.includes(manifest.name) ? { ...manifest, main: manifest['react-native'] } : manifest,
+      FROM_SOURCE.some((name) => request.startsWith(name))
+        ? { ...manifest, main: manifest['react-native'] }
+        : manifest,
   });

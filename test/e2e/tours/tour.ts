@@ -6,6 +6,16 @@ import { LANGUAGES } from '@/domain/language';
 import { expect, test } from '../app';
 import { enlargeText, findBadText, stillness } from './in-page';
 
+// German is the longest, and the light theme has the least contrast to spare.
+const [TOURED_LANGUAGES, TOURED_THEMES] = process.env.LONG
+  ? [LANGUAGES, ['dark', 'light']]
+  : process.env.SHOTS
+    ? [
+        ['de', 'ja'],
+        ['dark', 'light'],
+      ]
+    : [['de'], ['light']];
+
 async function show(app, locale, theme) {
   await app.sql('UPDATE settings SET locale = ?, theme = ?', [locale, theme]);
   await app.page.waitForFunction(
@@ -22,14 +32,14 @@ async function inspect(app, name) {
     process.env.SHOTS && page.screenshot({ path: `${process.env.SHOTS}/${name}.${variant}.png` });
 
   await page.setViewportSize({ width: 320, height: 640 });
-  for (const language of LANGUAGES) {
+  for (const language of TOURED_LANGUAGES) {
     await show(app, language, 'light');
     expect.soft(await page.evaluate(findBadText, { enlarged: false }), `${name} in ${language}`).toEqual([]);
     if (['de', 'ja'].includes(language)) await picture(`narrow-${language}`);
   }
 
   await page.setViewportSize({ width: 390, height: 844 });
-  for (const theme of ['dark', 'light']) {
+  for (const theme of TOURED_THEMES) {
     await show(app, 'en', theme);
     const { violations } = await new AxeBuilder({ page })
       .setLegacyMode()
@@ -47,11 +57,14 @@ async function inspect(app, name) {
   expect.soft(await page.evaluate(findBadText, { enlarged: true }), `${name} with text at 200%`).toEqual([]);
   await picture('text-200');
   await shrink.evaluate((back) => back());
+  // A list moves its rows once it has measured them again, and would move them from under the next tap.
+  await page.evaluate(stillness);
 }
 
 /**
- * A test that walks through screens and sheets, in English. Each `look(name)` checks what shows in the
- * eight languages at 320 wide, with axe in both themes, and with text at 200%. `SHOTS=folder` keeps pictures.
+ * A test that walks through screens and sheets, in English. Each `look(name)` checks what shows in German
+ * at 320 wide, with axe, and with text at 200%. `LONG=1` takes all eight languages and both themes, and
+ * `SHOTS=folder` keeps pictures.
  */
 export const tour = test.extend({
   look: async ({ app }, use, testInfo) => {

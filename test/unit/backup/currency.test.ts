@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { previewCurrencyChange } from '@/db/currency';
-import { findViolations } from '@/db/invariants';
+import { findViolations } from '@/db/invariants/violations';
 import { LIMITS } from '@/domain/limits';
 import { currencyName, findCurrencies } from '@/i18n/currencies';
 import { listSafetyCopies } from '@/workflows/backup/safety-copies';

@@ -68,7 +68,7 @@ test.each([
   ['expenses', 'category_id_in_scope', `UPDATE expenses SET category_id = 'fridge'`],
   ['bills', 'category_id_in_scope', `UPDATE bills SET category_id = 'dairy'`],
   ['budgets', 'category_id_in_scope', `UPDATE budgets SET category_id = 'dairy'`],
-  ['list_lines', 'category_id_in_scope', `UPDATE list_lines SET category_id = 'pets'`],
+  ['list_lines', 'category_id_in_scope', `UPDATE list_lines SET category_id = 'animals'`],
   ['items', 'place_id_in_scope', `UPDATE items SET place_id = 'dairy'`],
   ['items', 'packs_within_quantity', 'UPDATE packs SET quantity = 3001'],
   ['items', 'tags_entries', `UPDATE items SET tags = '[{"a":1}]'`],

@@ -1,5 +1,5 @@
 import { LIVE_FILE } from '@/constants/files';
-import { findViolations } from '@/db/invariants';
+import { findViolations } from '@/db/invariants/violations';
 import { exportBackup } from '@/workflows/backup/export';
 import { restoreBackup } from '@/workflows/backup/restore';
 import { listSafetyCopies } from '@/workflows/backup/safety-copies';

@@ -3,7 +3,7 @@ import { watchingBudgets } from '@/db/budgets/watching-budgets';
 import { restoreRows } from '@/db/removal';
 import { getHomeSpending, listRecentTotals } from '@/db/stats/stats';
 import { budgetStateOf } from '@/domain/budgets/budget';
-import { outlookOf } from '@/domain/budgets/outlook';
+import { paceOf } from '@/domain/budgets/pace';
 import { suggestedLimit } from '@/domain/budgets/suggested-limit';
 
 import { dump, openHousehold } from '../../support/household';
@@ -25,7 +25,7 @@ test('the hero counts unbudgeted rent, and the bar does not', async () => {
   await spend(home, 125000, 'housing');
   await spend(home, 20000);
   expect((await home.read(getHomeSpending)).total).toBe(145000);
-  expect(outlookOf(await home.read(listBudgets, '2027-01'), [], '2027-01-08')).toMatchObject({
+  expect(paceOf(await home.read(listBudgets, '2027-01'), [], '2027-01-08')).toMatchObject({
     spent: 20000,
     limit: 60000,
     spentPerDay: 2500,

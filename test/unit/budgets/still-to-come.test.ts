@@ -2,9 +2,9 @@ import { saveBill } from '@/db/bills/bills';
 import { listBillsDue } from '@/db/bills/due';
 import { confirmBills, skipBills } from '@/db/bills/settling';
 import { saveBudget } from '@/db/budgets/budgets';
-import { getBudgetOverview, listBillsToCome } from '@/db/budgets/overview';
+import { getBudgetOverview } from '@/db/budgets/overview';
 import { typicalPayment } from '@/domain/bills/bill';
-import { outlookOf } from '@/domain/budgets/outlook';
+import { paceOf } from '@/domain/budgets/pace';
 
 import { openHousehold } from '../../support/household';
 import { spend } from '../../support/spending';
@@ -21,8 +21,10 @@ const addBill = (home, id, amount, categoryId, dayOfMonth, firstMonth = '2027-01
     intervalMonths: 1,
   });
 
-const outlook = async (home) =>
-  outlookOf((await home.read(getBudgetOverview)).budgets, await home.read(listBillsToCome), '2027-01-08');
+async function pace(home) {
+  const { budgets, bills } = await home.read(getBudgetOverview);
+  return paceOf(budgets, bills, '2027-01-08');
+}
 
 async function budgetedHousehold() {
   const home = await openHousehold();
@@ -35,8 +37,8 @@ test('what is left per day allows for bills in budgeted categories only', async 
   const home = await budgetedHousehold();
   await addBill(home, 'Power', 12000, 'utilities', 20);
   await addBill(home, 'Rent', 125000, 'housing', 31);
-  expect(await home.read(listBillsToCome)).toMatchObject([{ amount: 12000 }, { amount: 125000 }]);
-  expect(await outlook(home)).toMatchObject({ spent: 6000, toCome: 12000, leftPerDay: 500 });
+  expect((await home.read(getBudgetOverview)).bills).toMatchObject([{ amount: 12000 }, { amount: 125000 }]);
+  expect(await pace(home)).toMatchObject({ spent: 6000, toCome: 12000, leftPerDay: 500 });
 });
 
 test('confirming a bill leaves the same per day, and skipping one frees its amount', async () => {
@@ -46,25 +48,25 @@ test('confirming a bill leaves the same per day, and skipping one frees its amou
   const [water, gas] = await home.read(listBillsDue, '2027-01-08');
 
   await home.write(confirmBills, [typicalPayment(water)]);
-  expect(await outlook(home)).toMatchObject({ spent: 10800, toCome: 7200, leftPerDay: 500 });
+  expect(await pace(home)).toMatchObject({ spent: 10800, toCome: 7200, leftPerDay: 500 });
   await home.write(skipBills, [gas]);
-  expect(await outlook(home)).toMatchObject({ toCome: 0, leftPerDay: 800 });
+  expect(await pace(home)).toMatchObject({ toCome: 0, leftPerDay: 800 });
 });
 
 test('with no bills there is nothing to say', async () => {
   const home = await budgetedHousehold();
-  expect((await home.read(getBudgetOverview)).hasBills).toBe(false);
-  expect(await outlook(home)).toMatchObject({ toCome: 0, leftPerDay: 1000 });
+  expect((await home.read(getBudgetOverview)).bills).toEqual([]);
+  expect(await pace(home)).toMatchObject({ toCome: 0, leftPerDay: 1000 });
 });
 
 test('bills left unconfirmed in earlier months do not weigh on this one', async () => {
   const home = await budgetedHousehold();
   await addBill(home, 'Power', 12000, 'utilities', 20, '2026-06');
-  expect(await outlook(home)).toMatchObject({ toCome: 12000 });
+  expect(await pace(home)).toMatchObject({ toCome: 12000 });
 });
 
 test('a bill beyond the whole budget leaves nothing per day, and never less', async () => {
   const home = await budgetedHousehold();
   await addBill(home, 'Heating oil', 240000, 'utilities', 28);
-  expect(await outlook(home)).toMatchObject({ leftPerDay: 0 });
+  expect(await pace(home)).toMatchObject({ leftPerDay: 0 });
 });

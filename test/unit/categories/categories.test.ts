@@ -7,8 +7,8 @@ import { trashExpense } from '@/db/ledger/trash';
 import { addLines } from '@/db/shopping/add-lines';
 import { CATEGORY_SCOPES } from '@/domain/category';
 import { LANGUAGES } from '@/domain/language';
-import { categoryName } from '@/i18n/category-name';
 import { i18n, switchLanguage } from '@/i18n/i18n';
+import { categoryName } from '@/i18n/names';
 
 import { openPantry } from '../../support/stock';
 

@@ -187,7 +187,7 @@ describe('export', () => {
     const names = new Map(
       (await home.read(listCategories, 'expense')).map(({ id, name }) => [id, name ?? id]),
     );
-    return (await home.read(listAllExpenses)).map((row) => ({
+    return (await home.read(listAllExpenses)).map(({ id, source, ...row }) => ({
       ...row,
       categoryId: names.get(row.categoryId),
     }));

@@ -1,5 +1,5 @@
 import { getBillsOverview } from '@/db/bills/bills';
-import { getBudgetOverview, listBillsToCome } from '@/db/budgets/overview';
+import { getBudgetOverview } from '@/db/budgets/overview';
 import { watchingBudgets } from '@/db/budgets/watching-budgets';
 import { listEntries, sumEntries } from '@/db/ledger/entries';
 import { addExpense } from '@/db/ledger/expenses';
@@ -12,14 +12,14 @@ import { listCountedDates } from '@/db/records/dates';
 import { countNotes, findMomentOnThisDay, listHomeNotes, listNotes } from '@/db/records/notes';
 import { listRepairs, sumRepairs } from '@/db/records/repairs';
 import { readAgenda } from '@/db/reminder/agenda';
-import { readTodaysSummary } from '@/db/reminder/outlook';
+import { readTodaysSummary } from '@/db/reminder/forecast';
 import { listCravings } from '@/db/savings/craving-queries';
 import { listJars } from '@/db/savings/jars';
 import { getResistedTrend, sumResisted } from '@/db/savings/resisted';
 import { listOffers } from '@/db/shopping/buy-again';
 import { stepLine } from '@/db/shopping/edit-lines';
+import { getListEstimate } from '@/db/shopping/estimate';
 import { countLines, pageOfLines } from '@/db/shopping/list';
-import { getOutlook } from '@/db/shopping/outlook';
 import { tickLine, untickLine } from '@/db/shopping/ticks';
 import { finishTrip, listTripLines } from '@/db/shopping/trips';
 import { getHomeSpending, getStats } from '@/db/stats/stats';
@@ -56,7 +56,7 @@ export function everydayJobs({ today, expenses, items: [item], lines, chores: [c
       ]),
     ],
     Upcoming: [[readAgenda]],
-    Shopping: [[pageOfLines, page], [countLines], [getOutlook], [listOffers]],
+    Shopping: [[pageOfLines, page], [countLines], [getListEstimate], [listOffers]],
     Stock: STOCK_FILTERS.map((filter) => [listStock, page, filter, { text: '' }]),
     'an item': [
       [getListedItem, item.id],
@@ -77,7 +77,7 @@ export function everydayJobs({ today, expenses, items: [item], lines, chores: [c
       [getStats, { unit: 'month', month }],
       [getWaste, month],
     ],
-    Budgets: [[getBudgetOverview], [listBillsToCome]],
+    Budgets: [[getBudgetOverview]],
     Bills: [[getBillsOverview]],
     Savings: [[listJars], [getResistedTrend]],
     Cravings: [[listCravings, page], [sumResisted]],

@@ -1,6 +1,6 @@
-import { findViolations } from '@/db/invariants';
+import { findViolations } from '@/db/invariants/violations';
 import { sumEntries } from '@/db/ledger/entries';
-import { readOutlook, readTodaysSummary } from '@/db/reminder/outlook';
+import { readForecast, readTodaysSummary } from '@/db/reminder/forecast';
 import { sumResisted } from '@/db/savings/resisted';
 import { getSettings } from '@/db/settings';
 import { listLines } from '@/db/shopping/list';
@@ -12,8 +12,7 @@ import { REMINDER_SUBJECTS } from '@/domain/settings';
 import { i18n } from '@/i18n/i18n';
 import { reminderText } from '@/i18n/reminder-text';
 import { catchUp } from '@/workflows/catch-up';
-import { reminderPlanner } from '@/workflows/plan-reminder';
-import { turnReminderOn } from '@/workflows/turn-reminder-on';
+import { reminderPlanner, turnReminderOn } from '@/workflows/plan-reminder';
 
 import { attentionOf } from './reference/attention';
 import { sum } from './reference/basics';
@@ -92,13 +91,13 @@ async function reminderMatchesOpeningTheApp({ home, ref, user }) {
   await turnReminderOn(home);
   await reminderPlanner(home)();
   const { lookAheadDays, mutedSubjects } = await home.read(getSettings);
-  const outlook = await home.read(readOutlook, REMINDER_SUBJECTS, { length: 31, lookAheadDays });
+  const forecast = await home.read(readForecast, REMINDER_SUBJECTS, { length: 31, lookAheadDays });
 
   ref.today = user.day(1, user.pick([3, 30]));
   home.clock.set(ref.today);
   await catchUp(home);
   household.catchUp(ref);
-  expect(summaryFor(outlook, ref.today).counts).toEqual(attentionOf(ref));
+  expect(summaryFor(forecast, ref.today).counts).toEqual(attentionOf(ref));
   expect((await home.read(readTodaysSummary, REMINDER_SUBJECTS, lookAheadDays)).counts).toEqual(
     attentionOf(ref),
   );

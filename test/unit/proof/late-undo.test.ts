@@ -2,7 +2,7 @@ import { deleteBill, getBill, pauseBill, restoreBill, undoPause } from '@/db/bil
 import { listBillsDue } from '@/db/bills/due';
 import { reopenBills, skipBills } from '@/db/bills/settling';
 import { deleteCategory } from '@/db/categories';
-import { findViolations } from '@/db/invariants';
+import { findViolations } from '@/db/invariants/violations';
 import { doChoreToday, listTodaysTasks, takeTasksBack } from '@/db/records/chore-tasks';
 import { deleteJar, listJars, restoreSavings, saveJar } from '@/db/savings/jars';
 import { saveMove } from '@/db/savings/moves';

@@ -4,7 +4,7 @@ import { listBillsDue } from '@/db/bills/due';
 import { skipBills } from '@/db/bills/settling';
 import { tickTask } from '@/db/records/chore-tasks';
 import { listDateEvents } from '@/db/records/dates';
-import { readOutlook } from '@/db/reminder/outlook';
+import { readForecast } from '@/db/reminder/forecast';
 import { countedDates } from '@/domain/records/date-event';
 import { YEAR_AHEAD } from '@/domain/reminder/plan';
 import { summaryFor } from '@/domain/reminder/summary';
@@ -119,7 +119,7 @@ test(
       fc.asyncProperty(scenes, async (scene) => {
         const { lookAheadDays } = scene;
         const { home, closedOn } = await liveIn(scene);
-        const outlook = await home.read(readOutlook, REMINDER_SUBJECTS, {
+        const forecast = await home.read(readForecast, REMINDER_SUBJECTS, {
           length: YEAR_AHEAD,
           lookAheadDays,
         });
@@ -129,7 +129,7 @@ test(
         for (const day of [...scene.visits.map((days) => addDays(closedOn, days)), farDay].sort()) {
           await home.reopen(`${day}T08:00Z`);
           const counts = await countsOnOpening(home, day, lookAheadDays);
-          expect(summaryFor(outlook, day).counts).toEqual(counts);
+          expect(summaryFor(forecast, day).counts).toEqual(counts);
 
           const planned = daily ?? dated.find((reminder) => reminder.day === day);
           const fresh = home.reminders.on(day);

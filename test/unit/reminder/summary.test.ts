@@ -1,5 +1,5 @@
 import { readAgenda } from '@/db/reminder/agenda';
-import { hasAnythingAhead } from '@/db/reminder/outlook';
+import { hasAnythingAhead } from '@/db/reminder/forecast';
 import { includeSubject } from '@/db/reminder/subjects';
 import { LANGUAGES } from '@/domain/language';
 import { switchLanguage } from '@/i18n/i18n';

@@ -10,8 +10,7 @@ import { updateSettings } from '@/db/settings';
 import { switchLanguage } from '@/i18n/i18n';
 import { monthOf } from '@/utils/days';
 import { catchUp } from '@/workflows/catch-up';
-import { reminderPlanner } from '@/workflows/plan-reminder';
-import { turnReminderOn } from '@/workflows/turn-reminder-on';
+import { reminderPlanner, turnReminderOn } from '@/workflows/plan-reminder';
 
 import { openHousehold } from '../../support/household';
 

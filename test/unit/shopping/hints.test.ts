@@ -1,6 +1,6 @@
 import { saveBudget } from '@/db/budgets/budgets';
 import { dismissOffer, listOffers, restoreOffer } from '@/db/shopping/buy-again';
-import { getOutlook } from '@/db/shopping/outlook';
+import { getListEstimate } from '@/db/shopping/estimate';
 import { listTripLines } from '@/db/shopping/trips';
 import { fitOf } from '@/domain/shopping/estimate';
 import { isWellAbove } from '@/domain/stock/prices';
@@ -107,24 +107,24 @@ describe('the list against the budget', () => {
     await home.buy('Wine', 1, '', priced(2000));
     for (const name of ['Basil', 'Mint', 'Dill']) await home.add(name);
 
-    const outlook = await home.read(getOutlook);
-    expect(outlook).toMatchObject({ total: 7400, unpriced: 3, budget: { limit: 10_000, spent: 4200 } });
-    expect(fitOf(outlook.total, outlook.budget)).toBe('short');
+    const estimate = await home.read(getListEstimate);
+    expect(estimate).toMatchObject({ total: 7400, unpriced: 3, budget: { limit: 10_000, spent: 4200 } });
+    expect(fitOf(estimate.total, estimate.budget)).toBe('short');
   });
 
   test('is silent until half of the lines have a price, and needs no budget', async () => {
-    expect(await home.read(getOutlook)).toBeNull();
+    expect(await home.read(getListEstimate)).toBeNull();
     await home.add('Basil');
     await home.add('Mint');
     await home.add('Wine', 1, '', priced(2000));
-    expect(await home.read(getOutlook)).toBeNull();
+    expect(await home.read(getListEstimate)).toBeNull();
     await home.add('Jam', 1, '', priced(300));
-    expect(await home.read(getOutlook)).toEqual({ total: 2300, unpriced: 2, budget: null });
+    expect(await home.read(getListEstimate)).toEqual({ total: 2300, unpriced: 2, budget: null });
   });
 
   test('a large count of grams does not swell it', async () => {
     await home.add('Flour', 5000, 'g', priced(129, 500));
-    expect(await home.read(getOutlook)).toMatchObject({ total: 1290 });
+    expect(await home.read(getListEstimate)).toMatchObject({ total: 1290 });
   });
 
   test.each([

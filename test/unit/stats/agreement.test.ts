@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { listBudgets, listOverBudgets, saveBudget } from '@/db/budgets/budgets';
 import { trashExpense } from '@/db/ledger/trash';
 import { getHomeSpending, getStats } from '@/db/stats/stats';
-import { outlookOf } from '@/domain/budgets/outlook';
+import { paceOf } from '@/domain/budgets/pace';
 import { formatFor } from '@/i18n/format';
 import { i18n, switchLanguage } from '@/i18n/i18n';
 import { reportText } from '@/i18n/stats-text';
@@ -97,7 +97,7 @@ test('Stats, Budgets, Home and the report all agree with a plain sum', async () 
     const budgeted = Object.keys(NAMES).filter((id) => id in limits);
     const budgets = await home.read(listBudgets, month);
     expect(budgets.map(({ spent }) => spent)).toEqual(budgeted.map((id) => sum(live(month, id))));
-    expect(outlookOf(budgets, [], today).spent).toBe(sum(budgeted.flatMap((id) => live(month, id))));
+    expect(paceOf(budgets, [], today).spent).toBe(sum(budgeted.flatMap((id) => live(month, id))));
     expect((await home.read(listOverBudgets, month, month)).map((over) => over.category.id)).toEqual(
       budgeted.filter((id) => sum(live(month, id)) > limits[id]),
     );

@@ -92,6 +92,6 @@ test('a month takes two statements, and every sum reads only a range of the inde
     Promise.all([month(home), home.read(getHomeSpending), home.read(listBudgets, '2027-01')]),
   );
   const steps = plan.filter((step) => / (expenses|jar_moves) /.test(`${step} `));
-  expect(steps).toHaveLength(5);
+  expect(steps).toHaveLength(6);
   for (const step of steps) expect(step).toMatch(/^SEARCH .* INDEX .*date>\? AND date<\?/);
 });

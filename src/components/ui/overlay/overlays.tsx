@@ -3,7 +3,6 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { SheetContext, SheetState } from '@/hooks/use-sheet';
 import { useDialogStore } from '@/store/dialog.store';
-import { noteActivity } from '@/store/idle.store';
 import { closeSheet, type OpenSheet, topSheetOf, useSheetsStore } from '@/store/sheets.store';
 
 import { Dialog } from './dialog';
@@ -12,26 +11,19 @@ import { ToastPill } from './toast';
 
 /** The screens, and over them the open sheets, the dialog and the toast. */
 export function Overlays({ children }: { children: ReactNode }): ReactElement {
-  const { sheets, prepared } = useSheetsStore();
+  const { sheets } = useSheetsStore();
   const dialog = useDialogStore((state) => state.dialog);
   const top = topSheetOf(sheets);
 
   const stateOf = (sheet: OpenSheet): SheetLayerProps['state'] => {
-    if (sheet === prepared) return 'prepared';
     if (sheet.closing) return 'closing';
     return sheet === top && !dialog ? 'onTop' : 'covered';
   };
 
   return (
-    <View
-      style={styles.window}
-      onStartShouldSetResponderCapture={() => {
-        noteActivity();
-        return false;
-      }}
-    >
+    <View style={styles.window}>
       <Layer aria-hidden={!!(top ?? dialog)}>{children}</Layer>
-      {(prepared ? [...sheets, prepared] : sheets).map((sheet) => (
+      {sheets.map((sheet) => (
         <SheetLayer key={sheet.id} {...sheet} state={stateOf(sheet)} />
       ))}
       {dialog && <Dialog {...dialog} />}
@@ -46,17 +38,13 @@ interface SheetLayerProps extends OpenSheet {
 
 function SheetLayer({ id, element, state }: SheetLayerProps): ReactElement {
   // It lets touches through to the layer beneath. `inert` is the browser's word for that.
-  const inert = state === 'prepared' || state === 'closing';
+  const inert = state === 'closing';
   return (
-    <Layer
-      aria-hidden={state !== 'onTop'}
-      {...{ inert }}
-      style={[inert && styles.deaf, state === 'prepared' && styles.unseen]}
-    >
+    <Layer aria-hidden={state !== 'onTop'} {...{ inert }} style={inert && styles.untouchable}>
       <SheetContext value={{ close: () => closeSheet(id) }}>
         <SheetState value={state}>{element}</SheetState>
       </SheetContext>
-      {state !== 'prepared' && <EntryShield />}
+      <EntryShield />
     </Layer>
   );
 }
@@ -68,6 +56,5 @@ function Layer({ style, ...props }: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   window: { flex: 1, overflow: 'hidden' },
-  deaf: { pointerEvents: 'none' },
-  unseen: { opacity: 0 },
+  untouchable: { pointerEvents: 'none' },
 });

@@ -3,10 +3,10 @@ import { createContext, type ReactElement, type ReactNode, use, useEffect, useRe
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import Animated from 'react-native-reanimated';
+import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SPACE } from '@/constants/theme';
+import { DURATION, RADIUS, SPACE } from '@/constants/theme';
 import { useBack } from '@/hooks/use-back';
 import { useSheetExit } from '@/hooks/use-leave-guard';
 import { SheetState, useSheet } from '@/hooks/use-sheet';
@@ -16,9 +16,9 @@ import { IconButton } from '../button';
 import { Surface } from '../card';
 import { Text } from '../text';
 import { SheetBody } from './sheet-body';
-import { useSheetMotion } from './use-sheet-motion';
 
 const HANDLE_HEIGHT = 20;
+const TIMING = { duration: DURATION.sheet, easing: Easing.out(Easing.cubic) };
 
 /** Tells a sheet's `heading` whether leaving would lose input. */
 export const UnsavedInput = createContext(false);
@@ -44,7 +44,8 @@ export function Sheet({ title, heading, changed = false, footer, children }: She
   const [height, setHeight] = useState(useSafeAreaFrame().height);
   const keyboard = useKeyboardState((state) => state.height);
   const sheet = useRef<BottomSheet>(null);
-  const { fade, slide, ...motion } = useSheetMotion(height);
+  const animatedIndex = useSharedValue(-1);
+  const fade = useAnimatedStyle(() => ({ opacity: animatedIndex.get() + 1 }));
 
   const leave = useSheetExit(changed);
   useBack(state === 'onTop', leave);
@@ -64,51 +65,50 @@ export function Sheet({ title, heading, changed = false, footer, children }: She
       <Animated.View style={[StyleSheet.absoluteFill, fade]}>
         <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={leave} style={styles.scrim} />
       </Animated.View>
-      <Animated.View pointerEvents="box-none" style={[StyleSheet.absoluteFill, slide]}>
-        <BottomSheet
-          ref={sheet}
-          {...motion}
-          topInset={insets.top}
-          enablePanDownToClose={!changed}
-          enableContentPanningGesture={false}
-          onClose={close}
-          keyboardBehavior="interactive"
-          keyboardBlurBehavior="restore"
-          android_keyboardInputMode="adjustPan"
-          // With its defaults the sheet is one accessible element, which hides its fields.
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          backgroundComponent={Background}
-          handleComponent={Handle}
-        >
-          <BottomSheetView>
-            <View
-              style={{
-                maxHeight: height - insets.top - keyboard - HANDLE_HEIGHT - SPACE.sm,
-                paddingBottom: (keyboard > 0 ? 0 : insets.bottom) + SPACE.md,
-              }}
-            >
-              <Surface value="card">
-                <View style={styles.header}>
-                  <View style={styles.heading}>
-                    {heading ? (
-                      <UnsavedInput value={changed}>{heading}</UnsavedInput>
-                    ) : (
-                      <Text role="heading" variant="sheetTitle">
-                        {title}
-                      </Text>
-                    )}
-                  </View>
-                  <IconButton icon="close" tone="secondary" label={t('actions.close')} onPress={leave} />
+      <BottomSheet
+        ref={sheet}
+        animatedIndex={animatedIndex}
+        animationConfigs={TIMING}
+        topInset={insets.top}
+        enablePanDownToClose={!changed}
+        enableContentPanningGesture={false}
+        onClose={close}
+        keyboardBehavior="interactive"
+        keyboardBlurBehavior="restore"
+        android_keyboardInputMode="adjustPan"
+        // With its defaults the sheet is one accessible element, which hides its fields.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        backgroundComponent={Background}
+        handleComponent={Handle}
+      >
+        <BottomSheetView>
+          <View
+            style={{
+              maxHeight: height - insets.top - keyboard - HANDLE_HEIGHT - SPACE.sm,
+              paddingBottom: (keyboard > 0 ? 0 : insets.bottom) + SPACE.md,
+            }}
+          >
+            <Surface value="card">
+              <View style={styles.header}>
+                <View style={styles.heading}>
+                  {heading ? (
+                    <UnsavedInput value={changed}>{heading}</UnsavedInput>
+                  ) : (
+                    <Text role="heading" variant="sheetTitle">
+                      {title}
+                    </Text>
+                  )}
                 </View>
-                <SheetBody>{children}</SheetBody>
-                {footer ? <View style={styles.footer}>{footer}</View> : null}
-              </Surface>
-            </View>
-          </BottomSheetView>
-        </BottomSheet>
-      </Animated.View>
+                <IconButton icon="close" tone="secondary" label={t('actions.close')} onPress={leave} />
+              </View>
+              <SheetBody>{children}</SheetBody>
+              {footer ? <View style={styles.footer}>{footer}</View> : null}
+            </Surface>
+          </View>
+        </BottomSheetView>
+      </BottomSheet>
     </View>
   );
 }

@@ -3,8 +3,7 @@ import { noteReminderGiven } from '@/db/reminder/markers';
 import { includeSubject } from '@/db/reminder/subjects';
 import { getSettings, updateSettings } from '@/db/settings';
 import { REMINDER_SUBJECTS } from '@/domain/settings';
-import { reminderPlanner } from '@/workflows/plan-reminder';
-import { turnReminderOn } from '@/workflows/turn-reminder-on';
+import { reminderPlanner, turnReminderOn } from '@/workflows/plan-reminder';
 
 import { without } from '../reference/basics';
 import * as ledger from '../reference/ledger';

@@ -62,3 +62,6 @@ export function dayIn(month, day) {
 }
 
 export const keyOf = ({ name, unit }) => `${name}|${unit}`.normalize('NFKC').toLowerCase();
+
+export const rowsOf = (records, cells) =>
+  Object.entries(records).map(([id, record]) => [id, ...cells(record)]);

@@ -1,0 +1,64 @@
+import { choresDueByDay } from '@/domain/records/chore';
+import { dateWarningsByDay } from '@/domain/records/date-event';
+import { isQuiet, type Forecast, quietForecast, type Horizon } from '@/domain/reminder/forecast';
+import { YEAR_AHEAD } from '@/domain/reminder/plan';
+import { type DaySummary, summaryFor } from '@/domain/reminder/summary';
+import type { ReminderSubject } from '@/domain/settings';
+import { addDays, type Day, monthOf } from '@/utils/days';
+
+import { listBillsDue } from '../bills/due';
+import { listOverBudgets } from '../budgets/budgets';
+import type { Query, Reader } from '../database';
+import { listChores } from '../records/chores';
+import { listDateEvents } from '../records/dates';
+import { listOpenRepairs } from '../records/repairs';
+import { listCravingsPastThreshold } from '../savings/craving-queries';
+import { countLowItems, listExpiries } from '../stock/alerts';
+
+/** Each subject's part of a forecast, in one statement. The cheapest come first. */
+const PARTS: Record<ReminderSubject, Query<[Horizon & { last: Day }], Partial<Forecast>>> = {
+  low: async (reader) => ({ lowItems: await countLowItems(reader) }),
+  repairs: async (reader) => ({ openRepairs: (await listOpenRepairs(reader)).length }),
+  cravings: async (reader) => ({ cravings: await listCravingsPastThreshold(reader) }),
+  budgets: async (reader, { last }) => ({
+    overBudgets: await listOverBudgets(reader, monthOf(reader.today), monthOf(last)),
+  }),
+  dates: async (reader, { length, lookAheadDays }) => ({
+    dates: dateWarningsByDay(await listDateEvents(reader), reader.today, length, lookAheadDays),
+  }),
+  chores: async (reader, { length }) => ({
+    chores: choresDueByDay(await listChores(reader), reader.today, length),
+  }),
+  bills: async (reader, { last }) => ({ bills: await listBillsDue(reader, last) }),
+  expiring: async (reader, { last, lookAheadDays }) => ({
+    expiries: await listExpiries(reader, addDays(last, lookAheadDays)),
+  }),
+};
+
+/** Only the given subjects are read. The others are quiet. */
+export async function readForecast(
+  reader: Reader,
+  subjects: readonly ReminderSubject[],
+  horizon: Horizon,
+): Promise<Forecast> {
+  const forecast = quietForecast(reader.today, horizon);
+  const last = addDays(reader.today, horizon.length - 1);
+  for (const subject of subjects) Object.assign(forecast, await PARTS[subject](reader, { ...horizon, last }));
+  return forecast;
+}
+
+export const readTodaysSummary = async (
+  reader: Reader,
+  subjects: readonly ReminderSubject[],
+  lookAheadDays: number,
+): Promise<DaySummary> =>
+  summaryFor(await readForecast(reader, subjects, { length: 1, lookAheadDays }), reader.today);
+
+/** Whether the reminder would have something to say within a year. */
+export async function hasAnythingAhead(reader: Reader): Promise<boolean> {
+  for (const subject of Object.keys(PARTS) as ReminderSubject[]) {
+    if (!isQuiet(await readForecast(reader, [subject], { length: YEAR_AHEAD, lookAheadDays: 0 })))
+      return true;
+  }
+  return false;
+}

@@ -1,0 +1,25 @@
+const expense = (id, source, amount, rest = {}) => ({
+  id,
+  amount,
+  refund: 0,
+  category_id: 'groceries',
+  date: '2027-01-05',
+  source,
+  search_text: '',
+  created_at: 1,
+  ...rest,
+});
+
+// prettier-ignore
+export const ROWS = {
+  expenses: [
+    expense('e-trip', 'trip', 1250, { note: `O'Brien's "market"`, search_text: `o'brien's "market"` }),
+    expense('e-bill', 'bill', 95000, { category_id: 'housing' }),
+    expense('e-craving', 'craving', 2999),
+    expense('e-reward', 'reward', 450),
+    expense('e-repair', 'repair', 8000),
+    expense('e-refund', 'import', 30, { refund: 1, category_id: 'animals', import_key: 'key' }),
+    expense('e-trash', 'manual', 700, { deleted_on: '2027-01-06' }),
+  ],
+  budgets: [{ category_id: 'groceries', monthly_limit: 60000 }],
+};
