@@ -3,14 +3,14 @@ import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/domain/language';
 
-import de from './catalogues/de.json';
-import en from './catalogues/en.json';
-import es from './catalogues/es.json';
-import fr from './catalogues/fr.json';
-import ja from './catalogues/ja.json';
-import ko from './catalogues/ko.json';
-import zhHans from './catalogues/zh-Hans.json';
-import zhHant from './catalogues/zh-Hant.json';
+import de from './catalogues/de';
+import en from './catalogues/en';
+import es from './catalogues/es';
+import fr from './catalogues/fr';
+import ja from './catalogues/ja';
+import ko from './catalogues/ko';
+import zhHans from './catalogues/zh-Hans';
+import zhHant from './catalogues/zh-Hant';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -25,7 +25,7 @@ export function ListSummary({ open, bought, priced }: ListCounts): ReactElement 
         </Stack>
         <Stack fill>
           <Button
-            label={t('shopping.trip.title')}
+            label={t('trip.title')}
             variant={bought > 0 ? 'primary' : 'secondary'}
             disabled={bought === 0}
             onPress={() => navigator.navigate('FinishTrip')}

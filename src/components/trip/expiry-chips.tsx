@@ -26,11 +26,7 @@ export function ExpiryChips({ line: { name, boughtOn, shelfLife }, value, onChan
   if (value !== null) {
     return (
       <>
-        <Chip
-          icon="checkmark"
-          label={t('shopping.trip.expires', { date: format.day(value) })}
-          onPress={choose}
-        />
+        <Chip icon="checkmark" label={t('trip.expires', { date: format.day(value) })} onPress={choose} />
         <IconButton
           icon="close-circle"
           tone="secondary"
@@ -45,7 +41,7 @@ export function ExpiryChips({ line: { name, boughtOn, shelfLife }, value, onChan
       <Chip icon="calendar-outline" label={label} onPress={choose} />
       {boughtOn !== null && shelfLife !== null && (
         <Chip
-          label={t('shopping.trip.shelfLife', { count: shelfLife })}
+          label={t('trip.shelfLife', { count: shelfLife })}
           onPress={() => onChange(addDays(boughtOn, shelfLife))}
         />
       )}

@@ -42,7 +42,7 @@ export function PriceBox({
   const format = useFormat();
   const { fontScale } = useWindowDimensions();
   const forQuantity = priceQuantity === ONE ? singularUnit(unit) : format.quantity(priceQuantity, unit);
-  const per = forQuantity ? t('shopping.trip.per', { quantity: forQuantity }) : t('shopping.trip.each');
+  const per = forQuantity ? t('trip.per', { quantity: forQuantity }) : t('trip.each');
   // A field has no width of its own, so a long price asks for its room.
   const flexBasis = Math.max(USUAL_CHARACTERS, price.length + per.length) * CHARACTER_WIDTH * fontScale;
 
@@ -66,7 +66,7 @@ export function PriceBox({
         selectTextOnFocus
         inputMode="decimal"
         ref={ref}
-        label={t('shopping.trip.priceOf', { name })}
+        label={t('trip.priceOf', { name })}
         placeholder={t('fields.price')}
         value={price}
         onChangeText={onChangePrice}

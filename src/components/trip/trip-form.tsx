@@ -55,7 +55,7 @@ export function TripForm({ lines, expenseCategories }: Props): ReactElement {
   const drawn = useDeferredValue(lines.length, FIRST_SCREENFUL);
 
   return (
-    <FormScreen title={t('shopping.trip.title')} form={form}>
+    <FormScreen title={t('trip.title')} form={form}>
       <TripTotal form={form} />
       <Card>
         <Divided inset="control">
@@ -67,15 +67,10 @@ export function TripForm({ lines, expenseCategories }: Props): ReactElement {
       {drawn >= lines.length && (
         <FormGroup>
           <DayField form={form} name="date" label={t('fields.date')} />
-          <SwitchField form={form} name="recordsExpense" label={t('shopping.trip.recordExpense')} />
+          <SwitchField form={form} name="recordsExpense" label={t('trip.recordExpense')} />
           {recordsExpense && <CategoryField form={form} name="categoryId" scope="expense" />}
           {recordsExpense && (
-            <TextField
-              form={form}
-              name="note"
-              label={t('fields.note')}
-              placeholder={t('shopping.trip.noteExample')}
-            />
+            <TextField form={form} name="note" label={t('fields.note')} placeholder={t('trip.noteExample')} />
           )}
         </FormGroup>
       )}

@@ -45,7 +45,7 @@ export function TripRow({ form, index, line }: Props): ReactElement {
   const cost = priced.price !== null && format.money(costOf([{ ...priced, quantity }]));
   // A first price is often copied from the receipt, which shows the whole line's.
   const mayBeForAll = line.price === null && priced.price !== null && typed.priceQuantity !== quantity;
-  const caption = [format.quantity(quantity, unit), typed.included ? cost : t('shopping.trip.leftOut')];
+  const caption = [format.quantity(quantity, unit), typed.included ? cost : t('trip.leftOut')];
 
   return (
     <View role="group" aria-label={name} style={styles.row}>
@@ -84,7 +84,7 @@ export function TripRow({ form, index, line }: Props): ReactElement {
             />
             {mayBeForAll && (
               <Chip
-                label={t('shopping.trip.forAll', { quantity: format.quantity(quantity, unit) })}
+                label={t('trip.forAll', { quantity: format.quantity(quantity, unit) })}
                 onPress={() => form.set(`${path}.priceQuantity`, quantity)}
               />
             )}
@@ -94,7 +94,7 @@ export function TripRow({ form, index, line }: Props): ReactElement {
           <Badge
             tone="warning"
             icon="trending-up"
-            label={t('shopping.trip.aboveUsual', { price: priceWords(usualPrice, unit) })}
+            label={t('trip.aboveUsual', { price: priceWords(usualPrice, unit) })}
           />
         )}
       </View>

@@ -24,20 +24,20 @@ export function TripTotal({ form }: { form: Form<TypedTrip> }): ReactElement {
   const leavesOut = recordsExpense && receipt === null && unpriced > 0;
 
   const basis = (): string => {
-    if (!recordsExpense) return t('shopping.trip.noExpense');
-    if (receipt !== null && sum > 0) return t('shopping.trip.fromReceipt', { sum: format.money(sum) });
-    if (!leavesOut) return t('shopping.trip.lines', { count: included });
-    return sum === 0 ? t('shopping.trip.noPrices') : t('shopping.trip.unpriced', { count: unpriced });
+    if (!recordsExpense) return t('trip.noExpense');
+    if (receipt !== null && sum > 0) return t('trip.fromReceipt', { sum: format.money(sum) });
+    if (!leavesOut) return t('trip.lines', { count: included });
+    return sum === 0 ? t('trip.noPrices') : t('trip.unpriced', { count: unpriced });
   };
 
   return (
     <Card>
       <Stack padded gap="xs">
-        <HeroFigure label={t('shopping.trip.total')}>{format.money(receipt ?? sum)}</HeroFigure>
+        <HeroFigure label={t('trip.total')}>{format.money(receipt ?? sum)}</HeroFigure>
         <Caption tone={leavesOut ? 'warning' : 'secondary'}>{basis()}</Caption>
       </Stack>
       <Divider inset="text" />
-      <AmountField optional form={form} name="receipt" label={t('shopping.trip.receipt')} />
+      <AmountField optional form={form} name="receipt" label={t('trip.receipt')} />
     </Card>
   );
 }

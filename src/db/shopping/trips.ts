@@ -35,7 +35,7 @@ export async function listTripLines(reader: Reader): Promise<TripLine[]> {
 async function recordExpense(writer: Writer, { date, expense }: Trip, sum: Money): Promise<Expense | null> {
   const amount = expense?.receipt ?? sum;
   if (!expense || amount === 0) return null;
-  if (amount > LIMITS.amount) throw new RuleError('shopping.trip.tooLarge');
+  if (amount > LIMITS.amount) throw new RuleError('trip.tooLarge');
   const { categoryId, note } = expense;
   const recorded: Expense = {
     id: writer.newId(),
@@ -55,7 +55,7 @@ async function recordExpense(writer: Writer, { date, expense }: Trip, sum: Money
  * amount. Null if none of the lines was waiting, as when it is sent twice.
  */
 export async function finishTrip(writer: Writer, trip: Trip): Promise<{ expense: Expense | null } | null> {
-  if (trip.lines.length === 0) throw new RuleError('shopping.trip.noLines');
+  if (trip.lines.length === 0) throw new RuleError('trip.noLines');
   const waiting = new Map((await listLines(writer, 'bought')).map((line) => [line.id, line]));
   const settled = trip.lines.flatMap(({ id, price, priceQuantity, expiryDate }) => {
     const line = waiting.get(id);

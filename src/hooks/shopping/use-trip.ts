@@ -13,7 +13,7 @@ export function useFinishTrip(): ActionOf<typeof finishTrip> {
   return useSpendingWrite(finishTrip, {
     message: (trip) =>
       trip.expense
-        ? i18n.t('shopping.trip.recorded', { amount: format.money(trip.expense.amount) })
-        : i18n.t('shopping.trip.finished'),
+        ? i18n.t('trip.recorded', { amount: format.money(trip.expense.amount) })
+        : i18n.t('trip.finished'),
   });
 }

@@ -17,11 +17,11 @@ export function FinishTripScreen(): ReactElement {
   if (categories && lines?.length)
     return <TripForm key={lines.length} lines={lines} expenseCategories={categories} />;
   return (
-    <Screen title={t('shopping.trip.title')}>
+    <Screen title={t('trip.title')}>
       {lines?.length === 0 && (
         <ScrollBody>
           <Card padded>
-            <EmptyState icon="receipt-outline" message={t('shopping.trip.empty')} />
+            <EmptyState icon="receipt-outline" message={t('trip.empty')} />
           </Card>
         </ScrollBody>
       )}

@@ -62,7 +62,7 @@ test('a line that is left out waits for the next trip, and open lines stay', asy
   expect(await amounts()).toEqual([2000]);
   expect(await home.list()).toEqual(['- Tea 1', '- [x] Cheese 1']);
   await expect(home.write(finishTrip, { ...trip, lines: [] })).rejects.toMatchObject({
-    key: 'shopping.trip.noLines',
+    key: 'trip.noLines',
   });
 });
 
@@ -110,7 +110,7 @@ test('the date is the day of the last tick', async () => {
 test('a total past the limit is refused and changes nothing', async () => {
   await home.buy('Gold', 1_000_000, 'kg', priced(100_000_000_000));
   const before = await dump(home);
-  await expect(home.finish()).rejects.toMatchObject({ key: 'shopping.trip.tooLarge' });
+  await expect(home.finish()).rejects.toMatchObject({ key: 'trip.tooLarge' });
   expect(await dump(home)).toEqual(before);
 });
 
