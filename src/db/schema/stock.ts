@@ -31,6 +31,10 @@ export const items = withTraits(
       quantity: integer('quantity').notNull(),
       categoryId: text('category_id').references(() => categories.id, { onDelete: 'set null' }),
       placeId: text('place_id').references(() => categories.id, { onDelete: 'set null' }),
+      /** Where it is usually bought. */
+      shop: text('shop'),
+      /** The picture that the user chose. Without one, it shows the one that its name suggests. */
+      picture: text('picture'),
       minStock: integer('min_stock'),
       purchaseDate: text('purchase_date'),
       price: integer('price'),
@@ -57,6 +61,8 @@ export const items = withTraits(
       index('items_by_place').on(t.placeId, t.searchText),
       isName(t.name),
       hasLength(t.unit, 0, LIMITS.unit),
+      hasLength(t.shop, 1, LIMITS.name),
+      hasLength(t.picture, 1, LIMITS.name),
       isQuantity(t.quantity, 0),
       isQuantity(t.minStock, 0),
       isDay(t.purchaseDate),

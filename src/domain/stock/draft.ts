@@ -38,6 +38,8 @@ export function mergedItem(edited: Item, other: Item): Item {
     quantity: edited.quantity + other.quantity,
     categoryId: edited.categoryId ?? other.categoryId,
     placeId: edited.placeId ?? other.placeId,
+    shop: other.shop ?? edited.shop,
+    picture: other.picture ?? edited.picture,
     minStock: edited.minStock ?? other.minStock,
     purchaseDate: edited.purchaseDate ?? other.purchaseDate,
     price,

@@ -27,6 +27,9 @@ export interface Item extends Goods, Priced {
   id: string;
   categoryId: string | null;
   placeId: string | null;
+  shop: string | null;
+  /** The picture that the user chose, if any. */
+  picture: string | null;
   minStock: Quantity | null;
   purchaseDate: Day | null;
   usageCount: number;
@@ -69,6 +72,8 @@ export const blankItem = (id: string, { name, unit }: Named): StockItem => ({
   packs: [],
   categoryId: null,
   placeId: null,
+  shop: null,
+  picture: null,
   minStock: null,
   purchaseDate: null,
   price: null,
