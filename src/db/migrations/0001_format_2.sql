@@ -1,0 +1,54 @@
+DROP INDEX `items_by_category`;
+DROP INDEX `items_by_key`;
+DROP INDEX `items_by_place`;
+DROP INDEX `items_favourite`;
+DROP INDEX `items_in_order`;
+DROP INDEX `items_low`;
+CREATE TABLE `new_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`unit` text NOT NULL,
+	`name_key` text NOT NULL,
+	`unit_key` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`category_id` text,
+	`place_id` text,
+	`shop` text,
+	`picture` text,
+	`min_stock` integer,
+	`purchase_date` text,
+	`price` integer,
+	`price_quantity` integer,
+	`usage_count` integer DEFAULT 0 NOT NULL,
+	`favourite` integer DEFAULT false NOT NULL,
+	`tags` text DEFAULT '[]' NOT NULL,
+	`provisional` integer DEFAULT false NOT NULL,
+	`search_text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`place_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT `name_length` CHECK(length(`name`) BETWEEN 1 AND 80),
+	CONSTRAINT `unit_length` CHECK(length(`unit`) BETWEEN 0 AND 24),
+	CONSTRAINT `shop_length` CHECK(length(`shop`) BETWEEN 1 AND 80),
+	CONSTRAINT `picture_length` CHECK(length(`picture`) BETWEEN 1 AND 80),
+	CONSTRAINT `quantity_in_range` CHECK(`quantity` BETWEEN 0 AND 1000000000),
+	CONSTRAINT `min_stock_in_range` CHECK(`min_stock` BETWEEN 0 AND 1000000000),
+	CONSTRAINT `purchase_date_is_day` CHECK(`purchase_date` IS date(`purchase_date`, '+0 days') AND `purchase_date` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `price_in_range` CHECK(`price` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `price_quantity_in_range` CHECK(`price_quantity` BETWEEN 1 AND 1000000000),
+	CONSTRAINT `price_has_quantity` CHECK((`price` IS NULL) = (`price_quantity` IS NULL)),
+	CONSTRAINT `usage_count_in_range` CHECK(`usage_count` BETWEEN 0 AND 100000000000000),
+	CONSTRAINT `favourite_in_range` CHECK(`favourite` BETWEEN 0 AND 1),
+	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `provisional_in_range` CHECK(`provisional` BETWEEN 0 AND 1),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
+INSERT INTO `new_items` (`id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `category_id`, `place_id`, `min_stock`, `purchase_date`, `price`, `price_quantity`, `usage_count`, `favourite`, `tags`, `provisional`, `search_text`, `created_at`) SELECT `id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `category_id`, `place_id`, `min_stock`, `purchase_date`, `price`, `price_quantity`, `usage_count`, `favourite`, `tags`, `provisional`, `search_text`, `created_at` FROM `items` ORDER BY rowid;
+DROP TABLE `items`;
+ALTER TABLE `new_items` RENAME TO `items`;
+CREATE INDEX `items_by_category` ON `items` (`category_id`,`search_text`);
+CREATE UNIQUE INDEX `items_by_key` ON `items` (`name_key`,`unit_key`);
+CREATE INDEX `items_by_place` ON `items` (`place_id`,`search_text`);
+CREATE INDEX `items_favourite` ON `items` (`search_text`) WHERE favourite;
+CREATE INDEX `items_in_order` ON `items` (`search_text`);
+CREATE INDEX `items_low` ON `items` (`search_text`) WHERE quantity <= min_stock;
