@@ -33,6 +33,8 @@ export interface Settings {
   lookAheadDays: number;
   expiryWindow: (typeof EXPIRY_WINDOWS)[number];
   currency: string;
+  /** The day on which the household's month begins, from 1 to 31. */
+  monthStart: number;
   /** Null follows the system. */
   locale: Language | null;
   theme: (typeof THEME_CHOICES)[number];
@@ -53,6 +55,7 @@ export const defaultSettings = (currency: string, startedOn: Day): Settings => (
   lookAheadDays: 3,
   expiryWindow: 7,
   currency,
+  monthStart: 1,
   locale: null,
   theme: 'system',
   startedOn,
