@@ -46,6 +46,43 @@ CREATE TABLE `new_items` (
 INSERT INTO `new_items` (`id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `category_id`, `place_id`, `min_stock`, `purchase_date`, `price`, `price_quantity`, `usage_count`, `favourite`, `tags`, `provisional`, `search_text`, `created_at`) SELECT `id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `category_id`, `place_id`, `min_stock`, `purchase_date`, `price`, `price_quantity`, `usage_count`, `favourite`, `tags`, `provisional`, `search_text`, `created_at` FROM `items` ORDER BY rowid;
 DROP TABLE `items`;
 ALTER TABLE `new_items` RENAME TO `items`;
+CREATE TABLE `new_settings` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`reminder_on` integer NOT NULL,
+	`reminder_time` text NOT NULL,
+	`muted_subjects` text NOT NULL,
+	`reminder_offered` integer NOT NULL,
+	`next_reminder_at` integer,
+	`reminded_on` text,
+	`look_ahead_days` integer NOT NULL,
+	`expiry_window` integer NOT NULL,
+	`currency` text NOT NULL,
+	`month_start` integer DEFAULT 1 NOT NULL,
+	`locale` text,
+	`theme` text NOT NULL,
+	`started_on` text NOT NULL,
+	`exported_on` text,
+	`export_snoozed_on` text,
+	CONSTRAINT `id_known` CHECK(`id` = 1),
+	CONSTRAINT `reminder_on_in_range` CHECK(`reminder_on` BETWEEN 0 AND 1),
+	CONSTRAINT `reminder_time_is_time` CHECK(`reminder_time` GLOB '[0-2][0-9]:[0-5][0-9]' AND `reminder_time` < '24:00'),
+	CONSTRAINT `muted_subjects_is_list` CHECK(json_valid(`muted_subjects`) AND json_type(`muted_subjects`) = 'array' AND json_array_length(`muted_subjects`) <= 8),
+	CONSTRAINT `reminder_offered_in_range` CHECK(`reminder_offered` BETWEEN 0 AND 1),
+	CONSTRAINT `next_reminder_at_in_range` CHECK(`next_reminder_at` BETWEEN 0 AND 100000000000000),
+	CONSTRAINT `reminded_on_is_day` CHECK(`reminded_on` IS date(`reminded_on`, '+0 days') AND `reminded_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `look_ahead_days_in_range` CHECK(`look_ahead_days` BETWEEN 0 AND 30),
+	CONSTRAINT `expiry_window_known` CHECK(`expiry_window` = 3 OR `expiry_window` = 7 OR `expiry_window` = 14 OR `expiry_window` = 30),
+	CONSTRAINT `currency_is_code` CHECK(`currency` GLOB '[A-Z][A-Z][A-Z]'),
+	CONSTRAINT `month_start_in_range` CHECK(`month_start` BETWEEN 1 AND 31),
+	CONSTRAINT `locale_known` CHECK(`locale` = 'en' OR `locale` = 'zh-Hans' OR `locale` = 'zh-Hant' OR `locale` = 'ja' OR `locale` = 'ko' OR `locale` = 'es' OR `locale` = 'fr' OR `locale` = 'de'),
+	CONSTRAINT `theme_known` CHECK(`theme` = 'system' OR `theme` = 'light' OR `theme` = 'dark'),
+	CONSTRAINT `started_on_is_day` CHECK(`started_on` IS date(`started_on`, '+0 days') AND `started_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `exported_on_is_day` CHECK(`exported_on` IS date(`exported_on`, '+0 days') AND `exported_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `export_snoozed_on_is_day` CHECK(`export_snoozed_on` IS date(`export_snoozed_on`, '+0 days') AND `export_snoozed_on` BETWEEN '1900-01-01' AND '2199-12-31')
+) STRICT;
+INSERT INTO `new_settings` (`id`, `reminder_on`, `reminder_time`, `muted_subjects`, `reminder_offered`, `next_reminder_at`, `reminded_on`, `look_ahead_days`, `expiry_window`, `currency`, `locale`, `theme`, `started_on`, `exported_on`, `export_snoozed_on`) SELECT `id`, `reminder_on`, `reminder_time`, `muted_subjects`, `reminder_offered`, `next_reminder_at`, `reminded_on`, `look_ahead_days`, `expiry_window`, `currency`, `locale`, `theme`, `started_on`, `exported_on`, `export_snoozed_on` FROM `settings` ORDER BY rowid;
+DROP TABLE `settings`;
+ALTER TABLE `new_settings` RENAME TO `settings`;
 CREATE INDEX `items_by_category` ON `items` (`category_id`,`search_text`);
 CREATE UNIQUE INDEX `items_by_key` ON `items` (`name_key`,`unit_key`);
 CREATE INDEX `items_by_place` ON `items` (`place_id`,`search_text`);
