@@ -69,7 +69,7 @@ export async function addSampleLedger(writer: Writer): Promise<void> {
       date: today,
       note,
       source: 'manual',
-      searchText: searchTextFor(expenses, { note }),
+      searchText: searchTextFor(expenses, { note, tags: null }),
       createdAt: now,
     };
   };

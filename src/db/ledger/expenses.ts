@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import type { Expense } from '@/domain/ledger/expense';
+import { type Expense, PAID_AT_HOME } from '@/domain/ledger/expense';
+import { found } from '@/domain/rule-error';
 
 import { insertMany } from '../insert-many';
 import { expenseColumns } from './entries';
@@ -11,19 +12,30 @@ import { searchTextFor } from '../schema/traits';
 /** An expense, and what only the one that adds it can say. */
 type Recorded = Expense & Partial<Pick<typeof expenses.$inferInsert, 'importKey' | 'createdAt'>>;
 
-/** The one writer of expenses. It adds each, or changes the one with its id, which keeps its source. */
+/** The one writer of expenses. It adds each, or replaces the one with its id, which keeps its source. */
 export async function saveExpenses(writer: Writer, saved: readonly Recorded[]): Promise<void> {
   const { id, source, ...editable } = expenseColumns;
   const rows = saved.map((expense) => ({
     createdAt: writer.now,
     ...expense,
-    searchText: searchTextFor(expenses, expense),
+    searchText: searchTextFor(expenses, { note: expense.note, tags: expense.tags ?? null }),
   }));
   await insertMany(writer, expenses, rows, [...Object.values(editable), expenses.searchText]);
 }
 
 export const saveExpense = (writer: Writer, expense: Expense): Promise<void> =>
   saveExpenses(writer, [expense]);
+
+/** Changes some fields of an expense and keeps the others. A new amount drops the one paid abroad. */
+export async function amendExpense(
+  writer: Writer,
+  id: string,
+  changes: Partial<Pick<Expense, 'amount' | 'date' | 'note' | 'categoryId'>>,
+): Promise<void> {
+  const stored = found(await writer.db.select(expenseColumns).from(expenses).where(eq(expenses.id, id)).get());
+  const amended = { ...stored, ...changes };
+  await saveExpense(writer, amended.amount === stored.amount ? amended : { ...amended, ...PAID_AT_HOME });
+}
 
 /** Gives the id back, for Undo. */
 export async function addExpense(writer: Writer, expense: Expense): Promise<string> {

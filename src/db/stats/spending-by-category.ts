@@ -3,7 +3,7 @@ import { QueryBuilder, type SubqueryWithSelection } from 'drizzle-orm/sqlite-cor
 
 import type { Span } from '@/domain/stats/period';
 
-import { liveBetween, netTotal } from '../ledger/sums';
+import { netTotal, spentBetween } from '../ledger/sums';
 import { expenses } from '../schema/expenses';
 
 const columns = { categoryId: expenses.categoryId, total: netTotal.as('total'), count: count().as('count') };
@@ -13,6 +13,6 @@ export const spendingByCategory = ({ from, to }: Span): SubqueryWithSelection<ty
   new QueryBuilder()
     .select(columns)
     .from(expenses)
-    .where(liveBetween(from, to))
+    .where(spentBetween(from, to))
     .groupBy(expenses.categoryId)
     .as('spending');

@@ -6,6 +6,7 @@ import type { Money } from '../money';
 export const EXPENSE_SOURCES = ['manual', 'trip', 'bill', 'craving', 'reward', 'repair', 'import'] as const;
 export type ExpenseSource = (typeof EXPENSE_SOURCES)[number];
 
+/** A line of the ledger: money spent, refunded or earned. */
 export interface Expense {
   id: string;
   /** Always above zero; a refund is told by its flag. */
@@ -15,7 +16,19 @@ export interface Expense {
   date: Day;
   note: string | null;
   source: ExpenseSource;
+  /** Money that came in. Its category has the scope `income`, and it is never a refund. */
+  income?: boolean;
+  tags?: string[];
+  /** What was paid abroad, in minor units of `originalCurrency`. These three are set together. */
+  originalAmount?: number | null;
+  originalCurrency?: string | null;
+  /** What one unit of that currency cost in the household's, as an exact decimal: `0.0061`. */
+  rate?: string | null;
+  /** On a refund, the expense that it pays back, if it was made from one. */
+  refundOf?: string | null;
 }
+
+export const PAID_AT_HOME = { originalAmount: null, originalCurrency: null, rate: null } as const;
 
 /** An expense as a list shows it. */
 export interface Entry extends Expense {
