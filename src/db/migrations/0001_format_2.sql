@@ -1,9 +1,49 @@
+DROP INDEX `expenses_in_trash`;
+DROP INDEX `expenses_live_by_date`;
 DROP INDEX `items_by_category`;
 DROP INDEX `items_by_key`;
 DROP INDEX `items_by_place`;
 DROP INDEX `items_favourite`;
 DROP INDEX `items_in_order`;
 DROP INDEX `items_low`;
+CREATE TABLE `new_expenses` (
+	`id` text PRIMARY KEY NOT NULL,
+	`amount` integer NOT NULL,
+	`refund` integer NOT NULL,
+	`income` integer DEFAULT false NOT NULL,
+	`category_id` text NOT NULL,
+	`date` text NOT NULL,
+	`note` text,
+	`tags` text DEFAULT '[]' NOT NULL,
+	`original_amount` integer,
+	`original_currency` text,
+	`rate` text,
+	`refund_of` text,
+	`source` text NOT NULL,
+	`deleted_on` text,
+	`import_key` text,
+	`search_text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`refund_of`) REFERENCES `expenses`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT `amount_in_range` CHECK(`amount` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `refund_in_range` CHECK(`refund` BETWEEN 0 AND 1),
+	CONSTRAINT `income_in_range` CHECK(`income` BETWEEN 0 AND 1),
+	CONSTRAINT `income_is_no_refund` CHECK(NOT (`income` AND `refund`)),
+	CONSTRAINT `date_is_day` CHECK(`date` IS date(`date`, '+0 days') AND `date` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `note_length` CHECK(length(`note`) BETWEEN 1 AND 500),
+	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `original_amount_in_range` CHECK(`original_amount` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `original_currency_is_code` CHECK(`original_currency` GLOB '[A-Z][A-Z][A-Z]'),
+	CONSTRAINT `rate_is_decimal` CHECK(length(`rate`) <= 20 AND `rate` GLOB '*[1-9]*' AND `rate` NOT GLOB '*[^0-9.]*' AND `rate` NOT GLOB '*.*.*'),
+	CONSTRAINT `original_amount_has_rate` CHECK((`original_amount` IS NULL) = (`original_currency` IS NULL) AND (`original_amount` IS NULL) = (`rate` IS NULL)),
+	CONSTRAINT `source_known` CHECK(`source` = 'manual' OR `source` = 'trip' OR `source` = 'bill' OR `source` = 'craving' OR `source` = 'reward' OR `source` = 'repair' OR `source` = 'import'),
+	CONSTRAINT `deleted_on_is_day` CHECK(`deleted_on` IS date(`deleted_on`, '+0 days') AND `deleted_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
+INSERT INTO `new_expenses` (`id`, `amount`, `refund`, `category_id`, `date`, `note`, `source`, `deleted_on`, `import_key`, `search_text`, `created_at`) SELECT `id`, `amount`, `refund`, `category_id`, `date`, `note`, `source`, `deleted_on`, `import_key`, `search_text`, `created_at` FROM `expenses` ORDER BY rowid;
+DROP TABLE `expenses`;
+ALTER TABLE `new_expenses` RENAME TO `expenses`;
 CREATE TABLE `new_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -83,6 +123,11 @@ CREATE TABLE `new_settings` (
 INSERT INTO `new_settings` (`id`, `reminder_on`, `reminder_time`, `muted_subjects`, `reminder_offered`, `next_reminder_at`, `reminded_on`, `look_ahead_days`, `expiry_window`, `currency`, `locale`, `theme`, `started_on`, `exported_on`, `export_snoozed_on`) SELECT `id`, `reminder_on`, `reminder_time`, `muted_subjects`, `reminder_offered`, `next_reminder_at`, `reminded_on`, `look_ahead_days`, `expiry_window`, `currency`, `locale`, `theme`, `started_on`, `exported_on`, `export_snoozed_on` FROM `settings` ORDER BY rowid;
 DROP TABLE `settings`;
 ALTER TABLE `new_settings` RENAME TO `settings`;
+CREATE INDEX `expenses_abroad` ON `expenses` (`original_currency`,`created_at`,`rate`) WHERE original_currency IS NOT NULL;
+CREATE INDEX `expenses_in_trash` ON `expenses` (`deleted_on`) WHERE deleted_on IS NOT NULL;
+CREATE INDEX `expenses_live_by_date` ON `expenses` (`date`,`created_at`,`category_id`,`amount`,`refund`,`income`,`deleted_on`) WHERE deleted_on IS NULL;
+CREATE INDEX `expenses_refunding` ON `expenses` (`refund_of`) WHERE refund_of IS NOT NULL;
+CREATE INDEX `expenses_tagged` ON `expenses` (`date`,`tags`,`created_at`,`amount`,`refund`,`income`,`deleted_on`) WHERE tags <> '[]';
 CREATE INDEX `items_by_category` ON `items` (`category_id`,`search_text`);
 CREATE UNIQUE INDEX `items_by_key` ON `items` (`name_key`,`unit_key`);
 CREATE INDEX `items_by_place` ON `items` (`place_id`,`search_text`);
