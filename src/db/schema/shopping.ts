@@ -16,11 +16,12 @@ export const trips = withTraits(
     {
       id: text('id').primaryKey(),
       date: text('date').notNull(),
+      shop: text('shop'),
       expenseId: text('expense_id')
         .unique()
         .references(() => expenses.id, { onDelete: 'set null' }),
     },
-    (t) => [isDay(t.date)],
+    (t) => [isDay(t.date), hasLength(t.shop, 1, LIMITS.name)],
   ),
   { numbers: {}, photos: [], tags: [], search: null, records: null },
 );
