@@ -6,6 +6,7 @@ DROP INDEX `items_by_place`;
 DROP INDEX `items_favourite`;
 DROP INDEX `items_in_order`;
 DROP INDEX `items_low`;
+DROP INDEX `trips_expense_id_unique`;
 CREATE TABLE `new_expenses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`amount` integer NOT NULL,
@@ -123,6 +124,18 @@ CREATE TABLE `new_settings` (
 INSERT INTO `new_settings` (`id`, `reminder_on`, `reminder_time`, `muted_subjects`, `reminder_offered`, `next_reminder_at`, `reminded_on`, `look_ahead_days`, `expiry_window`, `currency`, `locale`, `theme`, `started_on`, `exported_on`, `export_snoozed_on`) SELECT `id`, `reminder_on`, `reminder_time`, `muted_subjects`, `reminder_offered`, `next_reminder_at`, `reminded_on`, `look_ahead_days`, `expiry_window`, `currency`, `locale`, `theme`, `started_on`, `exported_on`, `export_snoozed_on` FROM `settings` ORDER BY rowid;
 DROP TABLE `settings`;
 ALTER TABLE `new_settings` RENAME TO `settings`;
+CREATE TABLE `new_trips` (
+	`id` text PRIMARY KEY NOT NULL,
+	`date` text NOT NULL,
+	`shop` text,
+	`expense_id` text,
+	FOREIGN KEY (`expense_id`) REFERENCES `expenses`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT `date_is_day` CHECK(`date` IS date(`date`, '+0 days') AND `date` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `shop_length` CHECK(length(`shop`) BETWEEN 1 AND 80)
+) STRICT;
+INSERT INTO `new_trips` (`id`, `date`, `expense_id`) SELECT `id`, `date`, `expense_id` FROM `trips` ORDER BY rowid;
+DROP TABLE `trips`;
+ALTER TABLE `new_trips` RENAME TO `trips`;
 CREATE INDEX `expenses_abroad` ON `expenses` (`original_currency`,`created_at`,`rate`) WHERE original_currency IS NOT NULL;
 CREATE INDEX `expenses_in_trash` ON `expenses` (`deleted_on`) WHERE deleted_on IS NOT NULL;
 CREATE INDEX `expenses_live_by_date` ON `expenses` (`date`,`created_at`,`category_id`,`amount`,`refund`,`income`,`deleted_on`) WHERE deleted_on IS NULL;
@@ -134,3 +147,4 @@ CREATE INDEX `items_by_place` ON `items` (`place_id`,`search_text`);
 CREATE INDEX `items_favourite` ON `items` (`search_text`) WHERE favourite;
 CREATE INDEX `items_in_order` ON `items` (`search_text`);
 CREATE INDEX `items_low` ON `items` (`search_text`) WHERE quantity <= min_stock;
+CREATE UNIQUE INDEX `trips_expense_id_unique` ON `trips` (`expense_id`);
