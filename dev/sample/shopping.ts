@@ -1,13 +1,14 @@
 import { type BuiltInCategoryId, GROCERIES } from '@/constants/categories';
 import type { Writer } from '@/db/database';
 import { addLines } from '@/db/shopping/add-lines';
+import type { LineRow } from '@/db/shopping/lines';
 import { tickLine } from '@/db/shopping/ticks';
 import { finishTrip } from '@/db/shopping/trips';
 import { changeHolding } from '@/db/stock/holdings';
 import { findItemsByKey } from '@/db/stock/items';
 import type { Money } from '@/domain/money';
 import { ONE } from '@/domain/quantity';
-import type { Line, NewLine } from '@/domain/shopping/line';
+import type { NewLine } from '@/domain/shopping/line';
 import { undated } from '@/domain/stock/holding';
 import { addDays } from '@/utils/days';
 
@@ -51,7 +52,7 @@ const OPEN = [
   line('Birthday candles', 1, 'box'),
 ];
 
-async function buy(writer: Writer, wanted: NewLine[]): Promise<Line[]> {
+async function buy(writer: Writer, wanted: NewLine[]): Promise<LineRow[]> {
   const { made } = await addLines(writer, wanted);
   for (const [index, { id }] of made.entries()) await tickLine({ ...writer, now: writer.now + index }, id);
   return made;

@@ -1,4 +1,7 @@
 import { inScope, type Invariant } from './rules';
-import { lines } from '../schema/shopping';
+import { filings, lines } from '../schema/shopping';
 
-export const SHOPPING_INVARIANTS: Invariant[] = [inScope(lines.categoryId, 'item')];
+export const SHOPPING_INVARIANTS: Invariant[] = [
+  inScope(lines.categoryId, 'item'),
+  inScope(filings.categoryId, 'item'),
+];

@@ -37,7 +37,11 @@ export const lines = withTraits(
       unitKey: text('unit_key').notNull(),
       quantity: integer('quantity').notNull(),
       itemId: text('item_id').references(() => items.id, { onDelete: 'set null' }),
+      /** Where it was filed, which counts while its item has no category. */
       categoryId: text('category_id').references(() => categories.id, { onDelete: 'set null' }),
+      /** Its shop, while it has no item to keep one. */
+      shop: text('shop'),
+      note: text('note'),
       price: integer('price'),
       priceQuantity: integer('price_quantity'),
       status: text('status', { enum: LINE_STATUSES }).notNull(),
@@ -55,6 +59,8 @@ export const lines = withTraits(
       index('list_lines_by_item').on(t.itemId),
       isName(t.name),
       hasLength(t.unit, 0, LIMITS.unit),
+      hasLength(t.shop, 1, LIMITS.name),
+      hasLength(t.note, 1, LIMITS.memo),
       isQuantity(t.quantity, 1),
       ...isPriced(t),
       isOneOf(t.status, LINE_STATUSES),
@@ -69,7 +75,7 @@ export const lines = withTraits(
     numbers: { quantity: 'plain', price: 'money', priceQuantity: 'plain', boughtAt: 'plain' },
     photos: [],
     tags: [],
-    search: { group: 'shopping', fields: ['name'] },
+    search: { group: 'shopping', fields: ['name', 'note'] },
     records: { section: 'shopping', where: sql`status = 'open'` },
   },
 );
@@ -85,6 +91,31 @@ export const dismissedOffers = withTraits(
       lastBoughtOn: text('last_bought_on').notNull(),
     },
     (t) => [isDay(t.lastBoughtOn)],
+  ),
+  { numbers: {}, photos: [], tags: [], search: null, records: null },
+);
+
+/** The category that the household chose for a name. Null is its choice to leave the name unfiled. */
+export const filings = withTraits(
+  sqliteTable('filings', {
+    /** Folded as for a search. */
+    name: text('name').primaryKey(),
+    categoryId: text('category_id').references(() => categories.id, { onDelete: 'cascade' }),
+  }),
+  { numbers: {}, photos: [], tags: [], search: null, records: null },
+);
+
+/** Purchases that came from another phone, with the two minutes between which each was made. */
+export const arrivals = withTraits(
+  sqliteTable(
+    'arrivals',
+    {
+      /** That of its row in the stock history, without which it means nothing. */
+      id: text('id').primaryKey(),
+      earliest: text('earliest').notNull(),
+      latest: text('latest').notNull(),
+    },
+    (t) => [index('arrivals_by_time').on(t.latest)],
   ),
   { numbers: {}, photos: [], tags: [], search: null, records: null },
 );

@@ -20,6 +20,7 @@ export interface ListChange {
 
 function rowFor(id: string, line: NewLine, listed: LineRow | undefined, createdAt: number): LineRow {
   const { name, unit } = listed ?? line;
+  const note = line.note ?? listed?.note ?? null;
   const priced = line.price ? line : listed;
   return {
     id,
@@ -29,13 +30,15 @@ function rowFor(id: string, line: NewLine, listed: LineRow | undefined, createdA
     quantity: line.quantity,
     itemId: null,
     categoryId: line.categoryId ?? listed?.categoryId ?? null,
+    shop: line.shop ?? listed?.shop ?? null,
+    note,
     price: priced?.price ?? null,
     priceQuantity: priced?.priceQuantity ?? null,
     status: 'open',
     boughtAt: null,
     boughtOn: null,
     tripId: null,
-    searchText: searchTextFor(lines, { name }),
+    searchText: searchTextFor(lines, { name, note }),
     createdAt: listed?.createdAt ?? createdAt,
   };
 }

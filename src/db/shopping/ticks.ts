@@ -1,17 +1,16 @@
 import { and, eq, isNull } from 'drizzle-orm';
 
-import type { Line } from '@/domain/shopping/line';
 import { itemKey } from '@/domain/stock/item';
 
 import type { Writer } from '../database';
 import { relist } from './add-lines';
-import { isOpen } from './lines';
+import { isOpen, type LineRow } from './lines';
 import { lines } from '../schema/shopping';
 import { findItem } from '../stock/items';
 import { addPurchases, takeBackPurchases } from '../stock/purchases';
 
 /** Marks a line bought and adds it to stock, as a purchase with the line's id. Null if it was not open. */
-export async function tickLine(writer: Writer, id: string): Promise<Line | null> {
+export async function tickLine(writer: Writer, id: string): Promise<LineRow | null> {
   const { db, now, today } = writer;
   const line = await db
     .select()
@@ -29,7 +28,7 @@ export async function tickLine(writer: Writer, id: string): Promise<Line | null>
 }
 
 /** Takes a tick back, with its stock. Null if the line is open, or its trip is finished. */
-export async function untickLine(writer: Writer, id: string): Promise<Line | null> {
+export async function untickLine(writer: Writer, id: string): Promise<LineRow | null> {
   const [line] = await writer.db
     .delete(lines)
     .where(and(eq(lines.id, id), eq(lines.status, 'bought'), isNull(lines.tripId)))

@@ -9,12 +9,17 @@ import { type Goods, itemKey } from '../stock/item';
 
 export const LINE_STATUSES = ['open', 'bought'] as const;
 
-/** A line as it shows: with no category or price of its own, it has its item's. */
+/** A line as it shows. Its item's category and shop win over its own, and its own price over its item's. */
 export interface Line extends Goods, Priced {
   id: string;
   itemId: string | null;
   categoryId: string | null;
+  shop: string | null;
+  note: string | null;
+  /** The one that was chosen for its item. */
+  picture: string | null;
   status: (typeof LINE_STATUSES)[number];
+  boughtAt: number | null;
   boughtOn: Day | null;
 }
 
@@ -29,6 +34,8 @@ export interface NewLine extends Goods, Partial<Priced> {
   /** Given, it makes an add that is sent twice count once. */
   lineId?: string;
   categoryId?: string | null;
+  shop?: string | null;
+  note?: string | null;
 }
 
 export function totalQuantity(parts: readonly { quantity: Quantity }[]): Quantity {

@@ -1,0 +1,3 @@
+export const upgrade = ({ list_lines }) => ({
+  list_lines: list_lines.map((line) => ({ ...line, shop: null, note: null })),
+});
