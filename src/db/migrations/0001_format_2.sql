@@ -6,7 +6,15 @@ DROP INDEX `items_by_place`;
 DROP INDEX `items_favourite`;
 DROP INDEX `items_in_order`;
 DROP INDEX `items_low`;
+DROP INDEX `list_lines_by_item`;
+DROP INDEX `list_lines_by_trip`;
+DROP INDEX `list_lines_one_open_per_key`;
 DROP INDEX `trips_expense_id_unique`;
+CREATE TABLE `arrivals` (
+	`id` text PRIMARY KEY NOT NULL,
+	`earliest` text NOT NULL,
+	`latest` text NOT NULL
+) STRICT;
 CREATE TABLE `new_expenses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`amount` integer NOT NULL,
@@ -45,6 +53,11 @@ CREATE TABLE `new_expenses` (
 INSERT INTO `new_expenses` (`id`, `amount`, `refund`, `category_id`, `date`, `note`, `source`, `deleted_on`, `import_key`, `search_text`, `created_at`) SELECT `id`, `amount`, `refund`, `category_id`, `date`, `note`, `source`, `deleted_on`, `import_key`, `search_text`, `created_at` FROM `expenses` ORDER BY rowid;
 DROP TABLE `expenses`;
 ALTER TABLE `new_expenses` RENAME TO `expenses`;
+CREATE TABLE `filings` (
+	`name` text PRIMARY KEY NOT NULL,
+	`category_id` text,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE cascade
+) STRICT;
 CREATE TABLE `new_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -87,6 +100,46 @@ CREATE TABLE `new_items` (
 INSERT INTO `new_items` (`id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `category_id`, `place_id`, `min_stock`, `purchase_date`, `price`, `price_quantity`, `usage_count`, `favourite`, `tags`, `provisional`, `search_text`, `created_at`) SELECT `id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `category_id`, `place_id`, `min_stock`, `purchase_date`, `price`, `price_quantity`, `usage_count`, `favourite`, `tags`, `provisional`, `search_text`, `created_at` FROM `items` ORDER BY rowid;
 DROP TABLE `items`;
 ALTER TABLE `new_items` RENAME TO `items`;
+CREATE TABLE `new_list_lines` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`unit` text NOT NULL,
+	`name_key` text NOT NULL,
+	`unit_key` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`item_id` text,
+	`category_id` text,
+	`shop` text,
+	`note` text,
+	`price` integer,
+	`price_quantity` integer,
+	`status` text NOT NULL,
+	`bought_at` integer,
+	`bought_on` text,
+	`trip_id` text,
+	`search_text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`trip_id`) REFERENCES `trips`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT `name_length` CHECK(length(`name`) BETWEEN 1 AND 80),
+	CONSTRAINT `unit_length` CHECK(length(`unit`) BETWEEN 0 AND 24),
+	CONSTRAINT `shop_length` CHECK(length(`shop`) BETWEEN 1 AND 80),
+	CONSTRAINT `note_length` CHECK(length(`note`) BETWEEN 1 AND 500),
+	CONSTRAINT `quantity_in_range` CHECK(`quantity` BETWEEN 1 AND 1000000000),
+	CONSTRAINT `price_in_range` CHECK(`price` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `price_quantity_in_range` CHECK(`price_quantity` BETWEEN 1 AND 1000000000),
+	CONSTRAINT `price_has_quantity` CHECK((`price` IS NULL) = (`price_quantity` IS NULL)),
+	CONSTRAINT `status_known` CHECK(`status` = 'open' OR `status` = 'bought'),
+	CONSTRAINT `bought_at_in_range` CHECK(`bought_at` BETWEEN 0 AND 100000000000000),
+	CONSTRAINT `bought_on_is_day` CHECK(`bought_on` IS date(`bought_on`, '+0 days') AND `bought_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `bought_has_day` CHECK((`status` = 'bought') = (`bought_on` IS NOT NULL)),
+	CONSTRAINT `trip_is_bought` CHECK(`trip_id` IS NULL OR `status` = 'bought'),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
+INSERT INTO `new_list_lines` (`id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `item_id`, `category_id`, `price`, `price_quantity`, `status`, `bought_at`, `bought_on`, `trip_id`, `search_text`, `created_at`) SELECT `id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `item_id`, `category_id`, `price`, `price_quantity`, `status`, `bought_at`, `bought_on`, `trip_id`, `search_text`, `created_at` FROM `list_lines` ORDER BY rowid;
+DROP TABLE `list_lines`;
+ALTER TABLE `new_list_lines` RENAME TO `list_lines`;
 CREATE TABLE `new_settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`reminder_on` integer NOT NULL,
@@ -136,6 +189,7 @@ CREATE TABLE `new_trips` (
 INSERT INTO `new_trips` (`id`, `date`, `expense_id`) SELECT `id`, `date`, `expense_id` FROM `trips` ORDER BY rowid;
 DROP TABLE `trips`;
 ALTER TABLE `new_trips` RENAME TO `trips`;
+CREATE INDEX `arrivals_by_time` ON `arrivals` (`latest`);
 CREATE INDEX `expenses_abroad` ON `expenses` (`original_currency`,`created_at`,`rate`) WHERE original_currency IS NOT NULL;
 CREATE INDEX `expenses_in_trash` ON `expenses` (`deleted_on`) WHERE deleted_on IS NOT NULL;
 CREATE INDEX `expenses_live_by_date` ON `expenses` (`date`,`created_at`,`category_id`,`amount`,`refund`,`income`,`deleted_on`) WHERE deleted_on IS NULL;
@@ -147,4 +201,7 @@ CREATE INDEX `items_by_place` ON `items` (`place_id`,`search_text`);
 CREATE INDEX `items_favourite` ON `items` (`search_text`) WHERE favourite;
 CREATE INDEX `items_in_order` ON `items` (`search_text`);
 CREATE INDEX `items_low` ON `items` (`search_text`) WHERE quantity <= min_stock;
+CREATE INDEX `list_lines_by_item` ON `list_lines` (`item_id`);
+CREATE INDEX `list_lines_by_trip` ON `list_lines` (`trip_id`);
+CREATE UNIQUE INDEX `list_lines_one_open_per_key` ON `list_lines` (`name_key`,`unit_key`) WHERE status = 'open';
 CREATE UNIQUE INDEX `trips_expense_id_unique` ON `trips` (`expense_id`);
