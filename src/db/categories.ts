@@ -1,6 +1,6 @@
 import { and, eq, sql } from 'drizzle-orm';
 
-import { UNCATEGORIZED } from '@/constants/categories';
+import { BUILT_IN_CATEGORIES, FALLBACK_CATEGORIES } from '@/constants/categories';
 import type { Category, CategoryDraft, CategoryScope, CategoryUse } from '@/domain/category';
 import { RuleError } from '@/domain/rule-error';
 import { i18n } from '@/i18n/i18n';
@@ -17,6 +17,8 @@ import { items } from './schema/stock';
 
 type CategoryRef = Pick<Category, 'id' | 'scope'>;
 
+const isOfMoney = (scope: CategoryScope): boolean => scope === 'expense' || scope === 'income';
+
 export const listCategories = ({ db }: Reader, scope: CategoryScope): Promise<Category[]> =>
   db.select().from(categories).where(eq(categories.scope, scope)).orderBy(categories.sortOrder);
 
@@ -26,7 +28,7 @@ export async function saveCategory(writer: Writer, { id, scope, name, icon }: Ca
   const isTyped = (other: string): boolean => foldKey(other) === foldKey(name);
   const others = (await listCategories(writer, scope)).filter((other) => other.id !== id);
   const shown = others.map((other) => categoryName(i18n.t, other));
-  if (scope !== 'expense') shown.push(unfiledName(i18n.t, scope));
+  if (!isOfMoney(scope)) shown.push(unfiledName(i18n.t, scope));
   if (shown.some(isTyped)) {
     throw new RuleError('categories.nameTaken', { field: 'name' });
   }
@@ -42,6 +44,7 @@ export async function saveCategory(writer: Writer, { id, scope, name, icon }: Ca
 
   const taken = new Set(others.flatMap((other) => (other.name === null ? [] : foldKey(other.name))));
   const translated =
+    BUILT_IN_CATEGORIES.some((builtIn) => builtIn.id === id && builtIn.scope === scope) &&
     name === categoryName(i18n.t, { id, name: null }) &&
     !builtInNames(id).some((own) => taken.has(foldKey(own)));
   const fields = { name: translated ? null : name, icon };
@@ -66,7 +69,7 @@ export async function moveCategory(
 }
 
 export async function getCategoryUse({ db }: Reader, { id, scope }: CategoryRef): Promise<CategoryUse> {
-  if (scope !== 'expense') {
+  if (!isOfMoney(scope)) {
     const records = await db.$count(items, eq(scope === 'place' ? items.placeId : items.categoryId, id));
     return { records, bills: 0, budget: null };
   }
@@ -83,12 +86,12 @@ export async function deleteCategory(
   { id, scope }: CategoryRef,
   heirId: string | null,
 ): Promise<void> {
-  if (id === UNCATEGORIZED) throw new RuleError('categories.permanent');
+  if (id === FALLBACK_CATEGORIES[scope]) throw new RuleError('categories.permanent');
   if (scope === 'place') {
     await db.update(items).set({ placeId: heirId }).where(eq(items.placeId, id));
   } else {
-    const categoryId = scope === 'expense' ? (heirId ?? UNCATEGORIZED) : heirId;
-    for (const table of scope === 'expense' ? [expenses, bills] : [items, lines]) {
+    const categoryId = heirId ?? FALLBACK_CATEGORIES[scope];
+    for (const table of isOfMoney(scope) ? [expenses, bills] : [items, lines]) {
       await db.update(table).set({ categoryId }).where(eq(table.categoryId, id));
     }
   }

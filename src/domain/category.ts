@@ -1,7 +1,7 @@
 import type { Money } from './money';
 
-/** Stock categories, expense categories and storage places are all named, ordered lists. */
-export const CATEGORY_SCOPES = ['item', 'expense', 'place'] as const;
+/** Aisles, the categories of expenses and of income, and storage places are all named, ordered lists. */
+export const CATEGORY_SCOPES = ['item', 'expense', 'income', 'place'] as const;
 export type CategoryScope = (typeof CATEGORY_SCOPES)[number];
 
 export interface Category {
@@ -9,6 +9,7 @@ export interface Category {
   scope: CategoryScope;
   /** Null on a built-in category that has not been renamed: its name comes from the catalogues. */
   name: string | null;
+  /** The name of its picture. */
   icon: string;
   sortOrder: number;
 }
@@ -20,7 +21,7 @@ export interface CategoryDraft extends Omit<Category, 'sortOrder'> {
 
 /** What deleting a category would move or drop. */
 export interface CategoryUse {
-  /** Items, or expenses with those in the trash. */
+  /** Items, or entries with those in the trash. */
   records: number;
   bills: number;
   budget: Money | null;

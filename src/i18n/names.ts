@@ -3,6 +3,7 @@ import type { TFunction } from 'i18next';
 import { type BuiltInCategoryId, UNCATEGORIZED } from '@/constants/categories';
 import type { Category, CategoryScope } from '@/domain/category';
 import type { Jar } from '@/domain/savings/jar';
+import { foldKey } from '@/utils/text';
 
 import { CATALOGUES } from './i18n';
 
@@ -19,6 +20,19 @@ export const unfiledName = (t: TFunction, scope: CategoryScope): string =>
 /** A built-in category's names in all the languages. None for any other id. */
 export const builtInNames = (id: string): string[] =>
   Object.values(CATALOGUES).flatMap((catalogue) => catalogue().builtIn[id as BuiltInCategoryId] ?? []);
+
+/**
+ * Where a guess at a built-in category goes, among the household's categories of that scope: to the
+ * built-in, or else to their own of that name in any language. Null when they have neither.
+ */
+export function categoryIdFor(
+  builtInId: string,
+  categories: readonly Pick<Category, 'id' | 'name'>[],
+): string | null {
+  if (categories.some(({ id }) => id === builtInId)) return builtInId;
+  const names = builtInNames(builtInId).map(foldKey);
+  return categories.find(({ name }) => name !== null && names.includes(foldKey(name)))?.id ?? null;
+}
 
 export const jarName = (t: TFunction, { kind, name }: Pick<Jar, 'kind' | 'name'>): string =>
   name ?? t(kind === 'reward' ? 'savings.rewardFund' : 'savings.nestEgg');

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Option } from '@/components/ui/option';
+import { FALLBACK_CATEGORIES } from '@/constants/categories';
 import type { CategoryScope } from '@/domain/category';
 import { useCategories } from '@/hooks/use-categories';
 import { categoryName, unfiledName } from '@/i18n/names';
 
-import { iconOf } from './category-icon';
+import { pictureOf } from './category-icon';
 
-/** The catalogues have one set of words for places and one for both kinds of category. */
+/** The catalogues have one set of words for places and one for every kind of category. */
 export const kindOf = (scope: CategoryScope): 'place' | 'category' =>
   scope === 'place' ? 'place' : 'category';
 
@@ -17,14 +18,14 @@ export function useCategoryOptions(scope: CategoryScope): Option<string>[] {
   return (useCategories(scope) ?? []).map((category) => ({
     value: category.id,
     label: categoryName(t, category),
-    icon: iconOf(category),
+    picture: pictureOf(category),
   }));
 }
 
-/** Where a record can be filed. An expense always has a category; anything else may have null. */
+/** Where a record can be filed. Money always has a category; anything else may have null. */
 export function useFilingOptions(scope: CategoryScope): Option<string | null>[] {
   const { t } = useTranslation();
   const options = useCategoryOptions(scope);
-  const none = unfiledName(t, scope);
-  return scope === 'expense' ? options : [...options, { value: null, label: none, icon: iconOf(null) }];
+  const none = { value: null, label: unfiledName(t, scope), picture: pictureOf(null) };
+  return FALLBACK_CATEGORIES[scope] ? options : [...options, none];
 }

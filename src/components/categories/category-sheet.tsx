@@ -2,19 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { PictureField } from '@/components/pictures/picture-field';
 import { TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormSheet } from '@/components/ui/form/form-sheet';
-import { UNCATEGORIZED } from '@/constants/categories';
+import { FALLBACK_CATEGORIES } from '@/constants/categories';
 import type { Category, CategoryScope } from '@/domain/category';
 import { useSaveCategory } from '@/hooks/use-categories';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
+import { FIRST_PICTURE, pictureOf } from './category-icon';
 import { kindOf } from './category-options';
 import { DeleteCategorySheet } from './delete-category-sheet';
-import { FIRST_ICON, IconField } from './icon-field';
 
 interface Props {
   scope: CategoryScope;
@@ -29,11 +30,11 @@ export function CategorySheet({ scope, category, onSaved }: Props): ReactElement
   const form = useForm({
     schema: (rules) => z.object({ name: rules.name, icon: z.string() }),
     initial: category
-      ? { name: categoryName(t, category), icon: category.icon }
-      : { name: '', icon: FIRST_ICON },
+      ? { name: categoryName(t, category), icon: pictureOf(category) }
+      : { name: '', icon: FIRST_PICTURE },
     save: (values) => save.attempt({ ...values, id, scope }).then(() => onSaved?.(id)),
   });
-  const permanent = id === UNCATEGORIZED;
+  const permanent = id === FALLBACK_CATEGORIES[scope];
   return (
     <FormSheet
       title={t(`categories.${category ? 'edit' : 'new'}.${kindOf(scope)}`)}
@@ -53,7 +54,7 @@ export function CategorySheet({ scope, category, onSaved }: Props): ReactElement
           placeholder={t(`categories.examples.${scope}`)}
           autoFocus={!category}
         />
-        <IconField form={form} name="icon" />
+        <PictureField form={form} name="icon" />
       </FormGroup>
     </FormSheet>
   );

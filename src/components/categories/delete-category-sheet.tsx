@@ -7,7 +7,7 @@ import { SelectRow } from '@/components/ui/form/rows';
 import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/overlay/sheet';
 import { Text } from '@/components/ui/text';
-import { UNCATEGORIZED } from '@/constants/categories';
+import { FALLBACK_CATEGORIES } from '@/constants/categories';
 import type { Category } from '@/domain/category';
 import { useCategoryUse, useDeleteCategory } from '@/hooks/use-categories';
 import { useFormat } from '@/hooks/use-settings';
@@ -15,6 +15,8 @@ import { useSheet } from '@/hooks/use-sheet';
 import { categoryName } from '@/i18n/names';
 
 import { useFilingOptions } from './category-options';
+
+const RECORDS = { item: 'items', place: 'items', expense: 'expenses', income: 'income' } as const;
 
 /** Says what deleting a category moves and drops, and asks where to. */
 export function DeleteCategorySheet({ category }: { category: Category }): ReactElement | null {
@@ -24,14 +26,13 @@ export function DeleteCategorySheet({ category }: { category: Category }): React
   const use = useCategoryUse(category);
   const remove = useDeleteCategory();
   const heirs = useFilingOptions(category.scope).filter(({ value }) => value !== category.id);
-  const ofExpenses = category.scope === 'expense';
-  const [heirId, setHeirId] = useState<string | null>(ofExpenses ? UNCATEGORIZED : null);
+  const [heirId, setHeirId] = useState<string | null>(FALLBACK_CATEGORIES[category.scope]);
   if (!use) return null;
 
   const moving = [
-    use.records > 0 &&
-      t(ofExpenses ? 'categories.delete.expenses' : 'categories.delete.items', { count: use.records }),
-    use.bills > 0 && t('categories.delete.bills', { count: use.bills }),
+    use.records > 0 && t(`categories.delete.${RECORDS[category.scope]}`, { count: use.records }),
+    use.bills > 0 &&
+      t(`categories.delete.${category.scope === 'income' ? 'recurring' : 'bills'}`, { count: use.bills }),
   ].filter(Boolean);
   return (
     <Sheet

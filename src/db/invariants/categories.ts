@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { BUILT_IN_CATEGORIES, UNCATEGORIZED } from '@/constants/categories';
+import { BUILT_IN_CATEGORIES, OTHER_INCOME, UNCATEGORIZED } from '@/constants/categories';
 
 import { among } from '../conditions';
 import { forbidden, type Invariant, required } from './rules';
@@ -12,6 +12,11 @@ export const CATEGORIES_INVARIANTS: Invariant[] = [
     'has_uncategorized',
     sql`${categories.id} = ${UNCATEGORIZED} AND ${categories.scope} = 'expense'`,
   ),
+  required(
+    categories,
+    'has_other_income',
+    sql`${categories.id} = ${OTHER_INCOME} AND ${categories.scope} = 'income'`,
+  ),
   forbidden(
     categories,
     'own_has_name',
@@ -20,10 +25,11 @@ export const CATEGORIES_INVARIANTS: Invariant[] = [
       BUILT_IN_CATEGORIES.map(({ id }) => id),
     )}`,
   ),
+  // One with a name may be the household's own, from before a built-in took that id.
   forbidden(
     categories,
     'built_in_keeps_scope',
-    sql`EXISTS (SELECT 1 FROM json_each(${JSON.stringify(BUILT_IN_CATEGORIES)})
+    sql`${categories.name} IS NULL AND EXISTS (SELECT 1 FROM json_each(${JSON.stringify(BUILT_IN_CATEGORIES)})
       WHERE value ->> 'id' = ${categories.id} AND value ->> 'scope' <> ${categories.scope})`,
   ),
 ];
