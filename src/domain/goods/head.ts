@@ -1,0 +1,120 @@
+import { foldKey, foldSearch } from '@/utils/text';
+
+import type { Language } from '../language';
+import { GRAMMARS, toHiragana, uninflect } from './grammar';
+import { lexiconOf, type Term } from './lexicon';
+
+const WORDS = /[a-z]+|\d+|[々ぁ-ゖァ-ヺー㐀-鿿가-힣]+/g;
+const SCRIPTS = /[ぁ-ゖ][ぁ-ゖー]*|[ァ-ヺー]+|[^ぁ-ゖァ-ヺー]+/g;
+const PUNCTUATION = /[,;:()[\]、。【】]| [-–—] /;
+/** These turn up by chance inside longer words, as "Ei" does in "Brei" and パン in ジャパン. */
+const SHORT = /^(?:.|[ぁ-ゖー]{2}|[a-z]{2,3})$/;
+const LONGEST_KEY = 32;
+
+/** A part of a line as the lexicon spells it, with where its words, and its runs of one script, begin. */
+interface Phrase {
+  letters: string;
+  words: number[];
+  runs: number[];
+}
+
+interface Match {
+  terms: Term[];
+  start: number;
+  end: number;
+}
+
+export function phraseOf(folded: string, language: Language): Phrase {
+  const phrase: Phrase = { letters: '', words: [], runs: [] };
+  for (const word of uninflect(folded, GRAMMARS[language]).match(WORDS) ?? []) {
+    phrase.words.push(phrase.letters.length);
+    for (const run of word.match(SCRIPTS) ?? []) {
+      phrase.runs.push(phrase.letters.length);
+      phrase.letters += toHiragana(run);
+    }
+  }
+  return phrase;
+}
+
+function longestEndingAt(end: number, { letters, words, runs }: Phrase, language: Language): Match | null {
+  const lexicon = lexiconOf(language);
+  const wordStart = words.findLast((start) => start < end) ?? 0;
+  for (let start = Math.max(0, end - LONGEST_KEY); start < end; start++) {
+    const inside = !runs.includes(start);
+    if (inside && (!GRAMMARS[language].compounds || start < wordStart)) continue;
+    const key = letters.slice(start, end);
+    const terms = lexicon.get(key)?.filter(({ kind, role }) => {
+      if (role === 'ending') return /\D/.test(letters.charAt(start - 1));
+      return !inside || kind === 'qualifier' || !SHORT.test(key);
+    });
+    if (terms?.length) return { terms, start, end };
+  }
+  return null;
+}
+
+/** The known names in a phrase, from its end. A word whose end is unknown is passed over whole. */
+function matchesFromEnd(phrase: Phrase, language: Language): Match[] {
+  const matches: Match[] = [];
+  for (let end = phrase.letters.length; end > 0;) {
+    const match = longestEndingAt(end, phrase, language);
+    if (match) matches.push(match);
+    end = match?.start ?? phrase.runs.findLast((start) => start < end) ?? 0;
+  }
+  return matches;
+}
+
+/** The known names in a phrase, from its start. None counts that only describes an unknown thing. */
+function matchesFromStart({ letters, words }: Phrase, language: Language): Match[] {
+  const lexicon = lexiconOf(language);
+  const ends = [...words.slice(1), letters.length];
+  const matches: Match[] = [];
+  let afterUnknown = false;
+  for (const [index, start] of words.entries()) {
+    if (start < (matches.at(-1)?.end ?? 0)) continue;
+    const word = letters.slice(start, ends[index]);
+    const isLink = !!GRAMMARS[language].links?.test(word);
+    if (isLink && afterUnknown) break;
+    const end = ends.findLast((each) => each > start && lexicon.has(letters.slice(start, each)));
+    if (end) matches.push({ terms: lexicon.get(letters.slice(start, end)) ?? [], start, end });
+    afterUnknown = !end && !isLink && /\D{3}/.test(word);
+  }
+  return matches;
+}
+
+/** Of terms that share a key, the one that is spelt most as the line is. */
+export function closestTerm(terms: Term[], line: string): Term | undefined {
+  if (terms.length < 2) return terms[0];
+  const longestFirst = [...terms].sort((a, b) => b.spelling.length - a.spelling.length);
+  const spelt = (fold: typeof foldKey) =>
+    longestFirst.find((term) => fold(line).includes(fold(term.spelling)));
+  return spelt(foldKey) ?? spelt(foldSearch) ?? terms[0];
+}
+
+export interface Head {
+  term: Term;
+  /** How many of the line's words it spans. */
+  words: number;
+}
+
+/** The term that says what a line is, from the first of its clauses that has one. */
+export function headOf(line: string, language: Language): Head | null {
+  const { head, links } = GRAMMARS[language];
+  const clauses = foldSearch(line)
+    .split(PUNCTUATION)
+    .flatMap((clause) => (head === 'last' && links ? clause.split(links) : clause));
+  let hint: Head | null = null;
+  for (const clause of clauses) {
+    const phrase = phraseOf(clause, language);
+    for (const { terms, start, end } of (head === 'last' ? matchesFromEnd : matchesFromStart)(
+      phrase,
+      language,
+    )) {
+      const term = closestTerm(terms, line);
+      if (!term || term.kind === 'qualifier') continue;
+      const found = { term, words: 1 + phrase.words.filter((each) => each > start && each < end).length };
+      if (term.role !== 'hint') return found;
+      hint ??= found;
+    }
+  }
+  return hint;
+}
