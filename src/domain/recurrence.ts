@@ -9,14 +9,16 @@ import {
   weekdayOf,
 } from '@/utils/days';
 
+export const MONDAY = 1;
+
 /**
  * Something that comes round: a chore, a bill or a yearly date. Nothing occurs before `from`.
  * Months count from its month, and a day that a month lacks falls on that month's last. Weeks run
- * from Monday and count from the week of the first occurrence.
+ * from `weekStart`, or else Monday, and count from the week of the first occurrence.
  */
 export type Recurrence = { from: Day; every: number } & (
   | { unit: 'day' }
-  | { unit: 'week'; /** At least one; 0 is Sunday. */ weekdays: readonly number[] }
+  | { unit: 'week'; /** At least one; 0 is Sunday. */ weekdays: readonly number[]; weekStart?: number }
   | { unit: 'month'; monthDay: number }
 );
 
@@ -35,16 +37,15 @@ function repeating(start: number, period: number, places: number[]): Series {
   };
 }
 
-const afterMonday = (weekday: number): number => (weekday + 6) % 7;
-
 function seriesOf(recurrence: Recurrence): Series {
   const { from, every } = recurrence;
   switch (recurrence.unit) {
     case 'day':
       return repeating(0, every, [0]);
     case 'week': {
-      const places = [...new Set(recurrence.weekdays.map(afterMonday))].sort();
-      const place = afterMonday(weekdayOf(from));
+      const placeOf = (weekday: number): number => (weekday + 7 - (recurrence.weekStart ?? MONDAY)) % 7;
+      const places = [...new Set(recurrence.weekdays.map(placeOf))].sort();
+      const place = placeOf(weekdayOf(from));
       const startsThisWeek = places.some((other) => other >= place);
       return repeating((startsThisWeek ? 0 : 7) - place, 7 * every, places);
     }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE, type Tone } from '@/constants/theme';
 
 import { Caption, Text } from './text';
+import { wholeWords } from './whole-words';
 
 interface Props {
   label: string;
@@ -16,7 +17,7 @@ interface Props {
 export function FigureLine({ label, figure, tone }: Props): ReactElement {
   return (
     <View accessible role="group" aria-label={`${label} ${figure}`} style={styles.line}>
-      <Caption style={styles.label}>{label}</Caption>
+      <Caption style={wholeWords(label, 'caption')}>{label}</Caption>
       <Text tabular variant="row" tone={tone} style={styles.figure}>
         {figure || '\u00a0'}
       </Text>
@@ -26,6 +27,5 @@ export function FigureLine({ label, figure, tone }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.sm },
-  label: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
   figure: { flexShrink: 1 },
 });

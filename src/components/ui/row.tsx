@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { PixelRatio, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACE, type Tone } from '@/constants/theme';
 
 import { Icon } from './icon';
 import { Caption, Text } from './text';
 import { Touchable } from './touchable';
+import { roomFor, wholeWords } from './whole-words';
 
 export interface RowProps {
   title: string;
@@ -26,25 +27,16 @@ export interface RowProps {
   children?: ReactNode;
 }
 
-const LETTER_WIDTH = 8.5;
-const LONGEST_WORD = 20;
-
-/** The width that keeps the longest word whole. With less beside them, the controls go underneath. */
-function roomFor(words: string, afterIcon: boolean): number {
-  // Chinese, Japanese and Korean break anywhere, so they count as short words.
-  const letters = Math.max(8, ...words.split(/[\s\u2e80-\uffef]/).map((word) => word.length));
-  return (afterIcon ? 64 : 24) + Math.min(letters, LONGEST_WORD) * LETTER_WIDTH * PixelRatio.getFontScale();
-}
-
 export function Row(props: RowProps): ReactElement {
   const { title, icon, figure, figureTone, done, chevron, onPress, leading, trailing, children } = props;
   const caption = [props.caption].flat().filter(Boolean).join(' · ');
+  const words = `${title} ${caption}`;
   const style = [styles.body, !!leading && styles.afterLeading, !!trailing && styles.beforeTrailing];
   const content = (
     <>
       {icon ? <View style={styles.icon}>{icon}</View> : null}
       <View style={styles.main}>
-        <View style={styles.words}>
+        <View style={figure ? wholeWords(words, 'row') : styles.words}>
           <Text variant="row" tone={done ? 'secondary' : 'text'} style={done && styles.done}>
             {title}
           </Text>
@@ -65,7 +57,7 @@ export function Row(props: RowProps): ReactElement {
       <View
         style={[
           styles.start,
-          !!trailing && { flexBasis: roomFor(`${title} ${caption}`, !!(leading || icon)) },
+          !!trailing && { flexBasis: (leading || icon ? 64 : 24) + roomFor(words, 'row') },
         ]}
       >
         {leading ? <View style={styles.leading}>{leading}</View> : null}

@@ -8,6 +8,7 @@ import { useNavigator } from '@/hooks/use-navigator';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { IconButton } from './button';
+import { DoubleTapShield } from './double-tap-shield';
 import { Text } from './text';
 
 interface Props {
@@ -44,6 +45,7 @@ export function Screen({ title, note, tab, actions, children }: Props): ReactEle
         {actions}
       </View>
       {children}
+      <DoubleTapShield />
     </View>
   );
 }

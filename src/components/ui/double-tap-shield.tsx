@@ -1,0 +1,53 @@
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+
+import { SIZE } from '@/constants/theme';
+import { DOUBLE_TAP_MS } from '@/hooks/use-one-tap';
+
+/** A screen that shows later than this after a touch is too late for its second half. */
+const SLOWEST_ARRIVAL_MS = 2000;
+
+let lastTouch: { x: number; y: number; at: number } | null = null;
+
+/** For `onStartShouldSetResponderCapture` at the app's root. It takes no touch. */
+export function noteTouch({ nativeEvent }: GestureResponderEvent): false {
+  lastTouch = { x: nativeEvent.pageX, y: nativeEvent.pageY, at: performance.now() };
+  return false;
+}
+
+const recentTouch = (): typeof lastTouch =>
+  lastTouch && performance.now() - lastTouch.at < SLOWEST_ARRIVAL_MS ? lastTouch : null;
+
+/**
+ * When a tap opens or uncovers a screen, this covers the spot under the finger for a moment, so that the
+ * second half of a double tap presses nothing. The rest of the screen answers at once.
+ */
+export function DoubleTapShield(): ReactElement | null {
+  return useIsFocused() ? <Shield /> : null;
+}
+
+function Shield(): ReactElement | null {
+  const frame = useRef<View>(null);
+  const [touch, setTouch] = useState(recentTouch);
+  const [spot, setSpot] = useState<{ left: number; top: number }>();
+
+  useLayoutEffect(() => {
+    if (!touch) return;
+    frame.current?.measure((_x, _y, _width, _height, pageX, pageY) =>
+      setSpot({ left: touch.x - pageX - SIZE.touch, top: touch.y - pageY - SIZE.touch }),
+    );
+    const timer = setTimeout(() => setTouch(null), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [touch]);
+
+  return (
+    touch && (
+      <View ref={frame} collapsable={false} style={spot ? [styles.spot, spot] : StyleSheet.absoluteFill} />
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  spot: { position: 'absolute', width: 2 * SIZE.touch, height: 2 * SIZE.touch },
+});
