@@ -80,6 +80,8 @@ const found = [
   ...bundledFolders().map(noticeOf),
   // The font comes inside @expo/vector-icons, without its own notice.
   standardNotice('ionicons', 'MIT', 'Copyright (c) 2015-present Ionic (http://ionic.io/)'),
+  // Most of assets/pictures/ is rendered from it.
+  standardNotice('fluentui-emoji', 'MIT', 'Copyright (c) Microsoft Corporation.'),
 ];
 const notices = [...new Map(found.map((notice) => [notice.name, notice])).values()].sort((a, b) =>
   a.name < b.name ? -1 : 1,
@@ -102,7 +104,7 @@ void write(
   'NOTICES.md',
   [
     '# Notices',
-    'The iOS and Android JavaScript bundles hold these packages and fonts, grouped by the wording of their licences. ' +
+    'The iOS and Android JavaScript bundles hold these packages, fonts and pictures, grouped by the wording of their licences. ' +
       'Libraries that a native build fetches for them are not listed. `npm run licences` writes this file.',
     ...sections,
   ].join('\n\n'),

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import type { PictureName } from '@/constants/pictures';
 import { RADIUS, SPACE, wash } from '@/constants/theme';
 import { useTheme } from '@/hooks/use-theme';
 
 import { Icon, type IconName } from './icon';
+import { Picture } from './picture';
 import { Text } from './text';
 
 export type StatusTone = 'positive' | 'warning' | 'negative' | 'accentText' | 'secondary';
@@ -13,14 +15,16 @@ interface Props {
   label: string;
   tone?: StatusTone;
   icon?: IconName;
+  picture?: PictureName;
 }
 
 /** A state in a word, on a wash of its colour. */
-export function Badge({ label, tone = 'secondary', icon }: Props): ReactElement {
+export function Badge({ label, tone = 'secondary', icon, picture }: Props): ReactElement {
   const theme = useTheme();
   return (
     <View style={[styles.badge, { backgroundColor: wash(theme[tone], 'badge') }]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
+      {picture && <Picture name={picture} size={18} />}
       <Text variant="caption" tone={tone} style={styles.label}>
         {label}
       </Text>

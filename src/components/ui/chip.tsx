@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, type Ref, use } from 'react';
 import { ScrollView, View, type ViewProps } from 'react-native';
 
+import type { PictureName } from '@/constants/pictures';
 import { RADIUS, SPACE } from '@/constants/theme';
 import { useChosenInView } from '@/hooks/use-chosen-in-view';
 import { themedStyles } from '@/hooks/use-theme';
@@ -8,6 +9,7 @@ import { themedStyles } from '@/hooks/use-theme';
 import { Surface } from './card';
 import { Icon, type IconName } from './icon';
 import type { Option } from './option';
+import { Picture } from './picture';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -15,6 +17,7 @@ interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   spokenLabel?: string;
   icon?: IconName;
+  picture?: PictureName;
   /** Set it, either way, and the chip is a checkbox rather than a button. */
   selected?: boolean;
   /** One of several, of which one is chosen. */
@@ -22,7 +25,8 @@ interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   onPress(): void;
 }
 
-export function Chip({ label, spokenLabel, icon, selected, radio, ...target }: ChipProps): ReactElement {
+export function Chip(props: ChipProps): ReactElement {
+  const { label, spokenLabel, icon, picture, selected, radio, ...target } = props;
   const styles = useStyles();
   const surface = use(Surface);
   const tone = selected ? 'onAccent' : 'text';
@@ -37,6 +41,7 @@ export function Chip({ label, spokenLabel, icon, selected, radio, ...target }: C
     >
       <View style={[styles.chip, styles[surface], selected && styles.selected]}>
         {icon && <Icon name={icon} size={16} tone={tone} />}
+        {picture && <Picture name={picture} size={20} />}
         <Text variant={selected ? 'chipActive' : 'chip'} tone={tone} style={styles.label}>
           {label}
         </Text>
@@ -95,6 +100,7 @@ export function ChoiceChips<Value>({
             key={String(option.value)}
             label={option.label}
             icon={option.icon}
+            picture={option.picture}
             selected={option.value === value}
             onPress={() => onChange(option.value)}
             onLayout={scrolls ? (event) => measure(index, event) : undefined}

@@ -1,3 +1,5 @@
+import type { PictureName } from '@/constants/pictures';
+
 import type { IconName } from './icon';
 
 /** One of the values that chips, segments or a list offer. */
@@ -5,4 +7,5 @@ export interface Option<Value> {
   value: Value;
   label: string;
   icon?: IconName;
+  picture?: PictureName;
 }

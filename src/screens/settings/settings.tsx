@@ -16,6 +16,7 @@ import { useNavigator } from '@/hooks/use-navigator';
 const SCOPE_ICONS: Record<CategoryScope, IconName> = {
   item: 'basket',
   expense: 'wallet',
+  income: 'cash',
   place: 'file-tray-stacked',
 };
 const PAGE_ICONS = { Backup: 'archive', Import: 'swap-vertical', About: 'information-circle' } as const;

@@ -7,6 +7,7 @@ import { useSheet } from '@/hooks/use-sheet';
 import { Divided } from '../card';
 import { Icon } from '../icon';
 import type { Option } from '../option';
+import { Picture } from '../picture';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 import { Sheet } from './sheet';
@@ -39,6 +40,7 @@ export function OptionSheet<Value>({ title, options, value, onPick, footer }: Pr
               style={styles.option}
             >
               {option.icon && <Icon name={option.icon} />}
+              {option.picture && <Picture name={option.picture} size={32} />}
               <Text style={styles.label}>{option.label}</Text>
               {option.value === value && <Icon name="checkmark" tone="accentIcon" />}
             </Touchable>
