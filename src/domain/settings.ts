@@ -32,6 +32,10 @@ export interface Settings {
   remindedOn: Day | null;
   lookAheadDays: number;
   expiryWindow: (typeof EXPIRY_WINDOWS)[number];
+  /** Whether Finish trip dates fresh goods by how long they keep. */
+  usualDates: boolean;
+  /** Whether a price typed in Finish trip is for the whole line. */
+  lineTotals: boolean;
   currency: string;
   /** The day on which the household's month begins, from 1 to 31. */
   monthStart: number;
@@ -54,6 +58,8 @@ export const defaultSettings = (currency: string, startedOn: Day): Settings => (
   remindedOn: null,
   lookAheadDays: 3,
   expiryWindow: 7,
+  usualDates: false,
+  lineTotals: false,
   currency,
   monthStart: 1,
   locale: null,

@@ -30,6 +30,7 @@ export async function openFullHousehold() {
     await home.sql(`UPDATE settings SET ${column} = ?`, [value]);
   }
   await home.sql(`UPDATE settings SET reminder_on = 1, muted_subjects = '["low"]', locale = 'en', theme = 'dark',
+    usual_dates = 1, line_totals = 1,
     exported_on = '2027-01-08', export_snoozed_on = '2027-01-03', next_reminder_at = 1799485200000,
     reminded_on = '2027-01-08'`);
   for (const [name, bytes] of PHOTOS) await home.services.photos.write(name, bytes);
