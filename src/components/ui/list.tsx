@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, type ScrollViewProps, StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { SPACE } from '@/constants/theme';
 
@@ -25,6 +26,12 @@ interface Props<Row> {
   /** An `EmptyState`. */
   empty?: ReactNode;
   loadMore?: () => void;
+  /** Keeps the focused field above the keyboard. */
+  hasFields?: boolean;
+}
+
+function FieldScroller(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView bottomOffset={SPACE.listEnd} {...props} />;
 }
 
 /** Every long list. Only the rows in view are mounted, and their components are reused for others. */
@@ -71,6 +78,7 @@ export function List<Row>(props: Props<Row>): ReactElement {
           </View>
         ) : null
       }
+      renderScrollComponent={props.hasFields ? FieldScroller : undefined}
       drawDistance={120}
       onEndReached={props.loadMore}
       onEndReachedThreshold={1}

@@ -19,6 +19,8 @@ interface Props<Typed extends FieldValues> {
   /** Runs after a save, once the screen has been left. */
   onSaved?: () => void;
   onDelete?: OnDelete;
+  /** The child is a `List`, which scrolls by itself. */
+  list?: boolean;
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function FormScreen<Typed extends FieldValues>({
   saveLabel,
   onSaved,
   onDelete,
+  list,
   children,
 }: Props<Typed>): ReactElement {
   const { t } = useTranslation();
@@ -46,10 +49,14 @@ export function FormScreen<Typed extends FieldValues>({
       <Toolbar>
         <FormError form={form} />
       </Toolbar>
-      <ScrollBody hasFields>
-        {children}
-        {onDelete && <DeleteButton onDelete={onDelete} onDeleted={finish} />}
-      </ScrollBody>
+      {list ? (
+        children
+      ) : (
+        <ScrollBody hasFields>
+          {children}
+          {onDelete && <DeleteButton onDelete={onDelete} onDeleted={finish} />}
+        </ScrollBody>
+      )}
     </Screen>
   );
 }
