@@ -50,7 +50,7 @@ async function perform(life, action, choice) {
   expect({ refused: !outcomes[0] }).toEqual({ refused: !expected });
   if (action.replacesFile) await startUp(home.services);
 
-  if (action.endsUndo) life.undo = null;
+  if (action.endsUndo || life.undo?.untilNextWrite) life.undo = null;
   const toast = outcomes.findLast((outcome) => offersUndo(action, outcome?.result));
   if (!toast) return;
   life.undo = {
@@ -59,6 +59,7 @@ async function perform(life, action, choice) {
     args: () => [],
     effect: () => expected.undo?.(),
     endsUndo: true,
+    untilNextWrite: action.untilNextWrite,
   };
 }
 

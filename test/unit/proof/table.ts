@@ -19,6 +19,7 @@ import { WARDROBE } from './actions/wardrobe';
  * - `effect(ref, choice)` does the same to the reference. With none, nothing that it holds may change.
  * - `everyTapCounts`: done twice, it has two effects.
  * - `endsUndo`: the app takes an earlier Undo away.
+ * - `untilNextWrite`: its own Undo is taken away by whatever follows.
  * - `replacesFile`: the app starts again after it.
  * - `odds` below 1 make it rarer in a random run.
  */
