@@ -27,6 +27,8 @@ export const expenses = withTraits(
       originalCurrency: text('original_currency'),
       rate: text('rate'),
       refundOf: text('refund_of').references((): AnySQLiteColumn => expenses.id, { onDelete: 'set null' }),
+      /** Shared by all parts of an entry that was split. */
+      splitId: text('split_id'),
       source: text('source', { enum: EXPENSE_SOURCES }).notNull(),
       /** The local day on which it went to the trash. */
       deletedOn: text('deleted_on'),
@@ -52,6 +54,9 @@ export const expenses = withTraits(
       index('expenses_refunding')
         .on(t.refundOf)
         .where(sql`refund_of IS NOT NULL`),
+      index('expenses_by_split')
+        .on(t.splitId)
+        .where(sql`split_id IS NOT NULL`),
       isAmount(t.amount),
       isFlag(t.refund),
       isFlag(t.income),
