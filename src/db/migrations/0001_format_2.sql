@@ -42,6 +42,7 @@ CREATE TABLE `new_expenses` (
 	`original_currency` text,
 	`rate` text,
 	`refund_of` text,
+	`split_id` text,
 	`source` text NOT NULL,
 	`deleted_on` text,
 	`import_key` text,
@@ -209,6 +210,7 @@ DROP TABLE `trips`;
 ALTER TABLE `new_trips` RENAME TO `trips`;
 CREATE INDEX `arrivals_by_time` ON `arrivals` (`latest`);
 CREATE INDEX `expenses_abroad` ON `expenses` (`original_currency`,`created_at`,`rate`) WHERE original_currency IS NOT NULL;
+CREATE INDEX `expenses_by_split` ON `expenses` (`split_id`) WHERE split_id IS NOT NULL;
 CREATE INDEX `expenses_in_trash` ON `expenses` (`deleted_on`) WHERE deleted_on IS NOT NULL;
 CREATE INDEX `expenses_live_by_date` ON `expenses` (`date`,`created_at`,`category_id`,`amount`,`refund`,`income`,`deleted_on`) WHERE deleted_on IS NULL;
 CREATE INDEX `expenses_refunding` ON `expenses` (`refund_of`) WHERE refund_of IS NOT NULL;
