@@ -23,6 +23,8 @@ export interface FieldRules {
   /** Above zero. */
   amount: Rule<Money>;
   optionalAmount: Rule<Money | null>;
+  amountOrZero: Rule<Money>;
+  optionalAmountOrZero: Rule<Money | null>;
   /** Zero or more. */
   quantity: Rule<Quantity>;
   optionalQuantity: Rule<Quantity | null>;
@@ -106,7 +108,8 @@ export function fieldRules(
       }
     }) as Rule<Value, Typed>;
 
-  const amount = (typed: string): Money => positive(parseMoney(required(typed), marks, decimals));
+  const amountOrZero = (typed: string): Money => parseMoney(required(typed), marks, decimals);
+  const amount = (typed: string): Money => positive(amountOrZero(typed));
   const quantity = (typed: string): Quantity => parseQuantity(required(typed), marks);
   const positiveQuantity = (typed: string): Quantity => positive(quantity(typed));
 
@@ -118,6 +121,8 @@ export function fieldRules(
     noteBody: rule((typed: string) => within(LIMITS.noteBody, typed)),
     amount: rule(amount),
     optionalAmount: rule<string, Money | null>(optional(amount)),
+    amountOrZero: rule(amountOrZero),
+    optionalAmountOrZero: rule<string, Money | null>(optional(amountOrZero)),
     quantity: rule(quantity),
     optionalQuantity: rule<string, Quantity | null>(optional(quantity)),
     positiveQuantity: rule(positiveQuantity),

@@ -23,6 +23,7 @@ interface Props extends Pick<SheetProps, 'title' | 'heading'> {
   /** Lets a familiar note pick the category, until the user picks one. */
   guessesCategory: boolean;
   refundable: boolean;
+  allowsZero?: boolean;
   save(values: Omit<Expense, 'id' | 'source'>): Promise<unknown>;
 }
 
@@ -31,12 +32,13 @@ export function ExpenseForm({
   initial,
   guessesCategory,
   refundable,
+  allowsZero,
   save,
   ...sheet
 }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useForm({
-    schema: (rules) => z.object({ ...keypadRules(rules), categoryId: z.string(), refund: z.boolean() }),
+    schema: (rules) => z.object({ ...keypadRules(rules), amount: allowsZero ? rules.amountOrZero : rules.amount, categoryId: z.string(), refund: z.boolean() }),
     initial,
     save,
   });

@@ -16,12 +16,14 @@ interface Props {
   heading?: ReactNode;
   /** What the form starts with. With an id it edits that expense. */
   draft?: Partial<Omit<Expense, 'amount'>> & { amount?: Money | null };
+  /** Lets an amount of 0 reach `save`. */
+  allowsZero?: boolean;
   /** In place of the plain save, for a record that links to the expense. */
   save?: (expense: Expense) => Promise<unknown>;
 }
 
 /** Adds, edits or offers an expense. */
-export function ExpenseSheet({ title, heading, draft = {}, save }: Props): ReactElement | null {
+export function ExpenseSheet({ title, heading, draft = {}, allowsZero, save }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -43,6 +45,7 @@ export function ExpenseSheet({ title, heading, draft = {}, save }: Props): React
       heading={heading}
       categories={categories}
       guessesCategory={draft.categoryId === undefined}
+      allowsZero={allowsZero}
       refundable={!save}
       initial={{
         amount: format.typedMoney(draft.amount ?? null),

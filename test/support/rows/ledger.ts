@@ -18,10 +18,11 @@ export const ROWS = {
     expense('e-craving', 'craving', 2999),
     expense('e-reward', 'reward', 450),
     expense('e-repair', 'repair', 8000),
-    expense('e-refund', 'import', 30, { refund: 1, category_id: 'animals', import_key: 'key' }),
-    expense('e-abroad', 'manual', 732, { tags: '["Japan"]', search_text: 'japan', original_amount: 1200, original_currency: 'JPY', rate: '0.0061' }),
-    expense('e-returned', 'manual', 300, { refund: 1, refund_of: 'e-abroad' }),
-    expense('e-trash', 'manual', 700, { deleted_on: '2027-01-06' }),
+    expense('e-refund', 'import', 30, { refund: 1, category_id: 'animals', import_key: 'key', refund_of: 'e-trash' }),
+    expense('e-trash', 'manual', 700, {
+      deleted_on: '2027-01-06', tags: '["Japan"]', search_text: 'japan', split_id: 'e-trash',
+      original_amount: 1148, original_currency: 'JPY', rate: '0.0061',
+    }),
   ],
   budgets: [{ category_id: 'groceries', monthly_limit: 60000 }],
 };

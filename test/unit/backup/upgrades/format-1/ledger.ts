@@ -7,6 +7,7 @@ export const upgrade = ({ expenses, settings }) => ({
     original_currency: null,
     rate: null,
     refund_of: null,
+    split_id: null,
   })),
   settings: settings.map((row) => ({ ...row, month_start: 1 })),
 });
