@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { iconOf } from '@/components/categories/category-icon';
+import { pictureOf } from '@/components/categories/category-icon';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card, CardFooter } from '@/components/ui/card';
@@ -38,7 +38,7 @@ export function BillCard({ bill, category, actions }: Props): ReactElement {
         <HeroFigure label={t('bills.fields.amount')}>{format.money(bill.amount)}</HeroFigure>
         <Inline>
           <Badge icon="repeat" label={t(`bills.intervals.${bill.intervalMonths}`)} />
-          <Badge icon={iconOf(category)} label={categoryName(t, category)} />
+          <Badge picture={pictureOf(category)} label={categoryName(t, category)} />
         </Inline>
       </Stack>
       {bill.active ? (
