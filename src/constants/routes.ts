@@ -39,6 +39,7 @@ export type StackRoutes = {
   PieceEditor: Editing;
   OutfitEditor: Editing<{ pieceId?: string }>;
   DateEditor: Editing;
+  DateFiles: undefined;
   ChoreEditor: Editing;
   NoteEditor: Editing<{ kind?: NoteKind }>;
   RepairEditor: Editing;

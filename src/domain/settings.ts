@@ -1,6 +1,7 @@
 import type { Day } from '@/utils/days';
 import type { Time } from '@/utils/local-time';
 
+import type { HomeCard } from './home';
 import type { Language } from './language';
 
 export const EXPIRY_WINDOWS = [3, 7, 14, 30] as const;
@@ -42,6 +43,10 @@ export interface Settings {
   /** Null follows the system. */
   locale: Language | null;
   theme: (typeof THEME_CHOICES)[number];
+  /** Empty until the user moves a card. */
+  cardOrder: HomeCard[];
+  hiddenCards: HomeCard[];
+  showsWelcome: boolean;
   /** The day of the first start. */
   startedOn: Day;
   exportedOn: Day | null;
@@ -64,6 +69,9 @@ export const defaultSettings = (currency: string, startedOn: Day): Settings => (
   monthStart: 1,
   locale: null,
   theme: 'system',
+  cardOrder: [],
+  hiddenCards: [],
+  showsWelcome: true,
   startedOn,
   exportedOn: null,
   exportSnoozedOn: null,

@@ -21,11 +21,13 @@ export const mayDiscard = async (changed: boolean): Promise<boolean> =>
   });
 
 /** Asks before a changed screen is left. Returns the way out that does not ask, for after a save. */
-export function useLeaveGuard(changed: boolean): () => void {
+export function useLeaveGuard(changed: boolean, onDiscard?: () => void): () => void {
   const navigator = useNavigator();
   const finished = useRef(false);
   usePreventRemove(changed, async ({ data }) => {
-    if (await mayDiscard(!finished.current)) navigator.dispatch(data.action);
+    if (!(await mayDiscard(!finished.current))) return;
+    if (!finished.current) onDiscard?.();
+    navigator.dispatch(data.action);
   });
   return () => {
     if (finished.current) return;

@@ -1,6 +1,7 @@
 import { codes } from 'currency-codes';
 import { inArray, not, sql } from 'drizzle-orm';
 
+import { HOME_CARDS } from '@/domain/home';
 import { LIMITS } from '@/domain/limits';
 import { REMINDER_SUBJECTS } from '@/domain/settings';
 
@@ -21,6 +22,8 @@ const invariants = (): Invariant[] => [
   required(settings, 'one_row', sql`${settings.id} = 1`),
   forbidden(settings, 'currency_known', not(among(settings.currency, codes()))),
   listOf(settings.mutedSubjects, inArray(sql`entry.value`, [...REMINDER_SUBJECTS])),
+  listOf(settings.cardOrder, inArray(sql`entry.value`, [...HOME_CARDS])),
+  listOf(settings.hiddenCards, inArray(sql`entry.value`, [...HOME_CARDS])),
 
   ...TAG_COLUMNS.map((tags) =>
     listOf(tags, sql`entry.type = 'text' AND length(entry.value) BETWEEN 1 AND ${LIMITS.tag}`),

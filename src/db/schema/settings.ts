@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { HOME_CARDS, type HomeCard } from '@/domain/home';
 import { LANGUAGES } from '@/domain/language';
 import {
   EXPIRY_WINDOWS,
@@ -35,6 +36,9 @@ export const settings = withTraits(
       monthStart: integer('month_start').notNull().default(1),
       locale: text('locale', { enum: LANGUAGES }),
       theme: text('theme', { enum: THEME_CHOICES }).notNull(),
+      cardOrder: text('card_order', { mode: 'json' }).$type<HomeCard[]>().notNull().default([]),
+      hiddenCards: text('hidden_cards', { mode: 'json' }).$type<HomeCard[]>().notNull().default([]),
+      showsWelcome: integer('shows_welcome', { mode: 'boolean' }).notNull().default(false),
       startedOn: text('started_on').notNull(),
       exportedOn: text('exported_on'),
       exportSnoozedOn: text('export_snoozed_on'),
@@ -58,6 +62,9 @@ export const settings = withTraits(
       isBetween(t.monthStart, 1, 31),
       isOneOf(t.locale, LANGUAGES),
       isOneOf(t.theme, THEME_CHOICES),
+      isList(t.cardOrder, HOME_CARDS.length),
+      isList(t.hiddenCards, HOME_CARDS.length),
+      isFlag(t.showsWelcome),
       isDay(t.startedOn),
       isDay(t.exportedOn),
       isDay(t.exportSnoozedOn),

@@ -19,6 +19,8 @@ interface Props<Typed extends FieldValues> {
   /** Runs after a save, once the screen has been left. */
   onSaved?: () => void;
   onDelete?: OnDelete;
+  /** Takes back what the form has stored unasked. While it is given, leaving always asks. */
+  onDiscard?: () => void;
   /** The child is a `List`, which scrolls by itself. */
   list?: boolean;
   children: ReactNode;
@@ -31,12 +33,13 @@ export function FormScreen<Typed extends FieldValues>({
   saveLabel,
   onSaved,
   onDelete,
+  onDiscard,
   list,
   children,
 }: Props<Typed>): ReactElement {
   const { t } = useTranslation();
   const { isDirty } = useFormState({ control: form.control });
-  const finish = useLeaveGuard(isDirty);
+  const finish = useLeaveGuard(isDirty || !!onDiscard, onDiscard);
 
   const save = async (): Promise<void> => {
     if (!(await form.submit())) return;

@@ -5,6 +5,7 @@ import { SheetContext, SheetState } from '@/hooks/use-sheet';
 import { useDialogStore } from '@/store/dialog.store';
 import { closeSheet, type OpenSheet, topSheetOf, useSheetsStore } from '@/store/sheets.store';
 
+import { noteTouch } from '../double-tap-shield';
 import { Dialog } from './dialog';
 import { EntryShield } from './entry-shield';
 import { ToastPill } from './toast';
@@ -21,7 +22,7 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
   };
 
   return (
-    <View style={styles.window}>
+    <View style={styles.window} onStartShouldSetResponderCapture={noteTouch}>
       <Layer aria-hidden={!!(top ?? dialog)}>{children}</Layer>
       {sheets.map((sheet) => (
         <SheetLayer key={sheet.id} {...sheet} state={stateOf(sheet)} />
