@@ -26,7 +26,7 @@ const framed = (drawing: string): string => `
     <filter id="rim">
       <feGaussianBlur stdDeviation="0.3"/>
       <feColorMatrix values="0 0 0 0 0.3  0 0 0 0 0.3  0 0 0 0 0.33  0 0 0 6 -0.2"/>
-      <feComponentTransfer><feFuncA type="linear" slope="0.35"/></feComponentTransfer>
+      <feComponentTransfer><feFuncA type="linear" slope="0.5"/></feComponentTransfer>
       <feComposite in="SourceGraphic" color-interpolation-filters="sRGB"/>
     </filter>
     <g filter="url(#rim)">${drawing}</g>
