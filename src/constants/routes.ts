@@ -43,7 +43,7 @@ export type StackRoutes = {
   ChoreEditor: Editing;
   NoteEditor: Editing<{ kind?: NoteKind }>;
   RepairEditor: Editing;
-  Entries: { day?: Day; month?: Month; year?: string; categoryId?: string };
+  Entries: { day?: Day; month?: Month; year?: string; categoryId?: string; tag?: string };
   Trash: undefined;
   Bill: { id: string };
   BillEditor: Editing;

@@ -55,11 +55,13 @@ export function useForm<Typed extends FieldValues, Values>({
   initial,
   save,
 }: FormOptions<Typed, Values>): Form<Typed> {
-  const rules = useFieldRules();
+  const { marks, decimals } = useFormat();
+  // The rules are built at the first check, so that opening a form does not wait for zod to load.
+  const rules = (): FieldRules => rulesFor(marks.decimal, marks.group, decimals);
   const saving = useRef(false);
   const form = useHookForm<Typed, unknown, Values>({
     defaultValues: initial as DefaultValues<Typed>,
-    resolver: (...input) => (zodResolver(schema(rules)) as Resolver<Typed, unknown, Values>)(...input),
+    resolver: (...input) => (zodResolver(schema(rules())) as Resolver<Typed, unknown, Values>)(...input),
   });
 
   const showError = (error: unknown): false => {

@@ -2,22 +2,26 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+import type { Span } from '@/domain/months';
 import { useFormat } from '@/hooks/use-settings';
 import { range } from '@/utils/collections';
-import { clampedDay, type Day, daysInMonth, firstDayOf, type Month, weekdayOf } from '@/utils/days';
+import { addDays, type Day, daysBetween, firstDayOf, lastDayOf, type Month, weekdayOf } from '@/utils/days';
 
 import { Caption } from '../text';
 
 interface Props {
   month: Month;
+  /** Its days, if they are not the calendar month's. */
+  span?: Span;
   renderDay(day: Day): ReactNode;
 }
 
 /** A month's days under their weekdays, starting on the locale's first. */
-export function MonthGrid({ month, renderDay }: Props): ReactElement {
+export function MonthGrid({ month, span, renderDay }: Props): ReactElement {
   const format = useFormat();
-  const blanks = (weekdayOf(firstDayOf(month)) - format.firstWeekday + 7) % 7;
-  const length = daysInMonth(month);
+  const { from, to } = span ?? { from: firstDayOf(month), to: lastDayOf(month) };
+  const blanks = (weekdayOf(from) - format.firstWeekday + 7) % 7;
+  const length = daysBetween(from, to) + 1;
   return (
     <View>
       <View aria-hidden style={[styles.week, styles.weekdays]}>
@@ -31,7 +35,7 @@ export function MonthGrid({ month, renderDay }: Props): ReactElement {
         <View key={week} style={styles.week}>
           {range(7, week * 7 - blanks + 1).map((day, column) => (
             <View key={column} style={styles.cell}>
-              {day >= 1 && day <= length && renderDay(clampedDay(month, day))}
+              {day >= 1 && day <= length && renderDay(addDays(from, day - 1))}
             </View>
           ))}
         </View>
