@@ -8,7 +8,7 @@ import { addLines } from '@/db/shopping/add-lines';
 import { CATEGORY_SCOPES } from '@/domain/category';
 import { LANGUAGES } from '@/domain/language';
 import { i18n, switchLanguage } from '@/i18n/i18n';
-import { categoryName } from '@/i18n/names';
+import { categoryIdFor, categoryName } from '@/i18n/names';
 
 import { openPantry } from '../../support/stock';
 
@@ -118,8 +118,18 @@ test.each([
   },
 );
 
-test('Uncategorized cannot be deleted', async () => {
-  await expect(home.write(deleteCategory, builtIn('uncategorized'), null)).rejects.toThrow(
+test('a guess finds the built-in, or else an own one of its name, and never a deleted one', async () => {
+  const guess = async () => categoryIdFor('drinks', await home.read(listCategories, 'item'));
+  await save('item', 'Bottles', 'drinks');
+  expect(await guess()).toBe('drinks');
+  await home.write(deleteCategory, builtIn('drinks'), null);
+  expect(await guess()).toBeNull();
+  await save('item', 'GETRÄNKE');
+  expect(await guess()).toBe('own');
+});
+
+test.each(['uncategorized', 'other_income'])('%s cannot be deleted', async (id) => {
+  await expect(home.write(deleteCategory, builtIn(id), null)).rejects.toThrow(
     'categories.permanent',
   );
 });
