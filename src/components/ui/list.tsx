@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { Keyboard, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -26,6 +26,9 @@ interface Props<Row> {
   /** An `EmptyState`. */
   empty?: ReactNode;
   loadMore?: () => void;
+  ref?: Ref<FlashListRef<Row>>;
+  /** Gets the size of all that scrolls. */
+  onResize?: ScrollViewProps['onContentSizeChange'];
   /** Keeps the focused field above the keyboard. */
   hasFields?: boolean;
 }
@@ -35,7 +38,7 @@ function FieldScroller(props: ScrollViewProps): ReactElement {
 }
 
 /** Every long list. Only the rows in view are mounted, and their components are reused for others. */
-export function List<Row>(props: Props<Row>): ReactElement {
+export function List<Row>({ ref, ...props }: Props<Row>): ReactElement {
   const {
     rows,
     keyOf,
@@ -55,6 +58,8 @@ export function List<Row>(props: Props<Row>): ReactElement {
 
   return (
     <FlashList
+      ref={ref}
+      onContentSizeChange={props.onResize}
       data={rows}
       keyExtractor={keyOf}
       numColumns={columns}
