@@ -7,7 +7,7 @@ import { IconDisc, type IconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { isRewardSpent, type Jar, type Move } from '@/domain/savings/jar';
 import { useDayName } from '@/hooks/use-day-name';
-import { useFormat } from '@/hooks/use-settings';
+import { useFormat, useToday } from '@/hooks/use-settings';
 import { jarName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
@@ -18,6 +18,7 @@ function kindOf(t: TFunction, move: Move, direction: Direction): [words: string,
   if (move.correction) return [t('savings.moves.correction'), 'calculator'];
   if (move.otherJar)
     return [t(`savings.transfers.${direction}`, { name: jarName(t, move.otherJar) }), 'swap-horizontal'];
+  if (move.transferId) return [t(`savings.lostTransfers.${direction}`), 'swap-horizontal'];
   if (isRewardSpent(move)) return [t('savings.moves.treat'), 'gift'];
   return [t(`savings.moves.${direction}`), direction === 'in' ? 'add' : 'remove'];
 }
@@ -27,6 +28,7 @@ export function MoveRow({ jar, move }: { jar: Jar; move: Move }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const dayName = useDayName();
+  const today = useToday();
   const { amount, craving } = move;
   const direction = amount < 0 ? 'out' : 'in';
   const [kind, icon] = kindOf(t, move, direction);
@@ -34,7 +36,7 @@ export function MoveRow({ jar, move }: { jar: Jar; move: Move }): ReactElement {
   return (
     <Row
       title={name ?? kind}
-      caption={[dayName(move.date), name && kind, move.recorded && t('savings.inLedger')]}
+      caption={[dayName(move.date), name && kind, move.date > today && t('savings.notYet'), move.recorded && t('savings.inLedger')]}
       icon={<IconDisc name={icon} tone={direction === 'in' ? 'positive' : 'secondary'} />}
       figure={(amount > 0 ? '+' : '') + format.money(amount)}
       figureTone={amount > 0 ? 'positive' : 'text'}

@@ -42,7 +42,7 @@ export function MoveSheet({ title, jar, direction, move }: Props): ReactElement 
     save: async ({ amount, date, note }) => {
       const saved = { id, jarId: jar.id, amount: direction === 'in' ? amount : -amount, date, note };
       await save.attempt(saved);
-      if (!move && isRewardSpent({ ...saved, otherJar: null }))
+      if (!move && isRewardSpent({ ...saved, transferId: null }))
         openSheet(<RewardExpenseSheet move={saved} />);
     },
   });

@@ -8,16 +8,15 @@ import { Card, Divider } from '@/components/ui/card';
 import { Stack } from '@/components/ui/layout';
 import { NEST_EGG_ID } from '@/domain/savings/jar';
 import { useJars, useResisted, useResistedTrend } from '@/hooks/savings/use-savings';
-import { useToday } from '@/hooks/use-settings';
+import { useThisMonth } from '@/hooks/use-months';
 import { openSheet } from '@/store/sheets.store';
-import { monthOf } from '@/utils/days';
 
 import { JarRow } from './jar-row';
 import { ResistedFigures } from './resisted-figures';
 
 export function NestEggCard(): ReactElement | null {
   const { t } = useTranslation();
-  const today = useToday();
+  const thisMonth = useThisMonth();
   const nestEgg = useJars()?.find(({ id }) => id === NEST_EGG_ID);
   const resisted = useResisted();
   const trend = useResistedTrend();
@@ -37,7 +36,7 @@ export function NestEggCard(): ReactElement | null {
         )}
       </Stack>
       {resisted.count > 0 && (
-        <MonthBars label={t('savings.resistedByMonth')} months={trend} accented={monthOf(today)} />
+        <MonthBars label={t('savings.resistedByMonth')} months={trend} accented={thisMonth} />
       )}
     </Card>
   );

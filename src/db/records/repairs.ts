@@ -14,8 +14,8 @@ import { found, RuleError } from '@/domain/rule-error';
 import { addDays } from '@/utils/days';
 
 import type { Page, Reader, Writer } from '../database';
-import { saveExpense } from '../ledger/expenses';
 import { isLive } from '../ledger/sums';
+import { amendLinked, type Recorded, recordLinked } from '../linked-expenses/record';
 import { type Removed, removeRows } from '../removal';
 import { expenses } from '../schema/expenses';
 import { repairs } from '../schema/repairs';
@@ -74,6 +74,7 @@ export async function saveRepair(writer: Writer, draft: RepairDraft): Promise<Re
     .insert(repairs)
     .values({ ...row, createdAt: writer.now })
     .onConflictDoUpdate({ target: repairs.id, set: row });
+  if (before) await amendLinked(writer, before.expenseId, { amount: before.cost }, { amount: draft.cost });
   return { repair: found(await getRepair(writer, draft.id)), was: before?.status ?? null };
 }
 
@@ -91,16 +92,13 @@ export async function moveRepairBack(writer: Writer, { repair, was }: RepairChan
   if (was) await moveRepair(writer, repair, was);
 }
 
-/** Gives the expense's id, or null if the repair has one already. */
-export async function recordRepairExpense(
-  writer: Writer,
-  id: string,
-  expense: Expense,
-): Promise<string | null> {
-  if (found(await getRepair(writer, id)).expenseId !== null) return null;
-  await saveExpense(writer, { ...expense, source: 'repair' });
-  await writer.db.update(repairs).set({ expenseId: expense.id }).where(eq(repairs.id, id));
-  return expense.id;
+/** Says what a finished repair cost. One that was free gets no expense, and nor does one that has its own. */
+export async function recordRepairExpense(writer: Writer, id: string, expense: Expense): Promise<Recorded | null> {
+  const repair = found(await getRepair(writer, id));
+  if (repair.status !== 'done') throw new RuleError('linked.takenBack');
+  if (expense.amount > 0) return recordLinked(writer, 'repair', id, expense);
+  await saveRepair(writer, { ...repair, cost: 0 });
+  return null;
 }
 
 export const deleteRepair = (writer: Writer, { id }: Pick<Repair, 'id' | 'title'>): Promise<Removed | null> =>

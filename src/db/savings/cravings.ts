@@ -1,47 +1,52 @@
-import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 
-import { found } from '@/domain/rule-error';
+import type { Expense } from '@/domain/ledger/expense';
+import { found, RuleError } from '@/domain/rule-error';
 import type { Craving, CravingDetails, CravingStatus } from '@/domain/savings/craving';
 import { NEST_EGG_ID } from '@/domain/savings/jar';
 import type { Day } from '@/utils/days';
 
 import type { Writer } from '../database';
+import { amendLinked, type Recorded, recordLinked, restoreLinked, trashLinked } from '../linked-expenses/record';
 import { type Removed, removeRows } from '../removal';
+import { keepingBalances } from './balances';
 import { findCraving } from './craving-queries';
-import { checkBalances } from './jars';
 import { cravings, jarMoves } from '../schema/savings';
 import { searchTextFor } from '../schema/traits';
 
 /** A resisted craving has one move of its price in the nest egg, and any other craving has none. */
-async function settleNestEgg(writer: Writer, { id, status, price, decidedOn }: Craving): Promise<void> {
-  if (status === 'resisted') {
-    const fields = { amount: price ?? 0, date: found(decidedOn) };
-    await writer.db
-      .insert(jarMoves)
-      .values({ ...fields, id: writer.newId(), jarId: NEST_EGG_ID, cravingId: id, createdAt: writer.now })
-      .onConflictDoUpdate({ target: jarMoves.cravingId, set: fields });
-  } else {
-    await writer.db.delete(jarMoves).where(eq(jarMoves.cravingId, id));
-  }
-  await checkBalances(writer);
-}
+const settleNestEgg = (writer: Writer, { id, status, price, decidedOn }: Craving): Promise<void> =>
+  keepingBalances(writer, async () => {
+    if (status === 'resisted') {
+      const fields = { amount: price ?? 0, date: found(decidedOn) };
+      await writer.db
+        .insert(jarMoves)
+        .values({ ...fields, id: writer.newId(), jarId: NEST_EGG_ID, cravingId: id, createdAt: writer.now })
+        .onConflictDoUpdate({ target: jarMoves.cravingId, set: fields });
+    } else {
+      await writer.db.delete(jarMoves).where(eq(jarMoves.cravingId, id));
+    }
+  });
 
 /** Adds the craving or changes the one with its id. A decided one can be given another day. */
-export async function saveCraving(writer: Writer, details: CravingDetails, decidedOn?: Day): Promise<void> {
+export async function saveCraving(writer: Writer, details: CravingDetails, day?: Day): Promise<void> {
   const { id, name, price, threshold, tags } = details;
-  const fields = { name, price, threshold, tags, searchText: searchTextFor(cravings, details) };
-  if (decidedOn) {
-    await writer.db
-      .update(cravings)
-      .set({ decidedOn })
-      .where(and(eq(cravings.id, id), isNotNull(cravings.decidedOn)));
-  }
+  const before = await findCraving(writer, id);
+  const decidedOn = before?.decidedOn ? (day ?? before.decidedOn) : null;
+  const fields = { name, price, threshold, tags, decidedOn, searchText: searchTextFor(cravings, details) };
   const [saved] = await writer.db
     .insert(cravings)
     .values({ ...fields, id, status: 'active', createdAt: writer.now })
     .onConflictDoUpdate({ target: cravings.id, set: fields })
     .returning();
+  if (!before) return;
   await settleNestEgg(writer, found(saved));
+  await amendLinked(
+    writer,
+    before.expenseId,
+    { amount: before.price, date: before.decidedOn },
+    { amount: price, date: decidedOn },
+  );
 }
 
 /** Every tap counts. A negative count takes thoughts back, down to none. */
@@ -55,22 +60,34 @@ export async function addThoughts({ db }: Writer, id: string, count: number): Pr
 interface Decision extends Pick<Craving, 'id' | 'status' | 'decidedOn'> {
   /** The status that it replaces. On a craving in any other, it does nothing. */
   from: CravingStatus;
+  /** The expenses that it brings back from the trash. */
+  restores?: string[];
 }
 
-export async function applyDecision(writer: Writer, { id, from, ...decision }: Decision): Promise<void> {
+/** A purchase that is taken back sends its expense to the trash. Gives the ids that went there. */
+export async function applyDecision(writer: Writer, decision: Decision): Promise<string[]> {
+  const { id, from, status, decidedOn, restores = [] } = decision;
   const [changed] = await writer.db
     .update(cravings)
-    .set(decision)
+    .set({ status, decidedOn })
     .where(and(eq(cravings.id, id), eq(cravings.status, from)))
     .returning();
-  if (changed) await settleNestEgg(writer, changed);
+  if (!changed) return [];
+  await settleNestEgg(writer, changed);
+  await restoreLinked(writer, restores);
+  return trashLinked(writer, status !== 'bought' && changed.expenseId ? [changed.expenseId] : []);
 }
 
 /** Resists, buys or reopens a craving that still stands as the user saw it. Gives the decision that undoes this. */
 export async function decideCraving(writer: Writer, seen: Craving, status: CravingStatus): Promise<Decision> {
   const decidedOn = status === 'active' ? null : writer.today;
-  await applyDecision(writer, { id: seen.id, from: seen.status, status, decidedOn });
-  return { id: seen.id, from: status, status: seen.status, decidedOn: seen.decidedOn };
+  const restores = await applyDecision(writer, { id: seen.id, from: seen.status, status, decidedOn });
+  return { id: seen.id, from: status, status: seen.status, decidedOn: seen.decidedOn, restores };
+}
+
+export async function recordCravingExpense(writer: Writer, id: string, expense: Expense): Promise<Recorded | null> {
+  if (found(await findCraving(writer, id)).status !== 'bought') throw new RuleError('linked.takenBack');
+  return recordLinked(writer, 'craving', id, expense);
 }
 
 /** "I just resisted this": a craving that is added and resisted at once. */
@@ -81,15 +98,7 @@ export async function saveResisted(writer: Writer, details: CravingDetails): Pro
   return craving;
 }
 
-export async function deleteCraving(
-  writer: Writer,
-  { id }: Pick<Craving, 'id' | 'name'>,
-): Promise<Removed | null> {
-  const removed = await removeRows(
-    writer,
-    [cravings, eq(cravings.id, id)],
-    [jarMoves, eq(jarMoves.cravingId, id)],
+export const deleteCraving = (writer: Writer, { id }: Pick<Craving, 'id' | 'name'>): Promise<Removed | null> =>
+  keepingBalances(writer, () =>
+    removeRows(writer, [cravings, eq(cravings.id, id)], [jarMoves, eq(jarMoves.cravingId, id)]),
   );
-  await checkBalances(writer);
-  return removed;
-}

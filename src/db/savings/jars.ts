@@ -1,67 +1,70 @@
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
-import { LIMITS } from '@/domain/limits';
 import type { Money } from '@/domain/money';
-import { type MessageKey, RuleError } from '@/domain/rule-error';
-import type { Jar } from '@/domain/savings/jar';
+import { type Jar, type JarDetails, uncommittedIn } from '@/domain/savings/jar';
 
 import type { Reader, Writer } from '../database';
-import { type Removed, removeRows, restoreRows } from '../removal';
+import { restoreRecords } from '../linked-expenses/record';
+import { type Removed, removeRows } from '../removal';
+import { keepingBalances, movedTotal } from './balances';
 import { jarMoves, jars } from '../schema/savings';
 
-/** The sum of the selected moves. 0 when there are none. */
-export const movedTotal = sql<Money>`coalesce(sum(${jarMoves.amount}), 0)`;
-
 /** The goal jars and both funds, the oldest first. */
-export const listJars = ({ db }: Reader): Promise<Jar[]> =>
-  db
-    .select({ id: jars.id, kind: jars.kind, name: jars.name, goal: jars.goal, balance: movedTotal })
+export function listJars({ db, today }: Reader): Promise<Jar[]> {
+  const { id, kind, name, goal, targetDate } = jars;
+  const balance = sql<Money>`max(0, coalesce(sum(${jarMoves.amount}) FILTER (WHERE ${jarMoves.date} <= ${today}), 0))`;
+  return db
+    .select({ id, kind, name, goal, targetDate, balance, planned: sql<Money>`${movedTotal} - ${balance}` })
     .from(jars)
-    .leftJoin(jarMoves, eq(jarMoves.jarId, jars.id))
-    .groupBy(jars.id)
-    .orderBy(jars.createdAt, jars.id);
-
-const refusal = (key: MessageKey): RuleError => new RuleError(key, { field: 'amount' });
-
-/**
- * Ends every write to moves, and refuses it if it left a jar below zero. `drawnOn` is the jar that a
- * withdrawal took from; in any other, the write took away money that had already gone out.
- */
-export async function checkBalances(reader: Reader, drawnOn?: string): Promise<void> {
-  for (const { id, kind, balance } of await listJars(reader)) {
-    if (balance > LIMITS.amount) throw refusal('savings.errors.tooFull');
-    if (balance >= 0) continue;
-    if (id === drawnOn) throw refusal('savings.errors.overdrawn');
-    throw refusal(kind === 'nest_egg' ? 'savings.errors.leftNestEgg' : 'savings.errors.leftJar');
-  }
+    .leftJoin(jarMoves, eq(jarMoves.jarId, id))
+    .groupBy(id)
+    .orderBy(jars.createdAt, id);
 }
 
-export async function saveJar(
-  { db, now }: Writer,
-  { id, name, goal }: { id: string; name: string; goal: Money | null },
-): Promise<void> {
+export async function saveJar({ db, now }: Writer, { id, name, goal, targetDate = null }: JarDetails): Promise<void> {
+  const fields = { name, goal, targetDate };
   await db
     .insert(jars)
-    .values({ id, kind: 'goal', name, goal, createdAt: now })
-    .onConflictDoUpdate({ target: jars.id, set: { name, goal } });
+    .values({ ...fields, id, kind: 'goal', createdAt: now })
+    .onConflictDoUpdate({ target: jars.id, set: fields });
 }
 
-/** Deletes a goal jar. Other jars keep their halves of its transfers, so no balance changes. */
-export async function deleteJar(writer: Writer, { id }: Pick<Jar, 'id' | 'name'>): Promise<Removed | null> {
-  if ((await writer.db.$count(jars, and(eq(jars.id, id), eq(jars.kind, 'goal')))) === 0) return null;
-  return removeRows(writer, [jars, eq(jars.id, id)], [jarMoves, eq(jarMoves.jarId, id)]);
+export interface DeletedJar {
+  removed: Removed;
+  /** The move that brought its money to another jar. */
+  bequestId: string;
 }
 
-/** Undoes the deletion of a jar, a move or a craving. */
-export async function restoreSavings(writer: Writer, removed: Removed): Promise<void> {
-  await restoreRows(writer, removed);
-  // Half of a transfer may have been edited while the other was gone. Each then stands on its own.
-  const uneven = writer.db
-    .select({ transferId: jarMoves.transferId })
-    .from(jarMoves)
-    .where(isNotNull(jarMoves.transferId))
-    .groupBy(jarMoves.transferId)
-    .having(sql`count(*) > 1 AND ${movedTotal} <> 0`);
-  await writer.db.update(jarMoves).set({ transferId: null }).where(inArray(jarMoves.transferId, uneven));
-  await checkBalances(writer);
+/** Deletes a goal jar, and moves what it holds to its heir if it has one. Other jars keep their halves of its transfers. */
+export async function deleteJar(
+  writer: Writer,
+  { id }: Pick<Jar, 'id' | 'name'>,
+  heirId: string | null = null,
+): Promise<DeletedJar | null> {
+  const { db, today, now } = writer;
+  const jar = (await listJars(writer)).find((other) => other.id === id && other.kind === 'goal');
+  const removed = jar && (await removeRows(writer, [jars, eq(jars.id, id)], [jarMoves, eq(jarMoves.jarId, id)]));
+  if (!removed) return null;
+
+  const bequestId = writer.newId();
+  const amount = uncommittedIn(jar);
+  if (heirId !== null && amount > 0) {
+    const move = { id: bequestId, transferId: bequestId, jarId: heirId, amount, note: jar.name };
+    await keepingBalances(writer, () => db.insert(jarMoves).values({ ...move, date: today, createdAt: now }));
+  }
+  return { removed, bequestId };
 }
+
+/** Undoes the deletion of a move or a craving. */
+export const restoreSavings = (writer: Writer, removed: Removed): Promise<void> =>
+  keepingBalances(writer, () => restoreRecords(writer, removed));
+
+export const restoreJar = (writer: Writer, { removed, bequestId }: DeletedJar): Promise<void> =>
+  keepingBalances(writer, async () => {
+    await writer.db.delete(jarMoves).where(eq(jarMoves.id, bequestId));
+    await restoreRecords(writer, removed);
+    // Half of a transfer may have been edited while the other was gone. Each then stands on its own.
+    await writer.db.run(sql`
+      UPDATE ${jarMoves} SET transfer_id = id WHERE transfer_id IN (
+        SELECT transfer_id FROM ${jarMoves} GROUP BY 1 HAVING count(*) > 1 AND ${movedTotal} <> 0)`);
+  });

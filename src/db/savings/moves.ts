@@ -1,12 +1,14 @@
 import { and, desc, eq, isNotNull, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
+import type { Expense } from '@/domain/ledger/expense';
 import type { Move, MoveDetails } from '@/domain/savings/jar';
 
 import type { Page, Reader, Writer } from '../database';
 import { isLive } from '../ledger/sums';
+import { amendLinked, type Recorded, recordLinked } from '../linked-expenses/record';
 import { type Removed, removeRows } from '../removal';
-import { checkBalances } from './jars';
+import { keepingBalances } from './balances';
 import { expenses } from '../schema/expenses';
 import { cravings, jarMoves, jars } from '../schema/savings';
 
@@ -22,6 +24,7 @@ export function listMoves({ db }: Reader, page: Page, jarId: string): Promise<Mo
       note: jarMoves.note,
       correction: jarMoves.correction,
       craving: { id: cravings.id, name: cravings.name },
+      transferId: jarMoves.transferId,
       otherJar: { kind: jars.kind, name: jars.name },
       recorded: isNotNull(expenses.id).mapWith(Boolean),
     })
@@ -45,27 +48,33 @@ const bothHalvesOf = (id: string): SQL =>
 export async function saveMove(writer: Writer, move: MoveDetails, otherJarId?: string): Promise<void> {
   const { db, now, newId } = writer;
   const { id, jarId, amount, date, note } = move;
-  const effect = { jarId: jarMoves.jarId, amount: jarMoves.amount };
-  let halves = await db
-    .update(jarMoves)
-    .set({ amount: sql`iif(${jarMoves.id} = ${id}, ${amount}, ${-amount})`, date, note })
-    .where(bothHalvesOf(id))
-    .returning(effect);
+  const saved = await db.select().from(jarMoves).where(eq(jarMoves.id, id)).get();
 
-  if (halves.length === 0) {
+  const change = (): Promise<MoveDetails[]> =>
+    db
+      .update(jarMoves)
+      .set({ amount: sql`iif(${jarMoves.id} = ${id}, ${amount}, ${-amount})`, date, note })
+      .where(bothHalvesOf(id))
+      .returning();
+
+  const add = (): Promise<MoveDetails[]> => {
     const shared = { date, note, transferId: otherJarId && id, createdAt: now };
     const otherHalves = otherJarId ? [{ ...shared, id: newId(), jarId: otherJarId, amount: -amount }] : [];
-    halves = await db
+    return db
       .insert(jarMoves)
       .values([{ ...shared, id, jarId, amount }, ...otherHalves])
-      .returning(effect);
+      .returning();
+  };
+
+  await keepingBalances(writer, saved ? change : add, (halves) => halves.find((half) => half.amount < 0)?.jarId);
+  if (saved) {
+    const before = { amount: -saved.amount, date: saved.date };
+    await amendLinked(writer, saved.expenseId, before, { amount: Math.max(0, -amount), date });
   }
-
-  await checkBalances(writer, halves.find((half) => half.amount < 0)?.jarId);
 }
 
-export async function deleteMove(writer: Writer, id: string): Promise<Removed | null> {
-  const removed = await removeRows(writer, [jarMoves, bothHalvesOf(id)]);
-  await checkBalances(writer);
-  return removed;
-}
+export const deleteMove = (writer: Writer, id: string): Promise<Removed | null> =>
+  keepingBalances(writer, () => removeRows(writer, [jarMoves, bothHalvesOf(id)]));
+
+export const recordRewardExpense = (writer: Writer, id: string, expense: Expense): Promise<Recorded | null> =>
+  recordLinked(writer, 'reward', id, expense);

@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { LIMITS } from '@/domain/limits';
 import { REPAIR_STATUSES } from '@/domain/records/repair';
 
-import { isAmount, isCount, isDay, isName, isOneOf } from './checks';
+import { isBetween, isCount, isDay, isName, isOneOf } from './checks';
 import { expenses } from './expenses';
 import { withTraits } from './traits';
 
@@ -30,7 +31,7 @@ export const repairs = withTraits(
       isName(t.title),
       isName(t.vendor),
       isName(t.location),
-      isAmount(t.cost),
+      isBetween(t.cost, 0, LIMITS.amount),
       isOneOf(t.status, REPAIR_STATUSES),
       isDay(t.openedOn),
       isDay(t.closedOn),

@@ -60,6 +60,7 @@ export const jars = withTraits(
       /** Null on the nest egg and the reward fund, whose names are translated. */
       name: text('name'),
       goal: integer('goal'),
+      targetDate: text('target_date'),
       createdAt: integer('created_at').notNull(),
     },
     (t) => [
@@ -68,6 +69,7 @@ export const jars = withTraits(
       isName(t.name),
       check('goal_has_name', sql`(${t.kind} = 'goal') = (${t.name} IS NOT NULL)`),
       isAmount(t.goal),
+      isDay(t.targetDate),
       isCount(t.createdAt),
     ],
   ),

@@ -10,6 +10,7 @@ export interface RepairDraft {
   title: string;
   vendor: string | null;
   location: string | null;
+  /** An estimate until it is done. 0 if it was free, and null if unknown. */
   cost: Money | null;
   status: RepairStatus;
   openedOn: Day;
@@ -41,9 +42,9 @@ export interface RepairTotals {
 }
 
 export const lacksExpense = ({ status, cost, expenseId }: Repair): boolean =>
-  status === 'done' && cost !== null && expenseId === null;
+  status === 'done' && cost !== 0 && expenseId === null;
 
-/** The cost is offered at the moment of finishing, and not again at each later edit. */
+/** The cost is asked for at the moment of finishing, and not again at each later edit. */
 export const offersExpense = ({ repair, was }: RepairChange): boolean =>
   was !== 'done' && lacksExpense(repair);
 

@@ -1,4 +1,4 @@
-import type { Day } from '@/utils/days';
+import { type Day, dayOfMonth, monthOf, monthsBetween } from '@/utils/days';
 
 import type { Money } from '../money';
 
@@ -14,7 +14,20 @@ export interface Jar {
   /** Null on the nest egg and the reward fund, whose names are translated. */
   name: string | null;
   goal: Money | null;
+  /** The day by which the goal is to be reached. */
+  targetDate: Day | null;
+  /** Of the moves whose day has come. */
   balance: Money;
+  /** What the moves dated after today add to that, or take from it. */
+  planned: Money;
+}
+
+/** What the user says about a goal jar. */
+export interface JarDetails {
+  id: string;
+  name: string;
+  goal: Money | null;
+  targetDate?: Day | null;
 }
 
 /** What the user says about a move. */
@@ -29,7 +42,9 @@ export interface MoveDetails {
 
 export interface Move extends MoveDetails {
   craving: { id: string; name: string } | null;
-  /** The far end of a move between jars. */
+  /** Set on both halves of a move between jars. */
+  transferId: string | null;
+  /** The far end of that, unless it was deleted. */
   otherJar: Pick<Jar, 'kind' | 'name'> | null;
   /** Whether the ledger holds a live expense for it. */
   recorded: boolean;
@@ -40,9 +55,24 @@ export interface Move extends MoveDetails {
 /** What a jar still lacks. 0 when its goal is reached or it has none. */
 export const lackOf = ({ goal, balance }: Jar): Money => Math.max(0, (goal ?? 0) - balance);
 
+/** What a jar holds today and has not promised to a later move. */
+export const uncommittedIn = ({ balance, planned }: Jar): Money => balance + Math.min(0, planned);
+
+/**
+ * What must go in each month to reach the goal by its date, rounded up. A part of a month counts as
+ * one. Null if nothing is lacking, or there is no date or it has passed.
+ */
+export function monthlyNeedOf(jar: Jar, today: Day): Money | null {
+  const { targetDate } = jar;
+  if (targetDate === null || targetDate < today || lackOf(jar) === 0) return null;
+  const whole = monthsBetween(monthOf(today), monthOf(targetDate));
+  const months = dayOfMonth(targetDate) > dayOfMonth(today) ? whole + 1 : whole;
+  return Math.ceil(lackOf(jar) / Math.max(1, months));
+}
+
 export const isRewardSpent = ({
   jarId,
   amount,
-  otherJar,
-}: Pick<Move, 'jarId' | 'amount' | 'otherJar'>): boolean =>
-  jarId === REWARD_FUND_ID && amount < 0 && otherJar === null;
+  transferId,
+}: Pick<Move, 'jarId' | 'amount' | 'transferId'>): boolean =>
+  jarId === REWARD_FUND_ID && amount < 0 && transferId === null;

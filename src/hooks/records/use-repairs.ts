@@ -1,5 +1,5 @@
 import { withSummary } from '@/db/database';
-import { eraseExpense } from '@/db/ledger/expenses';
+import { restoreRecords, undoRecorded } from '@/db/linked-expenses/record';
 import {
   deleteRepair,
   getRepair,
@@ -10,7 +10,6 @@ import {
   saveRepair,
   sumRepairs,
 } from '@/db/records/repairs';
-import { restoreRows } from '@/db/removal';
 import type { RepairTotals, ShownRepair } from '@/domain/records/repair';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
 import { type SummarisedPages, useRead, useSummarisedRead } from '@/hooks/use-read';
@@ -35,12 +34,12 @@ export const useMoveRepair = (): ActionOf<typeof moveRepair> =>
 
 export const useRecordRepairExpense = (): ActionOf<typeof recordRepairExpense> =>
   useSpendingWrite(recordRepairExpense, {
-    message: (id) => i18n.t('repairs.recorded'),
-    undo: eraseExpense,
+    message: () => i18n.t('repairs.recorded'),
+    undo: undoRecorded,
   });
 
 export const useDeleteRepair = (): ActionOf<typeof deleteRepair> =>
   useWrite(deleteRepair, {
     message: (_, { title }) => i18n.t('actions.deleted', { name: title }),
-    undo: restoreRows,
+    undo: restoreRecords,
   });

@@ -1,15 +1,16 @@
 import { withSummary } from '@/db/database';
+import { undoRecorded } from '@/db/linked-expenses/record';
 import { findCravingWithEntry, listCravings } from '@/db/savings/craving-queries';
 import {
   addThoughts,
   applyDecision,
   decideCraving,
   deleteCraving,
+  recordCravingExpense,
   saveCraving,
   saveResisted,
 } from '@/db/savings/cravings';
 import { restoreSavings } from '@/db/savings/jars';
-import { recordCravingExpense } from '@/db/savings/linked-expenses';
 import { getOwnedByCraving, listOwnedAlike } from '@/db/savings/owned-alike';
 import { sumResisted } from '@/db/savings/resisted';
 import type { Entry } from '@/domain/ledger/expense';
@@ -64,4 +65,4 @@ export const useDeleteCraving = (): ActionOf<typeof deleteCraving> =>
   });
 
 export const useRecordCravingExpense = (): ActionOf<typeof recordCravingExpense> =>
-  useSpendingWrite(recordCravingExpense, { message: () => i18n.t('savings.expenseRecorded') });
+  useSpendingWrite(recordCravingExpense, { message: () => i18n.t('savings.expenseRecorded'), undo: undoRecorded });

@@ -1,7 +1,7 @@
 import { withSummary } from '@/db/database';
-import { deleteJar, listJars, restoreSavings, saveJar } from '@/db/savings/jars';
-import { recordRewardExpense } from '@/db/savings/linked-expenses';
-import { deleteMove, listMoves, saveMove } from '@/db/savings/moves';
+import { undoRecorded } from '@/db/linked-expenses/record';
+import { deleteJar, listJars, restoreJar, restoreSavings, saveJar } from '@/db/savings/jars';
+import { deleteMove, listMoves, recordRewardExpense, saveMove } from '@/db/savings/moves';
 import { getResistedTrend, sumResisted } from '@/db/savings/resisted';
 import type { Resisted } from '@/domain/savings/craving';
 import type { Jar, Move } from '@/domain/savings/jar';
@@ -27,7 +27,7 @@ export const useSaveJar = (): ActionOf<typeof saveJar> => useWrite(saveJar);
 export const useDeleteJar = (): ActionOf<typeof deleteJar> =>
   useWrite(deleteJar, {
     message: (_, { name }) => i18n.t('actions.deleted', { name }),
-    undo: restoreSavings,
+    undo: restoreJar,
   });
 
 export const useSaveMove = (): ActionOf<typeof saveMove> => useWrite(saveMove);
@@ -36,4 +36,4 @@ export const useDeleteMove = (): ActionOf<typeof deleteMove> =>
   useWrite(deleteMove, { message: () => i18n.t('savings.moveDeleted'), undo: restoreSavings });
 
 export const useRecordRewardExpense = (): ActionOf<typeof recordRewardExpense> =>
-  useSpendingWrite(recordRewardExpense, { message: () => i18n.t('savings.expenseRecorded') });
+  useSpendingWrite(recordRewardExpense, { message: () => i18n.t('savings.expenseRecorded'), undo: undoRecorded });

@@ -25,7 +25,7 @@ export const ROWS = {
     craving('game', 'Game', 'bought', { price: 2999, decided_on: '2027-01-05', expense_id: 'e-craving' }),
   ],
   named_cravings: [{ craving_id: 'lamp', thought_count: 4 }],
-  jars: [{ id: 'holiday', kind: 'goal', name: 'Holiday', goal: 150000, created_at: 1 }],
+  jars: [{ id: 'holiday', kind: 'goal', name: 'Holiday', goal: 150000, target_date: '2027-07-01', created_at: 1 }],
   jar_moves: [
     move('resisted', 'nest_egg', 4000, { craving_id: 'boots' }),
     move('saved', 'holiday', 10000, { note: 'Birthday money' }),

@@ -4,12 +4,12 @@ import {
   applyDecision,
   decideCraving,
   deleteCraving,
+  recordCravingExpense,
   saveCraving,
   saveResisted,
 } from '@/db/savings/cravings';
-import { deleteJar, listJars, restoreSavings, saveJar } from '@/db/savings/jars';
-import { recordCravingExpense, recordRewardExpense } from '@/db/savings/linked-expenses';
-import { deleteMove, listMoves, saveMove } from '@/db/savings/moves';
+import { deleteJar, listJars, restoreJar, restoreSavings, saveJar } from '@/db/savings/jars';
+import { deleteMove, listMoves, recordRewardExpense, saveMove } from '@/db/savings/moves';
 import { CRAVING_STATUSES } from '@/domain/savings/craving';
 import { isRewardSpent } from '@/domain/savings/jar';
 
@@ -61,7 +61,7 @@ export const JARS = [
   },
   {
     write: deleteJar,
-    undo: restoreSavings,
+    undo: restoreJar,
     odds: 0.2,
     choose: (user) => user.oneOf(listGoals),
     effect: savings.deleteJar,

@@ -1,0 +1,1 @@
+export const upgrade = ({ jars }) => ({ jars: jars.map((jar) => ({ ...jar, target_date: null })) });
