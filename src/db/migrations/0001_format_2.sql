@@ -9,6 +9,8 @@ DROP INDEX `items_low`;
 DROP INDEX `list_lines_by_item`;
 DROP INDEX `list_lines_by_trip`;
 DROP INDEX `list_lines_one_open_per_key`;
+DROP INDEX `repairs_by_status`;
+DROP INDEX `repairs_expense_id_unique`;
 DROP INDEX `trips_expense_id_unique`;
 CREATE TABLE `arrivals` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -115,6 +117,24 @@ CREATE TABLE `new_items` (
 INSERT INTO `new_items` (`id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `category_id`, `place_id`, `min_stock`, `purchase_date`, `price`, `price_quantity`, `usage_count`, `favourite`, `tags`, `provisional`, `search_text`, `created_at`) SELECT `id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `category_id`, `place_id`, `min_stock`, `purchase_date`, `price`, `price_quantity`, `usage_count`, `favourite`, `tags`, `provisional`, `search_text`, `created_at` FROM `items` ORDER BY rowid;
 DROP TABLE `items`;
 ALTER TABLE `new_items` RENAME TO `items`;
+CREATE TABLE `new_jars` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`name` text,
+	`goal` integer,
+	`target_date` text,
+	`created_at` integer NOT NULL,
+	CONSTRAINT `kind_known` CHECK(`kind` = 'goal' OR `kind` = 'nest_egg' OR `kind` = 'reward'),
+	CONSTRAINT `one_of_each_fund` CHECK(`kind` = 'goal' OR `id` = `kind`),
+	CONSTRAINT `name_length` CHECK(length(`name`) BETWEEN 1 AND 80),
+	CONSTRAINT `goal_has_name` CHECK((`kind` = 'goal') = (`name` IS NOT NULL)),
+	CONSTRAINT `goal_in_range` CHECK(`goal` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `target_date_is_day` CHECK(`target_date` IS date(`target_date`, '+0 days') AND `target_date` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
+INSERT INTO `new_jars` (`id`, `kind`, `name`, `goal`, `created_at`) SELECT `id`, `kind`, `name`, `goal`, `created_at` FROM `jars` ORDER BY rowid;
+DROP TABLE `jars`;
+ALTER TABLE `new_jars` RENAME TO `jars`;
 CREATE TABLE `new_list_lines` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -155,6 +175,33 @@ CREATE TABLE `new_list_lines` (
 INSERT INTO `new_list_lines` (`id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `item_id`, `category_id`, `price`, `price_quantity`, `status`, `bought_at`, `bought_on`, `trip_id`, `search_text`, `created_at`) SELECT `id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `item_id`, `category_id`, `price`, `price_quantity`, `status`, `bought_at`, `bought_on`, `trip_id`, `search_text`, `created_at` FROM `list_lines` ORDER BY rowid;
 DROP TABLE `list_lines`;
 ALTER TABLE `new_list_lines` RENAME TO `list_lines`;
+CREATE TABLE `new_repairs` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`vendor` text,
+	`location` text,
+	`cost` integer,
+	`status` text NOT NULL,
+	`opened_on` text NOT NULL,
+	`closed_on` text,
+	`expense_id` text,
+	`search_text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`expense_id`) REFERENCES `expenses`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT `title_length` CHECK(length(`title`) BETWEEN 1 AND 80),
+	CONSTRAINT `vendor_length` CHECK(length(`vendor`) BETWEEN 1 AND 80),
+	CONSTRAINT `location_length` CHECK(length(`location`) BETWEEN 1 AND 80),
+	CONSTRAINT `cost_in_range` CHECK(`cost` BETWEEN 0 AND 100000000000),
+	CONSTRAINT `status_known` CHECK(`status` = 'open' OR `status` = 'in_progress' OR `status` = 'done'),
+	CONSTRAINT `opened_on_is_day` CHECK(`opened_on` IS date(`opened_on`, '+0 days') AND `opened_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `closed_on_is_day` CHECK(`closed_on` IS date(`closed_on`, '+0 days') AND `closed_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `done_has_closing_day` CHECK((`status` = 'done') = (`closed_on` IS NOT NULL)),
+	CONSTRAINT `closed_after_opened` CHECK(`closed_on` >= `opened_on`),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
+INSERT INTO `new_repairs` (`id`, `title`, `vendor`, `location`, `cost`, `status`, `opened_on`, `closed_on`, `expense_id`, `search_text`, `created_at`) SELECT `id`, `title`, `vendor`, `location`, `cost`, `status`, `opened_on`, `closed_on`, `expense_id`, `search_text`, `created_at` FROM `repairs` ORDER BY rowid;
+DROP TABLE `repairs`;
+ALTER TABLE `new_repairs` RENAME TO `repairs`;
 CREATE TABLE `new_settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`reminder_on` integer NOT NULL,
@@ -230,6 +277,8 @@ CREATE INDEX `items_low` ON `items` (`search_text`) WHERE quantity <= min_stock;
 CREATE INDEX `list_lines_by_item` ON `list_lines` (`item_id`);
 CREATE INDEX `list_lines_by_trip` ON `list_lines` (`trip_id`);
 CREATE UNIQUE INDEX `list_lines_one_open_per_key` ON `list_lines` (`name_key`,`unit_key`) WHERE status = 'open';
+CREATE INDEX `repairs_by_status` ON `repairs` (`status`,`closed_on`,`opened_on`);
+CREATE UNIQUE INDEX `repairs_expense_id_unique` ON `repairs` (`expense_id`);
 CREATE UNIQUE INDEX `trips_expense_id_unique` ON `trips` (`expense_id`);
 
 -- A built-in category that still has its first symbol takes its own picture. Any other symbol takes its
