@@ -1,7 +1,7 @@
 import { foldKey, foldSearch } from '@/utils/text';
 
 import type { Language } from '../language';
-import { GRAMMARS, toHiragana, uninflect } from './grammar';
+import { GRAMMARS, toHiragana } from './grammar';
 import { lexiconOf, type Term } from './lexicon';
 
 const WORDS = /[a-z]+|\d+|[々ぁ-ゖァ-ヺー㐀-鿿가-힣]+/g;
@@ -26,7 +26,7 @@ interface Match {
 
 export function phraseOf(folded: string, language: Language): Phrase {
   const phrase: Phrase = { letters: '', words: [], runs: [] };
-  for (const word of uninflect(folded, GRAMMARS[language]).match(WORDS) ?? []) {
+  for (const word of GRAMMARS[language].stem(folded).match(WORDS) ?? []) {
     phrase.words.push(phrase.letters.length);
     for (const run of word.match(SCRIPTS) ?? []) {
       phrase.runs.push(phrase.letters.length);

@@ -3,7 +3,7 @@ import { foldSearch } from '@/utils/text';
 
 import type { Language } from '../language';
 import type { Good } from './good';
-import { GRAMMARS, toHiragana, uninflect } from './grammar';
+import { GRAMMARS, toHiragana } from './grammar';
 import { KINDS, type Kind } from './kinds';
 import de from './names/de';
 import en from './names/en';
@@ -63,7 +63,7 @@ export const foldedSpellingsOf = memoize((language: Language): string =>
 
 /** Terms by their letters alone, without inflection. "Pâte", "pâtes" and "pâté" share a key. */
 export const lexiconOf = memoize((language: Language): Map<string, Term[]> => {
-  const keys = toHiragana(uninflect(foldedSpellingsOf(language), GRAMMARS[language]))
+  const keys = toHiragana(GRAMMARS[language].stem(foldedSpellingsOf(language)))
     .replace(/[ '&.-]/g, '')
     .split(',');
   const lexicon = new Map<string, Term[]>();
