@@ -1,6 +1,6 @@
 export interface TextFile {
   name: string;
-  mimeType: 'text/plain' | 'text/csv';
+  mimeType: 'text/plain' | 'text/csv' | 'text/calendar';
   text: string;
 }
 
