@@ -29,6 +29,8 @@ export function PiecePicture({ piece, size, whole }: PictureProps): ReactElement
       ) : (
         <Image
           source={uri && { uri }}
+          // A copy in the disk cache would outlive the photo.
+          cachePolicy="memory"
           recyclingKey={piece.photo}
           contentFit={whole ? 'contain' : 'cover'}
           onError={reportUnreadable}

@@ -1,4 +1,4 @@
-const LONGEST_SIDE = 1024;
+export const LONGEST_SIDE = 1024;
 
 /** JPEG quality, from 0 to 1. */
 export const PHOTO_QUALITY = 0.8;
