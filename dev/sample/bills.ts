@@ -1,13 +1,13 @@
 import { pauseBill, saveBill } from '@/db/bills/bills';
-import { listBillsDue } from '@/db/bills/due';
+import { listDues } from '@/db/bills/due';
 import { confirmBills, skipBills } from '@/db/bills/settling';
 import type { Writer } from '@/db/database';
-import { type Bill, type DueBill, typicalPayment } from '@/domain/bills/bill';
+import { type BillDraft, type DueBill, typicalPayment } from '@/domain/bills/bill';
 import { addDays, addMonths, dayOfMonth, monthOf } from '@/utils/days';
 
 import { daysAgo, varied } from './history';
 
-type Template = Pick<Bill, 'name' | 'kind' | 'amount' | 'categoryId' | 'intervalMonths'>;
+type Template = Omit<BillDraft, 'id' | 'dayOfMonth' | 'firstMonth'>;
 
 const METERED = ['water', 'electricity', 'gas'];
 
@@ -58,15 +58,25 @@ export async function addSampleBills(writer: Writer): Promise<void> {
     66,
     12,
   );
+  await add(
+    { name: 'Veg box', kind: 'other', amount: 1850, categoryId: 'subscriptions', intervalMonths: 1, intervalWeeks: 2 },
+    5,
+    0,
+  );
+  await add(
+    { name: 'Child benefit', kind: 'other', income: true, amount: 25000, categoryId: 'benefits', intervalMonths: 1 },
+    10,
+    13,
+  );
 
-  const past = await listBillsDue(writer, writer.today);
+  const past = await listDues(writer, writer.today);
   const isSkipped = (due: DueBill): boolean => due === past.findLast(({ billId }) => billId === gym);
   const isPaid = (due: DueBill): boolean => due.kind === 'rent' || due.dueDate < addDays(writer.today, -3);
   await skipBills(writer, past.filter(isSkipped));
   await confirmBills(
     writer,
     past.filter(isPaid).map((due, time) => ({
-      ...typicalPayment(due),
+      ...typicalPayment(due, writer.today),
       amount: varied(due.amount, METERED.includes(due.kind) ? 0.2 : 0, time),
     })),
   );

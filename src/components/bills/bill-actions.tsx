@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonProps } from '@/components/ui/button';
+import { Button, type ButtonProps, IconButton } from '@/components/ui/button';
 import type { DueBill } from '@/domain/bills/bill';
 import { useReopenBills, useSkipBills } from '@/hooks/bills/use-bills';
 import { useRestoreExpense } from '@/hooks/ledger/use-ledger';
@@ -18,7 +18,7 @@ export interface BillActions {
   restore(expenseId: string): void;
 }
 
-/** What can be done to one month's bill. A list calls this once and hands it to its rows. */
+/** What can be done to one turn of a bill. A list calls this once and hands it to its rows. */
 export function useBillActions(): BillActions {
   const skip = useOneTap(useSkipBills().run);
   const reopen = useOneTap(useReopenBills().run);
@@ -32,26 +32,26 @@ export function useBillActions(): BillActions {
 }
 
 interface Props extends Pick<ButtonProps, 'variant' | 'grow'> {
-  action: 'confirm' | 'payNow' | 'skip' | 'reopen' | 'restore';
+  action: 'confirm' | 'payNow' | 'skip' | 'restore';
   due: DueBill;
   onPress(due: DueBill): void;
 }
 
-/** Its spoken name says which bill and which day, since a list holds many with the same word. */
+/** Says which bill and which day, since a list holds many buttons with the same word. */
+function useSpokenLabel(action: string, { name, dueDate }: DueBill): string {
+  const { t } = useTranslation();
+  return t('bills.actions.spoken', { action, name, date: useFormat().day(dueDate) });
+}
+
 export function BillButton({ action, due, onPress, ...button }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const label = t(`bills.actions.${action}`);
-  return (
-    <Button
-      {...button}
-      label={label}
-      spokenLabel={t('bills.actions.spoken', {
-        action: label,
-        name: due.name,
-        date: format.day(due.dueDate),
-      })}
-      onPress={() => onPress(due)}
-    />
-  );
+  const label = t(action === 'payNow' && due.income ? 'bills.income.receiveNow' : `bills.actions.${action}`);
+  return <Button {...button} label={label} spokenLabel={useSpokenLabel(label, due)} onPress={() => onPress(due)} />;
+}
+
+/** A symbol, because every settled row has one beside its amount. */
+export function ReopenButton({ due, onPress }: Pick<Props, 'due' | 'onPress'>): ReactElement {
+  const { t } = useTranslation();
+  const label = useSpokenLabel(t('bills.actions.reopen'), due);
+  return <IconButton icon="arrow-undo-outline" tone="secondary" label={label} onPress={() => onPress(due)} />;
 }

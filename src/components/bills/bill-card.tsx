@@ -17,6 +17,7 @@ import { useFormat, useToday } from '@/hooks/use-settings';
 import { categoryName } from '@/i18n/names';
 
 import { type BillActions, BillButton } from './bill-actions';
+import { amountText, intervalName } from './bill-words';
 
 interface Props {
   bill: TrackedBill;
@@ -35,9 +36,9 @@ export function BillCard({ bill, category, actions }: Props): ReactElement {
   return (
     <Card>
       <Stack padded>
-        <HeroFigure label={t('bills.fields.amount')}>{format.money(bill.amount)}</HeroFigure>
+        <HeroFigure label={t('bills.fields.amount')}>{amountText(format, bill.amount, bill.income)}</HeroFigure>
         <Inline>
-          <Badge icon="repeat" label={t(`bills.intervals.${bill.intervalMonths}`)} />
+          <Badge icon="repeat" label={intervalName(t, bill)} />
           <Badge picture={pictureOf(category)} label={categoryName(t, category)} />
         </Inline>
       </Stack>

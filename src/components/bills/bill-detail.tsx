@@ -8,10 +8,10 @@ import { List } from '@/components/ui/list';
 import type { BillInstance, TrackedBill } from '@/domain/bills/bill';
 import { averagePayment } from '@/domain/bills/instance';
 import type { Category } from '@/domain/category';
-import { useBillHistory } from '@/hooks/bills/use-bills';
-import { useCategories } from '@/hooks/use-categories';
+import { useBillHistory, useMoneyCategories } from '@/hooks/bills/use-bills';
 import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
+import { monthOf } from '@/utils/days';
 
 import { useBillActions } from './bill-actions';
 import { BillCard } from './bill-card';
@@ -22,7 +22,7 @@ import { PaymentsChart } from './payments-chart';
 export function BillDetail({ bill }: { bill: TrackedBill }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const categories = useCategories('expense');
+  const categories = useMoneyCategories();
   const { rows, loadMore } = useBillHistory(bill.id);
   const actions = useBillActions();
   const usual = averagePayment(rows ?? []);
@@ -40,7 +40,7 @@ export function BillDetail({ bill }: { bill: TrackedBill }): ReactElement {
     <List
       rows={categories && rows}
       loadMore={loadMore}
-      keyOf={(instance) => instance.month}
+      keyOf={(instance) => instance.dueDate}
       header={
         <>
           <BillCard bill={bill} category={categoryOf(bill.categoryId)} actions={actions} />
@@ -59,7 +59,7 @@ export function BillDetail({ bill }: { bill: TrackedBill }): ReactElement {
       )}
       renderRow={(instance) => (
         <InstanceRow
-          title={format.month(instance.month)}
+          title={bill.intervalWeeks ? format.dayWithWeekday(instance.dueDate) : format.month(monthOf(instance.dueDate))}
           instance={instance}
           actions={actions}
           onPress={opener(instance)}

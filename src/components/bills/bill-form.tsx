@@ -1,126 +1,95 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { CategoryField } from '@/components/categories/category-field';
-import { AmountField, SelectField, TextField } from '@/components/ui/form/fields';
+import { AmountField, SwitchField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { ChoiceRow } from '@/components/ui/form/rows';
-import { type BuiltInCategoryId, UNCATEGORIZED } from '@/constants/categories';
-import { type Bill, BILL_INTERVALS, BILL_KINDS, type BillKind } from '@/domain/bills/bill';
+import { type BuiltInCategoryId, OTHER_INCOME, SALARY, UNCATEGORIZED } from '@/constants/categories';
+import { BILL_KINDS, type BillWithPast } from '@/domain/bills/bill';
 import type { Category } from '@/domain/category';
-import { useSaveBill } from '@/hooks/bills/use-bills';
-import { useForm, useRecordId } from '@/hooks/use-form';
-import { useFormat, useToday } from '@/hooks/use-settings';
-import { dayOfMonth, monthOf } from '@/utils/days';
+import { useBillForm } from '@/hooks/bills/use-bill-form';
+import { categoryName } from '@/i18n/names';
 
-import { BILL_ICONS } from './bill-icon';
-import { FirstMonthRow } from './first-month-row';
+import { BILL_PICTURES, type ShownKind } from './bill-icon';
+import { ScheduleFields } from './schedule-fields';
 
-const USUAL_CATEGORIES: Record<BillKind, BuiltInCategoryId> = {
+const USUAL_CATEGORIES: Record<ShownKind, BuiltInCategoryId> = {
   water: 'utilities',
   electricity: 'utilities',
   gas: 'utilities',
   internet: 'utilities',
   rent: 'housing',
   other: UNCATEGORIZED,
+  income: SALARY,
 };
 
 interface Props {
-  title: string;
-  saved: Bill | null;
+  saved: BillWithPast | null;
+  /** Of expenses and of income. */
   categories: readonly Category[];
 }
 
-export function BillForm({ title, saved, categories }: Props): ReactElement {
+export function BillForm({ saved, categories }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
-  const id = useRecordId(saved?.id);
-  const save = useSaveBill();
-  const form = useForm({
-    schema: (rules) =>
-      z.object({
-        kind: z.enum(BILL_KINDS),
-        name: rules.name,
-        amount: rules.amount,
-        categoryId: z.string(),
-        dayOfMonth: rules.wholeNumber(1, 31),
-        intervalMonths: z.literal(BILL_INTERVALS),
-        firstMonth: z.string(),
-      }),
-    initial: {
-      kind: saved?.kind ?? 'other',
-      name: saved?.name ?? '',
-      amount: format.typedMoney(saved?.amount ?? null),
-      categoryId: saved?.categoryId ?? UNCATEGORIZED,
-      dayOfMonth: String(saved?.dayOfMonth ?? dayOfMonth(today)),
-      intervalMonths: saved?.intervalMonths ?? 1,
-      firstMonth: saved?.firstMonth ?? monthOf(today),
-    },
-    save: (values) => save.attempt({ ...values, id }),
-  });
-  const [kind, name, categoryId, intervalMonths, firstMonth] = useWatch({
+  const form = useBillForm(saved);
+  const [income, billKind, name, categoryId] = useWatch({
     control: form.control,
-    name: ['kind', 'name', 'categoryId', 'intervalMonths', 'firstMonth'],
+    name: ['income', 'kind', 'name', 'categoryId'],
   });
+  const kind = income ? 'income' : billKind;
+  // A bill that turned into income would take its past along.
+  const kinds: readonly ShownKind[] = saved ? BILL_KINDS : [...BILL_KINDS, 'income'];
 
-  const usualName = (of: BillKind): string => (of === 'other' ? '' : t(`bills.kinds.${of}`));
-  const usualCategory = (of: BillKind): string =>
-    categories.find((category) => category.id === USUAL_CATEGORIES[of])?.id ?? UNCATEGORIZED;
+  const usualName = (of: ShownKind): string => {
+    if (of === 'income') return categoryName(t, { id: SALARY, name: null });
+    return of === 'other' ? '' : t(`bills.kinds.${of}`);
+  };
+  const usualCategory = (of: ShownKind): string =>
+    categories.find(({ id }) => id === USUAL_CATEGORIES[of])?.id ?? (of === 'income' ? OTHER_INCOME : UNCATEGORIZED);
 
   // A kind brings its name and category along, unless the user has chosen others.
-  const chooseKind = (chosen: BillKind): void => {
+  const chooseKind = (chosen: ShownKind): void => {
+    const isIncome = chosen === 'income';
     if (name === '' || name === usualName(kind)) form.set('name', usualName(chosen));
-    if (categoryId === usualCategory(kind)) form.set('categoryId', usualCategory(chosen));
-    form.set('kind', chosen);
+    if (isIncome !== income || categoryId === usualCategory(kind)) form.set('categoryId', usualCategory(chosen));
+    form.set('income', isIncome);
+    form.set('kind', isIncome ? 'other' : chosen);
   };
 
   return (
-    <FormScreen title={title} form={form}>
+    <FormScreen title={t(`bills.${income ? 'income.' : ''}${saved ? 'edit' : 'new'}`)} form={form}>
       <FormGroup>
-        <ChoiceRow
-          label={t('bills.fields.kind')}
-          options={BILL_KINDS.map((value) => ({
-            value,
-            label: t(`bills.kinds.${value}`),
-            icon: BILL_ICONS[value],
-          }))}
-          value={kind}
-          onChange={chooseKind}
-        />
+        {!saved?.income && (
+          <ChoiceRow
+            label={t('bills.fields.kind')}
+            options={kinds.map((value) => ({ value, label: t(`bills.kinds.${value}`), picture: BILL_PICTURES[value] }))}
+            value={kind}
+            onChange={chooseKind}
+          />
+        )}
         <TextField
           form={form}
           name="name"
           label={t('fields.name')}
-          placeholder={t('bills.fields.nameExample')}
+          placeholder={income ? usualName('income') : t('bills.fields.nameExample')}
         />
         <AmountField form={form} name="amount" label={t('bills.fields.amount')} />
-        <CategoryField form={form} name="categoryId" scope="expense" />
+        <CategoryField form={form} name="categoryId" scope={income ? 'income' : 'expense'} />
       </FormGroup>
-      <FormGroup>
-        <TextField
-          form={form}
-          name="dayOfMonth"
-          label={t('bills.fields.day')}
-          hint={t('bills.fields.dayHint')}
-          inputMode="numeric"
-          placeholder={format.number(1)}
-        />
-        <SelectField
-          form={form}
-          name="intervalMonths"
-          label={t('bills.fields.interval')}
-          options={BILL_INTERVALS.map((value) => ({ value, label: t(`bills.intervals.${value}`) }))}
-        />
-        <FirstMonthRow
-          saved={saved}
-          edited={{ firstMonth, intervalMonths }}
-          onPick={(month) => form.set('firstMonth', month)}
-        />
-      </FormGroup>
+      <ScheduleFields form={form} saved={saved} />
+      {!!saved?.waitingCount && (
+        <FormGroup>
+          <SwitchField
+            form={form}
+            name="alsoWaiting"
+            label={t('bills.fields.alsoWaiting', { count: saved.waitingCount })}
+            hint={t('bills.fields.alsoWaitingHint')}
+          />
+        </FormGroup>
+      )}
     </FormScreen>
   );
 }

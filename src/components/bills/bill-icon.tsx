@@ -1,21 +1,22 @@
 import type { ReactElement } from 'react';
 
-import { IconDisc, type IconName } from '@/components/ui/icon';
+import { Picture } from '@/components/ui/picture';
+import type { PictureName } from '@/constants/pictures';
 import type { BillKind } from '@/domain/bills/bill';
-import { useTheme } from '@/hooks/use-theme';
 
-export const BILL_ICONS: Record<BillKind, IconName> = {
-  water: 'water',
-  electricity: 'flash',
-  gas: 'flame',
-  internet: 'wifi',
-  rent: 'key',
+/** The form offers income as one more kind. */
+export type ShownKind = BillKind | 'income';
+
+export const BILL_PICTURES: Record<ShownKind, PictureName> = {
+  water: 'droplet',
+  electricity: 'high-voltage',
+  gas: 'fire',
+  internet: 'laptop',
+  rent: 'house',
   other: 'receipt',
+  income: 'money-bag',
 };
 
-/** Places in the theme's chart series. */
-const TINTS: Record<BillKind, number> = { water: 0, gas: 1, internet: 2, electricity: 3, rent: 4, other: 5 };
-
-export function BillIcon({ kind }: { kind: BillKind }): ReactElement {
-  return <IconDisc name={BILL_ICONS[kind]} colour={useTheme().series[TINTS[kind]]} />;
+export function BillIcon({ kind, income }: { kind: BillKind; income?: boolean }): ReactElement {
+  return <Picture name={BILL_PICTURES[income ? 'income' : kind]} />;
 }

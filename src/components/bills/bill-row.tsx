@@ -7,6 +7,7 @@ import { useFormat } from '@/hooks/use-settings';
 
 import { type BillActions, BillButton } from './bill-actions';
 import { BillIcon } from './bill-icon';
+import { amountText, intervalName } from './bill-words';
 import { InstanceRow } from './instance-row';
 
 interface Props {
@@ -20,13 +21,13 @@ export function BillRow({ row, actions, onOpen }: Props): ReactElement {
   const format = useFormat();
 
   if (row.group === 'paused') {
-    const { id, kind, name, intervalMonths, amount } = row.bill;
+    const { id, kind, name, income, amount } = row.bill;
     return (
       <Row
-        icon={<BillIcon kind={kind} />}
+        icon={<BillIcon kind={kind} income={income} />}
         title={name}
-        caption={t(`bills.intervals.${intervalMonths}`)}
-        figure={format.money(amount)}
+        caption={intervalName(t, row.bill)}
+        figure={amountText(format, amount, income)}
         figureTone="secondary"
         onPress={() => onOpen(id)}
       />
@@ -36,9 +37,9 @@ export function BillRow({ row, actions, onOpen }: Props): ReactElement {
     const { due } = row;
     return (
       <Row
-        icon={<BillIcon kind={due.kind} />}
+        icon={<BillIcon kind={due.kind} income={due.income} />}
         title={due.name}
-        caption={[format.day(due.dueDate), format.money(due.amount)]}
+        caption={[format.day(due.dueDate), amountText(format, due.amount, due.income)]}
         onPress={() => onOpen(due.billId)}
         trailing={<BillButton variant="plain" action="payNow" due={due} onPress={actions.pay} />}
       />

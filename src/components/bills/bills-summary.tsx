@@ -1,23 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { Card, CardFooter, Divider } from '@/components/ui/card';
+import { Card, Divider } from '@/components/ui/card';
 import { HeroFigure } from '@/components/ui/figure';
-import { Inline, Stack } from '@/components/ui/layout';
+import { FigureLine } from '@/components/ui/figure-line';
+import { Stack } from '@/components/ui/layout';
 import { StatColumns } from '@/components/ui/stat-columns';
-import { Text } from '@/components/ui/text';
-import { typicalPayment } from '@/domain/bills/bill';
 import type { BillsOverview } from '@/domain/bills/overview';
-import { useConfirmBills, useSkipBills } from '@/hooks/bills/use-bills';
 import { useFormat } from '@/hooks/use-settings';
-import { sumOf } from '@/utils/collections';
 
-export function BillsSummary({ waiting, leftToPay, inArrears, paid, perMonth }: BillsOverview): ReactElement {
+import { amountText } from './bill-words';
+import { WaitingFooter } from './waiting-footer';
+
+export function BillsSummary(overview: BillsOverview): ReactElement {
+  const { waiting, leftToPay, inArrears, paid, perMonth, incomeToCome } = overview;
   const { t } = useTranslation();
   const format = useFormat();
-  const confirm = useConfirmBills();
-  const skip = useSkipBills();
   return (
     <Card>
       <Stack padded gap="md">
@@ -31,30 +29,14 @@ export function BillsSummary({ waiting, leftToPay, inArrears, paid, perMonth }: 
             { label: t('bills.perMonth'), figure: format.money(perMonth) },
           ]}
         />
+        {incomeToCome > 0 && (
+          <>
+            <Divider />
+            <FigureLine label={t('bills.income.expected')} figure={amountText(format, incomeToCome, true)} />
+          </>
+        )}
       </Stack>
-      {waiting.length > 1 && (
-        <CardFooter>
-          <Text variant="chip">
-            {t('bills.waiting', {
-              count: waiting.length,
-              amount: format.money(sumOf(waiting, (due) => due.amount)),
-            })}
-          </Text>
-          <Inline>
-            <Button
-              grow
-              variant="secondary"
-              label={t('bills.actions.skipAll')}
-              onPress={() => skip.run(waiting)}
-            />
-            <Button
-              grow
-              label={t('bills.actions.confirmAll')}
-              onPress={() => confirm.run(waiting.map(typicalPayment))}
-            />
-          </Inline>
-        </CardFooter>
-      )}
+      {waiting.length > 1 && <WaitingFooter waiting={waiting} />}
     </Card>
   );
 }

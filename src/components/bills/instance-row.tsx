@@ -4,11 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/row';
 import { RowActions } from '@/components/ui/row-actions';
 import type { BillInstance } from '@/domain/bills/bill';
-import { amountPaidFor, stateOf } from '@/domain/bills/instance';
+import { stateOf } from '@/domain/bills/instance';
 import { useFormat } from '@/hooks/use-settings';
 
-import { type BillActions, BillButton } from './bill-actions';
+import { type BillActions, BillButton, ReopenButton } from './bill-actions';
 import { BillIcon } from './bill-icon';
+import { amountText } from './bill-words';
 
 interface Props {
   title: string;
@@ -17,25 +18,25 @@ interface Props {
   onPress?: () => void;
 }
 
-/** A month that has fallen due or was settled, with whatever can still be done about it. */
+/** A turn that has fallen due or was settled, with whatever can still be done about it. */
 export function InstanceRow({ title, instance, actions, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const state = stateOf(instance);
-  const { expense } = instance;
-  const amount = state === 'pending' ? instance.amount : amountPaidFor(instance);
+  const { expense, income } = instance;
+  const amount = state === 'pending' ? instance.amount : instance.paid;
+  const wording = income && state !== 'skipped' ? (`bills.income.states.${state}` as const) : (`bills.states.${state}` as const);
   return (
     <>
       <Row
-        icon={<BillIcon kind={instance.kind} />}
+        icon={<BillIcon kind={instance.kind} income={income} />}
         title={title}
-        caption={t(`bills.states.${state}`, { date: format.day(expense?.date ?? instance.dueDate) })}
-        figure={amount === null ? undefined : format.money(amount)}
+        caption={t(wording, { date: format.day(instance.status === 'confirmed' && expense ? expense.date : instance.dueDate) })}
+        figure={amount === null ? undefined : amountText(format, amount, income)}
+        figureTone={income ? 'positive' : 'text'}
         onPress={onPress}
         trailing={
-          (state === 'skipped' || state === 'purged') && (
-            <BillButton variant="plain" action="reopen" due={instance} onPress={actions.reopen} />
-          )
+          state !== 'pending' && <ReopenButton due={instance} onPress={actions.reopen} />
         }
       />
       {state === 'pending' && (

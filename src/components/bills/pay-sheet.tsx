@@ -8,14 +8,14 @@ import { type DueBill, typicalPayment } from '@/domain/bills/bill';
 import { keypadRules } from '@/domain/ledger/keypad';
 import { useConfirmBills } from '@/hooks/bills/use-bills';
 import { useForm } from '@/hooks/use-form';
-import { useFormat } from '@/hooks/use-settings';
+import { useFormat, useToday } from '@/hooks/use-settings';
 
-/** Confirms one month's bill, at the amount and on the day that it was really paid. */
+/** Confirms one turn of a bill, at the amount and on the day that it was really paid. */
 export function PaySheet({ due }: { due: DueBill }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirmBills();
-  const { amount, date, note } = typicalPayment(due);
+  const { amount, date, note } = typicalPayment(due, useToday());
   const form = useForm({
     schema: (rules) => z.object(keypadRules(rules)),
     initial: { amount: format.typedMoney(amount), date, note: note ?? '' },

@@ -1,64 +1,82 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
-import type { Bill, TrackedBill } from '@/domain/bills/bill';
-import { type BillsOverview, overviewOf } from '@/domain/bills/overview';
-import { firstMonthAfterEdit, firstMonthAfterPause } from '@/domain/bills/schedule';
+import type { Bill, BillDraft } from '@/domain/bills/bill';
+import { CLOCK_LEEWAY } from '@/domain/bills/catch-up';
+import { endOfPast, firstTurnOf, isSameInterval } from '@/domain/bills/schedule';
 import { found } from '@/domain/rule-error';
-import { monthOf } from '@/utils/days';
+import { addDays, clampedDay, monthOf } from '@/utils/days';
 
-import type { Reader, Writer } from '../database';
-import { type Removed, removeRows, restoreRows } from '../removal';
-import { listBillsDue, listSettledBills, listTrackedBills } from './due';
-import { addDueInstances, dropEarlyInstances, isPending } from './instances';
+import type { Writer } from '../database';
+import { restoreRecords } from '../linked-expenses/record';
+import { type Removed, removeRows } from '../removal';
+import { getBill } from './due';
+import { addDueInstances, isPending } from './instances';
 import { billInstances, bills } from '../schema/bills';
 
-export async function getBill(reader: Reader, id: string | undefined): Promise<TrackedBill | null> {
-  const [bill] = id === undefined ? [] : await listTrackedBills(reader, eq(bills.id, id));
-  return bill ?? null;
+type Edited = Required<BillDraft>;
+
+const waitsFor = (id: string, condition: SQL): SQL | undefined =>
+  and(eq(billInstances.billId, id), isPending, condition);
+
+/** Closes the bill's past, and lets its template decide all that comes. Not so under a clock that is far behind. */
+async function startAfresh({ db, today }: Writer, bill: Edited): Promise<void> {
+  const isNear = or(isNull(bills.caughtUpTo), lte(bills.caughtUpTo, addDays(today, CLOCK_LEEWAY)));
+  const [started] = await db
+    .update(bills)
+    .set({ caughtUpTo: endOfPast(bill, today) })
+    .where(and(eq(bills.id, bill.id), isNear))
+    .returning({ id: bills.id });
+  if (started) await db.delete(billInstances).where(waitsFor(bill.id, gt(billInstances.dueDate, today)));
 }
 
-export async function getBillsOverview(reader: Reader): Promise<BillsOverview> {
-  return overviewOf(
-    await listTrackedBills(reader),
-    await listBillsDue(reader, reader.today),
-    await listSettledBills(reader),
-    reader.today,
-  );
+/** Gives what waits the new amount and day, and drops what lies before a start that was moved up. */
+async function changeWaiting({ db, today }: Writer, saved: Bill, edited: Edited): Promise<void> {
+  const { id, amount, dayOfMonth } = edited;
+  const { dueDate } = billInstances;
+  const waiting = await db.update(billInstances).set({ amount }).where(waitsFor(id, lte(dueDate, today))).returning();
+  if (!isSameInterval(saved, edited)) return;
+
+  if (!edited.intervalWeeks) {
+    const moves = waiting.map((due) => [due.dueDate, clampedDay(monthOf(due.dueDate), dayOfMonth)]);
+    await db.run(sql`
+      UPDATE OR IGNORE ${billInstances} SET due_date = value ->> 1 FROM json_each(${JSON.stringify(moves)})
+      WHERE ${waitsFor(id, sql`${dueDate} = value ->> 0`)}`);
+  }
+  const startOf = (bill: Edited): string => (bill.intervalWeeks ? firstTurnOf(bill) : bill.firstMonth);
+  if (startOf(edited) > startOf(saved)) await db.delete(billInstances).where(waitsFor(id, lt(dueDate, startOf(edited))));
 }
 
-/** Adds or changes a template. What was confirmed or skipped stays as it is. */
-export async function saveBill(writer: Writer, edited: Omit<Bill, 'active'>): Promise<void> {
+/** Adds or changes a template. What has fallen due stays as it is, unless what still waits is to change too. */
+export async function saveBill(writer: Writer, draft: BillDraft, alsoWaiting = false): Promise<void> {
   const { db, today, now } = writer;
-  const saved = await getBill(writer, edited.id);
-  const fields = {
-    ...edited,
-    firstMonth: firstMonthAfterEdit(saved, edited, today),
-    active: saved?.active ?? true,
-  };
+  await addDueInstances(writer);
+  const saved = await getBill(writer, draft.id);
+  const edited = { intervalWeeks: null, ...draft, income: (saved ?? draft).income ?? false };
+  const keepsTurns = saved && isSameInterval(saved, edited) && firstTurnOf(saved) === firstTurnOf(edited);
+  const fields = { ...edited, scheduledOn: keepsTurns ? saved.scheduledOn : today };
   await db
     .insert(bills)
-    .values({ ...fields, createdAt: now })
+    .values({ ...fields, active: true, createdAt: now })
     .onConflictDoUpdate({ target: bills.id, set: fields });
 
-  // What still waits is made again on the new schedule. A new interval has no say in earlier months.
-  if (saved?.active) {
-    const from = saved.intervalMonths === edited.intervalMonths ? saved.firstMonth : monthOf(today);
-    await db
-      .delete(billInstances)
-      .where(and(eq(billInstances.billId, saved.id), isPending, gte(billInstances.month, from)));
+  if (saved) {
+    if (alsoWaiting) await changeWaiting(writer, saved, edited);
+    if (!keepsTurns || alsoWaiting || saved.dayOfMonth !== edited.dayOfMonth || saved.amount !== edited.amount) {
+      await startAfresh(writer, edited);
+    }
   }
   await addDueInstances(writer);
 }
 
 /** Gives the id back for Undo, or null when the bill was paused already. */
 export async function pauseBill(writer: Writer, id: string): Promise<string | null> {
-  const [paused] = await writer.db
-    .update(bills)
-    .set({ active: false })
-    .where(and(eq(bills.id, id), eq(bills.active, true)))
-    .returning({ id: bills.id });
-  await dropEarlyInstances(writer, eq(billInstances.billId, id));
-  return paused?.id ?? null;
+  const bill = await getBill(writer, id);
+  if (!bill?.active) return null;
+  await writer.db.update(bills).set({ active: false }).where(eq(bills.id, id));
+  if (bill.recent.some(({ status, dueDate }) => status === 'pending' && dueDate > writer.today)) {
+    await startAfresh(writer, bill);
+  }
+  return id;
 }
 
 export async function undoPause(writer: Writer, id: string): Promise<void> {
@@ -66,14 +84,16 @@ export async function undoPause(writer: Writer, id: string): Promise<void> {
   await addDueInstances(writer);
 }
 
-/** The months of the pause never fall due. */
+/** It keeps its rhythm, and the turns of the pause never fall due. */
 export async function resumeBill(writer: Writer, id: string): Promise<void> {
   const bill = found(await getBill(writer, id));
   if (bill.active) return;
+  const { firstMonth, dayOfMonth } = bill;
   await writer.db
     .update(bills)
-    .set({ active: true, firstMonth: firstMonthAfterPause(bill, writer.today) })
+    .set({ active: true, firstMonth, dayOfMonth, scheduledOn: writer.today })
     .where(eq(bills.id, id));
+  await startAfresh(writer, bill);
   await addDueInstances(writer);
 }
 
@@ -83,6 +103,6 @@ export const deleteBill = (writer: Writer, id: string): Promise<Removed | null> 
 
 /** Undoes a deletion, which may have been before midnight. */
 export async function restoreBill(writer: Writer, removed: Removed): Promise<void> {
-  await restoreRows(writer, removed);
+  await restoreRecords(writer, removed);
   await addDueInstances(writer);
 }

@@ -1,81 +1,112 @@
-import { and, desc, eq, getTableColumns, gte, inArray, lte, not, or, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lte, not, or, type SQL, sql } from 'drizzle-orm';
 
-import { type BillInstance, type DueBill, instanceId, type TrackedBill } from '@/domain/bills/bill';
+import type { BillInstance, BillWithPast, DueBill, TrackedBill } from '@/domain/bills/bill';
+import { byTheClock } from '@/domain/bills/catch-up';
+import { type BillsOverview, overviewOf } from '@/domain/bills/overview';
 import { byDueDate, comingUntil } from '@/domain/bills/schedule';
-import { type Day, firstDayOf, monthOf } from '@/utils/days';
+import type { Money } from '@/domain/money';
+import type { Span } from '@/domain/months';
+import { found } from '@/domain/rule-error';
+import type { Day } from '@/utils/days';
 
 import type { Page, Reader } from '../database';
-import { isPending, monthsOfInstances } from './instances';
+import { isPending, listStoredBills } from './instances';
+import { incomeTotal, isLive, liveBetween, netTotal } from '../ledger/sums';
+import { getMonths } from '../months';
 import { billInstances, bills } from '../schema/bills';
 import { expenses } from '../schema/expenses';
 
+const { billId, dueDate, expenseId } = billInstances;
+
 const dueColumns = {
-  billId: billInstances.billId,
-  month: billInstances.month,
-  dueDate: billInstances.dueDate,
+  billId,
+  dueDate,
   name: bills.name,
   kind: bills.kind,
-  amount: bills.amount,
+  income: bills.income,
+  amount: billInstances.amount,
   categoryId: bills.categoryId,
 };
 
-const itsBill = eq(bills.id, billInstances.billId);
+const itsBill = eq(bills.id, billId);
 
-/** A clock that was once ahead leaves pending instances in the future. They do not count until their day. */
-const isDueOrSettled = (today: Day): SQL | undefined => or(not(isPending), lte(billInstances.dueDate, today));
+/** A pending instance does not count before its day. */
+const isDueOrSettled = (today: Day): SQL | undefined => or(not(isPending), lte(dueDate, today));
 
-export const listTrackedBills = ({ db, today }: Reader, condition?: SQL): Promise<TrackedBill[]> =>
+export const listTrackedBills = async (reader: Reader, condition?: SQL): Promise<TrackedBill[]> =>
+  (await listStoredBills(reader, condition)).map(byTheClock);
+
+export async function getBill(reader: Reader, id: string | undefined): Promise<BillWithPast | null> {
+  const [bill] = id === undefined ? [] : await listTrackedBills(reader, eq(bills.id, id));
+  if (!bill) return null;
+  const past = await reader.db
+    .select({ lastDue: sql<Day | null>`max(${dueDate})`, waitingCount: sql<number>`count(*) FILTER (WHERE ${isPending})` })
+    .from(billInstances)
+    .where(and(eq(billId, bill.id), isDueOrSettled(reader.today)))
+    .get();
+  return { ...bill, ...found(past) };
+}
+
+const listPending = ({ db }: Reader, until: Day): Promise<DueBill[]> =>
   db
-    .select({
-      ...getTableColumns(bills),
-      takenMonths: monthsOfInstances(and(gte(billInstances.month, monthOf(today)), isDueOrSettled(today))),
-    })
-    .from(bills)
-    .where(condition)
-    .orderBy(bills.createdAt);
-
-/** Every bill that is neither confirmed nor skipped and is due by a day, the earliest first. */
-export async function listBillsDue(reader: Reader, until: Day): Promise<DueBill[]> {
-  const { db, today } = reader;
-  const pending = await db
     .select(dueColumns)
     .from(billInstances)
     .innerJoin(bills, itsBill)
-    .where(and(isPending, until <= today ? lte(billInstances.dueDate, until) : undefined))
-    .orderBy(billInstances.dueDate, bills.createdAt);
-  if (until <= today) return pending;
+    .where(and(isPending, lte(dueDate, until), lte(dueDate, sql`ifnull(${bills.clockBackOn}, ${until})`)))
+    .orderBy(dueDate, bills.createdAt);
 
-  const active = await listTrackedBills(reader, eq(bills.active, true));
-  // An instance that a wrong clock left will wait on its day, whatever has become of its bill's schedule.
-  const stored = new Set(pending.map(instanceId));
-  const coming = active.flatMap((bill) => comingUntil(bill, today, until));
-  return [
-    ...pending.filter(({ dueDate }) => dueDate <= until),
-    ...coming.filter((due) => !stored.has(instanceId(due))),
-  ].sort(byDueDate);
+const withComing = (pending: DueBill[], tracked: TrackedBill[], until: Day): DueBill[] =>
+  [...pending, ...tracked.flatMap((bill) => (bill.active ? comingUntil(bill, until) : []))].sort(byDueDate);
+
+/** All bills and income that are neither confirmed nor skipped and are due by a day, the earliest first. */
+export async function listDues(reader: Reader, until: Day): Promise<DueBill[]> {
+  const pending = await listPending(reader, until);
+  return until <= reader.today ? pending : withComing(pending, await listTrackedBills(reader), until);
 }
+
+/** Those of `listDues` that are to be paid. */
+export const listBillsDue = async (reader: Reader, until: Day): Promise<DueBill[]> =>
+  (await listDues(reader, until)).filter(({ income }) => !income);
+
+const itsExpense = eq(expenses.id, expenseId);
+
+const paid = sql<Money | null>`(
+  SELECT iif(count(*), ${netTotal} + ${incomeTotal}, NULL) FROM ${expenses}
+  WHERE ${isLive} AND (${itsExpense} OR ${expenses.splitId} = (SELECT ${expenses.splitId} FROM ${expenses} WHERE ${itsExpense})))`;
 
 const selectInstances = ({ db }: Reader, condition: SQL | undefined) =>
   db
-    .select({ ...dueColumns, status: billInstances.status, expense: expenses })
+    .select({ ...dueColumns, status: billInstances.status, paid, expense: expenses })
     .from(billInstances)
     .innerJoin(bills, itsBill)
-    .leftJoin(expenses, eq(expenses.id, billInstances.expenseId))
-    .where(condition);
+    .leftJoin(expenses, itsExpense)
+    .where(condition)
+    .orderBy(desc(dueDate));
 
-/** Confirmed or skipped, and due this month or later. */
-export const listSettledBills = (reader: Reader): Promise<BillInstance[]> =>
-  selectInstances(
-    reader,
-    and(
-      inArray(billInstances.status, ['confirmed', 'skipped']),
-      gte(billInstances.dueDate, firstDayOf(monthOf(reader.today))),
-    ),
-  ).orderBy(desc(billInstances.dueDate));
+/** Confirmed or skipped, and either due from this month on or paid in it. */
+function listSettled(reader: Reader, { from, to }: Span): Promise<BillInstance[]> {
+  const ofMonth = reader.db.select({ id: expenses.id }).from(expenses).where(liveBetween(from, to));
+  const isSettled = inArray(billInstances.status, ['confirmed', 'skipped']);
+  return selectInstances(reader, or(and(isSettled, gte(dueDate, from)), inArray(expenseId, ofMonth)));
+}
+
+export async function getBillsOverview(reader: Reader): Promise<BillsOverview> {
+  const { db, today } = reader;
+  const months = await getMonths(reader);
+  const month = months.span(months.of(today));
+  const isPayment = and(liveBetween(month.from, month.to), eq(expenses.source, 'bill'));
+  const [tracked, pending, settled, payments] = await Promise.all([
+    listTrackedBills(reader),
+    listPending(reader, month.to),
+    listSettled(reader, month),
+    db.select({ paid: netTotal }).from(expenses).where(isPayment).get(),
+  ]);
+  const open = withComing(pending, tracked, month.to);
+  return overviewOf({ bills: tracked, open, settled, ...found(payments) }, month, today);
+}
 
 /** One bill's instances, the newest first. */
-export const listBillHistory = (reader: Reader, page: Page, billId: string): Promise<BillInstance[]> =>
-  selectInstances(reader, and(eq(billInstances.billId, billId), isDueOrSettled(reader.today)))
-    .orderBy(desc(billInstances.month))
+export const listBillHistory = (reader: Reader, page: Page, id: string): Promise<BillInstance[]> =>
+  selectInstances(reader, and(eq(billId, id), isDueOrSettled(reader.today)))
     .limit(page.limit)
     .offset(page.offset);

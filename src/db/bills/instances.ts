@@ -1,47 +1,64 @@
-import { and, eq, gt, type SQL, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, gte, type SQL, sql } from 'drizzle-orm';
 
-import type { InstanceKey } from '@/domain/bills/bill';
-import { missingDueDates } from '@/domain/bills/schedule';
-import { type Month, monthOf } from '@/utils/days';
+import type { InstanceKey, TrackedBill } from '@/domain/bills/bill';
+import { caughtUp } from '@/domain/bills/catch-up';
+import type { Day } from '@/utils/days';
 
-import type { Writer } from '../database';
+import type { Reader, Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { billInstances, bills } from '../schema/bills';
+import { settings } from '../schema/settings';
 
 export const isPending = eq(billInstances.status, 'pending');
 
 export const isAmong = (keys: readonly InstanceKey[]): SQL =>
-  sql`(${billInstances.billId}, ${billInstances.month}) IN (
-    SELECT value ->> 0, value ->> 1 FROM json_each(${JSON.stringify(keys.map((key) => [key.billId, key.month]))}))`;
+  sql`(${billInstances.billId}, ${billInstances.dueDate}) IN (
+    SELECT value ->> 0, value ->> 1 FROM json_each(${JSON.stringify(keys.map((key) => [key.billId, key.dueDate]))}))`;
 
-/** For a query on bills: the months of each one's instances that meet a condition. */
-export const monthsOfInstances = (condition?: SQL): SQL<Month[]> =>
-  sql`(SELECT json_group_array(${billInstances.month}) FROM ${billInstances}
-    WHERE ${and(eq(billInstances.billId, bills.id), condition)})`.mapWith((json): Month[] =>
-    JSON.parse(json),
-  );
+type StoredBill = TrackedBill & typeof bills.$inferSelect & { startedOn: Day };
 
-/**
- * Gives each active bill a pending instance for every month that has fallen due and has none. No
- * "last generated" marker is kept, because a wrong clock would poison it.
- */
-export async function addDueInstances(writer: Writer): Promise<void> {
-  const active = await writer.db
-    .select({ bill: bills, known: monthsOfInstances() })
+/** Reads only each bill's last few instances, however long its history is. */
+export function listStoredBills({ db, today }: Reader, condition?: SQL): Promise<StoredBill[]> {
+  const reached = sql`min(${today}, ifnull(${bills.caughtUpTo}, ${bills.firstMonth}), ifnull(${bills.clockBackOn}, ${today}))`;
+  const isRecent = and(eq(billInstances.billId, bills.id), gte(billInstances.dueDate, sql`substr(${reached}, 1, 7)`));
+  return db
+    .select({
+      ...getTableColumns(bills),
+      recent: sql`(
+        SELECT json_group_array(json_object('dueDate', due_date, 'status', status, 'amount', amount))
+        FROM ${billInstances} WHERE ${isRecent})`.mapWith((json): TrackedBill['recent'] => JSON.parse(json)),
+      startedOn: sql<Day>`(SELECT ${settings.startedOn} FROM ${settings})`,
+    })
     .from(bills)
-    .where(eq(bills.active, true));
-  const instances = active.flatMap(({ bill, known }) =>
-    missingDueDates(bill, known, writer.today).map((dueDate) => ({
-      billId: bill.id,
-      month: monthOf(dueDate),
-      dueDate,
-      status: 'pending' as const,
-    })),
-  );
-  await insertMany(writer, billInstances, instances);
+    .where(condition)
+    .orderBy(bills.createdAt);
 }
 
-/** Before its day a bill is only upcoming, and needs no row. */
-export async function dropEarlyInstances({ db, today }: Writer, among: SQL): Promise<void> {
-  await db.delete(billInstances).where(and(among, isPending, gt(billInstances.dueDate, today)));
+/** Gives each active bill a pending instance, at its present amount, for every turn that has come. */
+export async function addDueInstances(writer: Writer): Promise<void> {
+  const changes = (await listStoredBills(writer)).flatMap((stored) => {
+    const change = caughtUp(stored, writer.today, stored.startedOn);
+    return change.bill === stored ? [] : { ...change, bill: { ...stored, ...change.bill } };
+  });
+
+  const mistakes = changes.flatMap(({ bill, mistaken }) => (mistaken ? { id: bill.id, ...mistaken } : []));
+  if (mistakes.length > 0) {
+    const isMistaken = sql`EXISTS (SELECT 1 FROM json_each(${JSON.stringify(mistakes)})
+      WHERE ${billInstances.billId} = value ->> 'id' AND ${billInstances.dueDate} BETWEEN value ->> 'from' AND value ->> 'to')`;
+    await writer.db.delete(billInstances).where(and(isPending, isMistaken));
+  }
+
+  await insertMany(
+    writer,
+    billInstances,
+    changes.flatMap(({ bill: { id, amount }, fallenDue }) =>
+      fallenDue.map((dueDate) => ({ billId: id, dueDate, amount, status: 'pending' as const })),
+    ),
+  );
+  await insertMany(
+    writer,
+    bills,
+    changes.map(({ bill }) => bill),
+    [bills.caughtUpTo, bills.scheduledOn, bills.clockBackOn, bills.firstMonth, bills.dayOfMonth],
+  );
 }

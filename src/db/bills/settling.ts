@@ -1,73 +1,105 @@
-import { and, isNull } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import { type DueBill, instanceId, type InstanceKey, type Payment } from '@/domain/bills/bill';
 import { RuleError } from '@/domain/rule-error';
 
 import { among } from '../conditions';
-import type { Writer } from '../database';
+import type { Reader, Writer } from '../database';
 import { insertMany } from '../insert-many';
-import { addDueInstances, dropEarlyInstances, isAmong, isPending } from './instances';
+import { addDueInstances, isAmong, isPending } from './instances';
 import { saveExpenses } from '../ledger/expenses';
+import type { Part } from '../linked-expenses/parts';
+import { eraseLinked, trashLinked } from '../linked-expenses/record';
+import { reinsert } from '../reinsert';
 import { billInstances, bills } from '../schema/bills';
 import { expenses } from '../schema/expenses';
 
-type Confirmed = (InstanceKey & { expenseId: string })[];
+const { status, amount, expenseId } = billInstances;
 
-/** Clears the pending rows of these bills, and tells which may be settled: not one that already is. */
-async function makeRoomFor({ db }: Writer, dues: readonly DueBill[]): Promise<(due: DueBill) => boolean> {
+/** Those that are not settled yet, each with the expense that reopening it left in the trash. */
+async function stillOpen<Item extends { due: DueBill }>(
+  { db }: Reader,
+  items: readonly Item[],
+): Promise<(Item & { earlierId: string | null })[]> {
+  const dues = items.map(({ due }) => due);
   const ids = [...new Set(dues.map((due) => due.billId))];
   if ((await db.$count(bills, among(bills.id, ids))) < ids.length) throw new RuleError('errors.gone');
 
-  await db.delete(billInstances).where(and(isAmong(dues), isPending));
-  const settled = new Set((await db.select().from(billInstances).where(isAmong(dues))).map(instanceId));
-  return (due) => !settled.has(instanceId(due));
+  const rows = await db.select().from(billInstances).where(isAmong(dues));
+  const stored = new Map(rows.map((row) => [instanceId(row), row]));
+  return items.flatMap((item) => {
+    const row = stored.get(instanceId(item.due));
+    return row && row.status !== 'pending' ? [] : [{ ...item, earlierId: row?.expenseId ?? null }];
+  });
 }
 
-/** Records one expense for each. Null when all had been settled before. */
+export interface Confirmed {
+  dues: (DueBill & { expenseId: string; earlierId: string | null })[];
+  /** The trashed expenses whose place the new ones took. */
+  replaced: Part[];
+}
+
+/** Records one entry in the ledger for each. Null when all had been settled before. */
 export async function confirmBills(writer: Writer, payments: readonly Payment[]): Promise<Confirmed | null> {
-  const isOpen = await makeRoomFor(
+  const open = (await stillOpen(writer, payments)).map((payment) => ({ ...payment, id: writer.newId() }));
+  if (open.length === 0) return null;
+
+  const replaced = await eraseLinked(
     writer,
-    payments.map(({ due }) => due),
+    open.flatMap(({ earlierId }) => earlierId ?? []),
   );
-  const open = payments
-    .filter(({ due }) => isOpen(due))
-    .map((payment) => ({ ...payment, id: writer.newId() }));
-  const recorded = open.map(({ due, ...payment }) => ({
+  const entries = open.map(({ due: { categoryId, income }, ...payment }) => ({
     ...payment,
-    categoryId: due.categoryId,
+    categoryId,
+    income,
     refund: false,
     source: 'bill' as const,
   }));
-  const confirmed = open.map(({ due, id }) => ({ ...due, status: 'confirmed' as const, expenseId: id }));
-  await saveExpenses(writer, recorded);
-  await insertMany(writer, billInstances, confirmed);
-  return confirmed.length > 0 ? confirmed : null;
+  const dues = open.map(({ due, id, earlierId }) => ({ ...due, status: 'confirmed' as const, expenseId: id, earlierId }));
+  await saveExpenses(writer, entries);
+  await insertMany(writer, billInstances, dues, [status, amount, expenseId]);
+  return { dues, replaced };
 }
 
 /** Null when all had been settled before. */
 export async function skipBills(writer: Writer, dues: readonly DueBill[]): Promise<DueBill[] | null> {
-  const open = dues.filter(await makeRoomFor(writer, dues));
-  await insertMany(
+  const open = await stillOpen(
     writer,
-    billInstances,
-    open.map((due) => ({ ...due, status: 'skipped' as const })),
+    dues.map((due) => ({ due })),
   );
-  return open.length > 0 ? open : null;
+  const skipped = open.map(({ due }) => ({ ...due, status: 'skipped' as const }));
+  await insertMany(writer, billInstances, skipped, [status, amount]);
+  return skipped.length > 0 ? skipped : null;
 }
 
-/** Makes them wait again. One that still has an expense, even in the trash, stays confirmed. */
-export async function reopenBills(writer: Writer, keys: readonly InstanceKey[]): Promise<void> {
-  await writer.db
-    .update(billInstances)
-    .set({ status: 'pending' })
-    .where(and(isAmong(keys), isNull(billInstances.expenseId)));
-  await dropEarlyInstances(writer, isAmong(keys));
-  // The bill's day may have been moved up since the month was settled.
+/** A turn that has not come needs no row, unless that ties it to an expense. Its day may have been moved up since. */
+async function dropEarly(writer: Writer, keys: readonly InstanceKey[]): Promise<void> {
+  const { db, today } = writer;
+  const reached = sql`(SELECT max(${today}, ifnull(${bills.caughtUpTo}, '')) FROM ${bills} WHERE ${eq(bills.id, billInstances.billId)})`;
+  await db.delete(billInstances).where(and(isAmong(keys), isPending, isNull(expenseId), gt(billInstances.dueDate, reached)));
   await addDueInstances(writer);
 }
 
-export async function undoConfirm(writer: Writer, confirmed: Confirmed): Promise<void> {
-  const ids = confirmed.map(({ expenseId }) => expenseId);
-  await writer.db.delete(expenses).where(among(expenses.id, ids));
-  await reopenBills(writer, confirmed);
+/** Makes them wait again, and sends their expenses to the trash. Gives those for Undo, or null if there were none. */
+export async function reopenBills(writer: Writer, keys: readonly InstanceKey[]): Promise<string[] | null> {
+  const reopened = await writer.db.update(billInstances).set({ status: 'pending' }).where(isAmong(keys)).returning();
+  const trashed = await trashLinked(
+    writer,
+    reopened.flatMap((instance) => instance.expenseId ?? []),
+  );
+  await dropEarly(writer, keys);
+  return trashed.length > 0 ? trashed : null;
+}
+
+export async function undoConfirm(writer: Writer, { dues, replaced }: Confirmed): Promise<void> {
+  const erased = await eraseLinked(
+    writer,
+    dues.map((due) => due.expenseId),
+  );
+  if (erased.length === 0) return;
+  await reinsert(writer, expenses, replaced);
+  await writer.db.run(sql`
+    UPDATE ${billInstances} SET status = 'pending', expense_id = value ->> 'earlierId' FROM json_each(${JSON.stringify(dues)})
+    WHERE bill_id = value ->> 'billId' AND due_date = value ->> 'dueDate' AND expense_id IS NULL`);
+  await dropEarly(writer, dues);
 }

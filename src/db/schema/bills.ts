@@ -1,7 +1,6 @@
-import { sql } from 'drizzle-orm';
-import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { BILL_INTERVALS, BILL_KINDS, BILL_STATUSES, type BillInterval } from '@/domain/bills/bill';
+import { BILL_KINDS, BILL_STATUSES, type Interval, MONTH_INTERVALS, WEEK_INTERVALS } from '@/domain/bills/bill';
 
 import { categories } from './categories';
 import { isAmount, isBetween, isCount, isDay, isFlag, isMonth, isName, isOneOf } from './checks';
@@ -15,14 +14,19 @@ export const bills = withTraits(
       id: text('id').primaryKey(),
       name: text('name').notNull(),
       kind: text('kind', { enum: BILL_KINDS }).notNull(),
+      income: integer('income', { mode: 'boolean' }).notNull().default(false),
       amount: integer('amount').notNull(),
       categoryId: text('category_id')
         .notNull()
         .references(() => categories.id),
       dayOfMonth: integer('day_of_month').notNull(),
       firstMonth: text('first_month').notNull(),
-      intervalMonths: integer('interval_months').$type<BillInterval>().notNull(),
+      intervalMonths: integer('interval_months').$type<Interval['intervalMonths']>().notNull(),
+      intervalWeeks: integer('interval_weeks').$type<Interval['intervalWeeks']>(),
       active: integer('active', { mode: 'boolean' }).notNull(),
+      caughtUpTo: text('caught_up_to'),
+      scheduledOn: text('scheduled_on'),
+      clockBackOn: text('clock_back_on'),
       createdAt: integer('created_at').notNull(),
     },
     (t) => [
@@ -31,13 +35,18 @@ export const bills = withTraits(
       isAmount(t.amount),
       isBetween(t.dayOfMonth, 1, 31),
       isMonth(t.firstMonth),
-      isOneOf(t.intervalMonths, BILL_INTERVALS),
+      isOneOf(t.intervalMonths, MONTH_INTERVALS),
+      isOneOf(t.intervalWeeks, WEEK_INTERVALS),
+      isFlag(t.income),
       isFlag(t.active),
+      isDay(t.caughtUpTo),
+      isDay(t.scheduledOn),
+      isDay(t.clockBackOn),
       isCount(t.createdAt),
     ],
   ),
   {
-    numbers: { amount: 'money', dayOfMonth: 'plain', intervalMonths: 'plain' },
+    numbers: { amount: 'money', dayOfMonth: 'plain', intervalMonths: 'plain', intervalWeeks: 'plain' },
     photos: [],
     tags: [],
     search: null,
@@ -52,21 +61,21 @@ export const billInstances = withTraits(
       billId: text('bill_id')
         .notNull()
         .references(() => bills.id, { onDelete: 'cascade' }),
-      month: text('month').notNull(),
       dueDate: text('due_date').notNull(),
+      /** The bill's typical amount when this fell due. What was paid is in the ledger. */
+      amount: integer('amount').notNull(),
       status: text('status', { enum: BILL_STATUSES }).notNull(),
       expenseId: text('expense_id')
         .unique()
         .references(() => expenses.id, { onDelete: 'set null' }),
     },
     (t) => [
-      primaryKey({ columns: [t.billId, t.month] }),
+      primaryKey({ columns: [t.billId, t.dueDate] }),
       index('bill_instances_by_status').on(t.status, t.dueDate),
       isDay(t.dueDate),
-      check('due_date_in_month', sql`${t.month} = substr(${t.dueDate}, 1, 7)`),
+      isAmount(t.amount),
       isOneOf(t.status, BILL_STATUSES),
-      check('expense_is_confirmed', sql`${t.expenseId} IS NULL OR ${t.status} = 'confirmed'`),
     ],
   ),
-  { numbers: {}, photos: [], tags: [], search: null, records: null },
+  { numbers: { amount: 'money' }, photos: [], tags: [], search: null, records: null },
 );

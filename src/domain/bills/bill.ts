@@ -6,59 +6,84 @@ import type { Money } from '../money';
 export const BILL_KINDS = ['water', 'electricity', 'gas', 'internet', 'rent', 'other'] as const;
 export type BillKind = (typeof BILL_KINDS)[number];
 
-export const BILL_INTERVALS = [1, 2, 3, 6, 12] as const;
-export type BillInterval = (typeof BILL_INTERVALS)[number];
+export const MONTH_INTERVALS = [1, 2, 3, 6, 12] as const;
+export const WEEK_INTERVALS = [1, 2, 4] as const;
 
 export const BILL_STATUSES = ['pending', 'confirmed', 'skipped'] as const;
 
-export interface Schedule {
-  dayOfMonth: number;
-  firstMonth: Month;
-  intervalMonths: BillInterval;
+export interface Interval {
+  intervalMonths: (typeof MONTH_INTERVALS)[number];
+  /** When set, it counts in place of the months. */
+  intervalWeeks: (typeof WEEK_INTERVALS)[number] | null;
 }
 
-/** The template. What falls due each month is an instance of it. */
+/** The first turn falls on that day of that month, and the others follow at the interval. */
+export interface Schedule extends Interval {
+  dayOfMonth: number;
+  firstMonth: Month;
+}
+
+/** The template. What falls due at each turn is an instance of it. */
 export interface Bill extends Schedule {
   id: string;
   name: string;
   kind: BillKind;
+  /** Money that comes in, such as a salary. It is chosen once, when the bill is made. */
+  income: boolean;
   /** The typical amount. */
   amount: Money;
   categoryId: string;
   active: boolean;
 }
 
+type Rare = 'income' | 'intervalWeeks';
+export type BillDraft = Omit<Bill, 'active' | Rare> & Partial<Pick<Bill, Rare>>;
+
+/** A bill, with how far it has come. */
 export interface TrackedBill extends Bill {
-  /** From this month on, the months that are already due or settled. */
-  takenMonths: Month[];
+  /** No turn up to this day can still fall due. Null until one has. */
+  caughtUpTo: Day | null;
+  /** The day, by the phone's clock, on which it was made, resumed or given new turns. */
+  scheduledOn: Day | null;
+  /** The day on which the clock was found far behind those two. */
+  clockBackOn: Day | null;
+  /** Its instances from the month that it has reached on. */
+  recent: Pick<BillInstance, 'dueDate' | 'status' | 'amount'>[];
+}
+
+export interface BillWithPast extends TrackedBill {
+  /** The day of the last turn that fell due or was settled. */
+  lastDue: Day | null;
+  waitingCount: number;
 }
 
 export interface InstanceKey {
   billId: string;
-  month: Month;
-}
-
-export const instanceId = ({ billId, month }: InstanceKey): string => `${month} ${billId}`;
-
-/** One month's bill, at its typical amount. */
-export interface DueBill extends InstanceKey, Pick<Bill, 'name' | 'kind' | 'amount' | 'categoryId'> {
   dueDate: Day;
 }
+
+export const instanceId = ({ billId, dueDate }: InstanceKey): string => `${dueDate} ${billId}`;
+
+/** One turn of a bill. Once it has fallen due, it keeps its day and amount. */
+export type DueBill = InstanceKey & Pick<Bill, 'name' | 'kind' | 'income' | 'amount' | 'categoryId'>;
 
 export interface BillInstance extends DueBill {
   status: (typeof BILL_STATUSES)[number];
   /** What confirming it recorded, until that is purged. */
   expense: (Expense & { deletedOn: Day | null }) | null;
+  /** What the ledger holds for it, in all parts. Null if nothing. */
+  paid: Money | null;
 }
 
-/** What was really paid for a month's bill. */
+/** What was really paid for a turn. */
 export interface Payment extends Pick<Expense, 'amount' | 'date' | 'note'> {
   due: DueBill;
 }
 
-export const typicalPayment = (due: DueBill): Payment => ({
+/** On its due day, or today if it is paid early. */
+export const typicalPayment = (due: DueBill, today: Day): Payment => ({
   due,
   amount: due.amount,
-  date: due.dueDate,
+  date: due.dueDate < today ? due.dueDate : today,
   note: due.name,
 });

@@ -1,6 +1,6 @@
-import { sumOf } from '@/utils/collections';
+import { groupBy, sumOf } from '@/utils/collections';
+import { monthOf } from '@/utils/days';
 
-import { signedAmountOf } from '../ledger/expense';
 import { divideRounded, type Money } from '../money';
 import type { BillInstance } from './bill';
 import { TREND_LENGTH } from '../stats/period';
@@ -18,15 +18,8 @@ export function stateOf({
   return expense.deletedOn ? 'trashed' : 'paid';
 }
 
-/** Null unless the instance has a live expense. */
-export const amountPaidFor = ({ expense }: BillInstance): Money | null =>
-  expense?.deletedOn === null ? signedAmountOf(expense) : null;
-
 const paymentsIn = (history: readonly BillInstance[]): MonthTotal[] =>
-  history.flatMap((instance) => {
-    const total = amountPaidFor(instance);
-    return total === null ? [] : { month: instance.month, total };
-  });
+  history.flatMap(({ dueDate, paid }) => (paid === null ? [] : { month: monthOf(dueDate), total: paid }));
 
 /** Of the latest payments in a history that has the newest first. Null until there are two. */
 export function averagePayment(history: readonly BillInstance[]): { average: Money; count: number } | null {
@@ -36,9 +29,11 @@ export function averagePayment(history: readonly BillInstance[]): { average: Mon
   return count < 2 ? null : { count, average: divideRounded(sum, count) };
 }
 
-/** The latest payments for a chart, the oldest first. Null while there are too few, or all are the same. */
+/** What was paid for each of the latest months, the oldest first. Null while there are too few, or all are the same. */
 export function paymentTrend(history: readonly BillInstance[]): MonthTotal[] | null {
-  const latest = paymentsIn(history).slice(0, TREND_LENGTH);
+  const latest = [...groupBy(paymentsIn(history), ({ month }) => month)]
+    .slice(0, TREND_LENGTH)
+    .map(([month, payments]) => ({ month, total: sumOf(payments, ({ total }) => total) }));
   const varies = new Set(latest.map(({ total }) => total)).size > 1;
   return latest.length === TREND_LENGTH && varies ? latest.reverse() : null;
 }

@@ -1,10 +1,10 @@
 import { sumOf } from '@/utils/collections';
-import { type Day, monthOf } from '@/utils/days';
+import type { Day } from '@/utils/days';
 
 import { divideRounded, type Money } from '../money';
+import type { Span } from '../months';
 import { type Bill, type BillInstance, type DueBill, instanceId, type TrackedBill } from './bill';
-import { amountPaidFor } from './instance';
-import { byDueDate, nextDue } from './schedule';
+import { byDueDate, nextDue, turnsPerYear } from './schedule';
 
 export type OverviewRow = { key: string } & (
   | { group: 'upcoming'; due: DueBill }
@@ -12,6 +12,7 @@ export type OverviewRow = { key: string } & (
   | { group: 'paused'; bill: Bill }
 );
 
+/** Income has its rows, and is in no figure but its own. */
 export interface BillsOverview {
   rows: OverviewRow[];
   waiting: DueBill[];
@@ -19,24 +20,32 @@ export interface BillsOverview {
   leftToPay: Money;
   /** Whether some of that is from earlier months. */
   inArrears: boolean;
-  /** Of this month's bills. */
+  /** In this month, whenever it was due. */
   paid: Money;
   /** All active bills, spread evenly over the months. */
   perMonth: Money;
+  /** Like `leftToPay`. */
+  incomeToCome: Money;
 }
 
-const pending = (due: DueBill): BillInstance => ({ ...due, status: 'pending', expense: null });
+interface Facts {
+  bills: TrackedBill[];
+  /** All that is unsettled, up to the month's end. */
+  open: DueBill[];
+  settled: BillInstance[];
+  paid: Money;
+}
 
-export function overviewOf(
-  bills: TrackedBill[],
-  waiting: DueBill[],
-  settled: BillInstance[],
-  today: Day,
-): BillsOverview {
+const pending = (due: DueBill): BillInstance => ({ ...due, status: 'pending', expense: null, paid: null });
+
+export const totalDue = (dues: readonly DueBill[]): Money => sumOf(dues, ({ amount }) => amount);
+
+export function overviewOf({ bills, open, settled, paid }: Facts, month: Span, today: Day): BillsOverview {
   const active = bills.filter((bill) => bill.active);
+  const waiting = open.filter(({ dueDate }) => dueDate <= today);
   const upcoming = active.map((bill) => nextDue(bill, today)).sort(byDueDate);
-  const inThisMonth = (due: DueBill): boolean => due.month === monthOf(today);
-  const perYear = sumOf(active, (bill) => bill.amount * (12 / bill.intervalMonths));
+  const toPay = open.filter(({ income }) => !income);
+  const perYear = sumOf(active, (bill) => (bill.income ? 0 : bill.amount * turnsPerYear(bill)));
   return {
     rows: [
       ...waiting.map((due) => ({ key: instanceId(due), group: 'waiting' as const, instance: pending(due) })),
@@ -45,9 +54,10 @@ export function overviewOf(
       ...bills.flatMap((bill) => (bill.active ? [] : { key: bill.id, group: 'paused' as const, bill })),
     ],
     waiting,
-    leftToPay: sumOf([...waiting, ...upcoming.filter(inThisMonth)], (due) => due.amount),
-    inArrears: waiting.some((due) => due.month < monthOf(today)),
-    paid: sumOf(settled.filter(inThisMonth), (instance) => amountPaidFor(instance) ?? 0),
+    leftToPay: totalDue(toPay),
+    inArrears: toPay.some(({ dueDate }) => dueDate < month.from),
+    paid,
     perMonth: divideRounded(perYear, 12),
+    incomeToCome: totalDue(open) - totalDue(toPay),
   };
 }

@@ -1,58 +1,85 @@
-import { addDays, compareDays, type Day, firstDayOf, type Month, monthOf } from '@/utils/days';
+import { addDays, clampedDay, compareDays, type Day, dayOfMonth, firstDayOf, monthOf } from '@/utils/days';
 
 import { nextOccurrence, occurrencesBetween, type Recurrence } from '../recurrence';
-import type { Bill, DueBill, Schedule, TrackedBill } from './bill';
+import type { Bill, BillWithPast, DueBill, Interval, Schedule, TrackedBill } from './bill';
 
-const recurrenceOf = ({ firstMonth, intervalMonths, dayOfMonth }: Schedule): Recurrence => ({
-  unit: 'month',
-  from: firstDayOf(firstMonth),
-  every: intervalMonths,
-  monthDay: dayOfMonth,
-});
+export type Start = Pick<Schedule, 'firstMonth' | 'dayOfMonth'>;
 
-const dueOn = ({ id, name, kind, amount, categoryId }: Bill, dueDate: Day): DueBill => ({
+export const firstTurnOf = (start: Start): Day => clampedDay(start.firstMonth, start.dayOfMonth);
+
+const recurrenceOf = (schedule: Schedule): Recurrence =>
+  schedule.intervalWeeks
+    ? { unit: 'day', from: firstTurnOf(schedule), every: 7 * schedule.intervalWeeks }
+    : {
+        unit: 'month',
+        from: firstDayOf(schedule.firstMonth),
+        every: schedule.intervalMonths,
+        monthDay: schedule.dayOfMonth,
+      };
+
+export const isSameInterval = (a: Interval, b: Interval): boolean =>
+  a.intervalWeeks === b.intervalWeeks && (a.intervalWeeks !== null || a.intervalMonths === b.intervalMonths);
+
+export const turnsPerYear = ({ intervalWeeks, intervalMonths }: Interval): number =>
+  intervalWeeks ? 52 / intervalWeeks : 12 / intervalMonths;
+
+/** The same rhythm, starting with its first turn on or after a day. */
+export function startFrom(schedule: Schedule, day: Day): Start {
+  const turn = nextOccurrence(recurrenceOf(schedule), day);
+  return { firstMonth: monthOf(turn), dayOfMonth: schedule.intervalWeeks ? dayOfMonth(turn) : schedule.dayOfMonth };
+}
+
+/** The last day that an edit or a resumption leaves alone: it may ask for this month's turn, but no earlier week's. */
+export const endOfPast = ({ intervalWeeks }: Interval, today: Day): Day =>
+  addDays(intervalWeeks ? today : firstDayOf(monthOf(today)), -1);
+
+/** A new interval counts from the last turn, and starts with the first that has not passed. */
+export function startAfterNewInterval(saved: BillWithPast, interval: Interval, today: Day): Start {
+  const { lastDue } = saved;
+  if (lastDue === null || isSameInterval(saved, interval)) return saved;
+  const day = saved.intervalWeeks || interval.intervalWeeks ? dayOfMonth(lastDue) : saved.dayOfMonth;
+  const rhythm = { ...interval, firstMonth: monthOf(lastDue), dayOfMonth: day };
+  return startFrom(rhythm, lastDue < today ? today : addDays(lastDue, 1));
+}
+
+const dueOn = ({ id, name, kind, income, amount, categoryId }: Bill, dueDate: Day): DueBill => ({
   billId: id,
-  month: monthOf(dueDate),
   dueDate,
   name,
   kind,
+  income,
   amount,
   categoryId,
 });
 
-export const byDueDate = (a: DueBill, b: DueBill): number => compareDays(a.dueDate, b.dueDate);
+export const byDueDate = (a: { dueDate: Day }, b: { dueDate: Day }): number => compareDays(a.dueDate, b.dueDate);
 
-/** What will fall due after today and up to a day, leaving out what was settled early. */
-export const comingUntil = (bill: TrackedBill, today: Day, until: Day): DueBill[] =>
-  occurrencesBetween(recurrenceOf(bill), addDays(today, 1), until)
-    .filter((day) => !bill.takenMonths.includes(monthOf(day)))
-    .map((day) => dueOn(bill, day));
+/** A bill that goes by months falls due once in each, whatever became of its day. */
+export const isTaken = ({ intervalWeeks, recent }: TrackedBill, turn: Day): boolean =>
+  recent.some(({ dueDate }) => (intervalWeeks ? dueDate === turn : monthOf(dueDate) === monthOf(turn)));
 
-/** The first time after a day that the bill falls due and is not settled yet. */
-export function nextDue(bill: TrackedBill, after: Day): DueBill {
-  const day = nextOccurrence(recurrenceOf(bill), addDays(after, 1));
-  return bill.takenMonths.includes(monthOf(day)) ? nextDue(bill, day) : dueOn(bill, day);
+const firstOpenDay = (bill: TrackedBill): Day => (bill.caughtUpTo ? addDays(bill.caughtUpTo, 1) : firstTurnOf(bill));
+
+/** The turns that the bill has yet to reach, up to a day. Its past is never walked. */
+export const turnsUntil = (bill: TrackedBill, until: Day): Day[] =>
+  occurrencesBetween(recurrenceOf(bill), firstOpenDay(bill), until);
+
+/** What will fall due up to a day and has no instance yet. */
+export const comingUntil = (bill: TrackedBill, until: Day): DueBill[] =>
+  turnsUntil(bill, until).flatMap((turn) => (isTaken(bill, turn) ? [] : dueOn(bill, turn)));
+
+/** The first turn, from a day on, that has no instance yet. */
+export function nextTurn(bill: TrackedBill, from = firstOpenDay(bill)): Day {
+  const turn = nextOccurrence(recurrenceOf(bill), from);
+  return isTaken(bill, turn) ? nextTurn(bill, addDays(turn, 1)) : turn;
 }
 
-/** The due days up to today whose months have no instance. */
-export function missingDueDates(schedule: Schedule, known: readonly Month[], today: Day): Day[] {
-  const recurrence = recurrenceOf(schedule);
-  const months = new Set(known);
-  return occurrencesBetween(recurrence, recurrence.from, today).filter((day) => !months.has(monthOf(day)));
+/** The first time after today that the bill falls due and is not settled yet. */
+export function nextDue(bill: TrackedBill, today: Day): DueBill {
+  const turn = nextTurn(bill, addDays(bill.caughtUpTo && bill.caughtUpTo > today ? bill.caughtUpTo : today, 1));
+  // One that was paid early and reopened has its instance before its day.
+  const [early] = bill.recent
+    .filter(({ status, dueDate }) => status === 'pending' && dueDate > today && dueDate < turn)
+    .sort(byDueDate);
+  return early ? dueOn({ ...bill, amount: early.amount }, early.dueDate) : dueOn(bill, turn);
 }
-
-/** An edit invents no past month: the first month never moves further back, and a new interval starts now. */
-export function firstMonthAfterEdit(
-  saved: Schedule | null,
-  edited: Omit<Schedule, 'dayOfMonth'>,
-  today: Day,
-): Month {
-  if (!saved) return edited.firstMonth;
-  const keepsPast = edited.intervalMonths === saved.intervalMonths && saved.firstMonth < monthOf(today);
-  const earliest = keepsPast ? saved.firstMonth : monthOf(today);
-  return edited.firstMonth < earliest ? earliest : edited.firstMonth;
-}
-
-/** Its first turn from this month on, so a yearly June bill that is resumed in January stays one of June. */
-export const firstMonthAfterPause = (schedule: Schedule, today: Day): Month =>
-  monthOf(nextOccurrence(recurrenceOf(schedule), firstDayOf(monthOf(today))));

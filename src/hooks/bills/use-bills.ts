@@ -1,27 +1,34 @@
 import {
   deleteBill,
-  getBill,
-  getBillsOverview,
   pauseBill,
   restoreBill,
   resumeBill,
   saveBill,
   undoPause,
 } from '@/db/bills/bills';
-import { listBillHistory } from '@/db/bills/due';
+import { getBill, getBillsOverview, listBillHistory } from '@/db/bills/due';
 import { confirmBills, reopenBills, skipBills, undoConfirm } from '@/db/bills/settling';
-import type { BillInstance, TrackedBill } from '@/domain/bills/bill';
+import { restoreLinked } from '@/db/linked-expenses/record';
+import type { BillInstance, BillWithPast, DueBill } from '@/domain/bills/bill';
 import type { BillsOverview } from '@/domain/bills/overview';
+import type { Category } from '@/domain/category';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
+import { useCategories } from '@/hooks/use-categories';
 import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
 export const useBillsOverview = (): BillsOverview | undefined => useRead(getBillsOverview);
 
-export const useBill = (id: string | undefined): TrackedBill | null | undefined => useRead(getBill, id);
+export const useBill = (id: string | undefined): BillWithPast | null | undefined => useRead(getBill, id);
 
 export const useBillHistory = (id: string): Paged<BillInstance> => usePagedRead(listBillHistory, id);
+
+/** The categories of expenses and of income. */
+export function useMoneyCategories(): Category[] | undefined {
+  const [ofExpenses, ofIncome] = [useCategories('expense'), useCategories('income')];
+  return ofExpenses && ofIncome && [...ofExpenses, ...ofIncome];
+}
 
 export const useSaveBill = (): ActionOf<typeof saveBill> => useWrite(saveBill);
 
@@ -34,16 +41,19 @@ export const usePauseBill = (name: string): ActionOf<typeof pauseBill> =>
 export const useResumeBill = (name: string): ActionOf<typeof resumeBill> =>
   useWrite(resumeBill, { message: () => i18n.t('bills.done.resumed', { name }) });
 
+const settledText = (how: 'confirmed' | 'skipped', dues: DueBill[]): string =>
+  i18n.t(`bills.${dues.some(({ income }) => income) ? 'income' : 'done'}.${how}`, { count: dues.length });
+
 export const useConfirmBills = (): ActionOf<typeof confirmBills> =>
   useSpendingWrite(confirmBills, {
-    message: (confirmed) => i18n.t('bills.done.confirmed', { count: confirmed.length }),
+    message: ({ dues }) => settledText('confirmed', dues),
     undo: undoConfirm,
   });
 
 export const useSkipBills = (): ActionOf<typeof skipBills> =>
   useWrite(skipBills, {
-    message: (skipped) => i18n.t('bills.done.skipped', { count: skipped.length }),
+    message: (skipped) => settledText('skipped', skipped),
     undo: reopenBills,
   });
 
-export const useReopenBills = (): ActionOf<typeof reopenBills> => useWrite(reopenBills);
+export const useReopenBills = (): ActionOf<typeof reopenBills> => useWrite(reopenBills, { message: () => i18n.t('bills.done.reopened'), undo: restoreLinked });

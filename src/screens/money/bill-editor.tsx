@@ -4,16 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { BillForm } from '@/components/bills/bill-form';
 import { AbsentRecord } from '@/components/ui/absent-record';
 import type { ScreenProps } from '@/constants/routes';
-import { useBill } from '@/hooks/bills/use-bills';
-import { useCategories } from '@/hooks/use-categories';
+import { useBill, useMoneyCategories } from '@/hooks/bills/use-bills';
 
 export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>): ReactElement {
   const { t } = useTranslation();
   const id = route.params?.id;
   const bill = useBill(id);
-  const categories = useCategories('expense');
+  const categories = useMoneyCategories();
   const title = t(id ? 'bills.edit' : 'bills.new');
   if (bill === undefined || !categories) return <AbsentRecord title={title} record={undefined} />;
   if (id && !bill) return <AbsentRecord title={title} record={null} />;
-  return <BillForm key={bill?.id} title={title} saved={bill} categories={categories} />;
+  return <BillForm key={bill?.id} saved={bill} categories={categories} />;
 }
