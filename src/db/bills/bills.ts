@@ -61,9 +61,7 @@ export async function saveBill(writer: Writer, draft: BillDraft, alsoWaiting = f
 
   if (saved) {
     if (alsoWaiting) await changeWaiting(writer, saved, edited);
-    if (!keepsTurns || alsoWaiting || saved.dayOfMonth !== edited.dayOfMonth || saved.amount !== edited.amount) {
-      await startAfresh(writer, edited);
-    }
+    await startAfresh(writer, edited);
   }
   await addDueInstances(writer);
 }

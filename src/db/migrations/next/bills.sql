@@ -6,7 +6,7 @@ UPDATE bill_instances SET amount = (SELECT bills.amount FROM bills WHERE bills.i
 -- A bill has caught up to the end of the unbroken run of instances that starts in its first month.
 ALTER TABLE bills ADD COLUMN caught_up_to TEXT;
 UPDATE bills SET caught_up_to = (
-  SELECT nullif(date(min(own.month) || '-01', '-1 day'), '1899-12-31') FROM bill_instances AS own
+  SELECT min(own.due_date) FROM bill_instances AS own
   WHERE own.bill_id = bills.id AND own.month >= bills.first_month AND NOT EXISTS (
     SELECT 1 FROM bill_instances AS later WHERE later.bill_id = bills.id
     AND later.month = strftime('%Y-%m', own.month || '-01', bills.interval_months || ' months')))

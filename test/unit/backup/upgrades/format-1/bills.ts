@@ -1,12 +1,12 @@
-import { dayIn, monthNumber } from '../../../proof/reference/basics';
+import { monthNumber } from '../../../proof/reference/basics';
 
-/** The eve of the last month in the unbroken run of its instances. */
+/** The last day in the unbroken run of its instances. */
 function caughtUpTo(bill, instances) {
-  const has = (month) => instances.some((one) => one.bill_id === bill.id && monthNumber(one.month) === month);
-  let month = monthNumber(bill.first_month);
-  if (!has(month)) return null;
-  while (has(month + bill.interval_months)) month += bill.interval_months;
-  return dayIn(month - 1, 31);
+  const dayIn = (month) =>
+    instances.find((one) => one.bill_id === bill.id && monthNumber(one.month) === month)?.due_date;
+  let last = null;
+  for (let month = monthNumber(bill.first_month); dayIn(month); month += bill.interval_months) last = dayIn(month);
+  return last;
 }
 
 export const upgrade = ({ bills, bill_instances }) => ({
