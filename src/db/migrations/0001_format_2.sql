@@ -1,3 +1,19 @@
+-- drops bill_instances.month
+-- A due had no amount of its own, and showed its bill's.
+ALTER TABLE bill_instances ADD COLUMN amount INTEGER;
+UPDATE bill_instances SET amount = (SELECT bills.amount FROM bills WHERE bills.id = bill_id);
+
+-- A bill has caught up to the end of the unbroken run of instances that starts in its first month.
+ALTER TABLE bills ADD COLUMN caught_up_to TEXT;
+UPDATE bills SET caught_up_to = (
+  SELECT min(own.due_date) FROM bill_instances AS own
+  WHERE own.bill_id = bills.id AND own.month >= bills.first_month AND NOT EXISTS (
+    SELECT 1 FROM bill_instances AS later WHERE later.bill_id = bills.id
+    AND later.month = strftime('%Y-%m', own.month || '-01', bills.interval_months || ' months')))
+WHERE EXISTS (SELECT 1 FROM bill_instances WHERE bill_id = bills.id AND month = bills.first_month);
+
+DROP INDEX `bill_instances_by_status`;
+DROP INDEX `bill_instances_expense_id_unique`;
 DROP INDEX `expenses_in_trash`;
 DROP INDEX `expenses_live_by_date`;
 DROP INDEX `items_by_category`;
@@ -17,6 +33,56 @@ CREATE TABLE `arrivals` (
 	`earliest` text NOT NULL,
 	`latest` text NOT NULL
 ) STRICT;
+CREATE TABLE `new_bill_instances` (
+	`bill_id` text NOT NULL,
+	`due_date` text NOT NULL,
+	`amount` integer NOT NULL,
+	`status` text NOT NULL,
+	`expense_id` text,
+	PRIMARY KEY(`bill_id`, `due_date`),
+	FOREIGN KEY (`bill_id`) REFERENCES `bills`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`expense_id`) REFERENCES `expenses`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT `due_date_is_day` CHECK(`due_date` IS date(`due_date`, '+0 days') AND `due_date` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `amount_in_range` CHECK(`amount` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `status_known` CHECK(`status` = 'pending' OR `status` = 'confirmed' OR `status` = 'skipped')
+) STRICT;
+INSERT INTO `new_bill_instances` (`bill_id`, `due_date`, `amount`, `status`, `expense_id`) SELECT `bill_id`, `due_date`, `amount`, `status`, `expense_id` FROM `bill_instances` ORDER BY rowid;
+DROP TABLE `bill_instances`;
+ALTER TABLE `new_bill_instances` RENAME TO `bill_instances`;
+CREATE TABLE `new_bills` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`kind` text NOT NULL,
+	`income` integer DEFAULT false NOT NULL,
+	`amount` integer NOT NULL,
+	`category_id` text NOT NULL,
+	`day_of_month` integer NOT NULL,
+	`first_month` text NOT NULL,
+	`interval_months` integer NOT NULL,
+	`interval_weeks` integer,
+	`active` integer NOT NULL,
+	`caught_up_to` text,
+	`scheduled_on` text,
+	`clock_back_on` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE no action,
+	CONSTRAINT `name_length` CHECK(length(`name`) BETWEEN 1 AND 80),
+	CONSTRAINT `kind_known` CHECK(`kind` = 'water' OR `kind` = 'electricity' OR `kind` = 'gas' OR `kind` = 'internet' OR `kind` = 'rent' OR `kind` = 'other'),
+	CONSTRAINT `amount_in_range` CHECK(`amount` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `day_of_month_in_range` CHECK(`day_of_month` BETWEEN 1 AND 31),
+	CONSTRAINT `first_month_is_month` CHECK((`first_month` || '-01') IS date((`first_month` || '-01'), '+0 days') AND (`first_month` || '-01') BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `interval_months_known` CHECK(`interval_months` = 1 OR `interval_months` = 2 OR `interval_months` = 3 OR `interval_months` = 6 OR `interval_months` = 12),
+	CONSTRAINT `interval_weeks_known` CHECK(`interval_weeks` = 1 OR `interval_weeks` = 2 OR `interval_weeks` = 4),
+	CONSTRAINT `income_in_range` CHECK(`income` BETWEEN 0 AND 1),
+	CONSTRAINT `active_in_range` CHECK(`active` BETWEEN 0 AND 1),
+	CONSTRAINT `caught_up_to_is_day` CHECK(`caught_up_to` IS date(`caught_up_to`, '+0 days') AND `caught_up_to` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `scheduled_on_is_day` CHECK(`scheduled_on` IS date(`scheduled_on`, '+0 days') AND `scheduled_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `clock_back_on_is_day` CHECK(`clock_back_on` IS date(`clock_back_on`, '+0 days') AND `clock_back_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
+INSERT INTO `new_bills` (`id`, `name`, `kind`, `amount`, `category_id`, `day_of_month`, `first_month`, `interval_months`, `active`, `caught_up_to`, `created_at`) SELECT `id`, `name`, `kind`, `amount`, `category_id`, `day_of_month`, `first_month`, `interval_months`, `active`, `caught_up_to`, `created_at` FROM `bills` ORDER BY rowid;
+DROP TABLE `bills`;
+ALTER TABLE `new_bills` RENAME TO `bills`;
 CREATE TABLE `new_categories` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scope` text NOT NULL,
@@ -262,6 +328,8 @@ INSERT INTO `new_trips` (`id`, `date`, `expense_id`) SELECT `id`, `date`, `expen
 DROP TABLE `trips`;
 ALTER TABLE `new_trips` RENAME TO `trips`;
 CREATE INDEX `arrivals_by_time` ON `arrivals` (`latest`);
+CREATE INDEX `bill_instances_by_status` ON `bill_instances` (`status`,`due_date`);
+CREATE UNIQUE INDEX `bill_instances_expense_id_unique` ON `bill_instances` (`expense_id`);
 CREATE INDEX `expenses_abroad` ON `expenses` (`original_currency`,`created_at`,`rate`) WHERE original_currency IS NOT NULL;
 CREATE INDEX `expenses_by_split` ON `expenses` (`split_id`) WHERE split_id IS NOT NULL;
 CREATE INDEX `expenses_in_trash` ON `expenses` (`deleted_on`) WHERE deleted_on IS NOT NULL;
