@@ -2,6 +2,7 @@ import { foldKey, foldSearch } from '@/utils/text';
 
 import type { Language } from '../language';
 import { GRAMMARS, toHiragana } from './grammar';
+import { FLAVOURED, FLAVOURS } from './kinds';
 import { lexiconOf, type Term } from './lexicon';
 
 const WORDS = /[a-z]+|\d+|[々ぁ-ゖァ-ヺー㐀-鿿가-힣]+/g;
@@ -92,29 +93,37 @@ export function closestTerm(terms: Term[], line: string): Term | undefined {
 
 export interface Head {
   term: Term;
-  /** How many of the line's words it spans. */
+  /** How many of the line's words begin within it: none for the end of a compound. */
   words: number;
 }
 
+const isOf = (kinds: ReadonlySet<string>, { term }: Head): boolean => kinds.has(term.kind);
+
+function namesIn(clause: string, line: string, language: Language): Head[] {
+  const phrase = phraseOf(clause, language);
+  const matches = (GRAMMARS[language].head === 'last' ? matchesFromEnd : matchesFromStart)(phrase, language);
+  return matches.flatMap(({ terms, start, end }) => {
+    const term = closestTerm(terms, line);
+    const words = phrase.words.filter((each) => each >= start && each < end).length;
+    return term && term.kind !== 'qualifier' ? { term, words } : [];
+  });
+}
+
 /** The term that says what a line is, from the first of its clauses that has one. */
-export function headOf(line: string, language: Language): Head | null {
+export function headOf(line: string, language: Language): Head | undefined {
   const { head, links } = GRAMMARS[language];
   const clauses = foldSearch(line)
     .split(PUNCTUATION)
     .flatMap((clause) => (head === 'last' && links ? clause.split(links) : clause));
-  let hint: Head | null = null;
+  let hint: Head | undefined;
   for (const clause of clauses) {
-    const phrase = phraseOf(clause, language);
-    for (const { terms, start, end } of (head === 'last' ? matchesFromEnd : matchesFromStart)(
-      phrase,
-      language,
-    )) {
-      const term = closestTerm(terms, line);
-      if (!term || term.kind === 'qualifier') continue;
-      const found = { term, words: 1 + phrase.words.filter((each) => each > start && each < end).length };
-      if (term.role !== 'hint') return found;
-      hint ??= found;
-    }
+    const names = namesIn(clause, line, language);
+    const [first, ...rest] = names.filter(({ term }) => term.role !== 'hint');
+    hint ??= names[0];
+    if (!first) continue;
+    // A list may put the flavour last, as a label does: "Joghurt Erdbeere".
+    const mayBeFlavour = head === 'last' && first.words > 0 && isOf(FLAVOURS, first);
+    return (mayBeFlavour && rest.find((each) => isOf(FLAVOURED, each))) || first;
   }
   return hint;
 }

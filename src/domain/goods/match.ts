@@ -12,7 +12,7 @@ function termOf(line: string, language: Language): Term | undefined {
   const own = headOf(line, language);
   const mayBeEnglish = language !== 'en' && (own ? /[a-z][ -][a-z]/ : /[a-z]{3}/).test(foldKey(line));
   const english = mayBeEnglish ? headOf(line, 'en') : null;
-  return (english && english.words > (own?.words ?? 0) ? english : own)?.term;
+  return (english && (!own || english.words > Math.max(own.words, 1)) ? english : own)?.term;
 }
 
 /** A kind's facts, as changed by what else the line says: frozen peas, dried basil, dog shampoo. */

@@ -164,7 +164,7 @@ export const FRESH = {
     { softCheese: 'soft-cheese', freshCheese: null, creamCheese: 'tub' },
   ),
   ...shelf('dairy', { place: 'fridge', fresh: 21 }, { egg: 'egg' }),
-  ...shelf('dairy', { place: 'fridge', fresh: 10, opened: 3, frozen: 150 }, { tofu: 'tofu' }),
+  ...shelf('dairy', { place: 'fridge', fresh: 10, opened: 3, frozen: 150 }, { tofu: 'tofu', soyFood: null }),
   ...shelf('dairy', { place: 'fridge', fresh: 14, opened: 2, frozen: 60 }, { dough: null }),
   ...shelf(
     'meat_fish',
