@@ -1,7 +1,7 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { type ForeignKey, getTableConfig, type SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { UNCATEGORIZED } from '@/constants/categories';
+import { OTHER_INCOME, UNCATEGORIZED } from '@/constants/categories';
 import { found } from '@/domain/rule-error';
 
 import { among } from './conditions';
@@ -24,8 +24,9 @@ async function followDeletions({ db }: Reader, rows: Row[], key: ForeignKey): Pr
   const present = new Set([null, ...parents.flat()]);
   return rows.flatMap((row): Row[] => {
     if (present.has(row[field])) return [row];
-    // The only link that neither cascades nor may be empty is that to an expense category.
-    return key.onDelete === 'cascade' ? [] : [{ ...row, [field]: notNull ? UNCATEGORIZED : null }];
+    // The only link that neither cascades nor may be empty is that to a category of money.
+    const fallback = row.income ? OTHER_INCOME : UNCATEGORIZED;
+    return key.onDelete === 'cascade' ? [] : [{ ...row, [field]: notNull ? fallback : null }];
   });
 }
 

@@ -1,4 +1,4 @@
-import { getBillsOverview } from '@/db/bills/bills';
+import { getBillsOverview } from '@/db/bills/due';
 import { getBudgetOverview } from '@/db/budgets/overview';
 import { watchingBudgets } from '@/db/budgets/watching-budgets';
 import { listEntries, sumEntries } from '@/db/ledger/entries';

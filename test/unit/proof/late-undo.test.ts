@@ -1,10 +1,10 @@
-import { deleteBill, getBill, pauseBill, restoreBill, undoPause } from '@/db/bills/bills';
-import { listBillsDue } from '@/db/bills/due';
+import { deleteBill, pauseBill, restoreBill, undoPause } from '@/db/bills/bills';
+import { getBill, listBillsDue } from '@/db/bills/due';
 import { reopenBills, skipBills } from '@/db/bills/settling';
 import { deleteCategory } from '@/db/categories';
 import { findViolations } from '@/db/invariants/violations';
 import { doChoreToday, listTodaysTasks, takeTasksBack } from '@/db/records/chore-tasks';
-import { deleteJar, listJars, restoreSavings, saveJar } from '@/db/savings/jars';
+import { deleteJar, listJars, restoreJar, saveJar } from '@/db/savings/jars';
 import { saveMove } from '@/db/savings/moves';
 import { addLines, undoListChange } from '@/db/shopping/add-lines';
 import { editLine, removeLine, stepLine } from '@/db/shopping/edit-lines';
@@ -88,7 +88,7 @@ test('a jar that comes back after the other half of its transfer was edited leav
   await home.write(saveMove, move('moved', 'reward', 30), 'trip');
   const removed = await home.write(deleteJar, { id: 'trip' });
   await home.write(saveMove, move('moved', 'reward', 45));
-  await home.write(restoreSavings, removed);
+  await home.write(restoreJar, removed);
 
   expect(await home.read(findViolations)).toEqual([]);
   expect((await home.read(listJars)).map(({ balance }) => balance)).toEqual([0, 45, 70]);
