@@ -77,9 +77,11 @@ function readWholeNumber(typed: string, min: number, max: number): number {
   return Number(digits);
 }
 
-/** Splits at commas, drops a leading `#`, and keeps the first spelling of each tag. */
+/** Splits at commas and at each `#` that starts a word, drops the `#`, and keeps the first spelling of each tag. */
 export function tidyTags(typed: readonly string[]): string[] {
-  const tags = typed.flatMap((text) => text.split(/[,，、]/)).map((tag) => tidy(tag).replace(/^[#＃] ?/, ''));
+  const tags = typed
+    .flatMap((text) => text.split(/[,，、]|\s[#＃]|[#＃](?=\p{L})/u))
+    .map((tag) => tidy(tag).replace(/^[#＃] ?/, ''));
   const keys = tags.map(foldKey);
   return tags.filter((tag, index) => tag !== '' && keys.indexOf(foldKey(tag)) === index);
 }
