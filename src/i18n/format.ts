@@ -35,6 +35,8 @@ export interface Format {
   day(day: Day): string;
   /** `Fri, Jan 8`, with the year when it is not this one. */
   dayWithWeekday(day: Day): string;
+  /** `Dec 25 – Jan 24`, with one year when it does not end in this one. */
+  dayRange(from: Day, to: Day): string;
   /** `January 8, 2027` */
   fullDay(day: Day): string;
   /** `January 2027` */
@@ -102,6 +104,14 @@ const buildFormat = memoize(
       percent: (ratio) => number(Math.round(ratio * 100) / 100 + 0, { style: 'percent' }),
       day: (day) => shortDate(day),
       dayWithWeekday: (day) => shortDate(day, 'short'),
+      dayRange: (from, to) => {
+        const withYear = yearOf(to) === thisYear ? null : /^(zh|ja|ko)/.test(language) ? from : to;
+        return [from, to]
+          .map((day) =>
+            date(day, { day: 'numeric', month: 'short', year: day === withYear ? 'numeric' : undefined }),
+          )
+          .join(' – ');
+      },
       fullDay: (day) => date(day, { day: 'numeric', month: 'long', year: 'numeric' }),
       month: (month) => date(firstDayOf(month), { month: 'long', year: 'numeric' }),
       monthName: (month, width) => date(firstDayOf(month), { month: width }),
