@@ -38,14 +38,14 @@ export function CravingSheet({ id }: { id: string }): ReactElement | null {
   if (craving === undefined || !jars) return null;
   if (craving === null) return <Sheet title={t('errors.gone')} />;
 
-  const { name, price, tags, status, decidedOn, thoughtCount, entry } = craving;
+  const { name, price, tags, status, decidedOn, thoughtCount, entries } = craving;
   const edit = (): void => {
     close();
     openSheet(<CravingEditor craving={craving} />);
   };
 
   return (
-    <Sheet title={name} footer={<Answers craving={craving} recorded={entry !== null} />}>
+    <Sheet title={name} footer={<Answers craving={craving} recorded={entries.length > 0} />}>
       <Inline nowrap>
         <Stack fill>
           {price === null ? (
@@ -75,22 +75,22 @@ export function CravingSheet({ id }: { id: string }): ReactElement | null {
           <FigureLine label={t('cravings.timesThought')} figure={format.number(thoughtCount)} />
         </>
       )}
-      {entry && (
+      {entries.length > 0 && (
         <FormGroup>
-          <ExpenseRow dated entry={entry} />
+          {entries.map((entry) => (
+            <ExpenseRow key={entry.id} dated entry={entry} />
+          ))}
         </FormGroup>
       )}
     </Sheet>
   );
 }
 
-/** A purchase that stands in the ledger is final until its expense is deleted. */
-function Answers({ craving, recorded }: { craving: Craving; recorded: boolean }): ReactElement | null {
+function Answers({ craving, recorded }: { craving: Craving; recorded: boolean }): ReactElement {
   const { t } = useTranslation();
   const decide = useDecide(useSheet().close);
   const { status, decidedOn } = craving;
   if (status === 'active') return <DecisionButtons craving={craving} onDecide={decide} />;
-  if (status === 'bought' && recorded) return null;
   return (
     <Inline>
       <Button
@@ -99,14 +99,15 @@ function Answers({ craving, recorded }: { craving: Craving; recorded: boolean })
         label={t('cravings.reopen')}
         onPress={() => decide(craving, 'active')}
       />
-      {status === 'resisted' ? (
+      {status === 'resisted' && (
         <Button
           grow
           variant="secondary"
           label={t('cravings.boughtAfterAll')}
           onPress={() => decide(craving, 'bought')}
         />
-      ) : (
+      )}
+      {status === 'bought' && !recorded && (
         <Button
           grow
           label={t('savings.recordExpense')}

@@ -4,16 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { ExpenseSheet } from '@/components/ledger/expense-sheet';
 import type { BuiltInCategoryId } from '@/constants/categories';
 import { offersExpense, type Repair, type RepairChange } from '@/domain/records/repair';
-import { useRecordRepairExpense } from '@/hooks/records/use-repairs';
+import { useRecordRepairExpense, useRepair } from '@/hooks/records/use-repairs';
+import { useOpenWhile } from '@/hooks/use-open-while';
 import { openSheet } from '@/store/sheets.store';
 
 const LIKELY_CATEGORY: BuiltInCategoryId = 'household';
 
+/** Asks what a finished repair cost, starting from its estimate. 0 makes no expense. */
 export function RepairExpenseSheet({ repair }: { repair: Repair }): ReactElement {
   const { t } = useTranslation();
   const record = useRecordRepairExpense();
+  useOpenWhile(useRepair(repair.id)?.status === 'done');
   return (
     <ExpenseSheet
+      allowsZero
       title={t('repairs.record')}
       draft={{
         source: 'repair',
@@ -27,7 +31,7 @@ export function RepairExpenseSheet({ repair }: { repair: Repair }): ReactElement
   );
 }
 
-/** Opens the sheet if the change finished a repair that has a cost. */
+/** Opens the sheet if the change finished a repair that has no expense yet. */
 export function offerExpenseAfter(change: RepairChange | null): void {
   if (change && offersExpense(change)) openSheet(<RepairExpenseSheet repair={change.repair} />);
 }

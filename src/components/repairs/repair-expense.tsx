@@ -27,10 +27,10 @@ export function RepairExpense({
     ) : null;
   }
   if (!expenseTrashed)
-    return <Notice tone="positive" icon="receipt-outline" message={t('repairs.recordedNotice')} />;
+    return <Notice tone="positive" icon="receipt-outline" message={t('linked.changesBoth')} />;
   return (
-    <Notice icon="trash-outline" message={t('repairs.trashed')}>
-      <Button variant="secondary" label={t('ledger.trash.restore')} onPress={() => restore.run(expenseId)} />
+    <Notice icon="trash-outline" message={t('linked.trashed')}>
+      {!edited && <Button variant="secondary" label={t('ledger.trash.restore')} onPress={() => restore.run(expenseId)} />}
     </Notice>
   );
 }

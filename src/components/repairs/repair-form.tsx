@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -21,18 +21,7 @@ export function RepairForm({ repair }: { repair?: ShownRepair }): ReactElement {
   const id = useRecordId(repair?.id);
   const save = useSaveRepair();
   const remove = useDeleteRepair();
-  const form = useForm({
-    schema: (rules) =>
-      z.object({
-        title: rules.name,
-        location: rules.optionalName,
-        vendor: rules.optionalName,
-        cost: rules.optionalAmount,
-        status: z.enum(REPAIR_STATUSES),
-        openedOn: rules.day,
-        closedOn: rules.day,
-      }),
-    initial: {
+  const initial = {
       title: repair?.title ?? '',
       location: repair?.location ?? '',
       vendor: repair?.vendor ?? '',
@@ -40,11 +29,27 @@ export function RepairForm({ repair }: { repair?: ShownRepair }): ReactElement {
       status: repair?.status ?? 'open',
       openedOn: repair?.openedOn ?? today,
       closedOn: repair?.closedOn ?? today,
-    },
+    };
+  const form = useForm({
+    schema: (rules) =>
+      z.object({
+        title: rules.name,
+        location: rules.optionalName,
+        vendor: rules.optionalName,
+        cost: rules.optionalAmountOrZero,
+        status: z.enum(REPAIR_STATUSES),
+        openedOn: rules.day,
+        closedOn: rules.day,
+      }),
+    initial,
     save: (values) => save.attempt({ ...values, id }).then(offerExpenseAfter),
   });
   const status = useWatch({ control: form.control, name: 'status' });
   const { isDirty } = useFormState({ control: form.control });
+
+  // Recording or restoring its expense from here changes the cost, and Save must not put the old one back.
+  const showSaved = useEffectEvent(() => repair && form.reset(initial));
+  useEffect(() => showSaved(), [repair?.cost]);
 
   return (
     <FormScreen

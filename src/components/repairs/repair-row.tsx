@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -44,7 +44,7 @@ export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
             {expenseId !== null && (
               <Badge
                 tone={expenseTrashed ? 'warning' : 'positive'}
-                label={expenseTrashed ? t('repairs.trashed') : t('repairs.recorded')}
+                label={expenseTrashed ? t('linked.trashed') : t('repairs.recorded')}
               />
             )}
           </Inline>
@@ -53,7 +53,7 @@ export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
       {status !== 'done' && (
         <RowActions>
           <Caption style={styles.since}>{t('repairs.since', { day: format.day(openedOn) })}</Caption>
-          <Inline>
+          <View style={styles.buttons}>
             {status === 'open' && (
               <Button
                 variant="secondary"
@@ -68,7 +68,7 @@ export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
               spokenLabel={t('repairs.finishNamed', { name })}
               onPress={() => onMove('done')}
             />
-          </Inline>
+          </View>
         </RowActions>
       )}
     </>
@@ -77,4 +77,5 @@ export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   since: { flexGrow: 1, alignSelf: 'center', marginLeft: SIZE.iconSlot + SPACE.md },
+  buttons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.sm },
 });

@@ -5,8 +5,8 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Caption } from '@/components/ui/text';
 import { shareReached } from '@/domain/money';
-import { type Jar, lackOf } from '@/domain/savings/jar';
-import { useFormat } from '@/hooks/use-settings';
+import { type Jar, lackOf, monthlyNeedOf } from '@/domain/savings/jar';
+import { useFormat, useToday } from '@/hooks/use-settings';
 import { useTheme } from '@/hooks/use-theme';
 
 /** How far a jar is towards its goal, if it has one. */
@@ -14,6 +14,7 @@ export function GoalProgress({ jar, thin }: { jar: Jar; thin?: boolean }): React
   const { t } = useTranslation();
   const format = useFormat();
   const theme = useTheme();
+  const need = monthlyNeedOf(jar, useToday());
   if (jar.goal === null) return null;
 
   const lack = lackOf(jar);
@@ -31,6 +32,13 @@ export function GoalProgress({ jar, thin }: { jar: Jar; thin?: boolean }): React
           <Caption tone="positive">{t('savings.reached')}</Caption>
         )}
       </Inline>
+      {jar.targetDate !== null && lack > 0 && (
+        <Caption tone={need === null ? 'warning' : 'text'}>
+          {need === null
+            ? t('savings.targetPassed', { date: format.day(jar.targetDate) })
+            : t('savings.perMonth', { amount: format.money(need), date: format.day(jar.targetDate) })}
+        </Caption>
+      )}
     </Stack>
   );
 }

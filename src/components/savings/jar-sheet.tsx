@@ -2,14 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { AmountField, TextField } from '@/components/ui/form/fields';
+import { AmountField, DayField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormSheet } from '@/components/ui/form/form-sheet';
-import type { Jar } from '@/domain/savings/jar';
+import { type Jar, uncommittedIn } from '@/domain/savings/jar';
 import { useDeleteJar, useSaveJar } from '@/hooks/savings/use-savings';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
+import { openSheet } from '@/store/sheets.store';
+
+import { DeleteJarSheet } from './delete-jar-sheet';
 
 /** Adds or edits a goal jar. */
 export function JarSheet({ jar }: { jar?: Jar }): ReactElement {
@@ -20,15 +23,22 @@ export function JarSheet({ jar }: { jar?: Jar }): ReactElement {
   const save = useSaveJar();
   const remove = useDeleteJar();
   const form = useForm({
-    schema: (rules) => z.object({ name: rules.name, goal: rules.optionalAmount }),
-    initial: { name: jar?.name ?? '', goal: format.typedMoney(jar?.goal ?? null) },
+    schema: (rules) => z.object({ name: rules.name, goal: rules.optionalAmount, targetDate: rules.optionalDay }),
+    initial: { name: jar?.name ?? '', goal: format.typedMoney(jar?.goal ?? null), targetDate: jar?.targetDate ?? null },
     save: (values) => save.attempt({ id, ...values }),
   });
+
+  const deleteOrAsk = async (saved: Jar): Promise<void> => {
+    const deleteFor = (heirId: string | null): Promise<void> => remove.attempt(saved, heirId).then(() => openSegment('savings'));
+    if (uncommittedIn(saved) === 0) return deleteFor(null);
+    openSheet(<DeleteJarSheet jar={saved} onDelete={deleteFor} />);
+  };
+
   return (
     <FormSheet
       title={t(jar ? 'savings.editJar' : 'savings.newJar')}
       form={form}
-      onDelete={jar && (() => remove.attempt(jar).then(() => openSegment('savings')))}
+      onDelete={jar && (() => deleteOrAsk(jar))}
     >
       <FormGroup>
         <TextField
@@ -39,6 +49,7 @@ export function JarSheet({ jar }: { jar?: Jar }): ReactElement {
           autoFocus={!jar}
         />
         <AmountField optional form={form} name="goal" label={t('savings.goal')} />
+        <DayField optional form={form} name="targetDate" label={t('savings.targetDate')} shortcuts="ahead" />
       </FormGroup>
     </FormSheet>
   );

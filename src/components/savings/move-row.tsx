@@ -29,14 +29,14 @@ export function MoveRow({ jar, move }: { jar: Jar; move: Move }): ReactElement {
   const format = useFormat();
   const dayName = useDayName();
   const today = useToday();
-  const { amount, craving } = move;
+  const { amount, craving, recorded } = move;
   const direction = amount < 0 ? 'out' : 'in';
   const [kind, icon] = kindOf(t, move, direction);
   const name = craving?.name ?? move.note;
   return (
     <Row
       title={name ?? kind}
-      caption={[dayName(move.date), name && kind, move.date > today && t('savings.notYet'), move.recorded && t('savings.inLedger')]}
+      caption={[dayName(move.date), name && kind, move.date > today && t('savings.notYet'), recorded !== null && t('savings.inLedger'), recorded !== null && recorded !== -amount && format.money(recorded)]}
       icon={<IconDisc name={icon} tone={direction === 'in' ? 'positive' : 'secondary'} />}
       figure={(amount > 0 ? '+' : '') + format.money(amount)}
       figureTone={amount > 0 ? 'positive' : 'text'}

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { KeypadSheet } from '@/components/keypad/keypad-sheet';
 import { Button } from '@/components/ui/button';
 import { FigureLine } from '@/components/ui/figure-line';
+import { Caption } from '@/components/ui/text';
 import { keypadRules } from '@/domain/ledger/keypad';
 import { isRewardSpent, type Jar, type Move } from '@/domain/savings/jar';
 import { useDeleteMove, useSaveMove } from '@/hooks/savings/use-savings';
@@ -50,7 +51,7 @@ export function MoveSheet({ title, jar, direction, move }: Props): ReactElement 
   return (
     <KeypadSheet title={title} form={form} onDelete={move && (() => remove.attempt(id))}>
       <FigureLine label={jarName(t, jar)} figure={format.money(jar.balance)} />
-      {move && isRewardSpent(move) && !move.recorded && (
+      {move && isRewardSpent(move) && move.recorded === null && (
         <Button
           variant="secondary"
           icon="receipt-outline"
@@ -58,6 +59,7 @@ export function MoveSheet({ title, jar, direction, move }: Props): ReactElement 
           onPress={() => openSheet(<RewardExpenseSheet move={move} />)}
         />
       )}
+      {move && move.recorded !== null && <Caption>{t('linked.changesBoth')}</Caption>}
     </KeypadSheet>
   );
 }

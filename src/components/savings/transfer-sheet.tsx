@@ -13,6 +13,8 @@ import { useForm, useRecordId } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { jarName } from '@/i18n/names';
 
+import { jarOptions } from './jar-icon';
+
 /** Moves money from one jar to another, at first to a goal that still lacks some. */
 export function TransferSheet({ from, jars }: { from: Jar; jars: Jar[] }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ export function TransferSheet({ from, jars }: { from: Jar; jars: Jar[] }): React
           form={form}
           name="to"
           label={t('savings.to')}
-          options={targets.map((jar) => ({ value: jar.id, label: jarName(t, jar) }))}
+          options={jarOptions(t, targets)}
         />
       </FormGroup>
     </KeypadSheet>

@@ -4,14 +4,14 @@ import type { BillInstance, BillWithPast, DueBill, TrackedBill } from '@/domain/
 import { byTheClock } from '@/domain/bills/catch-up';
 import { type BillsOverview, overviewOf } from '@/domain/bills/overview';
 import { byDueDate, comingUntil } from '@/domain/bills/schedule';
-import type { Money } from '@/domain/money';
 import type { Span } from '@/domain/months';
 import { found } from '@/domain/rule-error';
 import type { Day } from '@/utils/days';
 
 import type { Page, Reader } from '../database';
 import { isPending, listStoredBills } from './instances';
-import { incomeTotal, isLive, liveBetween, netTotal } from '../ledger/sums';
+import { liveBetween, netTotal } from '../ledger/sums';
+import { ledgerTotalOf } from '../linked-expenses/parts';
 import { getMonths } from '../months';
 import { billInstances, bills } from '../schema/bills';
 import { expenses } from '../schema/expenses';
@@ -68,18 +68,12 @@ export async function listDues(reader: Reader, until: Day): Promise<DueBill[]> {
 export const listBillsDue = async (reader: Reader, until: Day): Promise<DueBill[]> =>
   (await listDues(reader, until)).filter(({ income }) => !income);
 
-const itsExpense = eq(expenses.id, expenseId);
-
-const paid = sql<Money | null>`(
-  SELECT iif(count(*), ${netTotal} + ${incomeTotal}, NULL) FROM ${expenses}
-  WHERE ${isLive} AND (${itsExpense} OR ${expenses.splitId} = (SELECT ${expenses.splitId} FROM ${expenses} WHERE ${itsExpense})))`;
-
 const selectInstances = ({ db }: Reader, condition: SQL | undefined) =>
   db
-    .select({ ...dueColumns, status: billInstances.status, paid, expense: expenses })
+    .select({ ...dueColumns, status: billInstances.status, paid: ledgerTotalOf(expenseId), expense: expenses })
     .from(billInstances)
     .innerJoin(bills, itsBill)
-    .leftJoin(expenses, itsExpense)
+    .leftJoin(expenses, eq(expenses.id, expenseId))
     .where(condition)
     .orderBy(desc(dueDate));
 

@@ -1,7 +1,11 @@
-import { and, inArray, notInArray, or } from 'drizzle-orm';
+import { and, eq, inArray, notInArray, or, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import type { Money } from '@/domain/money';
 
 import { among } from '../conditions';
 import type { Reader } from '../database';
+import { incomeTotal, isLive, netTotal } from '../ledger/sums';
 import { expenses } from '../schema/expenses';
 
 export type Part = typeof expenses.$inferSelect;
@@ -18,3 +22,11 @@ export function listParts({ db }: Reader, ids: readonly string[]): Promise<Part[
 }
 
 export const liveAmong = (parts: readonly Part[]): Part[] => parts.filter(({ deletedOn }) => deletedOn === null);
+
+/** For a query on records: what the ledger holds for each, in all its parts. Null if nothing. */
+export function ledgerTotalOf(link: SQLiteColumn): SQL<Money | null> {
+  const isLinked = eq(expenses.id, link);
+  const itsSplit = sql`(SELECT ${expenses.splitId} FROM ${expenses} WHERE ${isLinked})`;
+  return sql`(SELECT iif(count(*), ${netTotal} + ${incomeTotal}, NULL) FROM ${expenses}
+    WHERE ${and(isLive, or(isLinked, eq(expenses.splitId, itsSplit)))})`;
+}

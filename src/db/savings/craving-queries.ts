@@ -3,8 +3,10 @@ import { and, desc, eq, gte, isNull, sql } from 'drizzle-orm';
 import type { Entry } from '@/domain/ledger/expense';
 import type { Craving } from '@/domain/savings/craving';
 
+import { among } from '../conditions';
 import type { Page, Reader } from '../database';
 import { entriesWhere } from '../ledger/entries';
+import { listParts } from '../linked-expenses/parts';
 import { expenses } from '../schema/expenses';
 import { cravings } from '../schema/savings';
 
@@ -28,17 +30,10 @@ export const listCravingsPastThreshold = ({ db }: Reader): Promise<Craving[]> =>
 export const findCraving = async ({ db }: Reader, id: string): Promise<Craving | null> =>
   (await db.select().from(cravings).where(eq(cravings.id, id)).get()) ?? null;
 
-/** A craving with its live expense, if it has one. */
-export async function findCravingWithEntry(
-  reader: Reader,
-  id: string,
-): Promise<(Craving & { entry: Entry | null }) | null> {
+/** A craving with what the ledger holds for it: its expense, or the parts of that. */
+export async function findCravingWithEntries(reader: Reader, id: string): Promise<(Craving & { entries: Entry[] }) | null> {
   const craving = await findCraving(reader, id);
-  if (!craving?.expenseId) return craving && { ...craving, entry: null };
-  const [entry = null] = await entriesWhere(
-    reader,
-    { limit: 1, offset: 0 },
-    eq(expenses.id, craving.expenseId),
-  );
-  return { ...craving, entry };
+  if (!craving?.expenseId) return craving && { ...craving, entries: [] };
+  const ids = (await listParts(reader, [craving.expenseId])).map((part) => part.id);
+  return { ...craving, entries: await entriesWhere(reader, { limit: ids.length, offset: 0 }, among(expenses.id, ids)) };
 }

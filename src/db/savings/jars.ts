@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
 import type { Money } from '@/domain/money';
+import { RuleError } from '@/domain/rule-error';
 import { type Jar, type JarDetails, uncommittedIn } from '@/domain/savings/jar';
 
 import type { Reader, Writer } from '../database';
@@ -22,6 +23,7 @@ export function listJars({ db, today }: Reader): Promise<Jar[]> {
 }
 
 export async function saveJar({ db, now }: Writer, { id, name, goal, targetDate = null }: JarDetails): Promise<void> {
+  if (targetDate !== null && goal === null) throw new RuleError('savings.errors.dateNeedsGoal', { field: 'goal' });
   const fields = { name, goal, targetDate };
   await db
     .insert(jars)

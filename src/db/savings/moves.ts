@@ -1,15 +1,14 @@
-import { and, desc, eq, isNotNull, ne, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, type SQL, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import type { Expense } from '@/domain/ledger/expense';
 import type { Move, MoveDetails } from '@/domain/savings/jar';
 
 import type { Page, Reader, Writer } from '../database';
-import { isLive } from '../ledger/sums';
+import { ledgerTotalOf } from '../linked-expenses/parts';
 import { amendLinked, type Recorded, recordLinked } from '../linked-expenses/record';
 import { type Removed, removeRows } from '../removal';
 import { keepingBalances } from './balances';
-import { expenses } from '../schema/expenses';
 import { cravings, jarMoves, jars } from '../schema/savings';
 
 /** A jar's moves, the newest first. */
@@ -26,13 +25,12 @@ export function listMoves({ db }: Reader, page: Page, jarId: string): Promise<Mo
       craving: { id: cravings.id, name: cravings.name },
       transferId: jarMoves.transferId,
       otherJar: { kind: jars.kind, name: jars.name },
-      recorded: isNotNull(expenses.id).mapWith(Boolean),
+      recorded: ledgerTotalOf(jarMoves.expenseId),
     })
     .from(jarMoves)
     .leftJoin(cravings, eq(cravings.id, jarMoves.cravingId))
     .leftJoin(otherHalf, and(eq(otherHalf.transferId, jarMoves.transferId), ne(otherHalf.id, jarMoves.id)))
     .leftJoin(jars, eq(jars.id, otherHalf.jarId))
-    .leftJoin(expenses, and(eq(expenses.id, jarMoves.expenseId), isLive))
     .where(eq(jarMoves.jarId, jarId))
     .orderBy(desc(jarMoves.date), desc(jarMoves.createdAt))
     .limit(page.limit)

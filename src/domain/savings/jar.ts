@@ -46,8 +46,8 @@ export interface Move extends MoveDetails {
   transferId: string | null;
   /** The far end of that, unless it was deleted. */
   otherJar: Pick<Jar, 'kind' | 'name'> | null;
-  /** Whether the ledger holds a live expense for it. */
-  recorded: boolean;
+  /** What the ledger holds for it. Only a treat from format 1 can differ from that. */
+  recorded: Money | null;
   /** Made by a change of currency. */
   correction: boolean;
 }

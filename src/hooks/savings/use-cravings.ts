@@ -1,6 +1,6 @@
 import { withSummary } from '@/db/database';
 import { undoRecorded } from '@/db/linked-expenses/record';
-import { findCravingWithEntry, listCravings } from '@/db/savings/craving-queries';
+import { findCravingWithEntries, listCravings } from '@/db/savings/craving-queries';
 import {
   addThoughts,
   applyDecision,
@@ -31,8 +31,8 @@ const cravingsWithResisted = withSummary(listCravings, sumResisted);
 
 export const useCravings = (): SummarisedPages<Craving, Resisted> => useSummarisedRead(cravingsWithResisted);
 
-export const useCraving = (id: string): (Craving & { entry: Entry | null }) | null | undefined =>
-  useRead(findCravingWithEntry, id);
+export const useCraving = (id: string): (Craving & { entries: Entry[] }) | null | undefined =>
+  useRead(findCravingWithEntries, id);
 
 export const useOwnedAlike = (name: string): string[] | undefined => useRead(listOwnedAlike, name);
 
@@ -45,7 +45,8 @@ export const useAddThoughts = (): ActionOf<typeof addThoughts> => useWrite(addTh
 export function useDecideCraving(): ActionOf<typeof decideCraving> {
   const format = useFormat();
   return useWrite(decideCraving, {
-    message: (_, craving, status) => decisionText(format, craving, status),
+    message: ({ restores }, craving, status) =>
+      decisionText(format, craving, status) + (restores?.length ? `\n${i18n.t('linked.trashed')}` : ''),
     undo: applyDecision,
   });
 }

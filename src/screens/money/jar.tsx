@@ -11,6 +11,7 @@ import { Button, IconButton } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { HeroFigure } from '@/components/ui/figure';
+import { FigureLine } from '@/components/ui/figure-line';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
@@ -42,6 +43,9 @@ export function JarScreen({ route }: ScreenProps<'Jar'>): ReactElement {
           <Card padded>
             <HeroFigure label={t('savings.balance')}>{format.money(jar.balance)}</HeroFigure>
             <GoalProgress jar={jar} />
+            {jar.planned !== 0 && (
+              <FigureLine label={t('savings.notYet')} figure={(jar.planned > 0 ? '+' : '') + format.money(jar.planned)} />
+            )}
             <MoveButtons jar={jar}>
               <Button
                 grow
