@@ -4,7 +4,7 @@ import { tickLine } from '@/db/shopping/ticks';
 import { finishTrip } from '@/db/shopping/trips';
 import { findItemsByKey } from '@/db/stock/items';
 import { takeStock } from '@/db/stock/stocktake';
-import { sharedList } from '@/domain/paste/shared-text';
+import { sharedText } from '@/domain/paste/shared-text';
 import { tripDayOf } from '@/domain/shopping/trip';
 
 import { openHousehold } from './household';
@@ -47,8 +47,8 @@ export async function openShopper(options?) {
     count: (...line) => home.write(takeStock, [goods(...line)]),
     inStock: async (name, unit?) => (await item(name, unit)).quantity / 1000,
     list: async () =>
-      sharedList(await home.read(listLines), '.')
-        .split('\n')
-        .filter(Boolean),
+      (await home.read(listLines)).map((line) =>
+        sharedText({ ...line, ticked: line.status === 'bought' }, '.'),
+      ),
   };
 }

@@ -6,7 +6,7 @@ import { Notice } from '@/components/ui/notice';
 import { isHeading, type ReadLine, textOf } from '@/domain/paste/read-list';
 
 interface Props {
-  read: ReadLine[];
+  read: readonly ReadLine[];
   onRewrite(text: string): void;
 }
 

@@ -32,15 +32,17 @@ export function ReadLineSheet({ line, allowsZero, onSave }: Props): ReactElement
         name: rules.name,
         quantity: allowsZero ? rules.quantity : rules.positiveQuantity,
         unit: rules.unit,
+        note: rules.memo,
         ticked: z.boolean(),
       }),
     initial: {
       name: line.name,
       quantity: doubt ? '' : format.quantity(line.quantity),
       unit: line.unit,
+      note: line.note ?? '',
       ticked: line.ticked,
     },
-    save: async (corrected) => onSave(sharedText(corrected, format.marks.decimal)),
+    save: async (corrected) => onSave(sharedText({ ...corrected, shop: line.shop }, format.marks.decimal)),
   });
   const unit = useWatch({ control: form.control, name: 'unit' });
   return (
@@ -56,6 +58,7 @@ export function ReadLineSheet({ line, allowsZero, onSave }: Props): ReactElement
           autoFocus={!!doubt}
         />
         <UnitField form={form} name="unit" />
+        <TextField form={form} name="note" label={t('fields.note')} placeholder={t('fields.optional')} />
         <SwitchField form={form} name="ticked" label={t('shopping.bought')} />
       </FormGroup>
     </FormSheet>

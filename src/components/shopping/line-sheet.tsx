@@ -1,7 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 
 import { CategoryField } from '@/components/categories/category-field';
 import { PriceField } from '@/components/stock/price-field';
@@ -10,17 +8,14 @@ import { UnitField } from '@/components/stock/unit-field';
 import { TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormSheet } from '@/components/ui/form/form-sheet';
-import { withAmountFromName } from '@/domain/paste/read-list';
-import { ONE } from '@/domain/quantity';
+import { MoreFields } from '@/components/ui/form/more-fields';
+import { Stack } from '@/components/ui/layout';
 import type { Line } from '@/domain/shopping/line';
-import { quantityMeant, type Suggestion } from '@/domain/shopping/suggestion';
-import { pricedFor } from '@/domain/stock/prices';
-import { useAddLines, useEditLine, useRemoveLine, useSuggestions } from '@/hooks/shopping/use-shopping';
-import { useServices } from '@/hooks/use-app';
-import { useForm } from '@/hooks/use-form';
-import { useFormat } from '@/hooks/use-settings';
+import { useLineForm } from '@/hooks/shopping/use-line-form';
+import { useRemoveLine, useSuggestions } from '@/hooks/shopping/use-shopping';
 import { useSheet } from '@/hooks/use-sheet';
 
+import { LineReading } from './line-reading';
 import { SuggestionStrip } from './suggestion-strip';
 
 interface Props {
@@ -31,58 +26,17 @@ interface Props {
 
 export function LineSheet({ line, heading }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { close } = useSheet();
-  const { newId } = useServices();
-  const [lineId, setLineId] = useState(newId);
-  const [add, edit, remove] = [useAddLines(), useEditLine(), useRemoveLine()];
+  const remove = useRemoveLine();
+  const { form, typed, outcome, fillFrom, startNext } = useLineForm(line);
+  const suggestions = useSuggestions(typed.name);
+  const unit = typed.unit || (outcome?.unit ?? '');
 
-  const form = useForm({
-    schema: (rules) =>
-      z.object({
-        name: rules.name,
-        quantity: rules.positiveQuantity,
-        unit: rules.unit,
-        categoryId: z.string().nullable(),
-        price: rules.optionalAmount,
-        priceQuantity: rules.optionalPositiveQuantity,
-      }),
-    initial: {
-      name: line?.name ?? '',
-      quantity: format.quantity(line?.quantity ?? ONE),
-      unit: line?.unit ?? '',
-      categoryId: line?.categoryId ?? null,
-      price: format.typedMoney(line?.price ?? null),
-      priceQuantity: format.quantity(line?.priceQuantity ?? null),
-    },
-    save: (typed) => {
-      const read = line ? typed : { ...typed, ...withAmountFromName(typed, format) };
-      const values = { ...read, ...pricedFor(read) };
-      return line ? edit.attempt(line.id, values) : add.attempt([{ ...values, lineId }]);
-    },
-  });
-  const [name, quantity, unit] = useWatch({ control: form.control, name: ['name', 'quantity', 'unit'] });
-  const suggestions = useSuggestions(name);
-
-  const fillFrom = (suggestion: Suggestion): void => {
-    form.set('name', suggestion.name);
-    form.set('unit', suggestion.unit);
-    form.set('categoryId', suggestion.categoryId);
-    form.set('price', format.typedMoney(suggestion.price));
-    form.set('priceQuantity', format.quantity(suggestion.priceQuantity));
-    if (quantity === format.quantity(ONE))
-      form.set('quantity', format.quantity(quantityMeant(ONE, suggestion)));
-  };
-
-  const onSaved = (): void => {
-    if (line) return close();
-    setLineId(newId());
-    form.reset();
-    form.focus('name');
-  };
+  const onSaved = line ? close : startNext;
   const onEnter = async (): Promise<void> => {
     if (await form.submit()) onSaved();
   };
+  const optional = { form, placeholder: t('fields.optional'), onSubmitEditing: onEnter };
 
   return (
     <FormSheet
@@ -92,11 +46,14 @@ export function LineSheet({ line, heading }: Props): ReactElement {
       onSaved={onSaved}
       onDelete={line && (() => remove.attempt(line.id))}
     >
-      <SuggestionStrip
-        suggestions={suggestions}
-        onPick={fillFrom}
-        placeholder={t('shopping.noSuggestions')}
-      />
+      <Stack gap="xs">
+        <SuggestionStrip
+          suggestions={suggestions}
+          onPick={fillFrom}
+          placeholder={t('shopping.noSuggestions')}
+        />
+        <LineReading lines={outcome ? [outcome] : []} />
+      </Stack>
       <FormGroup>
         <TextField
           keepsFocus
@@ -115,9 +72,18 @@ export function LineSheet({ line, heading }: Props): ReactElement {
           onSubmitEditing={onEnter}
         />
         <UnitField form={form} name="unit" />
-        <CategoryField form={form} name="categoryId" scope="item" />
-        <PriceField form={form} unit={unit} quantity={quantity} />
+        <CategoryField
+          form={form}
+          name="categoryId"
+          scope="item"
+          automatic={(outcome?.usual ?? line)?.categoryId}
+        />
+        <PriceField form={form} unit={unit} quantity={typed.quantity} />
       </FormGroup>
+      <MoreFields form={form} names={['note', 'shop']} open={!!line}>
+        <TextField {...optional} name="note" label={t('fields.note')} />
+        <TextField {...optional} name="shop" label={t('shopping.shops.field')} />
+      </MoreFields>
     </FormSheet>
   );
 }

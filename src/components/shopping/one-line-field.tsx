@@ -1,13 +1,13 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/form/field-error';
 import { InputBox } from '@/components/ui/input-box';
-import { SPACE } from '@/constants/theme';
+import { SIZE, SPACE } from '@/constants/theme';
 import { unflattened } from '@/domain/paste/read-list';
-import type { Goods } from '@/domain/stock/item';
+import type { NewLine } from '@/domain/shopping/line';
 import { useAddTypedLine, useListText } from '@/hooks/paste/use-paste';
 import { useAddLines } from '@/hooks/shopping/use-shopping';
 import { useServices } from '@/hooks/use-app';
@@ -15,6 +15,8 @@ import { useNavigator } from '@/hooks/use-navigator';
 import { describeError } from '@/i18n/describe-error';
 
 import { OneLineReading } from './one-line-reading';
+
+const ENTER = 13;
 
 /** Takes "2 kg rice", adds it on Enter and is ready for the next. A whole list goes on to Paste list. */
 export function OneLineField(): ReactElement {
@@ -47,12 +49,23 @@ export function OneLineField(): ReactElement {
     setText('');
     navigator.navigate('PasteList', { text: wholeList });
   };
-  const pick = (goods: Goods): void => send(addPicked.attempt([{ ...goods, lineId }]));
+  const pick = (line: NewLine): void => send(addPicked.attempt([{ ...line, lineId }]));
+  // In a browser, Enter would begin a new line. The one that ends a Chinese or Japanese word has another code.
+  const submitOnEnter = (event: TextInputKeyPressEvent): void => {
+    if ((event.nativeEvent as { keyCode?: number }).keyCode !== ENTER) return;
+    event.preventDefault();
+    submit();
+  };
 
   return (
     <>
       <InputBox
-        keepsFocus={!blank}
+        // A single-line field would turn the breaks of a pasted list into spaces.
+        multiline
+        {...{ rows: wholeList === null ? 1 : 3 }}
+        submitBehavior={blank ? 'blurAndSubmit' : 'submit'}
+        onKeyPress={submitOnEnter}
+        style={styles.field}
         ref={field}
         icon="add"
         label={t('paste.oneLine.label')}
@@ -81,4 +94,7 @@ export function OneLineField(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ error: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs } });
+const styles = StyleSheet.create({
+  field: { minHeight: SIZE.touch, maxHeight: 3 * SIZE.touch },
+  error: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
+});

@@ -9,11 +9,13 @@ import { Sheet } from '@/components/ui/overlay/sheet';
 import { Caption } from '@/components/ui/text';
 import { sharedList } from '@/domain/paste/shared-text';
 import { useLinesToShare } from '@/hooks/shopping/use-shopping';
+import { useServices } from '@/hooks/use-app';
 import { useFormat } from '@/hooks/use-settings';
 
 export function ShareListSheet(): ReactElement | null {
   const { t } = useTranslation();
   const { marks } = useFormat();
+  const { clock } = useServices();
   const lines = useLinesToShare();
   const [withBought, setWithBought] = useState(false);
   if (!lines) return null;
@@ -31,7 +33,11 @@ export function ShareListSheet(): ReactElement | null {
     <ShareSheet
       title={t('shopping.share.title')}
       fileName="shopping-list.txt"
-      text={sharedList(hasBoth && !withBought ? open : lines, marks.decimal)}
+      text={sharedList(hasBoth && !withBought ? open : lines, {
+        mark: marks.decimal,
+        boughtTitle: t('shopping.bought'),
+        timeZone: clock.timeZone(),
+      })}
     >
       {open.length === 0 && <Caption>{t('shopping.share.onlyBought')}</Caption>}
       {hasBoth && (

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Band } from '@/components/ui/band';
@@ -6,32 +6,46 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Inline } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
-import { useClearList, useEditLine, usePagedLines, useStepLine } from '@/hooks/shopping/use-shopping';
+import { useHeldEnd } from '@/hooks/shopping/use-held-end';
+import { useShopLines } from '@/hooks/shopping/use-shop-lines';
+import {
+  useClearList,
+  useCountToRepeat,
+  useEditLine,
+  useRepeatLastTrip,
+  useStepLine,
+} from '@/hooks/shopping/use-shopping';
 import { type TickedLine, useTicking } from '@/hooks/shopping/use-ticking';
 import { useCategories } from '@/hooks/use-categories';
 import { useNavigator } from '@/hooks/use-navigator';
+import { useToday } from '@/hooks/use-settings';
 import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
-import { BuyAgainCard } from './buy-again-card';
+import { BoughtBefore } from './bought-before';
 import { LineRow } from './line-row';
 import { LineSheet } from './line-sheet';
 import { ListSummary } from './list-summary';
+import { ShopChips } from './shop-chips';
 
-/** The open lines by category, then Bought, then what is due again. */
+type ShownLine = TickedLine & { stepping: boolean };
+
+/** The open lines by category, then Bought, then what was bought before. */
 export function ShoppingList(): ReactElement | null {
   const { t } = useTranslation();
-  const navigator = useNavigator();
+  const today = useToday();
   const categories = useCategories('item');
-  const { summary: counts, ...lines } = usePagedLines();
+  const { summary, shop, showShop, ...lines } = useShopLines();
   const { rows, toggle } = useTicking(lines.rows);
+  const [steppingId, setSteppingId] = useState<string | null>(null);
+  const [scroller, { onResize, hold }] = useHeldEnd<ShownLine>();
   const step = useStepLine();
   const edit = useEditLine();
-  if (!categories || !counts) return null;
-  const isEmpty = counts.open + counts.bought === 0;
+  if (!categories || !summary) return null;
+  const isEmpty = summary.open + summary.bought === 0;
   const firstId = rows?.[0]?.id;
 
-  const renderBand = ({ id, status, categoryId }: TickedLine): ReactElement | null => {
+  const renderBand = ({ id, status, categoryId }: ShownLine): ReactElement | null => {
     if (status === 'bought') return <Band title={t('shopping.bought')} />;
     // Uncategorized comes last, so when it is also first there is nothing to tell it from.
     if (categoryId === null && id === firstId) return null;
@@ -41,36 +55,64 @@ export function ShoppingList(): ReactElement | null {
 
   return (
     <List
+      ref={scroller}
+      onResize={onResize}
       inset="control"
-      rows={rows}
+      rows={rows?.map((line) => ({ ...line, stepping: line.id === steppingId }))}
       loadMore={lines.loadMore}
       keyOf={(line) => line.id}
       groupOf={({ status, categoryId }) => (status === 'bought' ? status : categoryId)}
       renderBand={renderBand}
       renderRow={(line) => (
-        <LineRow line={line} ticked={line.ticked} onToggle={toggle} onStep={step.run} onEdit={edit.attempt} />
+        <LineRow
+          line={line}
+          ticked={line.ticked}
+          stepping={line.stepping}
+          onToggle={toggle}
+          onOpenStepper={setSteppingId}
+          onStep={step.run}
+          onEdit={edit.attempt}
+        />
       )}
-      header={!isEmpty && <ListSummary {...counts} />}
-      footer={
-        <>
-          <BuyAgainCard />
-          {counts.open > 1 && <ListTools />}
-        </>
-      }
-      empty={
-        isEmpty && (
-          <EmptyState
-            icon="cart-outline"
-            message={t('shopping.empty')}
-            action={{ label: t('shopping.addFirst'), onPress: () => openSheet(<LineSheet />) }}
-            alternative={{
-              icon: 'clipboard-outline',
-              label: t('shopping.pasteWhole'),
-              onPress: () => navigator.navigate('PasteList'),
-            }}
-          />
+      header={
+        !isEmpty && (
+          <>
+            <ListSummary {...summary} />
+            <ShopChips shops={summary.shops} value={shop} onChange={showShop} />
+          </>
         )
       }
+      footer={
+        <>
+          {summary.open > 1 && shop === undefined && <ListTools />}
+          <BoughtBefore key={today} offersRepeat={!isEmpty} onPick={hold} />
+        </>
+      }
+      empty={isEmpty && <EmptyList />}
+    />
+  );
+}
+
+function EmptyList(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const count = useCountToRepeat();
+  const repeat = useRepeatLastTrip();
+  if (count === undefined) return null;
+  return (
+    <EmptyState
+      icon="cart-outline"
+      message={count > 0 ? t('shopping.emptyAgain', { count }) : t('shopping.empty')}
+      action={
+        count > 0
+          ? { variant: 'primary', icon: 'repeat', label: t('shopping.again.repeat'), onPress: repeat.run }
+          : { label: t('shopping.addFirst'), onPress: () => openSheet(<LineSheet />) }
+      }
+      alternative={{
+        icon: 'clipboard-outline',
+        label: t('shopping.pasteWhole'),
+        onPress: () => navigator.navigate('PasteList'),
+      }}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, use } from 'react';
 import { View } from 'react-native';
 
+import { GoodPicture } from '@/components/pictures/good-picture';
 import { Surface } from '@/components/ui/card';
 import { ChipRow } from '@/components/ui/chip';
 import { Caption, Text } from '@/components/ui/text';
@@ -18,7 +19,7 @@ interface Props {
   placeholder?: string;
 }
 
-/** Known things, each with what is at home of it. */
+/** What a name might be. The household's own things say what is at home of them. */
 export function SuggestionStrip({ suggestions, onPick, placeholder }: Props): ReactElement | null {
   const styles = useStyles();
   const surface = use(Surface);
@@ -39,10 +40,18 @@ export function SuggestionStrip({ suggestions, onPick, placeholder }: Props): Re
           onPress={() => onPick(suggestion)}
           style={[styles.room, styles.suggestion, styles[surface]]}
         >
-          <Text variant="row">
-            {suggestion.name} <Caption>{suggestion.unit}</Caption>
-          </Text>
-          <Caption>{atHome(suggestion)}</Caption>
+          <GoodPicture
+            name={suggestion.name}
+            picture={suggestion.picture}
+            categoryId={suggestion.categoryId}
+            size={28}
+          />
+          <View>
+            <Text variant="row">
+              {suggestion.name} <Caption>{suggestion.unit}</Caption>
+            </Text>
+            {suggestion.atHome && <Caption>{atHome(suggestion.atHome, suggestion.unit)}</Caption>}
+          </View>
         </Touchable>
       ))}
     </ChipRow>
@@ -51,7 +60,14 @@ export function SuggestionStrip({ suggestions, onPick, placeholder }: Props): Re
 
 const useStyles = themedStyles((theme) => ({
   room: { justifyContent: 'center', minHeight: SIZE.row },
-  suggestion: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs, borderRadius: RADIUS.button },
+  suggestion: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.button,
+  },
   page: { backgroundColor: theme.card },
   card: { backgroundColor: theme.page },
 }));

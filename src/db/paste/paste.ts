@@ -1,55 +1,68 @@
-import { eq } from 'drizzle-orm';
+import { eq, gte } from 'drizzle-orm';
 
-import { completeFromStock, namesIn } from '@/domain/paste/from-stock';
-import {
-  type Destination,
-  MOST_LINES,
-  problemOf,
-  type ReadLine,
-  readList,
-  type ListText,
-} from '@/domain/paste/read-list';
+import { type PastedLine, withArrived } from '@/domain/paste/pasted-line';
+import { type Destination, type ListText, MOST_LINES, problemOf, readList } from '@/domain/paste/read-list';
+import { spanOf } from '@/domain/paste/stamp';
 import { RuleError } from '@/domain/rule-error';
-import { summedByKey } from '@/domain/shopping/line';
+import { totalQuantity } from '@/domain/shopping/line';
 import { truncate } from '@/utils/text';
 
 import type { Reader, Writer } from '../database';
+import { arrivals } from '../schema/shopping';
 import { stockChanges } from '../schema/stock';
-import { addLines, type ListChange, setLines, undoListChange } from '../shopping/add-lines';
-import { removeOpenLines } from '../shopping/edit-lines';
-import { isOpenFor } from '../shopping/lines';
-import { listItemsNamed } from '../shopping/suggestions';
-import { addPurchases, takeBackPurchases } from '../stock/purchases';
+import { type ListChange, putOnList } from '../shopping/add-lines';
+import { resolveLines } from '../shopping/resolve';
 import { type Stocktake, takeStock } from '../stock/stocktake';
 
 const QUOTED_LENGTH = 30;
 
 // The writes take the text and read it themselves, so they never save a preview that has fallen behind.
 
-/** Null for a text past the limit. */
-export async function readAgainstStock(reader: Reader, typed: ListText): Promise<ReadLine[] | null> {
+/** What a text means to this household. Null for one past the limit. */
+export async function readAgainstStock(reader: Reader, typed: ListText): Promise<PastedLine[] | null> {
   const read = readList(typed);
-  return read?.length ? completeFromStock(read, await listItemsNamed(reader, namesIn(read))) : read;
+  if (!read) return null;
+  const resolved = await resolveLines(reader, read, {
+    language: typed.language,
+    groupOf: ({ problem, quantity, source, ticked, stamp }) =>
+      problem || !quantity ? source : `${ticked} ${stamp}`,
+  });
+  const [since] = read
+    .flatMap(({ ticked, stamp }) => (ticked ? spanOf(stamp, reader.today).earliest : []))
+    .sort();
+  const { earliest, latest } = arrivals;
+  const earlier = since
+    ? await reader.db
+        .select({ earliest, latest, itemId: stockChanges.itemId, quantity: stockChanges.amount })
+        .from(arrivals)
+        .innerJoin(stockChanges, eq(stockChanges.id, arrivals.id))
+        .where(gte(latest, since))
+    : [];
+  return withArrived(resolved, earlier, reader.today);
 }
 
-async function requireRead(reader: Reader, typed: ListText): Promise<ReadLine[]> {
+async function requireRead(reader: Reader, typed: ListText): Promise<PastedLine[]> {
   const read = await readAgainstStock(reader, typed);
   if (!read) throw new RuleError('paste.tooMany', { values: { limit: MOST_LINES } });
   return read;
 }
 
-/** The ticked or the unticked lines, once each of them can be saved. */
-async function soundLines(
+/** The ticked or the unticked lines, once each of them can be saved, and then the others. */
+export async function soundLines(
   reader: Reader,
   pasted: ListText,
   destination: Destination,
   ticked: boolean,
-): Promise<ReadLine[]> {
-  const read = (await requireRead(reader, pasted)).filter((line) => line.ticked === ticked);
-  const faulty = read.find((line) => problemOf(line, destination));
+): Promise<[sound: PastedLine[], others: PastedLine[]]> {
+  const read = await requireRead(reader, pasted);
+  const wanted = read.filter((line) => line.ticked === ticked);
+  const faulty = wanted.find((line) => problemOf(line, destination));
   if (faulty)
     throw new RuleError('paste.fixLine', { values: { start: truncate(faulty.source, QUOTED_LENGTH) } });
-  return read;
+  return [
+    wanted.map((line) => ({ ...line, quantity: totalQuantity([line]) })),
+    read.filter((line) => line.ticked !== ticked),
+  ];
 }
 
 /** The one-line field. Sent twice with one id, it counts once. */
@@ -57,38 +70,20 @@ export async function addTypedLine(writer: Writer, lineId: string, typed: ListTe
   const read = await requireRead(writer, typed);
   const problem = read.map((line) => problemOf(line, 'shopping')).find(Boolean);
   if (problem) throw problem;
-  return addLines(
+  return putOnList(
     writer,
     read.map((line, index) => (index === 0 ? { ...line, lineId } : line)),
+    'sum',
   );
 }
 
 /** Sets the list's quantities, so pasting twice changes nothing. */
-export const pasteToList = async (writer: Writer, pasted: ListText): Promise<ListChange> =>
-  setLines(writer, await soundLines(writer, pasted, 'shopping', false));
-
-export const pasteToStock = async (writer: Writer, pasted: ListText): Promise<Stocktake> =>
-  takeStock(writer, summedByKey(await soundLines(writer, pasted, 'stock', false)));
-
-/** Someone else's shopping, kept for Undo. */
-interface Delivery {
-  purchaseIds: string[];
-  closed: ListChange;
+export async function pasteToList(writer: Writer, pasted: ListText): Promise<ListChange> {
+  const [wanted] = await soundLines(writer, pasted, 'shopping', false);
+  return putOnList(writer, wanted, 'set');
 }
 
-/** Adds the ticked lines to stock and closes their open lines, outside any trip. Null for an id that came before. */
-export async function receiveBought(writer: Writer, id: string, pasted: ListText): Promise<Delivery | null> {
-  if ((await writer.db.$count(stockChanges, eq(stockChanges.id, id))) > 0) return null;
-  const bought = await soundLines(writer, pasted, 'stock', true);
-  const purchases = bought.map((line, index) => ({ ...line, id: index === 0 ? id : writer.newId() }));
-  await addPurchases(writer, purchases);
-  return {
-    purchaseIds: purchases.map((purchase) => purchase.id),
-    closed: await removeOpenLines(writer, isOpenFor(bought)),
-  };
-}
-
-export async function undoDelivery(writer: Writer, { purchaseIds, closed }: Delivery): Promise<void> {
-  await takeBackPurchases(writer, purchaseIds);
-  await undoListChange(writer, closed);
+export async function pasteToStock(writer: Writer, pasted: ListText): Promise<Stocktake> {
+  const [counted] = await soundLines(writer, pasted, 'stock', false);
+  return takeStock(writer, counted);
 }

@@ -1,86 +1,97 @@
 import { and, or } from 'drizzle-orm';
 
+import { LIMITS } from '@/domain/limits';
 import type { Quantity } from '@/domain/quantity';
-import { type NewLine, quantityUndone, summedByKey, totalQuantity } from '@/domain/shopping/line';
-import { type Goods, itemKey, keyColumnsOf, type Named } from '@/domain/stock/item';
+import { joinedNotes, type NewLine, quantityUndone, totalQuantity } from '@/domain/shopping/line';
+import { type Joining, ownFiling, quantityListed, type Resolved } from '@/domain/shopping/resolved';
+import { itemKey, type Named } from '@/domain/stock/item';
+import { pricedFor } from '@/domain/stock/prices';
+import { truncate } from '@/utils/text';
 
+import { type Overruled, overrules, rememberChoices, undoChoices } from './choices';
 import { among } from '../conditions';
 import type { Writer } from '../database';
 import { insertMany } from '../insert-many';
-import { isAmong, isOpen, isOpenFor, type LineRow } from './lines';
+import { isAmong, isOpen, isOpenFor, type LineRow, openRow } from './lines';
 import { reinsert } from '../reinsert';
+import { resolveLines } from './resolve';
 import { lines } from '../schema/shopping';
-import { searchTextFor } from '../schema/traits';
 
 /** The open lines that a write made, and those that it took away. Undo swaps them back. */
 export interface ListChange {
   made: LineRow[];
-  replaced: LineRow[];
+  replaced: (LineRow & { successorId?: string })[];
+  overruled?: Overruled;
 }
 
-function rowFor(id: string, line: NewLine, listed: LineRow | undefined, createdAt: number): LineRow {
-  const { name, unit } = listed ?? line;
-  const note = line.note ?? listed?.note ?? null;
-  const priced = line.price ? line : listed;
-  return {
+function withinLimit(note: string | null): string | null {
+  return note && truncate(note, LIMITS.memo);
+}
+
+function rowFor(
+  id: string,
+  line: Resolved,
+  listed: LineRow | undefined,
+  joining: Joining,
+  now: number,
+): LineRow {
+  const { name, unit, quantity, item, price = null, priceQuantity = null } = line;
+  const typed = pricedFor({ unit, quantity, price, priceQuantity });
+  // A price that is the item's is left to the item, so that the line follows it.
+  const isItems = typed.price === item?.price && typed.priceQuantity === item.priceQuantity;
+  const priced = typed.price ? (isItems ? undefined : typed) : listed;
+  return openRow({
     id,
     name,
     unit,
-    ...keyColumnsOf(line),
-    quantity: line.quantity,
-    itemId: null,
-    categoryId: line.categoryId ?? listed?.categoryId ?? null,
-    shop: line.shop ?? listed?.shop ?? null,
-    note,
+    quantity: totalQuantity([{ quantity: quantityListed(line, joining) }]),
+    ...ownFiling(line),
+    note: withinLimit(joinedNotes(joining === 'set' && line.note ? [line.note] : [listed?.note, line.note])),
     price: priced?.price ?? null,
     priceQuantity: priced?.priceQuantity ?? null,
-    status: 'open',
-    boughtAt: null,
-    boughtOn: null,
-    tripId: null,
-    searchText: searchTextFor(lines, { name, note }),
-    createdAt: listed?.createdAt ?? createdAt,
-  };
+    createdAt: listed?.createdAt ?? now,
+  });
 }
 
-/** Keeps one open line per key. `combine` gives the quantity where the key is listed already. */
-async function putOnList(
+/** Saves what `resolveLines` gave, keeping one open line per key. */
+export async function putOnList(
   writer: Writer,
-  wanted: readonly NewLine[],
-  combine: (listed: Goods, line: Goods) => Quantity,
+  resolved: readonly Resolved[],
+  joining: Joining,
 ): Promise<ListChange> {
   const { db, now, newId } = writer;
-  const ids = wanted.flatMap(({ lineId }) => lineId ?? []);
+  const ids = resolved.flatMap(({ lineId }) => lineId ?? []);
   const change: ListChange = { made: [], replaced: [] };
   if (ids.length > 0 && (await db.$count(lines, among(lines.id, ids))) > 0) return change;
 
-  const open = await db.select().from(lines).where(isOpenFor(wanted));
-  const openByKey = new Map(open.map((line) => [itemKey(line), line]));
-  for (const line of summedByKey(wanted)) {
-    const listed = openByKey.get(itemKey(line));
-    const quantity = listed ? combine(listed, line) : line.quantity;
-    if (quantity === listed?.quantity) continue;
+  const wanted = resolved.filter(({ listed }) => !listed || joining !== 'skip');
+  const open = await db
+    .select()
+    .from(lines)
+    .where(isAmong(wanted.flatMap(({ listed }) => listed ?? [])));
+  const openById = new Map(open.map((line) => [line.id, line]));
+  for (const line of wanted) {
+    const listed = openById.get(line.listed?.id ?? '');
     // A millisecond apart, so that they keep their order.
-    const createdAt = now + change.made.length;
-    change.made.push(rowFor(line.lineId ?? newId(), { ...line, quantity }, listed, createdAt));
-    if (listed) change.replaced.push(listed);
+    const row = rowFor(line.lineId ?? newId(), line, listed, joining, now + change.made.length);
+    const isSame = (['quantity', 'unit', 'note'] as const).every((field) => row[field] === listed?.[field]);
+    if (isSame && !overrules(line, 'shop')) continue;
+    change.made.push(row);
+    if (listed) change.replaced.push({ ...listed, successorId: row.id });
   }
   await db.delete(lines).where(isAmong(change.replaced));
   await insertMany(writer, lines, change.made);
-  return change;
+  const overruled = await rememberChoices(writer, wanted);
+  return overruled ? { ...change, overruled } : change;
 }
 
 /** Adds to the quantity of what is listed already. */
-export const addLines = (writer: Writer, wanted: readonly NewLine[]): Promise<ListChange> =>
-  putOnList(writer, wanted, (listed, line) => totalQuantity([listed, line]));
+export const addLines = async (writer: Writer, wanted: readonly NewLine[]): Promise<ListChange> =>
+  putOnList(writer, await resolveLines(writer, wanted), 'sum');
 
 /** Leaves what is listed already as it is. */
-export const addMissingLines = (writer: Writer, wanted: readonly NewLine[]): Promise<ListChange> =>
-  putOnList(writer, wanted, (listed) => listed.quantity);
-
-/** Replaces the quantity of what is listed already. */
-export const setLines = (writer: Writer, wanted: readonly NewLine[]): Promise<ListChange> =>
-  putOnList(writer, wanted, (_, line) => line.quantity);
+export const addMissingLines = async (writer: Writer, wanted: readonly NewLine[]): Promise<ListChange> =>
+  putOnList(writer, await resolveLines(writer, wanted), 'skip');
 
 /** The line from before a change, with whatever was done to it since. */
 function undone(before: LineRow, { quantity, ...made }: LineRow, now: LineRow): LineRow {
@@ -93,7 +104,10 @@ function undone(before: LineRow, { quantity, ...made }: LineRow, now: LineRow): 
 }
 
 /** What was ticked, deleted or listed again since is left as it is now. */
-export async function undoListChange(writer: Writer, { made, replaced }: ListChange): Promise<void> {
+export async function undoListChange(
+  writer: Writer,
+  { made, replaced, overruled }: ListChange,
+): Promise<void> {
   const { db } = writer;
   const removed = await db
     .delete(lines)
@@ -105,28 +119,59 @@ export async function undoListChange(writer: Writer, { made, replaced }: ListCha
     .where(or(isAmong(replaced), isOpenFor(replaced)));
 
   const listedAgain = new Set(present.map(itemKey));
-  const madeByKey = new Map(made.map((line) => [itemKey(line), line]));
+  const madeById = new Map(made.map((line) => [line.id, line]));
   const removedById = new Map(removed.map((line) => [line.id, line]));
-  const restored = replaced.flatMap((before) => {
-    const successor = madeByKey.get(itemKey(before));
-    if (!successor) return listedAgain.has(itemKey(before)) ? [] : before;
-    const now = removedById.get(successor.id);
+  const restored = replaced.flatMap(({ successorId = '', ...before }) => {
+    const [successor, now] = [madeById.get(successorId), removedById.get(successorId)];
+    if (!successor) return before;
     return now ? undone(before, successor, now) : [];
   });
-  await reinsert(writer, lines, restored);
+  await reinsert(
+    writer,
+    lines,
+    restored.filter((line) => !listedAgain.has(itemKey(line))),
+  );
+  if (overruled) await undoChoices(writer, overruled);
 }
 
-/** Puts a deleted row back as an open line in its old place, or adds it to the open line of its key. */
-export async function relist(writer: Writer, line: LineRow): Promise<void> {
-  const joins = (await writer.db.$count(lines, isOpenFor([line]))) > 0;
-  await addLines({ ...writer, now: line.createdAt }, [{ ...line, lineId: joins ? undefined : line.id }]);
+/** Puts a deleted row back as an open line in its old place, or adds it to the open line that it `meets`. */
+export async function relist(writer: Writer, line: LineRow, meets: Named = line): Promise<void> {
+  const [listed] = await writer.db
+    .delete(lines)
+    .where(isOpenFor([meets]))
+    .returning();
+  const row = listed && {
+    ...(line.price ? line : listed),
+    id: writer.newId(),
+    name: listed.name,
+    unit: itemKey(line) === itemKey(listed) ? listed.unit : line.unit,
+    quantity: totalQuantity([listed, line]),
+    categoryId: line.categoryId ?? listed.categoryId,
+    shop: line.shop ?? listed.shop,
+    note: withinLimit(joinedNotes([listed.note, line.note])),
+    createdAt: listed.createdAt,
+  };
+  await insertMany(writer, lines, [openRow(row ?? line)]);
 }
 
-/** Lets an open line follow its item to another name or unit. */
-export async function renameOpenLine(writer: Writer, from: Named, { name, unit }: Named): Promise<void> {
+/** Lets an open line follow its item to another name or unit. `convert` gives a quantity in the new unit. */
+export async function renameOpenLine(
+  writer: Writer,
+  from: Named,
+  { name, unit }: Named,
+  convert = (quantity: Quantity): Quantity => quantity,
+): Promise<void> {
   const [line] = await writer.db
     .delete(lines)
     .where(isOpenFor([from]))
     .returning();
-  if (line) await relist(writer, { ...line, name, unit });
+  if (!line) return;
+  const { quantity, priceQuantity } = line;
+  await relist(writer, {
+    ...line,
+    name,
+    unit,
+    quantity: convert(quantity),
+    priceQuantity: priceQuantity && convert(priceQuantity),
+  });
 }

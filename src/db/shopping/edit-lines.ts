@@ -3,20 +3,41 @@ import { and, between, eq, type SQL, sql } from 'drizzle-orm';
 import { LIMITS } from '@/domain/limits';
 import type { Quantity } from '@/domain/quantity';
 import { found } from '@/domain/rule-error';
-import type { NewLine } from '@/domain/shopping/line';
+import { editedLine, type NewLine } from '@/domain/shopping/line';
+import { ownFiling } from '@/domain/shopping/resolved';
+import { foldKey } from '@/utils/text';
 
 import type { Writer } from '../database';
 import { type ListChange, relist } from './add-lines';
+import { rememberChoices } from './choices';
 import { isOpen } from './lines';
+import { resolveLines } from './resolve';
 import { lines } from '../schema/shopping';
 
-/** A name and unit that another open line has join the two. */
+/** What `changes` leaves out stays as it is. A name and unit that another open line has join the two. */
 export async function editLine(writer: Writer, id: string, changes: Partial<NewLine>): Promise<void> {
-  const [line] = await writer.db
+  const [deleted] = await writer.db
     .delete(lines)
     .where(and(eq(lines.id, id), isOpen))
     .returning();
-  await relist(writer, { ...found(line), ...changes });
+  const line = found(deleted);
+  const edited = found((await resolveLines(writer, [editedLine(line, changes)]))[0]);
+  await rememberChoices(writer, [edited]);
+  const filing = ownFiling(edited);
+  const refiled = changes.categoryId !== undefined || foldKey(edited.name) !== line.nameKey;
+  await relist(
+    writer,
+    {
+      ...line,
+      ...changes,
+      name: edited.name,
+      unit: edited.unit,
+      quantity: edited.quantity,
+      categoryId: refiled ? filing.categoryId : line.categoryId,
+      shop: changes.shop === undefined ? line.shop : filing.shop,
+    },
+    edited.listed ?? edited,
+  );
 }
 
 /** Adds to what is stored, so every tap counts. A step that would leave nothing to buy is not taken. */

@@ -1,11 +1,11 @@
 import { GROCERIES } from '@/constants/categories';
 import type { Budget } from '@/domain/budgets/budget';
 import { type Estimate, estimateOf } from '@/domain/shopping/estimate';
-import { monthOf } from '@/utils/days';
 
 import { listBudgets } from '../budgets/budgets';
 import type { Reader } from '../database';
 import { listLines } from './list';
+import { getMonths } from '../months';
 
 export interface BudgetedEstimate extends Estimate {
   budget: Budget | null;
@@ -15,6 +15,6 @@ export interface BudgetedEstimate extends Estimate {
 export async function getListEstimate(reader: Reader): Promise<BudgetedEstimate | null> {
   const estimate = estimateOf(await listLines(reader));
   if (!estimate) return null;
-  const budgets = await listBudgets(reader, monthOf(reader.today));
+  const budgets = await listBudgets(reader, (await getMonths(reader)).of(reader.today));
   return { ...estimate, budget: budgets.find(({ category }) => category.id === GROCERIES) ?? null };
 }

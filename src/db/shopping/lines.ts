@@ -4,8 +4,23 @@ import { keyColumnsOf, type Named } from '@/domain/stock/item';
 
 import { among } from '../conditions';
 import { lines } from '../schema/shopping';
+import { searchTextFor } from '../schema/traits';
 
 export type LineRow = typeof lines.$inferSelect;
+
+type Derived =
+  'nameKey' | 'unitKey' | 'searchText' | 'status' | 'itemId' | 'boughtAt' | 'boughtOn' | 'tripId';
+
+export const openRow = (line: Omit<LineRow, Derived>): LineRow => ({
+  ...line,
+  ...keyColumnsOf(line),
+  searchText: searchTextFor(lines, line),
+  status: 'open',
+  itemId: null,
+  boughtAt: null,
+  boughtOn: null,
+  tripId: null,
+});
 
 /** A literal, because SQLite uses a partial index only when it can see the value. */
 export const isOpen = sql`${lines.status} = 'open'`;

@@ -2,7 +2,8 @@ import { and, between, count, desc, eq, isNull, type SQL, sql } from 'drizzle-or
 
 import type { Money } from '@/domain/money';
 import type { Quantity } from '@/domain/quantity';
-import type { Line, ListCounts } from '@/domain/shopping/line';
+import type { Line, ListCounts, ListFilter, ShopCount } from '@/domain/shopping/line';
+import { sumOf } from '@/utils/collections';
 import { addDays } from '@/utils/days';
 
 import type { Page, Reader } from '../database';
@@ -49,8 +50,16 @@ const selectLines = ({ db }: Reader, condition: SQL | undefined) =>
       lines.nameKey,
     );
 
-export const pageOfLines = (reader: Reader, { limit, offset }: Page): Promise<Line[]> =>
-  selectLines(reader, isNull(lines.tripId)).limit(limit).offset(offset);
+export function pageOfLines(
+  reader: Reader,
+  { limit, offset }: Page,
+  { shop }: ListFilter = {},
+): Promise<Line[]> {
+  const isSoldThere = shop === undefined ? undefined : sql`${lineColumns.shop} IS ${shop}`;
+  return selectLines(reader, and(isNull(lines.tripId), isSoldThere))
+    .limit(limit)
+    .offset(offset);
+}
 
 /** Every line that no trip has closed. */
 export const listLines = (reader: Reader, status?: Line['status']): Promise<Line[]> =>
@@ -69,11 +78,30 @@ export async function listLinesToShare(reader: Reader): Promise<Line[]> {
   return [...listed, ...(await selectLines(reader, eq(lines.tripId, recentTrip)))];
 }
 
-export async function countLines({ db }: Reader): Promise<ListCounts> {
-  const [{ all = 0, bought = 0, priced = 0 } = {}] = await db
-    .select({ all: count(), bought: count(lines.boughtOn), priced: count(lineColumns.price) })
+/** The figures above the list: its counts, and those of each shop. */
+export async function summariseList({ db }: Reader): Promise<ListCounts & { shops: ShopCount[] }> {
+  const rows = await db
+    .select({
+      shop: lineColumns.shop,
+      all: count(),
+      bought: count(lines.boughtOn),
+      priced: count(lineColumns.price),
+    })
     .from(lines)
     .leftJoin(items, isItsItem)
-    .where(isNull(lines.tripId));
-  return { open: all - bought, bought, priced };
+    .where(isNull(lines.tripId))
+    .groupBy(lineColumns.shop)
+    .orderBy(sql`${lineColumns.shop} COLLATE NOCASE NULLS LAST`);
+  const shops = rows.map(({ shop, all, bought }) => ({ shop, open: all - bought, bought }));
+  return {
+    open: sumOf(shops, ({ open }) => open),
+    bought: sumOf(shops, ({ bought }) => bought),
+    priced: sumOf(rows, ({ priced }) => priced),
+    shops,
+  };
+}
+
+export async function countLines(reader: Reader): Promise<ListCounts> {
+  const { shops, ...counts } = await summariseList(reader);
+  return counts;
 }

@@ -1,13 +1,15 @@
 import { and, desc, eq, inArray, isNull, max, sql } from 'drizzle-orm';
 
-import type { Quantity } from '@/domain/quantity';
-import type { KnownItem, Suggestion } from '@/domain/shopping/suggestion';
+import { completeGoods } from '@/domain/goods/complete';
+import { sameGoodKey } from '@/domain/goods/match';
+import type { Suggestion } from '@/domain/shopping/suggestion';
 import { undated } from '@/domain/stock/holding';
 import { itemKey } from '@/domain/stock/item';
 import { foldKey, foldSearch } from '@/utils/text';
 
-import { among, matching } from '../conditions';
+import { matching } from '../conditions';
 import type { Reader } from '../database';
+import { languageInUse, packColumns } from './filing';
 import { itemIsUnlisted } from './lines';
 import { lines } from '../schema/shopping';
 import { items, stockChanges } from '../schema/stock';
@@ -15,17 +17,6 @@ import { itemColumns } from '../stock/items';
 
 const MOST_SUGGESTIONS = 6;
 const RECENT_PURCHASES = 40;
-
-const packSize = sql<Quantity | null>`coalesce((
-  SELECT amount FROM stock_changes INDEXED BY stock_changes_by_item
-  WHERE item_id = items.id AND reason = 'bought' ORDER BY day DESC, created_at DESC LIMIT 1
-), items.price_quantity)`;
-
-export const listItemsNamed = ({ db }: Reader, names: readonly string[]): Promise<KnownItem[]> =>
-  db
-    .select({ name: items.name, unit: items.unit, packSize })
-    .from(items)
-    .where(among(items.nameKey, names.map(foldKey)));
 
 async function fromStock({ db }: Reader, typed: string): Promise<Suggestion[]> {
   const recent = db
@@ -35,7 +26,7 @@ async function fromStock({ db }: Reader, typed: string): Promise<Suggestion[]> {
     .orderBy(desc(stockChanges.day))
     .limit(RECENT_PURCHASES);
   const rows = await db
-    .select({ ...itemColumns, packSize })
+    .select({ ...itemColumns, ...packColumns })
     .from(items)
     .where(matching(items.searchText, typed) ?? and(inArray(items.id, recent), itemIsUnlisted))
     .orderBy(sql`instr(${items.searchText}, ${foldSearch(typed)}) <> 1`, items.nameKey)
@@ -60,14 +51,34 @@ async function fromEarlierLists({ db }: Reader, typed: string): Promise<Suggesti
     .where(and(isNull(lines.itemId), matching(lines.searchText, typed)))
     .groupBy(lines.nameKey, lines.unitKey)
     .limit(MOST_SUGGESTIONS);
-  return rows.map((line) => ({ ...line, atHome: undated(0) }));
+  return rows.map((line) => ({ ...line, lastQuantity: null, picture: null, atHome: undated(0) }));
 }
 
-/** What the typed letters might be, names that begin so first. With none typed, recent purchases. */
+const UNKNOWN = {
+  unit: '',
+  lastQuantity: null,
+  packSize: null,
+  price: null,
+  priceQuantity: null,
+  categoryId: null,
+  picture: null,
+  atHome: null,
+};
+
+function fromCatalogue(typed: string, own: readonly Suggestion[]): Suggestion[] {
+  const language = languageInUse();
+  const keys = own.map(({ name }) => sameGoodKey(name, language));
+  return completeGoods(typed, language, MOST_SUGGESTIONS)
+    .filter(({ name }) => !keys.includes(sameGoodKey(name, language)))
+    .map(({ name }) => ({ ...UNKNOWN, name }));
+}
+
+/** What the typed letters might be: the household's own things first. With none typed, recent purchases. */
 export async function suggestGoods(reader: Reader, typed: string): Promise<Suggestion[]> {
   const stocked = await fromStock(reader, typed);
   if (stocked.length === MOST_SUGGESTIONS || foldKey(typed) === '') return stocked;
   const keys = stocked.map(itemKey);
   const earlier = (await fromEarlierLists(reader, typed)).filter((line) => !keys.includes(itemKey(line)));
-  return [...stocked, ...earlier].slice(0, MOST_SUGGESTIONS);
+  const own = [...stocked, ...earlier];
+  return [...own, ...fromCatalogue(typed, own)].slice(0, MOST_SUGGESTIONS);
 }

@@ -15,7 +15,8 @@ export const anyOf = (words: readonly string[]): string =>
   `(?:${[...new Set(words)]
     .filter(Boolean)
     .sort((a, b) => b.length - a.length)
-    .join('|')})`;
+    .join('|')
+    .replaceAll('.', '\\.')})`;
 
 const isHan = (word: string): boolean => /[\u3400-\u9fff]/.test(word);
 const HAN_DIGIT = anyOf([...VALUES.keys()].filter(isHan));

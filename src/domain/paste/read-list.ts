@@ -1,15 +1,20 @@
-import { lengthOf, tidy } from '@/utils/text';
+import { groupBy } from '@/utils/collections';
+import { lengthOf } from '@/utils/text';
 
 import { readUnit } from '../field-rules';
 import type { Language } from '../language';
 import { LIMITS } from '../limits';
 import { isSmallUnit, ONE } from '../quantity';
 import { RuleError } from '../rule-error';
+import { joinedNotes, type NewLine } from '../shopping/line';
 import type { Goods } from '../stock/item';
 import { type NumberMarks, parseQuantity } from '../typed-number';
+import { entriesOf, withoutMarkers } from './entries';
 import { quantityOf } from './numerals';
+import { splitAtComma, splitRemarks, withoutShop } from './remarks';
 import { type SharedLine, splitShared } from './shared-text';
-import { isAmountAlone, narrowed, splitPhrase } from './split-phrase';
+import { splitPhrase } from './split-phrase';
+import { isStamp } from './stamp';
 
 export const MOST_LINES = 1000;
 /** No name and amount are this long together, so a longer line is not searched for one. */
@@ -25,23 +30,14 @@ export interface ListText extends Writing {
   text: string;
 }
 
-export interface ReadLine extends SharedLine {
+export interface ReadLine extends SharedLine, Pick<NewLine, 'omits' | 'phrase'> {
   /** The text that it was read from. */
   source: string;
-  /** The source without its bullet. Null in our own form, which leaves nothing to infer. */
-  phrase: string | null;
+  /** The line above that says when it was bought. */
+  stamp: string | null;
   /** Why it cannot be saved as it stands. */
   problem: RuleError | null;
 }
-
-/** What chat apps put before each copied message: `[08/01, 10:02] Anna: `. */
-const SENDER = /^\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\] [^:]{1,40}: /;
-const BULLET = /^(?:[-*+>•◦▪■●○‣⁃·・･–—]+|\(?\d{1,3}\)|\d{1,4}(?:\.(?!\d)|、)|[①-⑳]) ?/;
-const BOX = /^(?:\[ ?\]|[☐□◻⬜]|(\[[x✓✔]\]|[☑☒✅✓✔]))\ufe0f? ?/i;
-
-/** Markdown's bold and the quotes round a spreadsheet's cell. */
-const WRAPPED = /(?<![^ ,;])(\*\*|")(.*?)\1(?![^ ,;:])/g;
-const CODE_FENCE = /^```\w*$/;
 
 /** The result, or the refusal that took its place. */
 function attempt<Result>(read: () => Result): Result | RuleError {
@@ -53,59 +49,56 @@ function attempt<Result>(read: () => Result): Result | RuleError {
   }
 }
 
-function readOwnForm(source: string): ReadLine | null {
+type Reading = Omit<ReadLine, 'source' | 'stamp'>;
+
+function readOwnForm(source: string): Reading | null {
   const parts = splitShared(source);
   if (!parts) return null;
   const { numeral, ...line } = parts;
   const quantity = attempt(() => parseQuantity(numeral, { decimal: '.', group: '' }));
   if (quantity instanceof RuleError || attempt(() => readUnit(line.unit)) instanceof RuleError) return null;
-  return { ...line, quantity, source, phrase: null, problem: null };
+  return { ...line, quantity, problem: null };
 }
 
-function withoutMarkers(source: string): { phrase: string; ticked: boolean } {
-  const after = (marker: RegExp, text: string): string => text.slice(marker.exec(narrowed(text))?.[0].length);
-  const boxed = after(BULLET, tidy(source.replace(WRAPPED, '$2')));
-  const phrase = after(BOX, boxed).replace(/ ?[,;，；、。]+$/, '');
-  return { phrase: phrase.normalize('NFC') || source, ticked: !!BOX.exec(narrowed(boxed))?.[1] };
-}
-
-function readFreeForm(source: string, { language, marks }: Writing): ReadLine {
+function readFreeForm(source: string, { language, marks }: Writing): Reading {
   const { phrase, ticked } = withoutMarkers(source);
-  const unsplit: ReadLine = { name: phrase, quantity: ONE, unit: '', ticked, source, phrase, problem: null };
-  const parts = splitPhrase(phrase, language);
+  const remarked = splitRemarks(phrase);
+  const { goods, note } = splitAtComma(remarked.goods, language);
+  const said = {
+    ticked,
+    phrase,
+    shop: remarked.shop,
+    note: joinedNotes([note, remarked.note]),
+    problem: null,
+  };
+  const unsplit: Reading = { ...said, name: goods, quantity: ONE, unit: '', omits: 'amount' };
+  const parts = splitPhrase(goods, language);
   if (!parts) return unsplit;
 
-  const { name, numeral, unit = '', packs = 1 } = parts;
+  const { numeral, unit = '', packs = 1, remark } = parts;
+  const named = splitRemarks(parts.name);
+  const split = { ...said, name: named.goods, unit, note: joinedNotes([named.note, remark, said.note]) };
   // Nobody buys 1.500 g, so for grams either mark might be another language's grouping.
   const group = (isSmallUnit(unit) && /[.,]/.exec(numeral)?.[0]) || marks.group;
   const quantity = attempt(() => quantityOf(numeral, { ...marks, group }) * Number(packs));
   if (quantity instanceof RuleError) {
-    const isDoubtful = quantity.key === 'errors.ambiguousNumber';
-    return isDoubtful ? { ...unsplit, name, unit, quantity: 0, problem: quantity } : unsplit;
+    return quantity.key === 'errors.ambiguousNumber' ? { ...split, quantity: 0, problem: quantity } : unsplit;
   }
   // "Coke 0" is a name, and "Rice 0 kg" a count for a stocktake.
   const isAmount = quantity <= LIMITS.quantity && (quantity > 0 || unit !== '');
-  return isAmount ? { ...unsplit, name, quantity, unit } : unsplit;
+  return isAmount ? { ...split, quantity, omits: unit ? undefined : 'unit' } : unsplit;
 }
 
-function readLine(source: string, writing: Writing): ReadLine {
-  const line =
-    source.length > LONGEST_PHRASE
-      ? { name: source, quantity: ONE, unit: '', ticked: false, source, phrase: null, problem: null }
-      : (readOwnForm(source) ?? readFreeForm(source, writing));
-  if (lengthOf(line.name) <= LIMITS.name) return line;
-  return { ...line, problem: new RuleError('errors.tooLong', { values: { limit: LIMITS.name } }) };
-}
-
-/** "milk, eggs, bread" is three things. "Tomatoes, peeled" and "Milk, 2, L" are one. */
-function entriesIn(line: string): string[] {
-  if (BULLET.test(narrowed(line)) || BOX.test(line)) return [line];
-  const parts = line
-    .split(/[,;] |[、，；](?!\d)|(?<!\d)[,;、，；]/)
-    .map(tidy)
-    .filter(Boolean);
-  const fewest = /[、，]/.test(line) || parts.every((part) => /\d/.test(part)) ? 2 : 3;
-  return parts.length >= fewest && !parts.some(isAmountAlone) ? parts : [line];
+function readLine(source: string, writing: Writing): Reading {
+  const unread = { name: source, quantity: ONE, unit: '', ticked: false, problem: null };
+  const own = source.length > LONGEST_PHRASE + LIMITS.memo ? null : readOwnForm(source);
+  const line: Reading = own ?? (source.length > LONGEST_PHRASE ? unread : readFreeForm(source, writing));
+  const tooLong = (limit: number): Reading => ({
+    ...line,
+    problem: new RuleError('errors.tooLong', { values: { limit } }),
+  });
+  if (Math.max(lengthOf(line.name), lengthOf(line.shop ?? '')) > LIMITS.name) return tooLong(LIMITS.name);
+  return lengthOf(line.note ?? '') > LIMITS.memo ? tooLong(LIMITS.memo) : line;
 }
 
 /**
@@ -114,25 +107,34 @@ function entriesIn(line: string): string[] {
  */
 export function readList({ text, ...writing }: ListText): ReadLine[] | null {
   if (text.length > MOST_LINES * LONGEST_PHRASE) return null;
-  const entries = text
-    .split(/[\n\r\v\f\u2028\u2029]/)
-    .map((line) => tidy(line).replace(SENDER, '').replace(CODE_FENCE, ''))
-    .filter(Boolean)
-    .flatMap(entriesIn);
-  return entries.length > MOST_LINES ? null : entries.map((source) => readLine(source, writing));
+  const entries = entriesOf(text, writing.language);
+  if (entries.filter((entry) => !isStamp(entry)).length > MOST_LINES) return null;
+  const read: ReadLine[] = [];
+  let stamp: string | null = null;
+  for (const source of entries) {
+    const line = isStamp(source) ? null : readLine(source, writing);
+    if (line) read.push({ ...line, source, stamp: line.ticked ? stamp : null });
+    else stamp = source;
+  }
+  return read;
 }
 
-/** Reads "2 kg rice" in a form's name, if its quantity and unit were left alone. "7 Up" has no unit, and stays. */
-export function withAmountFromName(typed: Goods, writing: Writing): Goods {
-  if (typed.quantity !== ONE || typed.unit !== '') return typed;
-  const { name, quantity, unit } = readFreeForm(typed.name, writing);
-  return unit !== '' && quantity > 0 ? { name, quantity, unit } : typed;
+/**
+ * Reads a form's name as the one-line field would, if its quantity and unit were left alone: "2 kg rice".
+ * "7 Up" has no unit, and stays.
+ */
+export function readNameField(typed: Goods, writing: Writing): NewLine {
+  const { name, quantity, unit, note, shop } = readFreeForm(typed.name, writing);
+  if (typed.quantity === ONE && typed.unit === '' && unit !== '' && quantity > 0) {
+    return { name, quantity, unit, note, shop };
+  }
+  return { ...typed, name: withoutShop(typed.name).goods, shop, omits: typed.unit ? undefined : 'unit' };
 }
 
-/** A single-line field turns a pasted list's breaks into spaces. Gives them back, or null for no list. */
+/** Some keyboards turn a pasted list's breaks into spaces. Gives them back, or null for a single line. */
 export function unflattened(text: string): string | null {
   const bullet = /^(?:[-*–] |[•・])/.exec(text)?.[0];
-  const restored = bullet ? text.replaceAll(` ${bullet}`, `\n${bullet}`) : text;
+  const restored = bullet && !text.includes('\n') ? text.replaceAll(` ${bullet}`, `\n${bullet}`) : text;
   return restored.trim().includes('\n') ? restored : null;
 }
 
@@ -148,6 +150,14 @@ export function problemOf(line: ReadLine, destination: Destination): RuleError |
   return line.problem ?? (line.quantity > 0 || mayBeNone ? null : new RuleError('errors.notPositive'));
 }
 
-/** The text that reads as these lines. */
-export const textOf = (lines: readonly Pick<ReadLine, 'source'>[]): string =>
-  lines.flatMap(({ source }) => source || []).join('\n');
+/** The text that reads as these lines. Those with no stamp come first, so that none falls under one. */
+export function textOf(lines: readonly Pick<ReadLine, 'source' | 'stamp'>[]): string {
+  const byStamp = groupBy(
+    lines.filter(({ source }) => source),
+    ({ stamp }) => stamp,
+  );
+  return [...byStamp]
+    .sort(([a], [b]) => Number(a !== null) - Number(b !== null))
+    .flatMap(([stamp, under]) => [...(stamp ? [stamp] : []), ...under.map(({ source }) => source)])
+    .join('\n');
+}

@@ -1,8 +1,9 @@
-import { LIST_WORDS } from './list-words';
+import { LANGUAGES } from '../language';
+import { wordsFor } from './list-words';
 
 // No wider than this, or a tube would be a tub and a dozen a doz.
 const ENDINGS = [/[sxn]$/i, /es$/i, /(?<=ung)en$/i];
-const COUNTERS = Object.values(LIST_WORDS).map(({ counters }) => new Set(counters.split('|')));
+const COUNTERS = LANGUAGES.map((language) => new Set(wordsFor('counters', [language])));
 
 /** "bottle" for "bottles", for a price of one. It changes a unit only when one language knows both forms. */
 export function singularUnit(unit: string): string {

@@ -2,7 +2,7 @@ import { memoize } from '@/utils/memoize';
 import { tidy } from '@/utils/text';
 
 import { type Language, LANGUAGES } from '../language';
-import { LIST_WORDS, type ListWords } from './list-words';
+import { wordsFor } from './list-words';
 import { anyOf, figurePattern, HAN_NUMERAL, NUMBER_WORD } from './numerals';
 
 /** The parts of "2 x 500 g pasta", as they were typed. */
@@ -11,14 +11,11 @@ interface PhraseParts {
   numeral: string;
   unit?: string;
   packs?: string;
+  /** What follows an amount that stands after the name. */
+  remark?: string;
 }
 
-const wordsFor = (
-  kind: Exclude<keyof ListWords, 'numbers'>,
-  languages: readonly Language[] = LANGUAGES,
-): string[] => languages.flatMap((language) => LIST_WORDS[language][kind].split('|'));
-
-const unitsOf = (languages: readonly Language[]): string =>
+export const unitsOf = (languages: readonly Language[]): string =>
   anyOf([...wordsFor('measures', languages), ...wordsFor('counters', languages)]);
 
 const CJK = '[\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af\\uff66-\\uff9f]';
@@ -31,14 +28,16 @@ const NAME_FIRST = `(?<before>.+?)(?:(?!(?<=\\d)[,:]\\d)${PAUSE}|(?<=${CJK}|\\))
 
 /**
  * The ways to write an amount beside a name, the surest first: in "2 cans tomatoes 400 g" the count
- * is the amount and the weight is part of the name. Households mix languages, so all words count.
+ * is the amount and the weight is part of the name.
  */
 const shapesFor = memoize((language: Language): RegExp[] => {
   const figure = figurePattern(language === 'fr');
   const count = `(?<numeral>${figure})`;
   const amount = (units: string): string =>
     `(?<numeral>${figure}|${NUMBER_WORD})[,;]? ?(?<unit>${units})\\.?`;
-  const [measure, counter] = [anyOf(wordsFor('measures')), anyOf(wordsFor('counters'))];
+  const measure = anyOf(wordsFor('measures'));
+  // A German "Fl" is a bottle, unless ounces follow.
+  const counter = `${anyOf(wordsFor('counters'))}(?!\\.? ?oz\\b)`;
   const chinese = unitsOf(['zh-Hans', 'zh-Hant']);
   const unspaced = unitsOf(['zh-Hans', 'zh-Hant', 'ja']);
   const link = `(?:${anyOf(wordsFor('links'))}(?: |(?<![a-z])))?`;
@@ -49,6 +48,7 @@ const shapesFor = memoize((language: Language): RegExp[] => {
   const multipack = `(?<packs>[1-9]\\d?) ?[x×*] ?${amount(measure)}`;
 
   return [
+    leading(`${count}(?: ?\\(| ?[x×] ?| )(?<size>${figure}[ -]?${measure}\\.?)\\)? (?<unit>${counter})\\.?`),
     leading(multipack),
     ...trailing(multipack),
     `${count} ?(?:x |[×*] ?|x(?=${CJK}))${NAME_LAST}`,
@@ -65,6 +65,7 @@ const shapesFor = memoize((language: Language): RegExp[] => {
     `(?<before>.+?)${PAUSE}?(?<numeral>${HAN_NUMERAL})(?<unit>${unspaced})${AND_A_HALF}`,
     // In Japanese a numeral and a counter begin a name: 八丁味噌, 九条ねぎ.
     ...(language === 'ja' ? [] : [joined(`(?<numeral>${HAN_NUMERAL})(?<unit>${chinese})`)]),
+    `(?<before>.+?)${PAUSE}?(?<unit>[大小]さじ)${count}`,
     `${count}${PAUSE}(?!\\d)${NAME_LAST}`,
     `(?<numeral>${NUMBER_WORD}) (?<after>\\S+)`,
     ...trailing(`(?<!(?:^| )${anyOf(wordsFor('labels'))}\\.? ?)${count}`),
@@ -76,29 +77,72 @@ const shapesFor = memoize((language: Language): RegExp[] => {
 export const narrowed = (text: string): string => text.replace(/[！-～]/g, (wide) => wide.normalize('NFKC'));
 
 /** Whether there is more to it than figures and punctuation. */
-const hasWords = (text: string): boolean => /[^ -@]/.test(narrowed(text));
+export const hasWords = (text: string): boolean => /[^ -@]/.test(narrowed(text));
 
 function matchShapes(phrase: string, language: Language): PhraseParts | null {
   const plain = narrowed(phrase);
   for (const shape of shapesFor(language)) {
-    const { before = '', after = '', numeral, half = '', unit, packs } = shape.exec(plain)?.groups ?? {};
+    const {
+      before = '',
+      after = '',
+      numeral,
+      half = '',
+      unit,
+      packs,
+      size,
+    } = shape.exec(plain)?.groups ?? {};
     if (!numeral) continue;
-    const name = tidy(`${phrase.slice(0, before.length)} ${phrase.slice(phrase.length - after.length)}`);
-    if (hasWords(name)) return { name, numeral: numeral + half, unit: unit?.normalize('NFKC'), packs };
+    const [name = '', remark] = [phrase.slice(0, before.length), phrase.slice(phrase.length - after.length)]
+      .map(tidy)
+      .filter(Boolean);
+    if (!hasWords(name)) continue;
+    return {
+      name: size ? `${name} (${size})` : name,
+      numeral: numeral + half,
+      unit: unit?.normalize('NFKC'),
+      packs,
+      remark,
+    };
   }
   return null;
 }
 
-/** Finds the amount in a phrase as people write it. A closing remark in brackets stays with the name. */
-export function splitPhrase(phrase: string, language: Language): PhraseParts | null {
-  const whole = matchShapes(phrase, language);
-  const remark = / ?[(（][^()（）]*[)）]$/.exec(phrase);
-  if (whole || !remark) return whole;
-  const parts = matchShapes(phrase.slice(0, remark.index), language);
-  return parts && { ...parts, name: parts.name + remark[0] };
+const HEDGE = `(?:${anyOf(wordsFor('hedges'))}\\.?|~) ?`;
+const RANGE = ` ?(?:[-–~〜]|${anyOf(wordsFor('ranges'))}) ?`;
+const END = '\\d+(?:[.,]\\d+)?';
+const ROUGH_AMOUNT = new RegExp(
+  `(?<=^|[ (]|${CJK})(?<!(?:^| )${anyOf(wordsFor('labels'))}\\.? ?)` +
+    `(?:(?:${HEDGE})?(?<least>${END})${RANGE}|${HEDGE})(?=(?<most>${END}))`,
+  'i',
+);
+/** With no unit, "socks 39-42" is a size. */
+const MOST_COUNTED = 24;
+
+/** Reads "about 400 g" as 400 g, and "2 to 3" as 3, which is sure to be enough. */
+function matchRoughly(phrase: string, language: Language): PhraseParts | null {
+  const rough = ROUGH_AMOUNT.exec(narrowed(phrase));
+  if (!rough) return null;
+  const { least = '0', most = '' } = rough.groups ?? {};
+  const [from = 0, to = 0] = [least, most].map((end) => Number(end.replace(',', '.')));
+  const parts = matchShapes(
+    phrase.slice(0, rough.index) + phrase.slice(rough.index + rough[0].length),
+    language,
+  );
+  return parts?.numeral.startsWith(most) && from < to && (parts.unit || !from || to <= MOST_COUNTED)
+    ? parts
+    : null;
 }
 
-const AMOUNT_ALONE = new RegExp(`^[ -@x×]+${unitsOf(LANGUAGES)}?$`, 'i');
+/** Finds the amount in a phrase as people write it. A second one in closing brackets is a size, and stays with the name. */
+export function splitPhrase(phrase: string, language: Language): PhraseParts | null {
+  const match = (text: string): PhraseParts | null =>
+    matchRoughly(text, language) ?? matchShapes(text, language);
+  const size = / ?[(（][^()（）]*[)）]$/.exec(phrase);
+  const parts = size && match(phrase.slice(0, size.index));
+  return parts ? { ...parts, name: parts.name + size[0] } : match(phrase);
+}
+
+const AMOUNT_ALONE = new RegExp(`^(?:${HEDGE})?[ -@x×]+${unitsOf(LANGUAGES)}?\\.?$`, 'i');
 
 /** Whether it is only "2" or "2 kg". */
 export const isAmountAlone = (text: string): boolean => AMOUNT_ALONE.test(narrowed(text));

@@ -1,10 +1,10 @@
-import { groupBy, sumOf } from '@/utils/collections';
+import { sumOf } from '@/utils/collections';
 import type { Day } from '@/utils/days';
 
 import { LIMITS } from '../limits';
 import type { Priced } from '../price';
 import { ONE, type Quantity } from '../quantity';
-import { found, RuleError } from '../rule-error';
+import { RuleError } from '../rule-error';
 import { type Goods, itemKey } from '../stock/item';
 
 export const LINE_STATUSES = ['open', 'bought'] as const;
@@ -30,13 +30,43 @@ export interface ListCounts {
   priced: number;
 }
 
+/** How many lines a shop has. Null is no shop. */
+export interface ShopCount {
+  shop: string | null;
+  open: number;
+  bought: number;
+}
+
+/** An absent shop is any, and null is none. */
+export interface ListFilter {
+  shop?: string | null;
+}
+
+/** Something that is wanted, as it was asked for. */
 export interface NewLine extends Goods, Partial<Priced> {
   /** Given, it makes an add that is sent twice count once. */
   lineId?: string;
+  /** These two are the user's choices, null included, and are remembered. */
   categoryId?: string | null;
   shop?: string | null;
   note?: string | null;
+  /** What a typed line left open: "2 milk" its unit, and "milk" its whole amount. */
+  omits?: 'unit' | 'amount';
+  /** All that was typed, which may turn out to be an item's name, as "7 Up" is. */
+  phrase?: string;
+  /** The name and unit stand as they are. */
+  exact?: boolean;
 }
+
+/** What an edit asks for. Only a new name or unit is resolved, and a unit that was cleared stays away. */
+export function editedLine(line: Goods & { id: string }, changes: Partial<NewLine>): NewLine {
+  const edited = { name: line.name, unit: line.unit, quantity: line.quantity, ...changes, lineId: line.id };
+  return { ...edited, exact: itemKey(edited) === itemKey(line) || (line.unit !== '' && edited.unit === '') };
+}
+
+/** Each remark once. */
+export const joinedNotes = (notes: readonly (string | null | undefined)[]): string | null =>
+  [...new Set(notes.flatMap((note) => note?.split('; ') ?? []))].join('; ') || null;
 
 export function totalQuantity(parts: readonly { quantity: Quantity }[]): Quantity {
   const total = sumOf(parts, (part) => part.quantity);
@@ -45,13 +75,6 @@ export function totalQuantity(parts: readonly { quantity: Quantity }[]): Quantit
   }
   return total;
 }
-
-/** One entry for each name and unit, spelled as it first came. */
-export const summedByKey = <Entry extends Goods>(entries: readonly Entry[]): Entry[] =>
-  [...groupBy(entries, itemKey).values()].map((same) => ({
-    ...found(same[0]),
-    quantity: totalQuantity(same),
-  }));
 
 /** Undo takes back only the difference that a change made. If that cannot be listed, the old quantity returns. */
 export function quantityUndone(before: Quantity, after: Quantity, now: Quantity): Quantity {

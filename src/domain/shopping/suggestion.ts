@@ -1,23 +1,18 @@
 import type { Priced } from '../price';
-import { isSmallUnit, ONE, type Quantity, stepFor } from '../quantity';
 import type { Holding } from '../stock/holding';
-import type { Named } from '../stock/item';
+import type { Item, Named } from '../stock/item';
+import type { NewLine } from './line';
+import { type Packed, quantityMeant } from './resolved';
 
-export interface KnownItem extends Named {
-  /** The amount last bought, or else the one that its price is for. */
-  packSize: Quantity | null;
+/** Something that is offered while a name is typed: from stock, from an earlier list or from the catalogue. */
+export interface Suggestion extends Named, Packed, Priced, Pick<Item, 'categoryId' | 'picture'> {
+  /** Null for what only the catalogue knows. */
+  atHome: Holding | null;
 }
 
-/** Something from stock or from an earlier list, offered while a name is typed. */
-export interface Suggestion extends KnownItem, Priced {
-  categoryId: string | null;
-  atHome: Holding;
-}
-
-const MOST_PACKS = 5 * ONE;
-
-/** What a number with no unit means for an item. Nobody buys 2 g of flour, so that is two packs. */
-export function quantityMeant(count: Quantity, { unit, packSize }: KnownItem): Quantity {
-  const isPacked = isSmallUnit(unit) && packSize !== null && packSize >= stepFor(unit);
-  return isPacked && count <= MOST_PACKS ? Math.round((count * packSize) / ONE) : count;
+/** A half-typed line, with the suggestion's name and what else it left open. */
+export function completedBy(suggestion: Suggestion, { quantity, unit, omits, note, shop }: NewLine): NewLine {
+  const line = { name: suggestion.name, quantity, unit, note, shop };
+  if (!omits || !suggestion.atHome) return { ...line, omits };
+  return { ...line, unit: suggestion.unit, quantity: quantityMeant({ quantity, omits }, suggestion) };
 }

@@ -1,13 +1,8 @@
-import {
-  addTypedLine,
-  pasteToList,
-  pasteToStock,
-  readAgainstStock,
-  receiveBought,
-  undoDelivery,
-} from '@/db/paste/paste';
+import { receiveBought, undoDelivery } from '@/db/paste/delivery';
+import { addTypedLine, pasteToList, pasteToStock, readAgainstStock } from '@/db/paste/paste';
 import { undoStocktake } from '@/db/stock/stocktake';
-import type { ListText, ReadLine } from '@/domain/paste/read-list';
+import type { PastedLine } from '@/domain/paste/pasted-line';
+import type { ListText } from '@/domain/paste/read-list';
 import { useListWrite } from '@/hooks/shopping/use-shopping';
 import { useRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
@@ -20,7 +15,7 @@ export function useListText(text: string): ListText {
 }
 
 /** Null for a text past the limit. */
-export const useReading = (typed: ListText): ReadLine[] | null | undefined =>
+export const useReading = (typed: ListText): PastedLine[] | null | undefined =>
   useRead(readAgainstStock, typed);
 
 export const useAddTypedLine = (): ActionOf<typeof addTypedLine> => useListWrite(addTypedLine);

@@ -1,17 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Suggestion } from '@/domain/shopping/suggestion';
+import type { Holding } from '@/domain/stock/holding';
 import { expiryOf } from '@/domain/stock/item';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { sumOf } from '@/utils/collections';
 import { daysBetween, weekdayOf } from '@/utils/days';
 
 /** What is at home of something: "At home: 3 L, expires Tuesday". */
-export function useAtHome(): (known: Suggestion) => string {
+export function useAtHome(): (atHome: Holding, unit: string) => string {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  return ({ atHome, unit }) => {
+  return (atHome, unit) => {
     const quantity = format.quantity(atHome.quantity, unit);
     const expiry = expiryOf(atHome);
     if (atHome.quantity === 0) return t('shopping.atHome.none');

@@ -1,18 +1,17 @@
-import { withSummary, type Write } from '@/db/database';
+import type { Write } from '@/db/database';
 import { addLines, addMissingLines, type ListChange, undoListChange } from '@/db/shopping/add-lines';
 import { editLine, removeLine, removeOpenLines, stepLine } from '@/db/shopping/edit-lines';
-import { countLines, listLinesToShare, pageOfLines } from '@/db/shopping/list';
+import { countLines, listLinesToShare } from '@/db/shopping/list';
+import { countToRepeat, repeatLastTrip } from '@/db/shopping/repeat';
 import { suggestGoods } from '@/db/shopping/suggestions';
 import type { Line, ListCounts } from '@/domain/shopping/line';
 import type { Suggestion } from '@/domain/shopping/suggestion';
-import { type SummarisedPages, useRead, useSummarisedRead } from '@/hooks/use-read';
+import { useRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
 import { type Action, type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
-const linesWithCounts = withSummary(pageOfLines, countLines);
-
-export const usePagedLines = (): SummarisedPages<Line, ListCounts> => useSummarisedRead(linesWithCounts);
+export const useCountToRepeat = (): number | undefined => useRead(countToRepeat);
 
 export const useLinesToShare = (): Line[] | undefined => useRead(listLinesToShare);
 
@@ -40,6 +39,8 @@ export function useListWrite<Args extends unknown[]>(
 export const useAddLines = (): ActionOf<typeof addLines> => useListWrite(addLines);
 
 export const useAddMissingLines = (): ActionOf<typeof addMissingLines> => useListWrite(addMissingLines);
+
+export const useRepeatLastTrip = (): ActionOf<typeof repeatLastTrip> => useListWrite(repeatLastTrip);
 
 export const useEditLine = (): ActionOf<typeof editLine> => useWrite(editLine);
 

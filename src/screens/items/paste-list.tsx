@@ -13,6 +13,7 @@ import { Notice } from '@/components/ui/notice';
 import { Screen, Toolbar } from '@/components/ui/screen';
 import { Caption } from '@/components/ui/text';
 import type { ScreenProps } from '@/constants/routes';
+import { hasArrived } from '@/domain/paste/pasted-line';
 import {
   type Destination,
   DESTINATIONS,
@@ -44,7 +45,9 @@ export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactEleme
   const blank = text.trim() === '';
   const leave = useLeaveGuard(!blank);
   const openSegment = useOpenSegment();
-  const bought = read?.filter(({ ticked }) => ticked).length ?? 0;
+  const bought = read?.filter(({ ticked }) => ticked) ?? [];
+  /** The part of the message that is on the list by now. It still says what is left to buy. */
+  const [listed, setListed] = useState('');
 
   const change = (changed: string): void => {
     setText(changed);
@@ -63,14 +66,23 @@ export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactEleme
       (failure: unknown) => setError(describeError(failure)),
     );
 
+  const saveUnticked = (): void => {
+    const isOld = bought.length > 0 && bought.every(hasArrived);
+    if (destination === 'shopping')
+      setListed(textOf(readList(pasted)?.filter(({ ticked }) => !ticked) ?? []));
+    settle(saveTo[destination].attempt(pasted), ({ ticked }) => ticked && !isOld);
+  };
+  const saveTicked = (id: string, again: boolean): void =>
+    settle(receive.attempt(id, { ...pasted, text: `${listed}\n${text}` }, again), ({ ticked }) => !ticked);
+
   return (
     <Screen
       title={t('paste.title')}
       actions={
         <Button
           label={t(`paste.save.${destination}`)}
-          disabled={blank || read === null || (bought > 0 && bought === read?.length)}
-          onPress={() => settle(saveTo[destination].attempt(pasted), ({ ticked }) => ticked)}
+          disabled={blank || read === null || (bought.length > 0 && bought.length === read?.length)}
+          onPress={saveUnticked}
         />
       }
     >
@@ -100,13 +112,8 @@ export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactEleme
               <Caption>{t(`paste.hints.${destination}`)}</Caption>
             </Card>
             {read === null && <Notice tone="negative" message={t('paste.tooMany', { limit: MOST_LINES })} />}
-            {read && <HeadingsOffer read={read} onRewrite={change} />}
-            {bought > 0 && (
-              <BoughtOffer
-                count={bought}
-                onAccept={(id) => settle(receive.attempt(id, pasted), ({ ticked }) => !ticked)}
-              />
-            )}
+            {read && <HeadingsOffer read={read.flatMap(({ parts }) => parts)} onRewrite={change} />}
+            {bought.length > 0 && <BoughtOffer bought={bought} onAccept={saveTicked} />}
           </>
         }
       />

@@ -13,7 +13,7 @@ test.each([
   ['an item in stock', 1],
   ['an item that the tick creates', null],
 ])('tick then Undo changes nothing, for %s, and each counts once', async (_, stocked) => {
-  if (stocked) await home.count('milk', stocked, 'l');
+  if (stocked) await home.count('Milk', stocked, 'L');
   const id = await home.add('Milk', 2, 'L', { categoryId: 'dairy', ...priced(119) });
   const before = await dump(home);
 
@@ -86,5 +86,7 @@ test('a tick that stock cannot hold leaves the line open', async () => {
 });
 
 test('ticking and unticking use indexes', async () => {
-  expect(await tablesScannedBy(home, async () => home.write(untickLine, await home.buy('Milk')))).toEqual([]);
+  const id = await home.add('Milk');
+  const job = () => Promise.all([home.write(tickLine, id), home.write(untickLine, id)]);
+  expect(await tablesScannedBy(home, job)).toEqual([]);
 });

@@ -1,24 +1,34 @@
-import { addTypedLine, pasteToList, pasteToStock, receiveBought, undoDelivery } from '@/db/paste/paste';
+import { receiveBought, undoDelivery } from '@/db/paste/delivery';
+import { addTypedLine, pasteToList, pasteToStock } from '@/db/paste/paste';
 import { addLines, addMissingLines, undoListChange } from '@/db/shopping/add-lines';
-import { dismissOffer, restoreOffer } from '@/db/shopping/buy-again';
+import { dismissOffer, restoreOffer } from '@/db/shopping/bought-before';
 import { editLine, removeLine, removeOpenLines, stepLine } from '@/db/shopping/edit-lines';
 import { listLines } from '@/db/shopping/list';
+import { listToRepeat, repeatLastTrip } from '@/db/shopping/repeat';
 import { tickLine, untickLine } from '@/db/shopping/ticks';
-import { finishTrip } from '@/db/shopping/trips';
 import { addAllLow } from '@/db/stock/restock';
 import { undoStocktake } from '@/db/stock/stocktake';
 
 import { anItem } from './stock';
 import { writtenIn } from '../../paste/written-in';
+import { keyOf } from '../reference/basics';
 import * as list from '../reference/list';
 import { count } from '../reference/stock';
 import { byId, nothing } from '../user';
 
 const anOpenLine = (user) => user.oneOf(listLines, 'open');
-const aBasket = (user) => user.basket().map((goods) => ({ ...goods, id: user.newId() }));
+
+/** Leaves out what would take or give a missing unit, which is a matter for the tests of resolving. */
+async function unmistakable(user, basket) {
+  const listed = (await user.home.read(listLines, 'open')).map(keyOf);
+  return basket.filter((goods) => goods.unit && !listed.includes(keyOf({ ...goods, unit: '' })));
+}
+
+const aBasket = async (user) =>
+  user.someOf(await unmistakable(user, user.basket())).map((goods) => ({ ...goods, id: user.newId() }));
 
 const lineForm = async (user) => ({
-  ...user.goods(),
+  ...user.pick(await unmistakable(user, user.basket())),
   ...user.priced(),
   categoryId: user.chance(0.5) ? await user.categoryId('item') : null,
 });
@@ -55,7 +65,8 @@ export const SHOPPING = [
   {
     write: pasteToStock,
     undo: undoStocktake,
-    choose: (user) => user.basket().map((goods) => (user.chance(0.2) ? { ...goods, quantity: 0 } : goods)),
+    choose: async (user) =>
+      (await aBasket(user)).map((goods) => (user.chance(0.2) ? { ...goods, quantity: 0 } : goods)),
     args: (basket) => [textOf(basket)],
     effect: count,
   },
@@ -64,7 +75,7 @@ export const SHOPPING = [
     undo: undoDelivery,
     odds: 0.5,
     choose: aBasket,
-    args: (basket) => [basket[0].id, textOf(basket, '- [x]')],
+    args: (basket) => [basket[0].id, textOf(basket, '- [x]'), true],
     effect: list.receive,
   },
   {
@@ -105,20 +116,16 @@ export const SHOPPING = [
     effect: list.untick,
   },
   {
-    write: finishTrip,
-    odds: 0.4,
+    write: repeatLastTrip,
+    undo: undoListChange,
+    odds: 0.3,
     async choose(user) {
-      const [priced, expiryDate] = [user.priced(), user.maybe(user.day(0, 12))];
-      const lines = user.someOf(await user.home.read(listLines, 'bought')).map(({ id }) => ({
-        id,
-        expiryDate,
-        ...(user.chance(0.8) ? priced : { price: null, priceQuantity: null }),
-      }));
-      const receipt = user.chance(0.3) ? user.amount() : null;
-      const expense = { categoryId: await user.categoryId(), note: user.text(), receipt };
-      return { date: user.day(), lines, expense: user.chance(0.8) ? expense : null };
+      const wanted = await user.home.read(listToRepeat);
+      const isPlain = (await unmistakable(user, wanted)).length === wanted.length;
+      return user.pick(isPlain && wanted.length > 0 ? [wanted] : []);
     },
-    effect: list.finishTrip,
+    args: nothing,
+    effect: list.addMissing,
   },
   {
     write: dismissOffer,

@@ -1,6 +1,5 @@
-import { keyOf, MOST_MONEY, MOST_QUANTITY, refuseIf, serial, sum, without } from './basics';
-import { spend } from './ledger';
-import { buy, itemChangedBy, put, quantityOf, take, takeBack, UNDATED } from './lots';
+import { keyOf, MOST_QUANTITY, refuseIf, serial, sum, without } from './basics';
+import { buy, itemChangedBy, quantityOf, takeBack } from './lots';
 
 const canBeListed = (quantity) => quantity > 0 && quantity <= MOST_QUANTITY;
 const lineOf = (ref, key) => ref.open.find((line) => line.key === key);
@@ -34,8 +33,11 @@ function change(ref, key, quantityAfter) {
 }
 
 const changing = (combine) => (ref, wanted) => {
-  const undos = wanted.map((goods) =>
-    change(ref, goods.key ?? keyOf(goods), (listed) => combine(listed, goods.quantity)),
+  const keyed = wanted.map((goods) => [goods.key ?? keyOf(goods), goods.quantity]);
+  const undos = [...new Map(keyed).keys()].map((key) =>
+    change(ref, key, (listed) =>
+      combine(listed, sum(keyed.map(([other, more]) => (other === key ? more : 0)))),
+    ),
   );
   return () => undos.forEach((undo) => undo());
 };
@@ -94,27 +96,13 @@ export function tick(ref, named) {
 
 export function receive(ref, delivered) {
   const purchases = delivered.map((goods) => buy(ref, goods));
-  const reopen = close(
-    ref,
-    delivered.flatMap((goods) => lineOf(ref, keyOf(goods)) ?? []),
-  );
+  const undos = delivered.map((goods) => {
+    const line = lineOf(ref, keyOf(goods));
+    if (line?.quantity > goods.quantity) return change(ref, line.key, (listed) => listed - goods.quantity);
+    return close(ref, line ? [line] : []);
+  });
   return () => {
     purchases.forEach((purchase) => takeBack(ref, purchase));
-    reopen();
+    undos.forEach((undo) => undo());
   };
-}
-
-export function finishTrip(ref, { date, lines, expense }) {
-  const costs = lines.map(({ id, price, priceQuantity, expiryDate }) => {
-    const line = ref.bought.find(({ lineId }) => lineId === id);
-    ref.bought = without(ref.bought, line);
-    const item = itemChangedBy(ref, line.change);
-    if (item) Object.assign(item, { price: price ?? item.price, touched: true });
-    if (item) put(item, quantityOf(take(item, line.quantity, [UNDATED])), expiryDate);
-    // In thousandths of a minor unit, which are whole for the quantities that prices are given for.
-    return price ? line.quantity * price * (1000 / priceQuantity) : 0;
-  });
-  const amount = expense ? (expense.receipt ?? Math.floor((sum(costs) + 500) / 1000)) : 0;
-  refuseIf(amount > MOST_MONEY);
-  if (amount > 0) spend(ref, { ...expense, amount, date });
 }

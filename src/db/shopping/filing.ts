@@ -1,0 +1,134 @@
+import { desc, eq, type SQL, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+
+import { findGood, sameGoodKey } from '@/domain/goods/match';
+import { type Language, LANGUAGES } from '@/domain/language';
+import { LIMITS } from '@/domain/limits';
+import type { Quantity } from '@/domain/quantity';
+import type { Knowledge } from '@/domain/shopping/resolve';
+import type { KnownItem } from '@/domain/shopping/resolved';
+import { i18n } from '@/i18n/i18n';
+import { categoryIdFor } from '@/i18n/names';
+import { groupBy } from '@/utils/collections';
+import { memoize } from '@/utils/memoize';
+import { foldSearch, truncate } from '@/utils/text';
+
+import { listCategories } from '../categories';
+import { among } from '../conditions';
+import type { Reader } from '../database';
+import { isOpen } from './lines';
+import { filings, lines } from '../schema/shopping';
+import { items } from '../schema/stock';
+
+const MOST_UNSPELLED = 500;
+const FIRST_CJK = '\u2e80';
+
+export const languageInUse = (): Language => LANGUAGES.find((language) => language === i18n.language) ?? 'en';
+
+const goodKeyOf = memoize((name: string, language: Language) => sameGoodKey(name, language));
+
+const ofLastPurchase = <Value>(value: SQL): SQL<Value | null> => sql`(
+  SELECT ${value} FROM stock_changes INDEXED BY stock_changes_by_item
+  WHERE item_id = items.id AND reason = 'bought' ORDER BY day DESC, created_at DESC LIMIT 1
+)`;
+
+const lastQuantity = ofLastPurchase<Quantity>(sql`amount`);
+
+/** For a query on `items`. */
+export const packColumns = {
+  lastQuantity,
+  packSize: sql<Quantity | null>`coalesce(${lastQuantity}, items.price_quantity, nullif(items.quantity, 0))`,
+};
+
+/**
+ * Narrows a table to the rows that might have one of the names, by a column that begins with the folded name.
+ * The forms of a Latin name begin alike. 卵 and たまご do not, so of such names the newest are all looked at.
+ */
+function mayBeNamed(column: SQLiteColumn, names: readonly string[], condition: SQL = sql`TRUE`): SQL {
+  const folded = names.map(foldSearch);
+  const starts = new Set(folded.map((name) => truncate(name, name.length > 4 ? 3 : 2)));
+  const unspelled = folded.some((name) => name >= FIRST_CJK) ? MOST_UNSPELLED : 0;
+  const { table } = column;
+  return sql`rowid IN (
+    SELECT ${table}.rowid FROM json_each(${JSON.stringify([...starts])}) CROSS JOIN ${table}
+    WHERE ${column} BETWEEN value AND value || char(1114111) AND ${condition}
+    UNION ALL SELECT * FROM (
+      SELECT rowid FROM ${table} WHERE ${column} >= ${FIRST_CJK} AND ${condition} ORDER BY +rowid DESC LIMIT ${unspelled}
+    )
+  )`;
+}
+
+function listKnownItems({ db }: Reader, ids: readonly string[]): Promise<KnownItem[]> {
+  const { id, name, unit, categoryId, shop, picture, price, priceQuantity } = items;
+  const lastBought = ofLastPurchase<string>(sql`day || printf('%015d%012d', created_at, rowid)`);
+  const comingShop = sql<string | null>`(
+    SELECT max(shop) FROM list_lines INDEXED BY list_lines_by_item WHERE item_id = items.id AND trip_id IS NULL
+  )`;
+  return db
+    .select({
+      id,
+      name,
+      unit,
+      categoryId,
+      shop,
+      picture,
+      price,
+      priceQuantity,
+      ...packColumns,
+      lastBought,
+      comingShop,
+    })
+    .from(items)
+    .where(among(id, ids))
+    .orderBy(desc(lastBought), desc(items.createdAt), items.unitKey);
+}
+
+/** What the household has, and has chosen, under these names. */
+export async function lookUp(
+  reader: Reader,
+  names: readonly string[],
+  language: Language,
+): Promise<Knowledge> {
+  const { db } = reader;
+  const keyOf = (name: string): string => (name.length > 2 * LIMITS.name ? name : goodKeyOf(name, language));
+  const { id, name, unit, quantity, categoryId, shop } = lines;
+  const [stocked, open, chosen, aisles] = await Promise.all([
+    db.select({ id: items.id, name: items.name }).from(items).where(mayBeNamed(items.searchText, names)),
+    db
+      .select({ id, name, unit, quantity, categoryId, shop })
+      .from(lines)
+      .where(mayBeNamed(lines.searchText, names, isOpen)),
+    db.select().from(filings).where(mayBeNamed(filings.name, names)),
+    listCategories(reader, 'item'),
+  ]);
+  const keys = new Set(names.map(keyOf));
+  const known = await listKnownItems(
+    reader,
+    stocked.filter((item) => keys.has(keyOf(item.name))).map((item) => item.id),
+  );
+
+  const choices = new Map(chosen.map((filing) => [filing.name, filing]));
+  const precedents = groupBy([...chosen, ...known.filter((item) => item.categoryId)], (filed) =>
+    keyOf(filed.name),
+  );
+  const categoryOf = (typed: string, packaging = ''): string | null => {
+    const choice = choices.get(foldSearch(typed)) ?? precedents.get(keyOf(typed))?.[0];
+    if (choice) return choice.categoryId;
+    // Tomatoes in cans are not with the fresh ones.
+    const good =
+      typed.length > 2 * LIMITS.name
+        ? null
+        : findGood(packaging ? `${typed}, ${packaging}` : typed, language);
+    return good && categoryIdFor(good.aisle, aisles);
+  };
+  return { items: known, open, keyOf, categoryOf };
+}
+
+/** Where each name belongs: by the household's choice, or else with its namesakes, or else by the catalogue. */
+export async function fileNames(
+  reader: Reader,
+  names: readonly string[],
+): Promise<Map<string, string | null>> {
+  const { categoryOf } = await lookUp(reader, names, languageInUse());
+  return new Map(names.map((name) => [name, categoryOf(name)]));
+}

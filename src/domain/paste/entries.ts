@@ -1,0 +1,62 @@
+import { tidy } from '@/utils/text';
+
+import { findGood } from '../goods/match';
+import type { Language } from '../language';
+import { isRemark } from './remarks';
+import { isAmountAlone, narrowed } from './split-phrase';
+
+// What chats, notes apps and Markdown put around the things on a list.
+
+/** What chat apps put before each copied message: `[08/01, 10:02] Anna: `. */
+const SENDER = /^\[[^\]]{0,20}\d:\d\d[^\]]{0,20}\] [^:]{1,40}: /;
+const BULLET = /^(?:[-*+>•◦▪■●○‣⁃·・･–—]+|\(?\d{1,3}\)|\d{1,4}(?:\.(?!\d)|、)|[①-⑳]) ?/;
+const BOX = /^(?:\[ ?\]|[☐□▢◻⬜]|(\[[x✓✔]\]|[☑☒✅✓✔]))\ufe0f? ?/i;
+
+/** Markdown's bold and the quotes round a spreadsheet's cell. */
+const WRAPPED = /(?<![^ ,;])(\*\*|")(.*?)\1(?![^ ,;:])/g;
+const CODE_FENCE = /^```\w*$/;
+const TABLE_ROW = /^\|.*\|$/;
+/** The rule under a table's column titles. */
+const TABLE_RULE = /^(?=.*-)(?=.*\|)[-|: ]+$/;
+const COMMA = /(?:[,;] |[、，；](?!\d)|(?<!\d)[,;、，；])(?![^(（]{0,80}[)）])/;
+
+const cellsOf = (row: string): string => row.split('|').map(tidy).filter(Boolean).join(', ');
+
+/** An entry without its bullet and its box, which may come in either order. */
+export function withoutMarkers(source: string): { phrase: string; ticked: boolean } {
+  const after = (marker: RegExp, text: string): string => text.slice(marker.exec(narrowed(text))?.[0].length);
+  const boxed = after(
+    BULLET,
+    tidy((TABLE_ROW.test(source) ? cellsOf(source) : source).replace(WRAPPED, '$2')),
+  );
+  const box = BOX.exec(narrowed(boxed));
+  const phrase = (box ? after(BULLET, after(BOX, boxed)) : boxed).replace(/ ?[,;，；、。]+$/, '');
+  return { phrase: phrase.normalize('NFC') || source, ticked: !!box?.[1] };
+}
+
+/** "milk, eggs" is two things. "1 onion, peeled, diced" and "Milk, 2, L" are one. */
+function entriesIn(line: string, language: Language): string[] {
+  if (BULLET.test(narrowed(line)) || BOX.test(line) || TABLE_ROW.test(line)) return [line];
+  const parts = line.split(COMMA).map(tidy).filter(Boolean);
+  const [first = '', second, ...others] = parts;
+  if (second === undefined || isRemark(second) || parts.some(isAmountAlone)) return [line];
+
+  const isGood = (part: string): boolean => findGood(part, language) !== null;
+  const isCounted = (part: string): boolean => /\d/.test(part);
+  const isThing = (part: string): boolean => isCounted(part) || isGood(part);
+  if (/[、，]/.test(line)) return parts;
+  if (others.length === 0) return parts.every(isCounted) || parts.every(isGood) ? parts : [line];
+  return isCounted(first) && ![second, ...others].some(isThing) ? [line] : parts;
+}
+
+/** The text of each thing on a list. */
+export const entriesOf = (text: string, language: Language): string[] =>
+  text
+    .split(/[\n\r\v\f\u2028\u2029]/)
+    .map((line) => tidy(line).replace(SENDER, '').replace(CODE_FENCE, ''))
+    .filter(Boolean)
+    .filter(
+      (line, index, all) =>
+        !TABLE_RULE.test(line) && !(line.includes('|') && TABLE_RULE.test(all[index + 1] ?? '')),
+    )
+    .flatMap((line) => entriesIn(line, language));
