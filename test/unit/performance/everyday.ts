@@ -16,7 +16,7 @@ import { readTodaysSummary } from '@/db/reminder/forecast';
 import { listCravings } from '@/db/savings/craving-queries';
 import { listJars } from '@/db/savings/jars';
 import { getResistedTrend, sumResisted } from '@/db/savings/resisted';
-import { listOffers } from '@/db/shopping/buy-again';
+import { listOffers } from '@/db/shopping/bought-before';
 import { stepLine } from '@/db/shopping/edit-lines';
 import { getListEstimate } from '@/db/shopping/estimate';
 import { countLines, pageOfLines } from '@/db/shopping/list';
