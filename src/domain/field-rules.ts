@@ -3,11 +3,12 @@ import { z } from 'zod';
 import { type Day, isDay } from '@/utils/days';
 import { foldKey, lengthOf, tidy } from '@/utils/text';
 
+import { type Exchange, type Paid, readPaid } from './ledger/exchange';
 import { LIMITS } from './limits';
 import type { Money } from './money';
 import type { Quantity } from './quantity';
 import { RuleError } from './rule-error';
-import { type NumberMarks, parseMoney, parseQuantity } from './typed-number';
+import { type NumberMarks, parseMoney, parseQuantity, parseRate, parseSum } from './typed-number';
 
 type Rule<Value, Typed = string> = z.ZodType<Value, Typed>;
 
@@ -23,8 +24,14 @@ export interface FieldRules {
   /** Above zero. */
   amount: Rule<Money>;
   optionalAmount: Rule<Money | null>;
-  amountOrZero: Rule<Money>;
   optionalAmountOrZero: Rule<Money | null>;
+  /** An amount above zero, which may be typed as `12+3.50`. */
+  sum: Rule<Money>;
+  optionalSum: Rule<Money | null>;
+  /** Such a sum in a foreign currency, or with null in the household's. */
+  paid: (exchange: Exchange | null, allowsZero?: boolean) => Rule<Paid>;
+  /** Of exchange, as an exact decimal. */
+  rate: Rule<string>;
   /** Zero or more. */
   quantity: Rule<Quantity>;
   optionalQuantity: Rule<Quantity | null>;
@@ -86,7 +93,7 @@ export function tidyTags(typed: readonly string[]): string[] {
   return tags.filter((tag, index) => tag !== '' && keys.indexOf(foldKey(tag)) === index);
 }
 
-function readTags(typed: string[]): string[] {
+export function readTags(typed: string[]): string[] {
   const tags = tidyTags(typed).map((tag) => within(LIMITS.tag, tag));
   if (tags.length > LIMITS.tags)
     throw new RuleError('errors.tooManyTags', { values: { limit: LIMITS.tags } });
@@ -112,6 +119,7 @@ export function fieldRules(
 
   const amountOrZero = (typed: string): Money => parseMoney(required(typed), marks, decimals);
   const amount = (typed: string): Money => positive(amountOrZero(typed));
+  const sum = (typed: string): Money => positive(parseSum(typed, marks, decimals));
   const quantity = (typed: string): Quantity => parseQuantity(required(typed), marks);
   const positiveQuantity = (typed: string): Quantity => positive(quantity(typed));
 
@@ -123,8 +131,15 @@ export function fieldRules(
     noteBody: rule((typed: string) => within(LIMITS.noteBody, typed)),
     amount: rule(amount),
     optionalAmount: rule<string, Money | null>(optional(amount)),
-    amountOrZero: rule(amountOrZero),
     optionalAmountOrZero: rule<string, Money | null>(optional(amountOrZero)),
+    sum: rule(sum),
+    optionalSum: rule<string, Money | null>(optional(sum)),
+    paid: (exchange, allowsZero) =>
+      rule((typed: string) => {
+        const paid = readPaid(typed, exchange, marks, decimals);
+        return allowsZero ? paid : { ...paid, amount: positive(paid.amount) };
+      }),
+    rate: rule((typed: string) => parseRate(required(typed), marks)),
     quantity: rule(quantity),
     optionalQuantity: rule<string, Quantity | null>(optional(quantity)),
     positiveQuantity: rule(positiveQuantity),

@@ -7,6 +7,12 @@ export interface Span {
   to: Day;
 }
 
+/** The day itself, or the nearest that the span holds. */
+export function dayWithin({ from, to }: Span, day: Day): Day {
+  if (day < from) return from;
+  return day > to ? to : day;
+}
+
 /**
  * The household's months, which every figure of money follows. Each goes by the calendar month in
  * which it begins: with a start on the 25th, `2026-12` runs from 25 December to 24 January.

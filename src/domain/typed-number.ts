@@ -39,6 +39,9 @@ function splitDigits(typed: string): Digits {
 
 const withoutTrailingZeros = (fraction: string): string => fraction.replace(/0+$/, '');
 
+export const tooLarge = (limit: number, decimals: number): RuleError =>
+  new RuleError('errors.tooLarge', { values: { limit: limit / 10 ** decimals } });
+
 function scale(whole: string, fraction: string, decimals: number, limit: number): number {
   const significant = withoutTrailingZeros(fraction);
   if (significant.length > decimals) {
@@ -47,7 +50,7 @@ function scale(whole: string, fraction: string, decimals: number, limit: number)
     });
   }
   const value = Number(whole + significant.padEnd(decimals, '0'));
-  if (value > limit) throw new RuleError('errors.tooLarge', { values: { limit: limit / 10 ** decimals } });
+  if (value > limit) throw tooLarge(limit, decimals);
   return value;
 }
 
@@ -64,6 +67,35 @@ export function parseMoney(typed: string, marks: NumberMarks, decimals: number):
   const amount = scale(whole, fraction, decimals, LIMITS.amount);
   if (doubtfulMark && decimals < 3) throw ambiguous(digits, marks);
   return amount;
+}
+
+/** Whether an amount was typed with a plus or a minus in it. */
+export const isSum = (typed: string): boolean => /\d.*[-−–+]/.test(typed.normalize('NFKC'));
+
+/** Like `parseMoney`, but it adds and subtracts: `12+3.50`. An operator at the end is passed over. */
+export function parseSum(typed: string, marks: NumberMarks, decimals: number): Money {
+  const text = typed.normalize('NFKC').trim();
+  if (text === '') throw new RuleError('errors.required');
+  const [first = '', ...rest] = text.replace(/(.)[-−–+]$/, '$1').split(/(?=[-−–+])/);
+  const total = rest.reduce(
+    (sum, term) => sum + (term.startsWith('+') ? 1 : -1) * parseMoney(term.slice(1), marks, decimals),
+    parseMoney(first.replace(/^\+/, ''), marks, decimals),
+  );
+  if (total < 0) throw new RuleError('ledger.keypad.belowZero');
+  if (total > LIMITS.amount) throw tooLarge(LIMITS.amount, decimals);
+  return total;
+}
+
+const RATE_DECIMALS = 8;
+const HIGHEST_RATE = 10_000_000;
+
+/** Reads a rate of exchange into an exact decimal with a point. As with a quantity, German `1.250` is refused. */
+export function parseRate(typed: string, marks: NumberMarks): string {
+  const digits = splitDigits(typed);
+  if (digits.doubtfulMark === marks.group) throw ambiguous(digits, marks);
+  const rate = scale(digits.whole, digits.fraction, RATE_DECIMALS, HIGHEST_RATE * 10 ** RATE_DECIMALS);
+  if (rate === 0) throw new RuleError('errors.notPositive');
+  return plainNumber(rate, RATE_DECIMALS, '.');
 }
 
 /** Reads a quantity. It has three decimals, so German `1.250` could be either and is refused. */

@@ -1,17 +1,21 @@
 import type { TFunction } from 'i18next';
 
 import type { Money } from '@/domain/money';
+import type { Months } from '@/domain/months';
 import type { Period } from '@/domain/stats/period';
 import type { Stats } from '@/domain/stats/stats';
+import { leftOverOf } from '@/domain/stats/totals';
 import { yearOf } from '@/utils/days';
 
 import type { Format } from './format';
+import { sumsText } from './ledger-text';
+import { monthTitle } from './month-text';
 import { categoryName } from './names';
 
 const NO_FIGURE = '—';
 
-export const periodName = (format: Format, { unit, month }: Period): string =>
-  unit === 'month' ? format.month(month) : format.year(yearOf(month));
+export const periodName = (format: Format, months: Months, { unit, month }: Period): string =>
+  unit === 'month' ? monthTitle(format, months, month) : format.year(yearOf(month));
 
 export function changeText(format: Format, change: number | null): string {
   if (change === null) return NO_FIGURE;
@@ -22,7 +26,7 @@ export const averageText = (format: Format, average: Money | null): string =>
   average === null ? NO_FIGURE : format.money(average);
 
 /** A period's figures as plain text, to share. */
-export function reportText(t: TFunction, format: Format, stats: Stats): string {
+export function reportText(t: TFunction, format: Format, months: Months, stats: Stats): string {
   const { period, running, ranking, trend } = stats;
   const line = (label: string, figure: string): string => t('stats.report.line', { label, figure });
 
@@ -39,13 +43,19 @@ export function reportText(t: TFunction, format: Format, stats: Stats): string {
       percent: format.percent(share),
     }),
   );
-  const months = period.unit === 'year' ? trend.filter(({ total }) => total !== 0) : [];
+  const income = [
+    line(t('stats.income'), format.money(stats.income)),
+    line(t('stats.leftOver'), format.money(leftOverOf(stats))),
+  ];
+  const byMonth = period.unit === 'year' ? trend.filter((sums) => sums.total !== 0 || sums.income !== 0) : [];
 
   return [
-    [t('stats.report.title', { period: periodName(format, period) })],
+    [t('stats.report.title', { period: periodName(format, months, period) })],
     figures,
+    stats.hasIncome ? income : [],
     categories,
-    months.map(({ month, total }) => line(format.month(month), format.money(total))),
+    stats.tags.map((sums) => line(`#${sums.tag}`, sumsText(format, sums))),
+    byMonth.map((sums) => line(monthTitle(format, months, sums.month), sumsText(format, sums))),
   ]
     .filter((lines) => lines.length > 0)
     .map((lines) => lines.join('\n'))

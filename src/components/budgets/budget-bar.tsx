@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { budgetStateOf } from '@/domain/budgets/budget';
+import { budgetStateOf, shareUsed } from '@/domain/budgets/budget';
 import type { Pace } from '@/domain/budgets/pace';
 import { useTheme } from '@/hooks/use-theme';
 
@@ -15,8 +15,8 @@ export function BudgetBar({ pace, thin }: { pace: Pace; thin?: boolean }): React
   return (
     <ProgressBar
       thin={thin}
-      share={pace.spent / pace.limit}
-      mark={pace.elapsed}
+      share={shareUsed(pace)}
+      mark={pace.running ? pace.elapsed : undefined}
       colour={theme[COLOURS[budgetStateOf(pace)]]}
     />
   );

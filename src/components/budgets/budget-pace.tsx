@@ -7,9 +7,8 @@ import { Inline } from '@/components/ui/layout';
 import { StatColumns } from '@/components/ui/stat-columns';
 import { Caption, Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
-import { budgetStateOf } from '@/domain/budgets/budget';
+import { budgetStateOf, shareUsed } from '@/domain/budgets/budget';
 import type { Pace } from '@/domain/budgets/pace';
-import { shareReached } from '@/domain/money';
 import { useFormat } from '@/hooks/use-settings';
 
 import { BudgetBadge, BudgetBar } from './budget-bar';
@@ -18,42 +17,46 @@ import { BudgetBadge, BudgetBar } from './budget-bar';
 export function BudgetPace({ pace }: { pace: Pace }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { limit, spent, elapsed, spentPerDay, leftPerDay } = pace;
-  const used = shareReached(spent, limit);
+  const { running, elapsed, spentPerDay, leftPerDay } = pace;
+  const used = shareUsed(pace);
   const onTrack = used <= elapsed;
   return (
     <>
       <View style={styles.pace}>
-        <View aria-hidden style={styles.today}>
-          <View style={{ flex: elapsed }} />
-          <Text variant="tick">{t('days.today')}</Text>
-          <View style={{ flex: 1 - elapsed }} />
-        </View>
+        {running && (
+          <View aria-hidden style={styles.today}>
+            <View style={{ flex: elapsed }} />
+            <Text variant="tick">{t('days.today')}</Text>
+            <View style={{ flex: 1 - elapsed }} />
+          </View>
+        )}
         <BudgetBar pace={pace} />
         <Inline spread>
           <Text variant="chipActive" style={styles.used}>
             {t('budgets.used', { percent: format.percent(used) })}
           </Text>
           <BudgetBadge pace={pace} />
-          {budgetStateOf(pace) === 'fine' && (
+          {running && budgetStateOf(pace) === 'fine' && (
             <Caption tone={onTrack ? 'positive' : 'secondary'}>
               {t(onTrack ? 'budgets.onTrack' : 'budgets.fast')}
             </Caption>
           )}
         </Inline>
       </View>
-      <CardFooter>
-        <StatColumns
-          stats={[
-            { label: t('budgets.spentPerDay'), figure: format.money(spentPerDay) },
-            {
-              label: t('budgets.leftPerDay'),
-              figure: format.money(leftPerDay),
-              tone: leftPerDay > 0 ? 'accentText' : 'negative',
-            },
-          ]}
-        />
-      </CardFooter>
+      {running && (
+        <CardFooter>
+          <StatColumns
+            stats={[
+              { label: t('budgets.spentPerDay'), figure: format.money(spentPerDay) },
+              {
+                label: t('budgets.leftPerDay'),
+                figure: format.money(leftPerDay),
+                tone: leftPerDay > 0 ? 'accentText' : 'negative',
+              },
+            ]}
+          />
+        </CardFooter>
+      )}
     </>
   );
 }

@@ -5,23 +5,22 @@ import { Card } from '@/components/ui/card';
 import { HeroFigure } from '@/components/ui/figure';
 import { FigureLine } from '@/components/ui/figure-line';
 import { Stack } from '@/components/ui/layout';
-import type { Budget } from '@/domain/budgets/budget';
-import { type ComingBill, paceOf } from '@/domain/budgets/pace';
+import { type BudgetOverview, paceOf } from '@/domain/budgets/pace';
 import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { BudgetPace } from './budget-pace';
 import { StillToCome } from './still-to-come';
 
-/** All budgets together. */
-export function BudgetSummary({ budgets, bills }: { budgets: Budget[]; bills: ComingBill[] }): ReactElement {
+/** The total budget, or else all the others together. */
+export function BudgetSummary({ overview }: { overview: BudgetOverview }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const pace = paceOf(budgets, bills, useToday());
-  const { limit, spent } = pace;
+  const pace = paceOf(overview, useToday());
+  const { limit, spent, running } = pace;
   return (
     <Card>
       <Stack padded>
-        <HeroFigure label={t(spent > limit ? 'budgets.overThisMonth' : 'budgets.leftThisMonth')}>
+        <HeroFigure label={t(`budgets.${spent > limit ? 'over' : 'left'}${running ? 'ThisMonth' : 'AtEnd'}`)}>
           {format.money(Math.abs(limit - spent))}
         </HeroFigure>
         <Stack gap="xs">
@@ -29,7 +28,7 @@ export function BudgetSummary({ budgets, bills }: { budgets: Budget[]; bills: Co
             label={t('budgets.spent')}
             figure={t('budgets.spentOf', { spent: format.money(spent), limit: format.money(limit) })}
           />
-          <StillToCome bills={bills} />
+          <StillToCome bills={overview.bills} />
         </Stack>
       </Stack>
       <BudgetPace pace={pace} />

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, CardHeader } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
-import type { Budget } from '@/domain/budgets/budget';
-import { type ComingBill, paceOf } from '@/domain/budgets/pace';
+import { type BudgetOverview, paceOf } from '@/domain/budgets/pace';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
@@ -13,14 +12,13 @@ import { openSheet } from '@/store/sheets.store';
 import { BudgetPace } from './budget-pace';
 import { BudgetSheet } from './budget-sheet';
 
-/** Sets only the budgeted categories against the limits, or unbudgeted rent would read as overspending. */
-export function HomeBudgetCard({ budgets, bills }: { budgets: Budget[]; bills: ComingBill[] }): ReactElement {
+export function HomeBudgetCard({ overview }: { overview: BudgetOverview }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const openSegment = useOpenSegment();
 
-  if (budgets.length === 0) {
+  if (overview.budgets.length === 0) {
     return (
       <Card>
         <Row
@@ -33,11 +31,11 @@ export function HomeBudgetCard({ budgets, bills }: { budgets: Budget[]; bills: C
     );
   }
 
-  const pace = paceOf(budgets, bills, today);
+  const pace = paceOf(overview, today);
   return (
     <Card>
       <CardHeader
-        title={t('budgets.budget')}
+        title={t(overview.budgets.every(({ category }) => category) ? 'budgets.budget' : 'budgets.total')}
         note={t('budgets.spentOf', {
           spent: format.money(pace.spent),
           limit: format.money(pace.limit),

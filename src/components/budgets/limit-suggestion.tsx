@@ -10,7 +10,8 @@ import { useRecentTotals } from '@/hooks/budgets/use-budgets';
 import { useFormat } from '@/hooks/use-settings';
 
 interface Props {
-  categoryId: string;
+  /** Null for the total budget. */
+  categoryId: string | null;
   onTake(limit: Money): void;
 }
 

@@ -19,11 +19,13 @@ interface Props {
   label: string;
   months: MonthTotal[];
   accented: Month;
+  /** A month's spoken name, if they are not the calendar's. */
+  titleOf?: (month: Month) => string;
   onPress?: (month: Month) => void;
 }
 
 /** Months as bars, six to a row on one scale. They are drawn once measured, so the figures around show first. */
-export function MonthBars({ label, months, accented, onPress }: Props): ReactElement {
+export function MonthBars({ label, months, accented, titleOf, onPress }: Props): ReactElement {
   const format = useFormat();
   const [width, setWidth] = useState(0);
   const totals = months.map(({ total }) => total);
@@ -34,7 +36,7 @@ export function MonthBars({ label, months, accented, onPress }: Props): ReactEle
   );
 
   const renderColumn = ({ month, total }: MonthTotal): ReactElement => {
-    const words = `${format.month(month)} ${format.money(total)}`;
+    const words = `${(titleOf ?? format.month)(month)} ${format.money(total)}`;
     if (!onPress) return <View key={month} accessible role="img" aria-label={words} style={styles.column} />;
     return (
       <Touchable key={month} label={words} onPress={() => onPress(month)} style={styles.column}>

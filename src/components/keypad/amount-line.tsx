@@ -1,38 +1,51 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
 import { SIZE, SPACE, TYPE } from '@/constants/theme';
-import { useFormat } from '@/hooks/use-settings';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
 
 /** More characters than this fit a small phone only in smaller type. */
 const LONG_AMOUNT = 7;
+/** As a share of the font size. */
+const DIGIT_WIDTH = 0.66;
+const LARGEST_SCALE = 1.2;
 
 interface Props {
+  /** The currency's. */
+  sign: string;
+  placeholder: string;
   value: string;
   onChange(typed: string): void;
   onSubmit(): void;
   onPressIn(): void;
   ref: Ref<TextInput>;
-  /** Chips, at the right. */
-  children?: ReactNode;
 }
 
 /**
  * The amount as it is typed. It is a real field, so that pasting and a hardware keyboard work, but
  * it never calls up the system keyboard. With no composed input to break, it can be controlled.
  */
-export function AmountLine({ value, onChange, onSubmit, onPressIn, ref, children }: Props): ReactElement {
+export function AmountLine({
+  sign,
+  placeholder,
+  value,
+  onChange,
+  onSubmit,
+  onPressIn,
+  ref,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const theme = useTheme();
-  const format = useFormat();
+  const scale = Math.min(useWindowDimensions().fontScale, LARGEST_SCALE);
+  const { fontSize } = value.length > LONG_AMOUNT ? TYPE.tile : TYPE.pageTitle;
+  const width = Math.max(value.length, placeholder.length) * DIGIT_WIDTH * fontSize * scale + SPACE.xs;
   return (
     <View style={styles.line}>
-      <Text variant="tile" tone="accentIcon" maxFontSizeMultiplier={1.2}>
-        {format.symbol}
+      <Text variant="tile" tone="accentIcon" maxFontSizeMultiplier={LARGEST_SCALE}>
+        {sign}
       </Text>
       <TextInput
         autoFocus
@@ -40,34 +53,31 @@ export function AmountLine({ value, onChange, onSubmit, onPressIn, ref, children
         aria-label={t('fields.amount')}
         inputMode="none"
         autoComplete="off"
-        maxFontSizeMultiplier={1.2}
-        placeholder={format.typedMoney(0)}
+        maxFontSizeMultiplier={LARGEST_SCALE}
+        placeholder={placeholder}
         placeholderTextColor={theme.secondary}
         cursorColor={theme.accentIcon}
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
         onPressIn={onPressIn}
-        style={[styles.amount, value.length > LONG_AMOUNT && styles.long]}
+        style={[styles.amount, { width, fontSize }]}
       />
-      {children}
     </View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs, maxWidth: '100%', marginLeft: 'auto' },
   amount: {
-    flexGrow: 1,
-    width: '40%',
+    flexShrink: 1,
+    minWidth: SIZE.touch,
     minHeight: SIZE.touch,
     padding: 0,
     color: theme.text,
     fontFamily: TYPE.pageTitle.fontFamily,
-    fontSize: TYPE.pageTitle.fontSize,
     fontVariant: ['tabular-nums'],
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  long: { width: '50%', fontSize: TYPE.tile.fontSize },
 }));

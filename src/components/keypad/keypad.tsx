@@ -1,16 +1,19 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button } from '@/components/ui/button';
 import { DaySheet } from '@/components/ui/calendar/day-sheet';
-import { Chip } from '@/components/ui/chip';
+import { Chip, ChipRow } from '@/components/ui/chip';
 import { FieldError } from '@/components/ui/form/field-error';
 import { useField } from '@/components/ui/form/use-field';
 import { InputBox } from '@/components/ui/input-box';
-import { Inline, Stack } from '@/components/ui/layout';
+import { SPACE } from '@/constants/theme';
+import type { Exchange } from '@/domain/ledger/exchange';
 import { afterKey, type Key, type KeypadFields } from '@/domain/ledger/keypad';
+import { decimalsOf } from '@/domain/money';
+import { fixedNumber, isSum } from '@/domain/typed-number';
 import { useDayName } from '@/hooks/use-day-name';
 import type { Form } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
@@ -18,20 +21,24 @@ import { openSheet } from '@/store/sheets.store';
 import type { Day } from '@/utils/days';
 
 import { AmountLine } from './amount-line';
+import { AmountResult } from './amount-result';
 import { Keys, type SaveKey } from './keys';
 
 export interface KeypadProps {
   form: Form<KeypadFields>;
-  /** Beside the amount. */
+  /** Set while the amount is typed in a foreign currency. */
+  exchange?: Exchange | null;
+  /** They follow the date, in a row that scrolls. */
   chips?: ReactNode;
   /** Above the note. */
   suggestions?: ReactNode;
   save: SaveKey;
 }
 
-export function Keypad({ form, chips, suggestions, save }: KeypadProps): ReactElement {
+export function Keypad({ form, exchange = null, chips, suggestions, save }: KeypadProps): ReactElement {
   const { t } = useTranslation();
-  const { marks, decimals } = useFormat();
+  const { marks, symbol, currency } = useFormat();
+  const decimals = decimalsOf(exchange?.currency ?? currency);
   const [amount, amountInput] = useField<KeypadFields, string>({
     form,
     name: 'amount',
@@ -48,18 +55,19 @@ export function Keypad({ form, chips, suggestions, save }: KeypadProps): ReactEl
     setUntouched(false);
     amount.onChange(typed);
   };
-  // As on a calculator, the first digit replaces an amount that was filled in.
-  const press = (key: Key): void =>
-    setAmount(afterKey(untouched && key !== 'erase' ? '' : amount.value, key, marks.decimal, decimals));
+  const press = (key: Key): void => {
+    // As on a calculator, the first digit replaces an amount that was filled in.
+    const replaces = untouched && (typeof key === 'number' || key === 'mark');
+    setAmount(afterKey(replaces ? '' : amount.value, key, marks.decimal, decimals));
+  };
 
   return (
-    <Stack gap="xs">
+    <View>
       {suggestions}
-      <Inline nowrap>
-        <Stack fill>
+      <View style={styles.line}>
+        <View style={styles.note}>
           <InputBox
             ref={noteInput}
-            icon="create-outline"
             label={note.label}
             enterKeyHint="done"
             value={note.value}
@@ -67,23 +75,33 @@ export function Keypad({ form, chips, suggestions, save }: KeypadProps): ReactEl
             onFocus={() => setInNote(true)}
             onBlur={() => setInNote(false)}
           />
-        </Stack>
-        <DateChip {...date} />
-      </Inline>
+        </View>
+        <AmountLine
+          ref={amountInput}
+          sign={exchange?.currency ?? symbol}
+          placeholder={fixedNumber(0, decimals, marks.decimal)}
+          value={amount.value}
+          onChange={setAmount}
+          onSubmit={save.onPress}
+          // The amount calls up no keyboard, so its focus would leave the note's in place.
+          onPressIn={() => givesWay && Keyboard.dismiss()}
+        />
+      </View>
+      {(exchange !== null || isSum(amount.value)) && (
+        <AmountResult typed={amount.value} exchange={exchange} />
+      )}
       <FieldError message={note.error ?? date.error} />
-      <AmountLine
-        ref={amountInput}
-        value={amount.value}
-        onChange={setAmount}
-        onSubmit={save.onPress}
-        // The amount calls up no keyboard, so its focus would leave the note's in place.
-        onPressIn={() => givesWay && Keyboard.dismiss()}
-      >
+      <FieldError message={amount.error} style={styles.amountError} />
+      <ChipRow scrolls>
+        <DateChip {...date} />
         {chips}
-      </AmountLine>
-      <FieldError message={amount.error} />
-      {givesWay ? <Button {...save} /> : <Keys save={save} onKey={press} onClear={() => setAmount('')} />}
-    </Stack>
+      </ChipRow>
+      {givesWay ? (
+        <Button label={save.label} onPress={save.onPress} />
+      ) : (
+        <Keys decimals={decimals} save={save} onKey={press} onClear={() => setAmount('')} />
+      )}
+    </View>
   );
 }
 
@@ -106,3 +124,10 @@ function DateChip({ label, value, onChange }: DateChipProps): ReactElement {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // A long amount takes a line of its own.
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.md },
+  note: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+  amountError: { textAlign: 'right' },
+});

@@ -4,10 +4,12 @@ import { useWindowDimensions, View } from 'react-native';
 
 import type { ButtonProps } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
+import { Picture } from '@/components/ui/picture';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import type { PictureName } from '@/constants/pictures';
 import { RADIUS, SIZE, SPACE } from '@/constants/theme';
-import type { Key } from '@/domain/ledger/keypad';
+import { type Key, OPERATORS } from '@/domain/ledger/keypad';
 import { useServices } from '@/hooks/use-app';
 import { useFormat } from '@/hooks/use-settings';
 import { themedStyles } from '@/hooks/use-theme';
@@ -16,19 +18,23 @@ import { range } from '@/utils/collections';
 /** Below this height the keys shrink to a thumb's size, to leave room for what stands above them. */
 const TALL_SCREEN = 700;
 
-export type SaveKey = Pick<ButtonProps, 'label' | 'icon' | 'onPress'>;
+export interface SaveKey extends Pick<ButtonProps, 'label' | 'onPress'> {
+  picture?: PictureName;
+}
 
 interface Props {
+  /** With none there is no decimal mark. */
+  decimals: number;
   save: SaveKey;
   onKey(key: Key): void;
   onClear(): void;
 }
 
-export function Keys({ save, onKey, onClear }: Props): ReactElement {
+export function Keys({ decimals, save, onKey, onClear }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { shell } = useServices();
-  const { decimals, marks } = useFormat();
+  const { marks } = useFormat();
   const keyStyle = [styles.key, useWindowDimensions().height >= TALL_SCREEN && styles.tall];
 
   const press = (key: Key): void => {
@@ -64,12 +70,19 @@ export function Keys({ save, onKey, onClear }: Props): ReactElement {
           </Touchable>
         </View>
       </View>
-      <Touchable label={save.label} onPress={save.onPress} style={[styles.key, styles.save]}>
-        {save.icon && <Icon name={save.icon} size={22} tone="onAccent" />}
-        <Text variant="row" tone="onAccent" align="center" maxFontSizeMultiplier={1.4}>
-          {save.label}
-        </Text>
-      </Touchable>
+      <View style={styles.side}>
+        {(['plus', 'minus'] as const).map((key) => (
+          <View key={key} style={styles.row}>
+            {cell(key, OPERATORS[key], t(`ledger.keypad.${key}`))}
+          </View>
+        ))}
+        <Touchable label={save.label} onPress={save.onPress} style={[styles.key, styles.save]}>
+          {save.picture && <Picture name={save.picture} size={28} />}
+          <Text variant="row" tone="onAccent" align="center" maxFontSizeMultiplier={1.4}>
+            {save.label}
+          </Text>
+        </Touchable>
+      </View>
     </View>
   );
 }
@@ -85,5 +98,6 @@ const useStyles = themedStyles((theme) => ({
   },
   tall: { minHeight: SIZE.row },
   fill: { flex: 1 },
-  save: { minWidth: '25%', maxWidth: '45%', gap: SPACE.xs, padding: SPACE.sm, backgroundColor: theme.accent },
+  side: { minWidth: '25%', maxWidth: '45%', gap: SPACE.xs },
+  save: { flexGrow: 1, gap: SPACE.xs, padding: SPACE.sm, backgroundColor: theme.accent },
 }));

@@ -3,23 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
 import { CategoryIcon } from '@/components/categories/category-icon';
+import { CategorySheet } from '@/components/categories/category-sheet';
+import { IconDisc } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, wash } from '@/constants/theme';
-import type { Category } from '@/domain/category';
+import type { CategoryChoice } from '@/domain/ledger/likely-category';
 import { themedStyles } from '@/hooks/use-theme';
 import { categoryName } from '@/i18n/names';
+import { openSheet } from '@/store/sheets.store';
 
-interface Props {
-  categories: readonly Category[];
-  value: string;
+const PICTURE_SIZE = 34;
+
+interface Props extends Pick<CategoryChoice, 'kind' | 'categories'> {
+  value: string | null;
   onChange(categoryId: string): void;
 }
 
-export function CategoryGrid({ categories, value, onChange }: Props): ReactElement {
+/** Its last cell adds a category, which is then the chosen one. */
+export function CategoryGrid({ kind, categories, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const largeText = useWindowDimensions().fontScale > 1.2;
+  const cell = [styles.cell, useWindowDimensions().fontScale > 1.2 && styles.wide];
   return (
     <View role="radiogroup" aria-label={t('fields.category')} style={styles.grid}>
       {categories.map((category) => {
@@ -32,15 +37,25 @@ export function CategoryGrid({ categories, value, onChange }: Props): ReactEleme
             label={name}
             aria-checked={chosen}
             onPress={() => onChange(category.id)}
-            style={[styles.cell, largeText && styles.wide, chosen && styles.chosen]}
+            style={[cell, chosen && styles.chosen]}
           >
-            <CategoryIcon category={category} size={34} />
+            <CategoryIcon category={category} size={PICTURE_SIZE} />
             <Text variant="tick" tone={chosen ? 'text' : 'secondary'} align="center" style={styles.name}>
               {name}
             </Text>
           </Touchable>
         );
       })}
+      <Touchable
+        label={t('categories.new.category')}
+        onPress={() => openSheet(<CategorySheet scope={kind} onSaved={onChange} />)}
+        style={cell}
+      >
+        <IconDisc name="add" size={PICTURE_SIZE} />
+        <Text variant="tick" tone="secondary" align="center" style={styles.name}>
+          {t('categories.new.category')}
+        </Text>
+      </Touchable>
     </View>
   );
 }

@@ -3,34 +3,54 @@ import { useTranslation } from 'react-i18next';
 
 import { CategoryIcon } from '@/components/categories/category-icon';
 import { Row, type RowProps } from '@/components/ui/row';
-import { type Entry, signedAmountOf } from '@/domain/ledger/expense';
+import type { Entry } from '@/domain/ledger/expense';
+import { useMoneyIn } from '@/hooks/use-currency';
 import { useFormat } from '@/hooks/use-settings';
+import { amountText, entryTitle, shortNote, sourceName } from '@/i18n/ledger-text';
 import { categoryName } from '@/i18n/names';
 
-export interface EntryRowProps extends Pick<RowProps, 'onPress' | 'children'> {
+export interface EntryRowProps extends Pick<RowProps, 'onPress' | 'children' | 'leading'> {
   entry: Entry;
   /** Names the day, in a list that is not grouped by it. */
   dated?: boolean;
 }
 
-/** How an entry reads, in the ledger or in the trash. */
-export function EntryRow({ entry, dated, ...row }: EntryRowProps): ReactElement {
+/** How an entry reads, in the ledger or in the trash. A `leading` control takes its picture's place. */
+export function EntryRow(props: EntryRowProps): ReactElement {
+  const { originalAmount, originalCurrency } = props.entry;
+  if (!originalAmount || !originalCurrency) return <PlainRow {...props} />;
+  return <ForeignRow {...props} amount={originalAmount} currency={originalCurrency} />;
+}
+
+/** Apart, so that only these rows ask the phone for its locale. */
+function ForeignRow({
+  amount,
+  currency,
+  ...row
+}: EntryRowProps & { amount: number; currency: string }): ReactElement {
+  const money = useMoneyIn(currency);
+  return <PlainRow {...row} original={money(amount)} />;
+}
+
+function PlainRow({ entry, dated, original, ...row }: EntryRowProps & { original?: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const category = categoryName(t, entry.category);
+  const { income, refund, tags = [] } = entry;
   return (
     <Row
       {...row}
-      icon={<CategoryIcon category={entry.category} />}
-      title={entry.note ?? category}
+      icon={!row.leading && <CategoryIcon category={entry.category} />}
+      title={entryTitle(t, entry)}
       caption={[
         dated && format.day(entry.date),
-        entry.note && category,
-        entry.refund && t('ledger.refund'),
-        entry.source !== 'manual' && t(`ledger.sources.${entry.source}`),
+        entry.note && categoryName(t, entry.category),
+        refund && t('ledger.refund'),
+        sourceName(t, entry),
+        original,
+        shortNote(tags.map((tag) => `#${tag}`).join(' ')),
       ]}
-      figure={format.money(signedAmountOf(entry))}
-      figureTone={entry.refund ? 'positive' : undefined}
+      figure={amountText(format, entry)}
+      figureTone={refund || income ? 'positive' : undefined}
     />
   );
 }

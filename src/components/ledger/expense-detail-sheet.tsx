@@ -2,35 +2,33 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryIcon } from '@/components/categories/category-icon';
+import { TagList } from '@/components/tags/tag-list';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { Figure } from '@/components/ui/figure';
-import { DeleteButton } from '@/components/ui/form/delete-button';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Sheet } from '@/components/ui/overlay/sheet';
 import { Text } from '@/components/ui/text';
-import { type Entry, type Expense, signedAmountOf } from '@/domain/ledger/expense';
-import { useTrashExpense } from '@/hooks/ledger/use-ledger';
+import { exchangeOf } from '@/domain/ledger/exchange';
+import type { Entry } from '@/domain/ledger/expense';
+import { useRefunded } from '@/hooks/ledger/use-ledger';
+import { useMoneyIn } from '@/hooks/use-currency';
 import { useFormat } from '@/hooks/use-settings';
-import { useSheet } from '@/hooks/use-sheet';
+import { amountText, exchangeText, sourceName } from '@/i18n/ledger-text';
 import { categoryName } from '@/i18n/names';
-import { openSheet } from '@/store/sheets.store';
 
-import { ExpenseSheet } from './expense-sheet';
+import { EntryActions } from './entry-actions';
 
-export function ExpenseDetailSheet({ entry }: { entry: Entry }): ReactElement {
+export function ExpenseDetailSheet({ entry }: { entry: Entry }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { close } = useSheet();
-  const trash = useTrashExpense();
-  const { amount, categoryId, note, refund, source } = entry;
+  const exchange = exchangeOf(entry);
+  const foreignMoney = useMoneyIn(exchange?.currency ?? format.currency);
+  const refunded = useRefunded(entry.id);
+  if (refunded === undefined) return null;
+
+  const { amount, income, note, refund, tags = [] } = entry;
   const category = categoryName(t, entry.category);
-
-  const openForm = (draft: Partial<Expense>, title?: string): void => {
-    close();
-    openSheet(<ExpenseSheet title={title} draft={draft} />);
-  };
-
+  const source = sourceName(t, entry);
   return (
     <Sheet
       title={category}
@@ -44,42 +42,34 @@ export function ExpenseDetailSheet({ entry }: { entry: Entry }): ReactElement {
           </Stack>
         </Inline>
       }
-      footer={
-        <>
-          <Inline>
-            <Button
-              grow
-              variant="secondary"
-              icon="copy-outline"
-              label={t('ledger.duplicate')}
-              onPress={() => openForm({ amount, categoryId, note, refund })}
-            />
-            {!refund && (
-              <Button
-                grow
-                variant="secondary"
-                icon="return-down-back"
-                label={t('ledger.refund')}
-                onPress={() => openForm({ amount, categoryId, note, refund: true }, t('ledger.refund'))}
-              />
-            )}
-          </Inline>
-          <Inline>
-            <DeleteButton onDelete={() => trash.attempt(entry.id)} onDeleted={close} />
-            <Button grow icon="create-outline" label={t('actions.edit')} onPress={() => openForm(entry)} />
-          </Inline>
-        </>
-      }
+      footer={<EntryActions entry={entry} refunded={refunded} />}
     >
-      <Figure variant="hero" tone={refund ? 'positive' : undefined}>
-        {format.money(signedAmountOf(entry))}
+      <Figure variant="hero" tone={refund || income ? 'positive' : undefined}>
+        {amountText(format, entry)}
       </Figure>
+      {exchange && (
+        <Text tabular variant="chip" tone="secondary">
+          {`${foreignMoney(entry.originalAmount ?? 0)} · ${exchangeText(format, exchange)}`}
+        </Text>
+      )}
       {note !== null && <Text selectable>{note}</Text>}
       <Inline>
         <Badge icon="calendar-outline" label={format.fullDay(entry.date)} />
+        {income && <Badge tone="positive" label={t('ledger.quickAdd.income')} />}
         {refund && <Badge tone="positive" label={t('ledger.refund')} />}
-        {source !== 'manual' && <Badge label={t(`ledger.sources.${source}`)} />}
+        {refunded > 0 && (
+          <Badge
+            tone="positive"
+            label={
+              refunded < amount
+                ? t('ledger.refunded', { amount: format.money(refunded) })
+                : t('ledger.refundedInFull')
+            }
+          />
+        )}
+        {source && <Badge label={source} />}
       </Inline>
+      <TagList tags={tags} />
     </Sheet>
   );
 }

@@ -1,83 +1,112 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { iconOf } from '@/components/categories/category-icon';
+import { pictureOf } from '@/components/categories/category-icon';
 import { KeypadSheet } from '@/components/keypad/keypad-sheet';
 import { Chip } from '@/components/ui/chip';
 import type { SheetProps } from '@/components/ui/overlay/sheet';
-import type { Category } from '@/domain/category';
-import type { Expense } from '@/domain/ledger/expense';
-import { type KeypadFields, keypadRules } from '@/domain/ledger/keypad';
-import { type NoteSuggestion, typedInFull } from '@/domain/ledger/likely-category';
+import { FALLBACK_CATEGORIES } from '@/constants/categories';
+import { exchangeOf, keepingAmount, typedAmountOf } from '@/domain/ledger/exchange';
+import type { Expense, ExpenseDraft } from '@/domain/ledger/expense';
+import { keypadRules } from '@/domain/ledger/keypad';
+import { type CategoryChoice, firstOffered, typedInFull } from '@/domain/ledger/likely-category';
 import { useNoteSuggestions } from '@/hooks/ledger/use-ledger';
 import { useForm } from '@/hooks/use-form';
+import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { CategoryGrid } from './category-grid';
+import { ExchangeChips } from './exchange-chips';
 import { NoteSuggestions } from './note-suggestions';
+import { TagsChip } from './tags-sheet';
 
 interface Props extends Pick<SheetProps, 'title' | 'heading'> {
-  categories: readonly Category[];
-  initial: KeypadFields & Pick<Expense, 'categoryId' | 'refund'>;
-  /** Lets a familiar note pick the category, until the user picks one. */
-  guessesCategory: boolean;
+  choice: CategoryChoice;
+  draft: ExpenseDraft;
   refundable: boolean;
   allowsZero?: boolean;
   save(values: Omit<Expense, 'id' | 'source'>): Promise<unknown>;
 }
 
-export function ExpenseForm({
-  categories,
-  initial,
-  guessesCategory,
-  refundable,
-  allowsZero,
-  save,
-  ...sheet
-}: Props): ReactElement {
+export function ExpenseForm({ choice, draft, refundable, allowsZero, save, ...sheet }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
+  const today = useToday();
+  const { kind, categories, lastUsedId } = choice;
+  const income = kind === 'income';
+  const [exchange, setExchange] = useState(exchangeOf(draft));
+  const [pickedId, setPickedId] = useState<string | null>(null);
+  const [guessedId, setGuessedId] = useState<string | null>(null);
+  const [suggestedId, setSuggestedId] = useState<string | null>(null);
+
+  // A note picks the category only while nobody else has. A draft may name one that has been deleted.
+  const category = firstOffered(categories, [
+    pickedId,
+    draft.categoryId,
+    draft.categoryId ? FALLBACK_CATEGORIES[kind] : guessedId,
+    suggestedId,
+    lastUsedId,
+  ]);
+
   const form = useForm({
-    schema: (rules) => z.object({ ...keypadRules(rules), amount: allowsZero ? rules.amountOrZero : rules.amount, categoryId: z.string(), refund: z.boolean() }),
-    initial,
-    save,
+    schema: (rules) =>
+      z.object({
+        ...keypadRules(rules),
+        amount: rules.paid(exchange, allowsZero),
+        tags: rules.tags,
+        refund: z.boolean(),
+      }),
+    initial: {
+      amount: typedAmountOf(draft, format.marks.decimal, format.decimals),
+      date: draft.date ?? today,
+      note: draft.note ?? '',
+      tags: draft.tags ?? [],
+      refund: draft.refund ?? false,
+    },
+    save: ({ amount, refund, ...values }) =>
+      save({
+        ...values,
+        ...keepingAmount(amount, draft),
+        ...(refund && !income ? { refund, refundOf: draft.refundOf } : { refund: false }),
+        income,
+        categoryId: category.id,
+      }),
   });
-  const [note, categoryId, refund] = useWatch({
-    control: form.control,
-    name: ['note', 'categoryId', 'refund'],
-  });
-  const suggestions = useNoteSuggestions(note === initial.note ? '' : note) ?? [];
-  const [guessing, setGuessing] = useState(guessesCategory);
-
-  const likely = typedInFull(suggestions, note)?.categoryId ?? initial.categoryId;
-  const guess = useEffectEvent((id: string) => {
-    if (guessing && id !== categoryId) form.set('categoryId', id);
-  });
-  useEffect(() => guess(likely), [likely]);
-
-  const choose = (id: string): void => {
-    setGuessing(false);
-    form.set('categoryId', id);
-  };
-  const accept = (suggestion: NoteSuggestion): void => {
-    form.set('note', suggestion.note);
-    if (suggestion.categoryId) choose(suggestion.categoryId);
-  };
+  const [note, tags, refund] = useWatch({ control: form.control, name: ['note', 'tags', 'refund'] });
+  const suggestions = useNoteSuggestions(note === (draft.note ?? '') ? '' : note, kind) ?? [];
+  const likelyId = typedInFull(suggestions, note)?.categoryId ?? null;
+  if (likelyId !== guessedId) setGuessedId(likelyId);
 
   return (
     <KeypadSheet
       {...sheet}
       form={form}
+      exchange={exchange}
+      changed={pickedId !== null || (exchange?.rate ?? null) !== (draft.rate ?? null)}
       // On a small phone the chosen category may be scrolled out of view.
-      saveIcon={iconOf(categories.find(({ id }) => id === categoryId))}
-      suggestions={<NoteSuggestions suggestions={suggestions} categories={categories} onPick={accept} />}
+      savePicture={pictureOf(category)}
+      suggestions={
+        <NoteSuggestions
+          suggestions={suggestions}
+          categories={categories}
+          onPick={(suggestion) => {
+            form.set('note', suggestion.note);
+            setSuggestedId(suggestion.categoryId);
+          }}
+        />
+      }
       chips={
-        refundable && (
-          <Chip label={t('ledger.refund')} selected={refund} onPress={() => form.set('refund', !refund)} />
-        )
+        <>
+          <TagsChip tags={tags} onChange={(changed) => form.set('tags', changed)} />
+          <ExchangeChips value={exchange} onChange={setExchange} />
+          {refundable && !income && (
+            <Chip label={t('ledger.refund')} selected={refund} onPress={() => form.set('refund', !refund)} />
+          )}
+        </>
       }
     >
-      <CategoryGrid categories={categories} value={categoryId} onChange={choose} />
+      <CategoryGrid kind={kind} categories={categories} value={category.id} onChange={setPickedId} />
     </KeypadSheet>
   );
 }

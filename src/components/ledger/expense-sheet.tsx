@@ -1,60 +1,69 @@
-import { type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { UNCATEGORIZED } from '@/constants/categories';
-import type { Expense } from '@/domain/ledger/expense';
-import type { Money } from '@/domain/money';
-import { useAddExpense, useLastUsedCategory, useSaveExpense } from '@/hooks/ledger/use-ledger';
-import { useCategories } from '@/hooks/use-categories';
+import { Segments } from '@/components/ui/segments';
+import {
+  ENTRY_KINDS,
+  type EntryKind,
+  type Expense,
+  type ExpenseDraft,
+  kindOf,
+} from '@/domain/ledger/expense';
+import { useAddExpense, useCategoryChoice, useEditExpense } from '@/hooks/ledger/use-ledger';
 import { useRecordId } from '@/hooks/use-form';
-import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { ExpenseForm } from './expense-form';
 
 interface Props {
   title?: string;
   heading?: ReactNode;
-  /** What the form starts with. With an id it edits that expense. */
-  draft?: Partial<Omit<Expense, 'amount'>> & { amount?: Money | null };
+  draft?: ExpenseDraft;
   /** Lets an amount of 0 reach `save`. */
   allowsZero?: boolean;
   /** In place of the plain save, for a record that links to the expense. */
   save?: (expense: Expense) => Promise<unknown>;
 }
 
-/** Adds, edits or offers an expense. */
-export function ExpenseSheet({ title, heading, draft = {}, allowsZero, save }: Props): ReactElement | null {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
-  const id = useRecordId(draft.id);
-  const categories = useCategories('expense');
-  const lastUsed = useLastUsedCategory();
-  const add = useAddExpense();
-  const edit = useSaveExpense();
-  if (!categories || lastUsed === undefined) return null;
+const BLANK: ExpenseDraft = {};
 
-  // A draft may name a built-in category that the user has deleted.
-  const wanted = draft.categoryId ?? lastUsed ?? categories[0]?.id;
-  const categoryId = categories.find((category) => category.id === wanted)?.id ?? UNCATEGORIZED;
+/** Adds, edits or offers an entry. With no title or heading given, it can switch between Expense and Income. */
+export function ExpenseSheet({
+  title,
+  heading,
+  draft = BLANK,
+  allowsZero,
+  save,
+}: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const id = useRecordId(draft.id);
+  const [switchedTo, switchTo] = useState<EntryKind>();
+  const kind = switchedTo ?? kindOf(draft);
+  const choice = useCategoryChoice(kind);
+  const add = useAddExpense();
+  const edit = useEditExpense();
+  if (!choice) return null;
+
+  const { source = 'manual' } = draft;
+  const standsAlone = !save && (source === 'manual' || source === 'import');
+  const kindSwitch = standsAlone && !title && (
+    <Segments<EntryKind>
+      label={t('ledger.quickAdd.label')}
+      options={ENTRY_KINDS.map((value) => ({ value, label: t(`ledger.quickAdd.${value}`) }))}
+      value={kind}
+      onChange={switchTo}
+    />
+  );
 
   const record = save ?? (draft.id ? edit : add).attempt;
   return (
     <ExpenseForm
-      title={title ?? t(draft.id ? 'ledger.edit' : 'ledger.new')}
-      heading={heading}
-      categories={categories}
-      guessesCategory={draft.categoryId === undefined}
+      title={title ?? t(draft.id ? `ledger.edit.${kind}` : `ledger.new.${kind}`)}
+      heading={heading ?? kindSwitch}
+      choice={choice}
+      draft={draft}
       allowsZero={allowsZero}
-      refundable={!save}
-      initial={{
-        amount: format.typedMoney(draft.amount ?? null),
-        date: draft.date ?? today,
-        note: draft.note ?? '',
-        refund: draft.refund ?? false,
-        categoryId,
-      }}
-      save={(values) => record({ ...values, id, source: draft.source ?? 'manual' })}
+      refundable={standsAlone || !!draft.refund}
+      save={(values) => record({ ...values, id, source })}
     />
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import type { Category } from '@/domain/category';
 import type { NoteSuggestion } from '@/domain/ledger/likely-category';
+import { shortNote } from '@/i18n/ledger-text';
 import { categoryName } from '@/i18n/names';
 
 interface Props {
@@ -19,7 +20,9 @@ export function NoteSuggestions({ suggestions, categories, onPick }: Props): Rea
 
   const labelOf = ({ note, categoryId }: NoteSuggestion): string => {
     const category = categories.find(({ id }) => id === categoryId);
-    return category ? t('ledger.usually', { note, category: categoryName(t, category) }) : note;
+    return category
+      ? t('ledger.usually', { note: shortNote(note), category: categoryName(t, category) })
+      : shortNote(note);
   };
   return (
     <ChipRow scrolls>

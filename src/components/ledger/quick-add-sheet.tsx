@@ -9,16 +9,19 @@ import { mayDiscard } from '@/hooks/use-leave-guard';
 
 import { ExpenseSheet } from './expense-sheet';
 
-const KINDS = ['expense', 'line', 'resisted'] as const;
+const KINDS = ['expense', 'income', 'line', 'resisted'] as const;
 type Kind = (typeof KINDS)[number];
 
-/** Home's Add: an expense, or by the switch at the top a list line or a resisted craving. */
+/** These two share one form, which keeps what was typed. */
+const isEntry = (kind: Kind): boolean => kind === 'expense' || kind === 'income';
+
+/** Home's Add: an expense, or by the switch at the top income, a list line or a resisted craving. */
 export function QuickAddSheet(): ReactElement {
   const [kind, setKind] = useState<Kind>('expense');
   const heading = <KindSwitch value={kind} onChange={setKind} />;
   if (kind === 'line') return <LineSheet heading={heading} />;
   if (kind === 'resisted') return <ResistedSheet heading={heading} />;
-  return <ExpenseSheet heading={heading} />;
+  return <ExpenseSheet heading={heading} draft={{ income: kind === 'income' }} />;
 }
 
 function KindSwitch({ value, onChange }: { value: Kind; onChange(kind: Kind): void }): ReactElement {
@@ -30,7 +33,8 @@ function KindSwitch({ value, onChange }: { value: Kind; onChange(kind: Kind): vo
       options={KINDS.map((kind) => ({ value: kind, label: t(`ledger.quickAdd.${kind}`) }))}
       value={value}
       onChange={async (kind) => {
-        if (kind !== value && (await mayDiscard(unsaved))) onChange(kind);
+        if (kind !== value && (await mayDiscard(unsaved && !(isEntry(kind) && isEntry(value)))))
+          onChange(kind);
       }}
     />
   );

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { RowActions } from '@/components/ui/row-actions';
 import type { Entry } from '@/domain/ledger/expense';
-import { categoryName } from '@/i18n/names';
+import { entryTitle } from '@/i18n/ledger-text';
 
 import { EntryRow } from './entry-row';
 
@@ -16,7 +16,7 @@ interface Props {
 
 export function TrashRow({ entry, onRestore, onPurge }: Props): ReactElement {
   const { t } = useTranslation();
-  const name = entry.note ?? categoryName(t, entry.category);
+  const name = entryTitle(t, entry);
   return (
     <>
       <EntryRow dated entry={entry} />

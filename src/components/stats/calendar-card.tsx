@@ -55,7 +55,7 @@ export function CalendarCard({ stats }: { stats: Stats }): ReactElement {
     <Card>
       <CardHeader title={t('stats.byDay')} />
       <View style={styles.grid}>
-        <MonthGrid month={stats.period.month} renderDay={renderDay} />
+        <MonthGrid month={stats.period.month} span={stats.span} renderDay={renderDay} />
       </View>
     </Card>
   );

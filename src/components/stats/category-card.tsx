@@ -1,20 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { iconOf } from '@/components/categories/category-icon';
+import { CategoryIcon } from '@/components/categories/category-icon';
 import { Ring } from '@/components/charts/ring';
 import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { Figure } from '@/components/ui/figure';
-import { IconDisc, type IconName } from '@/components/ui/icon';
+import { IconDisc } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Row } from '@/components/ui/row';
 import { Caption } from '@/components/ui/text';
+import { linkTo } from '@/domain/ledger/entry-filter';
 import { type Portion, type Stats, sumPortions } from '@/domain/stats/stats';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
 import { useTheme } from '@/hooks/use-theme';
 import { categoryName } from '@/i18n/names';
-import { yearOf } from '@/utils/days';
 
 /** How many categories have a colour of their own. */
 const LEADING = 5;
@@ -31,7 +31,6 @@ export function CategoryCard({ stats: { period, ranking, total } }: { stats: Sta
   const rest = sumPortions(others);
   const folded = !unfolded && others.length > 1;
   const colourAt = (rank: number): string => theme.series[Math.min(rank, LEADING)] ?? theme.muted;
-  const span = period.unit === 'month' ? { month: period.month } : { year: String(yearOf(period.month)) };
 
   return (
     <Card>
@@ -45,16 +44,16 @@ export function CategoryCard({ stats: { period, ranking, total } }: { stats: Sta
           <RankRow
             key={rank}
             title={categoryName(t, category)}
-            icon={iconOf(category)}
+            icon={<CategoryIcon category={category} />}
             colour={colourAt(rank)}
             portion={portion}
-            onPress={() => navigator.navigate('Entries', { ...span, categoryId: category.id })}
+            onPress={() => navigator.navigate('Entries', { ...linkTo(period), categoryId: category.id })}
           />
         ))}
         {folded && (
           <RankRow
             title={t('stats.others', { count: others.length })}
-            icon="chevron-down"
+            icon={<IconDisc name="chevron-down" colour={colourAt(LEADING)} />}
             colour={colourAt(LEADING)}
             portion={rest}
             onPress={() => setUnfolded(true)}
@@ -67,7 +66,7 @@ export function CategoryCard({ stats: { period, ranking, total } }: { stats: Sta
 
 interface RankRowProps {
   title: string;
-  icon: IconName;
+  icon: ReactElement;
   colour: string;
   portion: Portion;
   onPress(): void;
@@ -86,7 +85,7 @@ function RankRow({
     <Row
       title={title}
       caption={[total > 0 && format.percent(share), t('stats.entries', { count })]}
-      icon={<IconDisc name={icon} colour={colour} />}
+      icon={icon}
       figure={format.money(total)}
       figureTone={total < 0 ? 'positive' : 'text'}
       onPress={onPress}

@@ -5,6 +5,7 @@ import { MonthSheet } from '@/components/ui/calendar/month-sheet';
 import { Pager } from '@/components/ui/calendar/pager';
 import { shifted } from '@/domain/stats/period';
 import { useStatsPeriod } from '@/hooks/stats/use-stats';
+import { useMonths } from '@/hooks/use-months';
 import { useFormat } from '@/hooks/use-settings';
 import { periodName } from '@/i18n/stats-text';
 import { setView } from '@/store/segments.store';
@@ -14,6 +15,7 @@ import { firstDayOf, isDay } from '@/utils/days';
 export function PeriodPager(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const months = useMonths();
   const period = useStatsPeriod();
 
   const stepBy = (count: number): (() => void) | undefined => {
@@ -31,7 +33,7 @@ export function PeriodPager(): ReactElement {
 
   return (
     <Pager
-      title={periodName(format, period)}
+      title={periodName(format, months, period)}
       unit={period.unit}
       onPrevious={stepBy(-1)}
       onNext={stepBy(1)}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/button';
 import { ShareSheet } from '@/components/ui/overlay/share-sheet';
 import { useStats } from '@/hooks/stats/use-stats';
+import { useMonths } from '@/hooks/use-months';
 import { useFormat } from '@/hooks/use-settings';
 import { reportText } from '@/i18n/stats-text';
 import { openSheet } from '@/store/sheets.store';
@@ -12,6 +13,7 @@ import { yearOf } from '@/utils/days';
 export function ShareReportButton(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const months = useMonths();
   const stats = useStats();
 
   const share = (): void => {
@@ -20,7 +22,7 @@ export function ShareReportButton(): ReactElement {
     openSheet(
       <ShareSheet
         title={t('stats.shareReport')}
-        text={reportText(t, format, stats)}
+        text={reportText(t, format, months, stats)}
         fileName={`cubbybook-report-${unit === 'month' ? month : yearOf(month)}.txt`}
       />,
     );

@@ -15,6 +15,7 @@ import { useFormat } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 
 import { changeFigure } from './change-figure';
+import { IncomeColumns } from './income-columns';
 
 /** Home's first figures: the month's spending, and then how the budgets stand. */
 export function SpendingHero(): ReactElement | null {
@@ -24,7 +25,7 @@ export function SpendingHero(): ReactElement | null {
   const spending = useHomeSpending();
   if (!spending) return null;
 
-  const { total, changeSoFar, resisted, empty, budgets, bills } = spending;
+  const { total, changeSoFar, resisted, empty, hasIncome, overview } = spending;
 
   return (
     <>
@@ -35,8 +36,9 @@ export function SpendingHero(): ReactElement | null {
         >
           <HeroFigure label={t('stats.spentThisMonth')}>{format.money(total)}</HeroFigure>
         </Touchable>
-        <StillToCome bills={bills} />
+        <StillToCome bills={overview.bills} />
         <Divider />
+        {hasIncome && <IncomeColumns sums={spending} onPress={() => openSegment('stats')} />}
         {(!empty || resisted > 0) && (
           <StatColumns
             stats={[
@@ -66,7 +68,7 @@ export function SpendingHero(): ReactElement | null {
           />
         )}
       </Card>
-      {(!empty || budgets.length > 0) && <HomeBudgetCard budgets={budgets} bills={bills} />}
+      {(!empty || overview.budgets.length > 0) && <HomeBudgetCard overview={overview} />}
     </>
   );
 }

@@ -11,17 +11,20 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { StatColumns } from '@/components/ui/stat-columns';
 import { SPACE } from '@/constants/theme';
 import type { Stats } from '@/domain/stats/stats';
+import { useMonthTitle } from '@/hooks/use-months';
 import { useFormat } from '@/hooks/use-settings';
 import { averageText } from '@/i18n/stats-text';
 import { setView } from '@/store/segments.store';
 
 import { changeFigure } from './change-figure';
+import { IncomeColumns } from './income-columns';
 import { PeriodPager } from './period-pager';
 
 /** The choice of period, with its total, daily average, changes and bars. */
 export function SummaryCard({ stats }: { stats: Stats }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const monthTitle = useMonthTitle();
   const { unit, month } = stats.period;
   return (
     <Card>
@@ -31,7 +34,9 @@ export function SummaryCard({ stats }: { stats: Stats }): ReactElement {
       <View style={styles.figures}>
         <Inline nowrap>
           <Stack fill>
-            <HeroFigure label={t('stats.total')}>{format.money(stats.total)}</HeroFigure>
+            <HeroFigure label={t(stats.hasIncome ? 'budgets.spent' : 'stats.total')}>
+              {format.money(stats.total)}
+            </HeroFigure>
           </Stack>
           <Chip
             label={t('stats.year')}
@@ -40,6 +45,7 @@ export function SummaryCard({ stats }: { stats: Stats }): ReactElement {
           />
         </Inline>
         <Divider />
+        {stats.hasIncome && <IncomeColumns sums={stats} />}
         <StatColumns
           stats={[
             { label: t('stats.dailyAverage'), figure: averageText(format, stats.dailyAverage) },
@@ -51,6 +57,7 @@ export function SummaryCard({ stats }: { stats: Stats }): ReactElement {
         label={t('stats.byMonth')}
         months={stats.trend}
         accented={month}
+        titleOf={monthTitle}
         onPress={(pressed) => setView('stats', { unit: 'month', month: pressed })}
       />
       {/* Under the bars, so that they hold still when it comes and goes. */}

@@ -1,60 +1,98 @@
-import { eq, gt, sql } from 'drizzle-orm';
-
-import type { Budget } from '@/domain/budgets/budget';
+import { type AnyBudget, type Budget, budgetStateOf } from '@/domain/budgets/budget';
 import type { Category } from '@/domain/category';
+import { LIMITS } from '@/domain/limits';
 import type { Money } from '@/domain/money';
-import { monthSpan } from '@/domain/stats/period';
-import { firstDayOf, lastDayOf, type Month } from '@/utils/days';
+import { range, sumOf } from '@/utils/collections';
+import { addMonths, type Month, monthsBetween } from '@/utils/days';
 
 import type { Reader, Writer } from '../database';
-import { liveBetween, netTotal } from '../ledger/sums';
-import { type Removed, removeRows } from '../removal';
-import { budgets } from '../schema/budgets';
-import { categories } from '../schema/categories';
-import { expenses } from '../schema/expenses';
-import { spendingByCategory } from '../stats/spending-by-category';
+import { type BudgetChange, getRule, replaceRule } from './rules';
+import { readHistories, readStandings } from './standing';
 
-/** Every budget with what the month has spent of it, in the categories' order. */
-export function listBudgets({ db }: Reader, month: Month): Promise<Budget[]> {
-  const spending = spendingByCategory(monthSpan(month));
-  return db
-    .select({
-      category: categories,
-      limit: budgets.monthlyLimit,
-      spent: sql<Money>`coalesce(${spending.total}, 0)`,
-    })
-    .from(budgets)
-    .innerJoin(categories, eq(categories.id, budgets.categoryId))
-    .leftJoin(spending, eq(spending.categoryId, budgets.categoryId))
-    .orderBy(categories.sortOrder);
+/** The categories' budgets in one of the household's months, in the categories' order. */
+export async function listBudgets(reader: Reader, month: Month): Promise<Budget[]> {
+  const standings: AnyBudget[] = await readStandings(reader, await readHistories(reader), month);
+  return standings.filter((budget): budget is Budget => budget.category !== null);
 }
 
-/** The budgets that are over their limit, month by month. */
-export function listOverBudgets(
-  { db }: Reader,
+/** The budgets that are over their limit, the total budget included, month by month. */
+export async function listOverBudgets(
+  reader: Reader,
   from: Month,
   to: Month,
-): Promise<{ month: Month; category: Category }[]> {
-  const month = sql<Month>`substr(${expenses.date}, 1, 7)`;
-  return db
-    .select({ month, category: categories })
-    .from(expenses)
-    .innerJoin(budgets, eq(budgets.categoryId, expenses.categoryId))
-    .innerJoin(categories, eq(categories.id, budgets.categoryId))
-    .where(liveBetween(firstDayOf(from), lastDayOf(to)))
-    .groupBy(month, categories.id)
-    .having(gt(netTotal, budgets.monthlyLimit))
-    .orderBy(month, categories.sortOrder);
+): Promise<(AnyBudget & { month: Month })[]> {
+  const following = range(monthsBetween(from, to), 1).map((count) => addMonths(from, count));
+  const standings = await readStandings(reader, await readHistories(reader), from, following);
+  return standings.filter((budget) => budgetStateOf(budget) === 'over');
 }
 
-export async function saveBudget({ db }: Writer, categoryId: string, monthlyLimit: Money): Promise<void> {
-  await db
-    .insert(budgets)
-    .values({ categoryId, monthlyLimit })
-    .onConflictDoUpdate({ target: budgets.categoryId, set: { monthlyLimit } });
-}
-
-export const deleteBudget = (
+/** Sets a category's limit, or with null the total budget's, from this month on. */
+export async function saveBudget(
   writer: Writer,
-  { id }: Pick<Category, 'id' | 'name'>,
-): Promise<Removed | null> => removeRows(writer, [budgets, eq(budgets.categoryId, id)]);
+  categoryId: string | null,
+  monthlyLimit: Money,
+  carryOver: boolean = false,
+): Promise<void> {
+  const rule = await getRule(writer, categoryId);
+  if (rule?.monthlyLimit === monthlyLimit && (rule.carriedSince !== null) === carryOver) return;
+  await replaceRule(writer, categoryId, {
+    monthlyLimit,
+    carriedSince: carryOver ? (rule?.carriedSince ?? writer.today) : null,
+    opening: carryOver ? (rule?.opening ?? 0) : 0,
+  });
+}
+
+/** Forgets what earlier months left or overspent. Null if there was nothing to forget. */
+export async function resetCarryOver(
+  writer: Writer,
+  categoryId: string | null,
+): Promise<BudgetChange | null> {
+  const rule = await getRule(writer, categoryId);
+  if (!rule?.carriedSince || (rule.carriedSince === writer.today && rule.opening === 0)) return null;
+  return replaceRule(writer, categoryId, {
+    monthlyLimit: rule.monthlyLimit,
+    carriedSince: writer.today,
+    opening: 0,
+  });
+}
+
+/** Ends a budget from this month on. Null if it was gone already. */
+export async function deleteBudget(
+  writer: Writer,
+  category: Pick<Category, 'id' | 'name'> | null,
+): Promise<BudgetChange | null> {
+  const change = await replaceRule(writer, category?.id ?? null, null);
+  return change.endedId ? change : null;
+}
+
+/**
+ * Before a category's entries go to its heir: adds its budget to the heir's if asked to, and settles what
+ * the heir has carried so far, which those old entries would otherwise use up.
+ */
+export async function bequeathBudget(
+  writer: Writer,
+  categoryId: string,
+  heirId: string,
+  moves: boolean,
+): Promise<BudgetChange | null> {
+  const all = await readHistories(writer);
+  const standings = await readStandings(writer, all, all.months.of(writer.today));
+  const own = moves ? standings.filter(({ category }) => category?.id === categoryId) : [];
+  const joined = [...own, ...standings.filter(({ category }) => category?.id === heirId)];
+  const carryOver = joined.some((budget) => budget.carryOver);
+  if (own.length === 0 && !carryOver) return null;
+
+  const together = (figure: 'monthlyLimit' | 'carried'): Money =>
+    Math.max(
+      -LIMITS.amount,
+      Math.min(
+        LIMITS.amount,
+        sumOf(joined, (budget) => budget[figure]),
+      ),
+    );
+  return replaceRule(writer, heirId, {
+    monthlyLimit: together('monthlyLimit'),
+    carriedSince: carryOver ? writer.today : null,
+    opening: together('carried'),
+  });
+}

@@ -1,15 +1,32 @@
 import type { BudgetOverview } from '@/domain/budgets/pace';
-import { lastDayOf, monthOf } from '@/utils/days';
+import type { Month } from '@/utils/days';
 
 import { listBillsDue } from '../bills/due';
 import type { Reader } from '../database';
-import { listBudgets } from './budgets';
+import { type BudgetHistories, readHistories, readStandings } from './standing';
 
-export async function getBudgetOverview(reader: Reader): Promise<BudgetOverview> {
-  const month = monthOf(reader.today);
+export async function overviewOf(
+  reader: Reader,
+  all: BudgetHistories,
+  month: Month,
+): Promise<BudgetOverview> {
+  const span = all.months.span(month);
   const [budgets, due] = await Promise.all([
-    listBudgets(reader, month),
-    listBillsDue(reader, lastDayOf(month)),
+    readStandings(reader, all, month),
+    span.to < reader.today ? [] : listBillsDue(reader, span.to),
   ]);
-  return { budgets, bills: due.filter((bill) => bill.month === month) };
+  const firstMonth = all.histories
+    .flatMap(({ terms }) => terms)
+    .reduce((earliest, { first, end }) => (first < end && first < earliest ? first : earliest), month);
+  return { month, span, budgets, bills: due.filter(({ dueDate }) => dueDate >= span.from), firstMonth };
+}
+
+/** Of an earlier month, or else of the present one. */
+export async function getBudgetOverview(
+  reader: Reader,
+  earlier: Month | null = null,
+): Promise<BudgetOverview> {
+  const all = await readHistories(reader);
+  const thisMonth = all.months.of(reader.today);
+  return overviewOf(reader, all, earlier && earlier < thisMonth ? earlier : thisMonth);
 }

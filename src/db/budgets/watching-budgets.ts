@@ -1,18 +1,17 @@
-import { type Budget, crossedBudget } from '@/domain/budgets/budget';
-import { monthOf } from '@/utils/days';
+import { type AnyBudget, crossedBudget } from '@/domain/budgets/budget';
 
 import type { Write, Writer } from '../database';
-import { listBudgets } from './budgets';
+import { readHistories, readStandings } from './standing';
 
 /** Runs a write, and tells which of this month's budgets it took past a threshold. */
 export async function watchingBudgets<Args extends unknown[], Result>(
   writer: Writer,
   write: Write<Args, Result>,
   ...args: Args
-): Promise<{ result: Result; crossed: Budget | null }> {
-  const month = monthOf(writer.today);
-  const before = await listBudgets(writer, month);
+): Promise<{ result: Result; crossed: AnyBudget | null }> {
+  const all = await readHistories(writer);
+  const month = all.months.of(writer.today);
+  const before = await readStandings(writer, all, month);
   const result = await write(writer, ...args);
-  const after = before.length > 0 ? await listBudgets(writer, month) : [];
-  return { result, crossed: crossedBudget(before, after) };
+  return { result, crossed: crossedBudget(before, await readStandings(writer, all, month)) };
 }

@@ -5,12 +5,14 @@ import { found } from '@/domain/rule-error';
 
 import { insertMany } from '../insert-many';
 import { expenseColumns } from './entries';
+import { limitingRefunds } from './refunds';
 import type { Writer } from '../database';
+import { followExpenses } from '../linked-expenses/follow';
 import { expenses } from '../schema/expenses';
 import { searchTextFor } from '../schema/traits';
 
 /** An expense, and what only the one that adds it can say. */
-type Recorded = Expense & Partial<Pick<typeof expenses.$inferInsert, 'importKey' | 'createdAt'>>;
+type Recorded = Expense & Partial<Pick<typeof expenses.$inferInsert, 'importKey' | 'splitId' | 'createdAt'>>;
 
 /** The one writer of expenses. It adds each, or replaces the one with its id, which keeps its source. */
 export async function saveExpenses(writer: Writer, saved: readonly Recorded[]): Promise<void> {
@@ -24,7 +26,19 @@ export async function saveExpenses(writer: Writer, saved: readonly Recorded[]): 
 }
 
 export const saveExpense = (writer: Writer, expense: Expense): Promise<void> =>
-  saveExpenses(writer, [expense]);
+  limitingRefunds(writer, [expense], () => saveExpenses(writer, [expense]));
+
+/** Gives the id back, for Undo. */
+export async function addExpense(writer: Writer, expense: Expense): Promise<string> {
+  await saveExpense(writer, expense);
+  return expense.id;
+}
+
+/** An edit in the ledger, which any record that made the expense then follows. */
+export async function editExpense(writer: Writer, expense: Expense): Promise<void> {
+  await saveExpense(writer, expense);
+  await followExpenses(writer, [expense.id]);
+}
 
 /** Changes some fields of an expense and keeps the others. A new amount drops the one paid abroad. */
 export async function amendExpense(
@@ -32,15 +46,11 @@ export async function amendExpense(
   id: string,
   changes: Partial<Pick<Expense, 'amount' | 'date' | 'note' | 'categoryId'>>,
 ): Promise<void> {
-  const stored = found(await writer.db.select(expenseColumns).from(expenses).where(eq(expenses.id, id)).get());
+  const stored = found(
+    await writer.db.select(expenseColumns).from(expenses).where(eq(expenses.id, id)).get(),
+  );
   const amended = { ...stored, ...changes };
   await saveExpense(writer, amended.amount === stored.amount ? amended : { ...amended, ...PAID_AT_HOME });
-}
-
-/** Gives the id back, for Undo. */
-export async function addExpense(writer: Writer, expense: Expense): Promise<string> {
-  await saveExpense(writer, expense);
-  return expense.id;
 }
 
 /** Takes back an expense that was only just made. It does not pass through the trash. */

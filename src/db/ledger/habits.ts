@@ -1,7 +1,15 @@
-import { and, eq, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, max, type SQL, sql } from 'drizzle-orm';
 
-import { type NoteSuggestion, type PastNote, suggestNotes } from '@/domain/ledger/likely-category';
+import type { Exchange } from '@/domain/ledger/exchange';
+import type { EntryKind } from '@/domain/ledger/expense';
+import {
+  type CategoryChoice,
+  type NoteSuggestion,
+  type PastNote,
+  suggestNotes,
+} from '@/domain/ledger/likely-category';
 
+import { listCategories } from '../categories';
 import { matching } from '../conditions';
 import type { Reader } from '../database';
 import { isLive } from './sums';
@@ -12,21 +20,51 @@ const ENTRIES_JUDGED = 5000;
 const MATCHES_JUDGED = 200;
 
 /** In the table's own order: going by the index of dates would fetch a page for each row. */
-const lastRecorded = ({ db }: Reader, condition: SQL, limit: number): Promise<PastNote[]> =>
+const lastRecorded = ({ db }: Reader, kind: EntryKind, condition: SQL, limit: number): Promise<PastNote[]> =>
   db
     .select({ note: sql<string>`coalesce(${expenses.note}, '')`, categoryId: expenses.categoryId })
     .from(expenses)
-    .where(and(sql`rowid > (SELECT max(rowid) FROM ${expenses}) - ${ENTRIES_JUDGED}`, isLive, condition))
+    .where(
+      and(
+        sql`rowid > (SELECT max(rowid) FROM ${expenses}) - ${ENTRIES_JUDGED}`,
+        isLive,
+        eq(expenses.income, kind === 'income'),
+        condition,
+      ),
+    )
     .orderBy(sql`rowid DESC`)
     .limit(limit);
 
-/** The category of the expense that was last typed in, or null before the first. */
-export async function lastUsedCategory(reader: Reader): Promise<string | null> {
-  const [last] = await lastRecorded(reader, eq(expenses.source, 'manual'), 1);
-  return last?.categoryId ?? null;
+export async function getCategoryChoice(reader: Reader, kind: EntryKind): Promise<CategoryChoice> {
+  const [categories, [last]] = await Promise.all([
+    listCategories(reader, kind),
+    lastRecorded(reader, kind, eq(expenses.source, 'manual'), 1),
+  ]);
+  return { kind, categories, lastUsedId: last?.categoryId ?? null };
 }
 
-export async function listNoteSuggestions(reader: Reader, typed: string): Promise<NoteSuggestion[]> {
+export async function listNoteSuggestions(
+  reader: Reader,
+  typed: string,
+  kind: EntryKind = 'expense',
+): Promise<NoteSuggestion[]> {
   const holdsTyped = matching(expenses.searchText, typed);
-  return holdsTyped ? suggestNotes(await lastRecorded(reader, holdsTyped, MATCHES_JUDGED), typed) : [];
+  return holdsTyped ? suggestNotes(await lastRecorded(reader, kind, holdsTyped, MATCHES_JUDGED), typed) : [];
+}
+
+/** Each foreign currency with the rate that it had last, the last used first. */
+export async function listExchanges({ db }: Reader): Promise<Exchange[]> {
+  // Beside max(), SQLite takes the other columns from the row that has the maximum.
+  const latest = max(expenses.createdAt);
+  const rows = await db
+    .select({
+      currency: sql<string>`${expenses.originalCurrency}`,
+      rate: sql<string>`${expenses.rate}`,
+      latest,
+    })
+    .from(expenses)
+    .where(isNotNull(expenses.originalCurrency))
+    .groupBy(expenses.originalCurrency)
+    .orderBy(desc(latest));
+  return rows.map(({ currency, rate }) => ({ currency, rate }));
 }

@@ -45,6 +45,9 @@ export const expenses = withTraits(
       index('expenses_in_trash')
         .on(t.deletedOn)
         .where(sql`deleted_on IS NOT NULL`),
+      index('expenses_earned')
+        .on(t.date)
+        .where(sql`income = 1 AND deleted_on IS NULL`),
       index('expenses_tagged')
         .on(t.date, t.tags, t.createdAt, t.amount, t.refund, t.income, t.deletedOn)
         .where(sql`tags <> '[]'`),

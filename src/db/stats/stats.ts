@@ -1,97 +1,74 @@
-import { and, eq } from 'drizzle-orm';
-
 import type { BudgetOverview } from '@/domain/budgets/pace';
 import { SUGGESTION_MONTHS } from '@/domain/budgets/suggested-limit';
 import type { Money } from '@/domain/money';
-import {
-  monthSpan,
-  monthsUpTo,
-  type Period,
-  shifted,
-  type Span,
-  spanAround,
-  spanOf,
-  trendMonthsOf,
-} from '@/domain/stats/period';
-import { rankCategories, type Stats } from '@/domain/stats/stats';
-import {
-  type DayTotal,
-  type MonthTotal,
-  summarise,
-  type Summary,
-  totalsByMonth,
-} from '@/domain/stats/totals';
-import { addMonths, monthOf } from '@/utils/days';
+import { monthsUpTo, type Period, shifted, spanAround, spanOf, trendMonthsOf } from '@/domain/stats/period';
+import { rankCategories, rankTags, type Stats } from '@/domain/stats/stats';
+import { type MonthTotal, summarise, type Summary, totalsByMonth } from '@/domain/stats/totals';
+import { addMonths } from '@/utils/days';
 
-import { getBudgetOverview } from '../budgets/overview';
+import { overviewOf } from '../budgets/overview';
+import { readHistories } from '../budgets/standing';
 import type { Reader } from '../database';
-import { spendingByCategory } from './spending-by-category';
-import { isLive, liveBetween, netTotal } from '../ledger/sums';
+import { isIncome } from '../ledger/sums';
+import { getMonths } from '../months';
+import { hasEntries, sumByCategory, sumByDay, sumByTag } from './sums';
 import { sumResisted } from '../savings/resisted';
-import { categories } from '../schema/categories';
-import { expenses } from '../schema/expenses';
-
-const sumByDay = ({ db }: Reader, { from, to }: Span, categoryId?: string): Promise<DayTotal[]> =>
-  db
-    .select({ day: expenses.date, total: netTotal })
-    .from(expenses)
-    .where(and(liveBetween(from, to), categoryId ? eq(expenses.categoryId, categoryId) : undefined))
-    .groupBy(expenses.date);
-
-async function getRanking({ db }: Reader, span: Span): Promise<Stats['ranking']> {
-  const spending = spendingByCategory(span);
-  return rankCategories(
-    await db
-      .select({ category: categories, total: spending.total, count: spending.count })
-      .from(spending)
-      .innerJoin(categories, eq(categories.id, spending.categoryId)),
-  );
-}
 
 export async function getStats(reader: Reader, period: Period): Promise<Stats> {
-  const span = spanOf(period);
-  const months = trendMonthsOf(period, reader.today);
-  const startOfPeriodBefore = monthOf(spanOf(shifted(period, -1)).from);
-  const [days, ranking] = await Promise.all([
-    sumByDay(reader, spanAround([startOfPeriodBefore, ...months])),
-    getRanking(reader, span),
+  const months = await getMonths(reader);
+  const span = spanOf(period, months);
+  const shown = trendMonthsOf(period, months.of(reader.today));
+  const spans = [spanOf(shifted(period, -1), months), ...shown.map((month) => months.span(month))];
+  const [days, byCategory, byTag, hasIncome] = await Promise.all([
+    sumByDay(reader, spanAround(spans)),
+    sumByCategory(reader, span),
+    sumByTag(reader, span),
+    hasEntries(reader, isIncome),
   ]);
+  const earned = byCategory.filter(({ category }) => category.scope === 'income');
   return {
-    ...summarise(period, days, reader.today),
+    ...summarise(period, days, months, reader.today),
     period,
-    trend: totalsByMonth(days, months),
-    ranking,
+    span,
+    hasIncome,
+    trend: totalsByMonth(days, shown, months),
+    ranking: rankCategories(byCategory.filter(({ category }) => category.scope === 'expense')),
+    incomeRanking: rankCategories(earned.map((row) => ({ ...row, total: row.income }))),
+    tags: rankTags(byTag),
     days: days.filter(({ day }) => day >= span.from && day <= span.to),
   };
 }
 
-const hasEntries = async ({ db }: Reader): Promise<boolean> =>
-  (await db.select({ date: expenses.date }).from(expenses).where(isLive).limit(1)).length > 0;
-
-export interface HomeSpending extends Summary, BudgetOverview {
+export interface HomeSpending extends Summary, Pick<Stats, 'hasIncome'> {
+  overview: BudgetOverview;
   resisted: Money;
   /** Whether the ledger has no entry at all. */
   empty: boolean;
 }
 
 export async function getHomeSpending(reader: Reader): Promise<HomeSpending> {
-  const { today } = reader;
-  const month = monthOf(today);
-  const [days, resisted, overview] = await Promise.all([
-    sumByDay(reader, monthSpan(addMonths(month, -1), month)),
-    sumResisted(reader, monthSpan(month)),
-    getBudgetOverview(reader),
+  const histories = await readHistories(reader);
+  const { months } = histories;
+  const month = months.of(reader.today);
+  const [days, resisted, overview, hasIncome] = await Promise.all([
+    sumByDay(reader, months.span(addMonths(month, -1), month)),
+    sumResisted(reader, months.span(month)),
+    overviewOf(reader, histories, month),
+    hasEntries(reader, isIncome),
   ]);
   return {
-    ...overview,
-    ...summarise({ unit: 'month', month }, days, today),
+    ...summarise({ unit: 'month', month }, days, months, reader.today),
+    overview,
+    hasIncome,
     resisted: resisted.amount,
     empty: days.length === 0 && !(await hasEntries(reader)),
   };
 }
 
-/** What a category cost in each of the last full months. */
-export async function listRecentTotals(reader: Reader, categoryId: string): Promise<MonthTotal[]> {
-  const months = monthsUpTo(addMonths(monthOf(reader.today), -1), SUGGESTION_MONTHS);
-  return totalsByMonth(await sumByDay(reader, spanAround(months), categoryId), months);
+/** What a category cost in each of the last full months, or with null all of them. */
+export async function listRecentTotals(reader: Reader, categoryId: string | null): Promise<MonthTotal[]> {
+  const months = await getMonths(reader);
+  const last = addMonths(months.of(reader.today), -1);
+  const days = await sumByDay(reader, months.span(addMonths(last, 1 - SUGGESTION_MONTHS), last), categoryId);
+  return totalsByMonth(days, monthsUpTo(last, SUGGESTION_MONTHS), months);
 }

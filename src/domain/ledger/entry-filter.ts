@@ -1,28 +1,33 @@
-import { type Day, FIRST_DAY, firstDayOf, isDay, LAST_DAY, lastDayOf } from '@/utils/days';
+import { FIRST_DAY, firstDayOf, isDay, LAST_DAY, yearOf } from '@/utils/days';
+
+import type { Months, Span } from '../months';
+import { type Period, spanOf } from '../stats/period';
 
 /** Which entries a list shows. */
-export interface EntryFilter {
+export interface EntryFilter extends Span {
   span: 'day' | 'month' | 'year' | 'all';
-  from: Day;
-  to: Day;
   categoryId?: string;
+  /** In any spelling. */
+  tag?: string;
 }
 
 export const ALL_ENTRIES: EntryFilter = { span: 'all', from: FIRST_DAY, to: LAST_DAY };
 
-type Asked = Partial<Record<'day' | 'month' | 'year' | 'categoryId', string>>;
+type Asked = Partial<Record<'day' | 'month' | 'year' | 'categoryId' | 'tag', string>>;
+
+/** How a link asks for a period's entries. */
+export const linkTo = ({ unit, month }: Period): Asked =>
+  unit === 'month' ? { month } : { year: String(yearOf(month)) };
 
 /** The narrowest span that was asked for. A link can hold anything, so one that is no date is passed over. */
-export function entryFilterOf({ day = '', month = '', year = '', categoryId }: Asked = {}): EntryFilter {
-  if (isDay(day)) return { span: 'day', from: day, to: day, categoryId };
-  if (isDay(firstDayOf(month)))
-    return { span: 'month', from: firstDayOf(month), to: lastDayOf(month), categoryId };
-  if (isDay(`${year}-01-01`)) return { span: 'year', from: `${year}-01-01`, to: `${year}-12-31`, categoryId };
-  return { ...ALL_ENTRIES, categoryId };
-}
-
-/** The date for an entry added to this list: today, or the nearest day that the list shows. */
-export function dayWithin({ from, to }: EntryFilter, today: Day): Day {
-  if (today < from) return from;
-  return today > to ? to : today;
+export function entryFilterOf(
+  months: Months,
+  { day = '', month = '', year = '', categoryId, tag }: Asked = {},
+): EntryFilter {
+  const only = { categoryId, tag: typeof tag === 'string' ? tag : undefined };
+  if (isDay(day)) return { ...only, span: 'day', from: day, to: day };
+  if (isDay(firstDayOf(month))) return { ...only, span: 'month', ...months.span(month) };
+  if (isDay(`${year}-01-01`))
+    return { ...only, span: 'year', ...spanOf({ unit: 'year', month: `${year}-01` }, months) };
+  return { ...only, ...ALL_ENTRIES };
 }

@@ -1,7 +1,9 @@
+import { sumOf } from '@/utils/collections';
 import type { Day } from '@/utils/days';
 
 import type { Category } from '../category';
 import type { Money } from '../money';
+import type { Sums } from '../stats/totals';
 
 export const EXPENSE_SOURCES = ['manual', 'trip', 'bill', 'craving', 'reward', 'repair', 'import'] as const;
 export type ExpenseSource = (typeof EXPENSE_SOURCES)[number];
@@ -28,6 +30,15 @@ export interface Expense {
   refundOf?: string | null;
 }
 
+/** Each is also the scope of its categories. */
+export const ENTRY_KINDS = ['expense', 'income'] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+
+export const kindOf = ({ income }: Pick<Expense, 'income'>): EntryKind => (income ? 'income' : 'expense');
+
+/** What a form starts with. With an id it edits that entry. */
+export type ExpenseDraft = Partial<Omit<Expense, 'amount'>> & { amount?: Money | null };
+
 export const PAID_AT_HOME = { originalAmount: null, originalCurrency: null, rate: null } as const;
 
 /** An expense as a list shows it. */
@@ -37,14 +48,31 @@ export interface Entry extends Expense {
 
 export interface ListedEntry extends Entry {
   /** Only on a day's first entry, so that a new expense leaves the others as they were. */
-  dayTotal?: Money;
+  daySums?: Sums;
 }
 
-export interface EntrySum {
+export interface EntrySum extends Sums {
   count: number;
-  total: Money;
 }
 
-/** What it adds to a total: a refund takes away. */
+/** What it adds to the total of its own kind: a refund takes away. */
 export const signedAmountOf = ({ amount, refund }: Pick<Expense, 'amount' | 'refund'>): Money =>
   refund ? -amount : amount;
+
+/** The same again, today and as the user's own. */
+export function copyOf({ id, date, source, ...fields }: Expense): ExpenseDraft {
+  return fields;
+}
+
+/** Pays back what earlier refunds have left of an expense. */
+export const refundFor = (expense: Expense, refunded: Money): ExpenseDraft => ({
+  ...copyOf(expense),
+  ...(refunded > 0 && { ...PAID_AT_HOME, amount: expense.amount - refunded }),
+  refund: true,
+  refundOf: expense.id,
+});
+
+export const sumsOf = (entries: readonly Expense[]): Sums => ({
+  total: sumOf(entries, (entry) => (entry.income ? 0 : signedAmountOf(entry))),
+  income: sumOf(entries, (entry) => (entry.income ? entry.amount : 0)),
+});

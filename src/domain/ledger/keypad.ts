@@ -6,6 +6,7 @@ import type { DecimalMark } from '../typed-number';
 
 /** What every form on the keypad holds. */
 export interface KeypadFields {
+  /** An amount, or a sum of several: `12+3.50`. */
   amount: string;
   date: Day | null;
   note: string;
@@ -13,22 +14,29 @@ export interface KeypadFields {
 
 export const keypadRules = (
   rules: FieldRules,
-): { amount: FieldRules['amount']; date: FieldRules['day']; note: FieldRules['memo'] } => ({
-  amount: rules.amount,
+): { amount: FieldRules['sum']; date: FieldRules['day']; note: FieldRules['memo'] } => ({
+  amount: rules.sum,
   date: rules.day,
   note: rules.memo,
 });
 
-/** A digit, the decimal mark or backspace. */
-export type Key = number | 'mark' | 'erase';
+export const OPERATORS = { plus: '+', minus: '−' } as const;
 
-/** The amount's text after a key. A key that would make it an invalid amount changes nothing. */
-export function afterKey(typed: string, key: Key, mark: DecimalMark, decimals: number): string {
-  if (key === 'erase') return typed.slice(0, -1);
-  if (key === 'mark') return decimals === 0 || typed.includes(mark) ? typed : (typed || '0') + mark;
+/** A digit, the decimal mark, an operator or backspace. */
+export type Key = number | 'mark' | keyof typeof OPERATORS | 'erase';
 
-  const next = (typed === '0' ? '' : typed) + String(key);
+function termAfter(term: string, key: number | 'mark', mark: DecimalMark, decimals: number): string {
+  if (key === 'mark') return decimals === 0 || term.includes(mark) ? term : (term || '0') + mark;
+
+  const next = (term === '0' ? '' : term) + String(key);
   const [whole = '', fraction = ''] = next.split(mark);
   const tooLarge = Number(whole + fraction.padEnd(decimals, '0')) > LIMITS.amount;
-  return fraction.length > decimals || tooLarge ? typed : next;
+  return fraction.length > decimals || tooLarge ? term : next;
+}
+
+/** The amount's text after a key. A key that would make its last term an invalid amount changes nothing. */
+export function afterKey(typed: string, key: Key, mark: DecimalMark, decimals: number): string {
+  if (key === 'erase') return typed.slice(0, -1);
+  if (key === 'plus' || key === 'minus') return typed && typed.replace(/[-−+.,]$/, '') + OPERATORS[key];
+  return typed.replace(/[^-−+]*$/, (term) => termAfter(term, key, mark, decimals));
 }

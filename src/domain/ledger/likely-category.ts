@@ -1,9 +1,29 @@
 import { groupBy } from '@/utils/collections';
 import { foldSearch } from '@/utils/text';
 
+import type { Category } from '../category';
+import { found } from '../rule-error';
+import { wordsOf } from '../search';
+import type { EntryKind } from './expense';
+
 const MOST_OFFERED = 5;
 /** Only a note's latest uses count, so that a changed habit soon wins. */
 const USES_COUNTED = 5;
+
+/** What the keypad offers for one kind of entry. */
+export interface CategoryChoice {
+  kind: EntryKind;
+  categories: Category[];
+  /** That of the entry which was last typed in, or null before the first. */
+  lastUsedId: string | null;
+}
+
+/** The first of these ids that is among the categories, or else the first category. */
+export const firstOffered = (
+  categories: readonly Category[],
+  ids: readonly (string | null | undefined)[],
+): Category =>
+  found(ids.flatMap((id) => categories.filter((category) => category.id === id))[0] ?? categories[0]);
 
 export interface PastNote {
   note: string;
@@ -29,7 +49,10 @@ function likelyCategory(uses: readonly PastNote[]): string | null {
 export function suggestNotes(past: readonly PastNote[], typed: string): NoteSuggestion[] {
   const wanted = foldSearch(typed);
   const closeness = (key: string): number => Number(key === wanted) + Number(key.startsWith(wanted));
+  // An entry may have been found by a tag alone.
+  const words = wordsOf(typed);
   return [...groupBy(past, (use) => foldSearch(use.note))]
+    .filter(([key]) => words.every((word) => key.includes(word)))
     .sort(([a, aUses], [b, bUses]) => closeness(b) - closeness(a) || bUses.length - aUses.length)
     .slice(0, MOST_OFFERED)
     .map(([key, uses]) => ({ note: uses[0]?.note ?? key, categoryId: likelyCategory(uses) }));

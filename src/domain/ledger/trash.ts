@@ -13,4 +13,4 @@ export const oldestKeptDay = (today: Day): Day => addDays(today, -TRASH_DAYS);
 
 /** 0 on an entry's last day in the trash. */
 export const daysLeftInTrash = (deletedOn: Day, today: Day): number =>
-  daysBetween(oldestKeptDay(today), deletedOn);
+  Math.min(TRASH_DAYS, daysBetween(oldestKeptDay(today), deletedOn));

@@ -1,10 +1,13 @@
-import { median, sumOf } from '@/utils/collections';
+import { groupBy, median, sumOf } from '@/utils/collections';
 import type { Day } from '@/utils/days';
+import { foldKey } from '@/utils/text';
 
 import type { Category } from '../category';
+import type { EntrySum } from '../ledger/expense';
 import type { Money } from '../money';
+import type { Span } from '../months';
 import type { Period } from './period';
-import type { DayTotal, MonthTotal, Summary } from './totals';
+import { addSums, type DayTotal, type MonthTotal, type Summary, type Sums } from './totals';
 
 /** A day is heavy from this many times the usual day's spending. */
 const HEAVY_FACTOR = 3;
@@ -21,12 +24,21 @@ interface CategoryShare extends Portion {
   category: Category;
 }
 
+export interface TagSum extends EntrySum {
+  tag: string;
+}
+
 /** Everything that Stats and its report show. */
 export interface Stats extends Summary {
   period: Period;
-  trend: MonthTotal[];
-  /** The largest first. */
+  span: Span;
+  /** Whether the ledger holds any income, in whichever period. */
+  hasIncome: boolean;
+  trend: (MonthTotal & Sums)[];
+  /** Each of these three has the largest first. */
   ranking: CategoryShare[];
+  incomeRanking: CategoryShare[];
+  tags: TagSum[];
   /** The period's days that have entries. */
   days: DayTotal[];
 }
@@ -36,6 +48,18 @@ export function rankCategories(totals: readonly Omit<CategoryShare, 'share'>[]):
   return totals
     .map((row) => ({ ...row, share: row.total > 0 ? row.total / whole : 0 }))
     .sort((a, b) => b.total - a.total || a.category.sortOrder - b.category.sortOrder);
+}
+
+/** Joins the spellings of each tag under the most used one. */
+export function rankTags(spellings: readonly TagSum[]): TagSum[] {
+  const byUse = [...spellings].sort((a, b) => b.count - a.count);
+  return [...groupBy(byUse, ({ tag }) => foldKey(tag))]
+    .map(([key, same]) => ({
+      tag: same[0]?.tag ?? key,
+      count: sumOf(same, ({ count }) => count),
+      ...addSums(same),
+    }))
+    .sort((a, b) => b.total - a.total || b.income - a.income);
 }
 
 export const sumPortions = (portions: readonly Portion[]): Portion => ({

@@ -1,10 +1,10 @@
 import { watchingBudgets } from '@/db/budgets/watching-budgets';
 import type { Write } from '@/db/database';
-import { type Budget, budgetStateOf } from '@/domain/budgets/budget';
+import { type AnyBudget, budgetStateOf } from '@/domain/budgets/budget';
 import { useFormat } from '@/hooks/use-settings';
 import { type Action, useAction, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
-import { categoryName } from '@/i18n/names';
+import { budgetName } from '@/i18n/ledger-text';
 
 /** `useWrite` for whatever records an expense. Its toast also says when a budget passes a threshold. */
 export function useSpendingWrite<Args extends unknown[], Result>(
@@ -14,9 +14,9 @@ export function useSpendingWrite<Args extends unknown[], Result>(
   const format = useFormat();
   const undo = feedback?.undo;
 
-  const warningOf = (budget: Budget): string =>
+  const warningOf = (budget: AnyBudget): string =>
     i18n.t(budgetStateOf(budget) === 'over' ? 'budgets.crossed.over' : 'budgets.crossed.warning', {
-      name: categoryName(i18n.t, budget.category),
+      name: budgetName(i18n.t, budget.category),
       amount: format.money(Math.abs(budget.limit - budget.spent)),
     });
 

@@ -1,13 +1,17 @@
 import { type Page, type Reader, withSummary } from '@/db/database';
 import { listEntries, sumEntries } from '@/db/ledger/entries';
-import { addExpense, eraseExpense, saveExpense } from '@/db/ledger/expenses';
-import { lastUsedCategory, listNoteSuggestions } from '@/db/ledger/habits';
+import { addExpense, editExpense, eraseExpense } from '@/db/ledger/expenses';
+import { getCategoryChoice, listExchanges, listNoteSuggestions } from '@/db/ledger/habits';
+import { sumRefunds } from '@/db/ledger/refunds';
 import { emptyTrash, listTrash, purgeExpense, restoreExpense, trashExpense } from '@/db/ledger/trash';
 import { ALL_ENTRIES, type EntryFilter, entryFilterOf } from '@/domain/ledger/entry-filter';
-import type { EntrySum, ListedEntry } from '@/domain/ledger/expense';
-import type { NoteSuggestion } from '@/domain/ledger/likely-category';
+import type { Exchange } from '@/domain/ledger/exchange';
+import { type EntryKind, type EntrySum, kindOf, type ListedEntry } from '@/domain/ledger/expense';
+import type { CategoryChoice, NoteSuggestion } from '@/domain/ledger/likely-category';
 import type { TrashedEntry } from '@/domain/ledger/trash';
+import type { Money } from '@/domain/money';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
+import { useMonths, useThisMonth } from '@/hooks/use-months';
 import {
   type Paged,
   type SummarisedPages,
@@ -19,38 +23,45 @@ import {
 import { useFormat } from '@/hooks/use-settings';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
-import { monthOf } from '@/utils/days';
 
 const entriesWithSum = withSummary(listEntries, sumEntries);
 
 const ledgerWithMonthSum = withSummary(
-  (reader: Reader, page: Page) => listEntries(reader, page, ALL_ENTRIES),
-  (reader) => sumEntries(reader, entryFilterOf({ month: monthOf(reader.today) })),
+  (reader: Reader, page: Page, _: EntryFilter) => listEntries(reader, page, ALL_ENTRIES),
+  sumEntries,
 );
 
 export const useEntries = (filter: EntryFilter): SummarisedPages<ListedEntry, EntrySum> =>
   useSummarisedRead(entriesWithSum, filter);
 
 /** Every entry, under the sum of the present month's. */
-export const useLedger = (): SummarisedPages<ListedEntry, EntrySum> => useSummarisedRead(ledgerWithMonthSum);
+export const useLedger = (): SummarisedPages<ListedEntry, EntrySum> =>
+  useSummarisedRead(ledgerWithMonthSum, entryFilterOf(useMonths(), { month: useThisMonth() }));
 
-export const useLastUsedCategory = (): string | null | undefined => useRead(lastUsedCategory);
+export const useCategoryChoice = (kind: EntryKind): CategoryChoice | undefined =>
+  useRead(getCategoryChoice, kind);
 
-export const useNoteSuggestions = (typed: string): NoteSuggestion[] | undefined =>
-  useReadLater(listNoteSuggestions, typed);
+export const useExchanges = (): Exchange[] | undefined => useRead(listExchanges);
+
+export const useRefunded = (id: string): Money | undefined => useRead(sumRefunds, id);
+
+export const useNoteSuggestions = (typed: string, kind: EntryKind): NoteSuggestion[] | undefined =>
+  useReadLater(listNoteSuggestions, typed, kind);
 
 export const useTrash = (): Paged<TrashedEntry> => usePagedRead(listTrash);
 
 export function useAddExpense(): ActionOf<typeof addExpense> {
   const format = useFormat();
   return useSpendingWrite(addExpense, {
-    message: (_, { amount, refund }) =>
-      i18n.t(refund ? 'ledger.refundRecorded' : 'ledger.recorded', { amount: format.money(amount) }),
+    message: (_, entry) =>
+      i18n.t(`ledger.recorded.${entry.refund ? 'refund' : kindOf(entry)}`, {
+        amount: format.money(entry.amount),
+      }),
     undo: eraseExpense,
   });
 }
 
-export const useSaveExpense = (): ActionOf<typeof saveExpense> => useSpendingWrite(saveExpense);
+export const useEditExpense = (): ActionOf<typeof editExpense> => useSpendingWrite(editExpense);
 
 export const useTrashExpense = (): ActionOf<typeof trashExpense> =>
   useSpendingWrite(trashExpense, { message: () => i18n.t('ledger.trash.moved'), undo: restoreExpense });

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryList } from '@/components/ledger/entry-list';
 import { ExpenseSheet } from '@/components/ledger/expense-sheet';
+import { SelectButton } from '@/components/ledger/selection-bar';
 import { TotalCard } from '@/components/ledger/total-card';
 import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useLedger } from '@/hooks/ledger/use-ledger';
+import { useMonthTitle, useThisMonth } from '@/hooks/use-months';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useFormat, useToday } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
-import { monthOf } from '@/utils/days';
 
 import type { Segment } from '../segment';
 
@@ -18,14 +18,14 @@ const add = (): void => openSheet(<ExpenseSheet />);
 
 function Body(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
-  const label = format.month(monthOf(useToday()));
+  const label = useMonthTitle()(useThisMonth());
   const { rows, summary: sum, loadMore } = useLedger();
   return (
     <EntryList
+      name="ledger"
       rows={rows}
       loadMore={loadMore}
-      header={sum && rows?.length !== 0 && <TotalCard label={label} {...sum} />}
+      header={sum && rows?.length !== 0 && <TotalCard label={label} sum={sum} />}
       empty={
         <EmptyState
           icon="receipt-outline"
@@ -43,6 +43,7 @@ function Actions(): ReactElement {
   return (
     <>
       <IconButton icon="search" label={t('actions.search')} onPress={() => navigator.navigate('Search')} />
+      <SelectButton list="ledger" />
       <IconButton
         icon="pricetags-outline"
         label={t('ledger.categories')}

@@ -24,7 +24,10 @@ export const ROWS = {
       original_amount: 1148, original_currency: 'JPY', rate: '0.0061',
     }),
   ],
-  budgets: [{ category_id: 'groceries', monthly_limit: 60000 }],
+  budgets: [
+    { category_id: 'groceries', monthly_limit: 60000, since: '2026-12-01', carried_since: '2026-12-01', opening: -2500 },
+    { monthly_limit: 250000, since: '2026-10-01', until: '2026-12-01' },
+  ],
 };
 
 export const SETTINGS = { month_start: 2 };

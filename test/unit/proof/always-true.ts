@@ -1,5 +1,6 @@
 import { findViolations } from '@/db/invariants/violations';
 import { sumEntries } from '@/db/ledger/entries';
+import { getMonths } from '@/db/months';
 import { readForecast, readTodaysSummary } from '@/db/reminder/forecast';
 import { sumResisted } from '@/db/savings/resisted';
 import { getSettings } from '@/db/settings';
@@ -43,7 +44,7 @@ async function inspect(home, month) {
       violations: await connection.query(...violationsQuery),
       total,
       ofCategories: sum(ranking.map((category) => category.total)),
-      ofEntries: (await sumEntries(reader, entryFilterOf({ month }))).total,
+      ofEntries: (await sumEntries(reader, entryFilterOf(await getMonths(reader), { month }))).total,
       resisted: await sumResisted(reader),
     };
   });

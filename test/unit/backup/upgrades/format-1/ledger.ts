@@ -1,4 +1,4 @@
-export const upgrade = ({ expenses, settings }) => ({
+export const upgrade = ({ budgets, expenses, settings }) => ({
   expenses: expenses.map((expense) => ({
     ...expense,
     income: 0,
@@ -8,6 +8,14 @@ export const upgrade = ({ expenses, settings }) => ({
     rate: null,
     refund_of: null,
     split_id: null,
+  })),
+  budgets: budgets.map((budget, index) => ({
+    ...budget,
+    id: index + 1,
+    since: '1900-01-01',
+    until: null,
+    carried_since: null,
+    opening: 0,
   })),
   settings: settings.map((row) => ({ ...row, month_start: 1 })),
 });
