@@ -83,6 +83,25 @@ CREATE TABLE `new_bills` (
 INSERT INTO `new_bills` (`id`, `name`, `kind`, `amount`, `category_id`, `day_of_month`, `first_month`, `interval_months`, `active`, `caught_up_to`, `created_at`) SELECT `id`, `name`, `kind`, `amount`, `category_id`, `day_of_month`, `first_month`, `interval_months`, `active`, `caught_up_to`, `created_at` FROM `bills` ORDER BY rowid;
 DROP TABLE `bills`;
 ALTER TABLE `new_bills` RENAME TO `bills`;
+CREATE TABLE `new_budgets` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`category_id` text,
+	`monthly_limit` integer NOT NULL,
+	`since` text DEFAULT '1900-01-01' NOT NULL,
+	`until` text,
+	`carried_since` text,
+	`opening` integer DEFAULT 0 NOT NULL,
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT `id_in_range` CHECK(`id` BETWEEN 0 AND 100000000000000),
+	CONSTRAINT `monthly_limit_in_range` CHECK(`monthly_limit` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `since_is_day` CHECK(`since` IS date(`since`, '+0 days') AND `since` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `until_is_day` CHECK(`until` IS date(`until`, '+0 days') AND `until` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `carried_since_is_day` CHECK(`carried_since` IS date(`carried_since`, '+0 days') AND `carried_since` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `opening_in_range` CHECK(`opening` BETWEEN -100000000000 AND 100000000000)
+) STRICT;
+INSERT INTO `new_budgets` (`category_id`, `monthly_limit`) SELECT `category_id`, `monthly_limit` FROM `budgets` ORDER BY rowid;
+DROP TABLE `budgets`;
+ALTER TABLE `new_budgets` RENAME TO `budgets`;
 CREATE TABLE `new_categories` (
 	`id` text PRIMARY KEY NOT NULL,
 	`scope` text NOT NULL,
@@ -330,8 +349,11 @@ ALTER TABLE `new_trips` RENAME TO `trips`;
 CREATE INDEX `arrivals_by_time` ON `arrivals` (`latest`);
 CREATE INDEX `bill_instances_by_status` ON `bill_instances` (`status`,`due_date`);
 CREATE UNIQUE INDEX `bill_instances_expense_id_unique` ON `bill_instances` (`expense_id`);
+CREATE UNIQUE INDEX `budgets_in_force` ON `budgets` (`category_id`) WHERE until IS NULL;
+CREATE UNIQUE INDEX `budgets_total_in_force` ON `budgets` (category_id IS NULL) WHERE until IS NULL AND category_id IS NULL;
 CREATE INDEX `expenses_abroad` ON `expenses` (`original_currency`,`created_at`,`rate`) WHERE original_currency IS NOT NULL;
 CREATE INDEX `expenses_by_split` ON `expenses` (`split_id`) WHERE split_id IS NOT NULL;
+CREATE INDEX `expenses_earned` ON `expenses` (`date`) WHERE income = 1 AND deleted_on IS NULL;
 CREATE INDEX `expenses_in_trash` ON `expenses` (`deleted_on`) WHERE deleted_on IS NOT NULL;
 CREATE INDEX `expenses_live_by_date` ON `expenses` (`date`,`created_at`,`category_id`,`amount`,`refund`,`income`,`deleted_on`) WHERE deleted_on IS NULL;
 CREATE INDEX `expenses_refunding` ON `expenses` (`refund_of`) WHERE refund_of IS NOT NULL;
