@@ -1,9 +1,14 @@
+import { LIVE_FILE } from '@/constants/files';
 import { databaseOn, type Write } from '@/db/database';
 import type { SqlValue } from '@/services/database';
 
 import { addSampleHousehold } from './sample/household';
 import { services } from './services';
+import { contentOf } from './stand-ins/backups';
+import { blobOf, bytesOf } from './stand-ins/bytes';
 import { setClock } from './stand-ins/clock';
+import { openWith, pickedFileOf } from './stand-ins/files';
+import { folderControls } from './stand-ins/folders';
 import { reminderControls } from './stand-ins/reminders';
 import { useSentMessage } from './stand-ins/sharing';
 
@@ -15,15 +20,49 @@ async function fill(write: Write<[], void>): Promise<void> {
   resume();
 }
 
+/** Changes the app's files as if it were closed, and starts it again. */
+async function whileClosed(change: () => Promise<unknown>): Promise<void> {
+  await databaseOn(await services.database.open(), services).exclusive(async () => {
+    await services.database.close();
+    await change();
+    location.assign('/');
+    await new Promise(() => undefined);
+  });
+}
+
+/** Only the folders that backups are saved to come along. */
+const moveToNewPhone = (): Promise<void> =>
+  whileClosed(async () => {
+    const { backups, photos } = services;
+    for (const file of [LIVE_FILE, ...(await backups.list())]) await backups.remove(file);
+    for (const name of await photos.list()) await photos.remove(name);
+    for (const key of ['phoneState', 'notifications']) localStorage.removeItem(key);
+  });
+
+/** Zeroes the last 4 KB of the database's page that holds this text, as a failing disk might. */
+const damagePageWith = (text: string): Promise<void> =>
+  whileClosed(async () => {
+    const bytes = await bytesOf(await contentOf(LIVE_FILE));
+    const pageSize = new DataView(bytes.buffer).getUint16(16);
+    const end = Math.ceil(new TextDecoder('latin1').decode(bytes).indexOf(text) / pageSize) * pageSize;
+    const damaged = new File([blobOf(bytes.fill(0, end - 4096, end))], LIVE_FILE);
+    await services.backups.receive(pickedFileOf(damaged), LIVE_FILE);
+  });
+
 /** What the panel can do. Browser tests and scripts reach it as `window.controls`. */
 export const controls = {
   ...reminderControls,
+  ...folderControls,
+  openWith,
+  moveToNewPhone,
+  damagePageWith,
   resume,
   loadSample: (): Promise<void> => fill(addSampleHousehold),
   moveClockTo(instant: number): void {
     setClock(instant);
     resume();
   },
+  listPhotos: services.photos.list,
   writePhoto: services.photos.write,
   sentMessage: useSentMessage.getState,
   async sql(statement: string, params?: SqlValue[]): Promise<SqlValue[][]> {

@@ -3,10 +3,13 @@ import { v7 } from 'uuid';
 import type { Services } from '@/services/services';
 
 import { browserBackups } from './stand-ins/backups';
+import { sha256 } from './stand-ins/bytes';
 import { browserClock } from './stand-ins/clock';
 import { browserDatabase } from './stand-ins/database';
 import { browserFiles } from './stand-ins/files';
+import { browserFolders } from './stand-ins/folders';
 import { browserLocale } from './stand-ins/locale';
+import { browserPhoneState } from './stand-ins/phone-state';
 import { browserPhotos } from './stand-ins/photos';
 import { browserReminders } from './stand-ins/reminders';
 import { browserSharing } from './stand-ins/sharing';
@@ -16,6 +19,8 @@ import { browserShell } from './stand-ins/shell';
 export const services: Services = {
   database: browserDatabase,
   backups: browserBackups,
+  folders: browserFolders,
+  phoneState: browserPhoneState,
   reminders: browserReminders,
   files: browserFiles,
   photos: browserPhotos,
@@ -24,4 +29,5 @@ export const services: Services = {
   clock: browserClock,
   locale: browserLocale,
   newId: () => v7(),
+  sha256,
 };

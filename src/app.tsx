@@ -17,7 +17,7 @@ import { createQueryClient } from '@/hooks/refresh';
 import { useReminderPlanning } from '@/hooks/reminder/use-reminder-planning';
 import { RunningApp } from '@/hooks/use-app';
 import { useCatchUp } from '@/hooks/use-catch-up';
-import { useStartUp } from '@/hooks/use-start-up';
+import { Restart, useStartUp } from '@/hooks/use-start-up';
 import { ThemeContext, useChosenTheme } from '@/hooks/use-theme';
 import { Navigation } from '@/navigation/navigation';
 import { RecoveryScreen } from '@/screens/recovery';
@@ -55,7 +55,9 @@ export function App({ services }: { services: Services }): ReactElement | null {
             {start.status === 'ready' && (
               <ErrorBoundary fallbackRender={recovery}>
                 <RunningApp value={start.app}>
-                  <Cached />
+                  <Restart value={retry}>
+                    <Cached />
+                  </Restart>
                 </RunningApp>
               </ErrorBoundary>
             )}

@@ -4,9 +4,11 @@ import { createStore, del, get, keys, set } from 'idb-keyval';
 import { DRAFT_FILE, LIVE_FILE, STAGED_FILE } from '@/constants/files';
 import { isDamage } from '@/db/damage';
 import { closingAfter, openDatabase } from '@/device/sqlite';
+import { checkSeal, readableOf, sealFor } from '@/domain/backup/seal';
 import { found } from '@/domain/rule-error';
 import type { BackupStore } from '@/services/backups';
 
+import { blobOf, sha256, withPhotosAsText } from './bytes';
 import { download } from './download';
 
 // In a browser SQLite has room for six files, journals included, and only SQLite can read or write
@@ -14,7 +16,8 @@ import { download } from './download';
 const shelf = createStore('cubbybook-safety-copies', 'files');
 const isShelved = (name: string): boolean => ![LIVE_FILE, STAGED_FILE, DRAFT_FILE].includes(name);
 
-const blobOf = (bytes: Uint8Array): Blob => new Blob([bytes as Uint8Array<ArrayBuffer>]);
+/** SQLite cannot add a seal to one of its files, so a sealed one is kept here until it is removed. */
+const sealed = new Map<string, Blob>();
 
 async function read(name: string): Promise<Uint8Array> {
   if (isShelved(name)) return found(await get<Uint8Array>(name, shelf));
@@ -22,7 +25,10 @@ async function read(name: string): Promise<Uint8Array> {
   return closingAfter(database, () => database.serializeAsync());
 }
 
+export const contentOf = async (name: string): Promise<Blob> => sealed.get(name) ?? blobOf(await read(name));
+
 async function remove(name: string): Promise<void> {
+  sealed.delete(name);
   if (isShelved(name)) return del(name, shelf);
   await deleteDatabaseAsync(name);
   await deleteDatabaseAsync(`${name}-journal`);
@@ -45,9 +51,18 @@ export const browserBackups: BackupStore = {
   open: async (name, job) =>
     closingAfter(
       await (isShelved(name) ? deserializeDatabaseAsync(await read(name)) : openDatabase(name)),
-      job,
+      (connection) => job(withPhotosAsText(connection)),
     ),
-  receive: async (file, name) => write(name, await file.bytes()),
+  async receive(file, name) {
+    const bytes = await file.bytes();
+    const seal = await checkSeal(readableOf(bytes), sha256);
+    if (seal !== 'broken') await write(name, bytes);
+    return seal;
+  },
+  async seal(name) {
+    const bytes = await read(name);
+    sealed.set(name, blobOf(bytes, await sealFor(readableOf(bytes), sha256)));
+  },
   async copy(from, to) {
     try {
       await write(to, await read(from));
@@ -61,7 +76,7 @@ export const browserBackups: BackupStore = {
     await remove(from);
   },
   async share(name, sharedName) {
-    download(sharedName, blobOf(await read(name)));
+    download(sharedName, await contentOf(name));
     await remove(name);
   },
   remove,

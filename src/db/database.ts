@@ -8,6 +8,7 @@ import type { Day } from '@/utils/days';
 import { localTimeAt } from '@/utils/local-time';
 
 import { Changes, type MayDiffer } from './changes';
+import { isDamage } from './damage';
 import { inTransaction } from './transaction';
 
 /** What a query gets. */
@@ -37,6 +38,8 @@ export interface Database {
   readExclusive<Result>(job: Job<Result>): Promise<Result>;
   /** Tells which queries are affected by what has happened since the last call. */
   takeChanges(): MayDiffer;
+  /** Calls the listener whenever a job meets damage, even one whose failure nobody shows. Returns the way to stop. */
+  onDamage(listener: (error: unknown) => void): () => void;
 }
 
 /** iOS cuts text at a NUL and binds NaN as NULL, so neither may reach it. */
@@ -47,11 +50,6 @@ function bindable(value: SqlValue): SqlValue {
   return typeof value === 'string' ? value.replaceAll('\0', '') : value;
 }
 
-/** Drizzle wraps SQLite's reason in a copy of the statement and its values. */
-function throwCause(error: unknown): never {
-  throw error instanceof DrizzleQueryError ? error.cause : error;
-}
-
 /** A read takes one of the queue's slots, so a screen's reads overlap. Anything else takes them all. */
 const QUEUE_SLOTS = 16;
 
@@ -60,6 +58,14 @@ type Surroundings = Pick<Services, 'clock' | 'newId'>;
 function createDatabase(connection: Connection, { clock, newId }: Surroundings): Database {
   const queue = new Semaphore(QUEUE_SLOTS);
   const changes = new Changes();
+  const damageListeners = new Set<(error: unknown) => void>();
+
+  /** Drizzle wraps SQLite's reason in a copy of the statement and its values. */
+  function throwCause(error: unknown): never {
+    const cause = error instanceof DrizzleQueryError ? error.cause : error;
+    if (isDamage(cause)) damageListeners.forEach((listener) => listener(cause));
+    throw cause;
+  }
 
   function readClock(): Pick<Writer, 'now' | 'today'> {
     const now = clock.now();
@@ -95,6 +101,10 @@ function createDatabase(connection: Connection, { clock, newId }: Surroundings):
     takeChanges() {
       readClock();
       return changes.take();
+    },
+    onDamage(listener) {
+      damageListeners.add(listener);
+      return () => void damageListeners.delete(listener);
     },
   };
 }

@@ -2,6 +2,9 @@ import type { Connection } from '@/services/database';
 
 import { execQuietly, inTransaction } from './transaction';
 
+/** Outside the schema: it exists only while an Erase all is unfinished. */
+export const ERASING_TABLE = 'erasing';
+
 export interface Table {
   name: string;
   columns: string[];
@@ -11,7 +14,7 @@ export interface Table {
 async function listTables(connection: Connection): Promise<Table[]> {
   const rows = await connection.query(`
     SELECT name, (SELECT json_group_array(name) FROM pragma_table_info(own.name, 'main'))
-    FROM main.sqlite_schema AS own WHERE type = 'table' AND name NOT GLOB 'sqlite_*'`);
+    FROM main.sqlite_schema AS own WHERE type = 'table' AND name NOT GLOB 'sqlite_*' AND name <> '${ERASING_TABLE}'`);
   return rows.map(([name, columns]) => ({ name: String(name), columns: JSON.parse(String(columns)) }));
 }
 

@@ -1,37 +1,30 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
+import { PHOTO_FOLDER } from '@/constants/files';
+import { checkSeal, sealFor } from '@/domain/backup/seal';
 import type { BackupStore } from '@/services/backups';
 
-import { databaseFolder } from './database';
-import { forgetPickedFiles } from './files';
+import { databaseFile, databaseFolder } from './database';
+import { emptyInbox, isInInbox } from './inbox';
 import { emptyOutbox, outboxFile } from './outbox';
+import { inPieces, sha256, withHandle } from './pieces';
+import { discard, replaceFile } from './replace-file';
 import { closingAfter, openDatabase } from './sqlite';
 
 const UNFINISHED = 'unfinished.tmp';
 
-const fileOf = (name: string): File => new File(databaseFolder(), name);
-
-function discard(name: string): void {
-  const file = fileOf(name);
-  if (file.exists) file.delete();
-}
-
-/** SQLite would play a journal left by the old file back into the new one. */
-const discardJournal = (name: string): void => discard(`${name}-journal`);
-
-async function move(from: string, to: string): Promise<void> {
-  discardJournal(to);
-  await fileOf(from).move(fileOf(to), { overwrite: true });
-}
+/** Where the pickers, the image manipulator and our photo store keep files in the cache. */
+const CACHE_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', PHOTO_FOLDER];
 
 /** Copying is not atomic, so the copy takes its name only when it is whole. */
 async function copyIn(source: File, name: string): Promise<void> {
   try {
-    await source.copy(fileOf(UNFINISHED), { overwrite: true });
-    await move(UNFINISHED, name);
+    await source.copy(databaseFile(UNFINISHED), { overwrite: true });
+    await replaceFile(databaseFile(UNFINISHED), databaseFile(name));
   } finally {
-    discard(UNFINISHED);
+    discard(databaseFile(UNFINISHED));
   }
 }
 
@@ -41,24 +34,35 @@ export const deviceBackups: BackupStore = {
       .list()
       .map(({ name }) => name),
   // Inside a statement SQLite takes a plain path, not a URI.
-  pathOf: (name) => decodeURIComponent(fileOf(name).uri.replace('file://', '')),
+  pathOf: (name) => decodeURIComponent(databaseFile(name).uri.replace('file://', '')),
   open: async (name, job) => closingAfter(await openDatabase(name, databaseFolder().uri), job),
-  receive: (picked, name) => copyIn(new File(picked.uri), name).finally(forgetPickedFiles),
-  copy: (from, to) => copyIn(fileOf(from), to),
-  move,
+  async receive({ uri }, name) {
+    await (isInInbox(uri) ? replaceFile(new File(uri), databaseFile(name)) : copyIn(new File(uri), name));
+    return inPieces(databaseFile(name), (file) => checkSeal(file, sha256));
+  },
+  async seal(name) {
+    const seal = await inPieces(databaseFile(name), (file) => sealFor(file, sha256));
+    await withHandle(databaseFile(name), FileMode.Append, (handle) => handle.writeBytes(seal));
+  },
+  copy: (from, to) => copyIn(databaseFile(from), to),
+  move: (from, to) => replaceFile(databaseFile(from), databaseFile(to)),
   async share(name, sharedName) {
     const shared = outboxFile(sharedName);
-    await fileOf(name).move(shared);
+    await databaseFile(name).move(shared);
     await shareAsync(shared.uri, { mimeType: 'application/octet-stream' });
   },
   async remove(name) {
-    discard(name);
-    discardJournal(name);
+    discard(databaseFile(name));
+    discard(databaseFile(`${name}-journal`));
   },
   async clearTemporaryFiles() {
-    discard(UNFINISHED);
+    for (const file of databaseFolder().list()) {
+      if (file.name === UNFINISHED || file.name.endsWith('.db.next')) file.delete();
+    }
+    for (const name of CACHE_FOLDERS) discard(new Directory(Paths.cache, name));
     emptyOutbox();
-    forgetPickedFiles();
+    emptyInbox();
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
   freeSpace: async () => Paths.availableDiskSpace,
 };

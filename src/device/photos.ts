@@ -1,11 +1,15 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-import { bareName, keptSize, PHOTO_QUALITY } from '@/domain/wardrobe/photo';
+import { PHOTO_FOLDER } from '@/constants/files';
+import { bareName, LONGEST_SIDE, PHOTO_QUALITY } from '@/domain/wardrobe/photo';
 import type { PhotoStore } from '@/services/photos';
 
-const folder = (): Directory => new Directory(Paths.document, 'photos');
+import { discard } from './replace-file';
+
+const folder = (): Directory => new Directory(Paths.document, PHOTO_FOLDER);
 
 const fileOf = (name: string): File => new File(folder(), bareName(name));
 
@@ -22,13 +26,18 @@ async function keep(finished: File, name: string): Promise<void> {
 
 /** Drawing the picture afresh also turns HEIC into JPEG and leaves its GPS data behind. */
 async function resized(uri: string): Promise<File> {
-  const context = ImageManipulator.manipulate(uri);
-  // The picker may report a size of 0, or the size before the picture is turned upright.
-  const original = await context.renderAsync();
-  const image = await context.resize(keptSize(original)).renderAsync();
-  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
-  for (const held of [context, original, image]) held.release();
-  return new File(saved.uri);
+  // Given the URI, the manipulator would decode it whole: 200 MB for 50 megapixels.
+  const picture = await Image.loadAsync(uri, { maxWidth: LONGEST_SIDE, maxHeight: LONGEST_SIDE });
+  const held: { release(): void }[] = [picture];
+  try {
+    const context = ImageManipulator.manipulate(picture);
+    held.push(context);
+    const image = await context.renderAsync();
+    held.push(image);
+    return new File((await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY })).uri);
+  } finally {
+    for (const each of held) each.release();
+  }
 }
 
 export const devicePhotos: PhotoStore = {
@@ -37,17 +46,25 @@ export const devicePhotos: PhotoStore = {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
     const [picked] = assets ?? [];
     if (!picked) return false;
-    await keep(await resized(picked.uri), name);
-    // This is the picker's own copy in the cache, at full size and with its GPS data.
-    new File(picked.uri).delete();
+    try {
+      await keep(await resized(picked.uri), name);
+    } finally {
+      // The picker's copy is at full size and has its GPS data, and loading it may have cached another.
+      discard(new File(picked.uri));
+      await Image.clearDiskCache();
+    }
     return true;
   },
   uriOf: async (name) => existing(name)?.uri ?? null,
   read: async (name) => existing(name)?.bytes() ?? null,
   async write(name, bytes) {
-    const draft = new File(Paths.cache, bareName(name));
+    const replaces = existing(name) !== null;
+    const drafts = new Directory(Paths.cache, PHOTO_FOLDER);
+    drafts.create({ idempotent: true });
+    const draft = new File(drafts, name);
     draft.write(bytes);
     await keep(draft, name);
+    if (replaces) await Image.clearMemoryCache();
   },
   async list() {
     const photos = folder();

@@ -3,21 +3,29 @@ import * as Notifications from 'expo-notifications';
 
 import { i18n } from '@/i18n/i18n';
 import type { Reminder, ReminderPermission, ReminderScheduler, ReminderSummary } from '@/services/reminders';
-import type { Time } from '@/utils/local-time';
+import { instantOf } from '@/utils/instant';
+import { localTimeAt, type Time } from '@/utils/local-time';
+
+import { deviceClock } from './clock';
 
 const CHANNEL = 'reminder';
 /** iOS throws at a time that has passed by the moment the request reaches it. */
 const LEAD_MS = 2000;
+/** Android's alarms are inexact, and may go off up to an hour after their time. */
+const MOST_LATE_MS = 3_600_000;
 
 type Request = Notifications.NotificationRequestInput;
 
+const idOf = (name: string): string => `reminder-${name}`;
+
 const requestFor = (
   name: string,
+  time: Time,
   { title, body, link }: Reminder,
   trigger: Notifications.DailyTriggerInput | Notifications.DateTriggerInput,
 ): Request => ({
-  identifier: `reminder-${name}`,
-  content: { title, body, sound: true, data: { link } },
+  identifier: idOf(name),
+  content: { title, body, sound: true, data: { link, time } },
   trigger: { ...trigger, channelId: CHANNEL },
 });
 
@@ -25,11 +33,31 @@ function requestsFor(time: Time, summary: ReminderSummary): Request[] {
   const { DAILY, DATE } = Notifications.SchedulableTriggerInputTypes;
   if ('daily' in summary) {
     const [hour = 0, minute = 0] = time.split(':').map(Number);
-    return [requestFor('daily', summary.daily, { type: DAILY, hour, minute })];
+    return [requestFor('daily', time, summary.daily, { type: DAILY, hour, minute })];
   }
   return summary.dated
     .filter(({ at }) => at > Date.now() + LEAD_MS)
-    .map((reminder) => requestFor(reminder.day, reminder, { type: DATE, date: reminder.at }));
+    .map((reminder) => requestFor(reminder.day, time, reminder, { type: DATE, date: reminder.at }));
+}
+
+/**
+ * The pending request whose time has just passed, which would be lost if it were touched. A dated one is
+ * pending only until it shows. The repeating one always is, so it gives way to a new text or time.
+ */
+function lateAmong(pending: Notifications.NotificationRequest[], wanted: Request[]): string | undefined {
+  const [now, timeZone] = [deviceClock.now() + LEAD_MS, deviceClock.timeZone()];
+  const days = [now, now - MOST_LATE_MS].map((instant) => localTimeAt(instant, timeZone).day);
+  const daily = wanted.find(({ identifier }) => identifier === idOf('daily'))?.content;
+
+  return pending.find(({ identifier, content: { body, data } }) => {
+    const time = data?.time;
+    if (typeof time !== 'string') return false;
+    const repeats = identifier === idOf('daily') && daily?.body === body && daily.data?.time === time;
+    return days
+      .filter((day) => repeats || identifier === idOf(day))
+      .map((day) => now - instantOf({ day, time }, timeZone))
+      .some((lateBy) => lateBy >= 0 && lateBy <= MOST_LATE_MS);
+  })?.identifier;
 }
 
 /** Android asks for permission only once there is a channel. Setting it again renames it. */
@@ -66,10 +94,14 @@ export const deviceReminders: ReminderScheduler = {
     showInForeground();
     await setChannel();
     const pending = await Notifications.getAllScheduledNotificationsAsync();
-    const requests = requestsFor(time, summary);
+    const wanted = requestsFor(time, summary);
+    const late = lateAmong(pending, wanted);
+    const requests = wanted.filter(({ identifier }) => identifier !== late);
     const stale = pending
       .map(({ identifier }) => identifier)
-      .filter((identifier) => !requests.some((request) => request.identifier === identifier));
+      .filter(
+        (identifier) => identifier !== late && !wanted.some((request) => request.identifier === identifier),
+      );
 
     // Cancelling first would leave nothing if the app were killed, and cancelling last could pass
     // the 64 that iOS keeps. So one stale reminder goes after each new one.

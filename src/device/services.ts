@@ -7,8 +7,11 @@ import { deviceBackups } from './backups';
 import { deviceClock } from './clock';
 import { deviceDatabase } from './database';
 import { deviceFiles } from './files';
+import { deviceFolders } from './folders';
 import { deviceLocale } from './locale';
+import { devicePhoneState } from './phone-state';
 import { devicePhotos } from './photos';
+import { sha256 } from './pieces';
 import { deviceReminders } from './reminders';
 import { deviceSharing } from './sharing';
 import { deviceShell } from './shell';
@@ -16,6 +19,8 @@ import { deviceShell } from './shell';
 export const deviceServices: Services = {
   database: deviceDatabase,
   backups: deviceBackups,
+  folders: deviceFolders,
+  phoneState: devicePhoneState,
   reminders: deviceReminders,
   files: deviceFiles,
   photos: devicePhotos,
@@ -25,4 +30,5 @@ export const deviceServices: Services = {
   locale: deviceLocale,
   // Ids in order of time go to the end of an index, where random ones would touch every page of it.
   newId: () => v7({ random: getRandomValues(new Uint8Array(16)) }),
+  sha256,
 };

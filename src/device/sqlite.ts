@@ -1,4 +1,6 @@
+import { Mutex } from 'async-mutex';
 import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import type { Connection, DatabaseService, SqlValue } from '@/services/database';
 
@@ -9,6 +11,15 @@ const PAGE_SIZE = 16_384;
 const KEPT_STATEMENTS = 128;
 
 type OpenConnection = Connection & { close(): Promise<void> };
+
+const nativeCalls = new Mutex();
+
+/**
+ * Android looks statements up in one registry, for all connections and without a lock. While another
+ * call adds to it, a lookup can fail with "already released".
+ */
+const alone = <Result>(calls: () => Promise<Result>): Promise<Result> =>
+  Platform.OS === 'android' ? nativeCalls.runExclusive(calls) : calls();
 
 /** After a failure, finalizing throws the same error again in vaguer words. */
 const finalize = (statement: SQLiteStatement): Promise<void> =>
@@ -26,34 +37,33 @@ function connectionTo(database: SQLiteDatabase): OpenConnection {
     }
   }
 
+  async function query(sql: string, params: SqlValue[]): Promise<SqlValue[][]> {
+    const statement = kept.get(sql) ?? (await database.prepareAsync(sql));
+    kept.delete(sql);
+    try {
+      const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
+      const rows = await result.getAllAsync();
+      // Two reads may have run the same SQL at once.
+      if (kept.has(sql)) await finalize(statement);
+      else kept.set(sql, statement);
+      await keepOnly(KEPT_STATEMENTS);
+      return rows;
+    } catch (error) {
+      await finalize(statement);
+      throw error;
+    }
+  }
+
   return {
-    exec: (sql) => database.execAsync(sql),
-    async query(sql, params = []) {
-      const statement = kept.get(sql) ?? (await database.prepareAsync(sql));
-      kept.delete(sql);
-      try {
-        const result = await statement.executeForRawResultAsync<Record<string, SqlValue>>(params);
-        const rows = await result.getAllAsync();
-        // Two reads may have run the same SQL at once.
-        if (kept.has(sql)) await finalize(statement);
-        else kept.set(sql, statement);
-        await keepOnly(KEPT_STATEMENTS);
-        return rows;
-      } catch (error) {
-        await finalize(statement);
-        throw error;
-      }
-    },
-    async close() {
-      await keepOnly(0);
-      await database.closeAsync();
-    },
+    exec: (sql) => alone(() => database.execAsync(sql)),
+    query: (sql, params = []) => alone(() => query(sql, params)),
+    close: () => alone(() => keepOnly(0).then(() => database.closeAsync())),
   };
 }
 
 /** Never a cached connection: on Android, opening one a second time can kill its handle. */
 export const openDatabase = (name: string, folder?: string): Promise<SQLiteDatabase> =>
-  openDatabaseAsync(name, { useNewConnection: true }, folder);
+  alone(() => openDatabaseAsync(name, { useNewConnection: true }, folder));
 
 export async function closingAfter<Result>(
   database: SQLiteDatabase,
@@ -74,8 +84,9 @@ export function openedOnce(open: () => Promise<SQLiteDatabase>): DatabaseService
     open() {
       opening ??= open()
         .then(async (database) => {
-          await database.execAsync(`PRAGMA page_size = ${PAGE_SIZE}`);
-          return connectionTo(database);
+          const connection = connectionTo(database);
+          await connection.exec(`PRAGMA page_size = ${PAGE_SIZE}`);
+          return connection;
         })
         .catch((error: unknown) => {
           opening = undefined;

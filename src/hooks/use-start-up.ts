@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { createContext, useEffect, useState } from 'react';
 
 import { resolveLocale } from '@/domain/language';
 import { switchLanguage } from '@/i18n/i18n';
@@ -37,11 +37,16 @@ function closeOverlays(): void {
   hideToast();
 }
 
-/** Opens the database, and again on `retry`. */
+/** Starts the app again, as it must once its database file has been replaced. */
+export const Restart = createContext<() => void>(() => undefined);
+
+/** Opens the database, and again on `retry`. Any sign of damage later on counts as a failed start. */
 export function useStartUp(services: Services): [start: Start, retry: () => void] {
   const [start, setStart] = useState<Start>({ status: 'opening' });
   useEffect(() => {
     if (start.status === 'opening') void open(services).then(setStart);
+    if (start.status !== 'ready') return;
+    return start.app.database.onDamage((error) => setStart({ status: 'failed', error }));
   }, [services, start]);
   const retry = (): void => {
     closeOverlays();

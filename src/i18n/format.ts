@@ -59,7 +59,14 @@ const numberFormatter = memoize(
 );
 
 const buildFormat = memoize(
-  (language: Language, tag: string, currency: string, firstWeekday: number, thisYear: number): Format => {
+  (
+    language: Language,
+    tag: string,
+    currency: string,
+    firstWeekday: number,
+    thisYear: number,
+    hourCycle: 'h12' | 'h23' | '',
+  ): Format => {
     const decimals = decimalsOf(currency);
     const number = (value: number, options: Intl.NumberFormatOptions): string =>
       numberFormatter(tag, JSON.stringify(options)).format(value);
@@ -117,7 +124,12 @@ const buildFormat = memoize(
       monthName: (month, width) => date(firstDayOf(month), { month: width }),
       year: (year) => date(`${year}-01-01`, { year: 'numeric' }),
       weekday: (weekday, width) => date(addDays(A_SUNDAY, weekday), { weekday: width }),
-      time: (time) => instant(new Date(`${A_SUNDAY}T${time}:00Z`), { hour: 'numeric', minute: '2-digit' }),
+      time: (time) =>
+        instant(new Date(`${A_SUNDAY}T${time}:00Z`), {
+          hour: 'numeric',
+          minute: '2-digit',
+          hourCycle: hourCycle || undefined,
+        }),
     };
   },
 );
@@ -129,5 +141,7 @@ export function formatFor(
   today: Day,
 ): Format {
   const { language, tag } = resolveLocale(settings.locale, system.tags);
-  return buildFormat(language, tag, settings.currency, system.firstWeekday, yearOf(today));
+  const { firstWeekday, uses24HourClock } = system;
+  const hourCycle = uses24HourClock === undefined ? '' : uses24HourClock ? 'h23' : 'h12';
+  return buildFormat(language, tag, settings.currency, firstWeekday, yearOf(today), hourCycle);
 }

@@ -12,10 +12,9 @@ import { Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import { RuleError } from '@/domain/rule-error';
-import { useRebuild, useShareRawFile } from '@/hooks/backup/use-recovery';
+import { describeFailure, useRebuild, useShareRawFile } from '@/hooks/backup/use-recovery';
 import { useBack } from '@/hooks/use-back';
 import { themedStyles } from '@/hooks/use-theme';
-import { describeError } from '@/i18n/describe-error';
 import type { Services } from '@/services/services';
 
 interface Props {
@@ -24,7 +23,7 @@ interface Props {
   retry(): void;
 }
 
-/** Shows when the database will not open or a screen has failed, so it has no navigator, cache or settings. */
+/** Shows when the database is damaged or will not open, or a screen has failed, so it has no navigator, cache or settings. */
 export function RecoveryScreen({ services, error, retry }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -44,7 +43,7 @@ export function RecoveryScreen({ services, error, retry }: Props): ReactElement 
       ) : (
         <ScrollView contentContainerStyle={styles.content}>
           <Card padded>
-            <Text variant="prose">{explained ? describeError(error) : t('backup.recovery.explanation')}</Text>
+            <Text variant="prose">{describeFailure(error)}</Text>
             {!explained && <Caption selectable>{String(error)}</Caption>}
             <Stack>
               <Button icon="refresh" label={t('backup.recovery.retry')} onPress={retry} />

@@ -1,6 +1,6 @@
 export interface Clock {
   /** Milliseconds since the epoch. */
   now(): number;
-  /** The IANA name of the zone that the phone is in now. */
+  /** The zone that the phone is in now: an IANA name, or an offset such as `GMT+08:00`. */
   timeZone(): string;
 }

@@ -5,4 +5,6 @@ export interface SystemLocale {
   currency: string | null;
   /** 0 is Sunday. */
   firstWeekday: number;
+  /** The phone's 24-hour switch. Without it, the language and region decide. */
+  uses24HourClock?: boolean;
 }

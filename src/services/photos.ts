@@ -1,4 +1,4 @@
-/** Wardrobe photos, kept as JPEG files under bare names such as `3f2a….jpg`. */
+/** Photos, kept as JPEG files under bare names such as `3f2a….jpg`. */
 export interface PhotoStore {
   /**
    * Lets the user pick a picture, and keeps a resized copy under the name. False on a cancel.

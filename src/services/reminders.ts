@@ -22,7 +22,7 @@ export type ReminderSummary = { daily: Reminder } | { dated: DatedReminder[] };
 
 /** Local notifications. Their text is fixed when they are scheduled. */
 export interface ReminderScheduler {
-  /** Replaces whatever was planned. */
+  /** Replaces whatever was planned, except a reminder that is due and that the system is late with. */
   schedule(time: Time, summary: ReminderSummary): Promise<void>;
   cancelAll(): Promise<void>;
   getPermission(): Promise<ReminderPermission>;

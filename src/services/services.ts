@@ -1,8 +1,12 @@
+import type { Sha256 } from '@/domain/backup/seal';
+
 import type { BackupStore } from './backups';
 import type { Clock } from './clock';
 import type { DatabaseService } from './database';
 import type { FilePicker } from './files';
+import type { BackupFolders } from './folders';
 import type { SystemLocale } from './locale';
+import type { PhoneStateStore } from './phone-state';
 import type { PhotoStore } from './photos';
 import type { ReminderScheduler } from './reminders';
 import type { Sharing } from './sharing';
@@ -12,6 +16,8 @@ import type { Shell } from './shell';
 export interface Services {
   database: DatabaseService;
   backups: BackupStore;
+  folders: BackupFolders;
+  phoneState: PhoneStateStore;
   reminders: ReminderScheduler;
   files: FilePicker;
   photos: PhotoStore;
@@ -20,4 +26,5 @@ export interface Services {
   clock: Clock;
   locale(): SystemLocale;
   newId(): string;
+  sha256: Sha256;
 }

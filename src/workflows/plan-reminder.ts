@@ -23,7 +23,7 @@ import type { AppContext } from './context';
 /** A busy household fills its plan within this many days, and is spared reading the whole year. */
 const FIRST_LOOK = 75;
 
-const NO_PLAN: Plan = { repeats: false, summaries: [] };
+const TURNED_OFF: Plan = { repeats: false, summaries: [] };
 
 async function readPlan(reader: Reader, clock: Clock, settings: Settings): Promise<Plan> {
   const now = localTimeAt(clock.now(), clock.timeZone());
@@ -61,12 +61,15 @@ function reminderFor({ clock, shell }: Services, settings: Settings, summary: Da
 async function carryOut(
   { database, services }: AppContext,
   settings: Settings,
-  { repeats, summaries }: Plan,
+  plan: Plan,
 ): Promise<number | null> {
+  const { repeats, summaries } = plan;
   const dated = summaries.map((summary) => reminderFor(services, settings, summary));
   const [next] = dated;
-  if (next) await services.reminders.schedule(settings.reminderTime, repeats ? { daily: next } : { dated });
-  else await services.reminders.cancelAll();
+  // Even an empty plan is scheduled, as cancelling all would take a reminder that is only late.
+  if (plan === TURNED_OFF) await services.reminders.cancelAll();
+  else
+    await services.reminders.schedule(settings.reminderTime, repeats && next ? { daily: next } : { dated });
 
   const nextAt = next?.at ?? null;
   if (next || settings.nextReminderAt !== null) {
@@ -89,10 +92,11 @@ export function reminderPlanner(app: AppContext): () => Promise<void> {
     const plan =
       settings.reminderOn && (await reminders.getPermission()) === 'granted'
         ? await app.database.read(readPlan, clock, settings)
-        : NO_PLAN;
+        : TURNED_OFF;
 
     const basis = JSON.stringify([
       plan,
+      settings.reminderOn,
       settings.reminderTime,
       settings.expiryWindow,
       clock.timeZone(),

@@ -27,3 +27,6 @@ export const addExpenses = (app, count, amount) =>
   app.sql(`WITH RECURSIVE n(i) AS (SELECT 1 UNION ALL SELECT i + 1 FROM n WHERE i < ${count})
     INSERT INTO expenses (id, amount, refund, category_id, date, source, search_text, created_at)
     SELECT hex(randomblob(16)), ${amount}, 0, 'groceries', '2027-01-08', 'manual', '', i FROM n`);
+
+export const setFolders = (app, conditions) =>
+  app.page.evaluate((given) => window.controls.setFolders(given), conditions);

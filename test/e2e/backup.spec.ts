@@ -22,6 +22,7 @@ test('a backup is previewed, imported, exported, and brings everything back afte
   await expect(app.role('group', 'Ledger: 0 now, 6 after')).toBeVisible();
   await replaceAllData(app);
   const backup = await downloadBy(app, 'Export backup');
+  await app.press('Yes, it arrived');
   await expect(app.button('Export backup')).toBeEnabled();
 
   await app.press('Back');
@@ -109,7 +110,9 @@ test('a change of currency withdraws an Undo that holds amounts of the old one',
   await expect(app.button('Undo')).toBeHidden();
 });
 
-test('Home suggests an export after 30 days with data, and a weekly copy is kept', async ({ app }) => {
+test('after 30 days Home suggests a backup until one has surely arrived, and a weekly copy is kept', async ({
+  app,
+}) => {
   await app.page.clock.install();
   await app.open();
   await addExpenses(app, 1, 1250);
@@ -121,7 +124,16 @@ test('Home suggests an export after 30 days with data, and a weekly copy is kept
   await app.press('Back up now');
   await expect(app.screen).toContainText('Weekly');
   await downloadBy(app, 'Export backup');
-  await expect(app.screen).toContainText('Last export: Feb 14');
+  await app.press('No');
+  await setFolders(app, { fault: 'garbled' });
+  await app.press('Save to folder');
+  await expect(app.page.getByRole('alert')).toContainText('did not read back the same');
+  await expect(app.screen).toContainText('1 record not backed up');
+  await app.press('Back');
+  await app.press('Back up now');
+  await setFolders(app, { fault: 'none' });
+  await app.press('Save to folder');
+  await expect(app.screen).toContainText('Last backup: Feb 14');
   await app.press('Back');
   await expect(app.role('heading', 'February')).toBeVisible();
   await expect(app.button('Back up now')).toBeHidden();

@@ -21,7 +21,7 @@ export function fakeReminders(clock) {
       if (dated.some(({ at }) => at < clock.now())) throw new Error('Scheduled in the past');
       if (new Set(dated.map(({ day }) => day)).size < dated.length) throw new Error('Two on one day');
       reminders.calls.push('schedule');
-      reminders.planned = { time, ...summary };
+      reminders.planned = summary.daily || dated.length > 0 ? { time, ...summary } : null;
     },
     async cancelAll() {
       reminders.calls.push('cancelAll');

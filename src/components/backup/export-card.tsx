@@ -1,17 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
+import { Inline } from '@/components/ui/layout';
+import { Notice } from '@/components/ui/notice';
 import { TaskCard } from '@/components/ui/task-card';
-import type { JobState } from '@/hooks/backup/use-job';
+import { type ExportFlow, useNotBackedUp } from '@/hooks/backup/use-backup';
 import { useFormat, useSettings } from '@/hooks/use-settings';
 
 import { JobStatus } from './job-status';
 
-export function ExportCard({ job, onExport }: { job: JobState; onExport(): void }): ReactElement {
+export function ExportCard({ flow }: { flow: ExportFlow }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { exportedOn } = useSettings();
+  const count = useNotBackedUp();
+  const { job, answer } = flow;
   return (
     <TaskCard
       icon="shield-checkmark"
@@ -19,13 +24,35 @@ export function ExportCard({ job, onExport }: { job: JobState; onExport(): void 
       note={exportedOn ? t('backup.export.last', { day: format.day(exportedOn) }) : t('backup.export.never')}
       explanation={t('backup.export.explanation')}
     >
-      <Button
-        icon="share-outline"
-        label={t('backup.export.action')}
-        disabled={job.running}
-        onPress={onExport}
-      />
+      {count ? (
+        <Inline>
+          <Badge tone="warning" label={t('backup.export.waiting', { count })} />
+        </Inline>
+      ) : null}
+      <Inline>
+        <Button
+          grow
+          icon="folder-outline"
+          label={t('backup.folder.action')}
+          disabled={job.running}
+          onPress={flow.saveToFolder}
+        />
+        <Button
+          grow
+          variant="secondary"
+          icon="share-outline"
+          label={t('backup.export.action')}
+          disabled={job.running}
+          onPress={flow.share}
+        />
+      </Inline>
       <JobStatus job={job} label={t('backup.export.working')} />
+      {answer && !job.running && (
+        <Notice tone="accentText" icon="help-circle" message={t('backup.export.question')}>
+          <Button label={t('backup.export.arrived')} onPress={() => answer(true)} />
+          <Button variant="plain" label={t('backup.export.notArrived')} onPress={() => answer(false)} />
+        </Notice>
+      )}
     </TaskCard>
   );
 }

@@ -9,16 +9,18 @@ import { Inline } from '@/components/ui/layout';
 import { TaskCard } from '@/components/ui/task-card';
 import { Caption, Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
+import { timeInSavedName } from '@/domain/backup/automatic';
 import { MAX_BACKUP_GIGABYTES } from '@/domain/backup/backup';
 import type { SafetyCopy } from '@/domain/backup/safety-copy';
 import type { RestoreFlow } from '@/hooks/backup/use-restore';
+import type { PickedFile } from '@/services/files';
 
 import { JobStatus } from './job-status';
 
-/** The two places that a backup comes from: a file, and the safety copies. */
+/** Where a backup comes from: a file, the app's own automatic backups, and the safety copies. */
 export function RestoreSources({ flow }: { flow: RestoreFlow }): ReactElement {
   const { t } = useTranslation();
-  const { copies, checking } = flow;
+  const { copies, ownBackups, checking } = flow;
   return (
     <>
       <TaskCard
@@ -34,15 +36,41 @@ export function RestoreSources({ flow }: { flow: RestoreFlow }): ReactElement {
           disabled={checking.running}
           onPress={flow.pickFile}
         />
-        {!flow.checkedCopy && <JobStatus job={checking} label={t('backup.import.working')} />}
+        {!flow.checked && <JobStatus job={checking} label={t('backup.import.working')} />}
       </TaskCard>
+      {ownBackups.length > 0 && (
+        <Card>
+          <CardHeader title={t('backup.automatic.own')} />
+          <Divided inset="text">
+            {ownBackups.map((file) => {
+              const time = timeInSavedName(file.name);
+              const moment = time ? flow.formatMoment(time) : file.name;
+              return (
+                <SourceRow
+                  key={file.uri}
+                  source={file}
+                  moment={moment}
+                  reason={t('backup.automatic.title')}
+                  flow={flow}
+                />
+              );
+            })}
+          </Divided>
+        </Card>
+      )}
       {copies && (
         <Card>
           <CardHeader title={t('backup.copies.title')} />
           {copies.length === 0 && <EmptyState icon="time-outline" message={t('backup.copies.none')} />}
           <Divided inset="text">
             {copies.map((copy) => (
-              <CopyRow key={copy.file} copy={copy} flow={flow} />
+              <SourceRow
+                key={copy.file}
+                source={copy}
+                moment={flow.formatMoment(copy.madeAt)}
+                reason={t(`backup.copies.reasons.${copy.reason}`)}
+                flow={flow}
+              />
             ))}
           </Divided>
           <CardFooter>
@@ -54,10 +82,15 @@ export function RestoreSources({ flow }: { flow: RestoreFlow }): ReactElement {
   );
 }
 
-function CopyRow({ copy, flow }: { copy: SafetyCopy; flow: RestoreFlow }): ReactElement {
+interface RowProps {
+  source: SafetyCopy | PickedFile;
+  moment: string;
+  reason: string;
+  flow: RestoreFlow;
+}
+
+function SourceRow({ source, moment, reason, flow }: RowProps): ReactElement {
   const { t } = useTranslation();
-  const moment = flow.formatMoment(copy.madeAt);
-  const reason = t(`backup.copies.reasons.${copy.reason}`);
   return (
     <View style={styles.copy}>
       <Inline spread>
@@ -70,10 +103,10 @@ function CopyRow({ copy, flow }: { copy: SafetyCopy; flow: RestoreFlow }): React
           label={t('backup.copies.restore')}
           spokenLabel={t('backup.copies.restoreNamed', { moment, reason })}
           disabled={flow.checking.running}
-          onPress={() => flow.pickCopy(copy)}
+          onPress={() => flow.check(source)}
         />
       </Inline>
-      {flow.checkedCopy === copy && <JobStatus job={flow.checking} label={t('backup.import.working')} />}
+      {flow.checked === source && <JobStatus job={flow.checking} label={t('backup.import.working')} />}
     </View>
   );
 }

@@ -1,13 +1,38 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
 
-import { ExportSuggestion } from './export-suggestion';
+import { PermissionBanner } from '@/components/settings/permission-banner';
+import { usePhoneState } from '@/hooks/backup/use-phone-state';
+import { useSettings, useToday } from '@/hooks/use-settings';
 
-/** Goes round Home's cards: warnings above them, and offers below. */
+import { AutomaticFailure } from './automatic-failure';
+import { BackupOffers } from './backup-offers';
+import { ClockNotice } from './clock-notice';
+import { RestoreOffer } from './restore-offer';
+
+/** The offers' code and reads stay off the way to Home. */
+const OFFER_DELAY_MS = 500;
+
+/** Goes round Home's cards: what cannot wait above them, and offers below. */
 export function SafetyCards({ children }: { children: ReactNode }): ReactElement {
+  const { startedOn, reminderOn } = useSettings();
+  const today = useToday();
+  const state = usePhoneState();
+  const [settled, setSettled] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(true), OFFER_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const failure = state?.automatic?.failure;
+  const offering = settled && state !== undefined && !state.automatic;
   return (
     <>
+      {today < startedOn && <ClockNotice />}
+      {failure && <AutomaticFailure failure={failure} />}
+      {reminderOn && <PermissionBanner />}
+      {offering && <RestoreOffer />}
       {children}
-      <ExportSuggestion />
+      {offering && <BackupOffers answered={state.automatic === null} />}
     </>
   );
 }

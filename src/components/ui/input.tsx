@@ -9,11 +9,13 @@ import {
   useRef,
   useState,
 } from 'react';
-import { Platform, TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, useWindowDimensions } from 'react-native';
 
 import { GROWTH, SIZE, TYPE } from '@/constants/theme';
 import { SheetContext } from '@/hooks/use-sheet';
 import { themedStyles, useTheme } from '@/hooks/use-theme';
+
+import { DragThrough } from './drag-through';
 
 export interface InputProps extends Omit<
   TextInputProps,
@@ -48,6 +50,7 @@ export function Input({
   const typed = useRef(value);
   const look = `${theme.text} ${useWindowDimensions().fontScale}`;
   const [start, setStart] = useState({ key: 0, text: value, look, autoFocus });
+  const [hasFocus, setHasFocus] = useState(false);
 
   useImperativeHandle(ref, () => ({ focus: () => field.current?.focus() }), []);
 
@@ -72,7 +75,20 @@ export function Input({
   const inSheet = use(SheetContext) !== null && Platform.OS !== 'web';
   const Field = inSheet ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
 
-  return (
+  const place = Platform.OS === 'android' ? StyleSheet.flatten(style) : undefined;
+  const keepsDrags = place?.textAlign === 'right' || place?.textAlign === 'center';
+  const followFocus: TextInputProps = {
+    onFocus(event) {
+      setHasFocus(true);
+      props.onFocus?.(event);
+    },
+    onBlur(event) {
+      setHasFocus(false);
+      props.onBlur?.(event);
+    },
+  };
+
+  const input = (
     <Field
       autoComplete="off"
       maxFontSizeMultiplier={GROWTH.text}
@@ -81,6 +97,7 @@ export function Input({
       // Phones read the first of these, and browsers the second.
       {...(keepsFocus && { submitBehavior: 'submit', blurOnSubmit: false })}
       {...props}
+      {...(keepsDrags && followFocus)}
       key={start.key}
       ref={field}
       aria-label={label}
@@ -92,6 +109,12 @@ export function Input({
       }}
       style={[styles.input, style]}
     />
+  );
+  if (!keepsDrags) return input;
+  return (
+    <DragThrough place={place} focused={hasFocus} onPress={() => field.current?.focus()}>
+      {input}
+    </DragThrough>
   );
 }
 

@@ -9,7 +9,8 @@ import { TRAITS } from '../schema/traits';
 
 const RECORDS = TABLES.flatMap((table) => {
   const { records } = table[TRAITS];
-  return records ? { section: records.section, rows: sql`${table} WHERE ${records.where ?? sql`TRUE`}` } : [];
+  if (!records) return [];
+  return { table, section: records.section, rows: sql`${table} WHERE (${records.where ?? sql`TRUE`})` };
 });
 
 export async function getContents({ db }: Reader): Promise<Contents> {
@@ -27,4 +28,15 @@ export async function hasRecords({ db }: Reader): Promise<boolean> {
   const tests = RECORDS.map(({ rows }) => sql`EXISTS (SELECT 1 FROM ${rows})`);
   const [any] = await db.get<[number]>(sql`SELECT ${sql.join(tests, sql` OR `)}`);
   return any === 1;
+}
+
+/** How many records there are, or how many were added after an instant. */
+export async function countRecords({ db }: Reader, addedAfter?: number): Promise<number> {
+  const counts = RECORDS.flatMap(({ table, section, rows }) => {
+    if (!section) return [];
+    if (addedAfter === undefined) return sql`(SELECT count(*) FROM ${rows})`;
+    return 'createdAt' in table ? sql`(SELECT count(*) FROM ${rows} AND created_at > ${addedAfter})` : [];
+  });
+  const [count] = await db.get<[number]>(sql`SELECT ${sql.join(counts, sql` + `)}`);
+  return count;
 }

@@ -1,8 +1,10 @@
+import { FIRST_SEALED_FORMAT } from '@/domain/backup/seal';
 import { RuleError } from '@/domain/rule-error';
 import type { Connection, SqlValue } from '@/services/database';
 
-import { isDamage, isNotADatabase } from '../damage';
+import { checkIntegrity, isDamage, isNotADatabase } from '../damage';
 import { APPLICATION_ID, latestVersion, versionOf } from '../migrate';
+import { isExported } from './format';
 
 const pragma = async (connection: Connection, name: string): Promise<SqlValue | undefined> =>
   (await connection.query(`PRAGMA ${name}`))[0]?.[0];
@@ -28,9 +30,13 @@ export async function verifyHeader(backup: Connection): Promise<void> {
   if (version < 1) throw new RuleError('backup.refusals.damaged');
 }
 
-/** SQLite fills a last page that was cut with zeros, and inside a photo nothing else would notice. */
-export async function verifyLength(backup: Connection, size: number): Promise<void> {
+/** Only a bare database, or a backup from before there were seals, may come without one. */
+export async function verifyUnsealed(backup: Connection, size: number): Promise<void> {
+  // SQLite fills a last page that was cut with zeros, and inside a photo nothing else would notice.
   if (size % Number(await pragma(backup, 'page_size')) !== 0) throw new RuleError('backup.refusals.cutShort');
+  if ((await versionOf(backup)) >= FIRST_SEALED_FORMAT && (await isExported(backup))) {
+    throw new RuleError('backup.refusals.changed');
+  }
 }
 
 export async function verifyStructure(backup: Connection): Promise<void> {
@@ -41,5 +47,5 @@ export async function verifyStructure(backup: Connection): Promise<void> {
     `SELECT 1 FROM sqlite_schema WHERE type NOT IN ('table', 'index') OR NOT ifnull(rootpage, 0)`,
   );
   if (code) throw new RuleError('backup.refusals.altered');
-  if ((await pragma(backup, 'integrity_check(1)')) !== 'ok') throw new RuleError('backup.refusals.damaged');
+  await checkIntegrity(backup);
 }

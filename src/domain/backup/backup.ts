@@ -2,6 +2,7 @@ import { type Day, daysBetween } from '@/utils/days';
 
 import { RuleError } from '../rule-error';
 import type { Settings } from '../settings';
+import { startsWithText } from './seal';
 
 const MEGABYTE = 1_000_000;
 const SMALLEST_DATABASE = 512;
@@ -9,6 +10,12 @@ const EXPORT_EVERY_DAYS = 30;
 const SNOOZE_DAYS = 7;
 
 export const MAX_BACKUP_GIGABYTES = 2;
+export const MAX_BACKUP_BYTES = MAX_BACKUP_GIGABYTES * 1000 * MEGABYTE;
+
+/** How much of a file's start is read to tell its kind. */
+export const HEAD_BYTES = 16;
+
+export const isDatabaseFile = (head: Uint8Array): boolean => startsWithText(head, 'SQLite format 3\0');
 
 /** What a preview counts, named as the app's sections are. */
 export const COUNTED_SECTIONS = [
@@ -37,8 +44,10 @@ export interface BackupPreview {
   /** Null for a bare database file, which does not say. */
   madeAt: number | null;
   incoming: Contents;
-  /** Null when the household's database cannot be read. */
+  /** Null when the household's database is damaged or cannot be read. It is then replaced as a whole. */
   current: Contents | null;
+  /** Whether the backup has the daily reminder on. */
+  reminderOn: boolean;
 }
 
 export interface PhotoProgress {
@@ -55,7 +64,7 @@ export const brokenRule = (table: string, rule: string): RuleError =>
 export function checkFileSize(size: number, freeSpace: number): void {
   if (size === 0) throw new RuleError('backup.refusals.empty');
   if (size < SMALLEST_DATABASE) throw new RuleError('backup.refusals.notBackup');
-  if (size > MAX_BACKUP_GIGABYTES * 1000 * MEGABYTE) {
+  if (size > MAX_BACKUP_BYTES) {
     throw new RuleError('backup.refusals.tooLarge', { values: { limit: MAX_BACKUP_GIGABYTES } });
   }
   // Once for the staged copy, and once for the rows and photos that come out of it.

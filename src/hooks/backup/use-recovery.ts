@@ -1,8 +1,17 @@
+import { isDamage } from '@/db/damage';
+import { RuleError } from '@/domain/rule-error';
+import { describeError } from '@/i18n/describe-error';
+import { i18n } from '@/i18n/i18n';
 import type { Services } from '@/services/services';
 import { rebuildFromBackup, shareRawFile } from '@/workflows/backup/recover';
 
 import { type JobState, useJob } from './use-job';
 import { type RestoreFlow, useRestoreFlow } from './use-restore';
+
+export function describeFailure(error: unknown): string {
+  if (error instanceof RuleError) return describeError(error);
+  return i18n.t(isDamage(error) ? 'backup.recovery.damaged' : 'backup.recovery.explanation');
+}
 
 export function useShareRawFile(services: Services): [state: JobState, run: () => void] {
   const [state, start] = useJob();

@@ -5,10 +5,12 @@ import type { BackupPreview, OnProgress } from '@/domain/backup/backup';
 import type { SafetyCopy } from '@/domain/backup/safety-copy';
 import { resolveLocale } from '@/domain/language';
 import { type Format, formatFor } from '@/i18n/format';
+import type { PickedFile } from '@/services/files';
 import type { Services } from '@/services/services';
-import { localTimeAt } from '@/utils/local-time';
+import { type LocalTime, localTimeAt } from '@/utils/local-time';
+import { listOwnBackups } from '@/workflows/backup/automatic';
 import { listFinishedCopies } from '@/workflows/backup/safety-copies';
-import { discardStaged, stageBackup } from '@/workflows/backup/stage';
+import { type BackupSource, discardStaged, stageBackup } from '@/workflows/backup/stage';
 
 import { type JobState, useJob } from './use-job';
 
@@ -16,17 +18,23 @@ import { type JobState, useJob } from './use-job';
 export interface RestoreFlow {
   /** Undefined until they are listed. */
   copies: SafetyCopy[] | undefined;
+  /** The automatic backups in the app's own folder, where it has one. */
+  ownBackups: PickedFile[];
   preview: BackupPreview | null;
   checking: JobState;
-  /** The safety copy that `checking` is about, or null for a file. */
-  checkedCopy: SafetyCopy | null;
+  /** What `checking` is about, or null for a file from the picker. */
+  checked: BackupSource | null;
+  /** Whether that was handed to the screen, and so has no row or button on it. */
+  cameFromElsewhere: boolean;
   replacing: JobState;
+  /** Whether a backup has replaced the data. */
+  restored: boolean;
   pickFile(): void;
-  pickCopy(copy: SafetyCopy): void;
+  check(source: BackupSource): void;
   confirm(): void;
   cancel(): void;
   formatCount: Format['number'];
-  formatMoment(instant: number): string;
+  formatMoment(moment: number | LocalTime): string;
 }
 
 type Replace = (preview: BackupPreview, onProgress: OnProgress) => Promise<void>;
@@ -36,20 +44,24 @@ export function useRestoreFlow(services: Services, replace: Replace): RestoreFlo
   const { t, i18n } = useTranslation();
   const [copies, setCopies] = useState<SafetyCopy[]>();
   const [preview, setPreview] = useState<BackupPreview | null>(null);
-  const [checkedCopy, setCheckedCopy] = useState<SafetyCopy | null>(null);
+  const [ownBackups, setOwnBackups] = useState<PickedFile[]>([]);
+  const [checked, setChecked] = useState<BackupSource | null>(null);
+  const [restored, setRestored] = useState(false);
   const [checking, startChecking] = useJob();
   const [replacing, startReplacing] = useJob();
 
   useEffect(() => {
     if (preview) return () => void discardStaged(services, preview);
     listFinishedCopies(services).then(setCopies, () => setCopies([]));
+    listOwnBackups(services).then(setOwnBackups, () => setOwnBackups([]));
     return undefined;
   }, [services, preview]);
 
-  const check = (copy: SafetyCopy | null): void =>
+  const check = (given: BackupSource | null): void =>
     startChecking(async () => {
-      setCheckedCopy(copy);
-      const source = copy ?? (await services.files.pick());
+      setChecked(given);
+      setPreview(null);
+      const source = given ?? (await services.files.pick());
       if (source) setPreview(await stageBackup(services, source));
     });
 
@@ -63,22 +75,26 @@ export function useRestoreFlow(services: Services, replace: Replace): RestoreFlo
 
   return {
     copies,
+    ownBackups,
     preview,
     checking,
-    checkedCopy,
+    checked,
+    cameFromElsewhere: checked !== null && ![...ownBackups, ...(copies ?? [])].includes(checked),
     replacing,
+    restored,
     pickFile: () => check(null),
-    pickCopy: check,
+    check,
     confirm: () =>
       startReplacing(async (onProgress) => {
         if (preview) await replace(preview, onProgress);
+        setRestored(true);
         setPreview(null);
       }),
     // As a job, it is ignored while the data is being replaced, and it clears the last refusal.
     cancel: () => startReplacing(async () => setPreview(null)),
     formatCount: format.number,
-    formatMoment(instant) {
-      const { day, time } = localTimeAt(instant, timeZone);
+    formatMoment(moment) {
+      const { day, time } = typeof moment === 'number' ? localTimeAt(moment, timeZone) : moment;
       return t('backup.moment', { day: format.day(day), time: format.time(time) });
     },
   };

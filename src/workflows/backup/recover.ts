@@ -1,19 +1,12 @@
 import { DRAFT_FILE, LIVE_FILE } from '@/constants/files';
-import { databaseOn } from '@/db/database';
-import { migrate } from '@/db/migrate';
 import type { BackupPreview, OnProgress } from '@/domain/backup/backup';
 import type { Services } from '@/services/services';
 
 import { inTurn } from './in-turn';
-import { importStaged } from './restore';
+import { replaceLiveFile, whileIdle } from './live-file';
+import { askForReminder, importStaged } from './restore';
 import { withSafetyCopy } from './safety-copies';
 import { consumeStaged } from './stage';
-
-// These work on the household's file as a whole, since nothing in it can be relied on.
-
-/** Holds the queue, if the database got as far as having one. */
-const whileIdle = (services: Services, job: () => Promise<void>): Promise<void> =>
-  services.database.open().then((connection) => databaseOn(connection, services).exclusive(job), job);
 
 export const shareRawFile = (services: Services): Promise<void> =>
   inTurn(async () => {
@@ -22,23 +15,18 @@ export const shareRawFile = (services: Services): Promise<void> =>
   });
 
 /** Builds a new database from the backup that was previewed. Only then is the old file set aside. */
-export const rebuildFromBackup = (
+export async function rebuildFromBackup(
   services: Services,
   preview: BackupPreview,
   onProgress?: OnProgress,
-): Promise<void> =>
-  consumeStaged(services, preview, async () => {
-    const { backups, database } = services;
-    await backups.remove(DRAFT_FILE);
-    await backups.open(DRAFT_FILE, async (draft) => {
-      await migrate(draft);
-      await databaseOn(draft, services).exclusive((_, writer) =>
-        importStaged(services, draft, writer, onProgress),
-      );
-    });
-    await whileIdle(services, async () => {
-      await withSafetyCopy(services, 'recovery');
-      await database.close();
-      await backups.move(DRAFT_FILE, LIVE_FILE);
-    });
-  });
+): Promise<void> {
+  // First, because afterwards the screens have no database until the app has started again.
+  await askForReminder(services, preview);
+  await consumeStaged(services, preview, () =>
+    replaceLiveFile(
+      services,
+      (draft, writer) => importStaged(services, draft, writer, onProgress),
+      () => withSafetyCopy(services, 'recovery'),
+    ),
+  );
+}

@@ -18,43 +18,50 @@ export async function importStaged(
   writer: Writer,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const written: string[] = [];
+  const added: string[] = [];
 
   const unpackPhotos = async (): Promise<void> => {
     if (!(await hasIncomingPhotos(connection))) return;
-    // The names come from the live table, whose CHECK lets only bare ones in. A name is an id and a
-    // photo never changes, so one that is already here is left alone.
     const present = new Set(await photos.list());
-    const names = (await listNamedPhotos(connection)).filter((name) => !present.has(name));
+    // The names come from the live tables, whose CHECKs let only bare ones in.
+    const names = await listNamedPhotos(connection);
     for (const [done, name] of names.entries()) {
       onProgress?.({ done, total: names.length });
-      const bytes = await readIncomingPhoto(connection, name);
+      // A photo never changes, so one here that differs or cannot be read is damaged.
+      const own = present.has(name) ? await photos.read(name).catch(() => null) : null;
+      const bytes = await readIncomingPhoto(connection, name, own);
       if (!bytes) continue;
       await photos.write(name, bytes);
-      written.push(name);
+      if (!present.has(name)) added.push(name);
     }
   };
 
   try {
     await replaceRows(connection, writer, backups.pathOf(STAGED_FILE), unpackPhotos);
   } catch (error) {
-    await Promise.allSettled(written.map((name) => photos.remove(name)));
+    await Promise.allSettled(added.map((name) => photos.remove(name)));
     throw error;
   }
 }
 
+/** A backup brings the reminder's switch to a new phone, but not the permission. Home says if it is lacking. */
+export async function askForReminder({ reminders }: Services, { reminderOn }: BackupPreview): Promise<void> {
+  if (reminderOn) await reminders.requestPermission().catch(() => undefined);
+}
+
 /** Replaces the household's data with the backup that was previewed. */
-export const restoreBackup = (
+export async function restoreBackup(
   app: AppContext,
   preview: BackupPreview,
   onProgress?: OnProgress,
-): Promise<void> =>
-  consumeStaged(app.services, preview, async () => {
-    await app.database.exclusive((connection, writer) =>
-      withSafetyCopy(app.services, 'import', () =>
-        importStaged(app.services, connection, writer, onProgress),
-      ),
+): Promise<void> {
+  const { database, services } = app;
+  await consumeStaged(services, preview, async () => {
+    await database.exclusive((connection, writer) =>
+      withSafetyCopy(services, 'import', () => importStaged(services, connection, writer, onProgress)),
     );
     // The import is committed, so this may not fail it. It runs again on each return to the app.
     await catchUp(app).catch(() => undefined);
   });
+  await askForReminder(services, preview);
+}

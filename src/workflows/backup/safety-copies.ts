@@ -1,4 +1,5 @@
 import { LIVE_FILE } from '@/constants/files';
+import { checkIntegrity, passes } from '@/db/damage';
 import {
   type CopyReason,
   nextCopy,
@@ -16,6 +17,17 @@ export const listSafetyCopies = async ({ backups }: Services): Promise<SafetyCop
 /** The same, once any copy that is being made is finished. */
 export const listFinishedCopies = (services: Services): Promise<SafetyCopy[]> =>
   inTurn(() => listSafetyCopies(services));
+
+/** Checks a file on a connection of its own, so the household's queue stays free. */
+export const isSoundFile = ({ backups }: Services, file: string): Promise<boolean> =>
+  passes(backups.open(file, checkIntegrity));
+
+/** No copy is rotated out for one that has not been checked. */
+async function rotate(services: Services, copy: SafetyCopy, earlier: SafetyCopy[]): Promise<void> {
+  const surplus = surplusCopies(copy, earlier);
+  if (surplus.length === 0 || !(await isSoundFile(services, copy.file))) return;
+  for (const { file } of surplus) await services.backups.remove(file);
+}
 
 /**
  * Copies the household's file, then makes the change. The caller holds the queue, so no transaction
@@ -37,5 +49,5 @@ export async function withSafetyCopy(
     throw error;
   }
   // The change is committed, so nothing may fail it now. A copy that stays goes the next time.
-  await Promise.allSettled(surplusCopies([copy, ...earlier]).map(({ file }) => backups.remove(file)));
+  await rotate(services, copy, earlier).catch(() => undefined);
 }

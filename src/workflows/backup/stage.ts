@@ -1,44 +1,55 @@
 import { STAGED_FILE } from '@/constants/files';
 import { getContents } from '@/db/backup/contents';
-import { readMadeAt } from '@/db/backup/format';
-import { refuseContent, refuseHeader, verifyHeader, verifyLength, verifyStructure } from '@/db/backup/verify';
+import { isReminderOn, readMadeAt } from '@/db/backup/format';
+import {
+  refuseContent,
+  refuseHeader,
+  verifyHeader,
+  verifyStructure,
+  verifyUnsealed,
+} from '@/db/backup/verify';
 import { databaseOn, enlargePageCache } from '@/db/database';
 import { migrate } from '@/db/migrate';
 import { type BackupPreview, brokenRule, checkFileSize, type Contents } from '@/domain/backup/backup';
 import type { SafetyCopy } from '@/domain/backup/safety-copy';
+import type { Seal } from '@/domain/backup/seal';
 import { isCurrency } from '@/domain/money';
+import { RuleError } from '@/domain/rule-error';
 import type { Connection } from '@/services/database';
 import type { PickedFile } from '@/services/files';
 import type { Services } from '@/services/services';
 
 import { inTurn } from './in-turn';
+import { isLiveFileSound } from './live-file';
 
-type BackupSource = PickedFile | SafetyCopy;
+export type BackupSource = PickedFile | SafetyCopy;
 
 /** The preview of what the staged file holds now. */
 const staged = new WeakMap<Services, BackupPreview>();
 
-async function takeIn({ backups }: Services, source: BackupSource): Promise<void> {
-  if ('file' in source) return backups.copy(source.file, STAGED_FILE);
+async function takeIn({ backups }: Services, source: BackupSource): Promise<Seal> {
+  if ('file' in source) return backups.copy(source.file, STAGED_FILE).then(() => 'none');
   checkFileSize(source.size, await backups.freeSpace());
   return backups.receive(source, STAGED_FILE);
 }
 
-const readCurrentContents = (services: Services): Promise<Contents | null> =>
-  services.database
-    .open()
-    .then((connection) => databaseOn(connection, services).read(getContents))
-    .catch(() => null);
+async function readCurrentContents(services: Services): Promise<Contents | null> {
+  const database = databaseOn(await services.database.open(), services);
+  return (await isLiveFileSound({ database, services })) ? database.read(getContents) : null;
+}
 
 async function examine(services: Services, backup: Connection, source: BackupSource): Promise<BackupPreview> {
-  if ('size' in source) await verifyLength(backup, source.size);
   await enlargePageCache(backup);
   await verifyStructure(backup);
   await migrate(backup);
   const incoming = await databaseOn(backup, services).read(getContents);
   if (!isCurrency(incoming.currency)) throw brokenRule('settings', 'currency_known');
-  const madeAt = 'madeAt' in source ? source.madeAt : await readMadeAt(backup);
-  return { madeAt, incoming, current: await readCurrentContents(services) };
+  return {
+    madeAt: 'madeAt' in source ? source.madeAt : await readMadeAt(backup),
+    incoming,
+    current: await readCurrentContents(services).catch(() => null),
+    reminderOn: await isReminderOn(backup),
+  };
 }
 
 /** A staged file that cannot be removed now goes at the next start. */
@@ -51,9 +62,12 @@ async function unstage(services: Services): Promise<void> {
 export const stageBackup = (services: Services, source: BackupSource): Promise<BackupPreview> =>
   inTurn(async () => {
     try {
-      await takeIn(services, source).catch(refuseHeader);
+      const seal = await takeIn(services, source).catch(refuseHeader);
+      if (seal === 'broken') throw new RuleError('backup.refusals.damaged');
       const preview = await services.backups.open(STAGED_FILE, async (backup) => {
         await verifyHeader(backup).catch(refuseHeader);
+        if (seal === 'none' && 'size' in source)
+          await verifyUnsealed(backup, source.size).catch(refuseContent);
         return examine(services, backup, source).catch(refuseContent);
       });
       staged.set(services, preview);

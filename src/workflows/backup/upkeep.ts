@@ -1,19 +1,30 @@
-import { DRAFT_FILE, STAGED_FILE } from '@/constants/files';
+import { DRAFT_FILE, LIVE_FILE, STAGED_FILE } from '@/constants/files';
 import { hasRecords } from '@/db/backup/contents';
 import { listNamedPhotos } from '@/db/backup/format';
 import { isDamage } from '@/db/damage';
-import { isWeeklyCopyDue } from '@/domain/backup/safety-copy';
+import { isWeeklyCopyDue, nextCopy, surplusCopies } from '@/domain/backup/safety-copy';
 
 import type { AppContext } from '../context';
+import { checkDraft, withDraft } from './draft';
 import { inTurn } from './in-turn';
-import { listSafetyCopies, withSafetyCopy } from './safety-copies';
+import { listSafetyCopies } from './safety-copies';
 
-/** An empty household makes none, so that copies of nothing never push out copies of something. */
-export const keepWeeklyCopy = ({ database, services }: AppContext): Promise<void> =>
+/**
+ * The copy takes its name only once it has been checked, which is also how damage that no screen reads
+ * is found. An empty household makes none, so that copies of nothing never push out copies of something.
+ */
+export const keepWeeklyCopy = (app: AppContext): Promise<void> =>
   inTurn(async () => {
-    if (!isWeeklyCopyDue(await listSafetyCopies(services), services.clock.now())) return;
-    if (await database.read(hasRecords))
-      await database.readExclusive(() => withSafetyCopy(services, 'weekly'));
+    const { backups, clock } = app.services;
+    const earlier = await listSafetyCopies(app.services);
+    if (!isWeeklyCopyDue(earlier, clock.now()) || !(await app.database.read(hasRecords))) return;
+    const copy = nextCopy(earlier, 'weekly', clock.now());
+    await withDraft(app.services, async () => {
+      await app.database.readExclusive(() => backups.copy(LIVE_FILE, DRAFT_FILE));
+      await checkDraft(app);
+      await backups.move(DRAFT_FILE, copy.file);
+    });
+    for (const { file } of surplusCopies(copy, earlier)) await backups.remove(file);
   });
 
 /**

@@ -3,7 +3,14 @@ import AxeBuilder from '@axe-core/playwright';
 import { LANGUAGES } from '@/domain/language';
 
 import { expect } from '../app';
-import { addExpenses, chooseBackup, FULL_BACKUP, replaceAllData } from '../backup-page';
+import {
+  addExpenses,
+  chooseBackup,
+  downloadBy,
+  FULL_BACKUP,
+  replaceAllData,
+  setFolders,
+} from '../backup-page';
 import { findBadText, stillness } from './in-page';
 import { tour } from './tour';
 
@@ -36,12 +43,26 @@ tour('backup and currency', async ({ app, look }) => {
   await look('backup-preview');
 });
 
-tour('the suggestion to export', async ({ app, look }) => {
+tour('Home’s offers and warnings, and saving a backup', async ({ app, look }) => {
   await app.open();
   await addExpenses(app, 1, 1250);
   await app.moveClockTo('2027-03-07T10:00');
   await app.button('Back up now').scrollIntoViewIfNeeded();
-  await look('export-suggestion');
+  await look('backup-offers');
+
+  await setFolders(app, { fault: 'revoked' });
+  await app.press('Back up automatically');
+  await app.moveClockTo('2001-01-01T10:00');
+  await app.button('The date is right').scrollIntoViewIfNeeded();
+  await look('backup-warnings');
+
+  await setFolders(app, { fault: 'none' });
+  await app.press('Choose folder');
+  await expect(app.page.getByRole('alert')).toBeHidden();
+  await app.open('/settings/backup');
+  await downloadBy(app, 'Export backup');
+  await expect(app.button('Yes, it arrived')).toBeVisible();
+  await look('backup-saving');
 });
 
 // With no settings to read it follows the system, so `look` cannot drive it.

@@ -4,7 +4,8 @@ import { findViolations } from '@/db/invariants/violations';
 import { RuleError } from '@/domain/rule-error';
 import { foldKey } from '@/utils/text';
 
-import { edited, exported, importInto, loosened } from '../../support/backups';
+import { withSeal } from '../../fakes/backups';
+import { edited, exported, importInto, loosened, withoutSeal } from '../../support/backups';
 import { columnsOf, openFullHousehold } from '../../support/full-household';
 import { dump, openHousehold } from '../../support/household';
 import { runs } from '../../support/property';
@@ -16,11 +17,12 @@ const ODD_VALUES = [
   `'../x.jpg'`, `'x.jpg' || char(0) || '/'`, `'[]' || char(0) || 'x'`, 'hex(zeroblob(400))',
 ];
 
+// The damage comes before the seal, which would otherwise refuse all of it.
 test('a damaged backup is refused with the data unchanged, or imported as data that keeps every rule', async () => {
   const source = await openFullHousehold();
   await source.services.photos.remove('coat.jpg');
-  const backup = await exported(source);
-  const loose = await loosened(backup);
+  const sealed = await exported(source);
+  const [backup, loose] = [withoutSeal(sealed), await loosened(sealed)];
   const columns = fc.constantFrom(...(await columnsOf(source)));
   // Most of a small database is blank, and a change there tests nothing.
   const written = [...backup.keys()].filter((at) => at < 100 || backup[at] !== 0);
@@ -40,7 +42,7 @@ test('a damaged backup is refused with the data unchanged, or imported as data t
     if (sql) return edited(loose, sql).catch(() => null);
     const bytes = backup.slice(0, length);
     for (const [at, value] of changes) bytes[at] = value;
-    return bytes;
+    return length === undefined ? withSeal(bytes) : bytes;
   }
 
   const home = await openHousehold();

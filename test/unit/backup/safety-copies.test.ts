@@ -62,13 +62,13 @@ describe('the weekly copy', () => {
     expect([await home.read(hasRecords), await reasonsIn(home)]).toEqual([false, []]);
   });
 
-  test('goes on after a wrong clock, and other copies do not push the last three out', async () => {
+  test('goes on after a wrong clock, and other copies push none of them out', async () => {
     const home = await openFullHousehold();
     for (const week of [0, 1, 2]) await on(home, addDays('2090-01-01', week * 8));
     await on(home, '2027-01-09');
     for (const code of ['USD', 'GBP', 'CAD', 'CHF', 'AUD', 'EUR']) await changeCurrency(home, code);
     const copies = await listSafetyCopies(home.services);
-    expect(copies.map(({ serial }) => serial)).toEqual([10, 9, 8, 4, 3, 2]);
+    expect(copies.map(({ serial }) => serial)).toEqual([10, 9, 8, 4, 3, 2, 1]);
   });
 });
 

@@ -1,18 +1,22 @@
+import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 
 import { deviceBackups } from '@/device/backups';
 import { deviceDatabase } from '@/device/database';
 
-import { disk, File, folders, Paths } from '../../fakes/file-system';
+import { disk, File, folders, Paths, phone, resetPhone } from '../../fakes/file-system';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../fakes/file-system'));
-jest.mock('expo-document-picker', () => ({}));
+jest.mock('expo-crypto', () => ({}));
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn(), clearMemoryCache: jest.fn() } }));
+jest.mock('react-native', () => ({ Platform: {} }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 const FOLDER = `${Paths.document}/SQLite`;
-const PICKED = `${Paths.cache}/DocumentPicker`;
+const PICKED = `${Paths.cache}/inbox`;
 
 const put = (files) =>
   Object.entries(files).forEach(([name, content]) => disk.set(`${FOLDER}/${name}`, content));
@@ -22,8 +26,9 @@ const contents = () =>
 let native, statement;
 beforeEach(async () => {
   await deviceDatabase.close();
-  disk.clear();
-  folders.add(FOLDER).add(PICKED);
+  resetPhone();
+  Platform.OS = 'ios';
+  folders.add(PICKED);
   statement = {
     executeForRawResultAsync: jest.fn(async () => ({ getAllAsync: async () => [[1, 'a']] })),
     finalizeAsync: jest.fn(async () => {}),
@@ -78,6 +83,40 @@ describe('the database', () => {
     await deviceDatabase.close();
     expect(native.closeAsync).toHaveReturnedWith(0);
   });
+
+  test('on Android makes one native call at a time, across connections too', async () => {
+    Platform.OS = 'android';
+    let [running, most] = [0, 0];
+    const slowly = (result) => async () => {
+      most = Math.max(most, ++running);
+      await new Promise((resolve) => setTimeout(resolve, 1));
+      running--;
+      return result;
+    };
+    native.prepareAsync = slowly(statement);
+    native.execAsync = slowly();
+    statement.executeForRawResultAsync = slowly({ getAllAsync: slowly([[1]]) });
+    const connection = await deviceDatabase.open();
+    await Promise.all([
+      ...[1, 2, 3].map((value) => connection.query(`SELECT ${value}`)),
+      connection.exec('SELECT 4'),
+      deviceBackups.open('staged.db', (other) => other.query('SELECT 5')),
+    ]);
+    expect(most).toBe(1);
+  });
+
+  test.each([0, 1, 2, 3, 4])(
+    'killed after step %d of being replaced, it opens as the old or the new',
+    async (steps) => {
+      put({ 'cubbybook.db': 'old', 'cubbybook.db-journal': 'old', 'draft.db': 'new' });
+      phone.lifespan = steps;
+      await deviceBackups.move('draft.db', 'cubbybook.db').catch(String);
+      phone.lifespan = Infinity;
+      await deviceDatabase.open();
+      const { 'cubbybook.db': live, 'cubbybook.db-journal': journal } = contents();
+      expect([live, journal]).toEqual(steps < 2 ? ['old', 'old'] : ['new', undefined]);
+    },
+  );
 });
 
 describe('the backup store', () => {
@@ -101,6 +140,12 @@ describe('the backup store', () => {
     disk.set(`${PICKED}/1.db`, 'picked');
     await deviceBackups.receive({ uri: `${PICKED}/1.db` }, 'staged.db');
     expect(contents()).toEqual({ 'staged.db': 'picked' });
+  });
+
+  test('copies a file that is the user’s original, and leaves it', async () => {
+    disk.set('content://drive/1', 'picked');
+    await deviceBackups.receive({ uri: 'content://drive/1' }, 'staged.db');
+    expect(contents()).toEqual({ 'content://drive/1': 'picked', 'staged.db': 'picked' });
   });
 
   test('leaves nothing of a copy that fails halfway', async () => {
@@ -130,7 +175,12 @@ describe('the backup store', () => {
     expect(uri).toMatch(/cache\/outbox\/\d+\/cubbybook-2027-01-08\.db$/);
     expect([disk.get(uri), options]).toEqual(['backup', { mimeType: 'application/octet-stream' }]);
 
+    for (const name of ['DocumentPicker', 'ImagePicker', 'ImageManipulator']) {
+      folders.add(`${Paths.cache}/${name}`);
+      disk.set(`${Paths.cache}/${name}/1`, 'copy');
+    }
     await deviceBackups.clearTemporaryFiles();
+    expect(Image.clearDiskCache).toHaveBeenCalled();
     expect(contents()).toEqual({ 'cubbybook.db': 'live' });
   });
 });

@@ -11,6 +11,8 @@ const mockPending = new Map();
 const mockSizes = [];
 
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'UTC' }] }));
+jest.mock('react-native', () => ({ AppState: { addEventListener() {} } }));
 jest.mock('expo-notifications', () => ({
   SchedulableTriggerInputTypes: { DAILY: 'daily', DATE: 'date' },
   AndroidImportance: { NONE: 2, DEFAULT: 5 },
@@ -56,7 +58,7 @@ test('a repeating reminder has a daily trigger, on a channel that is made first'
   expect([...mockPending.values()]).toEqual([
     {
       identifier: 'reminder-daily',
-      content: { title: TEXT.title, body: TEXT.body, sound: true, data: { link: TEXT.link } },
+      content: { title: TEXT.title, body: TEXT.body, sound: true, data: { link: TEXT.link, time: '08:05' } },
       trigger: { type: 'daily', hour: 8, minute: 5, channelId: 'reminder' },
     },
   ]);
@@ -80,6 +82,36 @@ test('dated reminders are named by their day, replace the repeating one and skip
       trigger: { type: 'date', date: Date.parse('2027-01-09T09:00Z'), channelId: 'reminder' },
     },
   ]);
+});
+
+describe('opened while the alarm is late', () => {
+  const at = (time) => Date.now.mockReturnValue(Date.parse(`2027-01-09T${time}Z`));
+
+  test('today’s reminder stays pending, even with nothing else to plan, but not for good', async () => {
+    await deviceReminders.schedule('09:00', dated('2027-01-09', 2));
+    at('09:20');
+    await deviceReminders.schedule('09:00', { dated: [] });
+    expect([...mockPending.keys()]).toEqual(['reminder-2027-01-09']);
+    at('11:00');
+    await deviceReminders.schedule('09:00', { dated: [] });
+    expect(mockPending.size).toBe(0);
+  });
+
+  test('before its time it is cancelled like any other', async () => {
+    await deviceReminders.schedule('09:00', dated('2027-01-09', 1));
+    at('08:50');
+    await deviceReminders.schedule('09:00', { dated: [] });
+    expect(mockPending.size).toBe(0);
+  });
+
+  test('the repeating one is not moved on to tomorrow, unless its text has changed', async () => {
+    await deviceReminders.schedule('09:00', { daily: TEXT });
+    at('09:20');
+    await deviceReminders.schedule('09:00', { daily: TEXT });
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+    await deviceReminders.schedule('09:00', { daily: { ...TEXT, body: '2 open repairs' } });
+    expect(mockPending.get('reminder-daily').content.body).toBe('2 open repairs');
+  });
 });
 
 test('replacing a whole plan never leaves none pending, nor more than iOS keeps', async () => {

@@ -27,13 +27,18 @@ test('the clock reads the zone again when the app returns', () => {
   expect(deviceClock.timeZone()).toBe('Asia/Tokyo');
 });
 
-test('the locale has plain tags, the first currency, and Sunday as 0', () => {
-  getCalendars.mockReturnValue([{ firstWeekday: 1 }]);
+test('the locale has plain tags, the first currency, Sunday as 0 and the 24-hour switch', () => {
+  getCalendars.mockReturnValue([{ firstWeekday: 1, uses24hourClock: true }]);
   getLocales.mockReturnValue([
     { languageTag: 'ja-JP-u-ca-japanese', currencyCode: 'JPY' },
     { languageTag: 'en-US', currencyCode: 'USD' },
   ]);
-  expect(deviceLocale()).toEqual({ tags: ['ja-JP', 'en-US'], currency: 'JPY', firstWeekday: 0 });
+  expect(deviceLocale()).toEqual({
+    tags: ['ja-JP', 'en-US'],
+    currency: 'JPY',
+    firstWeekday: 0,
+    uses24HourClock: true,
+  });
 });
 
 test('the shell fixes the theme, and hands it back to the system', () => {

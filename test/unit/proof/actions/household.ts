@@ -1,9 +1,9 @@
-import { exportBackup } from '@/workflows/backup/export';
+import { exportBackup, noteBackedUp } from '@/workflows/backup/export';
 import { rebuildFromBackup } from '@/workflows/backup/recover';
 import { restoreBackup } from '@/workflows/backup/restore';
 import { catchUp } from '@/workflows/catch-up';
 import { changeCurrency } from '@/workflows/change-currency';
-import { eraseAll } from '@/workflows/erase-all';
+import { eraseAll, eraseDamagedFile } from '@/workflows/erase-all';
 import { startUp } from '@/workflows/start-up';
 
 import { staged } from '../../../support/backups';
@@ -42,7 +42,11 @@ export const CLOCK = [
 ];
 
 export const WHOLE_DATA = [
-  { workflow: exportBackup, args: nothing, effect: household.exportBackup },
+  {
+    workflow: noteBackedUp,
+    run: async (home) => noteBackedUp(home, await exportBackup(home)),
+    effect: household.exportBackup,
+  },
   {
     workflow: restoreBackup,
     endsUndo: true,
@@ -66,4 +70,12 @@ export const WHOLE_DATA = [
     effect: household.changeCurrency,
   },
   { workflow: eraseAll, endsUndo: true, odds: 0.02, args: nothing, effect: household.eraseAll },
+  {
+    workflow: eraseDamagedFile,
+    run: ({ services }) => eraseDamagedFile(services),
+    replacesFile: true,
+    endsUndo: true,
+    odds: 0.01,
+    effect: household.eraseAll,
+  },
 ];
