@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MonthStartRow } from '@/components/ledger/month-start-row';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { ChoiceRow, PickerRow, SelectRow } from '@/components/ui/form/rows';
 import { type Language, LANGUAGES } from '@/domain/language';
@@ -42,6 +43,7 @@ export function GeneralSettings(): ReactElement {
           shown={settings.currency}
           onPress={() => navigator.navigate('Currency')}
         />
+        <MonthStartRow />
         <SelectRow
           label={t('settings.language')}
           options={[

@@ -3,7 +3,7 @@ import { getBudgetOverview } from '@/db/budgets/overview';
 import { watchingBudgets } from '@/db/budgets/watching-budgets';
 import { listEntries, sumEntries } from '@/db/ledger/entries';
 import { addExpense } from '@/db/ledger/expenses';
-import { lastUsedCategory, listNoteSuggestions } from '@/db/ledger/habits';
+import { getCategoryChoice, listNoteSuggestions } from '@/db/ledger/habits';
 import { listTrash, trashExpense } from '@/db/ledger/trash';
 import { addTypedLine } from '@/db/paste/paste';
 import { countMissedChores, listTodaysTasks, tickTask } from '@/db/records/chore-tasks';
@@ -30,6 +30,7 @@ import { getPriceHistory } from '@/db/stock/prices';
 import { stepItem } from '@/db/stock/quantities';
 import { listPieces } from '@/db/wardrobe/pieces';
 import { ALL_ENTRIES, entryFilterOf } from '@/domain/ledger/entry-filter';
+import { monthsStartingOn } from '@/domain/months';
 import { ONE } from '@/domain/quantity';
 import { REMINDER_SUBJECTS } from '@/domain/settings';
 import { STOCK_FILTERS } from '@/domain/stock/item';
@@ -70,7 +71,7 @@ export function everydayJobs({ today, expenses, items: [item], lines, chores: [c
     Repairs: [[listRepairs, page], [sumRepairs]],
     Ledger: [
       [listEntries, page, ALL_ENTRIES],
-      [sumEntries, entryFilterOf({ month })],
+      [sumEntries, entryFilterOf(monthsStartingOn(1), { month })],
       [listTrash, page],
     ],
     Stats: [
@@ -81,7 +82,10 @@ export function everydayJobs({ today, expenses, items: [item], lines, chores: [c
     Bills: [[getBillsOverview]],
     Savings: [[listJars], [getResistedTrend]],
     Cravings: [[listCravings, page], [sumResisted]],
-    'the keypad': [[lastUsedCategory], [listNoteSuggestions, 'cof']],
+    'the keypad': [
+      [getCategoryChoice, 'expense'],
+      [listNoteSuggestions, 'cof'],
+    ],
     'saving an expense': [[watchingBudgets, addExpense, { ...expenses.at(-1), id: 'new' }]],
     'deleting an expense': [[watchingBudgets, trashExpense, expenses[0].id]],
     'a chore tick': [[tickTask, { choreId: chore.id, date: today }, true]],
