@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { useSettingsStore } from '@/store/settings.store';
 
+import { FilesPanel } from './files';
 import { RemindersPanel } from './reminders';
 import { controls } from '../controls';
 import { services } from '../services';
@@ -43,6 +44,7 @@ export function Panel(): ReactElement {
       <button onClick={() => controls.moveClockTo(Date.now())}>Real time</button>
 
       <RemindersPanel />
+      <FilesPanel />
 
       <h2>Last message sent</h2>
       <pre>{message ?? 'None yet.'}</pre>

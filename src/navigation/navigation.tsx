@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { Overlays } from '@/components/ui/overlay/overlays';
 import { refreshInView } from '@/hooks/refresh';
@@ -9,16 +9,19 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { IncomingLinks } from './incoming-links';
 import { linkingFor } from './links';
+import { OpenedFiles } from './opened-files';
 import { RootStack } from './root-stack';
 
 export function Navigation(): ReactElement {
   const services = useServices();
   const client = useQueryClient();
   const { dark, page } = useTheme();
+  const [ready, setReady] = useState(false);
   return (
     <NavigationContainer
       linking={linkingFor(services)}
       theme={{ ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, background: page } }}
+      onReady={() => setReady(true)}
       onStateChange={() => refreshInView(client)}
       documentTitle={{ enabled: false }}
     >
@@ -26,6 +29,7 @@ export function Navigation(): ReactElement {
         <RootStack />
       </Overlays>
       <IncomingLinks />
+      {ready && <OpenedFiles />}
     </NavigationContainer>
   );
 }

@@ -5,17 +5,24 @@ import { ACTIONS } from './table';
 
 /** The functions that screens call and that change no record themselves. */
 const CHANGE_NO_RECORDS = [
+  'backUpAutomatically',
   'chooseCsv',
   'discardStaged',
+  'exportBackup',
   'exportExpenses',
   'exportStock',
   'findLeftovers',
+  'isLiveFileSound',
   'keepWeeklyCopy',
   'listFinishedCopies',
+  'listOwnBackups',
   'previewCsv',
+  'saveToFolder',
   'shareRawFile',
   'stageBackup',
   'sweepPhotos',
+  'turnAutomaticBackupOff',
+  'turnAutomaticBackupOn',
   'watchingBudgets',
 ];
 
