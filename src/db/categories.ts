@@ -12,7 +12,7 @@ import { bills } from './schema/bills';
 import { budgets } from './schema/budgets';
 import { categories } from './schema/categories';
 import { expenses } from './schema/expenses';
-import { lines } from './schema/shopping';
+import { filings, lines } from './schema/shopping';
 import { items } from './schema/stock';
 
 type CategoryRef = Pick<Category, 'id' | 'scope'>;
@@ -91,7 +91,7 @@ export async function deleteCategory(
     await db.update(items).set({ placeId: heirId }).where(eq(items.placeId, id));
   } else {
     const categoryId = heirId ?? FALLBACK_CATEGORIES[scope];
-    for (const table of isOfMoney(scope) ? [expenses, bills] : [items, lines]) {
+    for (const table of isOfMoney(scope) ? [expenses, bills] : [items, lines, filings]) {
       await db.update(table).set({ categoryId }).where(eq(table.categoryId, id));
     }
   }

@@ -14,16 +14,23 @@ import { CategorySheet } from './category-sheet';
 
 interface Props<Typed extends FieldValues> extends Omit<FieldProps<Typed, unknown>, 'label'> {
   scope: CategoryScope;
+  /** What shows while the field is blank, which is until the user chooses. */
+  automatic?: string | null;
 }
 
 /** Picks a category or a place, or makes one without leaving the form. */
-export function CategoryField<Typed extends FieldValues>({ scope, ...props }: Props<Typed>): ReactElement {
+export function CategoryField<Typed extends FieldValues>({
+  scope,
+  automatic = null,
+  ...props
+}: Props<Typed>): ReactElement {
   const { t } = useTranslation();
   const [field] = useField<Typed, string | null>({ ...props, label: t(`fields.${kindOf(scope)}`) });
   const options = useFilingOptions(scope);
   return (
     <SelectRow
       {...field}
+      value={field.value === '' ? automatic : field.value}
       options={options}
       footer={<NewCategoryButton scope={scope} onSaved={field.onChange} />}
     />
