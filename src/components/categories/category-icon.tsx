@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { type IconName, isIconName } from '@/components/ui/icon';
 import { isPictureName, Picture } from '@/components/ui/picture';
 import type { PictureName } from '@/constants/pictures';
 import type { Category } from '@/domain/category';
@@ -9,9 +8,6 @@ type Pictured = Pick<Category, 'icon'> | null | undefined;
 
 /** What a category shows until its picture is chosen. */
 export const FIRST_PICTURE: PictureName = 'label';
-
-export const iconOf = (category: Pictured): IconName =>
-  category && isIconName(category.icon) ? category.icon : 'ellipsis-horizontal';
 
 export function pictureOf(category: Pictured): PictureName {
   if (!category) return 'dots';

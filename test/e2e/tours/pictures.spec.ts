@@ -11,7 +11,7 @@ tour('choosing a picture for a new category', async ({ app, look }) => {
 
   await app.choose('Fruit and vegetables');
   await expect(app.role('radio', 'Leek')).toBeVisible();
-  await app.role('searchbox', 'Search pictures').fill('HONE');
+  await app.role('searchbox', 'Search pictures').fill('HONEY');
   await expect(app.sheet.getByRole('radio')).toHaveCount(1);
   await app.choose('Honey');
   await app.press('Save');

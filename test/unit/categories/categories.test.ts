@@ -129,7 +129,5 @@ test('a guess finds the built-in, or else an own one of its name, and never a de
 });
 
 test.each(['uncategorized', 'other_income'])('%s cannot be deleted', async (id) => {
-  await expect(home.write(deleteCategory, builtIn(id), null)).rejects.toThrow(
-    'categories.permanent',
-  );
+  await expect(home.write(deleteCategory, builtIn(id), null)).rejects.toThrow('categories.permanent');
 });

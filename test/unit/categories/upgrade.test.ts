@@ -62,7 +62,9 @@ test('an own category whose id a built-in took stays its own, and the aisle stil
   const home = await upgraded();
   await home.sql(`DELETE FROM categories WHERE id = 'pet_care'`);
   await home.write(saveCategory, { id: 'pets', scope: 'expense', name: 'Pets', icon: 'paw' });
-  expect(await home.sql(`SELECT scope, name FROM categories WHERE id = 'pets'`)).toEqual([['expense', 'Pets']]);
+  expect(await home.sql(`SELECT scope, name FROM categories WHERE id = 'pets'`)).toEqual([
+    ['expense', 'Pets'],
+  ]);
   expect(categoryIdFor('pets', await home.read(listCategories, 'item'))).toBe('item_pets');
   expect(await home.read(findViolations)).toEqual([]);
 });
