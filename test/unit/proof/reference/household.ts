@@ -1,5 +1,5 @@
 import { emptyReference, MOST_MONEY, refuseIf, serial } from './basics';
-import { addDue } from './bills';
+import { addDue, duesOf } from './bills';
 import { addTasks } from './chores';
 import { purgeOld } from './ledger';
 import { balanceOf, checkJars } from './savings';
@@ -11,6 +11,7 @@ const MONEY = {
   expenses: 'amount',
   budgets: 'limit',
   bills: 'amount',
+  dues: 'amount',
   jars: 'goal',
   moves: 'amount',
   cravings: 'price',
@@ -26,15 +27,22 @@ export function catchUp(ref) {
 /** Face values stay. They round half up, and never to 0. */
 export function changeCurrency(ref, currency) {
   const [from, to] = [10 ** ref.decimals, 10 ** DECIMALS[currency]];
+  const records = { ...ref, dues: duesOf(ref).map(([, due]) => due) };
   for (const [kind, field] of Object.entries(MONEY)) {
-    for (const record of Object.values(ref[kind]).filter((one) => one[field])) {
+    for (const record of Object.values(records[kind]).filter((one) => one[field])) {
       const size = Math.max(1, Math.round((Math.abs(record[field]) * to) / from));
       refuseIf(size > MOST_MONEY);
       record[field] = Math.sign(record[field]) * size;
     }
   }
   for (const jarId of Object.keys(ref.jars).filter((id) => balanceOf(ref, id) < 0)) {
-    ref.moves.push({ jarId, amount: -balanceOf(ref, jarId), note: null, transfer: serial() });
+    ref.moves.push({
+      jarId,
+      amount: -balanceOf(ref, jarId),
+      date: ref.today,
+      note: null,
+      transfer: serial(),
+    });
   }
   checkJars(ref);
   ref.decimals = DECIMALS[currency];
@@ -48,4 +56,4 @@ export function restoreBackup(ref) {
   catchUp(Object.assign(ref, JSON.parse(ref.backup)));
 }
 
-export const eraseAll = (ref) => void Object.assign(ref, emptyReference());
+export const eraseAll = (ref) => void Object.assign(ref, emptyReference(), { began: ref.today });
