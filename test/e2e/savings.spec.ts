@@ -34,8 +34,11 @@ test('a jar takes deposits, refuses an overdraft and passes money to a reward', 
 
   await app.press('Edit');
   await app.press('Delete');
-  await figure(app, 'Total saved $50.00');
+  await expect(app.sheet).toContainText('It still holds $20.00.');
+  await app.press('Delete');
+  await expect(row(app, 'Nest egg')).toContainText('$20.00');
   await app.press('Undo');
+  await expect(row(app, 'Bike')).toContainText('$20.00');
   await figure(app, 'Total saved $70.00');
 
   await save(app, 'Spend', { Amount: '12', Note: 'Cinema' });
@@ -89,6 +92,11 @@ test('something resisted from Home can be bought after all, which offers its exp
   await app.goTo('Cravings');
   await row(app, 'Laptop').click();
   await expect(app.sheet).toContainText('Waiting for a sale');
+  await app.press('Bought after all');
+  await expect(app.field('Amount')).toBeVisible();
+  await app.press('Undo');
+  await expect(app.sheet).toBeHidden();
+  await row(app, 'Laptop').click();
   await app.press('Bought after all');
   await expect(app.field('Amount')).toHaveValue('1299.00');
   await expect(app.role('radio', 'Leisure')).toBeChecked();

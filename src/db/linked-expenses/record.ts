@@ -10,6 +10,7 @@ import type { Writer } from '../database';
 import { followExpenses } from './follow';
 import { listParts, liveAmong, type Part } from './parts';
 import { amendExpense, saveExpenses } from '../ledger/expenses';
+import { trashExpenses } from '../ledger/trash';
 import { reinsert } from '../reinsert';
 import { type Removed, restoreRows } from '../removal';
 import { keepingBalances } from '../savings/balances';
@@ -19,18 +20,11 @@ import { cravings, jarMoves } from '../schema/savings';
 
 // The record's half of the rule in `follow.ts`: what is done to a record is done to its expense.
 
-/** Sends the expenses of records that were taken back to the trash. Gives what `restoreLinked` needs. */
-export async function trashLinked(writer: Writer, expenseIds: readonly string[]): Promise<string[]> {
-  if (expenseIds.length === 0) return [];
-  const ids = liveAmong(await listParts(writer, expenseIds)).map(({ id }) => id);
-  await writer.db.update(expenses).set({ deletedOn: writer.today }).where(among(expenses.id, ids));
-  return ids;
-}
-
-export async function restoreLinked(writer: Writer, ids: readonly string[]): Promise<void> {
-  if (ids.length === 0) return;
-  await writer.db.update(expenses).set({ deletedOn: null }).where(among(expenses.id, ids));
-  await followExpenses(writer, ids);
+/** Sends the expenses of records that were taken back to the trash. Gives those for Undo, or null if there were none. */
+export async function trashLinked(writer: Writer, expenseIds: readonly string[]): Promise<string[] | null> {
+  if (expenseIds.length === 0) return null;
+  const ids = (await listParts(writer, expenseIds)).map(({ id }) => id);
+  return trashExpenses(writer, ids);
 }
 
 /** What a record says it cost, and on which day if it keeps that. */

@@ -7,7 +7,8 @@ import { NEST_EGG_ID } from '@/domain/savings/jar';
 import type { Day } from '@/utils/days';
 
 import type { Writer } from '../database';
-import { amendLinked, type Recorded, recordLinked, restoreLinked, trashLinked } from '../linked-expenses/record';
+import { restoreExpenses } from '../ledger/trash';
+import { amendLinked, type Recorded, recordLinked, trashLinked } from '../linked-expenses/record';
 import { type Removed, removeRows } from '../removal';
 import { keepingBalances } from './balances';
 import { findCraving } from './craving-queries';
@@ -33,11 +34,11 @@ export async function saveCraving(writer: Writer, details: CravingDetails, day?:
   const { id, name, price, threshold, tags } = details;
   const before = await findCraving(writer, id);
   const decidedOn = before?.decidedOn ? (day ?? before.decidedOn) : null;
-  const fields = { name, price, threshold, tags, decidedOn, searchText: searchTextFor(cravings, details) };
+  const fields = { name, price, threshold, tags, searchText: searchTextFor(cravings, details) };
   const [saved] = await writer.db
     .insert(cravings)
     .values({ ...fields, id, status: 'active', createdAt: writer.now })
-    .onConflictDoUpdate({ target: cravings.id, set: fields })
+    .onConflictDoUpdate({ target: cravings.id, set: { ...fields, decidedOn } })
     .returning();
   if (!before) return;
   await settleNestEgg(writer, found(saved));
@@ -61,20 +62,20 @@ interface Decision extends Pick<Craving, 'id' | 'status' | 'decidedOn'> {
   /** The status that it replaces. On a craving in any other, it does nothing. */
   from: CravingStatus;
   /** The expenses that it brings back from the trash. */
-  restores?: string[];
+  restores?: string[] | null;
 }
 
 /** A purchase that is taken back sends its expense to the trash. Gives the ids that went there. */
-export async function applyDecision(writer: Writer, decision: Decision): Promise<string[]> {
-  const { id, from, status, decidedOn, restores = [] } = decision;
+export async function applyDecision(writer: Writer, decision: Decision): Promise<string[] | null> {
+  const { id, from, status, decidedOn, restores } = decision;
   const [changed] = await writer.db
     .update(cravings)
     .set({ status, decidedOn })
     .where(and(eq(cravings.id, id), eq(cravings.status, from)))
     .returning();
-  if (!changed) return [];
+  if (!changed) return null;
   await settleNestEgg(writer, changed);
-  await restoreLinked(writer, restores);
+  if (restores) await restoreExpenses(writer, restores);
   return trashLinked(writer, status !== 'bought' && changed.expenseId ? [changed.expenseId] : []);
 }
 

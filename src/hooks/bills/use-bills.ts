@@ -8,7 +8,7 @@ import {
 } from '@/db/bills/bills';
 import { getBill, getBillsOverview, listBillHistory } from '@/db/bills/due';
 import { confirmBills, reopenBills, skipBills, undoConfirm } from '@/db/bills/settling';
-import { restoreLinked } from '@/db/linked-expenses/record';
+import { restoreExpenses } from '@/db/ledger/trash';
 import type { BillInstance, BillWithPast, DueBill } from '@/domain/bills/bill';
 import type { BillsOverview } from '@/domain/bills/overview';
 import type { Category } from '@/domain/category';
@@ -56,4 +56,4 @@ export const useSkipBills = (): ActionOf<typeof skipBills> =>
     undo: reopenBills,
   });
 
-export const useReopenBills = (): ActionOf<typeof reopenBills> => useWrite(reopenBills, { message: () => i18n.t('bills.done.reopened'), undo: restoreLinked });
+export const useReopenBills = (): ActionOf<typeof reopenBills> => useWrite(reopenBills, { message: () => i18n.t('bills.done.reopened'), undo: restoreExpenses });

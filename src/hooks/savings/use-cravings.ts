@@ -46,7 +46,7 @@ export function useDecideCraving(): ActionOf<typeof decideCraving> {
   const format = useFormat();
   return useWrite(decideCraving, {
     message: ({ restores }, craving, status) =>
-      decisionText(format, craving, status) + (restores?.length ? `\n${i18n.t('linked.trashed')}` : ''),
+      decisionText(format, craving, status) + (restores ? `\n${i18n.t('linked.trashed')}` : ''),
     undo: applyDecision,
   });
 }

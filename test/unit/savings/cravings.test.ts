@@ -1,6 +1,6 @@
 import {
   findCraving,
-  findCravingWithEntry,
+  findCravingWithEntries,
   listCravings,
   listCravingsPastThreshold,
 } from '@/db/savings/craving-queries';
@@ -9,11 +9,11 @@ import {
   applyDecision,
   decideCraving,
   deleteCraving,
+  recordCravingExpense,
   saveCraving,
   saveResisted,
 } from '@/db/savings/cravings';
 import { listJars, restoreSavings } from '@/db/savings/jars';
-import { recordCravingExpense } from '@/db/savings/linked-expenses';
 import { saveMove } from '@/db/savings/moves';
 import { getResistedTrend, sumResisted } from '@/db/savings/resisted';
 import { getHomeSpending } from '@/db/stats/stats';
@@ -111,7 +111,7 @@ test('deleting a resisted craving takes its move along, and can be undone', asyn
 test('a bought craving is an expense only when recorded', async () => {
   await home.write(saveCraving, details('lamp', 4000));
   await decide('lamp', 'bought');
-  expect((await home.read(findCravingWithEntry, 'lamp')).entry).toBeNull();
+  expect((await home.read(findCravingWithEntries, 'lamp')).entries).toEqual([]);
   const expense = {
     id: 'e',
     amount: 3500,
@@ -121,7 +121,7 @@ test('a bought craving is an expense only when recorded', async () => {
     note: 'lamp',
   };
   await twice(() => home.write(recordCravingExpense, 'lamp', expense));
-  expect((await home.read(findCravingWithEntry, 'lamp')).entry).toMatchObject({
+  expect((await home.read(findCravingWithEntries, 'lamp')).entries[0]).toMatchObject({
     ...expense,
     source: 'craving',
   });

@@ -1,8 +1,7 @@
-import { trashExpense } from '@/db/ledger/trash';
-import { deleteJar, listJars, restoreSavings, saveJar } from '@/db/savings/jars';
-import { recordRewardExpense } from '@/db/savings/linked-expenses';
+import { deleteJar, listJars, restoreJar, restoreSavings, saveJar } from '@/db/savings/jars';
 import { deleteMove, listMoves, saveMove } from '@/db/savings/moves';
 import { LIMITS } from '@/domain/limits';
+import { isRewardSpent, monthlyNeedOf } from '@/domain/savings/jar';
 
 import { dump, openHousehold } from '../../support/household';
 import { planOf } from '../../support/query-plans';
@@ -80,7 +79,7 @@ test('deleting a jar leaves what it gave to others, and can be undone', async ()
 
   const removed = await home.write(deleteJar, TRIP);
   expect(await balances()).toEqual({ reward: 4000, nest_egg: 0 });
-  await twice(() => home.write(restoreSavings, removed));
+  await twice(() => home.write(restoreJar, removed));
   expect(await dump(home)).toEqual(before);
 });
 
@@ -90,33 +89,65 @@ test('the two funds cannot be deleted', async () => {
   expect(await balances()).toMatchObject({ reward: 100 });
 });
 
-test('a reward is an expense only when recorded, and has one live expense at most', async () => {
-  const record = (id) =>
-    home.write(recordRewardExpense, 'treat', {
-      id,
-      amount: 1200,
-      refund: false,
-      categoryId: 'leisure',
-      date: '2027-01-05',
-      note: null,
-    });
-  const liveExpenses = () => home.sql('SELECT id, source FROM expenses WHERE deleted_on IS NULL');
+test('a transfer stays one when its other jar is deleted', async () => {
   await move('in', 5000, 'reward');
-  await move('treat', -1200, 'reward');
-  expect(await liveExpenses()).toEqual([]);
+  await move('across', -4000, 'reward', 'trip');
+  await move('treat', -500, 'reward');
+  await home.write(deleteJar, TRIP);
+  expect((await movesOf('reward')).filter(isRewardSpent)).toMatchObject([{ id: 'treat', recorded: null }]);
+});
 
-  await Promise.all([record('first'), record('second')]);
-  expect(await liveExpenses()).toEqual([['first', 'reward']]);
-  expect((await movesOf('reward'))[0].recorded).toBe(true);
+test('a deleted jar hands its money on once, and Undo takes that back', async () => {
+  await move('in', 10000);
+  const before = await dump(home);
+  const [deleted] = await twice(() => home.write(deleteJar, TRIP, 'nest_egg'));
+  expect(await balances()).toEqual({ reward: 0, nest_egg: 10000 });
+  await home.write(restoreJar, deleted);
+  expect(await dump(home)).toEqual(before);
+});
 
-  await home.write(trashExpense, 'first');
-  expect((await movesOf('reward'))[0].recorded).toBe(false);
-  await record('third');
-  expect(await home.sql('SELECT id, deleted_on FROM expenses')).toEqual([['first', null]]);
+describe('a move dated next month', () => {
+  const plan = (id, amount, date = '2027-02-10') => home.write(saveMove, { id, jarId: 'trip', amount, date, note: null });
+
+  test('cannot be spent before its day', async () => {
+    await plan('in', 100);
+    expect((await home.read(listJars)).at(-1)).toMatchObject({ balance: 0, planned: 100 });
+    await expect(move('out', -1)).rejects.toThrow('savings.errors.overdrawn');
+    await expect(plan('out', -1, '2027-02-09')).rejects.toThrow('savings.errors.overdrawn');
+    await plan('out', -40);
+    home.clock.set('2027-02-10');
+    expect(await balances()).toMatchObject({ trip: 60 });
+  });
+
+  test('keeps the money that it will take, and a deposit that is spent cannot move there', async () => {
+    await move('in', 100);
+    await plan('later', -70);
+    await expect(move('out', -31)).rejects.toThrow('savings.errors.overdrawn');
+    await move('out', -30);
+    await expect(plan('in', 100)).rejects.toThrow('savings.errors.leftJar');
+  });
+
+  test('locks no jar that had spent it already', async () => {
+    await move('in', 100);
+    await move('out', -100);
+    await home.sql(`UPDATE jar_moves SET date = '2027-02-10' WHERE id = 'in'`);
+    await move('more', 10);
+    expect((await home.read(listJars)).at(-1)).toMatchObject({ balance: 0, planned: 10 });
+  });
+});
+
+test.each([
+  ['2027-07-08', 15000],
+  ['2027-07-09', 12858],
+  ['2027-12-31', 7500],
+  ['2027-01-08', 90000],
+  ['2027-01-07', null],
+])('900 to go by %s takes %s a month', (targetDate, need) => {
+  expect(monthlyNeedOf({ goal: 100000, balance: 10000, targetDate }, '2027-01-08')).toBe(need);
 });
 
 test('a page of moves is read in the order of an index', async () => {
-  expect((await planOf(home, () => movesOf('trip'))).filter((step) => !step.startsWith('SEARCH'))).toEqual(
+  expect((await planOf(home, () => movesOf('trip'))).filter((step) => /SCAN|TEMP/.test(step))).toEqual(
     [],
   );
 });

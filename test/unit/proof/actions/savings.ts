@@ -1,3 +1,4 @@
+import { undoRecorded } from '@/db/linked-expenses/record';
 import { listCravings } from '@/db/savings/craving-queries';
 import {
   addThoughts,
@@ -13,7 +14,6 @@ import { deleteMove, listMoves, recordRewardExpense, saveMove } from '@/db/savin
 import { CRAVING_STATUSES } from '@/domain/savings/craving';
 import { isRewardSpent } from '@/domain/savings/jar';
 
-import { linkedExpense } from './ledger';
 import { without } from '../reference/basics';
 import * as savings from '../reference/savings';
 import { ALL, byId } from '../user';
@@ -28,6 +28,23 @@ async function listOwnMoves(reader) {
 }
 
 const aRewardSpent = async (user) => user.pick((await user.home.read(listOwnMoves)).filter(isRewardSpent));
+
+/** For the writes that record the one expense of a craving, a treat or a repair. */
+export const offeredExpense = (chooseRecord) => ({
+  undo: undoRecorded,
+  choose: async (user) => ({
+    record: await chooseRecord(user),
+    expense: {
+      id: user.newId(),
+      amount: user.amount(),
+      refund: false,
+      categoryId: await user.categoryId(),
+      date: user.day(-20, 5),
+      note: user.text(),
+    },
+  }),
+  args: ({ record, expense }) => [record.id, expense],
+});
 
 const cravingForm = (user, saved?) => ({
   id: saved?.id ?? user.newId(),
@@ -56,6 +73,7 @@ export const JARS = [
       id: (await user.edited(listGoals))?.id ?? user.newId(),
       name: user.text(),
       goal: user.maybe(user.price()),
+      targetDate: user.chance(0.3) ? user.day(-30, 400) : null,
     }),
     effect: savings.saveJar,
   },
@@ -63,7 +81,8 @@ export const JARS = [
     write: deleteJar,
     undo: restoreJar,
     odds: 0.2,
-    choose: (user) => user.oneOf(listGoals),
+    choose: async (user) => ({ jar: await user.oneOf(listGoals), heirId: user.pick(['nest_egg', 'reward', null]) }),
+    args: ({ jar, heirId }) => [jar, heirId],
     effect: savings.deleteJar,
   },
   {
@@ -80,7 +99,7 @@ export const JARS = [
     args: byId,
     effect: savings.deleteMove,
   },
-  { write: recordRewardExpense, endsUndo: true, odds: 0.2, ...linkedExpense(aRewardSpent) },
+  { write: recordRewardExpense, odds: 0.5, ...offeredExpense(aRewardSpent), effect: savings.recordTreat },
 ];
 
 export const CRAVINGS = [
@@ -109,5 +128,5 @@ export const CRAVINGS = [
     effect: savings.decide,
   },
   { write: deleteCraving, undo: restoreSavings, odds: 0.4, choose: aCraving, effect: savings.deleteCraving },
-  { write: recordCravingExpense, endsUndo: true, odds: 0.4, ...linkedExpense(aCraving) },
+  { write: recordCravingExpense, ...offeredExpense(aCraving), effect: savings.recordPurchase },
 ];

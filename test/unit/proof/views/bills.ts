@@ -1,10 +1,10 @@
 import { rowsOf } from '../reference/basics';
 
 export const VIEWS = {
-  'id, amount, category_id, active FROM bills': ({ bills }) =>
-    rowsOf(bills, ({ amount, categoryId, active }) => [amount, categoryId, Number(active)]),
-  'bill_id, due_date, status FROM bill_instances': ({ bills }) =>
-    Object.entries(bills).flatMap(([id, { months }]) =>
-      Object.values(months).map(({ dueDate, status }) => [id, dueDate, status]),
+  'id, amount, category_id, income, active FROM bills': ({ bills }) =>
+    rowsOf(bills, ({ amount, categoryId, income, active }) => [amount, categoryId, Number(income), Number(active)]),
+  'bill_id, due_date, amount, status FROM bill_instances': ({ bills }) =>
+    Object.entries(bills).flatMap(([id, { dues }]) =>
+      Object.entries(dues).map(([day, { amount, status }]) => [id, day, amount, status]),
     ),
 };

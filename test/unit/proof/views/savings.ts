@@ -1,12 +1,10 @@
 import { rowsOf } from '../reference/basics';
-import { resistedPrices } from '../reference/savings';
+import { allMoves } from '../reference/savings';
 
 export const VIEWS = {
-  'id, goal FROM jars': ({ jars }) => rowsOf(jars, ({ goal }) => [goal]),
-  'jar_id, amount, note FROM jar_moves': (ref) => [
-    ...ref.moves.map(({ jarId, amount, note }) => [jarId, amount, note]),
-    ...resistedPrices(ref).map((price) => ['nest_egg', price, null]),
-  ],
+  'id, goal, target_date FROM jars': ({ jars }) => rowsOf(jars, ({ goal, targetDate = null }) => [goal, targetDate]),
+  'jar_id, amount, date, note FROM jar_moves': (ref) =>
+    allMoves(ref).map(({ jarId, amount, date, note }) => [jarId, amount, date, note]),
   'id, status, price, thought_count FROM cravings': ({ cravings }) =>
     rowsOf(cravings, ({ status, price, thoughts }) => [status, price, thoughts]),
 };
