@@ -3,6 +3,7 @@ import { startUp } from '@/workflows/start-up';
 
 import { PROBES } from './always-true';
 import { emptyReference, Refusal } from './reference/basics';
+import { keepingMoneyRules } from './reference/savings';
 import { offersUndo, outcomeOf, PARTS } from './table';
 import { NothingToChoose, userOf } from './user';
 import { openHousehold } from '../../support/household';
@@ -29,7 +30,7 @@ export async function beginLife(seed) {
 function expectedOf(ref, change) {
   const before = JSON.stringify(ref);
   try {
-    return { undo: change() };
+    return { undo: keepingMoneyRules(ref, change) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     Object.assign(ref, JSON.parse(before));

@@ -5,6 +5,7 @@ import { CHORES } from './actions/chores';
 import { CLOCK, WHOLE_DATA } from './actions/household';
 import { LEDGER } from './actions/ledger';
 import { RECORDS } from './actions/records';
+import { REPAIRS } from './actions/repairs';
 import { CRAVINGS, JARS } from './actions/savings';
 import { CATEGORIES, REMINDER } from './actions/settings';
 import { SHOPPING } from './actions/shopping';
@@ -41,6 +42,7 @@ export const PARTS = Object.fromEntries(
     bills: BILLS,
     jars: JARS,
     cravings: CRAVINGS,
+    repairs: REPAIRS,
     chores: CHORES,
     records: [...RECORDS, ...WARDROBE],
     household: [...REMINDER, ...WHOLE_DATA],

@@ -6,6 +6,7 @@ export const MOST_MONEY = 1e11;
 const DAY_MS = 86_400_000;
 
 export const emptyReference = () => ({
+  began: '2027-01-08',
   decimals: 2,
   lookAheadDays: 3,
   items: [],
