@@ -1,7 +1,7 @@
 import { emptyReference, MOST_MONEY, refuseIf, serial } from './basics';
 import { addDue, duesOf } from './bills';
 import { addTasks } from './chores';
-import { purgeOld } from './ledger';
+import { ageTrash } from './clock';
 import { balanceOf, checkJars } from './savings';
 
 export const DECIMALS = { JPY: 0, EUR: 2, USD: 2, KWD: 3 };
@@ -20,7 +20,7 @@ const MONEY = {
 
 export function catchUp(ref) {
   addDue(ref);
-  purgeOld(ref);
+  ageTrash(ref);
   addTasks(ref);
 }
 
