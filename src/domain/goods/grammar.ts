@@ -47,8 +47,8 @@ export const GRAMMARS: Record<Language, Grammar> = {
   },
   ja: UNSPACED,
   ko: UNSPACED,
-  'zh-Hans': UNSPACED,
-  'zh-Hant': UNSPACED,
+  'zh-Hans': { ...UNSPACED, links: /(?<=.)(?:切|依|随|去皮|用于|或)/ },
+  'zh-Hant': { ...UNSPACED, links: /(?<=.)(?:切|依|隨|去皮|用於|或)/ },
 };
 
 const KANA_DISTANCE = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);

@@ -45,8 +45,16 @@ function longestEndingAt(end: number, { letters, words, runs }: Phrase, language
     if (inside && (!GRAMMARS[language].compounds || start < wordStart)) continue;
     const key = letters.slice(start, end);
     const terms = lexicon.get(key)?.filter(({ kind, role }) => {
-      if (role === 'ending') return /\D/.test(letters.charAt(start - 1));
-      return !inside || kind === 'qualifier' || !SHORT.test(key);
+      const isCounted = /\d/.test(letters.charAt(start - 1));
+      if (role === 'ending') return start > 0 && !isCounted;
+      if (kind === 'qualifier' || !SHORT.test(key)) return true;
+      // One character after a number is its counter: 3碗 buys no bowls.
+      if (!inside) return !isCounted || key.length > 1;
+      const before = letters.slice(
+        runs.findLast((each) => each < start),
+        start,
+      );
+      return lexicon.get(before)?.some((term) => term.kind === 'qualifier');
     });
     if (terms?.length) return { terms, start, end };
   }
@@ -102,8 +110,11 @@ const isOf = (kinds: ReadonlySet<string>, { term }: Head): boolean => kinds.has(
 function namesIn(clause: string, line: string, language: Language): Head[] {
   const phrase = phraseOf(clause, language);
   const matches = (GRAMMARS[language].head === 'last' ? matchesFromEnd : matchesFromStart)(phrase, language);
+  const voided = matches
+    .filter(({ terms }) => terms.some(({ kind, role }) => kind === 'qualifier' && role === 'ending'))
+    .map(({ start }) => start);
   return matches.flatMap(({ terms, start, end }) => {
-    const term = closestTerm(terms, line);
+    const term = voided.includes(end) ? undefined : closestTerm(terms, line);
     const words = phrase.words.filter((each) => each >= start && each < end).length;
     return term && term.kind !== 'qualifier' ? { term, words } : [];
   });

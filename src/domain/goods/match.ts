@@ -3,7 +3,7 @@ import { foldKey, foldSearch } from '@/utils/text';
 import type { Language } from '../language';
 import type { Facts, Good } from './good';
 import { closestTerm, headOf, phraseOf } from './head';
-import { KINDS, type Kind } from './kinds';
+import { ALSO_COSMETIC, KINDS, type Kind } from './kinds';
 import { lexiconOf, VOCABULARIES, type Term } from './lexicon';
 import type { Vocabulary } from './vocabulary';
 
@@ -20,6 +20,8 @@ function factsOf(kind: Kind, says: (sign: keyof Vocabulary['signs']) => boolean)
   const facts = KINDS[kind];
   const { aisle, place, durable } = facts;
   if (aisle !== 'pets' && says('pets')) return KINDS[durable ? 'petGear' : place ? 'petFood' : 'petCare'];
+  if (ALSO_COSMETIC.has(kind) && says('body')) return factsOf('skinCare', says);
+  if (aisle === 'toiletries' && says('home')) return { ...facts, aisle: 'cleaning' };
   if (aisle === 'toiletries' && says('baby')) return { ...facts, aisle: 'baby' };
   if (!place || aisle === 'frozen') return facts;
   if (says('fresh')) return kind === 'driedHerb' ? KINDS.herb : kind === 'pasta' ? KINDS.freshPasta : facts;

@@ -12,8 +12,8 @@ export interface Vocabulary {
   goods: Partial<Record<Kind, string>>;
   /** Things of no aisle, so that a coffee table is not coffee. */
   others: string;
-  /** Sizes, packs and cuts, which leave a good what it is. */
+  /** Sizes, packs and cuts, which leave a good what it is. An ending here voids the name before it: `-free`. */
   qualifiers: string;
   /** What may move a good to another aisle, in a line without capitals or accents. */
-  signs: Record<'fresh' | 'frozen' | 'canned' | 'dried' | 'baby' | 'pets', RegExp>;
+  signs: Record<'fresh' | 'frozen' | 'canned' | 'dried' | 'body' | 'home' | 'baby' | 'pets', RegExp>;
 }

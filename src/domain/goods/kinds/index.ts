@@ -61,3 +61,16 @@ export const FLAVOURS = new Set<Kind>([
   'salami',
   'cannedFish',
 ]);
+
+/** Foods that lend their names to skin care: hand cream, body milk. */
+export const ALSO_COSMETIC = new Set<Kind>([
+  'cream',
+  'milk',
+  'longLifeMilk',
+  'butter',
+  'oil',
+  'water',
+  'salt',
+  'spice',
+  'dessert',
+]);
