@@ -7,8 +7,6 @@ import { useTheme } from '@/hooks/use-theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
-export const isIconName = (name: string): name is IconName => Object.hasOwn(Ionicons.glyphMap, name);
-
 interface Props {
   name: IconName;
   size?: number;
