@@ -44,12 +44,12 @@ const WEEKLY_SHELF_LIFE = 6;
 const OPEN = [
   line('Carrots', 1, 'kg', 'produce', 129),
   line('Lemons', 3, '', 'produce', 45),
-  line('Basil', 1, 'pot', 'produce'),
   line('Eggs', 12, 'pcs'),
   line('Milk', 2, 'L'),
   line('Salmon', 600, 'g'),
   line('Toilet paper', 12, 'rolls'),
-  line('Birthday candles', 1, 'box'),
+  { ...line('Pesto', 1, 'jar'), note: 'the green one' },
+  { ...line('Plasters', 1, 'box'), shop: 'Chemist' },
 ];
 
 async function buy(writer: Writer, wanted: NewLine[]): Promise<LineRow[]> {

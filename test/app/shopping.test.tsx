@@ -15,6 +15,7 @@ test('a week of shopping: low, listed, ticked, finished, and right everywhere af
   await press('Add to list');
 
   await goTo('Shopping');
+  await press('Rice: 2 kg');
   await press('Increase Rice');
   await find('button', 'Rice: 3 kg');
   await press('Rice', 'checkbox');

@@ -60,6 +60,7 @@ test('a week of shopping leaves stock, the ledger and Home right, also after a r
   await app.press('Add to list');
   await app.sheet.getByRole('button', { name: 'Add to list' }).click();
   await app.goTo('Shopping');
+  await app.press('Rice: 2 kg');
   await app.press('Increase Rice');
   await expect(app.screen).toContainText('About $6');
 
@@ -148,6 +149,40 @@ test('the add sheet suggests from stock and stays open, and a line can be edited
   await expect(app.button('Candles: 2 box')).toBeVisible();
 });
 
+test('the sheet shows what it will save, and a saved line goes on following its item', async ({ app }) => {
+  await app.open('/items/shopping');
+  await fillStock(app, 'Milk 1 L');
+  await app.sql(`UPDATE items SET category_id = 'staples', price = 200, price_quantity = 1000`);
+  await app.press('Add');
+  await app.fill({ Name: 'milk', Quantity: '2' });
+  await expect(app.role('group', 'Read as')).toHaveText('Milk 2 L · Staples');
+  await app.press('Save');
+  await expect(app.field('Name')).toHaveValue('');
+  await app.press('Close');
+
+  await app.press('Milk $2.00 per L');
+  await app.fill({ Note: 'the green one' });
+  await app.press('Save');
+  await expect(app.sheet).toBeHidden();
+  await app.sql(`UPDATE items SET category_id = 'drinks', price = 500`);
+  await expect(app.role('heading', 'Drinks')).toBeVisible();
+  await expect(app.button('Milk the green one · $5.00 per L')).toBeVisible();
+});
+
+test('several lines in the one-line field stay several, and a shop narrows them', async ({ app }) => {
+  await app.open('/items/shopping');
+  await app.field('One line').click();
+  await app.page.keyboard.insertText('milk\n12 eggs\nplasters @chemist');
+  await app.page.keyboard.press('Enter');
+  await expect(app.field('List text')).toBeVisible();
+  await app.press('Add to list');
+  await expect(app.screen.getByRole('checkbox')).toHaveCount(3);
+  await app.choose('chemist 1');
+  await expect(app.screen.getByRole('checkbox')).toHaveCount(1);
+  await type(app, 'bread');
+  await expect(app.screen.getByRole('checkbox')).toHaveCount(4);
+});
+
 test('one line shows how it was read, and keeps a line that it cannot take', async ({ app }) => {
   await app.open('/items/shopping');
   await fillStock(app, 'Olive oil 1 bottle');
@@ -167,9 +202,9 @@ test('a pasted list is corrected in its preview, brings the shopping of a roomma
   app,
 }) => {
   await app.open('/items/shopping');
-  await type(app, 'Milk 2 L');
+  await type(app, 'Milk 3 L');
   await app.press('Paste list');
-  await app.fill({ 'List text': 'For Saturday:\n• eggs x12\n1,250 g flour\n- [x] Milk 2 L' });
+  await app.fill({ 'List text': 'For Saturday:\n• eggs x12\n1,250 g flour\n- Milk 1 L\n- [x] Milk 2 L' });
   await app.press('Add to list');
   await expect(app.screen.getByRole('alert')).toContainText('1,250 g flour');
   await app.press('Leave out For Saturday:');
@@ -180,8 +215,14 @@ test('a pasted list is corrected in its preview, brings the shopping of a roomma
   await app.press('Add to list');
   await expect(app.field('List text')).toHaveValue('- [x] Milk 2 L');
   await app.press('Add to stock');
-  await expect(app.screen).toContainText('2 to buy');
+  await expect(app.screen).toContainText('3 to buy');
   expect(await app.sql('SELECT name, quantity FROM items')).toEqual([['Milk', 2000]]);
+
+  await app.press('Paste list');
+  await app.fill({ 'List text': '- Milk 1 L\n- [x] Milk 2 L' });
+  await expect(app.screen).toContainText('1 purchase has already arrived');
+  await expect(app.button('Add to stock')).toBeHidden();
+  await app.press('Add to list');
 
   await line(app, 'eggs').click();
   await app.press('Share');
@@ -189,9 +230,9 @@ test('a pasted list is corrected in its preview, brings the shopping of a roomma
     await app.press('Send as a message');
     return app.page.evaluate(() => window.controls.sentMessage());
   };
-  expect(await sent()).toBe('- flour 1250 g');
+  expect(await sent()).toBe('- Milk 1 L\n- flour 1250 g');
   await app.role('switch', 'Include bought lines').click();
-  expect(await sent()).toBe('- flour 1250 g\n- [x] eggs 12');
+  expect(await sent()).toMatch(/^- Milk 1 L\n- flour 1250 g\nBought \(2027-01-08 10:\d\d\):\n- \[x\] eggs 12$/);
 });
 
 test('history offers what is due, the last shelf life and a mark on a high price', async ({ app }) => {
@@ -199,14 +240,14 @@ test('history offers what is due, the last shelf life and a mark on a high price
   await app.loadSample();
   await expect(app.screen).toContainText(/About \$\d+, 3 unpriced.*in Groceries/);
   await app.press('Clear list');
-  await app.press('Add all 2');
+  await app.press('Add 2 due');
   await expect(app.screen).toContainText('2 to buy');
   await app.press('Undo');
-  await app.press('Dismiss Mozzarella');
-  await expect(app.button('Dismiss Mozzarella')).toBeHidden();
-  await app.press(/^Bananas Bought every 7 days/);
+  await app.button('Mozzarella 2 packs Bought every 7 days').click({ delay: 900 });
+  await expect(app.button('Mozzarella 2 packs')).toBeEnabled();
+  await app.press('Bananas 6 Bought every 7 days');
   await expect(app.button('Bananas: 6')).toBeVisible();
-  await expect(app.role('heading', 'Buy again')).toBeHidden();
+  await expect(app.button('Bananas 6')).toBeDisabled();
 
   await app.press('Finish trip');
   await expect(app.role('group', 'Orange juice')).toContainText('Above the usual $1.89 per L');

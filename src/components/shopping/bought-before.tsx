@@ -13,7 +13,7 @@ import { useBoughtBefore, useDismissOffer } from '@/hooks/shopping/use-shopping-
 
 import { OfferTile } from './offer-tile';
 
-const FIRST_SHOWN = 24;
+const FIRST_SHOWN = 36;
 const MORE_SHOWN = 48;
 
 /** The order of the tiles at the first tap, and those tapped since. */

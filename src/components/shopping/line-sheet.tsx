@@ -11,6 +11,7 @@ import { FormSheet } from '@/components/ui/form/form-sheet';
 import { MoreFields } from '@/components/ui/form/more-fields';
 import { Stack } from '@/components/ui/layout';
 import type { Line } from '@/domain/shopping/line';
+import { itemKey } from '@/domain/stock/item';
 import { useLineForm } from '@/hooks/shopping/use-line-form';
 import { useRemoveLine, useSuggestions } from '@/hooks/shopping/use-shopping';
 import { useSheet } from '@/hooks/use-sheet';
@@ -46,14 +47,14 @@ export function LineSheet({ line, heading }: Props): ReactElement {
       onSaved={onSaved}
       onDelete={line && (() => remove.attempt(line.id))}
     >
-      <Stack gap="xs">
+      {(!line || itemKey(typed) !== itemKey(line)) && <Stack gap="xs">
         <SuggestionStrip
           suggestions={suggestions}
           onPick={fillFrom}
           placeholder={t('shopping.noSuggestions')}
         />
         <LineReading lines={outcome ? [outcome] : []} />
-      </Stack>
+      </Stack>}
       <FormGroup>
         <TextField
           keepsFocus

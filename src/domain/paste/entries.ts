@@ -3,7 +3,7 @@ import { tidy } from '@/utils/text';
 import { findGood } from '../goods/match';
 import type { Language } from '../language';
 import { isRemark } from './remarks';
-import { isAmountAlone, narrowed } from './split-phrase';
+import { isAmountAlone, LONGEST_PHRASE, narrowed, splitPhrase } from './split-phrase';
 
 // What chats, notes apps and Markdown put around the things on a list.
 
@@ -14,6 +14,8 @@ const BOX = /^(?:\[ ?\]|[☐□▢◻⬜]|(\[[x✓✔]\]|[☑☒✅✓✔]))\ufe
 
 /** Markdown's bold and the quotes round a spreadsheet's cell. */
 const WRAPPED = /(?<![^ ,;])(\*\*|")(.*?)\1(?![^ ,;:])/g;
+/** A recipe site's "2 Zwiebel(n)" and "1 Dose/n". */
+const EITHER_NUMBER = /(?<=[a-z]{2})(?:\((?:e?[nrs]|e|x)\)|\/(?:e?n|e|s)(?= |$))/gi;
 const CODE_FENCE = /^```\w*$/;
 const TABLE_ROW = /^\|.*\|$/;
 /** The rule under a table's column titles. */
@@ -31,7 +33,17 @@ export function withoutMarkers(source: string): { phrase: string; ticked: boolea
   );
   const box = BOX.exec(narrowed(boxed));
   const phrase = (box ? after(BULLET, after(BOX, boxed)) : boxed).replace(/ ?[,;，；、。]+$/, '');
-  return { phrase: phrase.normalize('NFC') || source, ticked: !!box?.[1] };
+  return { phrase: phrase.replace(EITHER_NUMBER, '').normalize('NFC') || source, ticked: !!box?.[1] };
+}
+
+function areTwoThings(first: string, second: string, language: Language): boolean {
+  const [one, other] = [findGood(first, language), findGood(second, language)];
+  if (splitPhrase(first, language) && splitPhrase(second, language)) {
+    return other !== null || /^\d/.test(first) === /^\d/.test(second);
+  }
+  // "Cheese, cheddar" and "Tomatoes, cherry" only say which kind.
+  if (!one || !other || (one.picture === other.picture && one.aisle === other.aisle)) return false;
+  return [one.name, other.name, undefined].includes(findGood(`${second} ${first}`, language)?.name);
 }
 
 /** "milk, eggs" is two things. "1 onion, peeled, diced" and "Milk, 2, L" are one. */
@@ -41,12 +53,10 @@ function entriesIn(line: string, language: Language): string[] {
   const [first = '', second, ...others] = parts;
   if (second === undefined || isRemark(second) || parts.some(isAmountAlone)) return [line];
 
-  const isGood = (part: string): boolean => findGood(part, language) !== null;
-  const isCounted = (part: string): boolean => /\d/.test(part);
-  const isThing = (part: string): boolean => isCounted(part) || isGood(part);
-  if (/[、，]/.test(line)) return parts;
-  if (others.length === 0) return parts.every(isCounted) || parts.every(isGood) ? parts : [line];
-  return isCounted(first) && ![second, ...others].some(isThing) ? [line] : parts;
+  if (/[、，]/.test(line) || line.length > LONGEST_PHRASE) return parts;
+  if (others.length === 0) return areTwoThings(first, second, language) ? parts : [line];
+  const isThing = (part: string): boolean => /^\d/.test(part) || areTwoThings(first, part, language);
+  return /\d/.test(first) && ![second, ...others].some(isThing) ? [line] : parts;
 }
 
 /** The text of each thing on a list. */

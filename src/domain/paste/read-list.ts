@@ -1,7 +1,8 @@
 import { groupBy } from '@/utils/collections';
-import { lengthOf } from '@/utils/text';
+import { foldKey, lengthOf } from '@/utils/text';
 
 import { readUnit } from '../field-rules';
+import { findGood } from '../goods/match';
 import type { Language } from '../language';
 import { LIMITS } from '../limits';
 import { isSmallUnit, ONE } from '../quantity';
@@ -13,12 +14,10 @@ import { entriesOf, withoutMarkers } from './entries';
 import { quantityOf } from './numerals';
 import { splitAtComma, splitRemarks, withoutShop } from './remarks';
 import { type SharedLine, splitShared } from './shared-text';
-import { splitPhrase } from './split-phrase';
+import { LONGEST_PHRASE, splitPhrase } from './split-phrase';
 import { isStamp } from './stamp';
 
 export const MOST_LINES = 1000;
-/** No name and amount are this long together, so a longer line is not searched for one. */
-const LONGEST_PHRASE = 300;
 
 /** How the user writes. */
 interface Writing {
@@ -73,7 +72,8 @@ function readFreeForm(source: string, { language, marks }: Writing): Reading {
   };
   const unsplit: Reading = { ...said, name: goods, quantity: ONE, unit: '', omits: 'amount' };
   const parts = splitPhrase(goods, language);
-  if (!parts) return unsplit;
+  // The catalogue knows that "7 Up" is no seven of anything.
+  if (!parts || (!parts.unit && foldKey(findGood(goods, language)?.name ?? '') === foldKey(goods))) return unsplit;
 
   const { numeral, unit = '', packs = 1, remark } = parts;
   const named = splitRemarks(parts.name);

@@ -41,7 +41,7 @@ const HANDWRITTEN = new RegExp(
     `(?:^| )${anyOf(wordsFor('hedges'))}\\.?\\n`, // Lauch ca. 400 g
     `\\n(?!${UNIT}$)(?:${anyOf(wordsFor('measures'))}\\.? |${UNIT},)`, // Milk 2 L organic
     `^\\d.*, ${anyOf(wordsFor('remarks'))}\\s`, // 2 peppers, cut in 4
-    '^[-*"]|[-–—:,]\\n|\\n%', // **Milk**: 2 L
+    '^[-*"]|[-–—:,]\\n|\\n(?:[%¼-¾]|\\d/\\d)', // **Milk**: 2 L
   ].join('|'),
   'i',
 );

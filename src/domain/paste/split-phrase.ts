@@ -5,6 +5,9 @@ import { type Language, LANGUAGES } from '../language';
 import { wordsFor } from './list-words';
 import { anyOf, figurePattern, HAN_NUMERAL, NUMBER_WORD } from './numerals';
 
+/** No name and amount are this long together, so a longer line is not searched for one. */
+export const LONGEST_PHRASE = 300;
+
 /** The parts of "2 x 500 g pasta", as they were typed. */
 interface PhraseParts {
   name: string;
@@ -97,7 +100,7 @@ function matchShapes(phrase: string, language: Language): PhraseParts | null {
       .filter(Boolean);
     if (!hasWords(name)) continue;
     return {
-      name: size ? `${name} (${size})` : name,
+      name: size ? `${name} (${size})` : name.replace(/^(\([^()]+\)) (.+)/, '$2 $1'),
       numeral: numeral + half,
       unit: unit?.normalize('NFKC'),
       packs,
@@ -109,7 +112,7 @@ function matchShapes(phrase: string, language: Language): PhraseParts | null {
 
 const HEDGE = `(?:${anyOf(wordsFor('hedges'))}\\.?|~) ?`;
 const RANGE = ` ?(?:[-–~〜]|${anyOf(wordsFor('ranges'))}) ?`;
-const END = '\\d+(?:[.,]\\d+)?';
+const END = '\\d/\\d|[¼½¾]|\\d+(?:[.,]\\d+)?';
 const ROUGH_AMOUNT = new RegExp(
   `(?<=^|[ (]|${CJK})(?<!(?:^| )${anyOf(wordsFor('labels'))}\\.? ?)` +
     `(?:(?:${HEDGE})?(?<least>${END})${RANGE}|${HEDGE})(?=(?<most>${END}))`,
@@ -123,7 +126,7 @@ function matchRoughly(phrase: string, language: Language): PhraseParts | null {
   const rough = ROUGH_AMOUNT.exec(narrowed(phrase));
   if (!rough) return null;
   const { least = '0', most = '' } = rough.groups ?? {};
-  const [from = 0, to = 0] = [least, most].map((end) => Number(end.replace(',', '.')));
+  const [from = 0, to = 0] = [least, most].map((end) => (/[/¼-¾]/.test(end) ? 0.5 : Number(end.replace(',', '.'))));
   const parts = matchShapes(
     phrase.slice(0, rough.index) + phrase.slice(rough.index + rough[0].length),
     language,

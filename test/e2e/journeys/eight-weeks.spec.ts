@@ -62,13 +62,13 @@ const WEEKS = {
     await app.press('Save');
 
     await app.goTo('Items');
-    await expect(app.screen).not.toContainText('Buy again');
+    await expect(app.button('Milk 2 L')).toBeVisible();
     await listMilk(app);
     await buyMilk(app, () => app.fill({ 'Price of Milk': '1.50' }));
   },
 
   async '2027-01-23'(app) {
-    await app.press('Milk Bought every 7 days 2 L');
+    await app.press('Milk 2 L Bought every 7 days');
     await buyMilk(app, async (milk) => {
       await app.fill({ 'Price of Milk': '2' });
       await expect(milk).toContainText('Above the usual $1.50 per L');
@@ -119,11 +119,11 @@ const WEEKS = {
   async '2027-02-20'(app) {
     await app.goTo('Items', 'Shopping');
     await expect(app.screen).toContainText('Nothing to buy');
-    await expect(app.screen).not.toContainText('Buy again');
+    await expect(app.button('Milk 2 L')).toBeVisible();
     await app.goTo('Stock');
     await app.button('Decrease Milk').click({ clickCount: 4 });
     await app.goTo('Shopping');
-    await app.press('Milk Bought every 7 days 2 L');
+    await app.press('Milk 2 L Bought every 7 days');
     await buyMilk(app);
 
     await add(app, ['Home'], { Amount: '2.80' }, 'Transport');

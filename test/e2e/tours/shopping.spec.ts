@@ -52,7 +52,8 @@ tour('shopping in the sample household', async ({ app, look }) => {
 
   await app.press('Clear list');
   await expect(app.screen).toContainText('All bought');
-  await look('buy-again');
+  await app.button(/^Bananas 6/).scrollIntoViewIfNeeded();
+  await look('bought-before');
 
   await app.press('Finish trip');
   await app.button('6 days, as last time').first().click();
