@@ -4,7 +4,7 @@ import useLatestCallback from 'use-latest-callback';
 import type { Write } from '@/db/database';
 import { describeError } from '@/i18n/describe-error';
 import { noteChange } from '@/store/changes.store';
-import { showToast } from '@/store/toast.store';
+import { hideToast, showToast, type Toast, useToastStore } from '@/store/toast.store';
 import type { Workflow } from '@/workflows/context';
 
 import { refresh } from './refresh';
@@ -27,6 +27,10 @@ interface Feedback<Args extends unknown[], Result> {
   message(result: Exclude<Result, null>, ...args: Args): string | null;
   /** The write that the toast's Undo runs, given the first one's result. */
   undo?: Write<[NonNullable<Result>], unknown>;
+  /** For an Undo that puts rows back as they were, which is right only until something else is written. */
+  untilNextWrite?: boolean;
+  /** A second button for the toast. */
+  action?(result: Exclude<Result, null>, ...args: Args): Toast['action'];
 }
 
 export const showFailure = (error: unknown): void =>
@@ -48,6 +52,7 @@ export function useWorkflow<Args extends unknown[], Result>(
   const client = useQueryClient();
   return useAction(async (...args: Args) => {
     const result = await workflow(app, ...args);
+    if (result !== null && useToastStore.getState().toast?.untilNextWrite) hideToast();
     noteChange();
     refresh(app, client).catch(showFailure);
     return result;
@@ -62,6 +67,8 @@ export function useWrite<Args extends unknown[], Result>(
   const writing = useWorkflow(({ database }, ...args: Args) => database.write(write, ...args));
   const reversal = useWorkflow(({ database }, revert: Write<[], unknown>) => database.write(revert));
 
+  const untilNextWrite = feedback?.untilNextWrite;
+
   const undoFor = (result: Result): (() => void) | undefined => {
     const revert = feedback?.undo;
     if (!revert || result === null || result === undefined) return undefined;
@@ -69,15 +76,18 @@ export function useWrite<Args extends unknown[], Result>(
     const undo = (): void =>
       void reversal
         .attempt((writer) => revert(writer, result))
-        .catch((error: unknown) => showToast({ message: describeError(error), failed: true, undo }));
+        .catch((error: unknown) => showToast({ message: describeError(error), failed: true, undo, untilNextWrite }));
     return undo;
   };
 
   return useAction(async (...args: Args) => {
     const result = await writing.attempt(...args);
     // A second tap finds nothing to do, and must leave the first one's Undo on offer.
-    const message = result !== null && feedback?.message(result as Exclude<Result, null>, ...args);
-    if (message) showToast({ message, undo: undoFor(result) });
+    if (result === null || !feedback) return result;
+    const done = result as Exclude<Result, null>;
+    const message = feedback.message(done, ...args);
+    const action = feedback.action?.(done, ...args);
+    if (message) showToast({ message, undo: undoFor(result), untilNextWrite, action });
     return result;
   });
 }

@@ -3,6 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryField } from '@/components/categories/category-field';
+import { GoodPicture } from '@/components/pictures/good-picture';
+import { PictureField } from '@/components/pictures/picture-field';
 import { TagsField } from '@/components/tags/tags-field';
 import { DayField, SwitchField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
@@ -10,7 +12,8 @@ import { FormRow } from '@/components/ui/form/form-row';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { MoreFields } from '@/components/ui/form/more-fields';
 import { Text } from '@/components/ui/text';
-import type { StockItem } from '@/domain/stock/item';
+import type { ListedItem } from '@/domain/stock/item';
+import { useFiledByName, useQuantitiesInUnit } from '@/hooks/stock/use-following-fields';
 import { useItemForm } from '@/hooks/stock/use-item-form';
 import { useFormat } from '@/hooks/use-settings';
 
@@ -18,13 +21,18 @@ import { PriceField } from './price-field';
 import { QuantityField } from './quantity-field';
 import { UnitField } from './unit-field';
 
-export function ItemForm({ item, isNew }: { item: StockItem; isNew?: boolean }): ReactElement {
+export function ItemForm({ item, isNew = false }: { item: ListedItem; isNew?: boolean }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const form = useItemForm(item);
-  const [unit, quantity] = useWatch({ control: form.control, name: ['unit', 'quantity'] });
+  const form = useItemForm(item, isNew);
+  const [name, unit, quantity, categoryId] = useWatch({
+    control: form.control,
+    name: ['name', 'unit', 'quantity', 'categoryId'],
+  });
+  useFiledByName(form, isNew);
+  useQuantitiesInUnit(form, item);
   const hasRareFields =
-    item.purchaseDate !== null || item.usageCount > 0 || item.favourite || item.tags.length > 0;
+    !!item.shop || !!item.purchaseDate || item.usageCount > 0 || item.favourite || item.tags.length > 0;
   return (
     <FormScreen title={t(isNew ? 'stock.newItem' : 'stock.editItem')} form={form}>
       <FormGroup>
@@ -67,12 +75,14 @@ export function ItemForm({ item, isNew }: { item: StockItem; isNew?: boolean }):
       <FormGroup>
         <CategoryField form={form} name="categoryId" scope="item" />
         <CategoryField form={form} name="placeId" scope="place" />
+        <PictureField form={form} name="picture" automatic={<GoodPicture name={name} categoryId={categoryId} />} />
       </FormGroup>
       <MoreFields
         form={form}
-        names={['purchaseDate', 'usageCount', 'favourite', 'tags']}
+        names={['shop', 'purchaseDate', 'usageCount', 'favourite', 'tags']}
         open={hasRareFields}
       >
+        <TextField form={form} name="shop" label={t('trip.shop')} placeholder={t('fields.optional')} />
         <DayField optional form={form} name="purchaseDate" label={t('stock.fields.purchaseDate')} />
         <TextField form={form} name="usageCount" label={t('stock.use.times')} inputMode="numeric" />
         <SwitchField form={form} name="favourite" label={t('stock.fields.favourite')} />

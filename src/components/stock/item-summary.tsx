@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CategoryIcon } from '@/components/categories/category-icon';
+import { GoodPicture } from '@/components/pictures/good-picture';
 import { TagList } from '@/components/tags/tag-list';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
-import { isLow, type ListedItem } from '@/domain/stock/item';
-import { useSetItemQuantity, useStepItem } from '@/hooks/stock/use-stock-quantities';
+import { isLow, type ListedItem, placesOf } from '@/domain/stock/item';
+import { useFinishItem, useSetItemQuantity, useStepItem } from '@/hooks/stock/use-stock-quantities';
 import { useCategories } from '@/hooks/use-categories';
 import { useFormat } from '@/hooks/use-settings';
 import { categoryName } from '@/i18n/names';
@@ -25,20 +25,21 @@ export function ItemSummary({ item }: { item: ListedItem }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const category = useCategories('item')?.find(({ id }) => id === item.categoryId);
-  const place = useCategories('place')?.find(({ id }) => id === item.placeId);
+  const places = useCategories('place')?.filter(({ id }) => placesOf(item).includes(id)) ?? [];
+  const finish = useFinishItem();
   const step = useStepItem();
   const setQuantity = useSetItemQuantity();
   const { id, name, unit, quantity, minStock } = item;
   return (
     <Card padded>
       <Inline nowrap gap="md">
-        <CategoryIcon category={category} size={44} />
+        <GoodPicture name={name} picture={item.picture} categoryId={item.categoryId} size={52} />
         <Stack fill gap="xxs">
           <Text role="heading" aria-level={2} variant="tile">
             {name}
           </Text>
           <Caption>
-            {(place ? [category, place] : [category]).map((one) => categoryName(t, one)).join(' · ')}
+            {[category, ...places].map((one) => categoryName(t, one)).join(' · ')}
           </Caption>
         </Stack>
       </Inline>
@@ -66,10 +67,11 @@ export function ItemSummary({ item }: { item: ListedItem }): ReactElement {
       <Inline>
         <Button
           grow
-          variant={isLow(item) && item.onList === null ? 'primary' : 'secondary'}
-          icon="cart-outline"
-          label={t('stock.addToList')}
-          onPress={() => openSheet(<RestockSheet item={item} />)}
+          variant="secondary"
+          icon="checkmark-done"
+          label={t('stock.finished.button')}
+          disabled={quantity === 0}
+          onPress={() => finish.run(item)}
         />
         <Button
           grow
@@ -78,6 +80,13 @@ export function ItemSummary({ item }: { item: ListedItem }): ReactElement {
           label={t('stock.throwOut')}
           disabled={quantity === 0}
           onPress={() => openSheet(<ThrowOutSheet item={item} />)}
+        />
+        <Button
+          grow
+          variant={isLow(item) && item.onList === null ? 'primary' : 'secondary'}
+          icon="cart-outline"
+          label={t('stock.addToList')}
+          onPress={() => openSheet(<RestockSheet item={item} />)}
         />
       </Inline>
     </Card>

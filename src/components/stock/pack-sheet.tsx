@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { useFilingOptions } from '@/components/categories/category-options';
 import { Button } from '@/components/ui/button';
-import { DayField } from '@/components/ui/form/fields';
+import { DayField, SelectField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormSheet } from '@/components/ui/form/form-sheet';
 import { stepFor } from '@/domain/quantity';
 import type { Portion } from '@/domain/stock/holding';
 import type { StockItem } from '@/domain/stock/item';
-import { useAddPack, useEditPortion, useThrowOutPack } from '@/hooks/stock/use-stock-quantities';
+import { useAddPack, useEditPortion } from '@/hooks/stock/use-packs';
+import { useThrowOutPack } from '@/hooks/stock/use-stock-quantities';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
@@ -32,14 +35,19 @@ export function PackSheet({ item, portion }: { item: StockItem; portion?: Portio
       z.object({
         quantity: purpose === 'edit' ? rules.quantity : rules.positiveQuantity,
         expiryDate: purpose === 'date' ? rules.day : rules.optionalDay,
+        placeId: z.string().nullable(),
       }),
     initial: {
       quantity: format.quantity(portion?.quantity ?? item.priceQuantity ?? stepFor(item.unit)),
       expiryDate,
+      placeId: portion?.placeId ?? item.placeId,
     },
     save: (typed) =>
       portion ? edit.attempt(item.id, portion, typed) : add.attempt(item.id, typed, changeId),
   });
+  const dated = useWatch({ control: form.control, name: 'expiryDate' }) !== null;
+  // A pack with no place of its own is in its item's.
+  const places = useFilingOptions('place').filter(({ value }) => value !== null || item.placeId === null);
   return (
     <FormSheet title={t(`stock.packs.${purpose}`)} form={form}>
       <FormGroup>
@@ -55,17 +63,19 @@ export function PackSheet({ item, portion }: { item: StockItem; portion?: Portio
           form={form}
           name="expiryDate"
           label={t('stock.fields.expiryDate')}
+          hint={portion?.estimated ? t('stock.packs.estimateHint') : undefined}
           shortcuts="ahead"
         />
+        {dated && <SelectField form={form} name="placeId" label={t('fields.place')} options={places} />}
       </FormGroup>
-      {expiryDate !== null && (
+      {portion && expiryDate !== null && (
         <Button
           variant="secondary"
           icon="trash-bin-outline"
           label={t('stock.packs.throwOut')}
           onPress={() => {
             close();
-            throwOut.run(item.id, expiryDate);
+            throwOut.run(item.id, { ...portion, expiryDate });
           }}
         />
       )}

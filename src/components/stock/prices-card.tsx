@@ -34,7 +34,7 @@ export function PricesCard({
       {latest.map((paid) => (
         <View key={paid.id} style={styles.paid}>
           <Inline spread>
-            <Caption>{format.day(paid.day)}</Caption>
+            <Caption>{[format.day(paid.day), paid.shop].filter(Boolean).join(' · ')}</Caption>
             <Inline>
               {isWellAbove(paid, usual) && (
                 <Badge tone="warning" icon="arrow-up" label={t('stock.price.high')} />

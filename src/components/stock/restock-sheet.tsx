@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { Quantity } from '@/domain/quantity';
 import type { ListedItem } from '@/domain/stock/item';
 import { clearingAmount, likelyAmounts, restockAmount } from '@/domain/stock/restock';
 import { useAddLines } from '@/hooks/shopping/use-shopping';
@@ -16,7 +17,12 @@ export function RestockSheet({ item }: { item: ListedItem }): ReactElement {
   const addLines = useAddLines();
   const lineId = useRecordId(undefined);
   const { name, unit, minStock, onList } = item;
-  const clearing = clearingAmount(item);
+  const amount = restockAmount(item);
+  const labelOf = (value: Quantity): string => {
+    const quantity = format.quantity(value, unit);
+    if (value === item.lastBought) return t('stock.restock.asLastTime', { quantity });
+    return value > amount && value === clearingAmount(item) ? t('stock.restock.clears', { quantity }) : quantity;
+  };
   const facts = [
     t('stock.restock.atHome', { quantity: format.quantity(item.quantity, unit) }),
     minStock !== null && t('stock.minimum', { quantity: format.quantity(minStock, unit) }),
@@ -26,12 +32,9 @@ export function RestockSheet({ item }: { item: ListedItem }): ReactElement {
     <QuantitySheet
       title={name}
       unit={unit}
-      quantity={restockAmount(item)}
+      quantity={amount}
       hint={facts.filter(Boolean).join(' · ')}
-      offers={likelyAmounts(item).map((value) => {
-        const quantity = format.quantity(value, unit);
-        return { value, label: value === clearing ? t('stock.restock.clears', { quantity }) : quantity };
-      })}
+      offers={likelyAmounts(item).map((value) => ({ value, label: labelOf(value) }))}
       saveLabel={t('stock.addToList')}
       onSave={(quantity) => addLines.attempt([{ name, unit, quantity, lineId }])}
     />

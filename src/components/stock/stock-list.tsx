@@ -1,54 +1,63 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
 import { useCategoryOptions } from '@/components/categories/category-options';
+import { Band } from '@/components/ui/band';
+import { Button } from '@/components/ui/button';
 import { List } from '@/components/ui/list';
-import { useSetItemQuantity, useStepItem } from '@/hooks/stock/use-stock-quantities';
+import { placesOf } from '@/domain/stock/item';
+import { useFinishItem, useSetItemQuantity, useStepItem } from '@/hooks/stock/use-stock-quantities';
 import type { StockRows } from '@/hooks/stock/use-stock-rows';
-import { useCategories } from '@/hooks/use-categories';
 import { useNavigator } from '@/hooks/use-navigator';
+import { useOneTap } from '@/hooks/use-one-tap';
 
 import { StockRow, type StockRowActions } from './stock-row';
-
-/** On anything narrower, an icon and a stepper leave too little of a row for its name. */
-const WIDTH_FOR_ICONS = 375;
 
 interface Props extends StockRows {
   header: ReactNode;
   empty: ReactNode;
 }
 
-export function StockList({ hold, ...list }: Props): ReactElement {
+export function StockList({ hold, finished, empty, ...list }: Props): ReactElement {
+  const { t } = useTranslation();
   const navigator = useNavigator();
-  const { width, fontScale } = useWindowDimensions();
-  const categories = useCategories('item');
   const places = useCategoryOptions('place');
   const step = useStepItem();
   const setQuantity = useSetItemQuantity();
-  const withIcons = width / fontScale >= WIDTH_FOR_ICONS;
+  const finish = useOneTap(useFinishItem().run);
   const actions: StockRowActions = {
     open: ({ id }) => navigator.navigate('Item', { id }),
     step: (item, direction) => {
       hold(item);
       step.run(item.id, direction);
     },
+    finish,
     setQuantity: ({ id }, quantity) => setQuantity.attempt(id, quantity),
   };
   return (
     <List
       {...list}
-      rows={categories && list.rows}
       keyOf={({ id }) => id}
-      inset={withIcons ? 'icon' : 'text'}
+      groupOf={({ folded }) => (folded ? 'finished' : null)}
+      renderBand={({ folded }) => folded && <Band title={t('stock.finished.button')} />}
       renderRow={(item) => (
         <StockRow
           item={item}
-          withIcon={withIcons}
-          category={categories?.find(({ id }) => id === item.categoryId)}
-          place={places.find(({ value }) => value === item.placeId)?.label}
+          places={places.flatMap(({ value, label }) => (placesOf(item).includes(value) ? label : []))}
           actions={actions}
         />
       )}
+      empty={finished.count === 0 && empty}
+      footer={
+        finished.count > 0 && (
+          <Button
+            variant="plain"
+            icon={finished.unfolded ? 'chevron-up' : 'chevron-down'}
+            label={finished.unfolded ? t('stock.finished.hide') : t('stock.finished.show', { total: finished.count })}
+            onPress={finished.toggle}
+          />
+        )
+      }
     />
   );
 }

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CategoryIcon } from '@/components/categories/category-icon';
+import { GoodPicture } from '@/components/pictures/good-picture';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Row } from '@/components/ui/row';
 import type { Direction } from '@/components/ui/stepper';
 import { SIZE, SPACE } from '@/constants/theme';
-import type { Category } from '@/domain/category';
 import type { Quantity } from '@/domain/quantity';
 import { expiryOf, isLow, type ListedItem } from '@/domain/stock/item';
 import { useExpiryState } from '@/hooks/stock/use-stock';
@@ -23,19 +22,18 @@ import { ThrowOutSheet } from './throw-out-sheet';
 export interface StockRowActions {
   open(item: ListedItem): void;
   step(item: ListedItem, direction: Direction): void;
+  finish(item: ListedItem): void;
   setQuantity(item: ListedItem, quantity: Quantity): Promise<unknown>;
 }
 
 interface Props {
   item: ListedItem;
-  withIcon: boolean;
-  category: Category | undefined;
-  place: string | undefined;
+  places: string[];
   actions: StockRowActions;
 }
 
 /** An item with its stepper. Its states, and what they call for, have a line of their own under it. */
-export function StockRow({ item, withIcon, category, place, actions }: Props): ReactElement {
+export function StockRow({ item, places, actions }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const stateOf = useExpiryState();
@@ -49,13 +47,14 @@ export function StockRow({ item, withIcon, category, place, actions }: Props): R
       <Row
         title={name}
         caption={[
-          expiryDate && t('stock.until', { date: format.day(expiryDate) }),
+          expiryDate && t(item.packs[0]?.estimated ? 'stock.untilAbout' : 'stock.until', { date: format.day(expiryDate) }),
           low && t('stock.minimum', { quantity: format.quantity(item.minStock, unit) }),
-          place,
+          ...places,
         ]}
-        icon={withIcon && <CategoryIcon category={category} />}
+        icon={<GoodPicture name={name} picture={item.picture} categoryId={item.categoryId} />}
         onPress={() => actions.open(item)}
         trailing={
+<>
           <QuantityStepper
             allowsZero
             name={name}
@@ -64,10 +63,17 @@ export function StockRow({ item, withIcon, category, place, actions }: Props): R
             onStep={(direction) => actions.step(item, direction)}
             onSet={(typed) => actions.setQuantity(item, typed)}
           />
+          <IconButton
+            icon="checkmark-done"
+            tone="accentIcon"
+            label={t('stock.finished.done', { name })}
+            disabled={quantity === 0}
+            onPress={() => actions.finish(item)}
+          /></>
         }
       />
       {(state !== null || low || listed || item.favourite) && (
-        <View style={[styles.states, withIcon && styles.afterIcon]}>
+        <View style={styles.states}>
           <View style={styles.badges}>
             <StockBadges item={item} />
             {item.favourite && <Badge icon="star" label={t('stock.fields.favourite')} />}
@@ -99,10 +105,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     marginTop: -SPACE.sm,
-    paddingLeft: SPACE.lg,
+    paddingLeft: SPACE.lg + SIZE.iconSlot + SPACE.md,
     paddingRight: SPACE.sm,
   },
-  afterIcon: { paddingLeft: SPACE.lg + SIZE.iconSlot + SPACE.md },
   // If it could shrink, a phone would squeeze it beside the buttons rather than wrap them.
   badges: {
     flexGrow: 1,

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { Card, CardFooter, CardHeader, Divided } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { Caption } from '@/components/ui/text';
+import { itemKey } from '@/domain/stock/item';
 import { useWaste } from '@/hooks/stock/use-stock';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
@@ -29,12 +30,12 @@ export function WasteCard({ month }: { month: Month }): ReactElement | null {
       <Divided inset="text">
         {waste.items.slice(0, shown).map(({ id, name, unit, quantity, cost }) => (
           <Row
-            key={id}
+            key={itemKey({ name, unit })}
             title={name}
             caption={format.quantity(quantity, unit)}
             figure={cost === null ? t('stock.waste.noPrice') : format.money(cost)}
             figureTone={cost === null ? 'secondary' : 'text'}
-            onPress={() => navigator.navigate('Item', { id })}
+            onPress={id === null ? undefined : () => navigator.navigate('Item', { id })}
           />
         ))}
         {waste.items.length > shown && (

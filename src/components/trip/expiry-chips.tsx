@@ -5,28 +5,38 @@ import { IconButton } from '@/components/ui/button';
 import { DaySheet } from '@/components/ui/calendar/day-sheet';
 import { Chip } from '@/components/ui/chip';
 import type { TripLine } from '@/domain/shopping/trip';
-import { useFormat } from '@/hooks/use-settings';
+import { usualDateOf } from '@/domain/shopping/trip-stock';
+import { useFormat, useSettings } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 import { addDays, type Day } from '@/utils/days';
 
 interface Props {
   line: TripLine;
-  value: Day | null;
+  boughtOn: Day;
+  /** Undefined until the user chooses a date, or none. */
+  chosen: Day | null | undefined;
   onChange(day: Day | null): void;
 }
 
-/** An optional expiry date. The last shelf life is one tap away, and is never applied unasked. */
-export function ExpiryChips({ line: { name, boughtOn, shelfLife }, value, onChange }: Props): ReactElement {
+/** A line's expiry date: the chosen one, or else its usual one if those are switched on. */
+export function ExpiryChips({ line, boughtOn, chosen, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { usualDates } = useSettings();
   const label = t('stock.fields.expiryDate');
+  const value = chosen === undefined && usualDates ? usualDateOf(line, boughtOn) : (chosen ?? null);
+  const shelfLife = line.item?.shelfLife;
   const choose = (): void =>
-    openSheet(<DaySheet title={name} value={value} shortcuts="ahead" onPick={onChange} />);
+    openSheet(<DaySheet title={line.name} value={value} shortcuts="ahead" onPick={onChange} />);
 
   if (value !== null) {
     return (
       <>
-        <Chip icon="checkmark" label={t('trip.expires', { date: format.day(value) })} onPress={choose} />
+        <Chip
+          icon={chosen ? 'checkmark' : 'hourglass-outline'}
+          label={t(chosen ? 'trip.expires' : 'stock.untilAbout', { date: format.day(value) })}
+          onPress={choose}
+        />
         <IconButton
           icon="close-circle"
           tone="secondary"
@@ -39,12 +49,12 @@ export function ExpiryChips({ line: { name, boughtOn, shelfLife }, value, onChan
   return (
     <>
       <Chip icon="calendar-outline" label={label} onPress={choose} />
-      {boughtOn !== null && shelfLife !== null && (
+      {shelfLife ? (
         <Chip
           label={t('trip.shelfLife', { count: shelfLife })}
           onPress={() => onChange(addDays(boughtOn, shelfLife))}
         />
-      )}
+      ) : null}
     </>
   );
 }

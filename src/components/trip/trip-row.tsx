@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,90 +7,94 @@ import { Badge } from '@/components/ui/badge';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { FieldError } from '@/components/ui/form/field-error';
-import { useField } from '@/components/ui/form/use-field';
 import { Caption, Text } from '@/components/ui/text';
 import { SIZE, SPACE } from '@/constants/theme';
 import { costOf } from '@/domain/price';
 import type { TripLine } from '@/domain/shopping/trip';
-import { priceSoFar, type TypedTrip } from '@/domain/shopping/trip-form';
+import { isOldPrice, type LineEdit, priceOf, priceQuantityOf, type TypedTrip } from '@/domain/shopping/trip-form';
 import { isWellAbove } from '@/domain/stock/prices';
 import { usePriceWords } from '@/hooks/stock/use-price-words';
 import { type Form, useFieldRules } from '@/hooks/use-form';
-import { useFormat } from '@/hooks/use-settings';
+import { useFormat, useSettings } from '@/hooks/use-settings';
 
 import { ExpiryChips } from './expiry-chips';
 import { PriceBox } from './price-box';
 
+/** The price fields that are mounted, by their line's id. */
+export type PriceFields = Map<string, { focus(): void } | null>;
+
 interface Props {
   form: Form<TypedTrip>;
-  index: number;
   line: TripLine;
+  priceFields: PriceFields;
+  /** Moves on to the following price. The last line has none. */
+  onNext: ((line: TripLine) => void) | undefined;
 }
 
 /** One bought line: whether it belongs to this trip, what it cost and until when it keeps. */
-export function TripRow({ form, index, line }: Props): ReactElement {
-  const { name, unit, quantity, usualPrice } = line;
+export function TripRow({ form, line, priceFields, onNext }: Props): ReactElement {
+  const { id, name, unit, quantity, usualPrice } = line;
+  const { control } = form;
   const { t } = useTranslation();
   const format = useFormat();
   const priceWords = usePriceWords();
-  const path = `lines.${index}` as const;
-  const typed = useWatch({ control: form.control, name: path });
-  const [price, focusTarget] = useField<TypedTrip, string>({ form, name: `${path}.price`, label: name });
-  const next = useWatch({
-    control: form.control,
-    name: 'lines',
-    compute: (lines) => lines.findIndex(({ included }, other) => included && other > index),
-  });
-  const priced = priceSoFar(typed, useFieldRules());
+  const { lineTotals } = useSettings();
+  const { isSubmitted } = useFormState({ control });
+  const date = useWatch({ control, name: 'date' });
+  const edit = useWatch({ control, name: `edits.${id}`, exact: true });
+  const change = (changes: LineEdit): void => form.set(`edits.${id}`, { ...edit, ...changes });
+
+  const included = !edit?.leftOut;
+  const { problem, ...priced } = priceOf(line, edit, useFieldRules());
+  const priceQuantity = priceQuantityOf(line, edit, lineTotals);
+  const price = edit?.price ?? format.typedMoney(line.price && costOf([{ ...line, quantity: priceQuantity }]));
   const cost = priced.price !== null && format.money(costOf([{ ...priced, quantity }]));
+  const costWords = isOldPrice(line, edit) ? t('trip.atLastPrice', { amount: cost }) : cost;
   // A first price is often copied from the receipt, which shows the whole line's.
-  const mayBeForAll = line.price === null && priced.price !== null && typed.priceQuantity !== quantity;
-  const caption = [format.quantity(quantity, unit), typed.included ? cost : t('trip.leftOut')];
+  const mayBeForAll = line.price === null && priced.price !== null && priceQuantity !== quantity;
+  const caption = [format.quantity(quantity, unit), included ? costWords : t('trip.leftOut')];
 
   return (
     <View role="group" aria-label={name} style={styles.row}>
-      <Checkbox
-        label={name}
-        checked={typed.included}
-        onChange={(included) => form.set(`${path}.included`, included)}
-      />
+      <Checkbox label={name} checked={included} onChange={(checked) => change({ leftOut: !checked })} />
       <View style={styles.body}>
         <View style={styles.top}>
           <View style={styles.words}>
-            <Text variant="row" tone={typed.included ? 'text' : 'secondary'}>
+            <Text variant="row" tone={included ? 'text' : 'secondary'}>
               {name}
             </Text>
             <Caption>{caption.filter(Boolean).join(' · ')}</Caption>
           </View>
-          {(typed.included || !!price.error) && (
+          {included && (
             <PriceBox
-              ref={focusTarget}
+              ref={(field) => void priceFields.set(id, field)}
               line={line}
-              price={price.value}
-              priceQuantity={typed.priceQuantity}
-              onChangePrice={price.onChange}
-              onChangeQuantity={(chosen) => form.set(`${path}.priceQuantity`, chosen)}
-              onNext={next < 0 ? undefined : () => form.focus(`lines.${next}.price`)}
+              price={price}
+              priceQuantity={priceQuantity}
+              onChangePrice={(typed) => change({ price: typed, priceQuantity })}
+              onChangeQuantity={(chosen) => change({ price, priceQuantity: chosen })}
+              onNext={onNext && (() => onNext(line))}
             />
           )}
         </View>
-        <FieldError message={price.error} />
-        {typed.included && (
+        <FieldError message={included && isSubmitted ? problem : undefined} />
+        {included && date && (
           <ChipRow>
             <ExpiryChips
               line={line}
-              value={typed.expiryDate}
-              onChange={(day) => form.set(`${path}.expiryDate`, day)}
+              boughtOn={date}
+              chosen={edit?.expiryDate}
+              onChange={(expiryDate) => change({ expiryDate })}
             />
             {mayBeForAll && (
               <Chip
                 label={t('trip.forAll', { quantity: format.quantity(quantity, unit) })}
-                onPress={() => form.set(`${path}.priceQuantity`, quantity)}
+                onPress={() => change({ priceQuantity: quantity })}
               />
             )}
           </ChipRow>
         )}
-        {typed.included && usualPrice && isWellAbove(priced, usualPrice) && (
+        {included && usualPrice && isWellAbove(priced, usualPrice) && (
           <Badge
             tone="warning"
             icon="trending-up"

@@ -2,25 +2,25 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Divider } from '@/components/ui/card';
 import { HeroFigure } from '@/components/ui/figure';
-import { AmountField } from '@/components/ui/form/fields';
 import { Stack } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/text';
+import type { TripLine } from '@/domain/shopping/trip';
 import { tallyOf, type TypedTrip } from '@/domain/shopping/trip-form';
 import { type Form, useFieldRules } from '@/hooks/use-form';
 import { useFormat } from '@/hooks/use-settings';
 
-/** The total as it is typed, what it leaves out, and the receipt that can replace it. */
-export function TripTotal({ form }: { form: Form<TypedTrip> }): ReactElement {
+/** The total as it is typed, and what it rests on or leaves out. */
+export function TripTotal({ form, lines }: { form: Form<TypedTrip>; lines: TripLine[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const rules = useFieldRules();
-  const [lines, typedReceipt, recordsExpense] = useWatch({
+  const [edits, typedReceipt, recordsExpense] = useWatch({
     control: form.control,
-    name: ['lines', 'receipt', 'recordsExpense'],
+    name: ['edits', 'receipt', 'recordsExpense'],
   });
-  const { included, unpriced, sum, receipt } = tallyOf({ lines, receipt: typedReceipt }, rules);
+  const { included, unpriced, sum } = tallyOf(lines, edits, rules);
+  const receipt = rules.optionalAmount.safeParse(typedReceipt).data ?? null;
   const leavesOut = recordsExpense && receipt === null && unpriced > 0;
 
   const basis = (): string => {
@@ -31,13 +31,9 @@ export function TripTotal({ form }: { form: Form<TypedTrip> }): ReactElement {
   };
 
   return (
-    <Card>
       <Stack padded gap="xs">
         <HeroFigure label={t('trip.total')}>{format.money(receipt ?? sum)}</HeroFigure>
         <Caption tone={leavesOut ? 'warning' : 'secondary'}>{basis()}</Caption>
       </Stack>
-      <Divider inset="text" />
-      <AmountField optional form={form} name="receipt" label={t('trip.receipt')} />
-    </Card>
   );
 }

@@ -1,74 +1,123 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { Expense } from '@/domain/ledger/expense';
 import { LIMITS } from '@/domain/limits';
 import type { Money } from '@/domain/money';
 import { costOf } from '@/domain/price';
 import { RuleError } from '@/domain/rule-error';
-import type { Trip, TripLine } from '@/domain/shopping/trip';
+import type { Trip, WaitingLine } from '@/domain/shopping/trip';
+import { foldKey, lengthOf } from '@/utils/text';
 
+import { among } from '../conditions';
 import type { Reader, Writer } from '../database';
+import { isAmong } from './lines';
 import { listLines } from './list';
-import { listShelfLives } from './shelf-lives';
+import { listShops } from './trip-records';
 import { saveExpense } from '../ledger/expenses';
+import { eraseLinked } from '../linked-expenses/record';
 import { lines, trips } from '../schema/shopping';
+import { items, stockChanges } from '../schema/stock';
+import { restoreSnapshot, type Snapshot, takeSnapshot } from '../snapshot';
+import { saveAnswers } from '../stock/check';
+import { rowsOfItems } from '../stock/holdings';
+import { listWithPast } from '../stock/past';
 import { listUsualPrices } from '../stock/prices';
-import { settlePurchases } from '../stock/purchases';
+import { settlePurchases } from '../stock/settle';
+import { updateMany } from '../update-many';
 
 /** The bought lines that have no trip yet, in the order of their ticks. */
-export async function listTripLines(reader: Reader): Promise<TripLine[]> {
+export async function listTripLines(reader: Reader): Promise<WaitingLine[]> {
   const bought = (await listLines(reader, 'bought')).reverse();
   if (bought.length === 0) return [];
   const itemIds = bought.flatMap(({ itemId }) => itemId ?? []);
   const lineIds = bought.map(({ id }) => id);
-  const [usualPrices, shelfLives] = await Promise.all([
+  const [usualPrices, stock, priced] = await Promise.all([
     listUsualPrices(reader, itemIds, lineIds),
-    listShelfLives(reader, itemIds),
+    listWithPast(reader, among(items.id, itemIds), lineIds),
+    reader.db
+      .select({ id: lines.id })
+      .from(lines)
+      .where(and(isAmong(bought), isNotNull(lines.price))),
   ]);
+  const byId = new Map(stock.map((item) => [item.id, item]));
+  const pricedIds = new Set(priced.map(({ id }) => id));
   return bought.map((line) => ({
     ...line,
+    ownPrice: pricedIds.has(line.id),
     usualPrice: usualPrices[line.itemId ?? ''] ?? null,
-    shelfLife: shelfLives.get(line.itemId ?? '') ?? null,
+    item: byId.get(line.itemId ?? '') ?? null,
   }));
 }
 
-async function recordExpense(writer: Writer, { date, expense }: Trip, sum: Money): Promise<Expense | null> {
+async function recordExpense(writer: Writer, trip: Trip, sum: Money): Promise<Expense | null> {
+  const { date, shop, expense } = trip;
   const amount = expense?.receipt ?? sum;
   if (!expense || amount === 0) return null;
   if (amount > LIMITS.amount) throw new RuleError('trip.tooLarge');
-  const { categoryId, note } = expense;
+
+  const note = [shop, expense.note].filter(Boolean).join(' · ');
+  const excess = lengthOf(note) - LIMITS.memo;
+  if (excess > 0) {
+    const limit = lengthOf(expense.note ?? '') - excess;
+    throw new RuleError('errors.tooLong', { field: 'note', values: { limit } });
+  }
   const recorded: Expense = {
     id: writer.newId(),
     amount,
     refund: false,
-    categoryId,
+    categoryId: expense.categoryId,
     date,
-    note,
+    note: note || null,
     source: 'trip',
   };
   await saveExpense(writer, recorded);
   return recorded;
 }
 
+export interface FinishedTrip {
+  expense: Expense | null;
+  /** For Undo, in the order in which they are put back. */
+  snapshots: Snapshot[];
+}
+
 /**
- * Closes the trip's lines, prices and dates their stock, and records one expense if there is an
- * amount. Null if none of the lines was waiting, as when it is sent twice.
+ * Closes the trip's lines, clears what they replace, prices and dates their stock, and records one
+ * expense if there is an amount. Null if none of the lines was waiting, as when it is sent twice.
  */
-export async function finishTrip(writer: Writer, trip: Trip): Promise<{ expense: Expense | null } | null> {
+export async function finishTrip(writer: Writer, trip: Trip): Promise<FinishedTrip | null> {
   if (trip.lines.length === 0) throw new RuleError('trip.noLines');
   const waiting = new Map((await listLines(writer, 'bought')).map((line) => [line.id, line]));
-  const settled = trip.lines.flatMap(({ id, price, priceQuantity, expiryDate }) => {
-    const line = waiting.get(id);
-    return line ? { ...line, price, priceQuantity, expiryDate } : [];
+  const settled = trip.lines.flatMap((told) => {
+    const line = waiting.get(told.id);
+    return line ? { ...line, ...told } : [];
   });
   if (settled.length === 0) return null;
 
-  const expense = await recordExpense(writer, trip, costOf(settled));
-  const id = writer.newId();
-  await writer.db.insert(trips).values({ id, date: trip.date, expenseId: expense?.id });
-  await writer.db.run(sql`
-    UPDATE ${lines} SET trip_id = ${id}, price = value ->> 'price', price_quantity = value ->> 'priceQuantity'
-    FROM json_each(${JSON.stringify(settled)}) WHERE ${lines.id} = value ->> 'id'`);
-  await settlePurchases(writer, settled);
-  return { expense };
+  const [id, { date, shop: typed = null }] = [writer.newId(), trip];
+  const shop = typed && ((await listShops(writer)).find((known) => foldKey(known) === foldKey(typed)) ?? typed);
+  const cleared = await saveAnswers(writer, trip.earlier ?? []);
+  const lineIds = settled.map((line) => line.id);
+  const snapshot = await takeSnapshot(
+    writer,
+    ...rowsOfItems(settled.flatMap(({ itemId }) => itemId ?? [])),
+    [stockChanges, among(stockChanges.id, lineIds)],
+    [lines, among(lines.id, lineIds)],
+    [trips, eq(trips.id, id)],
+  );
+
+  const expense = await recordExpense(writer, { ...trip, shop }, costOf(settled));
+  await writer.db.insert(trips).values({ id, date, shop, expenseId: expense?.id });
+  await updateMany(
+    writer,
+    lines,
+    settled.map(({ price, priceQuantity, ...line }) => ({ id: line.id, tripId: id, boughtOn: date, price, priceQuantity })),
+  );
+  await settlePurchases(writer, settled, date);
+  return { expense, snapshots: cleared ? [snapshot, cleared] : [snapshot] };
+}
+
+/** Leaves the lines ticked and waiting, and everything else as it was. */
+export async function undoTrip(writer: Writer, { expense, snapshots }: FinishedTrip): Promise<void> {
+  for (const snapshot of snapshots) await restoreSnapshot(writer, snapshot);
+  await eraseLinked(writer, expense ? [expense.id] : []);
 }

@@ -1,4 +1,4 @@
-import { and, eq, lte, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, lte, type SQL, sql } from 'drizzle-orm';
 
 import { found } from '@/domain/rule-error';
 import type { Goods } from '@/domain/stock/item';
@@ -12,16 +12,16 @@ import { isOpen } from '../shopping/lines';
 /** The condition of the `items_low` index. */
 export const itemIsLow: SQL = sql`${items.quantity} <= ${items.minStock}`;
 
-/** The pack that gives its item's expiry date. */
+/** A pack that gives its item's expiry date. */
 const packIsEarliest: SQL = sql`NOT EXISTS (
   SELECT 1 FROM packs AS other WHERE other.item_id = packs.item_id AND other.expiry_date < packs.expiry_date
 )`;
 
 export const expiredIds = (today: Day): SQL =>
-  sql`SELECT item_id FROM packs WHERE expiry_date < ${today} AND ${packIsEarliest}`;
+  sql`SELECT DISTINCT item_id FROM packs INDEXED BY packs_by_expiry WHERE expiry_date < ${today} AND ${packIsEarliest}`;
 
 export const expiringIds = (today: Day): SQL => sql`
-  SELECT item_id FROM packs
+  SELECT DISTINCT item_id FROM packs INDEXED BY packs_by_expiry
   WHERE expiry_date BETWEEN ${today} AND (SELECT date(${today}, expiry_window || ' days') FROM settings WHERE id = 1)
     AND ${packIsEarliest}`;
 
@@ -48,25 +48,33 @@ export async function getStockCounts({ db, today }: Reader): Promise<StockCounts
 
 export const countLowItems = async ({ db }: Reader): Promise<number> => db.$count(items, itemIsLow);
 
-/** An item's earliest pack. The quantity is the pack's. */
+/** How much of an item expires on a day. */
 interface Expiry extends Goods {
   id: string;
   expiryDate: Day;
   low: boolean;
 }
 
-/** The items that expire on or before a day, soonest first. */
-export const listExpiries = ({ db }: Reader, until: Day): Promise<Expiry[]> =>
+const selectExpiries = ({ db }: Reader, where: SQL | undefined): Promise<Expiry[]> =>
   db
     .select({
       id: items.id,
       name: items.name,
       unit: items.unit,
-      quantity: packs.quantity,
+      quantity: sql<number>`sum(${packs.quantity})`,
       expiryDate: packs.expiryDate,
       low: sql`(${itemIsLow}) IS TRUE`.mapWith(Boolean),
     })
     .from(packs)
     .innerJoin(items, eq(items.id, packs.itemId))
-    .where(and(lte(packs.expiryDate, until), packIsEarliest))
+    .where(where)
+    .groupBy(packs.expiryDate, packs.itemId)
     .orderBy(packs.expiryDate, items.searchText);
+
+/** The items that expire on or before a day, each by its earliest date, soonest first. */
+export const listExpiries = (reader: Reader, until: Day): Promise<Expiry[]> =>
+  selectExpiries(reader, and(lte(packs.expiryDate, until), packIsEarliest));
+
+/** Every date from today until a day, also those that follow an item's first. */
+export const listComingExpiries = (reader: Reader, until: Day): Promise<Expiry[]> =>
+  selectExpiries(reader, between(packs.expiryDate, reader.today, until));

@@ -1,54 +1,55 @@
-import { and, between, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, isNotNull, or, sql } from 'drizzle-orm';
 
 import type { StockChange } from '@/domain/stock/item';
-import { type Waste, wasteOf } from '@/domain/stock/waste';
-import { firstDayOf, lastDayOf, type Month } from '@/utils/days';
+import { spreadOfCorrection } from '@/domain/stock/price-correction';
 
+import { among } from '../conditions';
 import type { Page, Reader, Writer } from '../database';
+import { requireItem } from './items';
+import { shopOfChange } from './prices';
+import { lines } from '../schema/shopping';
 import { items, stockChanges } from '../schema/stock';
 
 const { id, itemId, day, amount, reason, price, priceQuantity, createdAt } = stockChanges;
 
-/** Newest first. */
+const NEWEST_FIRST = [desc(day), desc(createdAt), sql`rowid DESC`];
+
 export const listHistory = (
   { db }: Reader,
   { limit, offset }: Page,
   ofItem: string,
 ): Promise<StockChange[]> =>
   db
-    .select({ id, day, amount, reason, price, priceQuantity })
+    .select({ id, day, amount, reason, price, priceQuantity, shop: shopOfChange })
     .from(stockChanges)
     .where(eq(itemId, ofItem))
-    .orderBy(desc(day), desc(createdAt), sql`rowid DESC`)
+    .orderBy(...NEWEST_FIRST)
     .limit(limit)
     .offset(offset);
 
-/** Corrects why stock changed and what it cost. The amount stays, so the history still adds up. */
+/**
+ * Corrects why stock changed and what it cost, and with that every copy of the wrong price. The amount
+ * stays, so the history still adds up.
+ */
 export async function amendChange(
-  { db }: Writer,
-  change: Omit<StockChange, 'day' | 'amount'>,
+  writer: Writer,
+  amended: Omit<StockChange, 'day' | 'amount' | 'shop'>,
 ): Promise<void> {
-  await db
-    .update(stockChanges)
-    .set({ reason: change.reason, price: change.price, priceQuantity: change.priceQuantity })
-    .where(eq(id, change.id));
-}
-
-/** What had no price when it was thrown out is valued at its item's price of today. */
-export async function getWaste({ db }: Reader, month: Month): Promise<Waste> {
-  const thrownOut = await db
-    .select({
-      id: items.id,
-      name: items.name,
-      unit: items.unit,
-      quantity: sql<number>`-sum(${amount})`,
-      price: sql<number | null>`coalesce(${price}, ${items.price})`,
-      priceQuantity: sql<number | null>`coalesce(${priceQuantity}, ${items.priceQuantity})`,
-    })
+  const { db } = writer;
+  const change = await db.select().from(stockChanges).where(eq(id, amended.id)).get();
+  if (!change) return;
+  const history = await db
+    .select({ id, amount, price, priceQuantity })
     .from(stockChanges)
-    .innerJoin(items, eq(items.id, itemId))
-    .where(and(eq(reason, 'thrown_out'), between(day, firstDayOf(month), lastDayOf(month))))
-    .groupBy(items.id, price, priceQuantity)
-    .orderBy(items.searchText);
-  return wasteOf(thrownOut);
+    .where(and(eq(itemId, change.itemId), or(isNotNull(price), eq(id, change.id))))
+    .orderBy(...NEWEST_FIRST);
+  const item = await requireItem(writer, change.itemId);
+  const { changeIds, itemPrice } = spreadOfCorrection(history, item, amended);
+
+  const priced = { price: amended.price, priceQuantity: amended.priceQuantity };
+  await db.update(stockChanges).set(priced).where(among(id, changeIds));
+  await db.update(lines).set(priced).where(among(lines.id, changeIds));
+  if (itemPrice) await db.update(items).set(itemPrice).where(eq(items.id, item.id));
+  // What the user has put a reason to was no slip.
+  await db.update(stockChanges).set({ reason: amended.reason, takenPacks: null }).where(eq(id, change.id));
 }

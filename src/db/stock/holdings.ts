@@ -6,7 +6,15 @@ import type { StockItem } from '@/domain/stock/item';
 import { among } from '../conditions';
 import type { Writer } from '../database';
 import { insertMany } from '../insert-many';
+import { reinsert } from '../reinsert';
 import { items, packs, stockChanges } from '../schema/stock';
+import type { Rows } from '../snapshot';
+
+/** The rows that say what these items are and hold. */
+export const rowsOfItems = (ids: readonly string[]): Rows[] => [
+  [items, among(items.id, ids)],
+  [packs, among(packs.itemId, ids)],
+];
 
 /** Items as they were read, each with what it holds now. */
 type NewHoldings = Iterable<[StockItem, Holding]>;
@@ -31,22 +39,26 @@ export async function storeHoldings(writer: Writer, holdings: NewHoldings): Prom
       repacked.map(([item]) => item.id),
     ),
   );
-  await insertMany(
+  // A pack that comes back may name a place that was deleted since.
+  await reinsert(
     writer,
     packs,
     repacked.flatMap(([item, now]) => now.packs.map((pack) => ({ ...pack, itemId: item.id }))),
   );
 }
 
-type NewChange = Omit<typeof stockChanges.$inferInsert, 'day' | 'createdAt'>;
+type NewChange = Omit<typeof stockChanges.$inferInsert, 'day' | 'createdAt'> & {
+  /** It is recorded even if nothing changed, as an item's arrival or a count is. */
+  evenIfNone?: boolean;
+};
 
-/** Adds today's rows to the history. A change of nothing leaves none, unless it is the item's arrival. */
+/** Adds today's rows to the history. A change of nothing leaves none. */
 export const recordChanges = (writer: Writer, changes: readonly NewChange[]): Promise<void> =>
   insertMany(
     writer,
     stockChanges,
     changes
-      .filter(({ id, itemId, amount }) => amount !== 0 || id === itemId)
+      .filter(({ amount, evenIfNone }) => amount !== 0 || evenIfNone)
       .map((change) => ({ ...change, day: writer.today, createdAt: writer.now })),
   );
 

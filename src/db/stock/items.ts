@@ -1,9 +1,10 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 
 import { found } from '@/domain/rule-error';
-import type { Pack } from '@/domain/stock/holding';
+import { tidyPacks } from '@/domain/stock/holding';
 import { blankItem, type Item, itemKey, keyColumnsOf, type Named, type StockItem } from '@/domain/stock/item';
 
+import { among } from '../conditions';
 import type { Reader, Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { items } from '../schema/stock';
@@ -11,14 +12,19 @@ import { searchTextFor } from '../schema/traits';
 
 const { nameKey, unitKey, provisional, searchText, createdAt, ...ownColumns } = getTableColumns(items);
 
-/** Selects a `StockItem`. The tables are named in full, as Drizzle leaves them out of a select list. */
-export const itemColumns = {
-  ...ownColumns,
-  packs: sql`(
-    SELECT json_group_array(json_object('expiryDate', expiry_date, 'quantity', packs.quantity) ORDER BY expiry_date)
-    FROM packs WHERE packs.item_id = items.id
-  )`.mapWith((json: string): Pack[] => JSON.parse(json)),
-};
+/** The tables are named in full, as Drizzle leaves them out of a select list. */
+const packs = sql`(
+  SELECT json_group_array(json_object(
+    'expiryDate', expiry_date, 'quantity', packs.quantity, 'placeId', packs.place_id, 'openedOn', opened_on,
+    'estimated', json(iif(estimated, 'true', 'false'))
+  )) FROM packs WHERE packs.item_id = items.id
+)`.mapWith((json: string) => tidyPacks(JSON.parse(json)));
+
+/** Selects a `StockItem`. */
+export const itemColumns = { ...ownColumns, packs };
+
+export const findItems = ({ db }: Reader, ids: readonly string[]): Promise<StockItem[]> =>
+  db.select(itemColumns).from(items).where(among(items.id, ids));
 
 export const findItem = async ({ db }: Reader, id: string): Promise<StockItem | undefined> =>
   db.select(itemColumns).from(items).where(eq(items.id, id)).get();

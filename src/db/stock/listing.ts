@@ -1,4 +1,4 @@
-import { and, eq, isNull, type SQL, sql } from 'drizzle-orm';
+import { and, eq, isNull, not, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Quantity } from '@/domain/quantity';
@@ -6,7 +6,7 @@ import type { ListedItem, StockFilter, StockSearch } from '@/domain/stock/item';
 import type { Day } from '@/utils/days';
 
 import { among, matching } from '../conditions';
-import type { Page, Reader } from '../database';
+import { type Page, type Reader, withSummary } from '../database';
 import { expiredIds, expiringIds, itemIsLow } from './alerts';
 import { itemColumns } from './items';
 import { items } from '../schema/stock';
@@ -17,7 +17,14 @@ const listedColumns = {
     SELECT line.quantity FROM list_lines AS line
     WHERE line.status = 'open' AND line.name_key = items.name_key AND line.unit_key = items.unit_key
   )`,
+  lastBought: sql<Quantity | null>`(
+    SELECT amount FROM stock_changes INDEXED BY stock_changes_by_item
+    WHERE item_id = items.id AND reason = 'bought' ORDER BY day DESC, created_at DESC LIMIT 1
+  )`,
 };
+
+/** The condition of the `items_finished` index. */
+const isFinished = sql`(${items.quantity} = 0 AND ${items.minStock} IS NULL)`;
 
 const FILTERS: Record<StockFilter, (today: Day) => SQL | undefined> = {
   all: () => undefined,
@@ -32,16 +39,25 @@ function filedUnder(column: SQLiteColumn, id: string | null | undefined): SQL | 
   return id === null ? isNull(column) : eq(column, id);
 }
 
+/** An item is wherever one of its packs is, and in its own place unless all of it has been moved. */
+export const isKeptIn = (placeId: string | null): SQL => sql`(
+  ${items.id} IN (SELECT item_id FROM packs WHERE place_id = ${placeId}) OR
+  ${filedUnder(items.placeId, placeId)} AND ${items.quantity} IS NOT (
+    SELECT sum(packs.quantity) FROM packs WHERE item_id = items.id AND packs.place_id IS NOT NULL
+  )
+)`;
+
 /** The items that a filter chip and a search leave. */
 export const shownBy = (
   filter: StockFilter,
-  { text, categoryId, placeId }: StockSearch,
+  { text, categoryId, placeId, finished }: StockSearch,
   today: Day,
 ): SQL | undefined =>
   and(
     FILTERS[filter](today),
     filedUnder(items.categoryId, categoryId),
-    filedUnder(items.placeId, placeId),
+    placeId === undefined ? undefined : isKeptIn(placeId),
+    finished === undefined ? undefined : finished ? isFinished : not(isFinished),
     matching(items.searchText, text),
   );
 
@@ -59,6 +75,14 @@ export const listStock = (
     .orderBy(items.searchText)
     .limit(limit)
     .offset(offset);
+
+/** The items that are folded away at the end of the list, with their count. */
+export const listFinished = withSummary(
+  async (reader: Reader, page: Page, search: StockSearch, unfolded: boolean) =>
+    unfolded ? listStock(reader, page, 'all', { ...search, finished: true }) : [],
+  async ({ db, today }: Reader, ...[search]: [StockSearch, boolean]) =>
+    db.$count(items, shownBy('all', { ...search, finished: true }, today)),
+);
 
 export const getListedItem = async ({ db }: Reader, id: string): Promise<ListedItem | null> =>
   (await db.select(listedColumns).from(items).where(eq(items.id, id)).get()) ?? null;

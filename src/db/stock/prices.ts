@@ -6,6 +6,11 @@ import { groupBy } from '@/utils/collections';
 import type { Reader } from '../database';
 import { stockChanges } from '../schema/stock';
 
+/** For a query on `stock_changes`: the shop of its trip. A purchase has the id of its line. */
+export const shopOfChange = sql<string | null>`(
+  SELECT trips.shop FROM list_lines JOIN trips ON trips.id = trip_id WHERE list_lines.id = stock_changes.id
+)`;
+
 /** The usual price of each item that has one, by item id. The purchases named do not count toward it. */
 export async function listUsualPrices(
   { db }: Reader,
@@ -34,7 +39,7 @@ export async function getPriceHistory({ db }: Reader, itemId: string): Promise<P
   const priceColumns = { price: sql<number>`${price}`, priceQuantity: sql<number>`${priceQuantity}` };
   return {
     latest: await db
-      .select({ ...priceColumns, id: stockChanges.id, day })
+      .select({ ...priceColumns, id: stockChanges.id, day, shop: shopOfChange })
       .from(stockChanges)
       .where(paid)
       .orderBy(desc(day), desc(createdAt))

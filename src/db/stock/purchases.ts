@@ -1,12 +1,11 @@
-import { and, eq, notExists, sql } from 'drizzle-orm';
+import { and, eq, ne, notExists, or } from 'drizzle-orm';
 
 import type { Priced } from '@/domain/price';
 import type { Quantity } from '@/domain/quantity';
 import { found } from '@/domain/rule-error';
-import { combine, dateUndated, type Holding, undated, withoutNewest } from '@/domain/stock/holding';
+import { combine, type Holding, undated, withoutNewest } from '@/domain/stock/holding';
 import { type Goods, itemKey, type StockItem } from '@/domain/stock/item';
 import { groupBy, sumOf } from '@/utils/collections';
-import type { Day } from '@/utils/days';
 
 import { among } from '../conditions';
 import type { Reader, Writer } from '../database';
@@ -52,17 +51,15 @@ export async function addPurchases(
 interface Addition {
   id: string;
   amount: Quantity;
-  expiryDate: Day | null;
 }
 
 /** The history rows with these ids, by item. */
-async function additionsByItem({ db }: Reader, ids: readonly string[]): Promise<[StockItem, Addition[]][]> {
+export async function additionsByItem({ db }: Reader, ids: readonly string[]): Promise<[StockItem, Addition[]][]> {
   const rows = await db
     .select({
       item: itemColumns,
       id: stockChanges.id,
       amount: stockChanges.amount,
-      expiryDate: stockChanges.expiryDate,
     })
     .from(stockChanges)
     .innerJoin(items, eq(items.id, stockChanges.itemId))
@@ -101,52 +98,9 @@ export async function takeBackPurchases(writer: Writer, ids: readonly string[]):
   const history = db
     .select({ id: stockChanges.id })
     .from(stockChanges)
-    .where(eq(stockChanges.itemId, items.id));
+    .where(and(eq(stockChanges.itemId, items.id), or(ne(stockChanges.amount, 0), eq(stockChanges.id, items.id))));
   const itemIds = added.map(({ item }) => item.id);
   await db
     .delete(items)
     .where(and(among(items.id, itemIds), eq(items.provisional, true), notExists(history)));
-}
-
-/** What the end of a trip tells about a purchase. */
-interface Settlement extends Priced {
-  id: string;
-  expiryDate: Day | null;
-  /** For an item that has none. */
-  categoryId: string | null;
-}
-
-function settled(
-  item: StockItem,
-  addition: Addition,
-  { expiryDate, categoryId, ...paid }: Settlement,
-): StockItem {
-  const { price, priceQuantity } = paid.price ? paid : item;
-  const holding =
-    expiryDate && !addition.expiryDate ? dateUndated(item, { quantity: addition.amount, expiryDate }) : item;
-  return { ...item, ...holding, price, priceQuantity, categoryId: item.categoryId ?? categoryId };
-}
-
-/** Prices and dates purchases that are already in stock. Each price becomes its item's. */
-export async function settlePurchases(writer: Writer, settlements: readonly Settlement[]): Promise<void> {
-  const byId = new Map(settlements.map((settlement) => [settlement.id, settlement]));
-  const settle = (item: StockItem, addition: Addition): StockItem =>
-    settled(item, addition, found(byId.get(addition.id)));
-  const changed = (await additionsByItem(writer, [...byId.keys()])).map(
-    ([item, additions]): [StockItem, StockItem] => [item, additions.reduce(settle, item)],
-  );
-  await storeHoldings(writer, changed);
-  await writer.db.run(sql`
-    UPDATE ${items} SET
-      price = value ->> 'price',
-      price_quantity = value ->> 'priceQuantity',
-      category_id = value ->> 'categoryId',
-      provisional = 0
-    FROM json_each(${JSON.stringify(changed.map(([, item]) => item))}) WHERE ${items.id} = value ->> 'id'`);
-  await writer.db.run(sql`
-    UPDATE ${stockChanges} SET
-      price = value ->> 'price',
-      price_quantity = value ->> 'priceQuantity',
-      expiry_date = coalesce(expiry_date, value ->> 'expiryDate')
-    FROM json_each(${JSON.stringify(settlements)}) WHERE ${stockChanges.id} = value ->> 'id'`);
 }

@@ -1,23 +1,13 @@
 import { eq } from 'drizzle-orm';
 
-import { ONE, type Quantity, stepFor } from '@/domain/quantity';
-import { RuleError } from '@/domain/rule-error';
-import {
-  combine,
-  holdingOf,
-  type Portion,
-  quantityDated,
-  resize,
-  takeEarliest,
-  takePortion,
-  type Taking,
-} from '@/domain/stock/holding';
+import { type Quantity, stepFor } from '@/domain/quantity';
+import { type Pack, takeEarliest, takePortions, type Taking } from '@/domain/stock/holding';
 import type { Named, StockItem } from '@/domain/stock/item';
-import type { Day } from '@/utils/days';
 
 import type { Reader, Writer } from '../database';
-import { changeHolding } from './holdings';
-import { requireItem, updateItem } from './items';
+import { adjustQuantity, findUncounted } from './adjust';
+import { changeHolding, recordChanges } from './holdings';
+import { requireItem } from './items';
 import { putBack, type Taken } from './put-back';
 import { stockChanges } from '../schema/stock';
 
@@ -25,24 +15,14 @@ export type TakenGoods = Taken & Named;
 
 export const undoTaking = (writer: Writer, taken: Taken): Promise<void> => putBack(writer, [taken]);
 
-const isRecorded = async ({ db }: Reader, changeId: string): Promise<boolean> =>
+export const isRecorded = async ({ db }: Reader, changeId: string): Promise<boolean> =>
   (await db.$count(stockChanges, eq(stockChanges.id, changeId))) > 0;
 
-/** Less counts as used. It returns what was taken if that emptied a pack, as stepping back would not restore its date. */
+/** Less counts as used up. It returns what was taken if that emptied a pack, which deserves a word. */
 async function moveTo(writer: Writer, item: StockItem, quantity: Quantity): Promise<TakenGoods | null> {
-  const changeId = writer.newId();
-  const holding = resize(item, quantity);
-  await changeHolding(writer, item, holding, {
-    id: changeId,
-    reason: quantity < item.quantity ? 'used' : 'corrected',
-  });
-  if (holding.packs.length === item.packs.length) return null;
-  return {
-    ...takeEarliest(item, item.quantity - quantity).taken,
-    changeId,
-    name: item.name,
-    unit: item.unit,
-  };
+  const { left, taken } = await adjustQuantity(writer, item, quantity, 'used');
+  const emptied = taken.quantity > 0 && left.packs.length < item.packs.length;
+  return emptied ? { ...taken, name: item.name, unit: item.unit } : null;
 }
 
 export async function stepItem(writer: Writer, id: string, direction: 1 | -1): Promise<TakenGoods | null> {
@@ -50,11 +30,27 @@ export async function stepItem(writer: Writer, id: string, direction: 1 | -1): P
   return moveTo(writer, item, Math.max(0, item.quantity + direction * stepFor(item.unit)));
 }
 
-export const setItemQuantity = async (
+/** Typing the quantity that it has already is a count too. */
+export async function setItemQuantity(
   writer: Writer,
   id: string,
   quantity: Quantity,
-): Promise<TakenGoods | null> => moveTo(writer, await requireItem(writer, id), quantity);
+): Promise<TakenGoods | null> {
+  const item = await requireItem(writer, id);
+  if (quantity !== item.quantity) return moveTo(writer, item, quantity);
+  const evenIfNone = (await findUncounted(writer, [id])).has(id);
+  await recordChanges(writer, [{ id: writer.newId(), itemId: id, amount: 0, reason: 'corrected', evenIfNone }]);
+  return null;
+}
+
+/** Records all of an item as used up. */
+export async function finishItem(writer: Writer, { id }: { id: string }): Promise<TakenGoods | null> {
+  const item = await requireItem(writer, id);
+  const { taken, left } = takeEarliest(item, item.quantity);
+  const changeId = writer.newId();
+  await changeHolding(writer, item, left, { id: changeId, reason: 'used' });
+  return taken.quantity > 0 ? { ...taken, changeId, name: item.name, unit: item.unit } : null;
+}
 
 async function discard(
   writer: Writer,
@@ -80,35 +76,5 @@ export async function throwOut(
   return discard(writer, itemId, (item) => takeEarliest(item, amount), changeId);
 }
 
-export const throwOutPack = (writer: Writer, itemId: string, expiryDate: Day): Promise<TakenGoods | null> =>
-  discard(writer, itemId, (item) => takePortion(item, { quantity: item.quantity, expiryDate }));
-
-/** Adds stock that was bought without the list. `changeId` names its row in the history, so twice is once. */
-export async function addPack(
-  writer: Writer,
-  itemId: string,
-  pack: Portion,
-  changeId: string,
-): Promise<void> {
-  if (await isRecorded(writer, changeId)) return;
-  const item = await requireItem(writer, itemId);
-  await changeHolding(writer, item, combine(item, holdingOf(pack)), { id: changeId, reason: 'bought' });
-}
-
-/** Corrects a pack, and the item's quantity with it. On the undated rest, it gives a date to that much. */
-export async function editPortion(
-  writer: Writer,
-  itemId: string,
-  before: Portion,
-  after: Portion,
-): Promise<void> {
-  const item = await requireItem(writer, itemId);
-  if (quantityDated(item, before.expiryDate) !== before.quantity) return;
-  const replaced = before.expiryDate === null ? { ...before, quantity: after.quantity } : before;
-  if (replaced.quantity > before.quantity) {
-    throw new RuleError('errors.tooLarge', { field: 'quantity', values: { limit: before.quantity / ONE } });
-  }
-  const holding = combine(takePortion(item, replaced).left, holdingOf(after));
-  await changeHolding(writer, item, holding, { id: writer.newId(), reason: 'corrected' });
-  await updateItem(writer, itemId, {});
-}
+export const throwOutPack = (writer: Writer, itemId: string, pack: Pack): Promise<TakenGoods | null> =>
+  discard(writer, itemId, (item) => takePortions(item, { ...pack, quantity: item.quantity }));

@@ -1,12 +1,12 @@
 import type { StockSearch } from '@/domain/stock/item';
-import { restockAmount } from '@/domain/stock/restock';
+import { clearingAmount } from '@/domain/stock/restock';
 
 import type { Writer } from '../database';
 import { shownBy } from './listing';
 import { items } from '../schema/stock';
 import { addMissingLines, type ListChange } from '../shopping/add-lines';
 
-/** Lists every low item that the search shows and the list lacks. */
+/** Lists enough of every low item that the search shows and the list lacks. */
 export async function addAllLow(writer: Writer, search: StockSearch): Promise<ListChange> {
   const { name, unit, quantity, minStock } = items;
   const low = await writer.db
@@ -16,6 +16,6 @@ export async function addAllLow(writer: Writer, search: StockSearch): Promise<Li
     .orderBy(items.searchText);
   return addMissingLines(
     writer,
-    low.map((item) => ({ name: item.name, unit: item.unit, quantity: restockAmount(item) })),
+    low.map((item) => ({ name: item.name, unit: item.unit, quantity: clearingAmount(item) })),
   );
 }

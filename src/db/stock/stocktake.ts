@@ -3,6 +3,7 @@ import { resize, takeEarliest } from '@/domain/stock/holding';
 import { type Goods, itemKey } from '@/domain/stock/item';
 
 import type { Writer } from '../database';
+import { findUncounted } from './adjust';
 import { recordChanges, storeHoldings } from './holdings';
 import { findItemsByKey, findOrCreateItems } from './items';
 import { takeBackPurchases } from './purchases';
@@ -22,12 +23,17 @@ export async function takeStock(writer: Writer, counted: readonly Goods[]): Prom
     counted.filter(({ quantity }) => quantity === 0),
   );
   const byKey = await findOrCreateItems(writer, counted);
+  const uncounted = await findUncounted(
+    writer,
+    [...byKey.values()].map(({ id }) => id),
+  );
   const counts = [...new Map(counted.map((goods) => [itemKey(goods), goods.quantity]))].map(
     ([key, quantity]) => {
       const item = found(byKey.get(key));
       // An item that arrives empty needs a row too: this Undo removes it by that, and no other may.
       const id = quantity === 0 && !emptied.has(key) ? item.id : writer.newId();
-      return { id, item, quantity, amount: quantity - item.quantity };
+      const evenIfNone = id === item.id || uncounted.has(item.id);
+      return { id, item, quantity, evenIfNone, amount: quantity - item.quantity };
     },
   );
   await storeHoldings(
@@ -36,10 +42,10 @@ export async function takeStock(writer: Writer, counted: readonly Goods[]): Prom
   );
   await recordChanges(
     writer,
-    counts.map(({ id, item, amount }) => ({ id, itemId: item.id, amount, reason: 'corrected' })),
+    counts.map(({ id, item, amount, evenIfNone }) => ({ id, amount, evenIfNone, itemId: item.id, reason: 'corrected' })),
   );
   return {
-    raised: counts.filter(({ id, item, amount }) => amount > 0 || id === item.id).map(({ id }) => id),
+    raised: counts.filter(({ amount, evenIfNone }) => amount > 0 || (amount === 0 && evenIfNone)).map(({ id }) => id),
     lowered: counts
       .filter(({ amount }) => amount < 0)
       .map(({ id, item, amount }) => ({ ...takeEarliest(item, -amount).taken, changeId: id })),

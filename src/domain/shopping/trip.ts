@@ -1,21 +1,45 @@
-import { type Day, daysBetween } from '@/utils/days';
+import { groupBy } from '@/utils/collections';
+import type { Day } from '@/utils/days';
 
 import type { Expense } from '../ledger/expense';
 import type { Money } from '../money';
 import type { Priced } from '../price';
 import type { Line } from './line';
+import type { Answer } from '../stock/check';
+import type { Keeping } from '../stock/keeping';
 import type { Price } from '../stock/prices';
+import type { ItemWithPast } from '../stock/probably-gone';
 
 /** A bought line that waits for its trip to be finished. */
-export interface TripLine extends Line {
+export interface WaitingLine extends Line {
+  /** Its price was typed for this line, and is not just its item's last one. */
+  ownPrice: boolean;
   usualPrice: Price | null;
-  /** Days that it kept last time. */
-  shelfLife: number | null;
+  /** Its past leaves out the lines that wait. Null if it was deleted. */
+  item: ItemWithPast | null;
+}
+
+/** With what the catalogue of goods adds. */
+export interface TripLine extends WaitingLine {
+  keeping: Keeping;
+  usualPlaceId: string | null;
+}
+
+/** What the end of a trip tells about one line. Its price is what was paid, if that is known. */
+export interface SettledLine extends Priced {
+  id: string;
+  expiryDate: Day | null;
+  estimated?: boolean;
+  /** For an item that has none. */
+  usualPlaceId?: string | null;
 }
 
 export interface Trip {
   date: Day;
-  lines: (Priced & { id: string; expiryDate: Day | null })[];
+  shop?: string | null;
+  lines: SettledLine[];
+  /** What became of the stock that was there before. */
+  earlier?: Answer[];
   /** Null finishes with no expense. The receipt's total replaces the sum of the lines. */
   expense: (Pick<Expense, 'categoryId' | 'note'> & { receipt: Money | null }) | null;
 }
@@ -27,11 +51,9 @@ export const tripDayOf = (lines: readonly Line[]): Day | null =>
     .sort()
     .at(-1) ?? null;
 
-/** Anything longer is a slip in the year. */
-const LONGEST_DAYS = 6 * 365;
+/** The shop that most of the lines name, if there is one. */
+export const tripShopOf = (lines: readonly Line[]): string | null =>
+  [...groupBy(lines, ({ shop }) => shop)].find(([, same]) => same.length * 2 > lines.length)?.[0] ?? null;
 
-/** How many days an item kept when it was last bought with a believable date. Give the latest first. */
-export const lastShelfLife = (purchases: readonly { day: Day; expiryDate: Day }[]): number | null =>
-  purchases
-    .map(({ day, expiryDate }) => daysBetween(day, expiryDate))
-    .find((days) => days > 0 && days <= LONGEST_DAYS) ?? null;
+/** A line of a finished trip. Its price is what was paid, if that is known. */
+export type Purchase = Priced & Pick<Line, 'id' | 'name' | 'unit' | 'quantity' | 'picture' | 'categoryId'>;

@@ -3,7 +3,7 @@ import type { Day } from '@/utils/days';
 import { tidyTags } from '../field-rules';
 import { LIMITS } from '../limits';
 import { RuleError } from '../rule-error';
-import { type Holding, holdingOf, resize } from './holding';
+import { type Holding, holdingOf } from './holding';
 import { expiryOf, type Item, MOST_USES } from './item';
 
 /** An item as its form has it, with one plain expiry date. */
@@ -16,8 +16,8 @@ export interface ItemDraft extends Item {
  * What an item holds once its form is saved. A new date covers the whole quantity, unless it
  * replaces that of a pack that was only a part. Several packs keep their own dates.
  */
-export function holdingAfterEdit(before: Holding, { quantity, expiryDate }: ItemDraft): Holding {
-  const resized = resize(before, quantity);
+export function holdingAfterEdit(before: Holding, resized: Holding, { expiryDate }: ItemDraft): Holding {
+  const { quantity } = resized;
   const [pack, ...others] = before.packs;
   if (others.length > 0 || expiryDate === undefined || expiryDate === expiryOf(before)) return resized;
 
@@ -25,27 +25,26 @@ export function holdingAfterEdit(before: Holding, { quantity, expiryDate }: Item
     throw new RuleError('stock.errors.dateWithoutStock', { field: 'expiryDate' });
   }
   const part = pack && pack.quantity < before.quantity ? resized.packs[0] : undefined;
-  return { quantity, packs: holdingOf({ expiryDate, quantity: part?.quantity ?? quantity }).packs };
+  const dated = { ...resized.packs[0], expiryDate, estimated: false, quantity: part?.quantity ?? quantity };
+  return { quantity, packs: holdingOf(dated).packs };
 }
 
-/** Two items as one, under the spelling that was there first. Where both say something, the edited one wins. */
-export function mergedItem(edited: Item, other: Item): Item {
-  const { price, priceQuantity } = edited.price === null ? other : edited;
+/** Two items as one. The survivor keeps what it has, and takes from the other only what it lacks. */
+export function mergedItem(survivor: Item, other: Item): Item {
+  const { price, priceQuantity } = survivor.price === null ? other : survivor;
   return {
-    id: edited.id,
-    name: other.name,
-    unit: other.unit,
-    quantity: edited.quantity + other.quantity,
-    categoryId: edited.categoryId ?? other.categoryId,
-    placeId: edited.placeId ?? other.placeId,
-    shop: other.shop ?? edited.shop,
-    picture: other.picture ?? edited.picture,
-    minStock: edited.minStock ?? other.minStock,
-    purchaseDate: edited.purchaseDate ?? other.purchaseDate,
+    ...survivor,
+    quantity: survivor.quantity + other.quantity,
+    categoryId: survivor.categoryId ?? other.categoryId,
+    placeId: survivor.placeId ?? other.placeId,
+    shop: survivor.shop ?? other.shop,
+    picture: survivor.picture ?? other.picture,
+    minStock: survivor.minStock ?? other.minStock,
+    purchaseDate: survivor.purchaseDate ?? other.purchaseDate,
     price,
     priceQuantity,
-    usageCount: Math.min(MOST_USES, edited.usageCount + other.usageCount),
-    favourite: edited.favourite || other.favourite,
-    tags: tidyTags([...other.tags, ...edited.tags]).slice(0, LIMITS.tags),
+    usageCount: Math.min(MOST_USES, survivor.usageCount + other.usageCount),
+    favourite: survivor.favourite || other.favourite,
+    tags: tidyTags([...survivor.tags, ...other.tags]).slice(0, LIMITS.tags),
   };
 }

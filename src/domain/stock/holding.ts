@@ -3,11 +3,24 @@ import { compareDays, type Day } from '@/utils/days';
 
 import { LIMITS } from '../limits';
 import { ONE, type Quantity } from '../quantity';
-import { RuleError } from '../rule-error';
+import { found, RuleError } from '../rule-error';
+
+/** In days. Anything longer is a slip in the year. */
+export const LONGEST_KEEPING = 6 * 365;
+
+/** One pack, or with no date the undated rest. */
+export interface Portion {
+  quantity: Quantity;
+  expiryDate: Day | null;
+  /** Where it is, if not in its item's place. */
+  placeId?: string | null;
+  openedOn?: Day | null;
+  /** The date is how long such a thing usually keeps, and not the label's. */
+  estimated?: boolean;
+}
 
 /** A dated part of an item's quantity. */
-export interface Pack {
-  quantity: Quantity;
+export interface Pack extends Portion {
   expiryDate: Day;
 }
 
@@ -17,20 +30,18 @@ export interface Holding {
   packs: Pack[];
 }
 
-/** One pack, or with no date the undated rest. */
-export interface Portion {
-  quantity: Quantity;
-  expiryDate: Day | null;
-}
+export const totalOf = (portions: readonly Portion[]): Quantity => sumOf(portions, (one) => one.quantity);
 
-const totalOf = (packs: readonly Pack[]): Quantity => sumOf(packs, (pack) => pack.quantity);
+/** Equal for portions that differ in nothing but quantity. It starts with the date, and so sorts by it. */
+export const portionKey = ({ expiryDate, openedOn, placeId, estimated }: Portion): string =>
+  expiryDate === null ? '' : [expiryDate, openedOn ?? 'sealed', placeId ?? '', !!estimated].join(' ');
 
-/** One pack a date, earliest first, and none empty. */
-const tidyPacks = (packs: readonly Pack[]): Pack[] =>
-  [...groupBy(packs, (pack) => pack.expiryDate)]
-    .map(([expiryDate, same]) => ({ expiryDate, quantity: totalOf(same) }))
-    .filter((pack) => pack.quantity > 0)
-    .sort((a, b) => compareDays(a.expiryDate, b.expiryDate));
+/** Like packs as one, earliest first, and none empty. */
+export const tidyPacks = (packs: readonly Pack[]): Pack[] =>
+  [...groupBy(packs, portionKey)]
+    .sort(([a], [b]) => compareDays(a, b))
+    .map(([, same]) => ({ ...found(same[0]), quantity: totalOf(same) }))
+    .filter((pack) => pack.quantity > 0);
 
 /** Cuts the packs in two, after the earliest `amount`. */
 function cut(packs: readonly Pack[], amount: Quantity): [earlier: Pack[], later: Pack[]] {
@@ -43,18 +54,18 @@ function cut(packs: readonly Pack[], amount: Quantity): [earlier: Pack[], later:
   return [tidyPacks(earlier), tidyPacks(later)];
 }
 
-export const holdingOf = ({ quantity, expiryDate }: Portion): Holding => ({
-  quantity,
-  packs: expiryDate === null ? [] : tidyPacks([{ quantity, expiryDate }]),
+export const holdingOf = (...portions: Portion[]): Holding => ({
+  quantity: totalOf(portions),
+  packs: tidyPacks(portions.filter((portion): portion is Pack => portion.expiryDate !== null)),
 });
 
 export const undated = (quantity: Quantity): Holding => ({ quantity, packs: [] });
 
-/** How much carries this date, or with null how much carries none. */
-export const quantityDated = ({ quantity, packs }: Holding, expiryDate: Day | null): Quantity =>
-  expiryDate === null
+/** How much there is of a pack, or of the undated rest. */
+export const quantityLike = ({ quantity, packs }: Holding, portion: Portion): Quantity =>
+  portion.expiryDate === null
     ? quantity - totalOf(packs)
-    : totalOf(packs.filter((pack) => pack.expiryDate === expiryDate));
+    : totalOf(packs.filter((pack) => portionKey(pack) === portionKey(portion)));
 
 /** Both together. Each part keeps its own date, so fresh stock never inherits an old one. */
 export function combine(first: Holding, second: Holding): Holding {
@@ -83,9 +94,11 @@ export function takeEarliest(holding: Holding, wanted: Quantity): Taking {
   };
 }
 
-/** Takes from one portion only, and no more than it holds. */
-export function takePortion(holding: Holding, { quantity, expiryDate }: Portion): Taking {
-  const taken = holdingOf({ quantity: Math.min(quantity, quantityDated(holding, expiryDate)), expiryDate });
+/** Takes from these portions only, and no more than each holds. */
+export function takePortions(holding: Holding, ...wanted: Portion[]): Taking {
+  const taken = holdingOf(
+    ...wanted.map((one) => ({ ...one, quantity: Math.min(one.quantity, quantityLike(holding, one)) })),
+  );
   const less = taken.packs.map((pack) => ({ ...pack, quantity: -pack.quantity }));
   return {
     taken,
@@ -105,15 +118,14 @@ export const resize = (holding: Holding, quantity: Quantity): Holding =>
     ? combine(holding, undated(quantity - holding.quantity))
     : takeEarliest(holding, holding.quantity - quantity).left;
 
-/** Gives a date to undated stock, as far as there is any. */
-export function dateUndated(holding: Holding, pack: Pack): Holding {
-  const { taken, left } = takePortion(holding, { quantity: pack.quantity, expiryDate: null });
-  return combine(left, holdingOf({ ...pack, quantity: taken.quantity }));
+/** Makes a new portion out of an old one, as far as that goes. */
+export function repack(holding: Holding, from: Omit<Portion, 'quantity'>, to: Portion): Holding {
+  const { taken, left } = takePortions(holding, { ...from, quantity: to.quantity });
+  return combine(left, holdingOf({ ...to, quantity: taken.quantity }));
 }
 
 export const samePacks = (a: Holding, b: Holding): boolean =>
-  a.packs.length === b.packs.length &&
-  a.packs.every((pack) => pack.quantity === quantityDated(b, pack.expiryDate));
+  a.packs.length === b.packs.length && a.packs.every((pack) => pack.quantity === quantityLike(b, pack));
 
 export const expiredQuantity = ({ packs }: Holding, today: Day): Quantity =>
   totalOf(packs.filter((pack) => pack.expiryDate < today));

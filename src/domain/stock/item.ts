@@ -3,7 +3,7 @@ import { foldKey } from '@/utils/text';
 
 import type { Priced } from '../price';
 import type { Quantity } from '../quantity';
-import type { Holding } from './holding';
+import { type Holding, type Portion, portionsOf } from './holding';
 
 export const STOCK_FILTERS = ['all', 'low', 'expiring', 'expired', 'favourites'] as const;
 export type StockFilter = (typeof STOCK_FILTERS)[number];
@@ -37,13 +37,24 @@ export interface Item extends Goods, Priced {
   tags: string[];
 }
 
-export type StockItem = Item & Holding;
+export interface StockItem extends Item, Holding {
+  /** The days that it keeps once opened, as last given. */
+  keepsOpened: number | null;
+  /** When the user last said that it is still there. */
+  checkedOn: Day | null;
+  /** The user wants no guess at its category or place. */
+  leftUnfiled: boolean;
+}
 
 /** An item as the Stock screens show it. */
 export interface ListedItem extends StockItem {
   /** How much of it is open on the shopping list. */
   onList: Quantity | null;
+  lastBought: Quantity | null;
 }
+
+/** Where an item would be filed. */
+export type Filing = Pick<Item, 'id' | 'name' | 'categoryId' | 'placeId'>;
 
 /** One row of an item's history. */
 export interface StockChange extends Priced {
@@ -52,6 +63,7 @@ export interface StockChange extends Priced {
   /** Negative when stock went down. */
   amount: Quantity;
   reason: ChangeReason;
+  shop: string | null;
 }
 
 /** What narrows the Stock list besides its filter chip. An absent id is any, and null is none. */
@@ -59,10 +71,14 @@ export interface StockSearch {
   text: string;
   categoryId?: string | null;
   placeId?: string | null;
+  /** Whether it is at zero with no minimum. Absent is either. */
+  finished?: boolean;
 }
 
-export const reasonsFor = ({ amount }: StockChange): ChangeReason[] =>
-  amount > 0 ? ['bought', 'corrected'] : ['used', 'thrown_out', 'corrected'];
+export function reasonsFor({ amount }: StockChange): ChangeReason[] {
+  if (amount === 0) return ['corrected'];
+  return amount > 0 ? ['bought', 'corrected'] : ['used', 'thrown_out', 'corrected'];
+}
 
 export const blankItem = (id: string, { name, unit }: Named): StockItem => ({
   id,
@@ -81,6 +97,9 @@ export const blankItem = (id: string, { name, unit }: Named): StockItem => ({
   usageCount: 0,
   favourite: false,
   tags: [],
+  keepsOpened: null,
+  checkedOn: null,
+  leftUnfiled: false,
 });
 
 export const keyColumnsOf = ({ name, unit }: Named): { nameKey: string; unitKey: string } => ({
@@ -96,6 +115,12 @@ export const isLow = ({ quantity, minStock }: Pick<Item, 'quantity' | 'minStock'
 
 /** An item's expiry date is its earliest pack's. */
 export const expiryOf = ({ packs }: Holding): Day | null => packs[0]?.expiryDate ?? null;
+
+export const placeOf = (item: Item, portion: Portion): string | null => portion.placeId ?? item.placeId;
+
+/** Every place that holds some of it. With none in stock, that is its own. */
+export const placesOf = (item: StockItem): (string | null)[] =>
+  item.quantity === 0 ? [item.placeId] : [...new Set(portionsOf(item).map((one) => placeOf(item, one)))];
 
 export type ExpiryState = 'expired' | 'expiring' | null;
 

@@ -14,7 +14,7 @@ export interface Price {
 
 export interface PriceHistory {
   /** The latest purchases that have a price, newest first. */
-  latest: (Price & { id: string; day: Day })[];
+  latest: (Price & { id: string; day: Day; shop: string | null })[];
   /** How much was ever bought at each price. */
   bought: (Price & { quantity: Quantity })[];
 }

@@ -1,23 +1,24 @@
 import { ONE, type Quantity, stepFor } from '../quantity';
-import type { Item } from './item';
+import type { ListedItem } from './item';
 
-type Level = Pick<Item, 'quantity' | 'minStock' | 'unit'>;
+type Level = Pick<ListedItem, 'quantity' | 'minStock' | 'unit'>;
 
-/** How much goes on the list unless the user says otherwise: what the minimum lacks, and at least 1. */
-export const restockAmount = ({ quantity, minStock }: Level): Quantity =>
-  Math.max(ONE, (minStock ?? 0) - quantity);
+/** What the picker starts with: what the minimum lacks, and at least one step. */
+export const restockAmount = ({ quantity, minStock, unit }: Level): Quantity =>
+  Math.max(stepFor(unit), (minStock ?? 0) - quantity);
 
-/** Stock at its minimum is still low. This is the amount that clears it, when `restockAmount` does not. */
-export function clearingAmount(level: Level): Quantity | null {
+/** Enough to stop being low. Stock at its minimum still is, so that takes a step more. */
+export function clearingAmount(level: Level): Quantity {
   const amount = restockAmount(level);
-  return level.quantity + amount === level.minStock ? amount + stepFor(level.unit) : null;
+  return level.quantity + amount === level.minStock ? amount + stepFor(level.unit) : amount;
 }
 
 /** The amounts worth one tap, smallest first. The quantity that a price is for is usually a packet. */
-export function likelyAmounts(item: Level & Pick<Item, 'priceQuantity'>): Quantity[] {
+export function likelyAmounts(item: Level & Pick<ListedItem, 'priceQuantity' | 'lastBought'>): Quantity[] {
   const amounts = [
     restockAmount(item),
     clearingAmount(item),
+    item.lastBought,
     item.priceQuantity === ONE ? null : item.priceQuantity,
   ];
   const known = [...new Set(amounts.filter((amount) => amount !== null))];

@@ -3,15 +3,16 @@ import { groupBy, sumOf } from '@/utils/collections';
 import type { Money } from '../money';
 import { costOf, type Priced } from '../price';
 import { found } from '../rule-error';
-import type { Goods } from './item';
+import { type Goods, itemKey } from './item';
 
 /** How much of an item was thrown out at one price. */
 interface ThrownOut extends Goods, Priced {
-  id: string;
+  /** Null once the item is deleted. */
+  id: string | null;
 }
 
 interface WastedItem extends Goods {
-  id: string;
+  id: string | null;
   /** Null when its price is unknown. */
   cost: Money | null;
 }
@@ -24,7 +25,7 @@ export interface Waste {
 }
 
 export function wasteOf(thrownOut: readonly ThrownOut[]): Waste {
-  const items = [...groupBy(thrownOut, ({ id }) => id).values()]
+  const items = [...groupBy(thrownOut, itemKey).values()]
     .map((parts): WastedItem => {
       const { id, name, unit } = found(parts[0]);
       const priced = parts.some(({ price }) => price !== null);

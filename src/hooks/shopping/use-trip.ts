@@ -1,12 +1,27 @@
-import { finishTrip, listTripLines } from '@/db/shopping/trips';
-import type { TripLine } from '@/domain/shopping/trip';
+import { listPurchases, listShops } from '@/db/shopping/trip-records';
+import { finishTrip, listTripLines, undoTrip } from '@/db/shopping/trips';
+import type { Purchase, TripLine } from '@/domain/shopping/trip';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
+import { useGoods } from '@/hooks/stock/use-goods';
 import { useRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
 import type { ActionOf } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
-export const useTripLines = (): TripLine[] | undefined => useRead(listTripLines);
+export function useTripLines(): TripLine[] | undefined {
+  const lines = useRead(listTripLines);
+  const goods = useGoods();
+  if (!goods) return undefined;
+  return lines?.map((line) => ({
+    ...line,
+    keeping: goods.keeping(line.item ?? { ...line, placeId: null, shelfLife: null }),
+    usualPlaceId: goods.placeId(goods.find(line.item ?? line)?.place),
+  }));
+}
+
+export const useShops = (): string[] | undefined => useRead(listShops);
+
+export const usePurchases = (expenseId: string): Purchase[] | undefined => useRead(listPurchases, expenseId);
 
 export function useFinishTrip(): ActionOf<typeof finishTrip> {
   const format = useFormat();
@@ -15,5 +30,7 @@ export function useFinishTrip(): ActionOf<typeof finishTrip> {
       trip.expense
         ? i18n.t('trip.recorded', { amount: format.money(trip.expense.amount) })
         : i18n.t('trip.finished'),
+    undo: undoTrip,
+    untilNextWrite: true,
   });
 }

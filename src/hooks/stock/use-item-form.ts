@@ -1,37 +1,62 @@
+import { CommonActions } from '@react-navigation/native';
 import { z } from 'zod';
 
 import { RuleError } from '@/domain/rule-error';
 import type { ItemDraft } from '@/domain/stock/draft';
-import { expiryOf, MOST_USES, type StockItem } from '@/domain/stock/item';
+import { expiryOf, type ListedItem, MOST_USES } from '@/domain/stock/item';
 import { pricedFor } from '@/domain/stock/prices';
+import { ratioBetween } from '@/domain/stock/units';
 import { type Form, useForm } from '@/hooks/use-form';
+import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
 import { i18n } from '@/i18n/i18n';
 import { ask } from '@/store/dialog.store';
 
 import { useMergeItem, useSaveItem } from './use-stock';
 
-type NumberField = 'quantity' | 'minStock' | 'price' | 'priceQuantity' | 'usageCount';
-type TypedItem = Omit<Required<ItemDraft>, 'id' | NumberField> & Record<NumberField, string>;
+type TypedField = 'shop' | 'quantity' | 'minStock' | 'price' | 'priceQuantity' | 'usageCount';
+export type TypedItem = Omit<Required<ItemDraft>, 'id' | TypedField> & Record<TypedField, string>;
 
 /** An item's form. Saving under another item's name and unit offers to merge the two. */
-export function useItemForm(item: StockItem): Form<TypedItem> {
+export function useItemForm(item: ListedItem, isNew: boolean): Form<TypedItem> {
+  const navigator = useNavigator();
   const format = useFormat();
   const save = useSaveItem();
   const merge = useMergeItem();
 
+  const confirmUnit = async (unit: string): Promise<void> => {
+    if (isNew || ratioBetween(item.unit, unit)) return;
+    const example = item.onList ?? item.lastBought ?? item.quantity;
+    const agreed = await ask({
+      title: i18n.t('stock.unitChange.title'),
+      message: i18n.t('stock.unitChange.message', {
+        before: format.quantity(example, item.unit),
+        after: format.quantity(example, unit),
+      }),
+      confirmLabel: i18n.t('stock.unitChange.confirm'),
+    });
+    if (!agreed) throw new RuleError('stock.unitChange.declined', { field: 'unit' });
+  };
+
   const saveOrMerge = async (draft: ItemDraft): Promise<void> => {
+    await confirmUnit(draft.unit);
     const namesake = await save.attempt(draft);
     if (!namesake) return;
     const agreed = await ask({
       title: i18n.t('stock.merge.title', { name: namesake.name }),
       message: i18n.t('stock.merge.message', {
+        name: namesake.name,
         total: format.quantity(namesake.quantity + draft.quantity, namesake.unit),
       }),
       confirmLabel: i18n.t('stock.merge.confirm'),
     });
     if (!agreed) throw new RuleError('stock.errors.nameTaken', { field: 'name' });
-    await merge.attempt(draft);
+    await merge.attempt({ ...draft, name: namesake.name }, isNew);
+    // The screen under this one showed the item that is now part of the other.
+    const under = navigator.getState().routes.at(-2);
+    if (under?.name === 'Item') {
+      navigator.dispatch({ ...CommonActions.setParams({ id: namesake.id }), source: under.key });
+    }
   };
 
   return useForm({
@@ -46,6 +71,8 @@ export function useItemForm(item: StockItem): Form<TypedItem> {
         priceQuantity: rules.optionalPositiveQuantity,
         categoryId: z.string().nullable(),
         placeId: z.string().nullable(),
+        shop: rules.optionalName,
+        picture: z.string().nullable(),
         purchaseDate: rules.optionalDay,
         usageCount: rules.wholeNumber(0, MOST_USES),
         favourite: z.boolean(),
@@ -53,6 +80,7 @@ export function useItemForm(item: StockItem): Form<TypedItem> {
       }),
     initial: {
       ...item,
+      shop: item.shop ?? '',
       quantity: format.quantity(item.quantity),
       expiryDate: expiryOf(item),
       minStock: format.quantity(item.minStock),

@@ -1,7 +1,7 @@
 import type { Write } from '@/db/database';
+import { addMissingLines } from '@/db/shopping/add-lines';
 import {
-  addPack,
-  editPortion,
+  finishItem,
   setItemQuantity,
   stepItem,
   type TakenGoods,
@@ -9,6 +9,9 @@ import {
   throwOutPack,
   undoTaking,
 } from '@/db/stock/quantities';
+import type { ListedItem } from '@/domain/stock/item';
+import { clearingAmount } from '@/domain/stock/restock';
+import { useListWrite } from '@/hooks/shopping/use-shopping';
 import { useFormat } from '@/hooks/use-settings';
 import { type Action, type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
@@ -23,6 +26,8 @@ function useTaking<Args extends unknown[]>(
     message: (...[taken]) =>
       i18n.t(words, { name: taken.name, quantity: format.quantity(taken.quantity, taken.unit) }),
     undo: undoTaking,
+    // The next step may take back a part of this one.
+    untilNextWrite: words === 'stock.packs.usedUp',
   });
 }
 
@@ -36,6 +41,15 @@ export const useThrowOut = (): ActionOf<typeof throwOut> => useTaking(throwOut, 
 export const useThrowOutPack = (): ActionOf<typeof throwOutPack> =>
   useTaking(throwOutPack, 'stock.thrownOut');
 
-export const useAddPack = (): ActionOf<typeof addPack> => useWrite(addPack);
-
-export const useEditPortion = (): ActionOf<typeof editPortion> => useWrite(editPortion);
+/** Its toast can list the item again: as much as was last bought, or else as there was, and enough not to be low. */
+export function useFinishItem(): Action<[ListedItem], TakenGoods | null> {
+  const list = useListWrite(addMissingLines);
+  return useWrite<[ListedItem], TakenGoods | null>(finishItem, {
+    message: ({ name }) => i18n.t('stock.finished.done', { name }),
+    undo: undoTaking,
+    action: ({ name, unit, quantity: had }, item) => {
+      const quantity = Math.max(item.lastBought ?? had, clearingAmount({ ...item, quantity: 0 }));
+      return { label: i18n.t('stock.addToList'), run: () => list.run([{ name, unit, quantity }]) };
+    },
+  });
+}

@@ -1,17 +1,21 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { getListedItems, listStock } from '@/db/stock/listing';
+import { DURATION } from '@/constants/theme';
+import { getListedItems, listFinished, listStock } from '@/db/stock/listing';
+import { stepFor } from '@/domain/quantity';
 import type { ListedItem, StockFilter, StockSearch } from '@/domain/stock/item';
-import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
+import { type Paged, usePagedRead, useRead, useSummarisedRead } from '@/hooks/use-read';
 
 interface Held {
   item: ListedItem;
   position: number;
 }
 
-export interface StockRows extends Paged<ListedItem> {
-  /** Keeps a row in its place until the filter or the search changes. */
+export interface StockRows extends Paged<ListedItem & { folded?: boolean }> {
+  /** Keeps a row in its place until the filter or the search changes, or under All for a few seconds. */
   hold(item: ListedItem): void;
+  /** The items at zero with no minimum, which end the rows while they are unfolded. */
+  finished: { count: number; unfolded: boolean; toggle(): void };
 }
 
 function withHeld(
@@ -33,13 +37,26 @@ function withHeld(
  * tap would land on its neighbour. So a stepped row is held.
  */
 export function useStockRows(filter: StockFilter, search: StockSearch): StockRows {
-  const { rows: matching, loadMore } = usePagedRead(listStock, filter, search);
+  const folds = filter === 'all' && search.text === '';
+  const { rows: matching, loadMore } = usePagedRead(listStock, filter, folds ? { ...search, finished: false } : search);
+  const [unfolded, setUnfolded] = useState(false);
+  const finished = useSummarisedRead(listFinished, { ...search, text: '' }, unfolded);
   const [view, setView] = useState({ filter, search, held: [] as Held[] });
   if (view.filter !== filter || view.search !== search) setView({ filter, search, held: [] });
   const heldIds = view.held.map(({ item }) => item.id);
   const current = useRead(getListedItems, heldIds);
 
-  const rows = matching && withHeld(matching, view.held, current ?? {});
+  const shown = matching && withHeld(matching, view.held, current ?? {});
+  const folded = (folds && unfolded ? (finished.rows ?? []) : [])
+    .filter(({ id }) => !shown?.some((item) => item.id === id))
+    .map((item) => ({ ...item, folded: true }));
+  const rows = shown && finished.summary !== undefined ? [...shown, ...folded] : undefined;
+
+  useEffect(() => {
+    if (view.filter !== 'all' || view.held.length === 0) return;
+    const timer = setTimeout(() => setView({ ...view, held: [] }), DURATION.toast);
+    return () => clearTimeout(timer);
+  }, [view]);
 
   // The position is found here, as a `hold` that read the rows would change with them and redraw them all.
   const [stepped, setStepped] = useState<ListedItem | null>(null);
@@ -50,5 +67,14 @@ export function useStockRows(filter: StockFilter, search: StockSearch): StockRow
       setView({ ...view, held: [...view.held, { item: stepped, position }] });
   }
 
-  return { rows, loadMore, hold: (item) => filter !== 'all' && setStepped(item) };
+  return {
+    rows,
+    loadMore: () => {
+      loadMore();
+      finished.loadMore();
+    },
+    // Under All, only the step down to zero moves a row.
+    hold: (item) => (filter !== 'all' || item.quantity <= stepFor(item.unit)) && setStepped(item),
+    finished: { count: folds ? (finished.summary ?? 0) : 0, unfolded, toggle: () => setUnfolded(!unfolded) },
+  };
 }

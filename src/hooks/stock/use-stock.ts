@@ -1,11 +1,13 @@
+import { restoreSnapshot } from '@/db/snapshot';
 import { getStockCounts, type StockCounts } from '@/db/stock/alerts';
 import { deleteItem, restoreItem } from '@/db/stock/delete-item';
-import { amendChange, getWaste, listHistory } from '@/db/stock/history';
+import { amendChange, listHistory } from '@/db/stock/history';
 import { getListedItem } from '@/db/stock/listing';
 import { countUse, setFavourite, uncountUse } from '@/db/stock/marks';
 import { getPriceHistory } from '@/db/stock/prices';
 import { addAllLow } from '@/db/stock/restock';
 import { mergeItem, saveItem } from '@/db/stock/save-item';
+import { getWaste } from '@/db/stock/waste';
 import { type ExpiryState, expiryState, type ListedItem, type StockChange } from '@/domain/stock/item';
 import type { PriceHistory } from '@/domain/stock/prices';
 import type { Waste } from '@/domain/stock/waste';
@@ -28,7 +30,12 @@ export const useWaste = (month: Month): Waste | undefined => useRead(getWaste, m
 
 export const useSaveItem = (): ActionOf<typeof saveItem> => useWrite(saveItem);
 
-export const useMergeItem = (): ActionOf<typeof mergeItem> => useWrite(mergeItem);
+export const useMergeItem = (): ActionOf<typeof mergeItem> =>
+  useWrite(mergeItem, {
+    message: (...[, { name }]) => i18n.t('stock.merge.done', { name }),
+    undo: restoreSnapshot,
+    untilNextWrite: true,
+  });
 
 export const useSetFavourite = (): ActionOf<typeof setFavourite> => useWrite(setFavourite);
 

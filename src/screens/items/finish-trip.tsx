@@ -6,16 +6,18 @@ import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { useTripLines } from '@/hooks/shopping/use-trip';
+import { useShops, useTripLines } from '@/hooks/shopping/use-trip';
+import { useOverdue } from '@/hooks/stock/use-stock-check';
 import { useCategories } from '@/hooks/use-categories';
 
 export function FinishTripScreen(): ReactElement {
   const { t } = useTranslation();
   const lines = useTripLines();
   const categories = useCategories('expense');
-  // The last tick's Undo can still be pressed here, and the form then starts again without that line.
-  if (categories && lines?.length)
-    return <TripForm key={lines.length} lines={lines} expenseCategories={categories} />;
+  const shops = useShops();
+  const overdue = useOverdue()?.filter(({ item }) => !lines?.some(({ itemId }) => itemId === item.id));
+  if (categories && shops && overdue && lines?.length)
+    return <TripForm lines={lines} overdue={overdue} shops={shops} expenseCategories={categories} />;
   return (
     <Screen title={t('trip.title')}>
       {lines?.length === 0 && (

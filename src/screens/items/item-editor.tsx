@@ -13,8 +13,10 @@ export function ItemEditorScreen({ route }: ScreenProps<'ItemEditor'>): ReactEle
   const { t } = useTranslation();
   const id = useRecordId(route.params?.id);
   const item = useItem(id);
-  if (!route.params?.id)
-    return <ItemForm isNew item={{ ...blankItem(id, { name: '', unit: '' }), quantity: ONE }} />;
+  if (!route.params?.id) {
+    const blank = blankItem(id, { name: '', unit: '' });
+    return <ItemForm isNew item={{ ...blank, quantity: ONE, onList: null, lastBought: null }} />;
+  }
   if (!item) return <AbsentRecord title={t('stock.editItem')} record={item} />;
   return <ItemForm key={item.id} item={item} />;
 }

@@ -2,7 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryFilter } from '@/components/categories/category-filter';
+import { CheckOffer, StocktakeChip } from '@/components/stock/check-offer';
 import { EmptyStock } from '@/components/stock/empty-stock';
+import { FilingOffer } from '@/components/stock/filing-offer';
 import { StockList } from '@/components/stock/stock-list';
 import { Button, IconButton } from '@/components/ui/button';
 import { ChipRow, ChoiceChips } from '@/components/ui/chip';
@@ -50,7 +52,10 @@ function Body(): ReactElement {
                 value={search.placeId}
                 onChange={(placeId) => narrow({ placeId })}
               />
+              {!!stock.rows?.length && <StocktakeChip placeId={search.placeId} />}
             </ChipRow>
+            {(filter === 'all' || filter === 'expired') && !view.narrowed && <CheckOffer />}
+            {filter === 'all' && !view.narrowed && <FilingOffer />}
             {filter === 'low' && !!stock.rows?.length && (
               <Button
                 icon="cart-outline"

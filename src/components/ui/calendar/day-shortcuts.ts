@@ -17,9 +17,11 @@ export function useDayShortcuts(shortcuts: DayShortcuts): Option<Day>[] {
       { label: t('days.yesterday'), value: addDays(today, -1) },
     ];
   }
+  const monthsAhead = (count: number): Day => clampedDay(addMonths(monthOf(today), count), dayOfMonth(today));
   return [
     { label: t('calendar.threeDays'), value: addDays(today, 3) },
     { label: t('calendar.oneWeek'), value: addDays(today, 7) },
-    { label: t('calendar.oneMonth'), value: clampedDay(addMonths(monthOf(today), 1), dayOfMonth(today)) },
+    { label: t('calendar.oneMonth'), value: monthsAhead(1) },
+    ...[3, 6, 12].map((months) => ({ label: t('stock.months', { months }), value: monthsAhead(months) })),
   ];
 }

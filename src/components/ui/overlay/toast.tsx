@@ -34,10 +34,10 @@ export function ToastPill({ overSheet }: { overSheet: boolean }): ReactElement {
     return () => timers.forEach((timer) => clearTimeout(timer));
   }, [toast]);
 
-  const undo = (): void => {
+  const choose = (choice: (() => void) | undefined): void => {
     if (useToastStore.getState().toast !== toast) return;
     hideToast();
-    toast?.undo?.();
+    choice?.();
   };
 
   const place =
@@ -45,25 +45,28 @@ export function ToastPill({ overSheet }: { overSheet: boolean }): ReactElement {
   return (
     <View role="status" aria-live="polite" style={[styles.region, place]}>
       {toast && (
-        <View style={styles.pill}>
+        <View style={[styles.pill, toast.action && styles.wraps]}>
           <View style={styles.message}>
             {toast.failed && <Icon name="alert-circle" tone="negative" />}
             <Text variant="chip" style={styles.words}>
               {toast.message}
             </Text>
           </View>
-          {toast.undo && (
-            <View style={settled !== toast && styles.waiting}>
-              <Button variant="plain" label={t('actions.undo')} onPress={undo} />
-            </View>
-          )}
+          <View style={[styles.buttons, settled !== toast && styles.waiting]}>
+            {toast.undo && (
+              <Button variant="plain" label={t('actions.undo')} onPress={() => choose(toast.undo)} />
+            )}
+            {toast.action && (
+              <Button variant="plain" label={toast.action.label} onPress={() => choose(toast.action?.run)} />
+            )}
+          </View>
         </View>
       )}
     </View>
   );
 }
 
-// Only Undo takes touches, so a toast never blocks what is under it.
+// Only its buttons take touches, so a toast never blocks what is under it.
 const useStyles = themedStyles((theme) => ({
   region: {
     position: 'absolute',
@@ -90,6 +93,8 @@ const useStyles = themedStyles((theme) => ({
     padding: SPACE.sm,
     pointerEvents: 'none',
   },
+  wraps: { flexWrap: 'wrap', justifyContent: 'center' },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', maxWidth: '100%' },
   waiting: { pointerEvents: 'box-only' },
   words: { flexShrink: 1 },
 }));

@@ -1,0 +1,52 @@
+import { restoreSnapshot } from '@/db/snapshot';
+import { listItemsIn, listItemsInDoubt, listOverdueItems, saveAnswers } from '@/db/stock/check';
+import { type Doubt, passedEstimates } from '@/domain/stock/check';
+import { type Portion, portionsOf } from '@/domain/stock/holding';
+import { placeOf, type StockItem } from '@/domain/stock/item';
+import { type ItemWithPast, probablyGone } from '@/domain/stock/probably-gone';
+import { useRead, useReadLater } from '@/hooks/use-read';
+import { useToday } from '@/hooks/use-settings';
+import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
+
+import { useGoods } from './use-goods';
+
+const doubtAbout = (item: StockItem, portions: Portion[]): Doubt[] =>
+  portions.length > 0 ? [{ item, portions, whole: item.quantity }] : [];
+
+function useProbablyGone(items: ItemWithPast[] | undefined): Doubt[] | undefined {
+  const goods = useGoods();
+  const today = useToday();
+  return goods && items?.flatMap((item) => doubtAbout(item, probablyGone(item, goods.keeping(item), today, false)));
+}
+
+export const useQuickCheck = (): Doubt[] | undefined => useProbablyGone(useRead(listItemsInDoubt));
+
+/** The same as a hint, which waits for the list and for each tap on it. */
+export const useQuickCheckLater = (): Doubt[] | undefined => useProbablyGone(useReadLater(listItemsInDoubt));
+
+/** What is probably gone and also past its estimated date. */
+export function useOverdue(): Doubt[] | undefined {
+  const today = useToday();
+  return useProbablyGone(useRead(listOverdueItems))?.flatMap(({ item, portions }) =>
+    doubtAbout(item, passedEstimates(portions, today)),
+  );
+}
+
+export const useStocktake = (placeId: string): Doubt[] | undefined =>
+  useRead(listItemsIn, placeId)?.flatMap((item) =>
+    doubtAbout(
+      item,
+      portionsOf(item).filter((portion) => placeOf(item, portion) === placeId),
+    ),
+  );
+
+export const useSaveAnswers = (): ActionOf<typeof saveAnswers> =>
+  useWrite(saveAnswers, {
+    message(_, answers) {
+      const count = answers.filter(({ gone }) => gone.length > 0).length;
+      return count > 0 ? i18n.t('stock.check.cleared', { count }) : i18n.t('stock.check.confirmed');
+    },
+    undo: restoreSnapshot,
+    untilNextWrite: true,
+  });
