@@ -17,7 +17,9 @@ interface Extras {
   per?: number;
   /** How many days ago it was added. */
   age?: number;
-  packs?: [quantity: number, expiresIn: number][];
+  packs?: [quantity: number, expiresIn: number, state?: 'frozen' | 'opened'][];
+  /** It was bought then, and nobody has counted it since. */
+  bought?: boolean;
   /** The prices of earlier purchases, three weeks apart and newest first. */
   paid?: Money[];
   thrownOut?: [quantity: number, daysAgo: number];
@@ -42,8 +44,8 @@ const BATHROOM = 'sample-bathroom';
 const STOCK: SampleItem[] = [
   ['Apples', 1.5, 'kg', 249, 'produce', 'pantry', { paid: [249, 229, 259] }],
   ['Butter', 2, 'packs', 239, 'dairy', 'fridge', { min: 1, packs: [[2, 26]] }],
-  ['Cheddar', 350, 'g', 399, 'dairy', 'fridge', { per: 400, packs: [[350, 19]] }],
-  ['Chicken thighs', 800, 'g', 649, 'meat_fish', 'fridge', { per: 800, packs: [[800, 2]] }],
+  ['Cheddar', 350, 'g', 399, 'dairy', 'fridge', { per: 400, packs: [[350, 19, 'opened']] }],
+  ['Chicken thighs', 800, 'g', 649, 'meat_fish', 'fridge', { per: 800, packs: [[400, 2], [400, 269, 'frozen']] }],
   ['Chopped tomatoes', 6, 'cans', 79, 'staples', 'pantry', { min: 2, packs: [[2, 210], [4, 480]] }],
   ['Coffee', 1, 'bag', 799, 'drinks', 'pantry', { age: 120, min: 1, favourite: true, tags: ['breakfast'] }],
   ['Dishwasher tablets', 34, 'pcs', 899, 'cleaning', null, { min: 10, per: 60 }],
@@ -51,6 +53,7 @@ const STOCK: SampleItem[] = [
   ['Espresso machine', 1, '', 24900, null, null, { inUse: [412, 655], favourite: true }],
   ['Fish fingers', 2, 'boxes', 349, 'frozen', 'freezer', { packs: [[2, 190]], tags: ['kids'] }],
   ['Flour', 750, 'g', 129, 'staples', 'pantry', { min: 500, per: 1000, tags: ['baking'] }],
+  ['Lettuce', 1, '', 99, 'produce', 'fridge', { age: 16, bought: true }],
   ['Milk', 3, 'L', 119, 'dairy', 'fridge', { age: 120, min: 2, packs: [[1, -1], [2, 7]], favourite: true, tags: ['breakfast'] }],
   ['Olive oil', 1, 'bottle', 1149, 'staples', 'pantry', { paid: [1149, 849, 869, 799, 849] }],
   ['Pasta', 4, 'packs', 109, 'staples', 'pantry', { min: 2, tags: ['kids'] }],
@@ -59,6 +62,7 @@ const STOCK: SampleItem[] = [
   ['Salmon', 0, 'g', 699, 'meat_fish', 'fridge', { per: 300, thrownOut: [200, 2] }],
   ['Shampoo', 2, 'bottles', 329, 'toiletries', BATHROOM, { min: 1 }],
   ['Spinach', 1, 'bag', 179, 'produce', 'fridge', { packs: [[1, 1]], thrownOut: [1, 0] }],
+  ['Strawberries', 400, 'g', 299, 'produce', 'fridge', { per: 400, age: 16, bought: true }],
   ['Toilet paper', 4, 'rolls', 549, 'toiletries', BATHROOM, { min: 6, per: 12 }],
   ['Toothpaste', 1, 'tube', 195, 'toiletries', BATHROOM, { min: 1 }],
   ['Yoghurt', 4, 'pots', 65, 'dairy', 'fridge', { packs: [[4, 5]], thrownOut: [2, 4], tags: ['kids'] }],
@@ -92,6 +96,7 @@ function historyOf(
       return index === 0 ? [bought] : [bought, change(21 * index - 12, -quantity, 'used')];
     });
   }
+  if (extras.bought) return [change(age, quantity, 'bought', price)];
   const [lost, lostOn] = thrownOut ?? [0, 0];
   const first = { ...change(age, quantity + lost, 'corrected'), id: itemId };
   return lost > 0 ? [first, change(lostOn, -lost, 'thrown_out', price)] : [first];
@@ -115,17 +120,19 @@ export async function addSampleStock(writer: Writer): Promise<void> {
         searchText: searchTextFor(items, { name, unit, tags }),
         createdAt: now,
       },
-      packs: (extras.packs ?? []).map(([part, days]) => ({
+      packs: (extras.packs ?? []).map(([part, days, state]) => ({
         itemId: id,
         quantity: part * ONE,
         expiryDate: addDays(today, days),
+        placeId: state === 'frozen' ? 'freezer' : null,
+        openedOn: state === 'opened' ? addDays(today, -2) : null,
       })),
       history: historyOf(writer, id, sample),
     };
   });
   await writer.db
     .insert(categories)
-    .values({ id: BATHROOM, scope: 'place', name: 'Bathroom', icon: 'water', sortOrder: 100 });
+    .values({ id: BATHROOM, scope: 'place', name: 'Bathroom', icon: 'bathtub', sortOrder: 100 });
   await insertMany(
     writer,
     items,

@@ -51,8 +51,10 @@ export function useWorkflow<Args extends unknown[], Result>(
   const app = useApp();
   const client = useQueryClient();
   return useAction(async (...args: Args) => {
+    const { toast } = useToastStore.getState();
     const result = await workflow(app, ...args);
-    if (result !== null && useToastStore.getState().toast?.untilNextWrite) hideToast();
+    // The first half of a double tap may have shown its own in the meantime, which stays.
+    if (toast?.untilNextWrite && useToastStore.getState().toast === toast) hideToast();
     noteChange();
     refresh(app, client).catch(showFailure);
     return result;

@@ -10,6 +10,7 @@ import { Caption } from '@/components/ui/text';
 import { answerTo, type Doubt } from '@/domain/stock/check';
 import { useSaveAnswers } from '@/hooks/stock/use-stock-check';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useOneTap } from '@/hooks/use-one-tap';
 import { showFailure } from '@/hooks/use-write';
 import { toggled } from '@/utils/collections';
 
@@ -30,10 +31,10 @@ export function CheckGrid({ title, note, doubts }: Props): ReactElement {
   const finish = useLeaveGuard(goneIds.length > 0);
   const toggle = (id: string): void => setGoneIds((ids) => toggled(ids, id));
 
-  const save = (allGone: boolean): void => {
+  const save = useOneTap((allGone: boolean): void => {
     const answers = (doubts ?? []).map((doubt) => answerTo(doubt, allGone || goneIds.includes(doubt.item.id)));
     saveAnswers.attempt(answers).then(finish, showFailure);
-  };
+  });
 
   const asks = !!doubts?.length;
   return (

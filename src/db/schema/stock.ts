@@ -94,6 +94,7 @@ export const items = withTraits(
       price: 'money',
       priceQuantity: 'plain',
       usageCount: 'plain',
+      keepsOpened: 'plain',
     },
     photos: [],
     tags: ['tags'],

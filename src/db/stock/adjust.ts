@@ -8,7 +8,6 @@ import { isSlip } from '@/domain/stock/slips';
 import { among } from '../conditions';
 import type { Reader, Writer } from '../database';
 import { recordChanges, storeHoldings } from './holdings';
-import type { Taken } from './put-back';
 import { items, stockChanges } from '../schema/stock';
 
 const lastChangeOf = ({ db }: Reader, itemId: string) =>
@@ -29,7 +28,7 @@ export async function adjustQuantity(
   item: StockItem,
   quantity: Quantity,
   reasonForLess: ChangeReason,
-): Promise<{ left: Holding; taken: Taken }> {
+): Promise<Holding> {
   let holding: Holding = item;
   while (holding.quantity !== quantity) {
     const last = await lastChangeOf(writer, item.id);
@@ -44,11 +43,11 @@ export async function adjustQuantity(
 
   const amount = quantity - holding.quantity;
   const { taken } = takeEarliest(holding, Math.max(0, -amount));
-  const [id, left] = [writer.newId(), resize(holding, quantity)];
+  const left = resize(holding, quantity);
   await storeHoldings(writer, [[item, left]]);
   const reason = amount < 0 ? reasonForLess : 'corrected';
-  await recordChanges(writer, [{ id, itemId: item.id, amount, reason, takenPacks: taken.packs }]);
-  return { left, taken: { ...taken, changeId: id } };
+  await recordChanges(writer, [{ id: writer.newId(), itemId: item.id, amount, reason, takenPacks: taken.packs }]);
+  return left;
 }
 
 /** Those of the items whose last change was not the user's own, so that a count of them is news. */

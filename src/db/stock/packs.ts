@@ -72,7 +72,7 @@ export async function editPortion(
   const replaced = before.expiryDate === null ? { ...before, quantity: after.quantity } : before;
   requireWithin(before, replaced.quantity);
   const edited = placed(item, { ...before, ...after });
-  const estimated = before.estimated && portionKey(edited) === portionKey(before);
+  const estimated = before.estimated && portionKey(edited) === portionKey(placed(item, before));
   const holding = combine(takePortions(item, replaced).left, holdingOf({ ...edited, estimated }));
   await changeHolding(writer, item, holding, { id: writer.newId(), reason: 'corrected' });
   await learnShelfLife(writer, item, holding);

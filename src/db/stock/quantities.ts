@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import { type Quantity, stepFor } from '@/domain/quantity';
 import { type Pack, takeEarliest, takePortions, type Taking } from '@/domain/stock/holding';
@@ -6,10 +6,11 @@ import type { Named, StockItem } from '@/domain/stock/item';
 
 import type { Reader, Writer } from '../database';
 import { adjustQuantity, findUncounted } from './adjust';
-import { changeHolding, recordChanges } from './holdings';
+import { changeHolding, recordChanges, rowsOfItems } from './holdings';
 import { requireItem } from './items';
 import { putBack, type Taken } from './put-back';
 import { stockChanges } from '../schema/stock';
+import { type Snapshot, takeSnapshot } from '../snapshot';
 
 export type TakenGoods = Taken & Named;
 
@@ -18,14 +19,18 @@ export const undoTaking = (writer: Writer, taken: Taken): Promise<void> => putBa
 export const isRecorded = async ({ db }: Reader, changeId: string): Promise<boolean> =>
   (await db.$count(stockChanges, eq(stockChanges.id, changeId))) > 0;
 
-/** Less counts as used up. It returns what was taken if that emptied a pack, which deserves a word. */
-async function moveTo(writer: Writer, item: StockItem, quantity: Quantity): Promise<TakenGoods | null> {
-  const { left, taken } = await adjustQuantity(writer, item, quantity, 'used');
-  const emptied = taken.quantity > 0 && left.packs.length < item.packs.length;
-  return emptied ? { ...taken, name: item.name, unit: item.unit } : null;
+export type EmptiedPack = Snapshot & Pick<Named, 'name'>;
+
+/** Less counts as used up. Only the end of a dated pack deserves a word and an Undo, so anything else gives null. */
+async function moveTo(writer: Writer, item: StockItem, quantity: Quantity): Promise<EmptiedPack | null> {
+  const todays = sql`${stockChanges.itemId} = ${item.id} AND ${stockChanges.day} = ${writer.today}`;
+  const mayEmpty = quantity < item.quantity && item.packs.length > 0;
+  const snapshot = mayEmpty && (await takeSnapshot(writer, ...rowsOfItems([item.id]), [stockChanges, todays]));
+  const left = await adjustQuantity(writer, item, quantity, 'used');
+  return snapshot && left.packs.length < item.packs.length ? { ...snapshot, name: item.name } : null;
 }
 
-export async function stepItem(writer: Writer, id: string, direction: 1 | -1): Promise<TakenGoods | null> {
+export async function stepItem(writer: Writer, id: string, direction: 1 | -1): Promise<EmptiedPack | null> {
   const item = await requireItem(writer, id);
   return moveTo(writer, item, Math.max(0, item.quantity + direction * stepFor(item.unit)));
 }
@@ -35,7 +40,7 @@ export async function setItemQuantity(
   writer: Writer,
   id: string,
   quantity: Quantity,
-): Promise<TakenGoods | null> {
+): Promise<EmptiedPack | null> {
   const item = await requireItem(writer, id);
   if (quantity !== item.quantity) return moveTo(writer, item, quantity);
   const evenIfNone = (await findUncounted(writer, [id])).has(id);

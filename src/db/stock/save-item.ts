@@ -26,7 +26,7 @@ const writeFields = (writer: Writer, { id, quantity, ...fields }: Item & Partial
 /** Stores the form's quantity and date for an item that is there already. */
 async function editHolding(writer: Writer, saved: StockItem, draft: ItemDraft): Promise<Holding> {
   const before = await convertUnit(writer, saved, draft.unit);
-  const { left } = await adjustQuantity(writer, before, draft.quantity, 'corrected');
+  const left = await adjustQuantity(writer, before, draft.quantity, 'corrected');
   const [resized, holding] = [{ ...before, ...left }, holdingAfterEdit(before, left, draft)];
   await storeHoldings(writer, [[resized, holding]]);
   await learnShelfLife(writer, resized, holding);

@@ -34,7 +34,7 @@ export const totalOf = (portions: readonly Portion[]): Quantity => sumOf(portion
 
 /** Equal for portions that differ in nothing but quantity. It starts with the date, and so sorts by it. */
 export const portionKey = ({ expiryDate, openedOn, placeId, estimated }: Portion): string =>
-  expiryDate === null ? '' : [expiryDate, openedOn ?? 'sealed', placeId ?? '', !!estimated].join(' ');
+  expiryDate === null ? '' : [expiryDate, openedOn ?? 'sealed', !!estimated, placeId ?? ''].join(' ');
 
 /** Like packs as one, earliest first, and none empty. */
 export const tidyPacks = (packs: readonly Pack[]): Pack[] =>
@@ -132,6 +132,6 @@ export const expiredQuantity = ({ packs }: Holding, today: Day): Quantity =>
 
 /** The packs, then the undated rest if there is any. */
 export const portionsOf = (holding: Holding): Portion[] =>
-  [...holding.packs, { quantity: quantityDated(holding, null), expiryDate: null }].filter(
+  [...holding.packs, { quantity: holding.quantity - totalOf(holding.packs), expiryDate: null }].filter(
     ({ quantity }) => quantity > 0,
   );

@@ -1,6 +1,8 @@
 import type { Write } from '@/db/database';
 import { addMissingLines } from '@/db/shopping/add-lines';
+import { restoreSnapshot } from '@/db/snapshot';
 import {
+  type EmptiedPack,
   finishItem,
   setItemQuantity,
   stepItem,
@@ -16,30 +18,30 @@ import { useFormat } from '@/hooks/use-settings';
 import { type Action, type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
-/** A write that may take stock away, with a toast that can put it back. */
-function useTaking<Args extends unknown[]>(
+const EMPTIED_PACK = {
+  message: ({ name }: EmptiedPack) => i18n.t('stock.packs.usedUp', { name }),
+  undo: restoreSnapshot,
+  untilNextWrite: true,
+};
+
+export const useStepItem = (): ActionOf<typeof stepItem> => useWrite(stepItem, EMPTIED_PACK);
+
+export const useSetItemQuantity = (): ActionOf<typeof setItemQuantity> => useWrite(setItemQuantity, EMPTIED_PACK);
+
+function useThrowingOut<Args extends unknown[]>(
   write: Write<Args, TakenGoods | null>,
-  words: 'stock.packs.usedUp' | 'stock.thrownOut',
 ): Action<Args, TakenGoods | null> {
   const format = useFormat();
   return useWrite(write, {
     message: (...[taken]) =>
-      i18n.t(words, { name: taken.name, quantity: format.quantity(taken.quantity, taken.unit) }),
+      i18n.t('stock.thrownOut', { name: taken.name, quantity: format.quantity(taken.quantity, taken.unit) }),
     undo: undoTaking,
-    // The next step may take back a part of this one.
-    untilNextWrite: words === 'stock.packs.usedUp',
   });
 }
 
-export const useStepItem = (): ActionOf<typeof stepItem> => useTaking(stepItem, 'stock.packs.usedUp');
+export const useThrowOut = (): ActionOf<typeof throwOut> => useThrowingOut(throwOut);
 
-export const useSetItemQuantity = (): ActionOf<typeof setItemQuantity> =>
-  useTaking(setItemQuantity, 'stock.packs.usedUp');
-
-export const useThrowOut = (): ActionOf<typeof throwOut> => useTaking(throwOut, 'stock.thrownOut');
-
-export const useThrowOutPack = (): ActionOf<typeof throwOutPack> =>
-  useTaking(throwOutPack, 'stock.thrownOut');
+export const useThrowOutPack = (): ActionOf<typeof throwOutPack> => useThrowingOut(throwOutPack);
 
 /** Its toast can list the item again: as much as was last bought, or else as there was, and enough not to be low. */
 export function useFinishItem(): Action<[ListedItem], TakenGoods | null> {

@@ -1,4 +1,6 @@
 import { addLines } from '@/db/shopping/add-lines';
+import { listLines } from '@/db/shopping/list';
+import { restoreSnapshot } from '@/db/snapshot';
 import { deleteItem, restoreItem } from '@/db/stock/delete-item';
 import { countUse, uncountUse } from '@/db/stock/marks';
 import { takeBackPurchases } from '@/db/stock/purchases';
@@ -70,7 +72,7 @@ describe('merging', () => {
 
     expect(await home.list()).toMatchObject([
       {
-        ...{ id: 'Mlk', name: 'Milk', unit: 'L', quantity: 3500, minStock: 2000, onList: 2000 },
+        ...{ id: 'Milk', name: 'Milk', unit: 'L', quantity: 3500, minStock: 2000, onList: 2000 },
         ...{ tags: ['Kids', 'tea'], usageCount: 3, favourite: true },
         packs: [
           { expiryDate: '2027-01-10', quantity: 1000 },
@@ -78,14 +80,27 @@ describe('merging', () => {
         ],
       },
     ]);
-    expect(await home.history('Mlk')).toHaveLength(3);
+    expect(await home.history('Milk')).toHaveLength(3);
     await home.write(takeBackPurchases, ['tick']);
-    expect((await home.item('Mlk')).quantity).toBe(3000);
+    expect((await home.item('Milk')).quantity).toBe(3000);
+  });
+
+  test('the survivor keeps its minimum, price and category, and Undo parts the two again', async () => {
+    const own = { minStock: 2000, price: 119, priceQuantity: 1000, categoryId: 'dairy' };
+    await home.add('Milk', 'L', 1000, { ...own, expiryDate: '2027-01-10' });
+    await home.add('Oat', 'L', 3000, { minStock: 0, price: 249, priceQuantity: 1000, categoryId: 'drinks', placeId: 'pantry' });
+    await home.write(addLines, ['Milk', 'Oat'].map((name) => ({ name, unit: 'L', quantity: 1000 })));
+    const before = await dump(home);
+
+    const merged = await home.write(mergeItem, await home.edited('Oat', { name: 'Milk', quantity: 2000 }));
+    expect(await home.list()).toMatchObject([{ ...own, quantity: 3000, placeId: 'pantry', onList: 2000 }]);
+    await home.write(restoreSnapshot, merged);
+    expect(await dump(home)).toEqual(before);
   });
 
   test('a new item with a known name adds to it', async () => {
     await home.add('Rice', 'kg', 1000, { price: 219, priceQuantity: 1000, categoryId: 'staples' });
-    await home.write(mergeItem, itemDraft('rice', 'kg', 2000));
+    await home.write(mergeItem, itemDraft('rice', 'kg', 2000), true);
     expect(await home.list()).toMatchObject([
       { name: 'Rice', quantity: 3000, price: 219, categoryId: 'staples' },
     ]);
@@ -94,12 +109,52 @@ describe('merging', () => {
   test('a sum past the limit is refused and changes nothing', async () => {
     await home.add('Rice', 'g', 1e9);
     const before = await dump(home);
-    await expect(home.write(mergeItem, itemDraft('rice', 'g', 1))).rejects.toThrow('stock.errors.tooMuch');
+    await expect(home.write(mergeItem, itemDraft('rice', 'g', 1), true)).rejects.toThrow('stock.errors.tooMuch');
     expect(await dump(home)).toEqual(before);
   });
 });
 
+describe('a new unit', () => {
+  const addFlour = async (unit, quantity) => {
+    await home.add('Flour', unit, quantity, { expiryDate: '2027-06-01' });
+    await home.buy('tick', 'Flour', unit, quantity, { price: 129, priceQuantity: quantity });
+    await home.write(addLines, [{ name: 'Flour', unit, quantity }]);
+  };
+
+  test.each([
+    ['g', 500_000, 'kg', 500],
+    ['kg', 1500, 'grams', 1_500_000],
+    ['ml', 250_000, 'L', 250],
+    ['bag', 2000, 'kg', 2000],
+  ])('%s %i becomes %s %i in its packs, history, prices and line', async (from, was, unit, quantity) => {
+    await addFlour(from, was);
+    await home.edit('Flour', { unit, quantity: 2 * quantity });
+    expect(await home.item('Flour')).toMatchObject({ packs: [{ quantity }], onList: quantity });
+    expect(await home.sql('SELECT amount, price_quantity FROM stock_changes')).toEqual([
+      [quantity, null],
+      [quantity, quantity],
+    ]);
+  });
+
+  test('one that cannot hold a quantity exactly is refused', async () => {
+    await addFlour('g', 500);
+    await expect(home.edit('Flour', { unit: 'kg' })).rejects.toThrow('stock.errors.cannotConvert');
+  });
+});
+
 describe('deleting', () => {
+  test('its open line keeps the category and price that it showed, until Undo', async () => {
+    await home.add('Tea', '', 0);
+    await home.write(addLines, [{ name: 'Tea', unit: '', quantity: 1000 }]);
+    const shown = { categoryId: 'staples', price: 250, priceQuantity: 1000, shop: 'Market' };
+    await home.edit('Tea', shown);
+    const before = await dump(home);
+    const deleted = await home.write(deleteItem, 'Tea');
+    expect(await home.read(listLines)).toMatchObject([shown]);
+    await home.write(restoreItem, deleted);
+    expect(await dump(home)).toEqual(before);
+  });
+
   test('Undo, even twice, brings back the item with its packs, history and lines', async () => {
     await home.add('Milk', 'L', 1000, { expiryDate: '2027-01-10', tags: ['kids'], favourite: true });
     await home.write(addLines, [{ name: 'Milk', unit: 'L', quantity: 1000 }]);

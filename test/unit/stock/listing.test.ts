@@ -1,11 +1,16 @@
+import { readAgenda } from '@/db/reminder/agenda';
 import { updateSettings } from '@/db/settings';
 import { addLines } from '@/db/shopping/add-lines';
 import { getStockCounts, listExpiries } from '@/db/stock/alerts';
-import { getWaste } from '@/db/stock/history';
+import { listItemsInDoubt, listOverdueItems } from '@/db/stock/check';
+import { listFinished } from '@/db/stock/listing';
+import { addPack } from '@/db/stock/packs';
 import { getPriceHistory, listUsualPrices } from '@/db/stock/prices';
-import { settlePurchases, takeBackPurchases } from '@/db/stock/purchases';
-import { stepItem } from '@/db/stock/quantities';
+import { takeBackPurchases } from '@/db/stock/purchases';
+import { finishItem, stepItem, undoTaking } from '@/db/stock/quantities';
 import { addAllLow } from '@/db/stock/restock';
+import { settlePurchases } from '@/db/stock/settle';
+import { getWaste } from '@/db/stock/waste';
 import { clearingAmount, likelyAmounts, restockAmount } from '@/domain/stock/restock';
 
 import { planOf, tablesScannedBy } from '../../support/query-plans';
@@ -42,7 +47,7 @@ test("the filters and Home's counts follow the earliest pack and the window", as
   for (const day of ['07', '08', '11', '15', '16'])
     await home.add(day, '', 1000, { expiryDate: `2027-01-${day}` });
   await home.buy('fresh', '07', '', 1000);
-  await home.write(settlePurchases, [{ id: 'fresh', expiryDate: '2027-01-09' }]);
+  await home.write(settlePurchases, [{ id: 'fresh', expiryDate: '2027-01-09' }], '2027-01-08');
   await home.write(addLines, [{ name: 'Bread', unit: '', quantity: 1000 }]);
   expect(await home.names('expired')).toEqual(['07']);
   expect(await home.names('expiring')).toEqual(['08', '11', '15']);
@@ -62,6 +67,23 @@ test("the filters and Home's counts follow the earliest pack and the window", as
   expect(await home.names('expiring')).toEqual(['08', '11']);
 });
 
+test('Upcoming lists a later pack although the first has expired', async () => {
+  await home.add('Milk', 'L', 1000, { expiryDate: '2027-01-05' });
+  await home.write(addPack, 'Milk', { quantity: 2000, expiryDate: '2027-01-15' }, 'fresh');
+  expect((await home.read(readAgenda)).entries).toMatchObject([{ day: '2027-01-15', item: { quantity: 2000 } }]);
+});
+
+test('Finished empties an item, which folds away unless it has a minimum, and Undo brings back its date', async () => {
+  await home.add('Milk', 'L', 2000, { expiryDate: '2027-01-05' });
+  await home.add('Rice', 'kg', 0, { minStock: 1000 });
+  const taken = await home.write(finishItem, { id: 'Milk' });
+  expect(await home.names('all', { finished: false })).toEqual(['Rice']);
+  expect(await home.names('all', { finished: true })).toEqual(['Milk']);
+  expect((await home.history('Milk'))[0]).toEqual(['used', -2000]);
+  await home.write(undoTaking, taken);
+  expect(await home.names('expired')).toEqual(['Milk']);
+});
+
 test('category, place and favourites narrow the list together', async () => {
   await home.add('Milk', 'L', 0, { categoryId: 'dairy', placeId: 'fridge', favourite: true });
   await home.add('Eggs', '', 0, { categoryId: 'dairy' });
@@ -73,20 +95,21 @@ test('category, place and favourites narrow the list together', async () => {
 
 test.each([
   ['kg', 1, 3, 2, 3],
-  ['kg', 3, 3, 1, null],
-  ['kg', 2.5, 3, 1, null],
+  ['kg', 3, 3, 1, 1],
+  ['kg', 2.5, 3, 1, 1],
+  ['g', 500, 500, 50, 50],
   ['g', 200, 500, 300, 350],
 ])(
   '%s at %d with minimum %d is listed as %d, and cleared by %s',
   (unit, quantity, minimum, amount, clearing) => {
-    const item = { unit, quantity: quantity * 1000, minStock: minimum * 1000, priceQuantity: null };
+    const item = { unit, quantity: quantity * 1000, minStock: minimum * 1000, priceQuantity: null, lastBought: 7000 };
     expect(restockAmount(item)).toBe(amount * 1000);
-    expect(clearingAmount(item)).toBe(clearing && clearing * 1000);
-    expect(likelyAmounts(item)).toEqual(expect.arrayContaining([amount * 1000, (clearing ?? amount) * 1000]));
+    expect(clearingAmount(item)).toBe(clearing * 1000);
+    expect(likelyAmounts(item)).toEqual(expect.arrayContaining([amount * 1000, clearing * 1000, 7000]));
   },
 );
 
-test('"Add all low" lists what is shown and not listed yet, once', async () => {
+test('"Add all low" lists enough of what is shown and not listed yet, once', async () => {
   await home.add('Milk', 'L', 0, { minStock: 1000, placeId: 'fridge' });
   await home.add('Rice', 'kg', 1000, { minStock: 3000 });
   await home.add('Salt', 'kg', 0, { minStock: 1000 });
@@ -94,7 +117,7 @@ test('"Add all low" lists what is shown and not listed yet, once', async () => {
   await home.write(addLines, [{ name: 'salt', unit: 'kg', quantity: 5000 }]);
   await home.write(addAllLow, { text: '', placeId: null });
   await home.write(addAllLow, { text: '', placeId: null });
-  expect((await home.list()).map(({ onList }) => onList)).toEqual([null, 2000, 5000, null]);
+  expect((await home.list()).map(({ onList }) => onList)).toEqual([null, 3000, 5000, null]);
 });
 
 describe('query plans', () => {
@@ -115,9 +138,12 @@ describe('query plans', () => {
     const job = async () => {
       await home.buy('a', 'Milk', 'L', 1000);
       await home.write(stepItem, 'Milk', -1);
-      await home.write(settlePurchases, [{ id: 'a', expiryDate: '2027-01-15' }]);
+      await home.write(settlePurchases, [{ id: 'a', expiryDate: '2027-01-15' }], '2027-01-08');
       await home.write(takeBackPurchases, ['a']);
       await home.list();
+      await home.read(listFinished, { limit: 40, offset: 0 }, { text: '' }, true);
+      await home.read(listItemsInDoubt);
+      await home.read(listOverdueItems);
       await home.history('Milk');
       await home.read(getStockCounts);
       await home.read(listExpiries, '2027-02-01');

@@ -1,6 +1,9 @@
-import { amendChange, getWaste } from '@/db/stock/history';
+import { updateSettings } from '@/db/settings';
+import { deleteItem, restoreItem } from '@/db/stock/delete-item';
+import { amendChange } from '@/db/stock/history';
 import { getPriceHistory, listUsualPrices } from '@/db/stock/prices';
 import { throwOut } from '@/db/stock/quantities';
+import { getWaste } from '@/db/stock/waste';
 import { costPerUse, isWellAbove, pricedFor, usualPrice } from '@/domain/stock/prices';
 
 import { openPantry } from '../../support/stock';
@@ -79,6 +82,18 @@ describe('waste', () => {
     });
   });
 
+  test('deleting an item, and its Undo, leave the figures alone', async () => {
+    const deleted = await home.write(deleteItem, 'Salmon');
+    expect(await january()).toMatchObject({ total: 585, items: [{ id: null, name: 'Salmon', cost: 466 }, {}, {}] });
+    await home.write(restoreItem, deleted);
+    expect((await january()).total).toBe(585);
+  });
+
+  test('it follows the household’s month', async () => {
+    await home.write(updateSettings, { monthStart: 25 });
+    expect([(await home.read(getWaste, '2026-12')).total, (await january()).total]).toEqual([585, 0]);
+  });
+
   test('a month with none is silent', async () => {
     expect(await home.read(getWaste, '2026-12')).toEqual({ items: [], total: 0, unpriced: 0 });
   });
@@ -97,5 +112,30 @@ describe('waste', () => {
   test('a row of the history can be corrected to "used"', async () => {
     await home.write(amendChange, { id: 'salmon', reason: 'used', ...UNPRICED });
     expect((await january()).total).toBe(119);
+  });
+});
+
+describe('119 corrected to 1.19', () => {
+  let home;
+  const correct = (id, reason) => home.write(amendChange, { id, reason, ...at(119) });
+  const figures = async () => [(await home.item('Milk')).price, (await home.read(getWaste, '2027-01')).total];
+  beforeEach(async () => {
+    home = await openPantry();
+    await home.add('Milk', 'L', 0, at(11_900));
+    await home.buy('bought', 'Milk', 'L', 2000, at(11_900));
+    await home.write(throwOut, 'Milk', 2000, 'thrown_out');
+  });
+
+  test.each(['bought', 'thrown_out'])('on the row "%s" reaches the item and the waste', async (row) => {
+    await correct(row, row);
+    expect(await figures()).toEqual([119, 238]);
+    expect((await home.read(getPriceHistory, 'Milk')).latest).toMatchObject([at(119)]);
+  });
+
+  test('stops at the next purchase, even one at the same price', async () => {
+    await home.buy('later', 'Milk', 'L', 1000, at(11_900));
+    await home.write(throwOut, 'Milk', 1000, 'sour');
+    await correct('bought', 'bought');
+    expect(await figures()).toEqual([11_900, 12_138]);
   });
 });

@@ -1,6 +1,7 @@
 import { setFavourite } from '@/db/stock/marks';
-import { addPurchases, settlePurchases, takeBackPurchases } from '@/db/stock/purchases';
+import { addPurchases, takeBackPurchases } from '@/db/stock/purchases';
 import { setItemQuantity } from '@/db/stock/quantities';
+import { settlePurchases } from '@/db/stock/settle';
 import { takeStock, undoStocktake } from '@/db/stock/stocktake';
 import { range } from '@/utils/collections';
 
@@ -61,8 +62,7 @@ test('settling gives the price, one dated pack and a missing category', async ()
     { id: 'rice', price: null, priceQuantity: null, expiryDate: null, categoryId: 'dairy' },
     { id: 'deleted', price: 1, priceQuantity: 1000, expiryDate: '2027-01-15', categoryId: null },
   ];
-  await home.write(settlePurchases, settlements);
-  await home.write(settlePurchases, settlements);
+  await home.write(settlePurchases, settlements, '2027-01-08');
   expect(await home.list()).toMatchObject([
     {
       quantity: 5000,
@@ -102,7 +102,7 @@ test('a thousand purchases take as many statements as one', async () => {
     }));
     const job = async () => {
       await home.write(addPurchases, purchases);
-      await home.write(settlePurchases, purchases);
+      await home.write(settlePurchases, purchases, '2027-01-08');
       await home.write(
         takeBackPurchases,
         purchases.map(({ id }) => id),

@@ -1,15 +1,16 @@
 import fc from 'fast-check';
 
-import { addPurchases, settlePurchases, takeBackPurchases } from '@/db/stock/purchases';
+import { restoreSnapshot } from '@/db/snapshot';
+import { addPack, editPortion } from '@/db/stock/packs';
+import { addPurchases, takeBackPurchases } from '@/db/stock/purchases';
 import {
-  addPack,
-  editPortion,
   setItemQuantity,
   stepItem,
   throwOut,
   throwOutPack,
   undoTaking,
 } from '@/db/stock/quantities';
+import { settlePurchases } from '@/db/stock/settle';
 import { expiredQuantity } from '@/domain/stock/holding';
 import { range, sumOf } from '@/utils/collections';
 
@@ -64,9 +65,49 @@ describe('steppers', () => {
     const before = await dump(home);
     const taken = await home.write(stepItem, 'Milk', -1);
     await expectMilk(0);
-    await home.write(undoTaking, taken);
-    await home.write(undoTaking, taken);
+    await home.write(restoreSnapshot, taken);
+    await home.write(restoreSnapshot, taken);
     expect(await dump(home)).toEqual(before);
+  });
+});
+
+describe('a slip', () => {
+  const type = (quantity) => home.write(setItemQuantity, 'Milk', quantity);
+  const step = (direction) => home.write(stepItem, 'Milk', direction);
+  const inForm = (quantity) => home.edit('Milk', { quantity, expiryDate: undefined });
+  beforeEach(async () => {
+    await addMilk(2000, 10);
+    await home.buy('tick', 'Milk', 'L', 2000);
+  });
+
+  test.each([
+    ['typing 40 and then 4', type, [40_000, 4000]],
+    ['typing 0 and then 4', type, [0, 4000]],
+    ['the same in the form', inForm, [40_000, 4000]],
+    ['plus and then minus', step, [1, -1]],
+    ['minus and then plus', step, [-1, 1]],
+    ['three down, four up and one down', step, [-1, -1, -1, 1, 1, 1, 1, -1]],
+  ])('%s leaves everything as it was', async (_, change, values) => {
+    const before = await dump(home);
+    for (const value of values) await change(value);
+    expect(await dump(home)).toEqual(before);
+  });
+
+  test('40 corrected to 3 is 1 used up', async () => {
+    await type(40_000);
+    await type(3000);
+    await expectMilk(3000, pack(1000, 10));
+    expect((await home.history('Milk')).slice(0, -2)).toEqual([['used', -1000]]);
+  });
+
+  test('hours later, typing the old figure is still one, and a step is not', async () => {
+    await type(40_000);
+    home.clock.set('2027-01-08T15:00:00Z');
+    await type(4000);
+    await step(-1);
+    home.clock.set('2027-01-08T18:00:00Z');
+    await step(1);
+    await expectMilk(4000, pack(1000, 10));
   });
 });
 
@@ -107,8 +148,8 @@ describe('packs', () => {
   test('a later pack can be thrown out alone, and put back', async () => {
     await addMilk(1000, 10);
     await home.write(addPack, 'Milk', pack(2000, 15), 'fresh');
-    const taken = await home.write(throwOutPack, 'Milk', '2027-01-15');
-    expect(await home.write(throwOutPack, 'Milk', '2027-01-15')).toBeNull();
+    const taken = await home.write(throwOutPack, 'Milk', pack(2000, 15));
+    expect(await home.write(throwOutPack, 'Milk', pack(2000, 15))).toBeNull();
     await expectMilk(1000, pack(1000, 10));
     await home.write(undoTaking, taken);
     await expectMilk(3000, pack(1000, 10), pack(2000, 15));
@@ -172,10 +213,10 @@ test('whatever happens, packs fit their item and the history adds up to it', asy
       await [
         () => home.write(addPurchases, [{ id, name: 'milk', unit: 'l', quantity }]),
         () => home.write(takeBackPurchases, [id]),
-        () => home.write(settlePurchases, [{ id, ...pack(quantity, n) }]),
+        () => home.write(settlePurchases, [{ id, ...pack(quantity, n) }], '2027-01-08'),
         () => home.write(addPack, 'Milk', pack(quantity, n), `pack ${index}`),
-        () => take(stepItem, 'Milk', -1),
-        () => take(setItemQuantity, 'Milk', quantity),
+        () => home.write(stepItem, 'Milk', -1),
+        () => home.write(setItemQuantity, 'Milk', quantity),
         () => take(throwOut, 'Milk', quantity, `bin ${index}`),
         () => undoable.length > 0 && home.write(undoTaking, undoable[n % undoable.length]),
       ][kind]();

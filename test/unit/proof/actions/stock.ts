@@ -1,10 +1,11 @@
+import { restoreSnapshot } from '@/db/snapshot';
 import { deleteItem, restoreItem } from '@/db/stock/delete-item';
 import { amendChange, listHistory } from '@/db/stock/history';
 import { listStock } from '@/db/stock/listing';
 import { countUse, setFavourite, uncountUse } from '@/db/stock/marks';
+import { addPack, editPortion } from '@/db/stock/packs';
 import {
-  addPack,
-  editPortion,
+  finishItem,
   setItemQuantity,
   stepItem,
   throwOut,
@@ -15,6 +16,7 @@ import { mergeItem, saveItem } from '@/db/stock/save-item';
 import { portionsOf } from '@/domain/stock/holding';
 import { blankItem, expiryOf, reasonsFor } from '@/domain/stock/item';
 
+import { UPKEEP } from './upkeep';
 import * as stock from '../reference/stock';
 import { ALL, byId } from '../user';
 
@@ -58,12 +60,14 @@ export const STOCK = [
   },
   {
     write: mergeItem,
+    undo: restoreSnapshot,
+    untilNextWrite: true,
     async choose(user) {
       const saved = await user.edited(listItems);
       const others = (await user.home.read(listItems)).filter(({ id }) => id !== saved?.id);
       return itemForm(user, saved, user.pick(others));
     },
-    args: ({ draft }) => [draft],
+    args: ({ saved, draft }) => [draft, !saved],
     effect: stock.merge,
   },
   { write: deleteItem, undo: restoreItem, odds: 0.3, choose: anItem, args: byId, effect: stock.deleteItem },
@@ -84,7 +88,8 @@ export const STOCK = [
   },
   {
     write: stepItem,
-    undo: undoTaking,
+    undo: restoreSnapshot,
+    untilNextWrite: true,
     everyTapCounts: true,
     choose: async (user) => ({ item: await anItem(user), direction: user.pick([1, -1]) }),
     args: ({ item, direction }) => [item.id, direction],
@@ -92,7 +97,8 @@ export const STOCK = [
   },
   {
     write: setItemQuantity,
-    undo: undoTaking,
+    undo: restoreSnapshot,
+    untilNextWrite: true,
     choose: anAmountOfIt,
     args: ({ item, quantity }) => [item.id, quantity],
     effect: stock.setQuantity,
@@ -111,9 +117,10 @@ export const STOCK = [
       user.pick(
         (await user.home.read(listItems)).flatMap((item) => item.packs.map((pack) => ({ item, pack }))),
       ),
-    args: ({ item, pack }) => [item.id, pack.expiryDate],
+    args: ({ item, pack }) => [item.id, pack],
     effect: stock.throwOutPack,
   },
+  { write: finishItem, undo: undoTaking, odds: 0.4, choose: anItem, effect: stock.finish },
   {
     write: addPack,
     choose: async (user) => ({ item: await anItem(user), pack: aPack(user), id: user.newId() }),
@@ -133,8 +140,14 @@ export const STOCK = [
     write: amendChange,
     odds: 0.3,
     async choose(user) {
-      const change = await user.oneOf(listHistory, ALL, (await anItem(user)).id);
-      return { id: change.id, reason: user.pick(reasonsFor(change)), ...user.priced() };
+      const item = await anItem(user);
+      const byHand = (await user.home.sql('SELECT id FROM stock_changes WHERE taken_packs NOT NULL')).flat();
+      const history = await user.home.read(listHistory, ALL, item.id);
+      const change = user.pick(history.filter(({ id }) => !byHand.includes(id)));
+      // The reference keeps no prices in its history, so this is one that is not the item's.
+      const priced = change.amount < 0 && change.price !== item.price ? user.priced() : {};
+      return { ...change, reason: user.pick(reasonsFor(change)), ...priced };
     },
   },
+  ...UPKEEP,
 ];

@@ -1,17 +1,21 @@
 import { keyOf, MOST_QUANTITY, refuseIf, serial, sum, without } from './basics';
 
-// An item's stock is its lots: a quantity for each expiry date. Its history is a serial for each change.
+// An item's stock is its lots: a quantity for each kind of pack. Its history is a serial for each change.
 
 /** Sorts after every date. */
 export const UNDATED = 'undated';
 
+export const lotOf = ({ expiryDate, openedOn = null, estimated = false }) =>
+  expiryDate ? `${expiryDate} ${openedOn ?? 'sealed'} ${Number(estimated)}` : UNDATED;
+
 export const quantityOf = ({ lots }) => sum(Object.values(lots));
-export const datesOf = ({ lots }) => without(Object.keys(lots), UNDATED).sort();
+export const packsOf = ({ lots }) => without(Object.keys(lots), UNDATED).sort();
+export const datesOf = (item) => packsOf(item).map((lot) => lot.slice(0, 10));
 export const itemNamed = (ref, named) => ref.items.find(({ key }) => key === keyOf(named));
 export const itemChangedBy = (ref, change) => ref.items.find(({ history }) => history.includes(change));
 
 export function newItem(ref, named) {
-  const blank = { lots: {}, history: [], minStock: null, price: null, usageCount: 0, touched: false };
+  const blank = { lots: {}, history: [], byHand: {}, minStock: null, price: null, usageCount: 0, touched: false };
   ref.items.push({ ...blank, id: serial(), key: keyOf(named) });
   return ref.items.at(-1);
 }
@@ -65,3 +69,31 @@ export function takeBack(ref, { change, quantity }) {
   item.history = without(item.history, change);
   if (!item.touched && item.history.length === 0) ref.items = without(ref.items, item);
 }
+
+/** A move against today's last move by hand takes that back first. */
+export function adjust(ref, item, quantity) {
+  for (;;) {
+    const change = Math.max(...item.history);
+    const last = item.byHand[change];
+    const against = last?.day === ref.today && last.amount * (quantity - quantityOf(item)) < 0;
+    if (!against || last.amount > quantityOf(item)) break;
+    item.history = without(item.history, change);
+    take(item, Math.max(0, last.amount), Object.keys(item.lots).sort().reverse());
+    for (const [lot, part] of Object.entries(last.lots)) put(item, part, lot);
+  }
+  const amount = quantity - quantityOf(item);
+  const { lots } = take(item, Math.max(0, -amount));
+  put(item, amount);
+  if (amount !== 0) item.byHand[noteChange(item)] = { day: ref.today, amount, lots };
+}
+
+/** For a change whose Undo lasts only until the next, and so simply puts everything back. */
+export const undoable = (change) => (ref, choice) => {
+  const { items, open, bought } = ref;
+  const before = JSON.stringify({ items, open, bought });
+  const undoRest = change(ref, choice);
+  return () => {
+    Object.assign(ref, JSON.parse(before));
+    undoRest?.();
+  };
+};
