@@ -17,6 +17,5 @@ export const finishTrip = undoable((ref, { date, lines, earlier, expense }) => {
   const amount = expense ? (expense.receipt ?? Math.floor((sum(costs) + 500) / 1000)) : 0;
   refuseIf(amount > MOST_MONEY);
   if (amount === 0) return;
-  spend(ref, { ...expense, amount, date, source: 'trip' });
-  return () => void delete ref.expenses[expense.note];
+  return spend(ref, { ...expense, amount, date });
 });
