@@ -25,8 +25,11 @@ DROP INDEX `items_low`;
 DROP INDEX `list_lines_by_item`;
 DROP INDEX `list_lines_by_trip`;
 DROP INDEX `list_lines_one_open_per_key`;
+DROP INDEX `packs_by_expiry`;
 DROP INDEX `repairs_by_status`;
 DROP INDEX `repairs_expense_id_unique`;
+DROP INDEX `stock_changes_by_item`;
+DROP INDEX `stock_changes_by_reason`;
 DROP INDEX `trips_expense_id_unique`;
 CREATE TABLE `arrivals` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -178,6 +181,9 @@ CREATE TABLE `new_items` (
 	`usage_count` integer DEFAULT 0 NOT NULL,
 	`favourite` integer DEFAULT false NOT NULL,
 	`tags` text DEFAULT '[]' NOT NULL,
+	`keeps_opened` integer,
+	`checked_on` text,
+	`left_unfiled` integer DEFAULT false NOT NULL,
 	`provisional` integer DEFAULT false NOT NULL,
 	`search_text` text NOT NULL,
 	`created_at` integer NOT NULL,
@@ -196,6 +202,9 @@ CREATE TABLE `new_items` (
 	CONSTRAINT `usage_count_in_range` CHECK(`usage_count` BETWEEN 0 AND 100000000000000),
 	CONSTRAINT `favourite_in_range` CHECK(`favourite` BETWEEN 0 AND 1),
 	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `keeps_opened_in_range` CHECK(`keeps_opened` BETWEEN 1 AND 2190),
+	CONSTRAINT `checked_on_is_day` CHECK(`checked_on` IS date(`checked_on`, '+0 days') AND `checked_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `left_unfiled_in_range` CHECK(`left_unfiled` BETWEEN 0 AND 1),
 	CONSTRAINT `provisional_in_range` CHECK(`provisional` BETWEEN 0 AND 1),
 	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
 ) STRICT;
@@ -260,6 +269,39 @@ CREATE TABLE `new_list_lines` (
 INSERT INTO `new_list_lines` (`id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `item_id`, `category_id`, `price`, `price_quantity`, `status`, `bought_at`, `bought_on`, `trip_id`, `search_text`, `created_at`) SELECT `id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `item_id`, `category_id`, `price`, `price_quantity`, `status`, `bought_at`, `bought_on`, `trip_id`, `search_text`, `created_at` FROM `list_lines` ORDER BY rowid;
 DROP TABLE `list_lines`;
 ALTER TABLE `new_list_lines` RENAME TO `list_lines`;
+CREATE TABLE `new_packs` (
+	`item_id` text NOT NULL,
+	`expiry_date` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`place_id` text,
+	`opened_on` text,
+	`estimated` integer DEFAULT false NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`place_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT `expiry_date_is_day` CHECK(`expiry_date` IS date(`expiry_date`, '+0 days') AND `expiry_date` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `quantity_in_range` CHECK(`quantity` BETWEEN 1 AND 1000000000),
+	CONSTRAINT `opened_on_is_day` CHECK(`opened_on` IS date(`opened_on`, '+0 days') AND `opened_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `estimated_in_range` CHECK(`estimated` BETWEEN 0 AND 1)
+) STRICT;
+INSERT INTO `new_packs` (`item_id`, `expiry_date`, `quantity`) SELECT `item_id`, `expiry_date`, `quantity` FROM `packs` ORDER BY rowid;
+DROP TABLE `packs`;
+ALTER TABLE `new_packs` RENAME TO `packs`;
+CREATE TABLE `past_waste` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`unit` text NOT NULL,
+	`day` text NOT NULL,
+	`quantity` integer NOT NULL,
+	`price` integer,
+	`price_quantity` integer,
+	CONSTRAINT `name_length` CHECK(length(`name`) BETWEEN 1 AND 80),
+	CONSTRAINT `unit_length` CHECK(length(`unit`) BETWEEN 0 AND 24),
+	CONSTRAINT `day_is_day` CHECK(`day` IS date(`day`, '+0 days') AND `day` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `quantity_in_range` CHECK(`quantity` BETWEEN 1 AND 1000000000),
+	CONSTRAINT `price_in_range` CHECK(`price` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `price_quantity_in_range` CHECK(`price_quantity` BETWEEN 1 AND 1000000000),
+	CONSTRAINT `price_has_quantity` CHECK((`price` IS NULL) = (`price_quantity` IS NULL))
+) STRICT;
 CREATE TABLE `new_repairs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
@@ -334,6 +376,33 @@ CREATE TABLE `new_settings` (
 INSERT INTO `new_settings` (`id`, `reminder_on`, `reminder_time`, `muted_subjects`, `reminder_offered`, `next_reminder_at`, `reminded_on`, `look_ahead_days`, `expiry_window`, `currency`, `locale`, `theme`, `started_on`, `exported_on`, `export_snoozed_on`) SELECT `id`, `reminder_on`, `reminder_time`, `muted_subjects`, `reminder_offered`, `next_reminder_at`, `reminded_on`, `look_ahead_days`, `expiry_window`, `currency`, `locale`, `theme`, `started_on`, `exported_on`, `export_snoozed_on` FROM `settings` ORDER BY rowid;
 DROP TABLE `settings`;
 ALTER TABLE `new_settings` RENAME TO `settings`;
+CREATE TABLE `new_stock_changes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`item_id` text NOT NULL,
+	`day` text NOT NULL,
+	`amount` integer NOT NULL,
+	`reason` text NOT NULL,
+	`price` integer,
+	`price_quantity` integer,
+	`expiry_date` text,
+	`guessed` integer DEFAULT false NOT NULL,
+	`taken_packs` text,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT `day_is_day` CHECK(`day` IS date(`day`, '+0 days') AND `day` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `amount_in_range` CHECK(`amount` BETWEEN -1000000000 AND 1000000000),
+	CONSTRAINT `reason_known` CHECK(`reason` = 'bought' OR `reason` = 'used' OR `reason` = 'thrown_out' OR `reason` = 'corrected'),
+	CONSTRAINT `price_in_range` CHECK(`price` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `price_quantity_in_range` CHECK(`price_quantity` BETWEEN 1 AND 1000000000),
+	CONSTRAINT `price_has_quantity` CHECK((`price` IS NULL) = (`price_quantity` IS NULL)),
+	CONSTRAINT `expiry_date_is_day` CHECK(`expiry_date` IS date(`expiry_date`, '+0 days') AND `expiry_date` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `guessed_in_range` CHECK(`guessed` BETWEEN 0 AND 1),
+	CONSTRAINT `taken_packs_is_list` CHECK(json_type(`taken_packs`) = 'array'),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
+INSERT INTO `new_stock_changes` (`id`, `item_id`, `day`, `amount`, `reason`, `price`, `price_quantity`, `expiry_date`, `created_at`) SELECT `id`, `item_id`, `day`, `amount`, `reason`, `price`, `price_quantity`, `expiry_date`, `created_at` FROM `stock_changes` ORDER BY rowid;
+DROP TABLE `stock_changes`;
+ALTER TABLE `new_stock_changes` RENAME TO `stock_changes`;
 CREATE TABLE `new_trips` (
 	`id` text PRIMARY KEY NOT NULL,
 	`date` text NOT NULL,
@@ -362,13 +431,21 @@ CREATE INDEX `items_by_category` ON `items` (`category_id`,`search_text`);
 CREATE UNIQUE INDEX `items_by_key` ON `items` (`name_key`,`unit_key`);
 CREATE INDEX `items_by_place` ON `items` (`place_id`,`search_text`);
 CREATE INDEX `items_favourite` ON `items` (`search_text`) WHERE favourite;
+CREATE INDEX `items_finished` ON `items` (`search_text`) WHERE quantity = 0 AND min_stock IS NULL;
 CREATE INDEX `items_in_order` ON `items` (`search_text`);
 CREATE INDEX `items_low` ON `items` (`search_text`) WHERE quantity <= min_stock;
 CREATE INDEX `list_lines_by_item` ON `list_lines` (`item_id`);
 CREATE INDEX `list_lines_by_trip` ON `list_lines` (`trip_id`);
 CREATE UNIQUE INDEX `list_lines_one_open_per_key` ON `list_lines` (`name_key`,`unit_key`) WHERE status = 'open';
+CREATE INDEX `packs_by_expiry` ON `packs` (`expiry_date`,`item_id`);
+CREATE INDEX `packs_by_item` ON `packs` (`item_id`,`expiry_date`);
+CREATE INDEX `packs_by_place` ON `packs` (`place_id`);
+CREATE INDEX `past_waste_by_day` ON `past_waste` (`day`);
 CREATE INDEX `repairs_by_status` ON `repairs` (`status`,`closed_on`,`opened_on`);
 CREATE UNIQUE INDEX `repairs_expense_id_unique` ON `repairs` (`expense_id`);
+CREATE INDEX `stock_changes_by_item` ON `stock_changes` (`item_id`,`day`,`created_at`);
+CREATE INDEX `stock_changes_by_reason` ON `stock_changes` (`reason`,`day`);
+CREATE INDEX `stock_changes_dated` ON `stock_changes` (`item_id`,`day`,`created_at`) WHERE expiry_date IS NOT NULL;
 CREATE UNIQUE INDEX `trips_expense_id_unique` ON `trips` (`expense_id`);
 
 -- A built-in category that still has its first symbol takes its own picture. Any other symbol takes its
