@@ -34,6 +34,7 @@ export type StackRoutes = {
   PasteList: { text?: string } | undefined;
   Item: { id: string };
   ItemEditor: Editing;
+  StockCheck: { placeId?: string } | undefined;
   Categories: { scope: CategoryScope };
   Piece: { id: string };
   PieceEditor: Editing;

@@ -22,6 +22,7 @@ const config: LinkingOptions<StackRoutes>['config'] = {
     PasteList: 'paste',
     Item: 'item/:id',
     ItemEditor: 'edit/item/:id?',
+    StockCheck: 'check/:placeId?',
     Categories: 'categories/:scope',
     Piece: 'piece/:id',
     PieceEditor: 'edit/piece/:id?',

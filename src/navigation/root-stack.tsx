@@ -11,6 +11,7 @@ import { OutfitEditorScreen } from '@/screens/items/outfit-editor';
 import { PasteListScreen } from '@/screens/items/paste-list';
 import { PieceScreen } from '@/screens/items/piece';
 import { PieceEditorScreen } from '@/screens/items/piece-editor';
+import { StockCheckScreen } from '@/screens/items/stock-check';
 import { BillScreen } from '@/screens/money/bill';
 import { BillEditorScreen } from '@/screens/money/bill-editor';
 import { EntriesScreen } from '@/screens/money/entries';
@@ -42,6 +43,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="PasteList" getComponent={() => PasteListScreen} />
       <Stack.Screen name="Item" getComponent={() => ItemScreen} />
       <Stack.Screen name="ItemEditor" getComponent={() => ItemEditorScreen} />
+      <Stack.Screen name="StockCheck" getComponent={() => StockCheckScreen} />
       <Stack.Screen name="Piece" getComponent={() => PieceScreen} />
       <Stack.Screen name="PieceEditor" getComponent={() => PieceEditorScreen} />
       <Stack.Screen name="OutfitEditor" getComponent={() => OutfitEditorScreen} />

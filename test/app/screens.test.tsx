@@ -30,6 +30,7 @@ const placesWith = (idOf) => [
   ['paste', 'Paste list'],
   [`item/${idOf.item}`, 'Apples'],
   [`edit/item/${idOf.item}`, 'Pantry'],
+  ['check', 'Lettuce'],
   ['categories/item', 'Toiletries'],
   [`piece/${idOf.piece}`, 'Sunday walk'],
   [`edit/piece/${idOf.piece}`, 'winter'],

@@ -24,10 +24,12 @@ import { tickLine, untickLine } from '@/db/shopping/ticks';
 import { finishTrip, listTripLines } from '@/db/shopping/trips';
 import { getHomeSpending, getStats } from '@/db/stats/stats';
 import { getStockCounts } from '@/db/stock/alerts';
-import { getWaste, listHistory } from '@/db/stock/history';
+import { listItemsInDoubt } from '@/db/stock/check';
+import { listHistory } from '@/db/stock/history';
 import { getListedItem, listStock } from '@/db/stock/listing';
 import { getPriceHistory } from '@/db/stock/prices';
 import { stepItem } from '@/db/stock/quantities';
+import { getWaste } from '@/db/stock/waste';
 import { listPieces } from '@/db/wardrobe/pieces';
 import { ALL_ENTRIES, entryFilterOf } from '@/domain/ledger/entry-filter';
 import { monthsStartingOn } from '@/domain/months';
@@ -59,6 +61,7 @@ export function everydayJobs({ today, expenses, items: [item], lines, chores: [c
     Upcoming: [[readAgenda]],
     Shopping: [[pageOfLines, page], [countLines], [getListEstimate], [listOffers]],
     Stock: STOCK_FILTERS.map((filter) => [listStock, page, filter, { text: '' }]),
+    'the quick check': [[listItemsInDoubt]],
     'an item': [
       [getListedItem, item.id],
       [listHistory, page, item.id],
