@@ -1,21 +1,9 @@
-import { eraseExpense } from '@/db/ledger/expenses';
 import { deleteDateEvent, listDateEvents, saveDateEvent } from '@/db/records/dates';
 import { countOpening, deleteNote, listNotes, saveNote } from '@/db/records/notes';
-import {
-  deleteRepair,
-  listRepairs,
-  moveRepair,
-  moveRepairBack,
-  recordRepairExpense,
-  saveRepair,
-} from '@/db/records/repairs';
 import { restoreRows } from '@/db/removal';
 import { NOTE_KINDS } from '@/domain/records/note';
-import { REPAIR_STATUSES } from '@/domain/records/repair';
 
-import { linkedExpense } from './ledger';
-import { remove, without } from '../reference/basics';
-import { spend } from '../reference/ledger';
+import { remove } from '../reference/basics';
 import { ALL, byId } from '../user';
 
 /** Save and Delete, for a kind of record that is kept just as its form has it. */
@@ -35,8 +23,6 @@ export const plainRecord = (kind, list, { form, save, deletion }) => [
 ];
 
 const allNotes = (reader) => listNotes(reader, ALL, null, '');
-const allRepairs = (reader) => listRepairs(reader, ALL);
-const aRepair = (user) => user.oneOf(allRepairs);
 
 export const RECORDS = [
   ...plainRecord('dates', listDateEvents, {
@@ -70,38 +56,5 @@ export const RECORDS = [
     choose: (user) => user.oneOf(allNotes),
     args: byId,
     effect: ({ notes }, { id }) => void (notes[id].openings = (notes[id].openings ?? 0) + 1),
-  },
-  ...plainRecord('repairs', allRepairs, {
-    save: saveRepair,
-    deletion: { write: deleteRepair },
-    form: (user) => ({
-      title: user.text(),
-      vendor: null,
-      location: null,
-      cost: user.maybe(user.price()),
-      status: user.pick(REPAIR_STATUSES),
-      openedOn: user.day(),
-      closedOn: null,
-    }),
-  }),
-  {
-    write: moveRepair,
-    undo: moveRepairBack,
-    async choose(user) {
-      const repair = await aRepair(user);
-      return { repair, status: user.pick(without(REPAIR_STATUSES, repair.status)) };
-    },
-    args: ({ repair, status }) => [repair, status],
-    effect(ref, { repair: { id }, status }) {
-      const before = ref.repairs[id].status;
-      ref.repairs[id].status = status;
-      return () => ref.repairs[id].status === status && (ref.repairs[id].status = before);
-    },
-  },
-  {
-    write: recordRepairExpense,
-    undo: eraseExpense,
-    ...linkedExpense(aRepair),
-    effect: (ref, expense) => (ref.expenses[expense.note] ? undefined : spend(ref, expense)),
   },
 ];

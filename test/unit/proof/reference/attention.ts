@@ -1,4 +1,5 @@
 import { dayIn, daysFrom, monthNumber } from './basics';
+import { waitingBills } from './bills';
 import { spentIn } from './ledger';
 import { lowItems } from './list';
 import { datesOf } from './lots';
@@ -15,12 +16,11 @@ export function attentionOf(ref) {
   const count = (records, test) => Object.values(records).filter(test).length;
   const isWithin = (days, most) => days >= 0 && days <= most;
   const daysLeft = ref.items.flatMap((item) => datesOf(item).slice(0, 1)).map((day) => daysFrom(today, day));
-  const instances = Object.values(ref.bills).flatMap(({ months }) => Object.values(months));
   return {
     expired: count(daysLeft, (days) => days < 0),
     expiring: count(daysLeft, (days) => isWithin(days, lookAheadDays)),
     low: lowItems(ref).length,
-    bills: count(instances, ({ status, dueDate }) => status === 'pending' && dueDate <= today),
+    bills: waitingBills(ref).length,
     dates: count(
       ref.dates,
       (date) => date.warnDays !== 0 && isWithin(daysUntil(date, today), date.warnDays ?? lookAheadDays),
