@@ -24,7 +24,7 @@ export const GRAMMARS: Record<Language, Grammar> = {
         .replace(/ies?\b/g, 'y')
         .replace(/(o|x|ch|sh|ss)es?\b/g, '$1')
         .replace(/s\b(?<=\w[^s\W]s)/g, ''),
-    links: / (?:with|without|for|in|from|to|at|plus|such as|like|if|on) /,
+    links: / (?:with|without|for|in|from|to|at|plus|such as|like|if) /,
   },
   de: {
     head: 'last',

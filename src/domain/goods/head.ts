@@ -25,6 +25,9 @@ interface Match {
   end: number;
 }
 
+/** Whether a phrase keeps all that a text says. It drops symbols, and scripts that the catalogue has not. */
+export const isAllWords = (folded: string): boolean => /^[ '-]*$/.test(folded.replace(WORDS, ''));
+
 export function phraseOf(folded: string, language: Language): Phrase {
   const phrase: Phrase = { letters: '', words: [], runs: [] };
   for (const word of GRAMMARS[language].stem(folded).match(WORDS) ?? []) {
@@ -91,7 +94,7 @@ function matchesFromStart({ letters, words }: Phrase, language: Language): Match
 }
 
 /** Of terms that share a key, the one that is spelt most as the line is. */
-export function closestTerm(terms: Term[], line: string): Term | undefined {
+function closestTerm(terms: Term[], line: string): Term | undefined {
   if (terms.length < 2) return terms[0];
   const longestFirst = [...terms].sort((a, b) => b.spelling.length - a.spelling.length);
   const spelt = (fold: typeof foldKey) =>
@@ -99,7 +102,7 @@ export function closestTerm(terms: Term[], line: string): Term | undefined {
   return spelt(foldKey) ?? spelt(foldSearch) ?? terms[0];
 }
 
-export interface Head {
+interface Head {
   term: Term;
   /** How many of the line's words begin within it: none for the end of a compound. */
   words: number;

@@ -2,9 +2,10 @@ import { foldKey, foldSearch } from '@/utils/text';
 
 import type { Language } from '../language';
 import type { Facts, Good } from './good';
-import { closestTerm, headOf, phraseOf } from './head';
-import { ALSO_COSMETIC, KINDS, type Kind } from './kinds';
+import { headOf, isAllWords, phraseOf } from './head';
+import { ALSO_COSMETIC, KINDS, WHEN_FRESH, type Kind } from './kinds';
 import { lexiconOf, VOCABULARIES, type Term } from './lexicon';
+import { misspeltTerm } from './misspelt';
 import type { Vocabulary } from './vocabulary';
 
 /** The language's own reading wins, unless English knows a longer name: "peanut butter" is no "Butter". */
@@ -12,7 +13,10 @@ function termOf(line: string, language: Language): Term | undefined {
   const own = headOf(line, language);
   const mayBeEnglish = language !== 'en' && (own ? /[a-z][ -][a-z]/ : /[a-z]{3}/).test(foldKey(line));
   const english = mayBeEnglish ? headOf(line, 'en') : null;
-  return (english && (!own || english.words > Math.max(own.words, 1)) ? english : own)?.term;
+  return (
+    (english && (!own || english.words > Math.max(own.words, 1)) ? english : own)?.term ??
+    misspeltTerm(line, language)
+  );
 }
 
 /** A kind's facts, as changed by what else the line says: frozen peas, dried basil, dog shampoo. */
@@ -21,10 +25,11 @@ function factsOf(kind: Kind, says: (sign: keyof Vocabulary['signs']) => boolean)
   const { aisle, place, durable } = facts;
   if (aisle !== 'pets' && says('pets')) return KINDS[durable ? 'petGear' : place ? 'petFood' : 'petCare'];
   if (ALSO_COSMETIC.has(kind) && says('body')) return factsOf('skinCare', says);
-  if (aisle === 'toiletries' && says('home')) return { ...facts, aisle: 'cleaning' };
+  if ((aisle === 'toiletries' || kind === 'pills') && says('home'))
+    return KINDS[durable ? 'utensil' : 'household'];
   if (aisle === 'toiletries' && says('baby')) return { ...facts, aisle: 'baby' };
   if (!place || aisle === 'frozen') return facts;
-  if (says('fresh')) return kind === 'driedHerb' ? KINDS.herb : kind === 'pasta' ? KINDS.freshPasta : facts;
+  if (says('fresh')) return KINDS[WHEN_FRESH[kind] ?? kind];
   if (says('frozen')) {
     const days = facts.keeps.frozen ?? KINDS.frozenFood.keeps.frozen;
     return {
@@ -54,21 +59,28 @@ export function findGood(name: string, language: Language): Good | null {
   };
 }
 
+/** The catalogue's name for a spelling or a plural of it. Null when the text is unknown, or could be two things. */
+function usualForm(text: string, language: Language): string | null {
+  const folded = foldSearch(text);
+  if (!isAllWords(folded)) return null;
+  const terms = lexiconOf(language).get(phraseOf(folded, language).letters);
+  if (!terms) return language !== 'en' && /[a-z]{3}/.test(text) ? usualForm(text, 'en') : null;
+  const namesOf = (some: Term[]) => [
+    ...new Set(some.map(({ name, kind }) => (kind === 'qualifier' ? text : foldKey(name)))),
+  ];
+  const candidates = [terms, terms.filter(({ spelling }) => foldSearch(spelling) === folded)].map(namesOf);
+  return candidates.find((names) => names.length === 1)?.[0] ?? null;
+}
+
 /**
  * Equal for two ways of writing one thing: banana and bananas, 玉ねぎ and タマネギ. Only forms of a name
  * that the catalogue knows are joined, so glass and glasses stay apart. It depends on the language and
  * on the catalogue, so it is compared and never stored.
  */
 export function sameGoodKey(name: string, language: Language): string {
-  const usualForm = (text: string): string | undefined => {
-    if (/[^\p{L} '-]/u.test(text)) return undefined;
-    for (const each of /[a-z]/.test(text) ? [language, 'en' as const] : [language]) {
-      const terms = lexiconOf(each).get(phraseOf(foldSearch(text), each).letters) ?? [];
-      const term = closestTerm(terms, text);
-      if (term) return term.kind === 'qualifier' ? text : foldKey(term.name);
-    }
-    return undefined;
-  };
   const typed = foldKey(name).replace(/[‘’ʼ]/g, "'");
-  return (usualForm(typed) ?? typed).replace(/[^ ,()]+/g, (word) => usualForm(word) ?? word);
+  return (usualForm(typed, language) ?? typed).replace(
+    /[^ ,()]+/g,
+    (word) => usualForm(word, language) ?? word,
+  );
 }

@@ -9,6 +9,9 @@ export type Kind = keyof typeof KINDS;
 /** Kinds that come in flavours or scents, and the kinds that those are named after. */
 export const FLAVOURED = new Set<Kind>([
   'yogurt',
+  'creamCheese',
+  'biscuit',
+  'sweets',
   'dessert',
   'iceCream',
   'juice',
@@ -53,6 +56,7 @@ export const FLAVOURS = new Set<Kind>([
   'ginger',
   'vegetable',
   'honey',
+  'salt',
   'chocolate',
   'baking',
   'chicken',
@@ -74,3 +78,11 @@ export const ALSO_COSMETIC = new Set<Kind>([
   'spice',
   'dessert',
 ]);
+
+/** What a kind that is usually dried or tinned is when a line calls it fresh. */
+export const WHEN_FRESH: Partial<Record<Kind, Kind>> = {
+  driedHerb: 'herb',
+  pasta: 'freshPasta',
+  noodles: 'freshNoodles',
+  cannedFish: 'fish',
+};
