@@ -37,5 +37,7 @@ export async function addSampleChores(writer: Writer): Promise<void> {
     await saveChore(then, chore);
     await tickTask(then, { choreId: chore.id, date: then.today }, true);
   }
+  const once = { cycle: 'once', every: 1, monthDay: null, startsOn: writer.today } as const;
+  await saveChore(writer, { ...once, id: writer.newId(), title: 'Return the parcel', weekdays: [] });
   await createTodaysTasks(writer);
 }

@@ -9,13 +9,14 @@ import { CHORE_CYCLES, type TrackedChore } from '@/domain/records/chore';
 import { choreSchema, typedChoreOf } from '@/domain/records/chore-fields';
 import { useDeleteChore, useSaveChore } from '@/hooks/records/use-chores';
 import { useForm, useRecordId } from '@/hooks/use-form';
-import { useToday } from '@/hooks/use-settings';
+import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { CyclePreview } from './cycle-preview';
 import { WeekdaysField } from './weekdays-field';
 
 export function ChoreForm({ chore }: { chore?: TrackedChore }): ReactElement {
   const { t } = useTranslation();
+  const { firstWeekday } = useFormat();
   const today = useToday();
   const id = useRecordId(chore?.id);
   const save = useSaveChore();
@@ -23,7 +24,7 @@ export function ChoreForm({ chore }: { chore?: TrackedChore }): ReactElement {
   const form = useForm({
     schema: choreSchema,
     initial: typedChoreOf(chore, today),
-    save: (values) => save.attempt({ ...values, id }),
+    save: (values) => save.attempt({ ...values, id, weekStart: firstWeekday }),
   });
   const cycle = useWatch({ control: form.control, name: 'cycle' });
 
@@ -60,7 +61,7 @@ export function ChoreForm({ chore }: { chore?: TrackedChore }): ReactElement {
             placeholder="15"
           />
         )}
-        {cycle !== 'daily' && (
+        {cycle !== 'daily' && cycle !== 'once' && (
           <TextField
             form={form}
             name="every"
@@ -69,7 +70,12 @@ export function ChoreForm({ chore }: { chore?: TrackedChore }): ReactElement {
             placeholder="2"
           />
         )}
-        <DayField form={form} name="startsOn" label={t('chores.startsOn')} shortcuts="ahead" />
+        {cycle === 'once' && (
+          <DayField optional form={form} name="dueOn" label={t('fields.date')} shortcuts="ahead" />
+        )}
+        {cycle !== 'once' && (
+          <DayField form={form} name="startsOn" label={t('chores.startsOn')} shortcuts="ahead" />
+        )}
       </FormGroup>
       <CyclePreview form={form} chore={chore} />
     </FormScreen>

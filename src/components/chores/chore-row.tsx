@@ -5,12 +5,13 @@ import { Badge } from '@/components/ui/badge';
 import { IconDisc, type IconName } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
-import { type ChoreCycle, nextDue, type TrackedChore } from '@/domain/records/chore';
+import { type ChoreCycle, missedOn, nextDue, type TrackedChore } from '@/domain/records/chore';
 import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { cycleWords } from './cycle-words';
 
 const CYCLE_ICONS: Record<ChoreCycle, IconName> = {
+  once: 'flag',
   daily: 'sunny',
   weekly: 'repeat',
   monthly: 'calendar-number',
@@ -31,9 +32,9 @@ export function ChoreRow({ chore, onPress }: { chore: TrackedChore; onPress(): v
       onPress={onPress}
     >
       <Inline gap="xs">
-        {next === null ? (
-          <Badge tone="warning" label={t('chores.overdue')} />
-        ) : (
+        {missedOn(chore, today) && <Badge tone="warning" label={t('chores.overdue')} />}
+        {chore.tasks[today] === 'skipped' && <Badge label={t('chores.skippedToday')} />}
+        {next && (
           <Badge
             tone="accentText"
             label={next === today ? t('chores.dueToday') : t('chores.nextDueOn', { day: format.day(next) })}

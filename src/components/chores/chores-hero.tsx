@@ -7,7 +7,8 @@ import { Figure } from '@/components/ui/figure';
 import { Inline, Stack } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Caption } from '@/components/ui/text';
-import { choresDueByDay, type TrackedChore } from '@/domain/records/chore';
+import { isAnyTime, type TrackedChore } from '@/domain/records/chore';
+import { choresDueByDay } from '@/domain/records/chore-forecast';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { addDays, weekdayOf } from '@/utils/days';
 
@@ -16,8 +17,10 @@ export function ChoresHero({ chores }: { chores: TrackedChore[] }): ReactElement
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const [left = 0, ...ahead] = choresDueByDay(chores, today, 1 + 7).map(({ length }) => length);
-  const done = chores.filter(({ tasks }) => tasks[today] === 'done').length;
+  const [waiting = [], ...week] = choresDueByDay(chores, today, 1 + 7);
+  const ahead = week.map((due) => due.filter(({ missedOn }) => !missedOn).length);
+  const left = waiting.length;
+  const done = chores.filter((chore) => chore.tasks[today] === 'done' && !isAnyTime(chore)).length;
   const total = done + left;
   const atRest = total === 0 ? t('chores.nothingDue') : t('chores.allDone');
 

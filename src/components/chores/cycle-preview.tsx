@@ -6,8 +6,8 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { StatColumns } from '@/components/ui/stat-columns';
 import { Text } from '@/components/ui/text';
-import type { TrackedChore } from '@/domain/records/chore';
-import { lacksWeekday, nextDueOnceSaved } from '@/domain/records/chore-edit';
+import { missedOn, nextDue, type TrackedChore } from '@/domain/records/chore';
+import { lacksWeekday, onceSaved } from '@/domain/records/chore-edit';
 import { choreSchema, type TypedChore } from '@/domain/records/chore-fields';
 import { useDoChoreToday } from '@/hooks/records/use-chores';
 import { useDayName } from '@/hooks/use-day-name';
@@ -35,7 +35,9 @@ export function CyclePreview({
   const schedule = choreSchema(rules).safeParse({ ...typed, title: t('chores.new') }).data;
   if (!schedule || lacksWeekday(schedule)) return null;
 
-  const next = nextDueOnceSaved(chore ?? null, schedule, today);
+  const saved = onceSaved(chore ?? null, { ...schedule, weekStart: format.firstWeekday }, today);
+  const next = nextDue(saved, today);
+  const noDay = missedOn(saved, today) ? t('chores.overdue') : '—';
   return (
     <Card padded>
       <Text variant="row">{cycleWords(t, format, schedule)}</Text>
@@ -43,7 +45,7 @@ export function CyclePreview({
         stats={[
           {
             label: t('chores.nextDue'),
-            figure: next ? dayName(next) : t('chores.overdue'),
+            figure: next ? dayName(next) : noDay,
             tone: 'accentText',
           },
           { label: t('chores.lastDone'), figure: chore?.lastDone ? dayName(chore.lastDone) : '—' },

@@ -11,9 +11,11 @@ export const weekOf = ({ firstWeekday }: Format): number[] => range(7, firstWeek
 export function cycleWords(
   t: TFunction,
   format: Format,
-  { cycle, every, weekdays, monthDay }: Schedule,
+  { cycle, every, weekdays, monthDay, dueOn }: Schedule,
 ): string {
   switch (cycle) {
+    case 'once':
+      return dueOn ? t('chores.rhythm.onceOn', { day: format.day(dueOn) }) : t('chores.rhythm.once');
     case 'daily':
       return t('chores.rhythm.daily');
     case 'weekly': {

@@ -7,8 +7,9 @@ import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { type Task, tasksForHome } from '@/domain/records/chore-agenda';
-import { useMissedChoreCount, useTickTask, useTodaysTasks } from '@/hooks/records/use-chores';
+import { useTickTask, useTodaysTasks } from '@/hooks/records/use-chores';
 import { useOpenSegment } from '@/hooks/use-navigator';
+import { useFormat } from '@/hooks/use-settings';
 
 import { NoChores } from './no-chores';
 import { TaskRow } from './task-row';
@@ -17,7 +18,7 @@ export function TodaysChoresCard(): ReactElement {
   const { t } = useTranslation();
   const openSegment = useOpenSegment();
   const tasks = useTodaysTasks();
-  const missed = useMissedChoreCount();
+  const missed = tasks?.filter(({ missedOn }) => missedOn).length;
   const open = (): void => openSegment('chores');
   return (
     <Card>
@@ -34,6 +35,7 @@ export function TodaysChoresCard(): ReactElement {
 
 function ShortList({ tasks, onOpen }: { tasks: Task[]; onOpen(): void }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const tick = useTickTask();
   const [justTicked, setJustTicked] = useState<string[]>([]);
   const onTick = (task: Task, done: boolean): void => {
@@ -45,12 +47,16 @@ function ShortList({ tasks, onOpen }: { tasks: Task[]; onOpen(): void }): ReactE
   if (tasks.length === 0)
     return <Row icon={<IconDisc name="cafe" tone="secondary" />} title={t('chores.nothingDue')} />;
 
+  const captionOf = ({ missedOn, anyTime }: Task): string | undefined => {
+    if (missedOn) return t('chores.wasDue', { day: format.day(missedOn) });
+    return anyTime ? t('chores.anyTime') : undefined;
+  };
   const shown = tasksForHome(tasks, justTicked);
   const more = tasks.filter((task) => !task.done && !shown.includes(task)).length;
   return (
     <Divided inset="control">
       {shown.map((task) => (
-        <TaskRow key={task.choreId} task={task} onTick={onTick} onPress={onOpen} />
+        <TaskRow key={task.choreId} task={task} onTick={onTick} onPress={onOpen} caption={captionOf(task)} />
       ))}
       {more > 0 && <Button variant="plain" label={t('chores.more', { count: more })} onPress={onOpen} />}
     </Divided>

@@ -1,36 +1,31 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 
-import { type Chore, isScheduled, missedOn } from '@/domain/records/chore';
-import type { Task } from '@/domain/records/chore-agenda';
+import {
+  type Chore,
+  isScheduled,
+  missedOn,
+  followsCalendar,
+  type TaskStatus,
+  turnDoneEarly,
+} from '@/domain/records/chore';
+import { type Task, tasksOf } from '@/domain/records/chore-agenda';
 import { found } from '@/domain/rule-error';
 
 import type { Reader, Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { type Removed, restoreRows } from '../removal';
 import { getChore, isTask, listChores } from './chores';
-import { chores, choreTasks } from '../schema/chores';
+import { choreTasks } from '../schema/chores';
 
-type TaskRow = typeof choreTasks.$inferSelect;
-type Named = Pick<Chore, 'id' | 'title'>;
+type TaskRow = typeof choreTasks.$inferInsert;
+/** A task as a write left it, and its status before. */
+type Change = TaskRow & { was: TaskStatus | null };
+type Named = Pick<Chore, 'id'> & Partial<Pick<Chore, 'title'>>;
 
 /** Null while the household has no chores at all. */
-export async function listTodaysTasks({ db, today }: Reader): Promise<Task[] | null> {
-  const tasks = await db
-    .select({
-      choreId: chores.id,
-      title: chores.title,
-      date: choreTasks.date,
-      done: eq(choreTasks.status, 'done').mapWith(Boolean),
-    })
-    .from(choreTasks)
-    .innerJoin(chores, eq(chores.id, choreTasks.choreId))
-    .where(and(eq(choreTasks.date, today), ne(choreTasks.status, 'skipped')))
-    .orderBy(chores.createdAt, chores.id);
-  return tasks.length > 0 || (await db.$count(chores)) > 0 ? tasks : null;
-}
-
-export async function countMissedChores(reader: Reader): Promise<number> {
-  return (await listChores(reader)).filter((chore) => missedOn(chore, reader.today)).length;
+export async function listTodaysTasks(reader: Reader): Promise<Task[] | null> {
+  const all = await listChores(reader);
+  return all.length > 0 ? tasksOf(all, reader.today) : null;
 }
 
 /** Gives each chore that is due today its task. Days that were missed leave no row. */
@@ -46,44 +41,65 @@ export async function createTodaysTasks(writer: Writer): Promise<void> {
   );
 }
 
-/** The task is named by its day, so a tick in the seconds after midnight reaches the one on screen. */
+/**
+ * The task is named by its day, so a tick in the seconds after midnight reaches the one on screen.
+ * A missed turn gets its task by being ticked.
+ */
 export async function tickTask(
-  { db }: Writer,
-  { choreId, date }: Pick<Task, 'choreId' | 'date'>,
+  writer: Writer,
+  { choreId, date, missedOn }: Pick<Task, 'choreId' | 'date' | 'missedOn'>,
   done: boolean,
 ): Promise<void> {
-  await db
+  if (missedOn && done) await doChoreToday(writer, { id: choreId });
+  await writer.db
     .update(choreTasks)
     .set({ status: done ? 'done' : 'open' })
-    .where(and(isTask(choreId, date), eq(choreTasks.status, done ? 'open' : 'done')));
+    .where(
+      and(isTask(choreId, missedOn ? writer.today : date), eq(choreTasks.status, done ? 'open' : 'done')),
+    );
 }
 
-/** Puts a chore on today's list, out of turn. Null if it is there already. */
-export async function doChoreToday(writer: Writer, { id }: Named): Promise<TaskRow[] | null> {
-  const task: TaskRow = { choreId: found(await getChore(writer, id)).id, date: writer.today, status: 'open' };
-  const added = await writer.db.insert(choreTasks).values(task).onConflictDoNothing().returning();
-  return added.length > 0 ? added : null;
+async function changeTasks(writer: Writer, changes: Change[]): Promise<Change[] | null> {
+  await insertMany(writer, choreTasks, changes, [choreTasks.status]);
+  return changes.length > 0 ? changes : null;
 }
 
-/** Lets missed turns go. A chore that counts from when it was done counts on from today. */
-export async function skipChores(writer: Writer, named: readonly Named[]): Promise<TaskRow[] | null> {
+/** Puts a chore on today's list, out of turn or after it was skipped. Null if it is there already. */
+export async function doChoreToday(writer: Writer, { id }: Named): Promise<Change[] | null> {
+  const { today } = writer;
+  const chore = found(await getChore(writer, id));
+  const was = chore.tasks[today] ?? null;
+  if (was === 'open' || was === 'done') return null;
+  return changeTasks(writer, [
+    { choreId: id, date: today, status: 'open', standsFor: turnDoneEarly(chore, today), was },
+  ]);
+}
+
+/** Lets today's turns, or missed ones, go. A chore that counts from when it was done counts on from today. */
+export async function skipChores(writer: Writer, named: readonly Named[]): Promise<Change[] | null> {
   const { today } = writer;
   const ids = new Set(named.map(({ id }) => id));
-  const skipped = (await listChores(writer)).flatMap((chore): TaskRow[] => {
-    const due = ids.has(chore.id) && missedOn(chore, today);
+  const skipped = (await listChores(writer)).flatMap((chore): Change[] => {
+    const was = chore.tasks[today] ?? null;
+    const due = ids.has(chore.id) && (was === 'open' ? today : missedOn(chore, today));
     return due
-      ? [{ choreId: chore.id, date: chore.cycle === 'after_done' ? today : due, status: 'skipped' }]
+      ? [{ choreId: chore.id, date: followsCalendar(chore) ? due : today, status: 'skipped', was }]
       : [];
   });
-  await insertMany(writer, choreTasks, skipped);
-  return skipped.length > 0 ? skipped : null;
+  return changeTasks(writer, skipped);
 }
 
 /** Undoes "Do today" or "Skip". A task that has since been ticked, or fallen due, stays. */
-export async function takeTasksBack(writer: Writer, tasks: readonly TaskRow[]): Promise<void> {
-  await writer.db.delete(choreTasks).where(sql`
-    (${choreTasks.choreId}, ${choreTasks.date}, ${choreTasks.status}) IN (
-      SELECT value ->> 'choreId', value ->> 'date', value ->> 'status' FROM json_each(${JSON.stringify(tasks)}))`);
+export async function takeTasksBack(writer: Writer, changes: readonly Change[]): Promise<void> {
+  const listed = sql`json_each(${JSON.stringify(changes)})`;
+  const task = sql`(${choreTasks.choreId}, ${choreTasks.date}, ${choreTasks.status})`;
+  const changed = sql`value ->> 'choreId', value ->> 'date', value ->> 'status'`;
+  await writer.db
+    .delete(choreTasks)
+    .where(sql`${task} IN (SELECT ${changed} FROM ${listed} WHERE value ->> 'was' IS NULL)`);
+  await writer.db.run(
+    sql`UPDATE ${choreTasks} SET status = value ->> 'was' FROM ${listed} WHERE ${task} = (${changed})`,
+  );
   await createTodaysTasks(writer);
 }
 

@@ -16,13 +16,17 @@ const ownTasks = sql`FROM ${choreTasks} WHERE ${choreTasks.choreId} = ${chores.i
 const lastTaskDay = (condition: SQL): SQL<Day | null> =>
   sql`(SELECT ${choreTasks.date} ${ownTasks} AND ${condition} ORDER BY ${choreTasks.date} DESC LIMIT 1)`;
 
-function selectChores({ db, today }: Reader, where?: SQL): Promise<TrackedChore[]> {
-  const { date, status } = choreTasks;
+const lastSettled = (today: Day): SQL<Day | null> =>
+  lastTaskDay(sql`${choreTasks.date} < ${today} AND ${choreTasks.status} <> 'open'`);
+
+function selectChores({ db, today }: Reader, where: SQL): Promise<TrackedChore[]> {
+  const { date, status, standsFor } = choreTasks;
   return db
     .select({
       ...getTableColumns(chores),
       lastDone: lastTaskDay(sql`${date} <= ${today} AND ${status} = 'done'`),
-      lastSettled: lastTaskDay(sql`${date} < ${today} AND ${status} <> 'open'`),
+      lastSettled: lastSettled(today),
+      doneFor: sql<Day | null>`(SELECT max(${standsFor}) ${ownTasks} AND ${status} = 'done' AND ${standsFor} IS NOT NULL)`,
       tasks: sql`(SELECT json_group_object(${date}, ${status}) ${ownTasks} AND ${date} >= ${today})`.mapWith(
         (json: string): Progress['tasks'] => JSON.parse(json),
       ),
@@ -32,7 +36,12 @@ function selectChores({ db, today }: Reader, where?: SQL): Promise<TrackedChore[
     .orderBy(chores.createdAt, chores.id);
 }
 
-export const listChores = (reader: Reader): Promise<TrackedChore[]> => selectChores(reader);
+/** All but those that happened once and are over, which only Search still finds. */
+export const listChores = (reader: Reader): Promise<TrackedChore[]> =>
+  selectChores(
+    reader,
+    sql`${chores.cycle} <> 'once' OR coalesce(${lastSettled(reader.today)}, '') < ${chores.startsOn}`,
+  );
 
 export async function getChore(reader: Reader, id: string): Promise<TrackedChore | null> {
   return (await selectChores(reader, eq(chores.id, id)))[0] ?? null;

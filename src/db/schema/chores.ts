@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import { CHORE_CYCLES, MAX_EVERY, TASK_STATUSES } from '@/domain/records/chore';
+import { MONDAY } from '@/domain/recurrence';
 
 import { isBetween, isCount, isDay, isList, isName, isOneOf } from './checks';
 import { withTraits } from './traits';
@@ -15,8 +16,10 @@ export const chores = withTraits(
       cycle: text('cycle', { enum: CHORE_CYCLES }).notNull(),
       every: integer('every').notNull(),
       weekdays: text('weekdays', { mode: 'json' }).$type<number[]>().notNull(),
+      weekStart: integer('week_start').notNull().default(MONDAY),
       monthDay: integer('month_day'),
       startsOn: text('starts_on').notNull(),
+      dueOn: text('due_on'),
       searchText: text('search_text').notNull(),
       createdAt: integer('created_at').notNull(),
     },
@@ -32,12 +35,14 @@ export const chores = withTraits(
       check('weekly_has_weekday', sql`${t.cycle} <> 'weekly' OR json_array_length(${t.weekdays}) > 0`),
       isBetween(t.monthDay, 1, 31),
       check('monthly_has_day', sql`${t.cycle} <> 'monthly' OR ${t.monthDay} IS NOT NULL`),
+      isBetween(t.weekStart, 0, 6),
       isDay(t.startsOn),
+      isDay(t.dueOn),
       isCount(t.createdAt),
     ],
   ),
   {
-    numbers: { every: 'plain', monthDay: 'plain' },
+    numbers: { every: 'plain', weekStart: 'plain', monthDay: 'plain' },
     photos: [],
     tags: [],
     search: { group: 'chores', fields: ['title'] },
@@ -54,6 +59,8 @@ export const choreTasks = withTraits(
         .references(() => chores.id, { onDelete: 'cascade' }),
       date: text('date').notNull(),
       status: text('status', { enum: TASK_STATUSES }).notNull(),
+      /** The later turn whose place it takes. */
+      standsFor: text('stands_for'),
     },
     (t) => [
       primaryKey({ columns: [t.choreId, t.date] }),
@@ -61,7 +68,11 @@ export const choreTasks = withTraits(
       index('chore_tasks_open')
         .on(t.date)
         .where(sql`status = 'open'`),
+      index('chore_tasks_early')
+        .on(t.choreId, t.status, t.standsFor)
+        .where(sql`stands_for IS NOT NULL`),
       isDay(t.date),
+      isDay(t.standsFor),
       isOneOf(t.status, TASK_STATUSES),
     ],
   ),

@@ -13,6 +13,7 @@ export interface TypedChore {
   weekdays: number[];
   monthDay: string;
   startsOn: Day | null;
+  dueOn: Day | null;
 }
 
 /** A new chore falls on today, whichever cycle is chosen. */
@@ -23,6 +24,7 @@ export const typedChoreOf = (chore: Chore | undefined, today: Day): TypedChore =
   weekdays: chore?.cycle === 'weekly' ? chore.weekdays : [weekdayOf(today)],
   monthDay: String(chore?.monthDay ?? dayOfMonth(today)),
   startsOn: chore?.startsOn ?? today,
+  dueOn: (chore?.cycle === 'once' && chore.dueOn) || null,
 });
 
 /** Fields that the chosen cycle hides are neither checked nor kept. */
@@ -31,7 +33,7 @@ export const choreSchema = (rules: FieldRules): z.ZodType<Omit<Chore, 'id'>, Typ
     .custom<TypedChore>()
     .transform((typed) => ({
       ...typed,
-      every: typed.cycle === 'daily' ? '1' : typed.every,
+      every: typed.cycle === 'daily' || typed.cycle === 'once' ? '1' : typed.every,
       weekdays: typed.cycle === 'weekly' ? typed.weekdays : [],
       monthDay: typed.cycle === 'monthly' ? typed.monthDay : null,
     }))
@@ -43,5 +45,6 @@ export const choreSchema = (rules: FieldRules): z.ZodType<Omit<Chore, 'id'>, Typ
         weekdays: z.array(z.number()),
         monthDay: rules.wholeNumber(1, 31).nullable(),
         startsOn: rules.day,
+        dueOn: rules.optionalDay,
       }),
     );

@@ -1,8 +1,8 @@
 import { addDays, type Day, daysBetween } from '@/utils/days';
 
-import { nextOccurrence, occurrenceOffsets, previousOccurrence, type Recurrence } from '../recurrence';
+import { nextOccurrence, previousOccurrence, type Recurrence } from '../recurrence';
 
-export const CHORE_CYCLES = ['daily', 'weekly', 'monthly', 'after_done'] as const;
+export const CHORE_CYCLES = ['once', 'daily', 'weekly', 'monthly', 'after_done'] as const;
 export type ChoreCycle = (typeof CHORE_CYCLES)[number];
 
 export const TASK_STATUSES = ['open', 'done', 'skipped'] as const;
@@ -16,9 +16,13 @@ export interface Schedule {
   every: number;
   /** 0 is Sunday. */
   weekdays: number[];
+  /** Where the user's week began when the weekdays were chosen. Monday unless given. */
+  weekStart?: number;
   monthDay: number | null;
   /** The day from which the cycle counts. */
   startsOn: Day;
+  /** A turn outside any cycle: the day of a chore that happens once, or one missed before its cycle was changed. */
+  dueOn?: Day | null;
 }
 
 export interface Chore extends Schedule {
@@ -30,80 +34,92 @@ export interface Chore extends Schedule {
 export interface Progress {
   /** The last day before today on which it was done or skipped. */
   lastSettled: Day | null;
+  /** The last turn that was done ahead of its day. */
+  doneFor: Day | null;
   /** Its tasks from today on. There are later ones only if the clock was once ahead. */
   tasks: Partial<Record<Day, TaskStatus>>;
 }
+
+export const NO_PROGRESS: Progress = { lastSettled: null, doneFor: null, tasks: {} };
 
 export interface TrackedChore extends Chore, Progress {
   lastDone: Day | null;
 }
 
-function recurrenceOf({ cycle, every, weekdays, monthDay, startsOn: from }: Schedule): Recurrence {
-  if (cycle === 'weekly') return { unit: 'week', from, every, weekdays };
+type Tracked = Schedule & Progress;
+
+/** One that happens once, on no particular day. It is on offer every day, and never due or missed. */
+export const isAnyTime = ({ cycle, dueOn }: Pick<Schedule, 'cycle' | 'dueOn'>): boolean =>
+  cycle === 'once' && !dueOn;
+
+export const followsCalendar = ({ cycle }: Schedule): boolean => cycle !== 'once' && cycle !== 'after_done';
+
+export function recurrenceOf({
+  cycle,
+  every,
+  weekdays,
+  weekStart,
+  monthDay,
+  startsOn: from,
+}: Schedule): Recurrence {
+  if (cycle === 'weekly') return { unit: 'week', from, every, weekdays, weekStart };
   if (cycle === 'monthly') return { unit: 'month', from, every, monthDay: monthDay ?? 1 };
   return { unit: 'day', from, every: 1 };
 }
 
-/** For a chore that counts from when it was last done. */
-function dueAfter({ every, startsOn }: Schedule, settled: Day | null): Day {
+/** The one turn of a chore that does not follow the calendar, given when it was last done or skipped. */
+export function turnAfter(
+  { cycle, every, startsOn, dueOn = null }: Schedule,
+  settled: Day | null,
+): Day | null {
+  if (cycle === 'once') return settled !== null && settled >= startsOn ? null : dueOn;
+  if (dueOn !== null && dueOn > (settled ?? '')) return dueOn;
   const due = settled === null ? startsOn : addDays(settled, every);
   return due > startsOn ? due : startsOn;
 }
 
-/** Whether its cycle falls on today. */
-export const isScheduled = (chore: Schedule & Progress, today: Day): boolean =>
-  today ===
-  (chore.cycle === 'after_done'
-    ? dueAfter(chore, chore.lastSettled)
-    : nextOccurrence(recurrenceOf(chore), today));
+/** The first turn by the calendar, from a day on, that was not done ahead. */
+function turnFrom(chore: Tracked, day: Day): Day {
+  const turn = nextOccurrence(recurrenceOf(chore), day);
+  return turn === chore.doneFor && chore.cycle !== 'daily' ? turnFrom(chore, addDays(turn, 1)) : turn;
+}
+
+/** Whether it has a task today without being asked for. */
+export function isScheduled(chore: Tracked, today: Day): boolean {
+  if (isAnyTime(chore)) return (chore.lastSettled ?? '') < chore.startsOn;
+  return today === (followsCalendar(chore) ? turnFrom(chore, today) : turnAfter(chore, chore.lastSettled));
+}
 
 /** The day on which it was last due, if it has been neither done nor skipped since. Daily ones just lapse. */
-export function missedOn(chore: Schedule & Progress, today: Day): Day | null {
+export function missedOn(chore: Tracked, today: Day): Day | null {
   if (chore.cycle === 'daily' || chore.tasks[today]) return null;
-  const due =
-    chore.cycle === 'after_done'
-      ? dueAfter(chore, chore.lastSettled)
-      : previousOccurrence(recurrenceOf(chore), today);
-  const waiting = due !== null && due < today && due > (chore.lastSettled ?? '');
-  return waiting && !isScheduled(chore, today) ? due : null;
+  if (!followsCalendar(chore)) {
+    const due = turnAfter(chore, chore.lastSettled);
+    return due !== null && due < today ? due : null;
+  }
+  const due = previousOccurrence(recurrenceOf(chore), addDays(today, 1)) ?? chore.dueOn;
+  return due && due < today && due > (chore.lastSettled ?? '') && due !== chore.doneFor ? due : null;
 }
 
-/** Today while its task is open. Null while it waits to be done before it can count on. */
-export function nextDue(chore: Schedule & Progress, today: Day): Day | null {
+/** Today while its task is open. Null if it has no day ahead: it waits to be done, has no day, or is over. */
+export function nextDue(chore: Tracked, today: Day): Day | null {
   const task = chore.tasks[today];
+  if (isAnyTime(chore)) return null;
   if (task === 'open') return today;
-  if (chore.cycle !== 'after_done')
-    return nextOccurrence(recurrenceOf(chore), task ? addDays(today, 1) : today);
-  const due = dueAfter(chore, task ? today : chore.lastSettled);
-  return due < today ? null : due;
+  if (followsCalendar(chore)) return turnFrom(chore, task ? addDays(today, 1) : today);
+  const due = turnAfter(chore, task ? today : chore.lastSettled);
+  return due !== null && due >= today ? due : null;
 }
 
-/** The days after today on which a chore will have an open task, if nobody touches it. */
-function openOffsets(chore: Schedule & Progress, today: Day, last: Day): number[] {
-  const settled = Object.keys(chore.tasks).filter((day) => chore.tasks[day] !== 'open');
-  if (chore.cycle === 'after_done') {
-    const due = [chore.lastSettled, ...settled].flatMap((since) => {
-      const day = dueAfter(chore, since);
-      return settled.some((other) => other > (since ?? '') && other <= day) ? [] : day;
-    });
-    return due.map((day) => daysBetween(today, day));
-  }
-  const taken = settled.map((day) => daysBetween(today, day));
-  return occurrenceOffsets(recurrenceOf(chore), today, last).filter((offset) => !taken.includes(offset));
-}
-
-/** For each of `length` days from today, the chores that opening the app on it would show as still to do. */
-export function choresDueByDay(
-  chores: readonly TrackedChore[],
-  today: Day,
-  length: number,
-): TrackedChore[][] {
-  const byDay = Array.from({ length }, (): TrackedChore[] => []);
-  const last = addDays(today, length - 1);
-  for (const chore of chores) {
-    const offsets = openOffsets(chore, today, last);
-    if (chore.tasks[today] === 'open' && !offsets.includes(0)) offsets.push(0);
-    for (const offset of offsets) byDay[offset]?.push(chore);
-  }
-  return byDay;
+/**
+ * The coming turn that doing a chore today takes the place of: the next, unless the last one is nearer.
+ * Making up for a missed turn covers the next as well only if that is tomorrow.
+ */
+export function turnDoneEarly(chore: Tracked, today: Day): Day | null {
+  if (!followsCalendar(chore)) return null;
+  const next = nextOccurrence(recurrenceOf(chore), today);
+  const last = previousOccurrence(recurrenceOf(chore), today);
+  const [early, late] = [daysBetween(today, next), last ? daysBetween(last, today) : Infinity];
+  const covers = missedOn(chore, today) ? early === 1 && late > 1 : early > 0 && early <= late;
+  return covers ? next : null;
 }

@@ -1,5 +1,4 @@
 import {
-  countMissedChores,
   doChoreToday,
   listTodaysTasks,
   restoreChore,
@@ -10,7 +9,7 @@ import {
 import { deleteChore, getChore, listChores, saveChore } from '@/db/records/chores';
 import type { TrackedChore } from '@/domain/records/chore';
 import type { Task } from '@/domain/records/chore-agenda';
-import { useRead, useReadLater } from '@/hooks/use-read';
+import { useRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
@@ -19,8 +18,6 @@ export const useChores = (): TrackedChore[] | undefined => useRead(listChores);
 export const useChore = (id = ''): TrackedChore | null | undefined => useRead(getChore, id);
 
 export const useTodaysTasks = (): Task[] | null | undefined => useRead(listTodaysTasks);
-
-export const useMissedChoreCount = (): number | undefined => useReadLater(countMissedChores);
 
 export const useSaveChore = (): ActionOf<typeof saveChore> => useWrite(saveChore);
 

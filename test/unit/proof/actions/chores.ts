@@ -25,6 +25,8 @@ export const CHORES = [
         every: cycle === 'daily' ? 1 : user.int(1, 3),
         weekdays: cycle === 'weekly' ? user.someOf([0, 1, 2, 3, 4, 5, 6]) : [],
         monthDay: cycle === 'monthly' ? user.pick([user.int(1, 28), 31]) : null,
+        weekStart: user.pick([0, 1, 6]),
+        dueOn: cycle === 'once' ? user.maybe(user.day(-3, 3)) : null,
         startsOn: user.day(saved ? 0 : -20, 1),
       };
     },
@@ -41,7 +43,11 @@ export const CHORES = [
     write: skipChores,
     undo: takeTasksBack,
     choose: async (user) =>
-      user.someOf((await user.home.read(listChores)).filter((chore) => missedOn(chore, user.today()))),
+      user.someOf(
+        (await user.home.read(listChores)).filter(
+          (chore) => chore.tasks[user.today()] === 'open' || missedOn(chore, user.today()),
+        ),
+      ),
     effect: chores.skip,
   },
   { write: deleteChore, undo: restoreChore, odds: 0.3, choose: aChore, effect: chores.deleteChore },
