@@ -3,19 +3,24 @@ import { useTranslation } from 'react-i18next';
 
 import { TagList } from '@/components/tags/tag-list';
 import { Row } from '@/components/ui/row';
+import { Caption } from '@/components/ui/text';
 import type { CountedDate } from '@/domain/records/date-event';
 import { useFormat } from '@/hooks/use-settings';
+import { shortened, tidy } from '@/utils/text';
 
-import { countWords } from './count-words';
+import { countWords, lunarWords } from './count-words';
 import { DayLeaf } from './day-leaf';
+
+const NOTE_GLIMPSE = 80;
 
 interface Props {
   date: CountedDate;
-  withTags?: boolean;
+  /** With its note and tags. */
+  detailed?: boolean;
   onPress(): void;
 }
 
-export function DateRow({ date, withTags, onPress }: Props): ReactElement {
+export function DateRow({ date, detailed, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const past = date.days < 0;
@@ -23,12 +28,17 @@ export function DateRow({ date, withTags, onPress }: Props): ReactElement {
     <Row
       icon={<DayLeaf day={date.day} faded={past} />}
       title={date.title}
-      caption={format.dayWithWeekday(date.day)}
+      caption={[
+        format.dayWithWeekday(date.day),
+        date.time && format.time(date.time),
+        date.lunar && lunarWords(t, date.lunar),
+      ]}
       figure={countWords(t, date)}
       figureTone={past ? 'secondary' : 'accentText'}
       onPress={onPress}
     >
-      {withTags && date.tags.length > 0 && <TagList tags={date.tags} />}
+      {detailed && date.note && <Caption>{shortened(tidy(date.note), NOTE_GLIMPSE)}</Caption>}
+      {detailed && date.tags.length > 0 && <TagList tags={date.tags} />}
     </Row>
   );
 }

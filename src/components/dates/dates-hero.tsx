@@ -7,7 +7,7 @@ import { Figure } from '@/components/ui/figure';
 import { Inline, Stack } from '@/components/ui/layout';
 import { StatColumns } from '@/components/ui/stat-columns';
 import { Caption, Text } from '@/components/ui/text';
-import { type CountedDate, soonestOf } from '@/domain/records/date-event';
+import { type CountedDate, shelfOf, soonestOf } from '@/domain/records/date-event';
 import { useFormat } from '@/hooks/use-settings';
 
 import { distanceWords } from './count-words';
@@ -18,7 +18,8 @@ const SPANS = [7, 30];
 export function DatesHero({ dates }: { dates: CountedDate[] }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const shown = soonestOf(dates) ?? dates[0];
+  const [next, ...sameDay] = soonestOf(dates);
+  const shown = next ?? dates.find((date) => shelfOf(date) !== 'past');
   if (!shown) return null;
 
   return (
@@ -32,6 +33,7 @@ export function DatesHero({ dates }: { dates: CountedDate[] }): ReactElement | n
           {shown.years > 0 && (
             <Badge tone="accentText" icon="repeat" label={t('dates.years', { count: shown.years })} />
           )}
+          {sameDay.length > 0 && <Badge label={t('home.more', { number: sameDay.length })} />}
         </Inline>
       </Stack>
       <CardFooter>

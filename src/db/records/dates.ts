@@ -1,6 +1,12 @@
-import { eq } from 'drizzle-orm';
+import { eq, gte, or } from 'drizzle-orm';
 
-import { type CountedDate, countedDates, type DateEvent } from '@/domain/records/date-event';
+import {
+  type CountedDate,
+  countedDates,
+  type DateEvent,
+  PLAIN_DATE,
+  soonestOf,
+} from '@/domain/records/date-event';
 
 import type { Reader, Writer } from '../database';
 import { type Removed, removeRows } from '../removal';
@@ -10,6 +16,20 @@ import { searchTextFor } from '../schema/traits';
 export const listDateEvents = ({ db }: Reader): Promise<DateEvent[]> =>
   db.select().from(dateEvents).orderBy(dateEvents.createdAt);
 
+/** Those that can still fall, which spares Home and the reminder years of past ones. */
+export const listDatesAhead = ({ db, today }: Reader): Promise<DateEvent[]> =>
+  db
+    .select()
+    .from(dateEvents)
+    .where(or(eq(dateEvents.yearly, true), gte(dateEvents.date, today)))
+    .orderBy(dateEvents.createdAt);
+
+/** The dates of the next day that has any. Null while the household has no dates at all. */
+export async function listNextDates(reader: Reader): Promise<CountedDate[] | null> {
+  const next = soonestOf(countedDates(await listDatesAhead(reader), reader.today));
+  return next.length > 0 || (await reader.db.$count(dateEvents)) > 0 ? next : null;
+}
+
 export const listCountedDates = async (reader: Reader): Promise<CountedDate[]> =>
   countedDates(await listDateEvents(reader), reader.today);
 
@@ -17,7 +37,14 @@ export async function getDateEvent({ db }: Reader, id: string): Promise<DateEven
   return (await db.select().from(dateEvents).where(eq(dateEvents.id, id)).get()) ?? null;
 }
 
-export async function saveDateEvent({ db, now }: Writer, event: DateEvent): Promise<void> {
+type Entered = Pick<DateEvent, 'id' | 'title' | 'date'> & Partial<Omit<DateEvent, 'countsUp'>>;
+
+/** Whether it counts up is settled when its day is entered. */
+export async function saveDateEvent(writer: Writer, entered: Entered): Promise<void> {
+  const { db, now, today } = writer;
+  const before = await getDateEvent(writer, entered.id);
+  const countsUp = before?.date === entered.date ? before.countsUp : entered.date <= today;
+  const event = { ...PLAIN_DATE, ...entered, countsUp };
   const row = { ...event, searchText: searchTextFor(dateEvents, event) };
   await db
     .insert(dateEvents)

@@ -1,9 +1,12 @@
-import { addDays, type Day, dayOfMonth, daysBetween, yearOf } from '@/utils/days';
+import { range } from '@/utils/collections';
+import { addDays, clampedDay, compareDays, type Day, dayOfMonth, daysBetween, yearOf } from '@/utils/days';
+import type { Time } from '@/utils/local-time';
 
-import { nextOccurrence, occurrencesBetween, type Recurrence } from '../recurrence';
+import { lunarOf, solarOf } from './lunar';
+import type { LunarDay } from './lunar-day';
 
 /** Days of warning. 0 is none, and a date with no choice (null) takes the look-ahead. */
-export const WARN_DAYS = [0, 1, 3, 7] as const;
+export const WARN_DAYS = [0, 1, 3, 7, 14, 30, 90] as const;
 
 export interface DateEvent {
   id: string;
@@ -13,9 +16,33 @@ export interface DateEvent {
   pinned: boolean;
   warnDays: number | null;
   tags: string[];
+  /** The date by the moon, if it is kept so. A yearly one then returns by it. */
+  lunar: LunarDay | null;
+  /** False for a festival, or a birthday whose year is not known. */
+  countsYears: boolean;
+  /** Whether it had come when it was entered, and so is no countdown. */
+  countsUp: boolean;
+  time: Time | null;
+  note: string | null;
 }
 
-type Timing = Pick<DateEvent, 'date' | 'yearly'>;
+/** A date with nothing but a title and a day. */
+export const PLAIN_DATE: Omit<DateEvent, 'id' | 'title' | 'date'> = {
+  yearly: false,
+  pinned: false,
+  warnDays: null,
+  tags: [],
+  lunar: null,
+  countsYears: true,
+  countsUp: false,
+  time: null,
+  note: null,
+};
+
+type Timing = Pick<DateEvent, 'date' | 'yearly' | 'lunar' | 'countsYears'>;
+
+/** No two returns lie further apart, even from a plain lunar month to the next year's leap month. */
+const LONGEST_YEAR = 420;
 
 /** A date as seen from some day. */
 export interface Count {
@@ -23,49 +50,71 @@ export interface Count {
   day: Day;
   /** Days until then; negative once it is past. */
   days: number;
-  /** Which return that is. 0 for the date itself. */
+  /** Which return that is. 0 for the date itself, and where years are not counted. */
   years: number;
 }
 
 export type CountedDate = DateEvent & Count;
 
-const everyYearFrom = (from: Day): Recurrence => ({
-  unit: 'month',
-  every: 12,
-  from,
-  monthDay: dayOfMonth(from),
-});
+const SHELVES = ['pinned', 'nearest', 'past'] as const;
 
-const countTo = (day: Day, { date }: Timing, from: Day): Count => ({
-  day,
-  days: daysBetween(from, day),
-  years: yearOf(day) - yearOf(date),
-});
+/** The days from `first` to `last` on which a date falls, each with the years since its own. */
+export function fallsBetween(event: Timing, first: Day, last: Day): Omit<Count, 'days'>[] {
+  const { date, yearly, lunar, countsYears } = event;
+  if (!yearly) return date >= first && date <= last ? [{ day: date, years: 0 }] : [];
 
-export const countOf = (event: Timing, today: Day): Count =>
-  countTo(event.yearly ? nextOccurrence(everyYearFrom(event.date), today) : event.date, event, today);
+  const ownYear = (lunar && lunarOf(date, lunar.calendar)?.year) ?? yearOf(date);
+  // A lunar year ends in the next solar one.
+  const firstYear = Math.max(ownYear, yearOf(first) - (lunar ? 1 : 0));
+  return range(Math.max(0, yearOf(last) - firstYear + 1), firstYear).flatMap((year) => {
+    const day = lunar ? solarOf(lunar, year) : clampedDay(`${year}${date.slice(4, 7)}`, dayOfMonth(date));
+    return day && day >= first && day <= last ? { day, years: countsYears ? year - ownYear : 0 } : [];
+  });
+}
 
-/** Pinned first, then by distance, the future winning ties. */
+export function countOf(event: Timing, today: Day): Count {
+  const [next] = event.yearly ? fallsBetween(event, today, addDays(today, LONGEST_YEAR)) : [];
+  const { day, years } = next ?? { day: event.date, years: 0 };
+  return { day, years, days: daysBetween(today, day) };
+}
+
+/** A countdown that has passed is over, unless it is pinned. */
+export function shelfOf({ pinned, countsUp, days }: CountedDate): (typeof SHELVES)[number] {
+  if (pinned) return 'pinned';
+  return days < 0 && !countsUp ? 'past' : 'nearest';
+}
+
+const byTime = (a: DateEvent, b: DateEvent): number => compareDays(a.time ?? '', b.time ?? '');
+
+/** By shelf, then by distance, the future winning ties. */
 export const countedDates = (events: readonly DateEvent[], today: Day): CountedDate[] =>
   events
     .map((event) => ({ ...event, ...countOf(event, today) }))
     .sort(
-      (a, b) => Number(b.pinned) - Number(a.pinned) || Math.abs(a.days) - Math.abs(b.days) || b.days - a.days,
+      (a, b) =>
+        SHELVES.indexOf(shelfOf(a)) - SHELVES.indexOf(shelfOf(b)) ||
+        Math.abs(a.days) - Math.abs(b.days) ||
+        b.days - a.days ||
+        byTime(a, b),
     );
 
-/** The soonest from today on. */
-export const soonestOf = (dates: readonly CountedDate[]): CountedDate | undefined =>
-  dates.filter(({ days }) => days >= 0).sort((a, b) => a.days - b.days)[0];
+/** All that fall on the soonest day, from today on, that has any. */
+export function soonestOf(dates: readonly CountedDate[]): CountedDate[] {
+  const ahead = dates.filter(({ days }) => days >= 0).sort((a, b) => a.days - b.days || byTime(a, b));
+  return ahead.filter(({ days }) => days === ahead[0]?.days);
+}
 
 /** Each time that one of the dates falls from `first` to `last`, counted from `first`, soonest first. */
 export const datesBetween = (events: readonly DateEvent[], first: Day, last: Day): CountedDate[] =>
   events
     .flatMap((event) =>
-      (event.yearly ? occurrencesBetween(everyYearFrom(event.date), first, last) : [event.date])
-        .filter((day) => day >= first && day <= last)
-        .map((day) => ({ ...event, ...countTo(day, event, first) })),
+      fallsBetween(event, first, last).map((fall) => ({
+        ...event,
+        ...fall,
+        days: daysBetween(first, fall.day),
+      })),
     )
-    .sort((a, b) => a.days - b.days);
+    .sort((a, b) => a.days - b.days || byTime(a, b));
 
 /** How many days before a date the reminder begins to name it, or null if it never does. */
 const daysOfWarning = (warnDays: number | null, lookAheadDays: number): number | null =>

@@ -1,4 +1,10 @@
-import { deleteDateEvent, getDateEvent, listCountedDates, saveDateEvent } from '@/db/records/dates';
+import {
+  deleteDateEvent,
+  getDateEvent,
+  listCountedDates,
+  listNextDates,
+  saveDateEvent,
+} from '@/db/records/dates';
 import { restoreRows } from '@/db/removal';
 import type { CountedDate, DateEvent } from '@/domain/records/date-event';
 import { useRead } from '@/hooks/use-read';
@@ -6,6 +12,8 @@ import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
 export const useDates = (): CountedDate[] | undefined => useRead(listCountedDates);
+
+export const useNextDates = (): CountedDate[] | null | undefined => useRead(listNextDates);
 
 export const useDateEvent = (id = ''): DateEvent | null | undefined => useRead(getDateEvent, id);
 

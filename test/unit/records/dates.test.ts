@@ -1,10 +1,18 @@
-import { deleteDateEvent, listCountedDates, listDateEvents, saveDateEvent } from '@/db/records/dates';
+import {
+  deleteDateEvent,
+  listCountedDates,
+  listDateEvents,
+  listNextDates,
+  saveDateEvent,
+} from '@/db/records/dates';
 import { restoreRows } from '@/db/removal';
 import {
   countedDates,
   countOf,
   dateWarningsByDay,
   firstWarningOf,
+  PLAIN_DATE,
+  shelfOf,
   soonestOf,
 } from '@/domain/records/date-event';
 
@@ -14,10 +22,8 @@ const event = (date, more?) => ({
   id: date,
   title: date,
   date,
-  yearly: false,
-  pinned: false,
-  warnDays: null,
-  tags: [],
+  ...PLAIN_DATE,
+  countsUp: true,
   ...more,
 });
 
@@ -62,7 +68,7 @@ test.each([
   ['2024-02-29', '2028-02-27', { day: '2028-02-29', days: 2, years: 4 }],
   ['2029-01-08', '2027-01-08', { day: '2029-01-08', days: 731, years: 0 }],
 ])('yearly %s, seen on %s', (date, today, count) => {
-  expect(countOf({ date, yearly: true }, today)).toEqual(count);
+  expect(countOf(event(date, { yearly: true }), today)).toEqual(count);
 });
 
 test('pinned first, then by distance with the future winning ties; Home takes the soonest from today on', () => {
@@ -71,8 +77,8 @@ test('pinned first, then by distance with the future winning ties; Home takes th
     '2027-01-08',
   );
   expect(dates.map(({ days }) => days)).toEqual([144, -1, 3, -3]);
-  expect(soonestOf(dates).date).toBe('2027-01-11');
-  expect(soonestOf(countedDates([event('2027-01-07')], '2027-01-08'))).toBeUndefined();
+  expect(soonestOf(dates)[0].date).toBe('2027-01-11');
+  expect(soonestOf(countedDates([event('2027-01-07')], '2027-01-08'))).toEqual([]);
 });
 
 test.each([
@@ -95,7 +101,7 @@ test('a yearly date just beyond the span still warns within it', () => {
 
 test('saving twice makes one date, and Undo twice brings it back once', async () => {
   const home = await openHousehold();
-  const date = event('2027-02-01', { tags: ['family'] });
+  const date = event('2027-02-01', { tags: ['family'], countsUp: false });
   await Promise.all([home.write(saveDateEvent, date), home.write(saveDateEvent, date)]);
   expect(await home.read(listDateEvents)).toMatchObject([date]);
   const before = await dump(home);
@@ -104,4 +110,38 @@ test('saving twice makes one date, and Undo twice brings it back once', async ()
   await home.write(restoreRows, removed);
   await home.write(restoreRows, removed);
   expect(await dump(home)).toEqual(before);
+});
+
+test('a countdown that has passed is past unless pinned, and a date entered in the past counts up', async () => {
+  const home = await openHousehold();
+  const trip = event('2027-01-10');
+  for (const each of [trip, event('2027-01-11', { pinned: true }), event('2020-01-01')])
+    await home.write(saveDateEvent, each);
+  home.clock.set('2027-02-01');
+  await home.write(saveDateEvent, { ...trip, title: 'Renamed' });
+  expect((await home.read(listCountedDates)).map((date) => [date.id, shelfOf(date)])).toEqual([
+    ['2027-01-11', 'pinned'],
+    ['2020-01-01', 'nearest'],
+    ['2027-01-10', 'past'],
+  ]);
+});
+
+test('Home names every date of the next day, by their times', async () => {
+  const home = await openHousehold();
+  for (const each of [
+    event('2027-01-08', { time: '18:00' }),
+    event('1990-01-08', { yearly: true }),
+    event('2027-01-09'),
+  ])
+    await home.write(saveDateEvent, each);
+  expect((await home.read(listNextDates)).map(({ id }) => id)).toEqual(['1990-01-08', '2027-01-08']);
+});
+
+test.each([
+  [14, 86],
+  [30, 70],
+  [90, 10],
+])('a warning of %i days for a date 100 days off begins in %i', (warnDays, first) => {
+  const byDay = dateWarningsByDay([event('2027-04-18', { warnDays })], '2027-01-08', 90, 3);
+  expect(byDay.findIndex((dates) => dates.length > 0)).toBe(first);
 });
