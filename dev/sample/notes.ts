@@ -66,6 +66,11 @@ export async function addSampleNotes(writer: Writer): Promise<void> {
     ['We built a snowman before breakfast. The cat was not impressed.'],
     { date: yearsBefore(writer.today, 2) },
   );
+  await add('note', 3, 'Packing for Portugal', [
+    '- [x] Passports',
+    '- [ ] Sun cream',
+    '- [ ] Leo’s armbands',
+  ]);
 
   for (const id of [sizes, sizes, places]) await countOpening(writer, id);
 }

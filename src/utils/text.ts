@@ -28,3 +28,11 @@ export const lengthOf = (text: string): number => [...text].length;
 export const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 export const truncate = (text: string, limit: number): string => [...text].slice(0, limit).join('');
+
+/** Cuts at a space where one is near, since not every script has them. */
+export const firstWords = (text: string, limit: number): string =>
+  lengthOf(text) <= limit ? text : truncate(text, limit).replace(/\s+\S{0,12}$/u, '');
+
+/** The text, or its first words and an ellipsis. */
+export const shortened = (text: string, limit: number): string =>
+  lengthOf(text) <= limit ? text : `${firstWords(text, limit - 1)}…`;

@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
-import { firstWordsOf } from '@/domain/records/note';
+import { checklistOf, firstWordsOf } from '@/domain/records/note';
 import { useHomeNotes, useOpenNote } from '@/hooks/records/use-notes';
 import { useOpenSegment } from '@/hooks/use-navigator';
 
+import { Checklist } from './checklist';
 import { NoNotes } from './no-notes';
 import { NoteIcon } from './note-icon';
 
@@ -20,15 +21,20 @@ export function HomeNotesCard(): ReactElement {
       <CardHeader title={t('segments.notes')} onPress={() => openSegment('notes')} />
       {notes?.length === 0 && <NoNotes kind="note" />}
       <Divided>
-        {notes?.map((note) => (
-          <Row
-            key={note.id}
-            icon={<NoteIcon kind={note.kind} />}
-            title={note.title}
-            caption={firstWordsOf(note)}
-            onPress={() => openNote(note.id)}
-          />
-        ))}
+        {notes?.map((note) => {
+          const lines = checklistOf(note);
+          return (
+            <Fragment key={note.id}>
+              <Row
+                icon={<NoteIcon kind={note.kind} />}
+                title={note.title}
+                caption={lines.length === 0 ? firstWordsOf(note) : undefined}
+                onPress={() => openNote(note.id)}
+              />
+              {lines.length > 0 && <Checklist id={note.id} lines={lines} glimpse={5} />}
+            </Fragment>
+          );
+        })}
       </Divided>
     </Card>
   );

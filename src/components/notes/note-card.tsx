@@ -6,24 +6,25 @@ import { DayLeaf } from '@/components/dates/day-leaf';
 import { TagList } from '@/components/tags/tag-list';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
-import { Icon } from '@/components/ui/icon';
-import { Inline, Stack } from '@/components/ui/layout';
+import { Inline } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/theme';
-import { excerptOf, type NoteSummary } from '@/domain/records/note';
+import { checklistOf, excerptOf, type NoteSummary } from '@/domain/records/note';
 import { useDayName } from '@/hooks/use-day-name';
 import { themedStyles } from '@/hooks/use-theme';
 
-import { NOTE_SYMBOLS, NoteIcon } from './note-icon';
+import { Checklist } from './checklist';
+import { NoteIcon } from './note-icon';
 
 export function NoteCard({ note, onPress }: { note: NoteSummary; onPress(): void }): ReactElement {
   const { t } = useTranslation();
   const dayName = useDayName();
   const styles = useStyles();
+  const lines = checklistOf(note);
   return (
     <Card>
-      <Touchable label={null} onPress={onPress} style={styles.card}>
+      <Touchable label={null} onPress={onPress} style={[styles.card, lines.length > 0 && styles.overList]}>
         <Inline nowrap gap="md">
           {note.kind === 'moment' ? <DayLeaf day={note.date} /> : <NoteIcon kind={note.kind} />}
           <Inline fill spread gap="xs">
@@ -34,49 +35,33 @@ export function NoteCard({ note, onPress }: { note: NoteSummary; onPress(): void
             {note.pinned && <Badge tone="accentText" icon="bookmark" label={t('notes.pinned')} />}
           </Inline>
         </Inline>
-        <Excerpt note={note} />
+        {lines.length === 0 && <Excerpt note={note} />}
         <TagList tags={note.tags} />
       </Touchable>
+      {lines.length > 0 && <Checklist key={note.id} id={note.id} lines={lines} glimpse={8} />}
     </Card>
   );
 }
 
-/** A note reads as plain text, a wishlist as a list, and a moment as a quotation. */
+/** A note reads as plain text, and a moment as a quotation. */
 function Excerpt({ note }: { note: NoteSummary }): ReactElement | null {
   const styles = useStyles();
   const lines = excerptOf(note);
   if (lines.length === 0) return null;
-  switch (note.kind) {
-    case 'note':
-      return (
-        <Text variant="chip" tone="secondary">
-          {lines.join('\n')}
-        </Text>
-      );
-    case 'wishlist':
-      return (
-        <Stack gap="xs">
-          {lines.map((line, index) => (
-            <Inline nowrap key={index}>
-              <Icon name="heart-outline" size={16} tone={NOTE_SYMBOLS.wishlist.tone} />
-              <Text variant="chip" style={styles.words}>
-                {line}
-              </Text>
-            </Inline>
-          ))}
-        </Stack>
-      );
-    case 'moment':
-      return (
-        <View style={styles.quotation}>
-          <Text variant="prose">{lines.join('\n')}</Text>
-        </View>
-      );
-  }
+  return note.kind === 'moment' ? (
+    <View style={styles.quotation}>
+      <Text variant="prose">{lines.join('\n')}</Text>
+    </View>
+  ) : (
+    <Text variant="chip" tone="secondary">
+      {lines.join('\n')}
+    </Text>
+  );
 }
 
 const useStyles = themedStyles((theme) => ({
   card: { gap: SPACE.md, padding: SPACE.lg },
+  overList: { paddingBottom: SPACE.xs },
   words: { flexShrink: 1 },
   quotation: { paddingLeft: SPACE.md, borderLeftWidth: 3, borderLeftColor: theme.accent },
 }));

@@ -7,7 +7,7 @@ import { ChoiceChips } from '@/components/ui/chip';
 import { DayField, SwitchField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
-import { type Note, NOTE_KINDS, type NoteKind } from '@/domain/records/note';
+import { NOTE_KINDS, type NoteKind, type SavedNote } from '@/domain/records/note';
 import { useNoteForm } from '@/hooks/records/use-note-form';
 import { useDeleteNote } from '@/hooks/records/use-notes';
 
@@ -15,7 +15,7 @@ import { NOTE_SYMBOLS } from './note-icon';
 import { NotePaper } from './note-paper';
 
 interface Props {
-  note?: Note;
+  note?: SavedNote;
   /** What a new one starts as. */
   kind?: NoteKind;
 }
@@ -23,10 +23,15 @@ interface Props {
 export function NoteForm({ note, kind: firstKind = 'note' }: Props): ReactElement {
   const { t } = useTranslation();
   const remove = useDeleteNote();
-  const form = useNoteForm(note, firstKind);
+  const [form, discard] = useNoteForm(note, firstKind);
   const kind = useWatch({ control: form.control, name: 'kind' });
   return (
-    <FormScreen title={t(`notes.kinds.${kind}`)} form={form} onDelete={note && (() => remove.attempt(note))}>
+    <FormScreen
+      title={t(`notes.kinds.${kind}`)}
+      form={form}
+      onDiscard={discard}
+      onDelete={note && (() => remove.attempt(note))}
+    >
       <ChoiceChips
         scrolls
         label={t('notes.kind')}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,9 +7,12 @@ import { FormGroup } from '@/components/ui/form/form-group';
 import { useField } from '@/components/ui/form/use-field';
 import { Input, type InputProps } from '@/components/ui/input';
 import { SPACE, TYPE } from '@/constants/theme';
+import { withBoxes } from '@/domain/records/checklist';
 import type { NoteKind } from '@/domain/records/note';
 import type { TypedNote } from '@/hooks/records/use-note-form';
 import type { Form } from '@/hooks/use-form';
+
+import { NoteTools } from './note-tools';
 
 interface Props {
   form: Form<TypedNote>;
@@ -20,6 +23,19 @@ interface Props {
 /** Title and text, at full width as on a sheet of paper. */
 export function NotePaper({ form, kind, autoFocus }: Props): ReactElement {
   const { t } = useTranslation();
+  const selection = useRef<{ start: number; end: number }>(undefined);
+  // Where the caret is put after a box is made. It is held there only until the user moves on.
+  const [caret, setCaret] = useState<{ start: number; end: number }>();
+  const { focus } = form;
+  useEffect(() => caret && focus('body'), [caret, focus]);
+
+  const makeBoxes = (typed: string): void => {
+    const made = withBoxes(typed, selection.current ?? { start: typed.length, end: typed.length });
+    selection.current = { start: made.caret, end: made.caret };
+    form.set('body', made.body);
+    setCaret(selection.current);
+  };
+
   return (
     <FormGroup>
       <Writing
@@ -32,12 +48,19 @@ export function NotePaper({ form, kind, autoFocus }: Props): ReactElement {
         blurOnSubmit
         onSubmitEditing={() => form.focus('body')}
       />
+      <NoteTools form={form} onMakeBoxes={makeBoxes} />
       <Writing
         form={form}
         name="body"
         label={t('notes.body')}
         placeholder={t(`notes.prompt.${kind}`)}
         autoFocus={autoFocus}
+        selection={caret}
+        onKeyPress={() => setCaret(undefined)}
+        onSelectionChange={({ nativeEvent }) => {
+          selection.current = nativeEvent.selection;
+          setCaret(undefined);
+        }}
       />
     </FormGroup>
   );

@@ -1,7 +1,18 @@
 import { and, desc, eq, lt, type SQL, sql } from 'drizzle-orm';
 
-import { type Note, type NoteKind, type NoteSummary, previewOf, titleOf } from '@/domain/records/note';
-import { RuleError } from '@/domain/rule-error';
+import { LIMITS } from '@/domain/limits';
+import { type NoteLine, tickedLinesOf, withTicks } from '@/domain/records/checklist';
+import {
+  type Note,
+  type NoteKind,
+  type NoteSummary,
+  previewOf,
+  type SavedNote,
+  titleOf,
+} from '@/domain/records/note';
+import { withTitleFitted } from '@/domain/records/note-limits';
+import { found, RuleError } from '@/domain/rule-error';
+import { lengthOf } from '@/utils/text';
 
 import { matching } from '../conditions';
 import type { Page, Reader, Writer } from '../database';
@@ -20,6 +31,9 @@ const SUMMARY = {
   date: notes.date,
   tags: notes.tags,
   preview: notes.preview,
+  list: sql<
+    string | null
+  >`iif(${notes.kind} = 'wishlist' OR instr(${notes.body}, ']') OR instr(${notes.body}, '］'), ${notes.body}, NULL)`,
 };
 
 const ofKind = (kind: NoteKind | null): SQL | undefined => (kind ? eq(notes.kind, kind) : undefined);
@@ -63,31 +77,68 @@ export async function findMomentOnThisDay({ db, today }: Reader): Promise<NoteSu
   return moment ?? null;
 }
 
-export async function getNote({ db }: Reader, id: string): Promise<Note | null> {
-  return (
-    (await db
-      .select({ ...SUMMARY, body: notes.body })
-      .from(notes)
-      .where(eq(notes.id, id))
-      .get()) ?? null
-  );
+export type NoteRow = typeof notes.$inferSelect;
+
+export async function getNote({ db }: Reader, id: string): Promise<(SavedNote & NoteRow) | null> {
+  return (await db.select().from(notes).where(eq(notes.id, id)).get()) ?? null;
 }
 
-/** A note with a blank title takes its first words. Only a moment keeps the date that it is given. */
-export async function saveNote({ db, now, today }: Writer, written: Note): Promise<void> {
-  const note = {
-    ...written,
-    title: titleOf(written),
-    date: written.kind === 'moment' ? written.date : today,
-  };
+/** A body and the columns that follow from it. The refusal names no field, whose end would be far out of view. */
+function textColumnsOf(note: Note): Pick<NoteRow, 'body' | 'preview' | 'searchText'> {
+  const excess = lengthOf(note.body) - LIMITS.noteBody;
+  if (excess > 0) throw new RuleError('notes.tooLong', { values: { limit: LIMITS.noteBody, excess } });
+  return { body: note.body, preview: previewOf(note.body), searchText: searchTextFor(notes, note) };
+}
+
+/**
+ * A note with a blank title takes its first words. A moment has the date that it is given, and keeps it on
+ * becoming another kind. Any other note is dated by when its words last changed.
+ */
+export async function saveNote(writer: Writer, typed: Note): Promise<void> {
+  const { db, now, today } = writer;
+  const written = withTitleFitted(typed);
+  const note = { ...written, title: titleOf(written) };
   if (note.title === '') throw new RuleError('notes.blank', { field: 'title' });
+
+  const before = await getNote(writer, note.id);
+  const unchanged = before?.title === note.title && before.body === note.body ? before : null;
+  const happenedOn = note.kind === 'moment' ? note.date : (before?.happenedOn ?? null);
+  const isOrWasMoment = [note.kind, before?.kind].includes('moment');
   const row = {
     ...note,
-    preview: previewOf(note.body),
-    searchText: searchTextFor(notes, note),
-    updatedAt: now,
+    ...textColumnsOf(note),
+    titled: written.title !== '',
+    happenedOn,
+    date: (isOrWasMoment ? happenedOn : unchanged?.date) ?? today,
+    updatedAt: unchanged?.updatedAt ?? now,
   };
   await db.insert(notes).values(row).onConflictDoUpdate({ target: notes.id, set: row });
+}
+
+interface ChosenLines {
+  id: string;
+  lines: NoteLine[];
+}
+
+/** A tick changes neither the note's date nor its place in the list. */
+export async function tickNoteLines(
+  writer: Writer,
+  { id, lines }: ChosenLines,
+  ticked = true,
+): Promise<void> {
+  const note = found(await getNote(writer, id));
+  const body = withTicks(note.body, lines, ticked);
+  await writer.db
+    .update(notes)
+    .set(textColumnsOf({ ...note, body }))
+    .where(eq(notes.id, id));
+}
+
+/** Gives the lines that were ticked, or null if none was. */
+export async function untickNote(writer: Writer, id: string): Promise<ChosenLines | null> {
+  const lines = tickedLinesOf(found(await getNote(writer, id)).body);
+  await tickNoteLines(writer, { id, lines }, false);
+  return lines.length > 0 ? { id, lines } : null;
 }
 
 export async function countOpening({ db }: Writer, id: string): Promise<void> {

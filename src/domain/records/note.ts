@@ -1,7 +1,7 @@
 import type { Day } from '@/utils/days';
-import { lengthOf, tidy, truncate } from '@/utils/text';
+import { shortened, tidy } from '@/utils/text';
 
-import { LIMITS } from '../limits';
+import { type NoteLine, noteLinesOf, wordsIn } from './checklist';
 
 export const NOTE_KINDS = ['note', 'wishlist', 'moment'] as const;
 export type NoteKind = (typeof NOTE_KINDS)[number];
@@ -24,16 +24,20 @@ export interface Note extends NoteHead {
   body: string;
 }
 
-/** A note in a list, which never reads whole bodies. */
+/** A note in a list, which reads the whole body only of one that may have boxes. */
 export interface NoteSummary extends NoteHead {
   preview: string;
+  list: string | null;
+}
+
+export interface SavedNote extends Note {
+  /** Whether the title is known to have been typed. */
+  titled: boolean;
+  /** The day that it had as a moment, which it keeps as any other kind. */
+  happenedOn: Day | null;
 }
 
 const linesOf = (body: string): string[] => body.split('\n').map(tidy).filter(Boolean);
-
-/** Cuts at a space where one is near, since not every script has them. */
-const shortened = (text: string, limit: number): string =>
-  lengthOf(text) <= limit ? text : `${truncate(text, limit - 1).replace(/\s+\S{0,12}$/u, '')}…`;
 
 /** The opening lines of a body, ending in an ellipsis if there is more. */
 export function previewOf(body: string): string {
@@ -48,27 +52,24 @@ const withoutBullet = (line: string): string => line.replace(/^(?:[-–*]\s+|[�
 
 /** The title or, when that is blank, the first words. Blank if there are neither. */
 export const titleOf = ({ title, body }: Pick<Note, 'title' | 'body'>): string =>
-  title || shortened(withoutBullet(linesOf(body)[0] ?? ''), FIRST_WORDS_LENGTH);
+  title || shortened(body.split('\n').map(wordsIn).find(Boolean) ?? '', FIRST_WORDS_LENGTH);
 
-/** The lines to show under the title. A wishlist draws its own bullets. */
-export function excerptOf({ kind, title, preview }: NoteSummary): string[] {
-  const lines = linesOf(preview).filter((line, index) => index > 0 || withoutBullet(line) !== title);
-  return kind === 'wishlist' ? lines.map(withoutBullet) : lines;
+/** The title as it was typed. Blank if it is only the first words, with or without their box, so that it follows them. */
+export function typedTitleOf({ title, titled, body }: SavedNote): string {
+  const firstLine = shortened(withoutBullet(linesOf(body)[0] ?? ''), FIRST_WORDS_LENGTH);
+  return !titled && [titleOf({ title: '', body }), firstLine].includes(title) ? '' : title;
 }
+
+/** The lines to show under the title. */
+export const excerptOf = ({ title, preview }: Pick<NoteSummary, 'title' | 'preview'>): string[] =>
+  linesOf(preview).filter((line, index) => index > 0 || withoutBullet(line) !== title);
 
 export const firstWordsOf = (note: NoteSummary): string =>
   shortened(excerptOf(note)[0] ?? '', FIRST_WORDS_LENGTH);
 
-/** As much of a note as can be stored, for when there is nobody to ask. Saved text is never cut off. */
-export const withinLimits = (note: Note, saved?: Note): Note => ({
-  ...note,
-  title: truncate(tidy(note.title), LIMITS.name),
-  body:
-    saved && lengthOf(note.body) > LIMITS.noteBody && !note.body.startsWith(saved.body)
-      ? saved.body
-      : truncate(note.body, LIMITS.noteBody),
-  tags: note.tags
-    .map((tag) => truncate(tidy(tag), LIMITS.tag))
-    .filter(Boolean)
-    .slice(0, LIMITS.tags),
-});
+/** All the lines of a note that has boxes, but one that only repeats the title. None for any other. */
+export function checklistOf({ kind, title, list }: NoteSummary): NoteLine[] {
+  const lines = noteLinesOf(list ?? '', kind === 'wishlist');
+  if (lines.every(({ ticked }) => ticked === null)) return [];
+  return lines.filter(({ text, ticked }, place) => place > 0 || ticked !== null || text !== title);
+}

@@ -7,10 +7,11 @@ import {
   getNote,
   listHomeNotes,
   listNotes,
-  saveNote,
+  tickNoteLines,
+  untickNote,
 } from '@/db/records/notes';
 import { restoreRows } from '@/db/removal';
-import type { Note, NoteKind, NoteSummary } from '@/domain/records/note';
+import type { NoteKind, NoteSummary, SavedNote } from '@/domain/records/note';
 import { useNavigator } from '@/hooks/use-navigator';
 import { type SummarisedPages, useRead, useSummarisedRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
@@ -25,9 +26,12 @@ export const useHomeNotes = (): NoteSummary[] | undefined => useRead(listHomeNot
 
 export const useMomentOnThisDay = (): NoteSummary | null | undefined => useRead(findMomentOnThisDay);
 
-export const useNote = (id = ''): Note | null | undefined => useRead(getNote, id);
+export const useNote = (id = ''): SavedNote | null | undefined => useRead(getNote, id);
 
-export const useSaveNote = (): ActionOf<typeof saveNote> => useWrite(saveNote);
+export const useTickNoteLines = (): ActionOf<typeof tickNoteLines> => useWrite(tickNoteLines);
+
+export const useUntickNote = (): ActionOf<typeof untickNote> =>
+  useWrite(untickNote, { message: () => i18n.t('notes.unticked'), undo: tickNoteLines });
 
 export const useDeleteNote = (): ActionOf<typeof deleteNote> =>
   useWrite(deleteNote, {
