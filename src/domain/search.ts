@@ -1,19 +1,28 @@
 import type { Day } from '@/utils/days';
-import { foldSearch, tidy } from '@/utils/text';
+import { foldSearch } from '@/utils/text';
 
+import type { Bill } from './bills/bill';
+import type { Category } from './category';
 import type { Entry } from './ledger/expense';
 import type { Money } from './money';
+import { wordsIn } from './records/checklist';
 import type { Chore } from './records/chore';
 import type { DateEvent } from './records/date-event';
 import type { Note } from './records/note';
 import type { Repair } from './records/repair';
 import type { Craving } from './savings/craving';
+import type { Jar } from './savings/jar';
+import { termsOf } from './search-terms';
 import type { Goods, Item } from './stock/item';
-import type { Piece } from './wardrobe/piece';
+import type { Outfit, Piece } from './wardrobe/piece';
 
 interface FoundLine extends Goods {
   id: string;
   boughtOn: Day | null;
+  note: string | null;
+  categoryId: string | null;
+  /** Its item's. */
+  picture: string | null;
   tripId: string | null;
   itemId: string | null;
 }
@@ -23,10 +32,14 @@ export interface Findable {
   stock: Item;
   shopping: FoundLine;
   wardrobe: Piece;
+  outfits: Pick<Outfit, 'id' | 'name'>;
   dates: DateEvent;
   chores: Chore;
   notes: Pick<Note, 'id' | 'kind' | 'title' | 'body' | 'tags'>;
   repairs: Repair;
+  bills: Bill;
+  budgets: Category;
+  savings: Pick<Jar, 'id' | 'kind' | 'name'>;
   cravings: Craving;
   ledger: Entry;
 }
@@ -42,27 +55,27 @@ export interface SearchResults {
   typed: string;
   /** Those with a match, each with its first few. */
   groups: { group: SearchGroup; count: number; hits: Hit[] }[];
-  /** Of all the matching expenses, less refunds. */
+  /** Of all the matching expenses, less refunds. Income is no part of it. */
   total: Money;
+  /** How many of the matching entries are income. */
+  incomeCount: number;
 }
 
-const MOST_WORDS = 12;
 const EXCERPT = { before: 24, length: 80 };
-
-/** The words that a record must all have. A tag may be typed as it is shown, with its `#`. */
-export const wordsOf = (typed: string): string[] =>
-  foldSearch(typed)
-    .split(' ', MOST_WORDS)
-    .map((word) => word.replace(/^#(?=.)/, ''))
-    .filter(Boolean);
 
 /** A few words of a long text: those around the first match, or else its first. */
 export function excerptOf(text: string, typed: string): string {
-  const [word = ''] = wordsOf(typed);
+  const word = termsOf(typed)[0]?.word ?? '';
   const lines = text.trim().split('\n');
-  const line = tidy(lines.find((each) => foldSearch(each).includes(word)) ?? lines[0] ?? '');
+  const line = wordsIn(
+    lines.find((each) => foldSearch(each).replaceAll('-', '').includes(word.replaceAll('-', ''))) ??
+      lines[0] ??
+      '',
+  );
   const letters = [...line];
   const place = Math.min(foldSearch(line).indexOf(word) - EXCERPT.before, letters.length - EXCERPT.length);
   const [start, end] = [Math.max(0, place), Math.max(0, place) + EXCERPT.length];
   return `${start > 0 ? '…' : ''}${letters.slice(start, end).join('')}${end < letters.length ? '…' : ''}`;
 }
+
+export const wordsOf = (typed: string): string[] => termsOf(typed).map(({ word }) => word);

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,9 @@ import { HitRow } from './hit-row';
 
 const keyOf = ({ group, record }: Hit): string => `${group} ${record.id}`;
 
+export const groupName = (t: TFunction, group: SearchGroup): string =>
+  group === 'outfits' ? t('search.outfits') : t(`segments.${group}`);
+
 interface GroupProps {
   results: SearchResults;
   group: SearchGroup;
@@ -23,11 +27,15 @@ function GroupBand({ results, group }: GroupProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const count = results.groups.find((found) => found.group === group)?.count ?? 0;
+  const [title, total] = [groupName(t, group), format.money(results.total)];
+  if (group === 'ledger' && results.incomeCount === 0)
+    return <Band title={title} note={t('search.expenses', { count })} figure={total} />;
+  const hasSpending = group === 'ledger' && count > results.incomeCount;
   return (
     <Band
-      title={t(`segments.${group}`)}
-      note={t(group === 'ledger' ? 'search.expenses' : 'search.matches', { count })}
-      figure={group === 'ledger' ? format.money(results.total) : undefined}
+      title={title}
+      note={t('search.matches', { count })}
+      figure={hasSpending ? t('search.spent', { total }) : undefined}
     />
   );
 }

@@ -1,45 +1,38 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { BillIcon } from '@/components/bills/bill-icon';
+import { amountText } from '@/components/bills/bill-words';
 import { cycleWords } from '@/components/chores/cycle-words';
 import { CravingSheet } from '@/components/cravings/craving-sheet';
 import { DayLeaf } from '@/components/dates/day-leaf';
 import { ExpenseRow } from '@/components/ledger/expense-row';
-import { NoteIcon } from '@/components/notes/note-icon';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { PiecePicture } from '@/components/wardrobe/piece-picture';
 import { SIZE } from '@/constants/theme';
-import { excerptOf, type Findable, type Hit } from '@/domain/search';
-import { useOpenNote } from '@/hooks/records/use-notes';
-import { useNavigator } from '@/hooks/use-navigator';
+import type { Hit } from '@/domain/search';
+import { useNavigator, useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
+import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
+import { hashed, ItemHit, JarHit, NoteHit } from './hits';
 import { LineHit } from './line-hit';
-
-const hashed = (tags: string[]): string => tags.map((tag) => `#${tag}`).join(' ');
 
 /** A found record, which a tap opens. */
 export function HitRow({ hit: { group, record }, typed }: { hit: Hit; typed: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigator = useNavigator();
+  const openSegment = useOpenSegment();
   const { id } = record;
   const figureOf = (amount: number | null): string | undefined =>
     amount === null ? undefined : format.money(amount);
 
   switch (group) {
     case 'stock':
-      return (
-        <Row
-          icon={<IconDisc name="cube" />}
-          title={record.name}
-          caption={hashed(record.tags)}
-          figure={format.quantity(record.quantity, record.unit)}
-          onPress={() => navigator.navigate('Item', { id })}
-        />
-      );
+      return <ItemHit item={record} />;
     case 'shopping':
       return <LineHit line={record} />;
     case 'wardrobe':
@@ -49,6 +42,14 @@ export function HitRow({ hit: { group, record }, typed }: { hit: Hit; typed: str
           title={record.name}
           caption={[record.brand, record.colour, hashed(record.tags)]}
           onPress={() => navigator.navigate('Piece', { id })}
+        />
+      );
+    case 'outfits':
+      return (
+        <Row
+          icon={<IconDisc name="shirt" />}
+          title={record.name}
+          onPress={() => navigator.navigate('OutfitEditor', { id })}
         />
       );
     case 'dates':
@@ -81,6 +82,25 @@ export function HitRow({ hit: { group, record }, typed }: { hit: Hit; typed: str
           onPress={() => navigator.navigate('RepairEditor', { id })}
         />
       );
+    case 'bills':
+      return (
+        <Row
+          icon={<BillIcon {...record} />}
+          title={record.name}
+          figure={amountText(format, record.amount, record.income)}
+          onPress={() => navigator.navigate('Bill', { id })}
+        />
+      );
+    case 'budgets':
+      return (
+        <Row
+          icon={<IconDisc name="speedometer" />}
+          title={categoryName(t, record)}
+          onPress={() => openSegment('budgets')}
+        />
+      );
+    case 'savings':
+      return <JarHit id={id} />;
     case 'cravings':
       return (
         <Row
@@ -97,16 +117,4 @@ export function HitRow({ hit: { group, record }, typed }: { hit: Hit; typed: str
     case 'ledger':
       return <ExpenseRow dated entry={record} />;
   }
-}
-
-function NoteHit({ note, typed }: { note: Findable['notes']; typed: string }): ReactElement {
-  const openNote = useOpenNote();
-  return (
-    <Row
-      icon={<NoteIcon kind={note.kind} />}
-      title={note.title}
-      caption={[excerptOf(note.body, typed), hashed(note.tags)]}
-      onPress={() => openNote(note.id)}
-    />
-  );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { IconDisc } from '@/components/ui/icon';
+import { GoodPicture } from '@/components/pictures/good-picture';
 import { Row } from '@/components/ui/row';
 import type { Findable } from '@/domain/search';
 import { useNavigator, useOpenSegment } from '@/hooks/use-navigator';
@@ -23,9 +23,12 @@ export function LineHit({ line }: { line: Findable['shopping'] }): ReactElement 
 
   return (
     <Row
-      icon={<IconDisc name="cart" tone={boughtOn ? 'secondary' : 'accentIcon'} />}
+      icon={<GoodPicture {...line} />}
       title={name}
-      caption={boughtOn ? t('search.boughtOn', { day: format.day(boughtOn) }) : t('search.toBuy')}
+      caption={[
+        boughtOn ? t('search.boughtOn', { day: format.day(boughtOn) }) : t('search.toBuy'),
+        line.note,
+      ]}
       figure={format.quantity(quantity, unit)}
       onPress={open}
     />

@@ -25,7 +25,9 @@ export function TagsField<Typed extends FieldValues>(
   const tags = draft === '' ? value : value.slice(0, -1);
   const taken = tags.map(foldKey);
   const offered = tidyTags(useRecentTags() ?? [])
-    .filter((tag) => !taken.includes(foldKey(tag)) && foldSearch(tag).includes(foldSearch(draft)))
+    .filter(
+      (tag) => !taken.includes(foldKey(tag)) && foldSearch(tag).includes(foldSearch(draft).replace(/^#/, '')),
+    )
     .slice(0, MOST_OFFERED);
 
   const change = (kept: string[], typed: string): void => {

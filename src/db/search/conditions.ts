@@ -1,52 +1,100 @@
 import { and, inArray, or, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { CRAVING_TAGS } from '@/domain/savings/craving';
-import { type SearchGroup, wordsOf } from '@/domain/search';
-import { i18n } from '@/i18n/i18n';
-import { categoryName } from '@/i18n/names';
-import { foldSearch } from '@/utils/text';
+import { decimalsOf, type Money } from '@/domain/money';
+import type { SearchGroup } from '@/domain/search';
+import { type Term, termsOf } from '@/domain/search-terms';
+import { type NumberMarks, parseMoney } from '@/domain/typed-number';
 
-import { listCategories } from '../categories';
-import { matching } from '../conditions';
+import { among, hasTerm } from '../conditions';
 import type { Reader } from '../database';
+import { type LabelKind, matchLabels } from './labels';
 import { TABLES } from '../schema/all';
+import { bills } from '../schema/bills';
+import { budgets } from '../schema/budgets';
+import { categories } from '../schema/categories';
 import { expenses } from '../schema/expenses';
-import { cravings } from '../schema/savings';
+import { repairs } from '../schema/repairs';
+import { cravings, jars } from '../schema/savings';
+import { items } from '../schema/stock';
 import { TRAITS } from '../schema/traits';
+import { outfits } from '../schema/wardrobe';
+import { getSettings } from '../settings';
 
-/** The table of each group. */
-export const SEARCHED = Object.fromEntries(
-  TABLES.flatMap((table) =>
-    table[TRAITS].search ? [[table[TRAITS].search.group, table as SQLiteTable]] : [],
-  ),
-) as Record<SearchGroup, SQLiteTable & { searchText: SQLiteColumn }>;
+/** The table of each group. Those named here have no `search_text`, and are found by their labels. */
+export const SEARCHED = Object.fromEntries([
+  ...TABLES.flatMap((table) => (table[TRAITS].search ? [[table[TRAITS].search.group, table]] : [])),
+  ...Object.entries({ bills, savings: jars, outfits, budgets: categories }),
+]) as Record<SearchGroup, SQLiteTable & { searchText?: SQLiteColumn }>;
 
-export type Conditions = (group: SearchGroup) => SQL | undefined;
+type Condition = SQL | undefined;
+export type Conditions = (group: SearchGroup) => Condition;
 
-/**
- * What a row must meet to be found. An expense's category and a craving's tags are not in its
- * stored text, because their names change with the language.
- */
-export async function conditionsFor(reader: Reader, typed: string): Promise<Conditions> {
-  const categories = await listCategories(reader, 'expense');
+/** What else one term may mean. Each gives no condition when it cannot. */
+interface Meanings {
+  label(column: SQLiteColumn | SQL, kind: LabelKind): Condition;
+  amount(column: SQLiteColumn): Condition;
+}
 
-  const byLabel = (group: SearchGroup, word: string): SQL[] => {
-    const has = (label: string): boolean => foldSearch(label).includes(word);
-    if (group === 'cravings') {
-      const tags = CRAVING_TAGS.filter((tag) => has(i18n.t(`cravings.tags.${tag}`)));
-      return tags.map((tag) => sql`instr(${cravings.tags}, ${tag}) > 0`);
+/** How a row is found other than by its own text. */
+const ALSO_BY: Partial<Record<SearchGroup, (meanings: Meanings) => Condition[]>> = {
+  stock: ({ label }) => [label(items.placeId, 'category')],
+  outfits: ({ label }) => [label(outfits.id, 'outfit')],
+  repairs: ({ amount }) => [amount(repairs.cost)],
+  bills: ({ label, amount }) => [label(bills.id, 'bill'), amount(bills.amount)],
+  budgets({ label }) {
+    const named = label(budgets.categoryId, 'category');
+    return [
+      named &&
+        sql`${categories.id} IN (SELECT ${budgets.categoryId} FROM ${budgets} WHERE ${and(named, budgets[TRAITS].records?.where)})`,
+    ];
+  },
+  savings: ({ label }) => [label(jars.id, 'jar')],
+  cravings: ({ label, amount }) => {
+    const tagged = label(sql`tag.value`, 'cravingTag');
+    return [
+      tagged && sql`EXISTS (SELECT 1 FROM json_each(${cravings.tags}) AS tag WHERE ${tagged})`,
+      amount(cravings.price),
+    ];
+  },
+  ledger: ({ label, amount }) => [label(expenses.categoryId, 'category'), amount(expenses.amount)],
+};
+
+const EITHER_MARK: NumberMarks[] = [
+  { decimal: '.', group: ',' },
+  { decimal: ',', group: '.' },
+];
+
+const amountsOf = ({ word, tag }: Term, decimals: number): Money[] =>
+  EITHER_MARK.flatMap((marks) => {
+    try {
+      return tag ? [] : parseMoney(word.replace(/^[-−+]/, ''), marks, decimals);
+    } catch {
+      return [];
     }
-    const named =
-      group === 'ledger' ? categories.filter((category) => has(categoryName(i18n.t, category))) : [];
-    const ids = named.map(({ id }) => id);
-    return ids.length > 0 ? [inArray(expenses.categoryId, ids)] : [];
-  };
+  });
 
-  return (group) =>
-    and(
-      ...wordsOf(typed).map((word) =>
-        or(matching(SEARCHED[group].searchText, word), ...byLabel(group, word)),
-      ),
-    );
+/** What a row must meet to be found: each term, in one way or another. */
+export async function conditionsFor(reader: Reader, typed: string): Promise<Conditions> {
+  const terms = termsOf(typed);
+  const idsOf = await matchLabels(reader, terms);
+  const decimals = terms.some(({ word }) => /\d/.test(word))
+    ? decimalsOf((await getSettings(reader)).currency)
+    : null;
+
+  const tests = terms.map((term): Conditions => {
+    const amounts = decimals === null ? [] : amountsOf(term, decimals);
+    const meanings: Meanings = {
+      label(column, kind) {
+        const ids = idsOf(term, kind);
+        return ids.length > 0 ? among(column, ids) : undefined;
+      },
+      amount: (column) => (amounts.length > 0 ? inArray(column, amounts) : undefined),
+    };
+    return (group) => {
+      const { searchText } = SEARCHED[group];
+      return or(...(ALSO_BY[group]?.(meanings) ?? []), searchText && hasTerm(searchText, term)) ?? sql`FALSE`;
+    };
+  });
+  return (group) => and(...tests.map((test) => test(group)));
 }

@@ -1,12 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FirstHits, GroupHits } from '@/components/search/hit-list';
+import { FirstHits, GroupHits, groupName } from '@/components/search/hit-list';
 import { SearchStart } from '@/components/search/search-start';
 import { ChoiceChips } from '@/components/ui/chip';
 import { SearchBox } from '@/components/ui/input-box';
 import { Screen, Toolbar } from '@/components/ui/screen';
-import { type SearchGroup, wordsOf } from '@/domain/search';
+import type { SearchGroup } from '@/domain/search';
+import { termsOf } from '@/domain/search-terms';
 import { useSearch } from '@/hooks/search/use-search';
 
 export function SearchScreen(): ReactElement {
@@ -23,7 +24,7 @@ export function SearchScreen(): ReactElement {
   };
 
   const renderBody = (): ReactElement => {
-    if (!results || wordsOf(results.typed).length === 0) return <SearchStart onSearch={search} />;
+    if (!results || termsOf(results.typed).length === 0) return <SearchStart onSearch={search} />;
     if (only) return <GroupHits key={only} results={results} group={only} />;
     return <FirstHits results={results} onShowAll={setChosen} />;
   };
@@ -44,7 +45,7 @@ export function SearchScreen(): ReactElement {
             label={t('search.show')}
             options={[
               { value: null, label: t('search.all') },
-              ...groups.map((value) => ({ value, label: t(`segments.${value}`) })),
+              ...groups.map((value) => ({ value, label: groupName(t, value) })),
             ]}
             value={only}
             onChange={setChosen}
