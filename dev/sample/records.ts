@@ -22,13 +22,24 @@ async function addSampleDates(writer: Writer): Promise<void> {
       ...more,
     });
   await add('Mia’s birthday', 6, 8, { warnDays: 7, tags: ['family'] });
-  await add('Parents’ evening', 12, 0, { warnDays: 1, tags: ['school'] });
+  await add('Parents’ evening', 12, 0, {
+    warnDays: 1,
+    time: '18:30',
+    note: 'Room 4, with Mr Adeyemi',
+    tags: ['school'],
+  });
   await add('Car inspection', 27, 0);
   await add('Grandma’s birthday', 58, 74, { warnDays: 7, tags: ['family'] });
   await add('Wedding anniversary', 141, 12);
   await add('Summer in Portugal', 189, 0, { pinned: true });
   await add('Moved into the house', -340, 0, { pinned: true });
   await add('Boiler serviced', -96, 0, { warnDays: 0 });
+  await add('Passport runs out', 240, 0, { warnDays: 90 });
+  await add('Mid-Autumn Festival', 0, 1, {
+    date: '2025-10-06',
+    lunar: { calendar: 'chinese', month: 8, leap: false, day: 15 },
+    countsYears: false,
+  });
 }
 
 type SampleRepair = [

@@ -5,7 +5,8 @@ import type { Reminder } from '@/services/reminders';
 
 const NEAR_DAYS = ['today', 'tomorrow'] as const;
 
-function leadText(t: TFunction, { topic, name, count }: Lead): string {
+function leadText(t: TFunction, { topic, name, count, missed }: Lead): string {
+  if (missed) return t('reminder.leads.missed', { name });
   if (topic === 'dates' || topic === 'expiring') {
     return t(`reminder.leads.${topic}.${NEAR_DAYS[count] ?? 'later'}`, { name, count });
   }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillIcon } from '@/components/bills/bill-icon';
+import { amountText } from '@/components/bills/bill-words';
 import { DayLeaf } from '@/components/dates/day-leaf';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
@@ -24,23 +25,26 @@ export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
         <Row
           icon={<DayLeaf day={day} />}
           title={entry.date.title}
-          caption={
-            entry.date.years > 0 ? t('dates.years', { count: entry.date.years }) : t('reminder.upcoming.date')
-          }
+          caption={[
+            entry.date.years > 0
+              ? t('dates.years', { count: entry.date.years })
+              : t('reminder.upcoming.date'),
+            entry.date.time && format.time(entry.date.time),
+          ]}
           onPress={() => navigator.navigate('DateEditor', { id })}
         />
       );
     case 'bill':
       return (
         <Row
-          icon={<BillIcon kind={entry.bill.kind} />}
+          icon={<BillIcon {...entry.bill} />}
           title={entry.bill.name}
           caption={
             day < today
               ? t('reminder.upcoming.wasDue', { day: format.day(day) })
-              : t('reminder.upcoming.bill')
+              : t(entry.bill.income ? 'bills.kinds.income' : 'reminder.upcoming.bill')
           }
-          figure={format.money(entry.bill.amount)}
+          figure={amountText(format, entry.bill.amount, entry.bill.income)}
           onPress={() => (day <= today ? openSegment('bills') : navigator.navigate('Bill', { id }))}
         />
       );
@@ -56,12 +60,19 @@ export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
     case 'chore':
       return (
         <Row
-          icon={<IconDisc name="repeat" tone="positive" />}
+          icon={
+            <IconDisc
+              name={entry.chore.cycle === 'once' ? 'flag' : 'repeat'}
+              tone={day < today ? 'warning' : 'positive'}
+            />
+          }
           title={entry.chore.title}
-          caption={t(
-            entry.chore.cycle === 'daily' ? 'reminder.upcoming.dailyChore' : 'reminder.upcoming.chore',
-          )}
-          onPress={() => (day === today ? openSegment('chores') : navigator.navigate('ChoreEditor', { id }))}
+          caption={
+            day < today
+              ? t('reminder.upcoming.wasDue', { day: format.day(day) })
+              : t(entry.chore.cycle === 'daily' ? 'reminder.upcoming.dailyChore' : 'reminder.upcoming.chore')
+          }
+          onPress={() => (day <= today ? openSegment('chores') : navigator.navigate('ChoreEditor', { id }))}
         />
       );
   }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TimeSheet } from '@/components/ui/calendar/time-sheet';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { PickerRow, SelectRow, SwitchRow } from '@/components/ui/form/rows';
 import { MAX_LOOK_AHEAD, REMINDER_SUBJECTS } from '@/domain/settings';
@@ -11,7 +12,6 @@ import { openSheet } from '@/store/sheets.store';
 import { PermissionBanner } from './permission-banner';
 import { SettingsSection } from './settings-section';
 import { SubjectsSheet } from './subjects-sheet';
-import { TimeSheet } from './time-sheet';
 
 const LOOK_AHEADS = [0, 1, 2, 3, 5, 7, 14, MAX_LOOK_AHEAD];
 
@@ -36,7 +36,11 @@ export function ReminderSettings(): ReactElement {
         <PickerRow
           label={t('settings.time')}
           shown={format.time(reminderTime)}
-          onPress={() => openSheet(<TimeSheet />)}
+          onPress={() =>
+            openSheet(
+              <TimeSheet first={reminderTime} onSave={(time) => update.attempt({ reminderTime: time })} />,
+            )
+          }
         />
         <PickerRow
           label={t('settings.sections')}

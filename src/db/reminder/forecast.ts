@@ -1,16 +1,17 @@
-import { choresDueByDay } from '@/domain/records/chore';
+import { choresDueByDay } from '@/domain/records/chore-forecast';
 import { dateWarningsByDay } from '@/domain/records/date-event';
 import { isQuiet, type Forecast, quietForecast, type Horizon } from '@/domain/reminder/forecast';
 import { YEAR_AHEAD } from '@/domain/reminder/plan';
 import { type DaySummary, summaryFor } from '@/domain/reminder/summary';
 import type { ReminderSubject } from '@/domain/settings';
-import { addDays, type Day, monthOf } from '@/utils/days';
+import { addDays, type Day } from '@/utils/days';
 
 import { listBillsDue } from '../bills/due';
 import { listOverBudgets } from '../budgets/budgets';
 import type { Query, Reader } from '../database';
+import { getMonths } from '../months';
 import { listChores } from '../records/chores';
-import { listDateEvents } from '../records/dates';
+import { listDatesAhead } from '../records/dates';
 import { listOpenRepairs } from '../records/repairs';
 import { listCravingsPastThreshold } from '../savings/craving-queries';
 import { countLowItems, listExpiries } from '../stock/alerts';
@@ -20,11 +21,13 @@ const PARTS: Record<ReminderSubject, Query<[Horizon & { last: Day }], Partial<Fo
   low: async (reader) => ({ lowItems: await countLowItems(reader) }),
   repairs: async (reader) => ({ openRepairs: (await listOpenRepairs(reader)).length }),
   cravings: async (reader) => ({ cravings: await listCravingsPastThreshold(reader) }),
-  budgets: async (reader, { last }) => ({
-    overBudgets: await listOverBudgets(reader, monthOf(reader.today), monthOf(last)),
-  }),
+  budgets: async (reader, { last }) => {
+    const months = await getMonths(reader);
+    const over = await listOverBudgets(reader, months.of(reader.today), months.of(last));
+    return { overBudgets: over.map(({ month }) => months.span(month)) };
+  },
   dates: async (reader, { length, lookAheadDays }) => ({
-    dates: dateWarningsByDay(await listDateEvents(reader), reader.today, length, lookAheadDays),
+    dates: dateWarningsByDay(await listDatesAhead(reader), reader.today, length, lookAheadDays),
   }),
   chores: async (reader, { length }) => ({
     chores: choresDueByDay(await listChores(reader), reader.today, length),

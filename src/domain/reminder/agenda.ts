@@ -18,7 +18,7 @@ export type AgendaEntry = { id: string; day: Day } & (
 );
 
 export interface Agenda {
-  /** By day. Only bills that still wait lie before today. */
+  /** By day. Only bills and chores that still wait lie before today. */
   entries: AgendaEntry[];
   billCount: number;
   billTotal: Money;
@@ -33,12 +33,13 @@ export function agendaOf(
   const choreEntries = chores.flatMap((due, index) => {
     const day = addDays(today, index);
     return due.flatMap((chore): AgendaEntry[] => {
-      if (listedDailies.has(chore.id)) return [];
+      if (listedDailies.has(chore.id) || (chore.missedOn && index > 0)) return [];
       if (chore.cycle === 'daily') listedDailies.add(chore.id);
-      return [{ kind: 'chore', id: chore.id, day, chore }];
+      return [{ kind: 'chore', id: chore.id, day: chore.missedOn ?? day, chore }];
     });
   });
 
+  const toPay = bills.filter(({ income }) => !income);
   return {
     entries: [
       ...dates.map((date): AgendaEntry => ({ kind: 'date', id: date.id, day: date.day, date })),
@@ -48,7 +49,7 @@ export function agendaOf(
         .map((item): AgendaEntry => ({ kind: 'expiry', id: item.id, day: item.expiryDate, item })),
       ...choreEntries,
     ].sort((a, b) => compareDays(a.day, b.day)),
-    billCount: bills.length,
-    billTotal: sumOf(bills, ({ amount }) => amount),
+    billCount: toPay.length,
+    billTotal: sumOf(toPay, ({ amount }) => amount),
   };
 }

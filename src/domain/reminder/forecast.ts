@@ -1,7 +1,8 @@
-import type { Day, Month } from '@/utils/days';
+import type { Day } from '@/utils/days';
 
 import type { DueBill } from '../bills/bill';
-import type { Chore } from '../records/chore';
+import type { Span } from '../months';
+import type { DueChore } from '../records/chore-forecast';
 import type { CountedDate } from '../records/date-event';
 import type { Craving } from '../savings/craving';
 import type { Goods } from '../stock/item';
@@ -19,10 +20,10 @@ export interface Forecast {
   bills: DueBill[];
   /** For each day, the dates that warn on it. */
   dates: CountedDate[][];
-  /** For each day, the chores to do on it. */
-  chores: Chore[][];
+  /** For each day, the chores to do on it, the missed included. */
+  chores: DueChore[][];
   /** One for each budget and month in which it is over. */
-  overBudgets: { month: Month }[];
+  overBudgets: Span[];
   /** Those past their threshold. */
   cravings: Craving[];
   openRepairs: number;

@@ -27,9 +27,9 @@ function newsOf(forecast: Forecast): (day: Day, index: number) => boolean {
   const expiryDates = new Set(forecast.expiries.map(({ expiryDate }) => expiryDate));
   const dueDates = new Set(forecast.bills.map(({ dueDate }) => dueDate));
 
-  const gains = (byDay: { id: string }[][], index: number): boolean => {
-    const before = new Set(byDay[index - 1]?.map(({ id }) => id));
-    return (byDay[index] ?? []).some(({ id }) => !before.has(id));
+  const gains = (byDay: { id: string; missedOn?: Day }[][], index: number): boolean => {
+    const before = new Set(byDay[index - 1]?.map(({ id, missedOn }) => !missedOn && id));
+    return (byDay[index] ?? []).some(({ id, missedOn }) => !missedOn && !before.has(id));
   };
 
   return (day, index) =>

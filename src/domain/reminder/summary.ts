@@ -1,5 +1,5 @@
 import { sumOf } from '@/utils/collections';
-import { type Day, daysBetween, monthOf } from '@/utils/days';
+import { type Day, daysBetween } from '@/utils/days';
 
 import { REMINDER_SUBJECTS } from '../settings';
 import type { Forecast } from './forecast';
@@ -18,6 +18,8 @@ export interface Lead {
   name: string;
   /** A craving's thoughts, and for anything else the days that are left. */
   count: number;
+  /** A chore whose day has passed. */
+  missed?: true;
 }
 
 export interface DaySummary {
@@ -85,7 +87,10 @@ export function summaryFor(forecast: Forecast, day: Day): DaySummary {
     leads: few([
       ...few(newCravings).map(({ id, name, thoughtCount }) => lead('cravings', id, name, thoughtCount)),
       ...deadlines,
-      ...few(chores).map((chore) => lead('chores', chore.id, chore.title)),
+      ...few(chores).map((chore) => ({
+        ...lead('chores', chore.id, chore.title),
+        ...(chore.missedOn && { missed: true as const }),
+      })),
     ]),
     counts: {
       expired: dated.length - expiring.length,
@@ -94,7 +99,7 @@ export function summaryFor(forecast: Forecast, day: Day): DaySummary {
       bills: waiting.length,
       dates: dates.length,
       chores: chores.length,
-      budgets: forecast.overBudgets.filter(({ month }) => month === monthOf(day)).length,
+      budgets: forecast.overBudgets.filter(({ from, to }) => from <= day && day <= to).length,
       cravings: cravings.length,
       repairs: forecast.openRepairs,
     },
@@ -104,7 +109,7 @@ export function summaryFor(forecast: Forecast, day: Day): DaySummary {
   };
 }
 
-/** In the order that settles a tie. */
+/** In the order in which the reminder counts them. */
 export const SECTIONS = ['stock', 'bills', 'dates', 'chores', 'budgets', 'cravings', 'repairs'] as const;
 export type Section = (typeof SECTIONS)[number];
 

@@ -10,16 +10,21 @@ interface Target {
 const largest = <Key>(keys: readonly Key[], sizeOf: (key: Key) => number): Key =>
   keys.reduce((best, key) => (sizeOf(key) > sizeOf(best) ? key : best));
 
-/** What a tap opens: the section with the most records, and in stock the filter with the most. */
+/**
+ * What a tap opens: the section with the most records, and in stock the filter with the most. A tie goes to
+ * what the reminder names first.
+ */
 export function targetOf(summary: DaySummary, expiryWindow: number): Target {
-  const section = largest(SECTIONS, (each) => recordsIn(summary, each));
+  const named = summary.leads.map(({ topic }): Section => (topic === 'expiring' ? 'stock' : topic));
+  const section = largest([...named, ...SECTIONS], (each) => recordsIn(summary, each));
   if (section !== 'stock') return { section };
 
   // A look-ahead longer than the expiry window counts items that the Expiring filter does not show yet.
   const shown = (summary.soonestExpiry ?? 0) <= expiryWindow;
   const sizes = { ...summary.counts, all: 0, expiring: shown ? summary.counts.expiring : 0 };
+  const first = named.includes('stock') ? 'expiring' : 'expired';
   return {
     section,
-    filter: largest(['all', 'expired', 'expiring', 'low'] as const, (filter) => sizes[filter]),
+    filter: largest(['all', first, 'expired', 'expiring', 'low'] as const, (filter) => sizes[filter]),
   };
 }

@@ -1,31 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ExportSuggestion } from '@/components/backup/export-suggestion';
-import { TodaysChoresCard } from '@/components/chores/todays-chores-card';
-import { NextDateCard } from '@/components/dates/next-date-card';
-import { HomeNotesCard } from '@/components/notes/home-notes-card';
+import { SafetyCards } from '@/components/backup/safety-cards';
+import { ArrangeSheet } from '@/components/home/arrange-sheet';
+import { HomeCards } from '@/components/home/home-cards';
+import { WelcomeCard } from '@/components/home/welcome-card';
 import { AttentionRow } from '@/components/reminder/attention-row';
 import { ReminderOffer } from '@/components/reminder/reminder-offer';
-import { SpendingHero } from '@/components/stats/spending-hero';
-import { StockTiles } from '@/components/stock/stock-tiles';
-import { IconButton } from '@/components/ui/button';
+import { Button, IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
+import { useMonths, useMonthTitle, useThisMonth } from '@/hooks/use-months';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useFormat, useToday } from '@/hooks/use-settings';
-import { monthOf, yearOf } from '@/utils/days';
+import { useFormat, useSettings } from '@/hooks/use-settings';
+import { openSheet } from '@/store/sheets.store';
+import { yearOf } from '@/utils/days';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const format = useFormat();
-  const today = useToday();
+  const { showsWelcome } = useSettings();
+  const { calendar } = useMonths();
+  const month = useThisMonth();
+  const monthTitle = useMonthTitle();
   return (
     <Screen
       tab
-      title={format.monthName(monthOf(today), 'long')}
-      note={format.year(yearOf(today))}
+      title={calendar ? format.monthName(month, 'long') : t('home.thisMonth')}
+      note={calendar ? format.year(yearOf(month)) : monthTitle(month)}
       actions={
         <>
           <IconButton
@@ -47,14 +50,18 @@ export function HomeScreen(): ReactElement {
       }
     >
       <ScrollBody>
-        <AttentionRow />
-        <SpendingHero />
-        <StockTiles />
-        <TodaysChoresCard />
-        <NextDateCard />
-        <HomeNotesCard />
-        <ReminderOffer />
-        <ExportSuggestion />
+        <SafetyCards>
+          {showsWelcome && <WelcomeCard />}
+          <AttentionRow />
+          <HomeCards />
+          <ReminderOffer />
+        </SafetyCards>
+        <Button
+          variant="plain"
+          icon="options-outline"
+          label={t('home.arrange')}
+          onPress={() => openSheet(<ArrangeSheet />)}
+        />
       </ScrollBody>
     </Screen>
   );

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { listBillsDue } from '@/db/bills/due';
 import { skipBills } from '@/db/bills/settling';
-import { tickTask } from '@/db/records/chore-tasks';
+import { listTodaysTasks, tickTask } from '@/db/records/chore-tasks';
 import { listDateEvents } from '@/db/records/dates';
 import { readForecast } from '@/db/reminder/forecast';
 import { countedDates } from '@/domain/records/date-event';
@@ -102,7 +102,7 @@ async function countsOnOpening(home, day, lookAheadDays) {
     dates: countedDates(await home.read(listDateEvents), day).filter(
       ({ days, warnDays }) => warnDays !== 0 && days >= 0 && days <= (warnDays ?? lookAheadDays),
     ).length,
-    chores: await count(`chore_tasks WHERE status = 'open' AND date = ?`, day),
+    chores: ((await home.read(listTodaysTasks)) ?? []).filter(({ done }) => !done).length,
     budgets: await count(
       'expenses WHERE date LIKE ? GROUP BY category_id HAVING sum(amount) > 10000',
       `${monthOf(day)}%`,

@@ -58,9 +58,10 @@ test.each(LANGUAGES)('the reminder is whole in %s, and a name stays as it was ty
   expect(title + body.replace(name, '')).not.toMatch(/reminder\.|\{\{/);
 });
 
-test('each section has a switch, and a tie goes to the earlier section', async () => {
+test('each section has a switch, and a tie goes to what the reminder names first', async () => {
   const home = await busyHousehold();
-  for (const [subject, path] of ONE_OF_EACH) {
+  for (const subject of ['cravings', 'bills', 'dates', 'chores', 'low', 'budgets', 'repairs']) {
+    const [, path] = ONE_OF_EACH.find(([each]) => each === subject);
     expect((await reminderOf(home)).link).toBe(`cubbybook://${path}`);
     await Promise.all([
       home.write(includeSubject, subject, false),
@@ -68,6 +69,29 @@ test('each section has a switch, and a tie goes to the earlier section', async (
     ]);
   }
   expect(await reminderOf(home)).toBeUndefined();
+});
+
+test('"Rent: due today" opens Bills, although an old item has expired', async () => {
+  const home = await remindedHousehold();
+  await home.write(add.item, 'Jam', { expires: ['2026-06-01'] });
+  await home.write(add.bill, 'Rent', 5);
+  expect(await reminderOf(home)).toMatchObject({
+    body: 'Rent: due today\n1 item expired',
+    link: 'cubbybook://money/bills',
+  });
+});
+
+test('a chore that nobody does is still in the reminder on the days after', async () => {
+  const home = await remindedHousehold();
+  await home.write(add.chore, 'Descale', { cycle: 'after_done', every: 30 });
+  expect((await reminderOf(home, '2027-01-20')).body).toBe('Descale: overdue');
+});
+
+test('a budget is over until the household’s month ends', async () => {
+  const home = await remindedHousehold({ settings: { monthStart: 25 } });
+  await home.write(add.spending, 'groceries', 10_001);
+  expect((await reminderOf(home, '2027-01-24')).link).toBe('cubbybook://money/budgets');
+  expect(await reminderOf(home, '2027-01-25')).toBeUndefined();
 });
 
 test('an item that is both low and expiring counts once, with either switch on', async () => {

@@ -1,5 +1,6 @@
 import { dayIn, daysFrom, monthNumber } from './basics';
 import { waitingBills } from './bills';
+import { waits } from './chores';
 import { spentIn } from './ledger';
 import { lowItems } from './list';
 import { datesOf } from './lots';
@@ -25,7 +26,7 @@ export function attentionOf(ref) {
       ref.dates,
       (date) => date.warnDays !== 0 && isWithin(daysUntil(date, today), date.warnDays ?? lookAheadDays),
     ),
-    chores: count(ref.chores, ({ tasks }) => tasks[today] === 'open'),
+    chores: count(ref.chores, (chore) => waits(chore, today)),
     budgets: count(
       Object.entries(ref.budgets),
       ([id, { limit }]) => spentIn(ref, today.slice(0, 7), id) > limit,

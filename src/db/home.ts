@@ -1,0 +1,25 @@
+import { lte } from 'drizzle-orm';
+
+import { type HomeCard, orderedCards } from '@/domain/home';
+import type { Entry } from '@/domain/ledger/expense';
+
+import type { Reader, Writer } from './database';
+import { entriesWhere } from './ledger/entries';
+import { expenses } from './schema/expenses';
+import { getSettings, updateSettings } from './settings';
+
+const ENTRIES_ON_HOME = 5;
+
+/** The last few up to today. One dated ahead would otherwise head them for months. */
+export const listRecentEntries = (reader: Reader): Promise<Entry[]> =>
+  entriesWhere(reader, { limit: ENTRIES_ON_HOME, offset: 0 }, lte(expenses.date, reader.today));
+
+export async function moveCard(writer: Writer, card: HomeCard, place: number): Promise<void> {
+  const others = orderedCards((await getSettings(writer)).cardOrder).filter((other) => other !== card);
+  await updateSettings(writer, { cardOrder: [...others.slice(0, place), card, ...others.slice(place)] });
+}
+
+export async function showCard(writer: Writer, card: HomeCard, shown: boolean): Promise<void> {
+  const others = (await getSettings(writer)).hiddenCards.filter((other) => other !== card);
+  await updateSettings(writer, { hiddenCards: shown ? others : [...others, card] });
+}
