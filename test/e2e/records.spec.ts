@@ -1,4 +1,7 @@
+import { readFileSync } from 'node:fs';
+
 import { expect, test } from './app';
+import { chooseFile } from './choose-file';
 
 const row = (app, name) => app.screen.getByRole('button', { name });
 
@@ -76,7 +79,7 @@ test('notes are filtered, searched and pinned to Home', async ({ app }) => {
   await app.press('Add first wishlist');
   await app.fill({ Title: 'Places', Text: '- Crêperie\n- Lisbon' });
   await app.press('Save');
-  await expect(row(app, 'Places')).toContainText('Lisbon');
+  await expect(app.role('checkbox', 'Lisbon')).toBeVisible();
   await expect(row(app, 'Boiler')).toBeHidden();
 
   await app.choose('All');
@@ -118,6 +121,90 @@ test('a long note with no title outlives the app being left in mid-sentence and 
   await app.open('/records/notes');
   await row(app, 'Dear diary').click();
   await expect(app.field('Text')).toHaveValue(`${text} went`);
+
+  await app.fill({ Text: 'A slip' });
+  await show('hidden');
+  await expect.poll(stored).toEqual([['A slip']]);
+  await show('visible');
+  await app.fill({ Text: 'x '.repeat(10_001) });
+  await app.press('Save');
+  await expect(app.screen.getByRole('alert')).toBeInViewport();
+  for (const name of ['Back', 'Discard']) await app.press(name);
+  await expect.poll(stored).toEqual([[`${text} went`]]);
+});
+
+test('a checklist is made with its button, and ticked on its card and on Home', async ({ app, page }) => {
+  await app.open('/records/notes');
+  await app.press('Add');
+  await app.field('Text').pressSequentially('Pack:\npassports\nhat');
+  for (const count of [2, 3]) {
+    await app.press('Checklist');
+    await expect(app.field('Text')).toHaveValue(new RegExp(`(\\n- \\[ ] \\w*){${count}}$`));
+  }
+  await page.keyboard.type('socks');
+  await expect(app.field('Text')).toHaveValue('Pack:\n- [ ] passports\n- [ ] hat\n- [ ] socks');
+  await app.press('Save');
+  await app.role('checkbox', 'passports').click();
+  await app.goTo('Home');
+  await app.role('checkbox', 'hat').click();
+  await expect(app.screen).toContainText('2 of 3 done');
+  await app.press('Untick all');
+  await expect(app.screen).toContainText('0 of 3 done');
+});
+
+test('common chores are added by a tap each, and a double tap does not reach the editor', async ({
+  app,
+  page,
+}) => {
+  await app.open('/records/chores');
+  for (const name of ['Do the dishes', 'Vacuum']) await row(app, name).click();
+  await app.press('Show my chores');
+  await app.press('Skip: Do the dishes');
+  await expect(app.screen).toContainText('Skipped today');
+
+  // A second tap, on the same spot, the moment that the editor shows.
+  const { x, y, height } = await row(app, 'Vacuum').boundingBox();
+  const spot = [x + 150, y + height / 2];
+  await page.evaluate((at) => {
+    new MutationObserver((_, observer) => {
+      if (!document.querySelector('[aria-label=Delete]')) return;
+      observer.disconnect();
+      window.underFinger = document.elementFromPoint(...at).dataset.testid;
+    }).observe(document.body, { subtree: true, childList: true });
+  }, spot);
+  await page.mouse.click(...spot);
+  await expect(app.button('Delete')).toBeVisible();
+  expect(await page.evaluate(() => window.underFinger)).toBe('double-tap-shield');
+  await app.press('Delete');
+  await expect(row(app, 'Vacuum')).toBeHidden();
+});
+
+test('a lunar birthday is entered by its lunar day, and joined by dates from a file', async ({
+  app,
+  page,
+}) => {
+  await app.open('/records/dates');
+  await app.press('Add first date');
+  await app.fill({ Title: 'Grandma' });
+  await app.role('switch', 'Repeat yearly').check();
+  await app.press('More');
+  await app.choose('Chinese lunar');
+  await app.press('Lunar date: None');
+  await app.fill({ Year: '1950', Month: '8', Day: '3' });
+  await app.press('Save');
+  await expect(app.sheet).toBeHidden();
+  await app.press('Save');
+  await expect(row(app, 'Grandma')).toContainText(/Sep 3 · Lunar month 8, day 3.*77 years/);
+
+  await app.press('Import and export');
+  await chooseFile(app, 'Choose file', 'a.csv', 'date,amount');
+  await expect(app.screen.getByRole('alert')).toContainText('neither a calendar');
+  const [download] = await Promise.all([page.waitForEvent('download'), app.press('Export as .ics')]);
+  const contact = 'BEGIN:VCARD\nFN:Mia\nBDAY:--0114\nEND:VCARD\n';
+  await chooseFile(app, 'Choose file', 'all.ics', contact + readFileSync(await download.path(), 'utf8'));
+  await expect(app.role('group', 'Already here 1')).toBeVisible();
+  await app.press('Import 1 date');
+  await expect(row(app, 'Mia’s birthday')).toContainText('in 6 days');
 });
 
 test('finishing a repair offers its cost as an expense, once', async ({ app }) => {

@@ -10,6 +10,8 @@ const NAMES = {
   Chores: 'SELECT title FROM chores',
   Notes: 'SELECT title FROM notes',
   Repairs: 'SELECT title FROM repairs',
+  Bills: 'SELECT name FROM bills',
+  Savings: `SELECT name FROM jars WHERE kind = 'goal'`,
   Cravings: 'SELECT name FROM cravings',
 };
 

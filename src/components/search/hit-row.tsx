@@ -7,6 +7,7 @@ import { cycleWords } from '@/components/chores/cycle-words';
 import { CravingSheet } from '@/components/cravings/craving-sheet';
 import { DayLeaf } from '@/components/dates/day-leaf';
 import { ExpenseRow } from '@/components/ledger/expense-row';
+import { GoodPicture } from '@/components/pictures/good-picture';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { PiecePicture } from '@/components/wardrobe/piece-picture';
@@ -17,7 +18,7 @@ import { useFormat } from '@/hooks/use-settings';
 import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
-import { hashed, ItemHit, JarHit, NoteHit } from './hits';
+import { hashed, JarHit, NoteHit } from './hits';
 import { LineHit } from './line-hit';
 
 /** A found record, which a tap opens. */
@@ -32,7 +33,15 @@ export function HitRow({ hit: { group, record }, typed }: { hit: Hit; typed: str
 
   switch (group) {
     case 'stock':
-      return <ItemHit item={record} />;
+      return (
+        <Row
+          icon={<GoodPicture {...record} />}
+          title={record.name}
+          caption={hashed(record.tags)}
+          figure={format.quantity(record.quantity, record.unit)}
+          onPress={() => navigator.navigate('Item', { id })}
+        />
+      );
     case 'shopping':
       return <LineHit line={record} />;
     case 'wardrobe':

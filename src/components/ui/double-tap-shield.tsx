@@ -43,7 +43,12 @@ function Shield(): ReactElement | null {
 
   return (
     touch && (
-      <View ref={frame} collapsable={false} style={spot ? [styles.spot, spot] : StyleSheet.absoluteFill} />
+      <View
+        ref={frame}
+        testID="double-tap-shield"
+        collapsable={false}
+        style={spot ? [styles.spot, spot] : StyleSheet.absoluteFill}
+      />
     )
   );
 }

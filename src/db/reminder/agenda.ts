@@ -6,14 +6,15 @@ import { listDues } from '../bills/due';
 import type { Reader } from '../database';
 import { readForecast } from './forecast';
 import { listDatesAhead } from '../records/dates';
+import { listComingExpiries } from '../stock/alerts';
 
+/** It has more than a forecast does: income, an item's later packs, and the dates whose warning is "none". */
 export async function readAgenda(reader: Reader): Promise<Agenda> {
   const { today } = reader;
-  const span = { length: AGENDA_LENGTH, lookAheadDays: 0 };
-  const last = addDays(today, span.length - 1);
+  const last = addDays(today, AGENDA_LENGTH - 1);
+  const forecast = await readForecast(reader, ['chores'], { length: AGENDA_LENGTH, lookAheadDays: 0 });
   return agendaOf(
-    // A forecast leaves out income that is expected, and the dates whose warning is "none".
-    { ...(await readForecast(reader, ['expiring', 'chores'], span)), bills: await listDues(reader, last) },
+    { ...forecast, bills: await listDues(reader, last), expiries: await listComingExpiries(reader, last) },
     datesBetween(await listDatesAhead(reader), today, last),
   );
 }

@@ -16,10 +16,10 @@ import { categories } from '../schema/categories';
 import { expenses } from '../schema/expenses';
 import { repairs } from '../schema/repairs';
 import { cravings, jars } from '../schema/savings';
-import { items } from '../schema/stock';
 import { TRAITS } from '../schema/traits';
 import { outfits } from '../schema/wardrobe';
 import { getSettings } from '../settings';
+import { isKeptIn } from '../stock/listing';
 
 /** The table of each group. Those named here have no `search_text`, and are found by their labels. */
 export const SEARCHED = Object.fromEntries([
@@ -32,13 +32,14 @@ export type Conditions = (group: SearchGroup) => Condition;
 
 /** What else one term may mean. Each gives no condition when it cannot. */
 interface Meanings {
+  placeIds: string[];
   label(column: SQLiteColumn | SQL, kind: LabelKind): Condition;
   amount(column: SQLiteColumn): Condition;
 }
 
 /** How a row is found other than by its own text. */
 const ALSO_BY: Partial<Record<SearchGroup, (meanings: Meanings) => Condition[]>> = {
-  stock: ({ label }) => [label(items.placeId, 'category')],
+  stock: ({ placeIds }) => placeIds.map(isKeptIn),
   outfits: ({ label }) => [label(outfits.id, 'outfit')],
   repairs: ({ amount }) => [amount(repairs.cost)],
   bills: ({ label, amount }) => [label(bills.id, 'bill'), amount(bills.amount)],
@@ -85,6 +86,7 @@ export async function conditionsFor(reader: Reader, typed: string): Promise<Cond
   const tests = terms.map((term): Conditions => {
     const amounts = decimals === null ? [] : amountsOf(term, decimals);
     const meanings: Meanings = {
+      placeIds: idsOf(term, 'place'),
       label(column, kind) {
         const ids = idsOf(term, kind);
         return ids.length > 0 ? among(column, ids) : undefined;

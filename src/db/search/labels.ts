@@ -16,7 +16,7 @@ import { outfits } from '../schema/wardrobe';
 
 // Names that are in no `search_text`, because they change with the language or are too few to need one.
 
-export type LabelKind = 'category' | 'cravingTag' | 'bill' | 'jar' | 'outfit';
+export type LabelKind = 'category' | 'place' | 'cravingTag' | 'bill' | 'jar' | 'outfit';
 type Label<Text> = [kind: LabelKind, id: string, text: Text];
 
 const folded = memoize(foldSearch);
@@ -28,7 +28,7 @@ const textOf = ([kind, id, name]: Label<string | null>): string =>
 
 async function listLabels({ db }: Reader): Promise<Label<string>[]> {
   const stored = await db.values<Label<string | null>>(sql`
-    SELECT 'category', ${categories.id}, ${categories.name} FROM ${categories}
+    SELECT iif(${categories.scope} = 'place', 'place', 'category'), ${categories.id}, ${categories.name} FROM ${categories}
     UNION ALL SELECT 'bill', ${bills.id}, ${bills.name} FROM ${bills}
     UNION ALL SELECT 'outfit', ${outfits.id}, ${outfits.name} FROM ${outfits}
     UNION ALL SELECT 'jar', ${jars.id}, ${jars.name} FROM ${jars}

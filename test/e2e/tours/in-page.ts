@@ -1,7 +1,7 @@
 // These run inside the page.
 
 /** Text in the active layer that is cut off or spills out and, at the usual size, words split across lines. */
-export function findBadText({ enlarged }) {
+export function findBadText({ enlarged, wholeWords = !enlarged }) {
   const faults = [];
   const boxesOf = (node, start, end) => {
     const range = document.createRange();
@@ -41,7 +41,7 @@ export function findBadText({ enlarged }) {
         boxesOf(node, match.index, match.index + match[0].length),
       );
     if (spills(element, piecesOf(/\S+/g).flat())) faults.push(`clipped: ${node.data}`);
-    const words = enlarged
+    const words = !wholeWords
       ? []
       : piecesOf(/(?<![\p{sc=Latin}\d.,])[\p{sc=Latin}\d.,]{2,22}(?![\p{sc=Latin}\d.,])/gu);
     if (words.some((boxes) => boxes.at(-1)?.top > boxes[0]?.top + 5)) faults.push(`split word: ${node.data}`);

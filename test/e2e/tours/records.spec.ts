@@ -1,4 +1,5 @@
 import { expect } from '../app';
+import { chooseFile } from '../choose-file';
 import { tour } from './tour';
 
 const LONG = 'A rather long title that someone typed because every single word of it mattered.';
@@ -65,4 +66,27 @@ tour('Records with long titles and large amounts', async ({ app, look }) => {
     await expect(app.screen).toContainText(LONG);
     await look(`${segment.toLowerCase()}-long`);
   }
+});
+
+tour('Common chores, Home’s cards, a lunar date and a calendar file', async ({ app, look }) => {
+  await app.open('/records/chores');
+  await expect(app.screen).toContainText('Common chores');
+  await look('chores-empty');
+  await app.goTo('Home');
+  await app.press('Arrange Home');
+  await look('home-arrange');
+  await app.press('Close');
+
+  for (const name of ['Add first date', 'More']) await app.press(name);
+  await app.choose('Korean lunar');
+  await app.press('Lunar date: None');
+  await look('lunar-date');
+
+  await app.open('/dates/files');
+  const events = ['Trip', 'Choir\nRRULE:FREQ=WEEKLY'].map(
+    (lines) => `BEGIN:VEVENT\nDTSTART:20260509\nSUMMARY:${lines}\nEND:VEVENT\n`,
+  );
+  await chooseFile(app, 'Choose file', 'family.ics', events.join(''));
+  await expect(app.button('Import 1 date')).toBeVisible();
+  await look('dates-preview');
 });

@@ -117,6 +117,7 @@ test.each([
 test('an item is found by its place', async () => {
   const home = await openFullHousehold();
   const [[id]] = await home.sql(`UPDATE items SET place_id = 'freezer' WHERE rowid = 1 RETURNING id`);
+  await home.sql('UPDATE packs SET place_id = NULL WHERE rowid = 1');
   expect(await idsFor(home, 'freezer', 'stock')).toContain(id);
 });
 
