@@ -14,6 +14,8 @@ WHERE EXISTS (SELECT 1 FROM bill_instances WHERE bill_id = bills.id AND month = 
 
 DROP INDEX `bill_instances_by_status`;
 DROP INDEX `bill_instances_expense_id_unique`;
+DROP INDEX `chore_tasks_by_date`;
+DROP INDEX `chore_tasks_open`;
 DROP INDEX `expenses_in_trash`;
 DROP INDEX `expenses_live_by_date`;
 DROP INDEX `items_by_category`;
@@ -25,6 +27,10 @@ DROP INDEX `items_low`;
 DROP INDEX `list_lines_by_item`;
 DROP INDEX `list_lines_by_trip`;
 DROP INDEX `list_lines_one_open_per_key`;
+DROP INDEX `notes_by_kind`;
+DROP INDEX `notes_by_recency`;
+DROP INDEX `notes_by_use`;
+DROP INDEX `notes_tagged`;
 DROP INDEX `packs_by_expiry`;
 DROP INDEX `repairs_by_status`;
 DROP INDEX `repairs_expense_id_unique`;
@@ -119,6 +125,83 @@ CREATE TABLE `new_categories` (
 INSERT INTO `new_categories` (`id`, `scope`, `name`, `icon`, `sort_order`) SELECT `id`, `scope`, `name`, `icon`, `sort_order` FROM `categories` ORDER BY rowid;
 DROP TABLE `categories`;
 ALTER TABLE `new_categories` RENAME TO `categories`;
+CREATE TABLE `new_chore_tasks` (
+	`chore_id` text NOT NULL,
+	`date` text NOT NULL,
+	`status` text NOT NULL,
+	`stands_for` text,
+	PRIMARY KEY(`chore_id`, `date`),
+	FOREIGN KEY (`chore_id`) REFERENCES `chores`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT `date_is_day` CHECK(`date` IS date(`date`, '+0 days') AND `date` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `stands_for_is_day` CHECK(`stands_for` IS date(`stands_for`, '+0 days') AND `stands_for` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `status_known` CHECK(`status` = 'open' OR `status` = 'done' OR `status` = 'skipped')
+) STRICT;
+INSERT INTO `new_chore_tasks` (`chore_id`, `date`, `status`) SELECT `chore_id`, `date`, `status` FROM `chore_tasks` ORDER BY rowid;
+DROP TABLE `chore_tasks`;
+ALTER TABLE `new_chore_tasks` RENAME TO `chore_tasks`;
+CREATE TABLE `new_chores` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`cycle` text NOT NULL,
+	`every` integer NOT NULL,
+	`weekdays` text NOT NULL,
+	`week_start` integer DEFAULT 1 NOT NULL,
+	`month_day` integer,
+	`starts_on` text NOT NULL,
+	`due_on` text,
+	`search_text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	CONSTRAINT `title_length` CHECK(length(`title`) BETWEEN 1 AND 80),
+	CONSTRAINT `cycle_known` CHECK(`cycle` = 'once' OR `cycle` = 'daily' OR `cycle` = 'weekly' OR `cycle` = 'monthly' OR `cycle` = 'after_done'),
+	CONSTRAINT `every_in_range` CHECK(`every` BETWEEN 1 AND 999),
+	CONSTRAINT `weekdays_is_list` CHECK(json_valid(`weekdays`) AND json_type(`weekdays`) = 'array' AND json_array_length(`weekdays`) <= 7),
+	CONSTRAINT `weekdays_known` CHECK(ltrim(`weekdays`, '[], 0123456') = '' AND `weekdays` NOT GLOB '*[0-6][0-6]*'),
+	CONSTRAINT `weekly_has_weekday` CHECK(`cycle` <> 'weekly' OR json_array_length(`weekdays`) > 0),
+	CONSTRAINT `month_day_in_range` CHECK(`month_day` BETWEEN 1 AND 31),
+	CONSTRAINT `monthly_has_day` CHECK(`cycle` <> 'monthly' OR `month_day` IS NOT NULL),
+	CONSTRAINT `week_start_in_range` CHECK(`week_start` BETWEEN 0 AND 6),
+	CONSTRAINT `starts_on_is_day` CHECK(`starts_on` IS date(`starts_on`, '+0 days') AND `starts_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `due_on_is_day` CHECK(`due_on` IS date(`due_on`, '+0 days') AND `due_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
+INSERT INTO `new_chores` (`id`, `title`, `cycle`, `every`, `weekdays`, `month_day`, `starts_on`, `search_text`, `created_at`) SELECT `id`, `title`, `cycle`, `every`, `weekdays`, `month_day`, `starts_on`, `search_text`, `created_at` FROM `chores` ORDER BY rowid;
+DROP TABLE `chores`;
+ALTER TABLE `new_chores` RENAME TO `chores`;
+CREATE TABLE `new_date_events` (
+	`id` text PRIMARY KEY NOT NULL,
+	`title` text NOT NULL,
+	`date` text NOT NULL,
+	`yearly` integer NOT NULL,
+	`pinned` integer NOT NULL,
+	`warn_days` integer,
+	`tags` text NOT NULL,
+	`lunar` text,
+	`counts_years` integer DEFAULT true NOT NULL,
+	`counts_up` integer DEFAULT false NOT NULL,
+	`time` text,
+	`import_key` text,
+	`note` text,
+	`search_text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	CONSTRAINT `title_length` CHECK(length(`title`) BETWEEN 1 AND 80),
+	CONSTRAINT `date_is_day` CHECK(`date` IS date(`date`, '+0 days') AND `date` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `yearly_in_range` CHECK(`yearly` BETWEEN 0 AND 1),
+	CONSTRAINT `pinned_in_range` CHECK(`pinned` BETWEEN 0 AND 1),
+	CONSTRAINT `warn_days_known` CHECK(`warn_days` = 0 OR `warn_days` = 1 OR `warn_days` = 3 OR `warn_days` = 7 OR `warn_days` = 14 OR `warn_days` = 30 OR `warn_days` = 90),
+	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `lunar_is_day` CHECK(`lunar` IS NULL OR (json_valid(`lunar`) AND `lunar` ->> 'calendar' IN ('chinese', 'korean')
+          AND json_type(`lunar`, '$.month') = 'integer' AND `lunar` ->> 'month' BETWEEN 1 AND 12
+          AND json_type(`lunar`, '$.day') = 'integer' AND `lunar` ->> 'day' BETWEEN 1 AND 30
+          AND json_type(`lunar`, '$.leap') IN ('true', 'false')) IS TRUE),
+	CONSTRAINT `counts_years_in_range` CHECK(`counts_years` BETWEEN 0 AND 1),
+	CONSTRAINT `counts_up_in_range` CHECK(`counts_up` BETWEEN 0 AND 1),
+	CONSTRAINT `time_is_time` CHECK(`time` GLOB '[0-2][0-9]:[0-5][0-9]' AND `time` < '24:00'),
+	CONSTRAINT `note_length` CHECK(length(`note`) BETWEEN 1 AND 20000),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
+INSERT INTO `new_date_events` (`id`, `title`, `date`, `yearly`, `pinned`, `warn_days`, `tags`, `search_text`, `created_at`) SELECT `id`, `title`, `date`, `yearly`, `pinned`, `warn_days`, `tags`, `search_text`, `created_at` FROM `date_events` ORDER BY rowid;
+DROP TABLE `date_events`;
+ALTER TABLE `new_date_events` RENAME TO `date_events`;
 CREATE TABLE `new_expenses` (
 	`id` text PRIMARY KEY NOT NULL,
 	`amount` integer NOT NULL,
@@ -269,6 +352,35 @@ CREATE TABLE `new_list_lines` (
 INSERT INTO `new_list_lines` (`id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `item_id`, `category_id`, `price`, `price_quantity`, `status`, `bought_at`, `bought_on`, `trip_id`, `search_text`, `created_at`) SELECT `id`, `name`, `unit`, `name_key`, `unit_key`, `quantity`, `item_id`, `category_id`, `price`, `price_quantity`, `status`, `bought_at`, `bought_on`, `trip_id`, `search_text`, `created_at` FROM `list_lines` ORDER BY rowid;
 DROP TABLE `list_lines`;
 ALTER TABLE `new_list_lines` RENAME TO `list_lines`;
+CREATE TABLE `new_notes` (
+	`id` text PRIMARY KEY NOT NULL,
+	`kind` text NOT NULL,
+	`title` text NOT NULL,
+	`titled` integer DEFAULT false NOT NULL,
+	`pinned` integer NOT NULL,
+	`open_count` integer DEFAULT 0 NOT NULL,
+	`date` text NOT NULL,
+	`happened_on` text,
+	`updated_at` integer NOT NULL,
+	`tags` text NOT NULL,
+	`preview` text DEFAULT '' NOT NULL,
+	`body` text NOT NULL,
+	`search_text` text NOT NULL,
+	CONSTRAINT `kind_known` CHECK(`kind` = 'note' OR `kind` = 'wishlist' OR `kind` = 'moment'),
+	CONSTRAINT `title_length` CHECK(length(`title`) BETWEEN 1 AND 80),
+	CONSTRAINT `titled_in_range` CHECK(`titled` BETWEEN 0 AND 1),
+	CONSTRAINT `pinned_in_range` CHECK(`pinned` BETWEEN 0 AND 1),
+	CONSTRAINT `open_count_in_range` CHECK(`open_count` BETWEEN 0 AND 100000000000000),
+	CONSTRAINT `date_is_day` CHECK(`date` IS date(`date`, '+0 days') AND `date` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `happened_on_is_day` CHECK(`happened_on` IS date(`happened_on`, '+0 days') AND `happened_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `updated_at_in_range` CHECK(`updated_at` BETWEEN 0 AND 100000000000000),
+	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `preview_length` CHECK(length(`preview`) BETWEEN 0 AND 160),
+	CONSTRAINT `body_length` CHECK(length(`body`) BETWEEN 0 AND 20000)
+) STRICT;
+INSERT INTO `new_notes` (`id`, `kind`, `title`, `pinned`, `open_count`, `date`, `updated_at`, `tags`, `preview`, `body`, `search_text`) SELECT `id`, `kind`, `title`, `pinned`, `open_count`, `date`, `updated_at`, `tags`, `preview`, `body`, `search_text` FROM `notes` ORDER BY rowid;
+DROP TABLE `notes`;
+ALTER TABLE `new_notes` RENAME TO `notes`;
 CREATE TABLE `new_packs` (
 	`item_id` text NOT NULL,
 	`expiry_date` text NOT NULL,
@@ -420,6 +532,9 @@ CREATE INDEX `bill_instances_by_status` ON `bill_instances` (`status`,`due_date`
 CREATE UNIQUE INDEX `bill_instances_expense_id_unique` ON `bill_instances` (`expense_id`);
 CREATE UNIQUE INDEX `budgets_in_force` ON `budgets` (`category_id`) WHERE until IS NULL;
 CREATE UNIQUE INDEX `budgets_total_in_force` ON `budgets` (category_id IS NULL) WHERE until IS NULL AND category_id IS NULL;
+CREATE INDEX `chore_tasks_by_date` ON `chore_tasks` (`date`);
+CREATE INDEX `chore_tasks_early` ON `chore_tasks` (`chore_id`,`status`,`stands_for`) WHERE stands_for IS NOT NULL;
+CREATE INDEX `chore_tasks_open` ON `chore_tasks` (`date`) WHERE status = 'open';
 CREATE INDEX `expenses_abroad` ON `expenses` (`original_currency`,`created_at`,`rate`) WHERE original_currency IS NOT NULL;
 CREATE INDEX `expenses_by_split` ON `expenses` (`split_id`) WHERE split_id IS NOT NULL;
 CREATE INDEX `expenses_earned` ON `expenses` (`date`) WHERE income = 1 AND deleted_on IS NULL;
@@ -437,6 +552,10 @@ CREATE INDEX `items_low` ON `items` (`search_text`) WHERE quantity <= min_stock;
 CREATE INDEX `list_lines_by_item` ON `list_lines` (`item_id`);
 CREATE INDEX `list_lines_by_trip` ON `list_lines` (`trip_id`);
 CREATE UNIQUE INDEX `list_lines_one_open_per_key` ON `list_lines` (`name_key`,`unit_key`) WHERE status = 'open';
+CREATE INDEX `notes_by_kind` ON `notes` (`kind`,`pinned`,`date`,`updated_at`);
+CREATE INDEX `notes_by_recency` ON `notes` (`pinned`,`updated_at`);
+CREATE INDEX `notes_by_use` ON `notes` (`pinned`,`open_count`,`updated_at`);
+CREATE INDEX `notes_tagged` ON `notes` (`tags`,`updated_at`) WHERE tags <> '[]';
 CREATE INDEX `packs_by_expiry` ON `packs` (`expiry_date`,`item_id`);
 CREATE INDEX `packs_by_item` ON `packs` (`item_id`,`expiry_date`);
 CREATE INDEX `packs_by_place` ON `packs` (`place_id`);
@@ -522,3 +641,7 @@ WHERE EXISTS (SELECT 1 FROM categories) AND NOT EXISTS (
   WHERE own.scope = added.scope AND lower(replace(replace(own.name, 'É', 'é'), 'Ñ', 'ñ')) = lower(known.value)
 )
 ORDER BY added.position;
+
+-- A date that had come when it was entered keeps counting up.
+UPDATE date_events SET counts_up = 1 WHERE date <= date(created_at / 1000, 'unixepoch');
+UPDATE notes SET happened_on = date WHERE kind = 'moment';
