@@ -28,6 +28,7 @@ const config: LinkingOptions<StackRoutes>['config'] = {
     PieceEditor: 'edit/piece/:id?',
     OutfitEditor: 'edit/outfit/:id?',
     DateEditor: 'edit/date/:id?',
+    DateFiles: 'dates/files',
     ChoreEditor: 'edit/chore/:id?',
     NoteEditor: 'edit/note/:id?',
     RepairEditor: 'edit/repair/:id?',

@@ -19,6 +19,7 @@ import { JarScreen } from '@/screens/money/jar';
 import { TrashScreen } from '@/screens/money/trash';
 import { ChoreEditorScreen } from '@/screens/records/chore-editor';
 import { DateEditorScreen } from '@/screens/records/date-editor';
+import { DateFilesScreen } from '@/screens/records/date-files';
 import { NoteEditorScreen } from '@/screens/records/note-editor';
 import { RepairEditorScreen } from '@/screens/records/repair-editor';
 import { AboutScreen } from '@/screens/settings/about';
@@ -48,6 +49,7 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="PieceEditor" getComponent={() => PieceEditorScreen} />
       <Stack.Screen name="OutfitEditor" getComponent={() => OutfitEditorScreen} />
       <Stack.Screen name="DateEditor" getComponent={() => DateEditorScreen} />
+      <Stack.Screen name="DateFiles" getComponent={() => DateFilesScreen} />
       <Stack.Screen name="ChoreEditor" getComponent={() => ChoreEditorScreen} />
       <Stack.Screen name="NoteEditor" getComponent={() => NoteEditorScreen} />
       <Stack.Screen name="RepairEditor" getComponent={() => RepairEditorScreen} />

@@ -1,14 +1,15 @@
 import { getBillsOverview } from '@/db/bills/due';
 import { getBudgetOverview } from '@/db/budgets/overview';
 import { watchingBudgets } from '@/db/budgets/watching-budgets';
+import { listRecentEntries } from '@/db/home';
 import { listEntries, sumEntries } from '@/db/ledger/entries';
 import { addExpense } from '@/db/ledger/expenses';
 import { getCategoryChoice, listNoteSuggestions } from '@/db/ledger/habits';
 import { listTrash, trashExpense } from '@/db/ledger/trash';
 import { addTypedLine } from '@/db/paste/paste';
-import { countMissedChores, listTodaysTasks, tickTask } from '@/db/records/chore-tasks';
+import { listTodaysTasks, tickTask } from '@/db/records/chore-tasks';
 import { listChores } from '@/db/records/chores';
-import { listCountedDates } from '@/db/records/dates';
+import { listCountedDates, listNextDates } from '@/db/records/dates';
 import { countNotes, findMomentOnThisDay, listHomeNotes, listNotes } from '@/db/records/notes';
 import { listRepairs, sumRepairs } from '@/db/records/repairs';
 import { readAgenda } from '@/db/reminder/agenda';
@@ -54,9 +55,14 @@ export function everydayJobs({ today, expenses, items: [item], lines, chores: [c
   return {
     Home: [
       [readTodaysSummary, REMINDER_SUBJECTS, 3],
-      ...[getHomeSpending, getStockCounts, listTodaysTasks, countMissedChores, listHomeNotes].map((job) => [
-        job,
-      ]),
+      ...[
+        getHomeSpending,
+        getStockCounts,
+        listTodaysTasks,
+        listNextDates,
+        listRecentEntries,
+        listHomeNotes,
+      ].map((job) => [job]),
     ],
     Upcoming: [[readAgenda]],
     Shopping: [[pageOfLines, page], [countLines], [getListEstimate], [listOffers]],

@@ -7,8 +7,10 @@ import { ACTIONS } from './table';
 const CHANGE_NO_RECORDS = [
   'backUpAutomatically',
   'chooseCsv',
+  'chooseDateFile',
   'discardStaged',
   'exportBackup',
+  'exportDates',
   'exportExpenses',
   'exportStock',
   'findLeftovers',
