@@ -232,7 +232,9 @@ test('a pasted list is corrected in its preview, brings the shopping of a roomma
   };
   expect(await sent()).toBe('- Milk 1 L\n- flour 1250 g');
   await app.role('switch', 'Include bought lines').click();
-  expect(await sent()).toMatch(/^- Milk 1 L\n- flour 1250 g\nBought \(2027-01-08 10:\d\d\):\n- \[x\] eggs 12$/);
+  expect(await sent()).toMatch(
+    /^- Milk 1 L\n- flour 1250 g\nBought \(2027-01-08 10:\d\d\):\n- \[x\] eggs 12$/,
+  );
 });
 
 test('history offers what is due, the last shelf life and a mark on a high price', async ({ app }) => {

@@ -47,14 +47,16 @@ export function LineSheet({ line, heading }: Props): ReactElement {
       onSaved={onSaved}
       onDelete={line && (() => remove.attempt(line.id))}
     >
-      {(!line || itemKey(typed) !== itemKey(line)) && <Stack gap="xs">
-        <SuggestionStrip
-          suggestions={suggestions}
-          onPick={fillFrom}
-          placeholder={t('shopping.noSuggestions')}
-        />
-        <LineReading lines={outcome ? [outcome] : []} />
-      </Stack>}
+      {(!line || itemKey(typed) !== itemKey(line)) && (
+        <Stack gap="xs">
+          <SuggestionStrip
+            suggestions={suggestions}
+            onPick={fillFrom}
+            placeholder={t('shopping.noSuggestions')}
+          />
+          <LineReading lines={outcome ? [outcome] : []} />
+        </Stack>
+      )}
       <FormGroup>
         <TextField
           keepsFocus

@@ -3,8 +3,8 @@ import type { Day } from '@/utils/days';
 
 import type { Quantity } from '../quantity';
 import type { ReadLine } from './read-list';
-import type { Resolved } from '../shopping/resolved';
 import { overlap, spanOf, type TimeSpan } from './stamp';
+import type { Resolved } from '../shopping/resolved';
 
 export interface PastedLine extends Resolved<ReadLine> {
   /** How much of a purchase an earlier message has brought already. */

@@ -73,7 +73,8 @@ function readFreeForm(source: string, { language, marks }: Writing): Reading {
   const unsplit: Reading = { ...said, name: goods, quantity: ONE, unit: '', omits: 'amount' };
   const parts = splitPhrase(goods, language);
   // The catalogue knows that "7 Up" is no seven of anything.
-  if (!parts || (!parts.unit && foldKey(findGood(goods, language)?.name ?? '') === foldKey(goods))) return unsplit;
+  if (!parts || (!parts.unit && foldKey(findGood(goods, language)?.name ?? '') === foldKey(goods)))
+    return unsplit;
 
   const { numeral, unit = '', packs = 1, remark } = parts;
   const named = splitRemarks(parts.name);

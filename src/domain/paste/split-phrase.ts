@@ -126,7 +126,9 @@ function matchRoughly(phrase: string, language: Language): PhraseParts | null {
   const rough = ROUGH_AMOUNT.exec(narrowed(phrase));
   if (!rough) return null;
   const { least = '0', most = '' } = rough.groups ?? {};
-  const [from = 0, to = 0] = [least, most].map((end) => (/[/¼-¾]/.test(end) ? 0.5 : Number(end.replace(',', '.'))));
+  const [from = 0, to = 0] = [least, most].map((end) =>
+    /[/¼-¾]/.test(end) ? 0.5 : Number(end.replace(',', '.')),
+  );
   const parts = matchShapes(
     phrase.slice(0, rough.index) + phrase.slice(rough.index + rough[0].length),
     language,

@@ -5,9 +5,9 @@ import { singularUnit } from '../paste/singular-unit';
 import { unitKeyOf } from '../paste/units';
 import { isSmallUnit, ONE, type Quantity } from '../quantity';
 import { found } from '../rule-error';
-import { itemKey, type Named } from '../stock/item';
 import { joinedNotes, type NewLine } from './line';
 import { type KnownItem, type OpenLine, quantityMeant, type Resolved } from './resolved';
+import { itemKey, type Named } from '../stock/item';
 
 /** What the household has under the names in question. */
 export interface Knowledge {

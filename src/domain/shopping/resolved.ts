@@ -1,6 +1,6 @@
 import { isSmallUnit, ONE, type Quantity, stepFor } from '../quantity';
-import type { Goods, Item, Named } from '../stock/item';
 import type { NewLine } from './line';
+import type { Goods, Item, Named } from '../stock/item';
 
 type Filed = Pick<Item, 'categoryId' | 'shop'>;
 

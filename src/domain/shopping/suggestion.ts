@@ -1,8 +1,8 @@
 import type { Priced } from '../price';
-import type { Holding } from '../stock/holding';
-import type { Item, Named } from '../stock/item';
 import type { NewLine } from './line';
 import { type Packed, quantityMeant } from './resolved';
+import type { Holding } from '../stock/holding';
+import type { Item, Named } from '../stock/item';
 
 /** Something that is offered while a name is typed: from stock, from an earlier list or from the catalogue. */
 export interface Suggestion extends Named, Packed, Priced, Pick<Item, 'categoryId' | 'picture'> {

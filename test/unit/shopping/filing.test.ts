@@ -5,9 +5,9 @@ import { editLine, removeOpenLines } from '@/db/shopping/edit-lines';
 import { listLines, pageOfLines, summariseList } from '@/db/shopping/list';
 import { tickLine } from '@/db/shopping/ticks';
 
-import { writtenIn } from '../paste/written-in';
 import { dump } from '../../support/household';
 import { goods, openShopper, priced } from '../../support/shopper';
+import { writtenIn } from '../paste/written-in';
 
 let home;
 beforeEach(async () => {

@@ -7,9 +7,9 @@ import { tickLine } from '@/db/shopping/ticks';
 import { readList, readNameField } from '@/domain/paste/read-list';
 import { completedBy } from '@/domain/shopping/suggestion';
 
-import { writtenIn } from '../paste/written-in';
 import { dump } from '../../support/household';
 import { goods, openShopper } from '../../support/shopper';
+import { writtenIn } from '../paste/written-in';
 
 let home;
 beforeEach(async () => {
