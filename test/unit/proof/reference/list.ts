@@ -49,12 +49,17 @@ export const set = changing((_, quantity) => quantity);
 export const lowItems = (ref) =>
   ref.items.filter((item) => item.minStock !== null && quantityOf(item) <= item.minStock);
 
+function enoughOf(item) {
+  const [step, lacking] = [item.key.endsWith('|g') ? 50_000 : 1000, item.minStock - quantityOf(item)];
+  return lacking < step ? step : lacking + step;
+}
+
 export const addAllLow = (ref) =>
   addMissing(
     ref,
     lowItems(ref).map((item) => ({
       key: item.key,
-      quantity: Math.max(1000, item.minStock - quantityOf(item)),
+      quantity: enoughOf(item),
     })),
   );
 
