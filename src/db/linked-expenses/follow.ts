@@ -15,6 +15,7 @@ import { billInstances } from '../schema/bills';
 import { repairs } from '../schema/repairs';
 import { cravings, jarMoves } from '../schema/savings';
 import { trips } from '../schema/shopping';
+import { followTripDates } from '../shopping/trip-records';
 
 // One rule ties a due, a trip, a repair, a craving or a treat to its expense: while the expense is in
 // the ledger, the record says what the ledger says. This is the ledger's half, and `record.ts` the other.
@@ -56,13 +57,19 @@ function standingsOf(parts: Part[]): Standing[] {
   return parts.map(({ id }) => ({ source, part: id, lead, amount, date }));
 }
 
-async function updateRecords({ db }: Writer, standings: Standing[]): Promise<void> {
+async function updateRecords(writer: Writer, standings: Standing[]): Promise<void> {
   for (const [source, { link, takes }] of Object.entries(LINKS)) {
     const own = standings.filter((standing) => standing.source === source);
     if (own.length === 0) continue;
-    await db.run(sql`
+    await writer.db.run(sql`
       UPDATE ${link.table} SET expense_id = value ->> 'lead', ${takes}
       FROM json_each(${JSON.stringify(own)}) WHERE ${link} = value ->> 'part'`);
+    if (source === 'trip') {
+      await followTripDates(
+        writer,
+        own.map(({ lead }) => lead),
+      );
+    }
   }
 }
 
