@@ -1,7 +1,7 @@
 import { DURATION } from '@/constants/theme';
 
 import { App, expect, test } from './app';
-import { addExpenses, chooseBackup, downloadBy, FULL_BACKUP, replaceAllData } from './backup-page';
+import { addExpenses, chooseBackup, downloadBy, FULL_BACKUP, replaceAllData, setFolders } from './backup-page';
 import { memoryConnection } from '../fakes/database';
 
 async function contentsOf(backup) {
@@ -35,7 +35,8 @@ test('a backup is previewed, imported, exported, and brings everything back afte
 
   await chooseBackup(app, backup);
   await replaceAllData(app);
-  expect(await contentsOf(await downloadBy(app, 'Export backup'))).toEqual(await contentsOf(FULL_BACKUP));
+  expect(await contentsOf(await downloadBy(app, 'Export backup'))).toEqual(await contentsOf(backup));
+  expect((await contentsOf(backup)).at(-1)).toEqual((await contentsOf(FULL_BACKUP)).at(-1));
   await app.open('/');
   await expect(app.screen).toContainText('€1,076.69');
 });

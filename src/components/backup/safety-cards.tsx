@@ -5,8 +5,9 @@ import { usePhoneState } from '@/hooks/backup/use-phone-state';
 import { useSettings, useToday } from '@/hooks/use-settings';
 
 import { AutomaticFailure } from './automatic-failure';
-import { BackupOffers } from './backup-offers';
+import { AutomaticQuestion } from './automatic-question';
 import { ClockNotice } from './clock-notice';
+import { ExportSuggestion } from './export-suggestion';
 import { RestoreOffer } from './restore-offer';
 
 /** The offers' code and reads stay off the way to Home. */
@@ -25,14 +26,19 @@ export function SafetyCards({ children }: { children: ReactNode }): ReactElement
 
   const failure = state?.automatic?.failure;
   const offering = settled && state !== undefined && !state.automatic;
+  // On the first day the question waits below. After that it could be missed there for good.
+  const asks = state !== undefined && state.automatic === undefined;
+  const isNew = today <= startedOn;
   return (
     <>
       {today < startedOn && <ClockNotice />}
       {failure && <AutomaticFailure failure={failure} />}
       {reminderOn && <PermissionBanner />}
       {offering && <RestoreOffer />}
+      {asks && !isNew && <AutomaticQuestion />}
       {children}
-      {offering && <BackupOffers answered={state.automatic === null} />}
+      {asks && isNew && settled && <AutomaticQuestion />}
+      {offering && <ExportSuggestion />}
     </>
   );
 }

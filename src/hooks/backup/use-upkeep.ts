@@ -40,7 +40,7 @@ export function useUpkeep(): void {
     let backupTimer: typeof copyTimer;
     const planBackup = (): void => {
       clearTimeout(backupTimer);
-      backupTimer = setTimeout(() => Promise.allSettled([backUp()]), SETTLE_MS);
+      backupTimer = setTimeout(() => backUp().catch(() => undefined), SETTLE_MS);
     };
     const planAll = (): void => {
       clearTimeout(copyTimer);

@@ -47,19 +47,21 @@ tour('Home’s offers and warnings, and saving a backup', async ({ app, look }) 
   await app.open();
   await addExpenses(app, 1, 1250);
   await app.moveClockTo('2027-03-07T10:00');
-  await app.button('Back up now').scrollIntoViewIfNeeded();
+  await expect(app.button('Back up now')).toBeVisible();
   await look('backup-offers');
 
   await setFolders(app, { fault: 'revoked' });
   await app.press('Back up automatically');
+  await expect(app.page.getByRole('alert')).toBeVisible();
   await app.moveClockTo('2001-01-01T10:00');
   await app.button('The date is right').scrollIntoViewIfNeeded();
   await look('backup-warnings');
 
   await setFolders(app, { fault: 'none' });
   await app.press('Choose folder');
-  await expect(app.page.getByRole('alert')).toBeHidden();
-  await app.open('/settings/backup');
+  await app.press('Settings');
+  await app.button(/^Backup/).click();
+  await expect(app.screen).toContainText('Last saved and verified');
   await downloadBy(app, 'Export backup');
   await expect(app.button('Yes, it arrived')).toBeVisible();
   await look('backup-saving');

@@ -7,23 +7,13 @@ import { TaskCard } from '@/components/ui/task-card';
 import { useAutomaticBackup } from '@/hooks/backup/use-automatic-backup';
 import { useHasRecords } from '@/hooks/backup/use-backup';
 
-import { ExportSuggestion } from './export-suggestion';
 import { JobStatus } from './job-status';
 
-/** For a household that has something to lose and no automatic backup. */
-export function BackupOffers({ answered }: { answered: boolean }): ReactElement | null {
-  if (!useHasRecords()) return null;
-  return (
-    <>
-      {!answered && <Question />}
-      <ExportSuggestion />
-    </>
-  );
-}
-
-function Question(): ReactElement {
+/** Asks once there is something to lose. */
+export function AutomaticQuestion(): ReactElement | null {
   const { t } = useTranslation();
   const { job, picksFolder, turnOn, turnOff } = useAutomaticBackup();
+  if (!useHasRecords()) return null;
   return (
     <TaskCard
       icon="shield-checkmark"
