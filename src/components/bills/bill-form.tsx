@@ -59,8 +59,9 @@ export function BillForm({ saved, categories }: Props): ReactElement {
     form.set('kind', isIncome ? 'other' : chosen);
   };
 
+  const title = income ? t(saved ? 'bills.income.edit' : 'bills.income.new') : t(saved ? 'bills.edit' : 'bills.new');
   return (
-    <FormScreen title={t(`bills.${income ? 'income.' : ''}${saved ? 'edit' : 'new'}`)} form={form}>
+    <FormScreen title={title} form={form}>
       <FormGroup>
         {!saved?.income && (
           <ChoiceRow

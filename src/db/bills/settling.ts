@@ -88,7 +88,7 @@ export async function reopenBills(writer: Writer, keys: readonly InstanceKey[]):
     reopened.flatMap((instance) => instance.expenseId ?? []),
   );
   await dropEarly(writer, keys);
-  return trashed.length > 0 ? trashed : null;
+  return trashed;
 }
 
 export async function undoConfirm(writer: Writer, { dues, replaced }: Confirmed): Promise<void> {

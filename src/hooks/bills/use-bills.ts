@@ -41,8 +41,10 @@ export const usePauseBill = (name: string): ActionOf<typeof pauseBill> =>
 export const useResumeBill = (name: string): ActionOf<typeof resumeBill> =>
   useWrite(resumeBill, { message: () => i18n.t('bills.done.resumed', { name }) });
 
-const settledText = (how: 'confirmed' | 'skipped', dues: DueBill[]): string =>
-  i18n.t(`bills.${dues.some(({ income }) => income) ? 'income' : 'done'}.${how}`, { count: dues.length });
+function settledText(how: 'confirmed' | 'skipped', dues: DueBill[]): string {
+  const hasIncome = dues.some(({ income }) => income);
+  return i18n.t(hasIncome ? `bills.income.done.${how}` : `bills.done.${how}`, { count: dues.length });
+}
 
 export const useConfirmBills = (): ActionOf<typeof confirmBills> =>
   useSpendingWrite(confirmBills, {

@@ -16,6 +16,7 @@ tour('bills', async ({ app, look }) => {
   await look('bill-editor');
 
   await app.sql(`UPDATE bills SET name = ?, amount = 99999999999 WHERE kind = 'electricity'`, [LONG_NAME]);
+  await app.sql(`UPDATE bill_instances SET amount = (SELECT amount FROM bills WHERE id = bill_id)`);
   await app.open('/money/bills');
   await look('bills-long');
 });
