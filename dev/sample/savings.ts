@@ -97,7 +97,8 @@ export async function addSampleSavings(writer: Writer): Promise<void> {
 
   for (const [index, [name, goal, moves]] of GOALS.entries()) {
     const id = writer.newId();
-    await saveJar(daysAgo(writer, 130 - index), { id, name, goal });
+    const targetDate = index === 0 ? addDays(writer.today, 180) : null;
+    await saveJar(daysAgo(writer, 130 - index), { id, name, goal, targetDate });
     for (const move of moves) await addMove(writer, id, move);
     if (index === 0) await addMove(writer, id, [20, 200_00], NEST_EGG_ID);
   }
