@@ -1,6 +1,10 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
-const alias = { '^@/(.*)$': '<rootDir>/src/$1' };
+const alias = {
+  '^@/(.*)$': '<rootDir>/src/$1',
+  // The app names jschardet's build that needs no Node, which the package does not list among its exports.
+  '^jschardet/dist/': '<rootDir>/node_modules/jschardet/build/index.cjs',
+};
 
 /** Packages that ship only ES modules or source, beyond those that jest-expo knows. */
 const UNCOMPILED = [

@@ -13,4 +13,5 @@ export const LIMITS = {
   tags: 20,
 } as const;
 
-export const CSV_LIMITS = { megabytes: 5, rows: 100_000 } as const;
+/** For a file to import. A workbook is a packed file, and has a second limit for what it unpacks to. */
+export const CSV_LIMITS = { megabytes: 50, unpackedMegabytes: 50, rows: 200_000, columns: 100 } as const;

@@ -2,9 +2,9 @@
 export function memoize<Args extends (string | number)[], Result>(
   build: (...args: Args) => Result,
 ): (...args: Args) => Result {
-  const results = new Map<string, Result>();
+  const results = new Map<unknown, Result>();
   return (...args) => {
-    const key = args.join('|');
+    const key = args.length === 1 ? args[0] : args.join('|');
     if (!results.has(key)) results.set(key, build(...args));
     return results.get(key) as Result;
   };

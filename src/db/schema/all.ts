@@ -7,6 +7,7 @@ import * as categories from './categories';
 import * as chores from './chores';
 import * as dates from './dates';
 import * as expenses from './expenses';
+import * as imports from './imports';
 import * as notes from './notes';
 import * as repairs from './repairs';
 import * as savings from './savings';
@@ -24,6 +25,7 @@ export const SCHEMA: Record<string, SQLiteTable & HasTraits> = {
   ...chores,
   ...dates,
   ...expenses,
+  ...imports,
   ...notes,
   ...repairs,
   ...savings,
