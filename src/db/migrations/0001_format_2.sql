@@ -241,10 +241,34 @@ CREATE TABLE `new_expenses` (
 INSERT INTO `new_expenses` (`id`, `amount`, `refund`, `category_id`, `date`, `note`, `source`, `deleted_on`, `import_key`, `search_text`, `created_at`) SELECT `id`, `amount`, `refund`, `category_id`, `date`, `note`, `source`, `deleted_on`, `import_key`, `search_text`, `created_at` FROM `expenses` ORDER BY rowid;
 DROP TABLE `expenses`;
 ALTER TABLE `new_expenses` RENAME TO `expenses`;
+CREATE TABLE `filing_rules` (
+	`subject` text NOT NULL,
+	`key` text NOT NULL,
+	`incoming` integer NOT NULL,
+	`name` text NOT NULL,
+	`treatment` text,
+	`category_id` text,
+	PRIMARY KEY(`subject`, `key`, `incoming`),
+	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT `subject_known` CHECK(`subject` = 'payee' OR `subject` = 'category'),
+	CONSTRAINT `incoming_in_range` CHECK(`incoming` BETWEEN 0 AND 1),
+	CONSTRAINT `name_length` CHECK(length(`name`) BETWEEN 1 AND 80),
+	CONSTRAINT `treatment_known` CHECK(`treatment` = 'expense' OR `treatment` = 'refund' OR `treatment` = 'income' OR `treatment` = 'skip')
+) STRICT;
 CREATE TABLE `filings` (
 	`name` text PRIMARY KEY NOT NULL,
 	`category_id` text,
 	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE cascade
+) STRICT;
+CREATE TABLE `imported_rows` (
+	`id` text PRIMARY KEY NOT NULL,
+	`key` text NOT NULL,
+	`digest` text,
+	`reference` text,
+	`pending` integer DEFAULT false NOT NULL,
+	`expense_id` text,
+	FOREIGN KEY (`expense_id`) REFERENCES `expenses`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT `pending_in_range` CHECK(`pending` BETWEEN 0 AND 1)
 ) STRICT;
 CREATE TABLE `new_items` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -542,6 +566,7 @@ CREATE INDEX `expenses_in_trash` ON `expenses` (`deleted_on`) WHERE deleted_on I
 CREATE INDEX `expenses_live_by_date` ON `expenses` (`date`,`created_at`,`category_id`,`amount`,`refund`,`income`,`deleted_on`) WHERE deleted_on IS NULL;
 CREATE INDEX `expenses_refunding` ON `expenses` (`refund_of`) WHERE refund_of IS NOT NULL;
 CREATE INDEX `expenses_tagged` ON `expenses` (`date`,`tags`,`created_at`,`amount`,`refund`,`income`,`deleted_on`) WHERE tags <> '[]';
+CREATE INDEX `imported_rows_by_expense` ON `imported_rows` (`expense_id`);
 CREATE INDEX `items_by_category` ON `items` (`category_id`,`search_text`);
 CREATE UNIQUE INDEX `items_by_key` ON `items` (`name_key`,`unit_key`);
 CREATE INDEX `items_by_place` ON `items` (`place_id`,`search_text`);
