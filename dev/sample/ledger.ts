@@ -1,11 +1,12 @@
 import type { BuiltInCategoryId } from '@/constants/categories';
 import type { Writer } from '@/db/database';
-import { insertMany } from '@/db/insert-many';
-import { expenses } from '@/db/schema/expenses';
-import { searchTextFor } from '@/db/schema/traits';
-import type { Money } from '@/domain/money';
+import { saveExpenses } from '@/db/ledger/expenses';
+import { getSettings } from '@/db/settings';
+import { converted } from '@/domain/ledger/exchange';
+import type { Expense } from '@/domain/ledger/expense';
+import { decimalsOf, type Money } from '@/domain/money';
 import { range } from '@/utils/collections';
-import { addDays } from '@/utils/days';
+import { addDays, dayOfMonth } from '@/utils/days';
 
 import { daysAgo, varied } from './history';
 
@@ -48,10 +49,23 @@ const ONE_OFFS: Spent[] = [
   ['Raincoat, too small', 'clothing', -3499, 3],
   ['Dentist', 'health', 14000, 52],
   ['School trip', 'education', 8500, 96],
-  ['Cottage by the lake', 'leisure', 68000, 151],
+  ['Cottage by the lake', 'travel', 68000, 151],
   ['Bike service', 'transport', 7200, 240],
   ['Vacuum cleaner', 'household', 21900, 310],
 ];
+
+const EARNED: Spent[] = [
+  ['Old pram, sold', 'side_income', 9000, 33],
+  ['Tax refund', 'other_income', 41200, 190],
+];
+
+/** In Swiss centimes. */
+const WEEKEND_AWAY: Spent[] = [
+  ['Guesthouse', 'travel', 19000, 4],
+  ['Fondue', 'eating_out', 6400, 5],
+  ['Cable car', 'travel', 4800, 5],
+];
+const FRANCS = { currency: 'CHF', rate: '1.12' };
 
 const TRASHED: Spent[] = [
   ['Coffee, entered twice', 'eating_out', 450, 3],
@@ -59,7 +73,8 @@ const TRASHED: Spent[] = [
 ];
 
 export async function addSampleLedger(writer: Writer): Promise<void> {
-  const rowOf = ([note, categoryId, amount, days]: Spent): typeof expenses.$inferInsert => {
+  const decimals = decimalsOf((await getSettings(writer)).currency);
+  const rowOf = ([note, categoryId, amount, days]: Spent): Expense & { createdAt: number } => {
     const { today, now } = daysAgo(writer, days);
     return {
       id: writer.newId(),
@@ -69,7 +84,6 @@ export async function addSampleLedger(writer: Writer): Promise<void> {
       date: today,
       note,
       source: 'manual',
-      searchText: searchTextFor(expenses, { note, tags: null }),
       createdAt: now,
     };
   };
@@ -82,11 +96,22 @@ export async function addSampleLedger(writer: Writer): Promise<void> {
       last + time * every,
     ]),
   );
+  const salaries = range(DAYS)
+    .filter((days) => dayOfMonth(addDays(writer.today, -days)) === 1)
+    .map((days): Spent => [null, 'salary', 340000, days]);
+  const earned = [...salaries, ...EARNED].map(rowOf).map((row) => ({ ...row, income: true }));
+  const abroad = WEEKEND_AWAY.map(rowOf).map((row) => ({
+    ...row,
+    amount: converted(row.amount, FRANCS, decimals),
+    originalAmount: row.amount,
+    originalCurrency: FRANCS.currency,
+    rate: FRANCS.rate,
+    tags: ['Alps'],
+  }));
   const trashed = TRASHED.map(rowOf).map((row) => ({ ...row, deletedOn: addDays(row.date, 1) }));
-  const rows = [...habitual.map(rowOf), ...ONE_OFFS.map(rowOf), ...trashed];
-  await insertMany(
+  const rows = [...habitual.map(rowOf), ...ONE_OFFS.map(rowOf), ...earned, ...abroad, ...trashed];
+  await saveExpenses(
     writer,
-    expenses,
     rows.sort((a, b) => a.createdAt - b.createdAt),
   );
 }

@@ -2,17 +2,20 @@ import { and, eq, sql } from 'drizzle-orm';
 
 import { BUILT_IN_CATEGORIES, FALLBACK_CATEGORIES } from '@/constants/categories';
 import type { Category, CategoryDraft, CategoryScope, CategoryUse } from '@/domain/category';
-import { RuleError } from '@/domain/rule-error';
+import { found, RuleError } from '@/domain/rule-error';
 import { i18n } from '@/i18n/i18n';
 import { builtInNames, categoryName, unfiledName } from '@/i18n/names';
 import { foldKey } from '@/utils/text';
 
+import { bequeathBudget } from './budgets/budgets';
+import { type BudgetChange, getRule, undoBudgetChange } from './budgets/rules';
 import type { Reader, Writer } from './database';
+import { pointBack, referencesTo, repoint, type Repointed } from './references';
+import { type Removed, removeRows, restoreRows } from './removal';
 import { bills } from './schema/bills';
 import { budgets } from './schema/budgets';
 import { categories } from './schema/categories';
 import { expenses } from './schema/expenses';
-import { filings, lines } from './schema/shopping';
 import { items } from './schema/stock';
 
 type CategoryRef = Pick<Category, 'id' | 'scope'>;
@@ -68,7 +71,8 @@ export async function moveCategory(
     UPDATE ${categories} SET sort_order = key FROM json_each(${JSON.stringify(order)}) WHERE ${categories.id} = value`);
 }
 
-export async function getCategoryUse({ db }: Reader, { id, scope }: CategoryRef): Promise<CategoryUse> {
+export async function getCategoryUse(reader: Reader, { id, scope }: CategoryRef): Promise<CategoryUse> {
+  const { db } = reader;
   if (!isOfMoney(scope)) {
     const records = await db.$count(items, eq(scope === 'place' ? items.placeId : items.categoryId, id));
     return { records, bills: 0, budget: null };
@@ -76,24 +80,47 @@ export async function getCategoryUse({ db }: Reader, { id, scope }: CategoryRef)
   return {
     records: await db.$count(expenses, eq(expenses.categoryId, id)),
     bills: await db.$count(bills, eq(bills.categoryId, id)),
-    budget: (await db.select().from(budgets).where(eq(budgets.categoryId, id)).get())?.monthlyLimit ?? null,
+    budget: (await getRule(reader, id))?.monthlyLimit ?? null,
   };
 }
 
-/** Moves all that is filed under a category to its heir, or with null to none. Its budget goes with it. */
+export interface DeletedCategory {
+  id: string;
+  removed: Removed;
+  moved: Repointed;
+  heirsBudget: BudgetChange | null;
+}
+
+/** Moves all that is filed under a category to its heir, or with null to none. Null if it was gone already. */
 export async function deleteCategory(
-  { db }: Writer,
-  { id, scope }: CategoryRef,
+  writer: Writer,
+  { id, scope }: Pick<Category, 'id' | 'scope' | 'name'>,
   heirId: string | null,
-): Promise<void> {
+  movesBudget: boolean = false,
+): Promise<DeletedCategory | null> {
   if (id === FALLBACK_CATEGORIES[scope]) throw new RuleError('categories.permanent');
-  if (scope === 'place') {
-    await db.update(items).set({ placeId: heirId }).where(eq(items.placeId, id));
-  } else {
-    const categoryId = heirId ?? FALLBACK_CATEGORIES[scope];
-    for (const table of isOfMoney(scope) ? [expenses, bills] : [items, lines, filings]) {
-      await db.update(table).set({ categoryId }).where(eq(table.categoryId, id));
-    }
-  }
-  await db.delete(categories).where(and(eq(categories.id, id), eq(categories.scope, scope)));
+  if ((await writer.db.$count(categories, and(eq(categories.id, id), eq(categories.scope, scope)))) === 0)
+    return null;
+
+  const heir = heirId ?? FALLBACK_CATEGORIES[scope];
+  const heirsBudget =
+    scope === 'expense' && heir ? await bequeathBudget(writer, id, heir, movesBudget) : null;
+  const filed = referencesTo(categories).filter(({ table }) => table !== budgets);
+  const moved = await repoint(writer, filed, id, heir);
+  const removed = await removeRows(
+    writer,
+    [categories, eq(categories.id, id)],
+    [budgets, eq(budgets.categoryId, id)],
+  );
+  return { id, removed: found(removed), moved, heirsBudget };
+}
+
+/** Undoes `deleteCategory`, if nothing has been written since. */
+export async function restoreCategory(
+  writer: Writer,
+  { id, removed, moved, heirsBudget }: DeletedCategory,
+): Promise<void> {
+  if (heirsBudget) await undoBudgetChange(writer, heirsBudget);
+  await restoreRows(writer, removed);
+  await pointBack(writer, moved, id);
 }

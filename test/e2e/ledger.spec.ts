@@ -121,7 +121,7 @@ test('a past note is offered and picks its category, and a crossed budget is tol
   app,
 }) => {
   await app.open('/money/ledger');
-  await app.sql(`INSERT INTO budgets VALUES ('eating_out', 1000)`);
+  await app.sql(`INSERT INTO budgets (category_id, monthly_limit) VALUES ('eating_out', 1000)`);
   await record(app, { Amount: '4', Note: 'Coffee' }, 'Eating out');
   await record(app, { Amount: '3', Note: 'Bus' }, 'Transport');
 

@@ -7,3 +7,9 @@ export async function spend(home, amount, categoryId = 'groceries', date = '2027
   await home.write(saveExpense, { id, ...sum, categoryId, date, note: null, source: 'manual' });
   return id;
 }
+
+export async function earn(home, amount, date = '2027-01-08') {
+  const income = { id: home.services.newId(), amount, refund: false, income: true, categoryId: 'salary' };
+  await home.write(saveExpense, { ...income, date, note: null, source: 'manual' });
+  return income.id;
+}

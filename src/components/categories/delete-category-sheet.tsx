@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DeleteButton } from '@/components/ui/form/delete-button';
 import { FormGroup } from '@/components/ui/form/form-group';
-import { SelectRow } from '@/components/ui/form/rows';
-import { Notice } from '@/components/ui/notice';
+import { SelectRow, SwitchRow } from '@/components/ui/form/rows';
 import { Sheet } from '@/components/ui/overlay/sheet';
 import { Text } from '@/components/ui/text';
 import { FALLBACK_CATEGORIES } from '@/constants/categories';
@@ -18,7 +17,7 @@ import { useFilingOptions } from './category-options';
 
 const RECORDS = { item: 'items', place: 'items', expense: 'expenses', income: 'income' } as const;
 
-/** Says what deleting a category moves and drops, and asks where to. */
+/** Says what deleting a category moves, and asks where to and whether its budget goes along. */
 export function DeleteCategorySheet({ category }: { category: Category }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
@@ -27,6 +26,7 @@ export function DeleteCategorySheet({ category }: { category: Category }): React
   const remove = useDeleteCategory();
   const heirs = useFilingOptions(category.scope).filter(({ value }) => value !== category.id);
   const [heirId, setHeirId] = useState<string | null>(FALLBACK_CATEGORIES[category.scope]);
+  const [movesBudget, setMovesBudget] = useState(true);
   if (!use) return null;
 
   const moving = [
@@ -37,12 +37,14 @@ export function DeleteCategorySheet({ category }: { category: Category }): React
   return (
     <Sheet
       title={t('categories.delete.title', { name: categoryName(t, category) })}
-      footer={<DeleteButton onDelete={() => remove.attempt(category, heirId)} onDeleted={close} />}
+      footer={
+        <DeleteButton onDelete={() => remove.attempt(category, heirId, movesBudget)} onDeleted={close} />
+      }
     >
       <Text variant="chip" tone="secondary">
         {moving.join('\n') || t('categories.delete.unused')}
       </Text>
-      {moving.length > 0 && (
+      {(moving.length > 0 || use.budget !== null) && (
         <FormGroup>
           <SelectRow
             label={t('categories.delete.moveTo')}
@@ -50,10 +52,18 @@ export function DeleteCategorySheet({ category }: { category: Category }): React
             value={heirId}
             onChange={setHeirId}
           />
+          {use.budget !== null && (
+            <SwitchRow
+              label={t('budgets.move.label')}
+              hint={t(movesBudget ? 'budgets.move.hint' : 'categories.delete.budget', {
+                amount: format.money(use.budget),
+                heir: heirs.find(({ value }) => value === heirId)?.label,
+              })}
+              value={movesBudget}
+              onChange={setMovesBudget}
+            />
+          )}
         </FormGroup>
-      )}
-      {use.budget !== null && (
-        <Notice message={t('categories.delete.budget', { amount: format.money(use.budget) })} />
       )}
     </Sheet>
   );

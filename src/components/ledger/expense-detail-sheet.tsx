@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CategoryIcon } from '@/components/categories/category-icon';
 import { TagList } from '@/components/tags/tag-list';
+import { TripPurchases } from '@/components/trip/trip-purchases';
 import { Badge } from '@/components/ui/badge';
 import { Figure } from '@/components/ui/figure';
 import { Inline, Stack } from '@/components/ui/layout';
@@ -70,6 +71,7 @@ export function ExpenseDetailSheet({ entry }: { entry: Entry }): ReactElement | 
         {source && <Badge label={source} />}
       </Inline>
       <TagList tags={tags} />
+      {entry.source === 'trip' && <TripPurchases expenseId={entry.id} />}
     </Sheet>
   );
 }

@@ -46,8 +46,8 @@ export const expenses = withTraits(
         .on(t.deletedOn)
         .where(sql`deleted_on IS NOT NULL`),
       index('expenses_earned')
-        .on(t.date)
-        .where(sql`income = 1 AND deleted_on IS NULL`),
+        .on(t.deletedOn, t.date, t.income)
+        .where(sql`income = 1`),
       index('expenses_tagged')
         .on(t.date, t.tags, t.createdAt, t.amount, t.refund, t.income, t.deletedOn)
         .where(sql`tags <> '[]'`),

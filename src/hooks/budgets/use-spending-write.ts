@@ -28,6 +28,9 @@ export function useSpendingWrite<Args extends unknown[], Result>(
       ]
         .filter(Boolean)
         .join('\n'),
+    action: ({ result }, ...args) =>
+      result === null ? undefined : feedback?.action?.(result as Exclude<Result, null>, ...args),
+    untilNextWrite: feedback?.untilNextWrite,
     undo:
       undo && (async (writer, { result }) => result !== null && result !== undefined && undo(writer, result)),
   });

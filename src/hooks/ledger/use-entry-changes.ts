@@ -27,4 +27,5 @@ export const useSplitExpense = (): ActionOf<typeof splitExpense> =>
   useSpendingWrite(splitExpense, {
     message: (_, parts) => i18n.t('ledger.split.done', { parts: parts.length }),
     undo: undoSplit,
+    untilNextWrite: true,
   });

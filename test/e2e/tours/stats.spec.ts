@@ -67,7 +67,7 @@ tour('money with long names and nine-digit amounts', async ({ app, look }) => {
     ('a', 99999999999, 0, 'groceries', '2027-01-05', 'manual', '', 1),
     ('b', 100, 0, 'gifts', '2026-12-05', 'manual', '', 2),
     ('c', 40000000000, 1, 'gifts', '2026-11-05', 'manual', '', 3)`);
-  await app.sql(`INSERT INTO budgets VALUES ('groceries', 12345678900)`);
+  await app.sql(`INSERT INTO budgets (category_id, monthly_limit) VALUES ('groceries', 12345678900)`);
   await app.sql(`INSERT INTO jars VALUES ('j', 'goal', ?, 99999999999, 1)`, [LONG_NAME]);
   await app.sql(
     `INSERT INTO jar_moves (id, jar_id, amount, date, created_at) VALUES ('m', 'j', 12345678900, '2027-01-05', 1)`,

@@ -1,13 +1,14 @@
 import { deleteBudget, listBudgets, listOverBudgets, saveBudget } from '@/db/budgets/budgets';
+import { getBudgetOverview } from '@/db/budgets/overview';
+import { undoBudgetChange } from '@/db/budgets/rules';
 import { watchingBudgets } from '@/db/budgets/watching-budgets';
-import { restoreRows } from '@/db/removal';
 import { getHomeSpending, listRecentTotals } from '@/db/stats/stats';
 import { budgetStateOf } from '@/domain/budgets/budget';
 import { paceOf } from '@/domain/budgets/pace';
 import { suggestedLimit } from '@/domain/budgets/suggested-limit';
 
 import { dump, openHousehold } from '../../support/household';
-import { spend } from '../../support/spending';
+import { earn, spend } from '../../support/spending';
 
 test.each([
   [-500, 'fine'],
@@ -25,12 +26,29 @@ test('the hero counts unbudgeted rent, and the bar does not', async () => {
   await spend(home, 125000, 'housing');
   await spend(home, 20000);
   expect((await home.read(getHomeSpending)).total).toBe(145000);
-  expect(paceOf(await home.read(listBudgets, '2027-01'), [], '2027-01-08')).toMatchObject({
+  expect(paceOf(await home.read(getBudgetOverview), '2027-01-08')).toMatchObject({
     spent: 20000,
     limit: 60000,
     spentPerDay: 2500,
     leftPerDay: 1666,
   });
+});
+
+test('a total budget is set against all spending, and then stands for the others', async () => {
+  const home = await openHousehold();
+  await home.write(saveBudget, 'groceries', 60000);
+  await home.write(saveBudget, null, 140000);
+  await spend(home, 125000, 'housing');
+  await spend(home, 20000);
+  await earn(home, 300000);
+  expect(paceOf(await home.read(getBudgetOverview), '2027-01-08')).toMatchObject({
+    spent: 145000,
+    limit: 140000,
+  });
+  expect(await home.read(listOverBudgets, '2027-01', '2027-02')).toMatchObject([
+    { month: '2027-01', category: null },
+  ]);
+  await expect(home.sql('INSERT INTO budgets (monthly_limit) VALUES (1)')).rejects.toThrow('UNIQUE');
 });
 
 test('a write tells of a threshold only as it is crossed', async () => {
@@ -73,7 +91,7 @@ test('saving again changes the limit, and a deletion can be undone', async () =>
   const before = await dump(home);
   const removed = await home.write(deleteBudget, { id: 'groceries', name: null });
   expect(await home.read(listBudgets, '2027-01')).toEqual([]);
-  await Promise.all([home.write(restoreRows, removed), home.write(restoreRows, removed)]);
+  await Promise.all([home.write(undoBudgetChange, removed), home.write(undoBudgetChange, removed)]);
   expect(await dump(home)).toEqual(before);
 });
 
@@ -95,7 +113,7 @@ describe('the suggested limit', () => {
     for (const date of ['2026-09-30', '2026-10-01', '2026-12-31', '2027-01-01'])
       await spend(home, 100, 'gifts', date);
     await spend(home, 100, 'groceries', '2026-11-15');
-    expect(await home.read(listRecentTotals, 'gifts')).toEqual([
+    expect(await home.read(listRecentTotals, 'gifts')).toMatchObject([
       { month: '2026-10', total: 100 },
       { month: '2026-11', total: 0 },
       { month: '2026-12', total: 100 },

@@ -22,8 +22,7 @@ const addBill = (home, id, amount, categoryId, dayOfMonth, firstMonth = '2027-01
   });
 
 async function pace(home) {
-  const { budgets, bills } = await home.read(getBudgetOverview);
-  return paceOf(budgets, bills, '2027-01-08');
+  return paceOf(await home.read(getBudgetOverview), '2027-01-08');
 }
 
 async function budgetedHousehold() {
@@ -47,7 +46,7 @@ test('confirming a bill leaves the same per day, and skipping one frees its amou
   await addBill(home, 'Gas', 7200, 'utilities', 5);
   const [water, gas] = await home.read(listBillsDue, '2027-01-08');
 
-  await home.write(confirmBills, [typicalPayment(water)]);
+  await home.write(confirmBills, [typicalPayment(water, '2027-01-08')]);
   expect(await pace(home)).toMatchObject({ spent: 10800, toCome: 7200, leftPerDay: 500 });
   await home.write(skipBills, [gas]);
   expect(await pace(home)).toMatchObject({ toCome: 0, leftPerDay: 800 });

@@ -1,6 +1,6 @@
 import { listEntries, sumEntries } from '@/db/ledger/entries';
 import { addExpense, eraseExpense, saveExpense } from '@/db/ledger/expenses';
-import { lastUsedCategory, listNoteSuggestions } from '@/db/ledger/habits';
+import { getCategoryChoice, listNoteSuggestions } from '@/db/ledger/habits';
 import {
   emptyTrash,
   listTrash,
@@ -9,8 +9,9 @@ import {
   restoreExpense,
   trashExpense,
 } from '@/db/ledger/trash';
-import { ALL_ENTRIES, dayWithin, entryFilterOf } from '@/domain/ledger/entry-filter';
+import { ALL_ENTRIES, entryFilterOf } from '@/domain/ledger/entry-filter';
 import { daysLeftInTrash } from '@/domain/ledger/trash';
+import { dayWithin, monthsStartingOn } from '@/domain/months';
 import { catchUp } from '@/workflows/catch-up';
 
 import { anExpense, spend } from './spend';
@@ -24,8 +25,10 @@ beforeEach(async () => {
   home = await openHousehold();
 });
 
+const filterOf = (asked) => entryFilterOf(monthsStartingOn(1), asked);
+const lastUsed = async () => (await home.read(getCategoryChoice, 'expense')).lastUsedId;
 const entries = (filter = ALL_ENTRIES) => home.read(listEntries, PAGE, filter);
-const sum = (asked?) => home.read(sumEntries, entryFilterOf(asked));
+const sum = (asked?) => home.read(sumEntries, filterOf(asked));
 const trash = () => home.read(listTrash, PAGE);
 
 describe('entries', () => {
@@ -37,7 +40,7 @@ describe('entries', () => {
   test('carry the total of their whole day when a page ends within it', async () => {
     await spend(home, { amount: 100 }, ...[1, 2, 4].map((amount) => ({ amount, date: '2027-01-07' })));
     const totalsFrom = async (offset) =>
-      (await home.read(listEntries, { limit: 2, offset }, ALL_ENTRIES)).map(({ dayTotal }) => dayTotal);
+      (await home.read(listEntries, { limit: 2, offset }, ALL_ENTRIES)).map(({ daySums }) => daySums?.total);
     expect([await totalsFrom(0), await totalsFrom(2), await totalsFrom(4)]).toEqual([
       [100, 7],
       [7, undefined],
@@ -47,8 +50,12 @@ describe('entries', () => {
 
   test('a refund lowers its day, category and month: 30 less 10 is 20', async () => {
     await spend(home, { amount: 3000 }, { amount: 1000, refund: true });
-    expect((await entries())[0]).toMatchObject({ amount: 1000, refund: true, dayTotal: 2000 });
-    expect(await sum({ month: '2027-01', categoryId: 'groceries' })).toEqual({ count: 2, total: 2000 });
+    expect((await entries())[0]).toMatchObject({ amount: 1000, refund: true, daySums: { total: 2000 } });
+    expect(await sum({ month: '2027-01', categoryId: 'groceries' })).toEqual({
+      count: 2,
+      total: 2000,
+      income: 0,
+    });
   });
 
   test('are filtered by day, month, year and category, and so are their day totals', async () => {
@@ -62,21 +69,21 @@ describe('entries', () => {
     );
     const totals = [{ day: '2027-01-08' }, { month: '2027-01' }, { year: '2027' }, {}].map(sum);
     expect((await Promise.all(totals)).map(({ total }) => total)).toEqual([3, 7, 15, 31]);
-    expect(await entries(entryFilterOf({ categoryId: 'health' }))).toMatchObject([
-      { amount: 2, dayTotal: 2 },
+    expect(await entries(filterOf({ categoryId: 'health' }))).toMatchObject([
+      { amount: 2, daySums: { total: 2 } },
     ]);
   });
 
   test.each([{ day: '2027-02-30' }, { day: 'soon' }, { month: '2027-13' }, { year: '27' }])(
     'a link with %j shows everything',
     (asked) => {
-      expect(entryFilterOf(asked)).toEqual(ALL_ENTRIES);
+      expect(filterOf(asked)).toEqual(ALL_ENTRIES);
     },
   );
 
   test('one added to a filtered list gets a day that the list shows', () => {
     const days = ['2026-11', '2027-01', '2027-03'].map((month) =>
-      dayWithin(entryFilterOf({ month }), '2027-01-08'),
+      dayWithin(filterOf({ month }), '2027-01-08'),
     );
     expect(days).toEqual(['2026-11-30', '2027-01-08', '2027-03-01']);
   });
@@ -100,14 +107,14 @@ describe('saving', () => {
   });
 
   test('remembers the category that was last typed in, even for an earlier day', async () => {
-    expect(await home.read(lastUsedCategory)).toBeNull();
+    expect(await lastUsed()).toBeNull();
     await spend(
       home,
       {},
       { categoryId: 'health', date: '2027-01-01' },
       { categoryId: 'housing', source: 'bill' },
     );
-    expect(await home.read(lastUsedCategory)).toBe('health');
+    expect(await lastUsed()).toBe('health');
   });
 });
 
@@ -116,8 +123,8 @@ describe('the trash', () => {
     const [{ id }] = await spend(home, { amount: 300 }, { amount: 40 });
     const before = await dump(home);
     await home.write(trashExpense, id);
-    expect(await entries()).toMatchObject([{ dayTotal: 40 }]);
-    expect(await sum()).toEqual({ count: 1, total: 40 });
+    expect(await entries()).toMatchObject([{ daySums: { total: 40 } }]);
+    expect(await sum()).toEqual({ count: 1, total: 40, income: 0 });
     expect(await trash()).toMatchObject([{ id, deletedOn: '2027-01-08' }]);
 
     await Promise.all([home.write(restoreExpense, id), home.write(restoreExpense, id)]);
@@ -139,6 +146,7 @@ describe('the trash', () => {
     home.clock.set('2027-02-01T00:05-08:00');
     await catchUp(home);
     expect(await trash()).toEqual([]);
+    await home.write(purgeOldTrash);
     await expect(home.write(restoreExpense, id)).rejects.toThrow('errors.gone');
   });
 
@@ -160,7 +168,7 @@ test('the ledger is read in index order, its sums from the index alone, and noth
   expect(plan.match(/COVERING INDEX expenses_live_by_date/g)).toHaveLength(3);
 
   const scanned = await tablesScannedBy(home, async () => {
-    await home.read(lastUsedCategory);
+    await lastUsed();
     await home.write(trashExpense, id);
     await trash();
     await home.write(purgeOldTrash);

@@ -1,3 +1,4 @@
+import { getBudgetOverview } from '@/db/budgets/overview';
 import { findViolations } from '@/db/invariants/violations';
 import { sumEntries } from '@/db/ledger/entries';
 import { getMonths } from '@/db/months';
@@ -16,9 +17,10 @@ import { catchUp } from '@/workflows/catch-up';
 import { reminderPlanner, turnReminderOn } from '@/workflows/plan-reminder';
 
 import { attentionOf } from './reference/attention';
-import { sum } from './reference/basics';
+import { dayIn, sum } from './reference/basics';
+import { budgetsIn, TOTAL } from './reference/budgets';
 import * as household from './reference/household';
-import { spentIn } from './reference/ledger';
+import { monthOf, totalsOf } from './reference/ledger';
 import { resistedPrices } from './reference/savings';
 import { outcomeOf } from './table';
 import { viewOfDatabase, viewOfReference } from './views';
@@ -38,11 +40,19 @@ async function inspect(home, month) {
   violationsQuery ??= (await statementsOf(home, () => home.read(findViolations)))[0];
   const connection = await home.services.database.open();
   return home.write(async (reader) => {
-    const { total, ranking } = await getStats(reader, { unit: 'month', month });
+    const { total, income, ranking } = await getStats(reader, { unit: 'month', month });
+    const { budgets } = await getBudgetOverview(reader, month);
     return {
       view: await viewOfDatabase(connection),
       violations: await connection.query(...violationsQuery),
       total,
+      income,
+      budgets: Object.fromEntries(
+        budgets.map(({ category, carried, limit, spent }) => [
+          category?.id ?? TOTAL,
+          { carried, limit, spent },
+        ]),
+      ),
       ofCategories: sum(ranking.map((category) => category.total)),
       ofEntries: (await sumEntries(reader, entryFilterOf(await getMonths(reader), { month }))).total,
       resisted: await sumResisted(reader),
@@ -55,13 +65,15 @@ async function inspect(home, month) {
  * month, two expenses for an instance or two moves for a craving, so agreeing with it rules those out.
  */
 export async function expectAgreement({ home, ref, user }) {
-  const month = user.day(-20, 0).slice(0, 7);
-  const [spent, resisted] = [spentIn(ref, month), resistedPrices(ref)];
-  const { view, ...figures } = await inspect(home, month);
+  const month = monthOf(ref, user.day(-45, 0));
+  const [spent, resisted] = [totalsOf(ref, ({ income }) => !income)[month] ?? 0, resistedPrices(ref)];
+  const { view, ...figures } = await inspect(home, dayIn(month, 1).slice(0, 7));
   expect(view).toBe(viewOfReference(ref));
   expect(figures).toEqual({
     violations: [],
     total: spent,
+    income: totalsOf(ref, ({ income }) => income)[month] ?? 0,
+    budgets: budgetsIn(ref, month),
     ofCategories: spent,
     ofEntries: spent,
     resisted: { count: resisted.length, amount: sum(resisted) },

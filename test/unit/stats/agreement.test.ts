@@ -4,6 +4,7 @@ import { listBudgets, listOverBudgets, saveBudget } from '@/db/budgets/budgets';
 import { trashExpense } from '@/db/ledger/trash';
 import { getHomeSpending, getStats } from '@/db/stats/stats';
 import { paceOf } from '@/domain/budgets/pace';
+import { monthsStartingOn } from '@/domain/months';
 import { formatFor } from '@/i18n/format';
 import { i18n, switchLanguage } from '@/i18n/i18n';
 import { reportText } from '@/i18n/stats-text';
@@ -66,16 +67,16 @@ test('Stats, Budgets, Home and the report all agree with a plain sum', async () 
       ['year', '2028-02', '2028', '2027'],
     ] as const) {
       const stats = await home.read(getStats, { unit, month: viewed });
-      const report = reportText(i18n.t, format, stats);
+      const report = reportText(i18n.t, format, monthsStartingOn(1), stats);
       const [total, last] = [sum(live(prefix)), sum(live(before))];
 
       expect(stats.total).toBe(total);
       expect(reported(report, 'Total', DECIMALS[currency])).toBe(total);
-      expect(stats.change).toBe(last > 0 ? (total - last) / last : null);
+      expect(stats.change).toBe(last > 0 && prefix <= today ? (total - last) / last : null);
       expect(stats.days).toEqual(
         [...new Set(live(prefix).map((entry) => entry.day))]
           .sort()
-          .map((day) => ({ day, total: sum(live(day)) })),
+          .map((day) => ({ day, total: sum(live(day)), income: 0 })),
       );
       for (const bar of stats.trend) expect(bar.total).toBe(sum(live(bar.month)));
 
@@ -97,7 +98,7 @@ test('Stats, Budgets, Home and the report all agree with a plain sum', async () 
     const budgeted = Object.keys(NAMES).filter((id) => id in limits);
     const budgets = await home.read(listBudgets, month);
     expect(budgets.map(({ spent }) => spent)).toEqual(budgeted.map((id) => sum(live(month, id))));
-    expect(paceOf(budgets, [], today).spent).toBe(sum(budgeted.flatMap((id) => live(month, id))));
+    expect(paceOf(hero.overview, today).spent).toBe(sum(budgeted.flatMap((id) => live(month, id))));
     expect((await home.read(listOverBudgets, month, month)).map((over) => over.category.id)).toEqual(
       budgeted.filter((id) => sum(live(month, id)) > limits[id]),
     );

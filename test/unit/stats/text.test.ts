@@ -1,11 +1,12 @@
 import { getStats } from '@/db/stats/stats';
+import { monthsStartingOn } from '@/domain/months';
 import { compactAmount } from '@/i18n/compact-amount';
 import { formatFor } from '@/i18n/format';
 import { i18n, switchLanguage } from '@/i18n/i18n';
 import { changeText, reportText } from '@/i18n/stats-text';
 
 import { openHousehold } from '../../support/household';
-import { spend } from '../../support/spending';
+import { earn, spend } from '../../support/spending';
 
 const formatOf = (locale, currency) =>
   formatFor({ locale, currency }, { tags: [], currency, firstWeekday: 1 }, '2027-01-08');
@@ -41,7 +42,7 @@ test('the report gives the figures and then the categories, the largest first', 
   await spend(home, 7500, 'transport');
   switchLanguage('en');
   const stats = await home.read(getStats, { unit: 'month', month: '2027-01' });
-  expect(reportText(i18n.t, formatOf('en', 'EUR'), stats).split('\n')).toEqual([
+  expect(reportText(i18n.t, formatOf('en', 'EUR'), monthsStartingOn(1), stats).split('\n')).toEqual([
     'Spending in January 2027',
     '',
     'Total: €100.00',
@@ -52,4 +53,15 @@ test('the report gives the figures and then the categories, the largest first', 
     '- Transport: €75.00 (75%)',
     '- Groceries: €25.00 (25%)',
   ]);
+});
+
+test('the report of a payday month is named by its range, and says what is left over', async () => {
+  const home = await openHousehold();
+  await home.sql('UPDATE settings SET month_start = 25');
+  await earn(home, 240000, '2026-12-25');
+  await spend(home, 2500);
+  const stats = await home.read(getStats, { unit: 'month', month: '2026-12' });
+  expect(reportText(i18n.t, formatOf('en', 'EUR'), monthsStartingOn(25), stats)).toMatch(
+    /^Spending in Dec 25 – Jan 24\n\nTotal: €25.00\n[^]*Income: €2,400.00\nLeft over: €2,375.00/,
+  );
 });

@@ -9,7 +9,8 @@ export const DECIMALS = { JPY: 0, EUR: 2, USD: 2, KWD: 3 };
 const MONEY = {
   items: 'price',
   expenses: 'amount',
-  budgets: 'limit',
+  rules: 'limit',
+  openings: 'opening',
   bills: 'amount',
   dues: 'amount',
   jars: 'goal',
@@ -27,7 +28,8 @@ export function catchUp(ref) {
 /** Face values stay. They round half up, and never to 0. */
 export function changeCurrency(ref, currency) {
   const [from, to] = [10 ** ref.decimals, 10 ** DECIMALS[currency]];
-  const records = { ...ref, dues: duesOf(ref).map(([, due]) => due) };
+  const rules = Object.values(ref.budgets).flat();
+  const records = { ...ref, rules, openings: rules, dues: duesOf(ref).map(([, due]) => due) };
   for (const [kind, field] of Object.entries(MONEY)) {
     for (const record of Object.values(records[kind]).filter((one) => one[field])) {
       const size = Math.max(1, Math.round((Math.abs(record[field]) * to) / from));
@@ -53,7 +55,8 @@ export function exportBackup(ref) {
 }
 
 export function restoreBackup(ref) {
-  catchUp(Object.assign(ref, JSON.parse(ref.backup)));
+  catchUp(Object.assign(ref, { monthStart: 1 }, JSON.parse(ref.backup)));
 }
 
-export const eraseAll = (ref) => void Object.assign(ref, emptyReference(), { began: ref.today });
+export const eraseAll = (ref) =>
+  void Object.assign(ref, emptyReference(), { began: ref.today, monthStart: 1 });

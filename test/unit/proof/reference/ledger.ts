@@ -1,7 +1,39 @@
-import { daysFrom, refuseIf, remove, sum } from './basics';
+import { dayIn, daysFrom, monthNumber, refuseIf, sum } from './basics';
 
-export function spend(ref, { note, amount, refund = false, categoryId, date }) {
-  ref.expenses[note] = { amount: refund ? -amount : amount, categoryId, date, deletedOn: null };
+/** By how much the refunds of an expense exceed it. */
+const excessOf = ({ expenses }, note) =>
+  expenses[note]
+    ? Math.max(
+        0,
+        -sum(
+          Object.values(expenses).map((one) => (one.refundOf === note && !one.deletedOn ? one.amount : 0)),
+        ) - Math.abs(expenses[note].amount),
+      )
+    : 0;
+
+function limitingRefunds(ref, refunded, change) {
+  const excess = () => sum([...new Set(refunded)].map((note) => excessOf(ref, note)));
+  const before = excess();
+  change();
+  refuseIf(excess() > before);
+}
+
+export function spend(
+  ref,
+  { note, amount, categoryId, date, refund = false, income = false, tags = [], refunded = null },
+) {
+  limitingRefunds(ref, [refunded], () => {
+    ref.expenses[note] = {
+      amount: refund ? -amount : amount,
+      categoryId,
+      date,
+      income,
+      tags,
+      refundOf: refunded,
+      splitOf: ref.expenses[note]?.splitOf,
+      deletedOn: null,
+    };
+  });
   return () => void delete ref.expenses[note];
 }
 
@@ -10,14 +42,65 @@ export function spendAll(ref, expenses) {
   return () => undos.forEach((undo) => undo());
 }
 
-export function restore(ref, { note }) {
-  refuseIf(!ref.expenses[note]);
-  ref.expenses[note].deletedOn = null;
+const among = (ref, entries) => entries.flatMap(({ note }) => ref.expenses[note] ?? []);
+
+export function restore(ref, entries) {
+  const found = among(ref, entries);
+  refuseIf(found.length === 0);
+  limitingRefunds(
+    ref,
+    found.map(({ refundOf }) => refundOf),
+    () => found.forEach((expense) => (expense.deletedOn = null)),
+  );
 }
 
-export function trash(ref, { note }) {
-  ref.expenses[note].deletedOn = ref.today;
-  return () => restore(ref, { note });
+export function trash(ref, entries) {
+  for (const expense of among(ref, entries)) expense.deletedOn = ref.today;
+  return () => restore(ref, entries);
+}
+
+/** Changes one field of several entries. Undo puts it back on those that are still live, and that it still suits. */
+function amend(ref, entries, field, valueOf, suits = (_now, _before) => true) {
+  const changed = entries
+    .map(({ note }) => [note, { ...ref.expenses[note] }])
+    .filter(([, before]) => String(valueOf(before)) !== String(before[field]));
+  for (const [note, before] of changed) ref.expenses[note][field] = valueOf(before);
+  return () => {
+    for (const [note, before] of changed) {
+      const now = ref.expenses[note];
+      if (now && !now.deletedOn && suits(now, before)) now[field] = before[field];
+    }
+  };
+}
+
+export const refile = (ref, { entries, category: { id, scope } }) =>
+  amend(
+    ref,
+    entries,
+    'categoryId',
+    ({ income, categoryId }) => (income === (scope === 'income') ? id : categoryId),
+    (now, before) => now.income === before.income && !ref.deletedCategories.includes(before.categoryId),
+  );
+
+export const tag = (ref, { entries, added }) =>
+  amend(ref, entries, 'tags', ({ tags }) =>
+    tags.some((own) => own.toLowerCase() === added.toLowerCase()) ? tags : [...tags, added],
+  );
+
+export function split(ref, { entry: { note }, parts }) {
+  const whole = ref.expenses[note];
+  for (const { key, categoryId, amount } of parts) {
+    ref.expenses[key] = {
+      ...whole,
+      categoryId,
+      amount: Math.sign(whole.amount) * amount,
+      splitOf: whole.splitOf ?? note,
+    };
+  }
+  return () => {
+    for (const { key } of parts.slice(1)) delete ref.expenses[key];
+    ref.expenses[note] = whole;
+  };
 }
 
 function purgeWhere(ref, test) {
@@ -30,26 +113,16 @@ export const purge = (ref, entry) => purgeWhere(ref, (_, note) => note === entry
 export const emptyTrash = (ref) => purgeWhere(ref, () => true);
 export const purgeOld = (ref) => purgeWhere(ref, (deletedOn) => daysFrom(deletedOn, ref.today) > 30);
 
-export const spentIn = (ref, month, categoryId?) =>
-  sum(
-    Object.values(ref.expenses)
-      .filter(({ date, deletedOn }) => date.startsWith(month) && !deletedOn)
-      .filter((expense) => !categoryId || expense.categoryId === categoryId)
-      .map(({ amount }) => amount),
-  );
+/** The number of the household's month that holds a day. */
+export const monthOf = ({ monthStart = 1 }, day) =>
+  monthNumber(day) - Number(day < dayIn(monthNumber(day), monthStart));
 
-export const saveBudget = (ref, { categoryId, limit }) => void (ref.budgets[categoryId] = { limit });
-
-export function deleteBudget(ref, { id }) {
-  const undo = remove(ref, 'budgets', id);
-  return () => ref.deletedCategories.includes(id) || undo();
-}
-
-export function deleteCategory(ref, { category: { id }, heirId }) {
-  refuseIf(id === 'uncategorized');
-  for (const filed of [...Object.values(ref.expenses), ...Object.values(ref.bills)]) {
-    if (filed.categoryId === id) filed.categoryId = heirId ?? 'uncategorized';
+/** What each month spent or earned, by its number. */
+export function totalsOf(ref, test) {
+  const totals = {};
+  for (const expense of Object.values(ref.expenses).filter((one) => !one.deletedOn && test(one))) {
+    const month = monthOf(ref, expense.date);
+    totals[month] = (totals[month] ?? 0) + expense.amount;
   }
-  delete ref.budgets[id];
-  ref.deletedCategories.push(id);
+  return totals;
 }
