@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 
 import { BUILT_IN_CATEGORIES, FALLBACK_CATEGORIES } from '@/constants/categories';
 import type { Category, CategoryDraft, CategoryScope, CategoryUse } from '@/domain/category';
@@ -17,6 +17,7 @@ import { budgets } from './schema/budgets';
 import { categories } from './schema/categories';
 import { expenses } from './schema/expenses';
 import { items } from './schema/stock';
+import { isKeptIn } from './stock/listing';
 
 type CategoryRef = Pick<Category, 'id' | 'scope'>;
 
@@ -74,7 +75,8 @@ export async function moveCategory(
 export async function getCategoryUse(reader: Reader, { id, scope }: CategoryRef): Promise<CategoryUse> {
   const { db } = reader;
   if (!isOfMoney(scope)) {
-    const records = await db.$count(items, eq(scope === 'place' ? items.placeId : items.categoryId, id));
+    const filedThere = scope === 'place' ? or(eq(items.placeId, id), isKeptIn(id)) : eq(items.categoryId, id);
+    const records = await db.$count(items, filedThere);
     return { records, bills: 0, budget: null };
   }
   return {

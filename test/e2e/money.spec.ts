@@ -1,0 +1,101 @@
+import { expect, test } from './app';
+
+const figure = (app, name) => expect(app.role('group', name)).toBeVisible();
+const row = (app, name) => app.screen.getByRole('button', { name }).first();
+
+async function record(app, fields, category) {
+  await app.press('Add');
+  await app.fill(fields);
+  await app.choose(category);
+  await app.press('Save');
+}
+
+test('someone paid on the 25th sees what is left over, and carries a budget into the next month', async ({
+  app,
+}) => {
+  await app.open('/settings');
+  await app.press('Month starts on: Day 1');
+  await app.choose('25');
+  await expect(app.screen).toContainText('This month: Dec 25 – Jan 24');
+  await app.press('Back');
+
+  await app.press('Add');
+  await app.fill({ Amount: '2400' });
+  await app.goTo('Income');
+  await expect(app.role('radio', 'Salary')).toBeChecked();
+  await app.press('Save');
+  await app.press('Add');
+  for (const key of ['6', '6', 'Plus', '5', 'Minus', '1']) await app.press(key);
+  await expect(app.sheet).toContainText('= $70.00');
+  await app.press('Save');
+  await expect(app.button('Spent this month $70.00')).toBeVisible();
+  await app.press('Left over $2,330.00');
+  await figure(app, 'Income $2,400.00');
+
+  await app.goTo('Budgets');
+  await app.press('Add first budget');
+  await app.fill({ 'Monthly limit': '100' });
+  await app.role('switch', 'Carry over').click();
+  await app.press('Save');
+  await figure(app, 'Left this month $30.00');
+  await app.moveClockTo('2027-01-25T10:00');
+  await figure(app, 'Left this month $130.00');
+  await app.press('Previous month');
+  await expect(row(app, 'Groceries')).toContainText('$70.00 of $100.00');
+});
+
+test('an amount abroad keeps its rate for the next, and entries are split, tagged and deleted together', async ({
+  app,
+}) => {
+  await app.open('/money/ledger');
+  await app.press('Add');
+  await app.press('Currency: USD');
+  await app.press('Japanese yen JPY');
+  await app.fill({ Rate: '0.007' });
+  await app.press('Save');
+  await app.press('New category');
+  await app.fill({ Name: 'Souvenirs' });
+  await app.press('Save');
+  await app.fill({ Amount: '10000' });
+  await app.press('Save');
+
+  await app.press('Souvenirs ¥10,000 $70.00');
+  await app.press('Split');
+  await app.fill({ Amount: '21' });
+  await figure(app, 'The rest $49.00');
+  await app.press('Save');
+  await app.press('Add');
+  await app.press('Currency: USD');
+  await app.press('Japanese yen 1 JPY = 0.007 USD JPY');
+  await app.fill({ Amount: '500', Note: 'Tea' });
+  await app.press('Save');
+
+  const select = async () => {
+    await app.press('Select several');
+    for (const name of ['Tea $3.50', 'Souvenirs $49.00']) await app.role('checkbox', name).click();
+    await figure(app, '2 selected $52.50');
+  };
+  await select();
+  await app.press('Delete');
+  await figure(app, 'January 2027 $21.00');
+  await app.press('Undo');
+  await select();
+  await app.press('Tag');
+  await app.fill({ Tags: 'Japan' });
+  await app.press('Save');
+  await app.goTo('Stats');
+  await app.press('#Japan 2 entries $52.50');
+  await app.role('checkbox', 'All time').click();
+  await figure(app, 'All time $52.50');
+});
+
+test('a note’s suggestion leaves a category that was picked by hand', async ({ app }) => {
+  await app.open('/money/ledger');
+  await record(app, { Amount: '4', Note: 'Coffee' }, 'Eating out');
+  await app.press('Add');
+  await app.choose('Gifts');
+  await app.fill({ Amount: '9', Note: 'cof' });
+  await app.press('Coffee · usually Eating out');
+  await app.press('Save');
+  await expect(app.button('Coffee Gifts $9.00')).toBeVisible();
+});
