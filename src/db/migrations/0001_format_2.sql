@@ -561,7 +561,7 @@ CREATE INDEX `chore_tasks_early` ON `chore_tasks` (`chore_id`,`status`,`stands_f
 CREATE INDEX `chore_tasks_open` ON `chore_tasks` (`date`) WHERE status = 'open';
 CREATE INDEX `expenses_abroad` ON `expenses` (`original_currency`,`created_at`,`rate`) WHERE original_currency IS NOT NULL;
 CREATE INDEX `expenses_by_split` ON `expenses` (`split_id`) WHERE split_id IS NOT NULL;
-CREATE INDEX `expenses_earned` ON `expenses` (`date`) WHERE income = 1 AND deleted_on IS NULL;
+CREATE INDEX `expenses_earned` ON `expenses` (`deleted_on`,`date`,`income`) WHERE income = 1;
 CREATE INDEX `expenses_in_trash` ON `expenses` (`deleted_on`) WHERE deleted_on IS NOT NULL;
 CREATE INDEX `expenses_live_by_date` ON `expenses` (`date`,`created_at`,`category_id`,`amount`,`refund`,`income`,`deleted_on`) WHERE deleted_on IS NULL;
 CREATE INDEX `expenses_refunding` ON `expenses` (`refund_of`) WHERE refund_of IS NOT NULL;
