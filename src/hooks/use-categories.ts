@@ -1,5 +1,14 @@
-import { deleteCategory, getCategoryUse, listCategories, moveCategory, saveCategory } from '@/db/categories';
+import {
+  deleteCategory,
+  getCategoryUse,
+  listCategories,
+  moveCategory,
+  restoreCategory,
+  saveCategory,
+} from '@/db/categories';
 import type { Category, CategoryScope, CategoryUse } from '@/domain/category';
+import { i18n } from '@/i18n/i18n';
+import { categoryName } from '@/i18n/names';
 
 import { useRead } from './use-read';
 import { type ActionOf, useWrite } from './use-write';
@@ -13,4 +22,9 @@ export const useSaveCategory = (): ActionOf<typeof saveCategory> => useWrite(sav
 
 export const useMoveCategory = (): ActionOf<typeof moveCategory> => useWrite(moveCategory);
 
-export const useDeleteCategory = (): ActionOf<typeof deleteCategory> => useWrite(deleteCategory);
+export const useDeleteCategory = (): ActionOf<typeof deleteCategory> =>
+  useWrite(deleteCategory, {
+    message: (_, category) => i18n.t('actions.deleted', { name: categoryName(i18n.t, category) }),
+    undo: restoreCategory,
+    untilNextWrite: true,
+  });

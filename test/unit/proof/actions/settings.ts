@@ -1,4 +1,4 @@
-import { deleteCategory, listCategories, moveCategory, saveCategory } from '@/db/categories';
+import { deleteCategory, listCategories, moveCategory, restoreCategory, saveCategory } from '@/db/categories';
 import { noteReminderGiven } from '@/db/reminder/markers';
 import { includeSubject } from '@/db/reminder/subjects';
 import { getSettings, updateSettings } from '@/db/settings';
@@ -6,10 +6,10 @@ import { REMINDER_SUBJECTS } from '@/domain/settings';
 import { reminderPlanner, turnReminderOn } from '@/workflows/plan-reminder';
 
 import { without } from '../reference/basics';
-import * as ledger from '../reference/ledger';
+import * as budgets from '../reference/budgets';
 import { nothing, NothingToChoose } from '../user';
 
-const aScope = (user) => user.pick(['expense', 'expense', 'item', 'item', 'place']);
+const aScope = (user) => user.pick(['expense', 'expense', 'income', 'item', 'item', 'place']);
 
 export const CATEGORIES = [
   {
@@ -28,13 +28,19 @@ export const CATEGORIES = [
   },
   {
     write: deleteCategory,
+    undo: restoreCategory,
+    untilNextWrite: true,
     async choose(user) {
       const all = await user.home.read(listCategories, aScope(user));
       const category = user.pick(all);
-      return { category, heirId: user.maybe(user.pick(without(all, category)).id) };
+      return {
+        category,
+        heirId: user.maybe(user.pick(without(all, category)).id),
+        movesBudget: user.chance(0.6),
+      };
     },
-    args: ({ category, heirId }) => [category, heirId],
-    effect: ledger.deleteCategory,
+    args: ({ category, heirId, movesBudget }) => [category, heirId, movesBudget],
+    effect: budgets.deleteCategory,
   },
 ];
 
