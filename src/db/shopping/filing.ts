@@ -1,4 +1,4 @@
-import { desc, eq, type SQL, sql } from 'drizzle-orm';
+import { desc, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { findGood, sameGoodKey } from '@/domain/goods/match';
@@ -25,7 +25,11 @@ const FIRST_CJK = '\u2e80';
 
 export const languageInUse = (): Language => LANGUAGES.find((language) => language === i18n.language) ?? 'en';
 
-const goodKeyOf = memoize((name: string, language: Language) => sameGoodKey(name, language));
+/** The catalogue knows that pepper and peppers are two things. Of a name that it lacks, an s is a plural. */
+const goodKeyOf = memoize((name: string, language: Language) => {
+  const key = sameGoodKey(name, language);
+  return /[a-z]{2}[a-rt-z]s$/.test(key) && !findGood(name, language) ? key.slice(0, -1) : key;
+});
 
 const ofLastPurchase = <Value>(value: SQL): SQL<Value | null> => sql`(
   SELECT ${value} FROM stock_changes INDEXED BY stock_changes_by_item

@@ -33,6 +33,8 @@ import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { describeError } from '@/i18n/describe-error';
 
+const isUnticked = ({ ticked }: ReadLine): boolean => !ticked;
+
 export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState(route.params?.text ?? '');
@@ -67,13 +69,14 @@ export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactEleme
     );
 
   const saveUnticked = (): void => {
+    const saving = saveTo[destination].attempt(pasted).then(() => {
+      if (destination === 'shopping') setListed(textOf(readList(pasted)?.filter(isUnticked) ?? []));
+    });
     const isOld = bought.length > 0 && bought.every(hasArrived);
-    if (destination === 'shopping')
-      setListed(textOf(readList(pasted)?.filter(({ ticked }) => !ticked) ?? []));
-    settle(saveTo[destination].attempt(pasted), ({ ticked }) => ticked && !isOld);
+    settle(saving, ({ ticked }) => ticked && !isOld);
   };
   const saveTicked = (id: string, again: boolean): void =>
-    settle(receive.attempt(id, { ...pasted, text: `${listed}\n${text}` }, again), ({ ticked }) => !ticked);
+    settle(receive.attempt(id, { ...pasted, text: `${listed}\n${text}` }, again), isUnticked);
 
   return (
     <Screen
@@ -100,7 +103,10 @@ export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactEleme
                 label={t('paste.text')}
                 placeholder={t('paste.example')}
                 value={text}
-                onChangeText={change}
+                onChangeText={(typed) => {
+                  change(typed);
+                  setListed('');
+                }}
                 style={styles.text}
               />
               <ChoiceChips

@@ -36,6 +36,7 @@ describe.each([
   ['en', '1 lb mince', '2 lbs. mince', '- mince 3 lb'],
   ['en', 'banana', '2 bananas', '- banana 3'],
   ['en', "goat's cheese 1", 'goat’s cheese 2', "- goat's cheese 3"],
+  ['en', 'grommet', '2 grommets', '- grommet 3'],
   ['en', 'milk', '2 L milk', '- milk 3 L'],
   ['en', '2 L milk', 'milk', '- milk 3 L'],
   ['en', 'flour', '500 g flour', '- flour 500 g'],
