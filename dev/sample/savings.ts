@@ -7,6 +7,7 @@ import type { Money } from '@/domain/money';
 import { found } from '@/domain/rule-error';
 import { type CravingStatus, type CravingTag, DEFAULT_THRESHOLD } from '@/domain/savings/craving';
 import { NEST_EGG_ID, REWARD_FUND_ID } from '@/domain/savings/jar';
+import { addDays } from '@/utils/days';
 
 import { daysAgo } from './history';
 
