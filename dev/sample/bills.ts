@@ -59,12 +59,26 @@ export async function addSampleBills(writer: Writer): Promise<void> {
     12,
   );
   await add(
-    { name: 'Veg box', kind: 'other', amount: 1850, categoryId: 'subscriptions', intervalMonths: 1, intervalWeeks: 2 },
+    {
+      name: 'Veg box',
+      kind: 'other',
+      amount: 1850,
+      categoryId: 'subscriptions',
+      intervalMonths: 1,
+      intervalWeeks: 2,
+    },
     5,
     0,
   );
   await add(
-    { name: 'Child benefit', kind: 'other', income: true, amount: 25000, categoryId: 'benefits', intervalMonths: 1 },
+    {
+      name: 'Child benefit',
+      kind: 'other',
+      income: true,
+      amount: 25000,
+      categoryId: 'benefits',
+      intervalMonths: 1,
+    },
     10,
     13,
   );

@@ -46,7 +46,9 @@ function useSpokenLabel(action: string, { name, dueDate }: DueBill): string {
 export function BillButton({ action, due, onPress, ...button }: Props): ReactElement {
   const { t } = useTranslation();
   const label = t(action === 'payNow' && due.income ? 'bills.income.receiveNow' : `bills.actions.${action}`);
-  return <Button {...button} label={label} spokenLabel={useSpokenLabel(label, due)} onPress={() => onPress(due)} />;
+  return (
+    <Button {...button} label={label} spokenLabel={useSpokenLabel(label, due)} onPress={() => onPress(due)} />
+  );
 }
 
 /** A symbol, because every settled row has one beside its amount. */

@@ -36,7 +36,9 @@ export function BillCard({ bill, category, actions }: Props): ReactElement {
   return (
     <Card>
       <Stack padded>
-        <HeroFigure label={t('bills.fields.amount')}>{amountText(format, bill.amount, bill.income)}</HeroFigure>
+        <HeroFigure label={t('bills.fields.amount')}>
+          {amountText(format, bill.amount, bill.income)}
+        </HeroFigure>
         <Inline>
           <Badge icon="repeat" label={intervalName(t, bill)} />
           <Badge picture={pictureOf(category)} label={categoryName(t, category)} />

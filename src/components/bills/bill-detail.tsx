@@ -59,7 +59,11 @@ export function BillDetail({ bill }: { bill: TrackedBill }): ReactElement {
       )}
       renderRow={(instance) => (
         <InstanceRow
-          title={bill.intervalWeeks ? format.dayWithWeekday(instance.dueDate) : format.month(monthOf(instance.dueDate))}
+          title={
+            bill.intervalWeeks
+              ? format.dayWithWeekday(instance.dueDate)
+              : format.month(monthOf(instance.dueDate))
+          }
           instance={instance}
           actions={actions}
           onPress={opener(instance)}

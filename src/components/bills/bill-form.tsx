@@ -48,25 +48,33 @@ export function BillForm({ saved, categories }: Props): ReactElement {
     return of === 'other' ? '' : t(`bills.kinds.${of}`);
   };
   const usualCategory = (of: ShownKind): string =>
-    categories.find(({ id }) => id === USUAL_CATEGORIES[of])?.id ?? (of === 'income' ? OTHER_INCOME : UNCATEGORIZED);
+    categories.find(({ id }) => id === USUAL_CATEGORIES[of])?.id ??
+    (of === 'income' ? OTHER_INCOME : UNCATEGORIZED);
 
   // A kind brings its name and category along, unless the user has chosen others.
   const chooseKind = (chosen: ShownKind): void => {
     const isIncome = chosen === 'income';
     if (name === '' || name === usualName(kind)) form.set('name', usualName(chosen));
-    if (isIncome !== income || categoryId === usualCategory(kind)) form.set('categoryId', usualCategory(chosen));
+    if (isIncome !== income || categoryId === usualCategory(kind))
+      form.set('categoryId', usualCategory(chosen));
     form.set('income', isIncome);
     form.set('kind', isIncome ? 'other' : chosen);
   };
 
-  const title = income ? t(saved ? 'bills.income.edit' : 'bills.income.new') : t(saved ? 'bills.edit' : 'bills.new');
+  const title = income
+    ? t(saved ? 'bills.income.edit' : 'bills.income.new')
+    : t(saved ? 'bills.edit' : 'bills.new');
   return (
     <FormScreen title={title} form={form}>
       <FormGroup>
         {!saved?.income && (
           <ChoiceRow
             label={t('bills.fields.kind')}
-            options={kinds.map((value) => ({ value, label: t(`bills.kinds.${value}`), picture: BILL_PICTURES[value] }))}
+            options={kinds.map((value) => ({
+              value,
+              label: t(`bills.kinds.${value}`),
+              picture: BILL_PICTURES[value],
+            }))}
             value={kind}
             onChange={chooseKind}
           />

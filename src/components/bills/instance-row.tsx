@@ -25,19 +25,22 @@ export function InstanceRow({ title, instance, actions, onPress }: Props): React
   const state = stateOf(instance);
   const { expense, income } = instance;
   const amount = state === 'pending' ? instance.amount : instance.paid;
-  const wording = income && state !== 'skipped' ? (`bills.income.states.${state}` as const) : (`bills.states.${state}` as const);
+  const wording =
+    income && state !== 'skipped'
+      ? (`bills.income.states.${state}` as const)
+      : (`bills.states.${state}` as const);
   return (
     <>
       <Row
         icon={<BillIcon kind={instance.kind} income={income} />}
         title={title}
-        caption={t(wording, { date: format.day(instance.status === 'confirmed' && expense ? expense.date : instance.dueDate) })}
+        caption={t(wording, {
+          date: format.day(instance.status === 'confirmed' && expense ? expense.date : instance.dueDate),
+        })}
         figure={amount === null ? undefined : amountText(format, amount, income)}
         figureTone={income ? 'positive' : 'text'}
         onPress={onPress}
-        trailing={
-          state !== 'pending' && <ReopenButton due={instance} onPress={actions.reopen} />
-        }
+        trailing={state !== 'pending' && <ReopenButton due={instance} onPress={actions.reopen} />}
       />
       {state === 'pending' && (
         <RowActions>

@@ -8,7 +8,13 @@ import { TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { PickerRow, SelectRow } from '@/components/ui/form/rows';
 import { type BillWithPast, type Interval, MONTH_INTERVALS, WEEK_INTERVALS } from '@/domain/bills/bill';
-import { endOfPast, firstTurnOf, isSameInterval, nextTurn, startAfterNewInterval } from '@/domain/bills/schedule';
+import {
+  endOfPast,
+  firstTurnOf,
+  isSameInterval,
+  nextTurn,
+  startAfterNewInterval,
+} from '@/domain/bills/schedule';
 import type { TypedBill } from '@/hooks/bills/use-bill-form';
 import { type Form, useFieldRules } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
@@ -23,7 +29,13 @@ const INTERVALS: Interval[] = [
 ];
 
 /** When a bill falls due, with a line on what saving would bring. */
-export function ScheduleFields({ form, saved }: { form: Form<TypedBill>; saved: BillWithPast | null }): ReactElement {
+export function ScheduleFields({
+  form,
+  saved,
+}: {
+  form: Form<TypedBill>;
+  saved: BillWithPast | null;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -52,7 +64,9 @@ export function ScheduleFields({ form, saved }: { form: Form<TypedBill>; saved: 
   const hint = (): string | undefined => {
     if (!saved) return firstTurn <= caughtUpTo ? t('bills.fields.pastTurnsWait') : undefined;
     if (!saved.active) return undefined;
-    return t('bills.nextDue', { date: format.dayWithWeekday(nextTurn({ ...saved, ...schedule, caughtUpTo })) });
+    return t('bills.nextDue', {
+      date: format.dayWithWeekday(nextTurn({ ...saved, ...schedule, caughtUpTo })),
+    });
   };
 
   const label = t(intervalWeeks ? 'bills.fields.firstDay' : 'bills.fields.firstMonth');

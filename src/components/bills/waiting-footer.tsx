@@ -21,7 +21,9 @@ export function WaitingFooter({ waiting }: { waiting: DueBill[] }): ReactElement
   const sentence = (income: boolean): ReactElement | null => {
     const dues = waiting.filter((due) => due.income === income);
     const figures = { count: dues.length, amount: format.money(totalDue(dues)) };
-    return dues.length > 0 ? <Text variant="chip">{t(income ? 'bills.income.waiting' : 'bills.waiting', figures)}</Text> : null;
+    return dues.length > 0 ? (
+      <Text variant="chip">{t(income ? 'bills.income.waiting' : 'bills.waiting', figures)}</Text>
+    ) : null;
   };
 
   return (
@@ -29,7 +31,12 @@ export function WaitingFooter({ waiting }: { waiting: DueBill[] }): ReactElement
       {sentence(false)}
       {sentence(true)}
       <Inline>
-        <Button grow variant="secondary" label={t('bills.actions.skipAll')} onPress={() => skip.run(waiting)} />
+        <Button
+          grow
+          variant="secondary"
+          label={t('bills.actions.skipAll')}
+          onPress={() => skip.run(waiting)}
+        />
         <Button
           grow
           label={t('bills.actions.confirmAll')}

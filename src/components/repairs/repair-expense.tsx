@@ -30,7 +30,13 @@ export function RepairExpense({
     return <Notice tone="positive" icon="receipt-outline" message={t('linked.changesBoth')} />;
   return (
     <Notice icon="trash-outline" message={t('linked.trashed')}>
-      {!edited && <Button variant="secondary" label={t('ledger.trash.restore')} onPress={() => restore.run(expenseId)} />}
+      {!edited && (
+        <Button
+          variant="secondary"
+          label={t('ledger.trash.restore')}
+          onPress={() => restore.run(expenseId)}
+        />
+      )}
     </Notice>
   );
 }

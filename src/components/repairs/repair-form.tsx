@@ -22,14 +22,14 @@ export function RepairForm({ repair }: { repair?: ShownRepair }): ReactElement {
   const save = useSaveRepair();
   const remove = useDeleteRepair();
   const initial = {
-      title: repair?.title ?? '',
-      location: repair?.location ?? '',
-      vendor: repair?.vendor ?? '',
-      cost: format.typedMoney(repair?.cost ?? null),
-      status: repair?.status ?? 'open',
-      openedOn: repair?.openedOn ?? today,
-      closedOn: repair?.closedOn ?? today,
-    };
+    title: repair?.title ?? '',
+    location: repair?.location ?? '',
+    vendor: repair?.vendor ?? '',
+    cost: format.typedMoney(repair?.cost ?? null),
+    status: repair?.status ?? 'open',
+    openedOn: repair?.openedOn ?? today,
+    closedOn: repair?.closedOn ?? today,
+  };
   const form = useForm({
     schema: (rules) =>
       z.object({

@@ -77,5 +77,11 @@ export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   since: { flexGrow: 1, alignSelf: 'center', marginLeft: SIZE.iconSlot + SPACE.md },
-  buttons: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACE.sm },
+  buttons: {
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: SPACE.sm,
+  },
 });

@@ -35,7 +35,10 @@ export function DeleteJarSheet({ jar, onDelete }: Props): ReactElement {
       <FormGroup>
         <SelectRow
           label={t('savings.deletion.moveTo')}
-          options={[...jarOptions(t, others), { value: null, label: t('savings.deletion.takeOut'), picture: 'credit-card' }]}
+          options={[
+            ...jarOptions(t, others),
+            { value: null, label: t('savings.deletion.takeOut'), picture: 'credit-card' },
+          ]}
           value={heirId}
           onChange={setHeirId}
         />

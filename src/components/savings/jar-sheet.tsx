@@ -23,13 +23,19 @@ export function JarSheet({ jar }: { jar?: Jar }): ReactElement {
   const save = useSaveJar();
   const remove = useDeleteJar();
   const form = useForm({
-    schema: (rules) => z.object({ name: rules.name, goal: rules.optionalAmount, targetDate: rules.optionalDay }),
-    initial: { name: jar?.name ?? '', goal: format.typedMoney(jar?.goal ?? null), targetDate: jar?.targetDate ?? null },
+    schema: (rules) =>
+      z.object({ name: rules.name, goal: rules.optionalAmount, targetDate: rules.optionalDay }),
+    initial: {
+      name: jar?.name ?? '',
+      goal: format.typedMoney(jar?.goal ?? null),
+      targetDate: jar?.targetDate ?? null,
+    },
     save: (values) => save.attempt({ id, ...values }),
   });
 
   const deleteOrAsk = async (saved: Jar): Promise<void> => {
-    const deleteFor = (heirId: string | null): Promise<void> => remove.attempt(saved, heirId).then(() => openSegment('savings'));
+    const deleteFor = (heirId: string | null): Promise<void> =>
+      remove.attempt(saved, heirId).then(() => openSegment('savings'));
     if (uncommittedIn(saved) === 0) return deleteFor(null);
     openSheet(<DeleteJarSheet jar={saved} onDelete={deleteFor} />);
   };

@@ -36,7 +36,13 @@ export function MoveRow({ jar, move }: { jar: Jar; move: Move }): ReactElement {
   return (
     <Row
       title={name ?? kind}
-      caption={[dayName(move.date), name && kind, move.date > today && t('savings.notYet'), recorded !== null && t('savings.inLedger'), recorded !== null && recorded !== -amount && format.money(recorded)]}
+      caption={[
+        dayName(move.date),
+        name && kind,
+        move.date > today && t('savings.notYet'),
+        recorded !== null && t('savings.inLedger'),
+        recorded !== null && recorded !== -amount && format.money(recorded),
+      ]}
       icon={<IconDisc name={icon} tone={direction === 'in' ? 'positive' : 'secondary'} />}
       figure={(amount > 0 ? '+' : '') + format.money(amount)}
       figureTone={amount > 0 ? 'positive' : 'text'}

@@ -37,7 +37,12 @@ export function NestEggCard(): ReactElement | null {
         )}
       </Stack>
       {resisted.count > 0 && (
-        <MonthBars label={t('savings.resistedByMonth')} months={trend} accented={thisMonth} titleOf={titleOf} />
+        <MonthBars
+          label={t('savings.resistedByMonth')}
+          months={trend}
+          accented={thisMonth}
+          titleOf={titleOf}
+        />
       )}
     </Card>
   );

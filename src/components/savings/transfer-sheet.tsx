@@ -34,12 +34,7 @@ export function TransferSheet({ from, jars }: { from: Jar; jars: Jar[] }): React
     <KeypadSheet title={t('savings.transferTitle')} form={form}>
       <FigureLine label={jarName(t, from)} figure={format.money(from.balance)} />
       <FormGroup>
-        <SelectField
-          form={form}
-          name="to"
-          label={t('savings.to')}
-          options={jarOptions(t, targets)}
-        />
+        <SelectField form={form} name="to" label={t('savings.to')} options={jarOptions(t, targets)} />
       </FormGroup>
     </KeypadSheet>
   );

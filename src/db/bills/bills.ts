@@ -33,7 +33,11 @@ async function startAfresh({ db, today }: Writer, bill: Edited): Promise<void> {
 async function changeWaiting({ db, today }: Writer, saved: Bill, edited: Edited): Promise<void> {
   const { id, amount, dayOfMonth } = edited;
   const { dueDate } = billInstances;
-  const waiting = await db.update(billInstances).set({ amount }).where(waitsFor(id, lte(dueDate, today))).returning();
+  const waiting = await db
+    .update(billInstances)
+    .set({ amount })
+    .where(waitsFor(id, lte(dueDate, today)))
+    .returning();
   if (!isSameInterval(saved, edited)) return;
 
   if (!edited.intervalWeeks) {
@@ -43,7 +47,8 @@ async function changeWaiting({ db, today }: Writer, saved: Bill, edited: Edited)
       WHERE ${waitsFor(id, sql`${dueDate} = value ->> 0`)}`);
   }
   const startOf = (bill: Edited): string => (bill.intervalWeeks ? firstTurnOf(bill) : bill.firstMonth);
-  if (startOf(edited) > startOf(saved)) await db.delete(billInstances).where(waitsFor(id, lt(dueDate, startOf(edited))));
+  if (startOf(edited) > startOf(saved))
+    await db.delete(billInstances).where(waitsFor(id, lt(dueDate, startOf(edited))));
 }
 
 /** Adds or changes a template. What has fallen due stays as it is, unless what still waits is to change too. */

@@ -40,7 +40,10 @@ export async function getBill(reader: Reader, id: string | undefined): Promise<B
   const [bill] = id === undefined ? [] : await listTrackedBills(reader, eq(bills.id, id));
   if (!bill) return null;
   const past = await reader.db
-    .select({ lastDue: sql<Day | null>`max(${dueDate})`, waitingCount: sql<number>`count(*) FILTER (WHERE ${isPending})` })
+    .select({
+      lastDue: sql<Day | null>`max(${dueDate})`,
+      waitingCount: sql<number>`count(*) FILTER (WHERE ${isPending})`,
+    })
     .from(billInstances)
     .where(and(eq(billId, bill.id), isDueOrSettled(reader.today)))
     .get();
@@ -70,7 +73,12 @@ export const listBillsDue = async (reader: Reader, until: Day): Promise<DueBill[
 
 const selectInstances = ({ db }: Reader, condition: SQL | undefined) =>
   db
-    .select({ ...dueColumns, status: billInstances.status, paid: ledgerTotalOf(expenseId), expense: expenses })
+    .select({
+      ...dueColumns,
+      status: billInstances.status,
+      paid: ledgerTotalOf(expenseId),
+      expense: expenses,
+    })
     .from(billInstances)
     .innerJoin(bills, itsBill)
     .leftJoin(expenses, eq(expenses.id, expenseId))

@@ -20,7 +20,10 @@ type StoredBill = TrackedBill & typeof bills.$inferSelect & { startedOn: Day };
 /** Reads only each bill's last few instances, however long its history is. */
 export function listStoredBills({ db, today }: Reader, condition?: SQL): Promise<StoredBill[]> {
   const reached = sql`min(${today}, ifnull(${bills.caughtUpTo}, ${bills.firstMonth}), ifnull(${bills.clockBackOn}, ${today}))`;
-  const isRecent = and(eq(billInstances.billId, bills.id), gte(billInstances.dueDate, sql`substr(${reached}, 1, 7)`));
+  const isRecent = and(
+    eq(billInstances.billId, bills.id),
+    gte(billInstances.dueDate, sql`substr(${reached}, 1, 7)`),
+  );
   return db
     .select({
       ...getTableColumns(bills),

@@ -55,7 +55,12 @@ export async function confirmBills(writer: Writer, payments: readonly Payment[])
     refund: false,
     source: 'bill' as const,
   }));
-  const dues = open.map(({ due, id, earlierId }) => ({ ...due, status: 'confirmed' as const, expenseId: id, earlierId }));
+  const dues = open.map(({ due, id, earlierId }) => ({
+    ...due,
+    status: 'confirmed' as const,
+    expenseId: id,
+    earlierId,
+  }));
   await saveExpenses(writer, entries);
   await insertMany(writer, billInstances, dues, [status, amount, expenseId]);
   return { dues, replaced };
@@ -76,13 +81,19 @@ export async function skipBills(writer: Writer, dues: readonly DueBill[]): Promi
 async function dropEarly(writer: Writer, keys: readonly InstanceKey[]): Promise<void> {
   const { db, today } = writer;
   const reached = sql`(SELECT max(${today}, ifnull(${bills.caughtUpTo}, '')) FROM ${bills} WHERE ${eq(bills.id, billInstances.billId)})`;
-  await db.delete(billInstances).where(and(isAmong(keys), isPending, isNull(expenseId), gt(billInstances.dueDate, reached)));
+  await db
+    .delete(billInstances)
+    .where(and(isAmong(keys), isPending, isNull(expenseId), gt(billInstances.dueDate, reached)));
   await addDueInstances(writer);
 }
 
 /** Makes them wait again, and sends their expenses to the trash. Gives those for Undo, or null if there were none. */
 export async function reopenBills(writer: Writer, keys: readonly InstanceKey[]): Promise<string[] | null> {
-  const reopened = await writer.db.update(billInstances).set({ status: 'pending' }).where(isAmong(keys)).returning();
+  const reopened = await writer.db
+    .update(billInstances)
+    .set({ status: 'pending' })
+    .where(isAmong(keys))
+    .returning();
   const trashed = await trashLinked(
     writer,
     reopened.flatMap((instance) => instance.expenseId ?? []),

@@ -17,11 +17,14 @@ export function listParts({ db }: Reader, ids: readonly string[]): Promise<Part[
   return db
     .select()
     .from(expenses)
-    .where(and(or(named, inArray(expenses.splitId, splits)), notInArray(expenses.source, ['manual', 'import'])))
+    .where(
+      and(or(named, inArray(expenses.splitId, splits)), notInArray(expenses.source, ['manual', 'import'])),
+    )
     .orderBy(expenses.createdAt, expenses.id);
 }
 
-export const liveAmong = (parts: readonly Part[]): Part[] => parts.filter(({ deletedOn }) => deletedOn === null);
+export const liveAmong = (parts: readonly Part[]): Part[] =>
+  parts.filter(({ deletedOn }) => deletedOn === null);
 
 /** For a query on records: what the ledger holds for each, in all its parts. Null if nothing. */
 export function ledgerTotalOf(link: SQLiteColumn): SQL<Money | null> {

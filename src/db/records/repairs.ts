@@ -93,7 +93,11 @@ export async function moveRepairBack(writer: Writer, { repair, was }: RepairChan
 }
 
 /** Says what a finished repair cost. One that was free gets no expense, and nor does one that has its own. */
-export async function recordRepairExpense(writer: Writer, id: string, expense: Expense): Promise<Recorded | null> {
+export async function recordRepairExpense(
+  writer: Writer,
+  id: string,
+  expense: Expense,
+): Promise<Recorded | null> {
   const repair = found(await getRepair(writer, id));
   if (repair.status !== 'done') throw new RuleError('linked.takenBack');
   if (expense.amount > 0) return recordLinked(writer, 'repair', id, expense);

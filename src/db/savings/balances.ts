@@ -52,7 +52,9 @@ export async function keepingBalances<Result>(
   for (const [id, { total, shortfall }] of await readOutlooks(reader)) {
     if (total > LIMITS.amount) throw refusal('savings.errors.tooFull');
     if (total >= 0 && shortfall <= (before.get(id)?.shortfall ?? 0)) continue;
-    throw refusal(id === drawnOn?.(result) ? 'savings.errors.overdrawn' : (LEFT_SHORT[id] ?? 'savings.errors.leftJar'));
+    throw refusal(
+      id === drawnOn?.(result) ? 'savings.errors.overdrawn' : (LEFT_SHORT[id] ?? 'savings.errors.leftJar'),
+    );
   }
   return result;
 }

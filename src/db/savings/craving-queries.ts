@@ -31,9 +31,15 @@ export const findCraving = async ({ db }: Reader, id: string): Promise<Craving |
   (await db.select().from(cravings).where(eq(cravings.id, id)).get()) ?? null;
 
 /** A craving with what the ledger holds for it: its expense, or the parts of that. */
-export async function findCravingWithEntries(reader: Reader, id: string): Promise<(Craving & { entries: Entry[] }) | null> {
+export async function findCravingWithEntries(
+  reader: Reader,
+  id: string,
+): Promise<(Craving & { entries: Entry[] }) | null> {
   const craving = await findCraving(reader, id);
   if (!craving?.expenseId) return craving && { ...craving, entries: [] };
   const ids = (await listParts(reader, [craving.expenseId])).map((part) => part.id);
-  return { ...craving, entries: await entriesWhere(reader, { limit: ids.length, offset: 0 }, among(expenses.id, ids)) };
+  return {
+    ...craving,
+    entries: await entriesWhere(reader, { limit: ids.length, offset: 0 }, among(expenses.id, ids)),
+  };
 }

@@ -86,7 +86,11 @@ export async function decideCraving(writer: Writer, seen: Craving, status: Cravi
   return { id: seen.id, from: status, status: seen.status, decidedOn: seen.decidedOn, restores };
 }
 
-export async function recordCravingExpense(writer: Writer, id: string, expense: Expense): Promise<Recorded | null> {
+export async function recordCravingExpense(
+  writer: Writer,
+  id: string,
+  expense: Expense,
+): Promise<Recorded | null> {
   if (found(await findCraving(writer, id)).status !== 'bought') throw new RuleError('linked.takenBack');
   return recordLinked(writer, 'craving', id, expense);
 }
@@ -99,7 +103,10 @@ export async function saveResisted(writer: Writer, details: CravingDetails): Pro
   return craving;
 }
 
-export const deleteCraving = (writer: Writer, { id }: Pick<Craving, 'id' | 'name'>): Promise<Removed | null> =>
+export const deleteCraving = (
+  writer: Writer,
+  { id }: Pick<Craving, 'id' | 'name'>,
+): Promise<Removed | null> =>
   keepingBalances(writer, () =>
     removeRows(writer, [cravings, eq(cravings.id, id)], [jarMoves, eq(jarMoves.cravingId, id)]),
   );

@@ -22,8 +22,12 @@ export function listJars({ db, today }: Reader): Promise<Jar[]> {
     .orderBy(jars.createdAt, id);
 }
 
-export async function saveJar({ db, now }: Writer, { id, name, goal, targetDate = null }: JarDetails): Promise<void> {
-  if (targetDate !== null && goal === null) throw new RuleError('savings.errors.dateNeedsGoal', { field: 'goal' });
+export async function saveJar(
+  { db, now }: Writer,
+  { id, name, goal, targetDate = null }: JarDetails,
+): Promise<void> {
+  if (targetDate !== null && goal === null)
+    throw new RuleError('savings.errors.dateNeedsGoal', { field: 'goal' });
   const fields = { name, goal, targetDate };
   await db
     .insert(jars)
@@ -45,7 +49,8 @@ export async function deleteJar(
 ): Promise<DeletedJar | null> {
   const { db, today, now } = writer;
   const jar = (await listJars(writer)).find((other) => other.id === id && other.kind === 'goal');
-  const removed = jar && (await removeRows(writer, [jars, eq(jars.id, id)], [jarMoves, eq(jarMoves.jarId, id)]));
+  const removed =
+    jar && (await removeRows(writer, [jars, eq(jars.id, id)], [jarMoves, eq(jarMoves.jarId, id)]));
   if (!removed) return null;
 
   const bequestId = writer.newId();

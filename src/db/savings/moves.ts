@@ -64,7 +64,11 @@ export async function saveMove(writer: Writer, move: MoveDetails, otherJarId?: s
       .returning();
   };
 
-  await keepingBalances(writer, saved ? change : add, (halves) => halves.find((half) => half.amount < 0)?.jarId);
+  await keepingBalances(
+    writer,
+    saved ? change : add,
+    (halves) => halves.find((half) => half.amount < 0)?.jarId,
+  );
   if (saved) {
     const before = { amount: -saved.amount, date: saved.date };
     await amendLinked(writer, saved.expenseId, before, { amount: Math.max(0, -amount), date });

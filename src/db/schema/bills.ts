@@ -1,6 +1,12 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { BILL_KINDS, BILL_STATUSES, type Interval, MONTH_INTERVALS, WEEK_INTERVALS } from '@/domain/bills/bill';
+import {
+  BILL_KINDS,
+  BILL_STATUSES,
+  type Interval,
+  MONTH_INTERVALS,
+  WEEK_INTERVALS,
+} from '@/domain/bills/bill';
 
 import { categories } from './categories';
 import { isAmount, isBetween, isCount, isDay, isFlag, isMonth, isName, isOneOf } from './checks';

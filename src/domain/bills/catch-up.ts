@@ -34,7 +34,10 @@ function startHadItBeen(schedule: Schedule, rightDay: Day, wrongDay: Day): Start
     const months = whole(monthsBetween(monthOf(rightDay), monthOf(wrongDay)), schedule.intervalMonths);
     return { firstMonth: addMonths(schedule.firstMonth, -months), dayOfMonth: schedule.dayOfMonth };
   }
-  const first = addDays(firstTurnOf(schedule), -whole(daysBetween(rightDay, wrongDay), 7 * schedule.intervalWeeks));
+  const first = addDays(
+    firstTurnOf(schedule),
+    -whole(daysBetween(rightDay, wrongDay), 7 * schedule.intervalWeeks),
+  );
   return { firstMonth: monthOf(first), dayOfMonth: dayOfMonth(first) };
 }
 
@@ -62,7 +65,9 @@ interface Corrected {
 function corrected(bill: TrackedBill, today: Day, startedOn: Day): Corrected {
   const { caughtUpTo, scheduledOn, clockBackOn } = bill;
   const began = startedOn > EARLIEST_BEGINNING ? startedOn : EARLIEST_BEGINNING;
-  const noting = (day: Day | null): Corrected => ({ bill: day === clockBackOn ? bill : { ...bill, clockBackOn: day } });
+  const noting = (day: Day | null): Corrected => ({
+    bill: day === clockBackOn ? bill : { ...bill, clockBackOn: day },
+  });
   if (today < began) return noting(null);
 
   if (scheduledOn !== null && scheduledOn < began && daysBetween(scheduledOn, began) > LONG_BEFORE) {

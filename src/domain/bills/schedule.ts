@@ -26,7 +26,10 @@ export const turnsPerYear = ({ intervalWeeks, intervalMonths }: Interval): numbe
 /** The same rhythm, starting with its first turn on or after a day. */
 export function startFrom(schedule: Schedule, day: Day): Start {
   const turn = nextOccurrence(recurrenceOf(schedule), day);
-  return { firstMonth: monthOf(turn), dayOfMonth: schedule.intervalWeeks ? dayOfMonth(turn) : schedule.dayOfMonth };
+  return {
+    firstMonth: monthOf(turn),
+    dayOfMonth: schedule.intervalWeeks ? dayOfMonth(turn) : schedule.dayOfMonth,
+  };
 }
 
 /** The last day that an edit or a resumption leaves alone: it may ask for this month's turn, but no earlier week's. */
@@ -52,13 +55,15 @@ const dueOn = ({ id, name, kind, income, amount, categoryId }: Bill, dueDate: Da
   categoryId,
 });
 
-export const byDueDate = (a: { dueDate: Day }, b: { dueDate: Day }): number => compareDays(a.dueDate, b.dueDate);
+export const byDueDate = (a: { dueDate: Day }, b: { dueDate: Day }): number =>
+  compareDays(a.dueDate, b.dueDate);
 
 /** A bill that goes by months falls due once in each, whatever became of its day. */
 export const isTaken = ({ intervalWeeks, recent }: TrackedBill, turn: Day): boolean =>
   recent.some(({ dueDate }) => (intervalWeeks ? dueDate === turn : monthOf(dueDate) === monthOf(turn)));
 
-const firstOpenDay = (bill: TrackedBill): Day => (bill.caughtUpTo ? addDays(bill.caughtUpTo, 1) : firstTurnOf(bill));
+const firstOpenDay = (bill: TrackedBill): Day =>
+  bill.caughtUpTo ? addDays(bill.caughtUpTo, 1) : firstTurnOf(bill);
 
 /** The turns that the bill has yet to reach, up to a day. Its past is never walked. */
 export const turnsUntil = (bill: TrackedBill, until: Day): Day[] =>
@@ -76,7 +81,10 @@ export function nextTurn(bill: TrackedBill, from = firstOpenDay(bill)): Day {
 
 /** The first time after today that the bill falls due and is not settled yet. */
 export function nextDue(bill: TrackedBill, today: Day): DueBill {
-  const turn = nextTurn(bill, addDays(bill.caughtUpTo && bill.caughtUpTo > today ? bill.caughtUpTo : today, 1));
+  const turn = nextTurn(
+    bill,
+    addDays(bill.caughtUpTo && bill.caughtUpTo > today ? bill.caughtUpTo : today, 1),
+  );
   // One that was paid early and reopened has its instance before its day.
   const [early] = bill.recent
     .filter(({ status, dueDate }) => status === 'pending' && dueDate > today && dueDate < turn)

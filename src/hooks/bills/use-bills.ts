@@ -1,11 +1,4 @@
-import {
-  deleteBill,
-  pauseBill,
-  restoreBill,
-  resumeBill,
-  saveBill,
-  undoPause,
-} from '@/db/bills/bills';
+import { deleteBill, pauseBill, restoreBill, resumeBill, saveBill, undoPause } from '@/db/bills/bills';
 import { getBill, getBillsOverview, listBillHistory } from '@/db/bills/due';
 import { confirmBills, reopenBills, skipBills, undoConfirm } from '@/db/bills/settling';
 import { restoreExpenses } from '@/db/ledger/trash';
@@ -58,4 +51,5 @@ export const useSkipBills = (): ActionOf<typeof skipBills> =>
     undo: reopenBills,
   });
 
-export const useReopenBills = (): ActionOf<typeof reopenBills> => useWrite(reopenBills, { message: () => i18n.t('bills.done.reopened'), undo: restoreExpenses });
+export const useReopenBills = (): ActionOf<typeof reopenBills> =>
+  useWrite(reopenBills, { message: () => i18n.t('bills.done.reopened'), undo: restoreExpenses });

@@ -66,4 +66,7 @@ export const useDeleteCraving = (): ActionOf<typeof deleteCraving> =>
   });
 
 export const useRecordCravingExpense = (): ActionOf<typeof recordCravingExpense> =>
-  useSpendingWrite(recordCravingExpense, { message: () => i18n.t('savings.expenseRecorded'), undo: undoRecorded });
+  useSpendingWrite(recordCravingExpense, {
+    message: () => i18n.t('savings.expenseRecorded'),
+    undo: undoRecorded,
+  });

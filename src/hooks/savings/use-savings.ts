@@ -36,4 +36,7 @@ export const useDeleteMove = (): ActionOf<typeof deleteMove> =>
   useWrite(deleteMove, { message: () => i18n.t('savings.moveDeleted'), undo: restoreSavings });
 
 export const useRecordRewardExpense = (): ActionOf<typeof recordRewardExpense> =>
-  useSpendingWrite(recordRewardExpense, { message: () => i18n.t('savings.expenseRecorded'), undo: undoRecorded });
+  useSpendingWrite(recordRewardExpense, {
+    message: () => i18n.t('savings.expenseRecorded'),
+    undo: undoRecorded,
+  });

@@ -44,7 +44,10 @@ export function JarScreen({ route }: ScreenProps<'Jar'>): ReactElement {
             <HeroFigure label={t('savings.balance')}>{format.money(jar.balance)}</HeroFigure>
             <GoalProgress jar={jar} />
             {jar.planned !== 0 && (
-              <FigureLine label={t('savings.notYet')} figure={(jar.planned > 0 ? '+' : '') + format.money(jar.planned)} />
+              <FigureLine
+                label={t('savings.notYet')}
+                figure={(jar.planned > 0 ? '+' : '') + format.money(jar.planned)}
+              />
             )}
             <MoveButtons jar={jar}>
               <Button

@@ -28,8 +28,15 @@ export async function openBilledHousehold(options?) {
     waitingDays: async () => (await waiting()).map(({ dueDate }) => dueDate),
     waitingAmounts: async () => (await waiting()).map(({ amount }) => amount),
     nextRent: () => home.read(async (reader) => nextDue(await getBill(reader, 'rent'), reader.today)),
-    saveRent: (changes = {}, alsoWaiting = false) => home.write(saveBill, { ...RENT, ...changes }, alsoWaiting),
-    confirm: (dues) => home.write((writer) => confirmBills(writer, dues.map((due) => typicalPayment(due, writer.today)))),
+    saveRent: (changes = {}, alsoWaiting = false) =>
+      home.write(saveBill, { ...RENT, ...changes }, alsoWaiting),
+    confirm: (dues) =>
+      home.write((writer) =>
+        confirmBills(
+          writer,
+          dues.map((due) => typicalPayment(due, writer.today)),
+        ),
+      ),
     openOn(day) {
       home.clock.set(day);
       return catchUp(home);

@@ -16,7 +16,8 @@ async function payUpTo(day) {
 }
 
 describe('with three months of 1,000 waiting', () => {
-  const edit = (changes, alsoWaiting?) => home.saveRent({ firstMonth: '2026-11', amount: 1000, ...changes }, alsoWaiting);
+  const edit = (changes, alsoWaiting?) =>
+    home.saveRent({ firstMonth: '2026-11', amount: 1000, ...changes }, alsoWaiting);
   const DAYS = ['2026-11-01', '2026-12-01', '2027-01-01'];
   beforeEach(() => edit({}));
 
@@ -69,16 +70,23 @@ test.each([
   [12, { intervalMonths: 1 }, '2027-04-05', '2027-04-10'],
   [1, { intervalMonths: 3 }, '2027-03-15', '2027-06-10'],
   [1, { intervalWeeks: 2 }, '2027-03-15', '2027-03-24'],
-])('paid on the 10th every %i months and changed to %o on %s, it is next due on %s', async (old, change, today, next) => {
-  await home.saveRent({ intervalMonths: old, dayOfMonth: 10 });
-  await payUpTo(today);
-  const interval = { intervalMonths: 1, intervalWeeks: null, ...change };
-  const { firstMonth, dayOfMonth } = startAfterNewInterval(await home.read(getBill, 'rent'), interval, today);
-  await home.saveRent({ ...interval, firstMonth, dayOfMonth });
-  expect(await home.waitingDays()).toEqual([]);
-  await home.openOn(next);
-  expect(await home.waitingDays()).toEqual([next]);
-});
+])(
+  'paid on the 10th every %i months and changed to %o on %s, it is next due on %s',
+  async (old, change, today, next) => {
+    await home.saveRent({ intervalMonths: old, dayOfMonth: 10 });
+    await payUpTo(today);
+    const interval = { intervalMonths: 1, intervalWeeks: null, ...change };
+    const { firstMonth, dayOfMonth } = startAfterNewInterval(
+      await home.read(getBill, 'rent'),
+      interval,
+      today,
+    );
+    await home.saveRent({ ...interval, firstMonth, dayOfMonth });
+    expect(await home.waitingDays()).toEqual([]);
+    await home.openOn(next);
+    expect(await home.waitingDays()).toEqual([next]);
+  },
+);
 
 test('a paused bill never falls due, and resuming invents no month of the pause', async () => {
   await home.saveRent();

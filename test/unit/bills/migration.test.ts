@@ -9,13 +9,21 @@ async function upgraded(firstMonth, instances) {
   await connection.exec(`DELETE FROM bill_instances; DELETE FROM bills;
     INSERT INTO bills VALUES ('rent', 'Rent', 'rent', 1000, 'uncategorized', 1, '${firstMonth}', 1, 1, 1);`);
   for (const [month, status] of Object.entries(instances)) {
-    await connection.query(`INSERT INTO bill_instances VALUES ('rent', ?, ?, ?, NULL)`, [month, `${month}-01`, status]);
+    await connection.query(`INSERT INTO bill_instances VALUES ('rent', ?, ?, ?, NULL)`, [
+      month,
+      `${month}-01`,
+      status,
+    ]);
   }
   return openBilledHousehold({ connection });
 }
 
 test('a month left open before one that was settled early still falls due', async () => {
-  const home = await upgraded('2026-12', { '2026-12': 'pending', '2027-01': 'confirmed', '2027-03': 'skipped' });
+  const home = await upgraded('2026-12', {
+    '2026-12': 'pending',
+    '2027-01': 'confirmed',
+    '2027-03': 'skipped',
+  });
   await home.openOn('2027-04-02');
   expect(await home.waitingDays()).toEqual(['2026-12-01', '2027-02-01', '2027-04-01']);
 });

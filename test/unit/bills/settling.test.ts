@@ -93,23 +93,26 @@ test('an instance stays confirmed while its expense is trashed, restored or purg
   expect(await states()).toEqual(['purged']);
 });
 
-test.each([1, 20])('a mistaken confirmation for day %i is reopened at once, and ends as one expense', async (dayOfMonth) => {
-  await home.saveRent({ dayOfMonth });
-  const open = () => home.read(listBillsDue, '2027-01-31');
-  const dues = await open();
-  await confirm(dues);
-  const paid = await dump(home);
-  await home.write(restoreExpenses, await home.write(reopenBills, dues));
-  expect(await dump(home)).toEqual(paid);
+test.each([1, 20])(
+  'a mistaken confirmation for day %i is reopened at once, and ends as one expense',
+  async (dayOfMonth) => {
+    await home.saveRent({ dayOfMonth });
+    const open = () => home.read(listBillsDue, '2027-01-31');
+    const dues = await open();
+    await confirm(dues);
+    const paid = await dump(home);
+    await home.write(restoreExpenses, await home.write(reopenBills, dues));
+    expect(await dump(home)).toEqual(paid);
 
-  await home.write(reopenBills, dues);
-  expect([await open(), await ledger()]).toEqual([dues, []]);
-  const reopened = await dump(home);
-  await home.write(undoConfirm, await confirm(dues));
-  expect(await dump(home)).toEqual(reopened);
-  await confirm(dues);
-  expect(await home.sql('SELECT deleted_on FROM expenses')).toEqual([[null]]);
-});
+    await home.write(reopenBills, dues);
+    expect([await open(), await ledger()]).toEqual([dues, []]);
+    const reopened = await dump(home);
+    await home.write(undoConfirm, await confirm(dues));
+    expect(await dump(home)).toEqual(reopened);
+    await confirm(dues);
+    expect(await home.sql('SELECT deleted_on FROM expenses')).toEqual([[null]]);
+  },
+);
 
 test('"Paid this month" goes by the day of payment, in the household’s month', async () => {
   await home.saveRent({ firstMonth: '2026-11', dayOfMonth: 28, amount: 100 });

@@ -18,11 +18,14 @@ async function whilePhoneSays(day, job = async () => {}, today = TODAY) {
   await home.openOn(today);
 }
 
-test.each([TODAY, '2001-01-01'])('a bill made in "2001" starts now, in a household begun on %s', async (now) => {
-  home = await openBilledHousehold({ now });
-  await whilePhoneSays('2001-01-01', () => home.saveRent({ firstMonth: '2001-01' }));
-  expect(await home.waitingDays()).toEqual(['2027-01-01']);
-});
+test.each([TODAY, '2001-01-01'])(
+  'a bill made in "2001" starts now, in a household begun on %s',
+  async (now) => {
+    home = await openBilledHousehold({ now });
+    await whilePhoneSays('2001-01-01', () => home.saveRent({ firstMonth: '2001-01' }));
+    expect(await home.waitingDays()).toEqual(['2027-01-01']);
+  },
+);
 
 test('a bill resumed in "2001" asks for no month of its pause', async () => {
   await home.saveRent();
@@ -33,7 +36,9 @@ test('a bill resumed in "2001" asks for no month of its pause', async () => {
 
 test('a bill edited in "2001" keeps what waits as it was', async () => {
   await home.saveRent({ firstMonth: '2026-12', amount: 1000 });
-  await whilePhoneSays('2001-01-01', () => home.saveRent({ firstMonth: '2026-12', amount: 1200, dayOfMonth: 3 }));
+  await whilePhoneSays('2001-01-01', () =>
+    home.saveRent({ firstMonth: '2026-12', amount: 1200, dayOfMonth: 3 }),
+  );
   await home.openOn('2027-02-03');
   expect(await home.waitingAmounts()).toEqual([1000, 1000, 1200]);
 });
@@ -41,7 +46,11 @@ test('a bill edited in "2001" keeps what waits as it was', async () => {
 test.each([
   ['made', () => home.saveRent({ firstMonth: '2028-01' }), async () => {}],
   ['edited', () => home.saveRent({ amount: 1 }), () => home.saveRent()],
-  ['given a new interval', () => home.saveRent({ firstMonth: '2028-02' }), () => home.saveRent({ intervalMonths: 6 })],
+  [
+    'given a new interval',
+    () => home.saveRent({ firstMonth: '2028-02' }),
+    () => home.saveRent({ intervalMonths: 6 }),
+  ],
   [
     'resumed',
     () => home.write(resumeBill, 'rent'),

@@ -5,9 +5,22 @@ import { editExpense } from '@/db/ledger/expenses';
 import { splitExpense } from '@/db/ledger/split';
 import { purgeExpense, restoreExpense, trashExpense } from '@/db/ledger/trash';
 import { restoreRecords, undoRecorded } from '@/db/linked-expenses/record';
-import { deleteRepair, getRepair, moveRepair, moveRepairBack, recordRepairExpense, saveRepair } from '@/db/records/repairs';
+import {
+  deleteRepair,
+  getRepair,
+  moveRepair,
+  moveRepairBack,
+  recordRepairExpense,
+  saveRepair,
+} from '@/db/records/repairs';
 import { findCraving } from '@/db/savings/craving-queries';
-import { applyDecision, decideCraving, deleteCraving, recordCravingExpense, saveCraving } from '@/db/savings/cravings';
+import {
+  applyDecision,
+  decideCraving,
+  deleteCraving,
+  recordCravingExpense,
+  saveCraving,
+} from '@/db/savings/cravings';
 import { deleteMove, listMoves, recordRewardExpense, saveMove } from '@/db/savings/moves';
 import { sumResisted } from '@/db/savings/resisted';
 
@@ -15,7 +28,15 @@ import { dump } from '../../support/household';
 import { openBilledHousehold } from '../bills/billing';
 
 const [PAGE, TODAY] = [{ limit: 40, offset: 0 }, '2027-01-08'];
-const TAP = { id: 'it', title: 'Tap', vendor: null, location: null, status: 'done', openedOn: TODAY, closedOn: null };
+const TAP = {
+  id: 'it',
+  title: 'Tap',
+  vendor: null,
+  location: null,
+  status: 'done',
+  openedOn: TODAY,
+  closedOn: null,
+};
 const LAMP = { id: 'it', name: 'Lamp', threshold: 3, tags: [] };
 
 let home;
@@ -24,9 +45,18 @@ beforeEach(async () => {
 });
 afterEach(async () => expect(await home.read(findViolations)).toEqual([]));
 
-const expense = (amount, id = 'e') => ({ id, amount, refund: false, categoryId: 'leisure', date: TODAY, note: null, source: 'manual' });
+const expense = (amount, id = 'e') => ({
+  id,
+  amount,
+  refund: false,
+  categoryId: 'leisure',
+  date: TODAY,
+  note: null,
+  source: 'manual',
+});
 const ledger = async () => (await home.sql('SELECT amount FROM expenses WHERE deleted_on IS NULL')).flat();
-const move = (id, amount, jarId = 'reward', date = TODAY) => home.write(saveMove, { id, jarId, amount, date, note: null });
+const move = (id, amount, jarId = 'reward', date = TODAY) =>
+  home.write(saveMove, { id, jarId, amount, date, note: null });
 const decide = async (status) => home.write(decideCraving, await home.read(findCraving, 'it'), status);
 const split = (id) =>
   home.write(splitExpense, [
@@ -65,31 +95,34 @@ const BILL = {
   shown: async () => (await home.read(listBillHistory, PAGE, 'rent'))[0].paid,
 };
 
-describe.each(Object.entries({ ...PRICED, bill: BILL }))('a %s follows its expense of 30', (_, { make, record, shown }) => {
-  let id;
-  beforeEach(async () => {
-    await make();
-    id = (await record(expense(30))).expenseId;
-  });
+describe.each(Object.entries({ ...PRICED, bill: BILL }))(
+  'a %s follows its expense of 30',
+  (_, { make, record, shown }) => {
+    let id;
+    beforeEach(async () => {
+      await make();
+      id = (await record(expense(30))).expenseId;
+    });
 
-  test('as it is recorded, edited, trashed and restored', async () => {
-    expect(await shown()).toBe(30);
-    await home.write(editExpense, expense(45, id));
-    expect(await shown()).toBe(45);
-    const before = await dump(home);
-    await home.write(restoreExpense, await home.write(trashExpense, id));
-    expect(await dump(home)).toEqual(before);
-  });
+    test('as it is recorded, edited, trashed and restored', async () => {
+      expect(await shown()).toBe(30);
+      await home.write(editExpense, expense(45, id));
+      expect(await shown()).toBe(45);
+      const before = await dump(home);
+      await home.write(restoreExpense, await home.write(trashExpense, id));
+      expect(await dump(home)).toEqual(before);
+    });
 
-  test('as it is split, and its first part trashed and purged', async () => {
-    await split(id);
-    expect(await shown()).toBe(30);
-    await home.write(purgeExpense, await home.write(trashExpense, id));
-    expect(await shown()).toBe(10);
-    await home.write(editExpense, expense(12, 'part'));
-    expect(await shown()).toBe(12);
-  });
-});
+    test('as it is split, and its first part trashed and purged', async () => {
+      await split(id);
+      expect(await shown()).toBe(30);
+      await home.write(purgeExpense, await home.write(trashExpense, id));
+      expect(await shown()).toBe(10);
+      await home.write(editExpense, expense(12, 'part'));
+      expect(await shown()).toBe(12);
+    });
+  },
+);
 
 describe.each(Object.entries(PRICED))('the expense of a %s', (_, { make, edit, record, remove, shown }) => {
   beforeEach(async () => {
@@ -106,7 +139,9 @@ describe.each(Object.entries(PRICED))('the expense of a %s', (_, { make, edit, r
   });
 
   test('cannot be turned into a refund', async () => {
-    await expect(home.write(editExpense, { ...expense(30), refund: true })).rejects.toThrow('linked.staysExpense');
+    await expect(home.write(editExpense, { ...expense(30), refund: true })).rejects.toThrow(
+      'linked.staysExpense',
+    );
   });
 
   test('is replaced only from the trash, and Undo leaves no trace of that', async () => {

@@ -78,7 +78,11 @@ test('one with no cost is asked for it when it is finished, once, and it may be 
   expect(offersExpense(await home.write(saveRepair, { ...TAP, status: 'done' }))).toBe(false);
   await home.write(recordRepairExpense, 'tap', { ...expense('a'), amount: 0 });
   const repair = await home.read(getRepair, 'tap');
-  expect([repair.cost, lacksExpense(repair), await home.sql('SELECT id FROM expenses')]).toEqual([0, false, []]);
+  expect([repair.cost, lacksExpense(repair), await home.sql('SELECT id FROM expenses')]).toEqual([
+    0,
+    false,
+    [],
+  ]);
 });
 
 test('reopening clears the closing date, and closing before opening is refused', async () => {
@@ -105,4 +109,3 @@ test('Undo of the expense lets it be recorded again', async () => {
   await home.write(undoRecorded, await home.write(recordRepairExpense, 'tap', expense('a')));
   expect(lacksExpense(await home.read(getRepair, 'tap'))).toBe(true);
 });
-

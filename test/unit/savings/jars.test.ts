@@ -107,7 +107,8 @@ test('a deleted jar hands its money on once, and Undo takes that back', async ()
 });
 
 describe('a move dated next month', () => {
-  const plan = (id, amount, date = '2027-02-10') => home.write(saveMove, { id, jarId: 'trip', amount, date, note: null });
+  const plan = (id, amount, date = '2027-02-10') =>
+    home.write(saveMove, { id, jarId: 'trip', amount, date, note: null });
 
   test('cannot be spent before its day', async () => {
     await plan('in', 100);
@@ -147,7 +148,5 @@ test.each([
 });
 
 test('a page of moves is read in the order of an index', async () => {
-  expect((await planOf(home, () => movesOf('trip'))).filter((step) => /SCAN|TEMP/.test(step))).toEqual(
-    [],
-  );
+  expect((await planOf(home, () => movesOf('trip'))).filter((step) => /SCAN|TEMP/.test(step))).toEqual([]);
 });

@@ -1,5 +1,12 @@
 import { restoreRecords } from '@/db/linked-expenses/record';
-import { deleteRepair, listRepairs, moveRepair, moveRepairBack, recordRepairExpense, saveRepair } from '@/db/records/repairs';
+import {
+  deleteRepair,
+  listRepairs,
+  moveRepair,
+  moveRepairBack,
+  recordRepairExpense,
+  saveRepair,
+} from '@/db/records/repairs';
 import { REPAIR_STATUSES } from '@/domain/records/repair';
 
 import { offeredExpense } from './savings';

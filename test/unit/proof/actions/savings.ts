@@ -81,7 +81,10 @@ export const JARS = [
     write: deleteJar,
     undo: restoreJar,
     odds: 0.2,
-    choose: async (user) => ({ jar: await user.oneOf(listGoals), heirId: user.pick(['nest_egg', 'reward', null]) }),
+    choose: async (user) => ({
+      jar: await user.oneOf(listGoals),
+      heirId: user.pick(['nest_egg', 'reward', null]),
+    }),
     args: ({ jar, heirId }) => [jar, heirId],
     effect: savings.deleteJar,
   },

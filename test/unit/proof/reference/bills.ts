@@ -49,7 +49,9 @@ export function addDue(ref) {
     for (let count = 0; bill.active && turnOf(bill, count) <= ref.today; count++) {
       const turn = turnOf(bill, count);
       if (turn <= bill.upTo) continue;
-      const isTaken = Object.keys(bill.dues).some((day) => day.startsWith(bill.weeks ? turn : turn.slice(0, 7)));
+      const isTaken = Object.keys(bill.dues).some((day) =>
+        day.startsWith(bill.weeks ? turn : turn.slice(0, 7)),
+      );
       if (!isTaken) bill.dues[turn] = { status: 'pending', amount: bill.amount };
       if (!isTaken || monthNumber(turn) < monthNumber(ref.today)) bill.upTo = turn;
     }
@@ -63,7 +65,9 @@ export const duesOf = (ref, test = (_) => true) =>
     .flatMap(({ dues }) => Object.entries(dues));
 
 export const waitingBills = (ref) =>
-  duesOf(ref, ({ income }) => !income).filter(([day, { status }]) => status === 'pending' && day <= ref.today);
+  duesOf(ref, ({ income }) => !income).filter(
+    ([day, { status }]) => status === 'pending' && day <= ref.today,
+  );
 
 function closePast({ today }, bill) {
   if (bill.upTo && daysFrom(today, bill.upTo) > 31) return;
@@ -83,7 +87,8 @@ function changeWaiting({ today }, bill, saved) {
     bill.dues[moved] = due;
   }
   const startOf = (one) => (one.weeks ? turnOf(one, 0) : dayIn(one.first, 1));
-  if (hasRhythmOf(bill, saved) && startOf(bill) > startOf(saved)) dropPending(bill, (day) => day < startOf(bill));
+  if (hasRhythmOf(bill, saved) && startOf(bill) > startOf(saved))
+    dropPending(bill, (day) => day < startOf(bill));
 }
 
 export function save(ref, { id, alsoWaiting, income, amount, categoryId, ...schedule }) {
@@ -105,7 +110,8 @@ function activate(ref, id) {
 
 export function pause(ref, { id }) {
   const bill = ref.bills[id];
-  const isEarly = ([day, { status }]) => status === 'pending' && day > ref.today && day <= (bill.backOn ?? day);
+  const isEarly = ([day, { status }]) =>
+    status === 'pending' && day > ref.today && day <= (bill.backOn ?? day);
   bill.active = false;
   if (Object.entries(bill.dues).some(isEarly)) closePast(ref, bill);
   return () => activate(ref, id);
@@ -153,11 +159,11 @@ export function confirm(ref, payments) {
   const undos = payments.map(({ due, ...payment }) => {
     const { categoryId, income } = ref.bills[due.billId];
     settle(ref, due, 'confirmed');
-    return replaceExpenseOf(
-      ref,
-      () => ref.bills[due.billId].dues[due.dueDate],
-      { ...payment, categoryId, income },
-    );
+    return replaceExpenseOf(ref, () => ref.bills[due.billId].dues[due.dueDate], {
+      ...payment,
+      categoryId,
+      income,
+    });
   });
   return () => {
     if (!undos.map((undo) => undo()).includes(true)) return;

@@ -8,12 +8,16 @@ function partsOf({ expenses }, { paidBy }) {
   return expenses[paidBy] ? Object.keys(expenses).filter((key) => wholeOf(key) === wholeOf(paidBy)) : [];
 }
 
-export const livePartsOf = (ref, record) => partsOf(ref, record).filter((key) => !ref.expenses[key].deletedOn);
+export const livePartsOf = (ref, record) =>
+  partsOf(ref, record).filter((key) => !ref.expenses[key].deletedOn);
 
 const recordsOf = (ref) => [
   ...Object.values(ref.bills).flatMap(({ dues }) => Object.values(dues).map((due) => [due, null])),
   ...Object.values(ref.repairs).map((repair) => [repair, (cost) => ({ cost })]),
-  ...Object.values(ref.cravings).map((craving) => [craving, (price, date) => ({ status: 'bought', price, date })]),
+  ...Object.values(ref.cravings).map((craving) => [
+    craving,
+    (price, date) => ({ status: 'bought', price, date }),
+  ]),
   ...ref.moves.map((move) => [move, (amount, date) => ({ amount: -amount, date })]),
 ];
 
@@ -35,7 +39,8 @@ export function followLedger(ref, { onlyRescaled }) {
 /** Gives the way back, or nothing if the ledger held nothing for the record. */
 export function trashExpenseOf(ref, record) {
   const keys = livePartsOf(ref, record);
-  const mark = (deletedOn) => keys.forEach((key) => ref.expenses[key] && (ref.expenses[key].deletedOn = deletedOn));
+  const mark = (deletedOn) =>
+    keys.forEach((key) => ref.expenses[key] && (ref.expenses[key].deletedOn = deletedOn));
   mark(ref.today);
   if (keys.length === 0) return undefined;
   return () => {

@@ -20,7 +20,9 @@ export function checkJars(ref) {
 }
 
 function lowestOf(ref, jarId) {
-  const later = allMoves(ref).flatMap((move) => (move.jarId === jarId && move.date > ref.today ? move.date : []));
+  const later = allMoves(ref).flatMap((move) =>
+    move.jarId === jarId && move.date > ref.today ? move.date : [],
+  );
   return Math.min(0, ...[ref.today, ...later].map((day) => balanceOf(ref, jarId, day)));
 }
 
@@ -37,7 +39,8 @@ export function keepingMoneyRules(ref, change) {
   return undo;
 }
 
-const findMove = (ref, seen) => ref.moves.find((one) => ['jarId', 'note', 'amount'].every((key) => one[key] === seen[key]));
+const findMove = (ref, seen) =>
+  ref.moves.find((one) => ['jarId', 'note', 'amount'].every((key) => one[key] === seen[key]));
 
 const halvesOf = (ref, seen) => ref.moves.filter((other) => other.transfer === findMove(ref, seen).transfer);
 
@@ -46,7 +49,10 @@ function dropMoves(ref, moves) {
   return () => {
     for (const move of moves) {
       const other = ref.moves.find(({ transfer }) => transfer === move.transfer);
-      ref.moves.push({ ...move, transfer: other && other.amount !== -move.amount ? serial() : move.transfer });
+      ref.moves.push({
+        ...move,
+        transfer: other && other.amount !== -move.amount ? serial() : move.transfer,
+      });
     }
   };
 }
@@ -86,7 +92,13 @@ export const deleteMove = (ref, seen) => dropMoves(ref, halvesOf(ref, seen));
 
 export function recordTreat(ref, { record, expense }) {
   const { transfer } = findMove(ref, record);
-  return recordFor(ref, () => ref.moves.find((move) => move.transfer === transfer), expense, 'amount', 'date');
+  return recordFor(
+    ref,
+    () => ref.moves.find((move) => move.transfer === transfer),
+    expense,
+    'amount',
+    'date',
+  );
 }
 
 export function recordPurchase(ref, { record: { id, status }, expense }) {
@@ -97,7 +109,11 @@ export function recordPurchase(ref, { record: { id, status }, expense }) {
 export function saveCraving(ref, { id, price, threshold, day }) {
   const saved = ref.cravings[id] ?? { status: 'active', thoughts: 0, price, date: null };
   const date = saved.date && day;
-  amendExpenseOf(ref, saved, changesBetween({ amount: saved.price, date: saved.date }, { amount: price, date }));
+  amendExpenseOf(
+    ref,
+    saved,
+    changesBetween({ amount: saved.price, date: saved.date }, { amount: price, date }),
+  );
   ref.cravings[id] = { ...saved, price, threshold, date };
 }
 

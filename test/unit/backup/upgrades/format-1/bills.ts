@@ -5,7 +5,8 @@ function caughtUpTo(bill, instances) {
   const dayIn = (month) =>
     instances.find((one) => one.bill_id === bill.id && monthNumber(one.month) === month)?.due_date;
   let last = null;
-  for (let month = monthNumber(bill.first_month); dayIn(month); month += bill.interval_months) last = dayIn(month);
+  for (let month = monthNumber(bill.first_month); dayIn(month); month += bill.interval_months)
+    last = dayIn(month);
   return last;
 }
 
