@@ -18,7 +18,7 @@ export async function openTripper() {
   const home = await openShopper();
 
   /** Saves Finish trip as it opens, but for what is `typed`. Its `edits` and `gone` go by name. */
-  async function save({ usualDates = false, edits = {}, gone = {}, ...typed } = {}) {
+  async function save({ usualDates = false, lineTotals = false, edits = {}, gone = {}, ...typed } = {}) {
     const lines = (await home.read(listTripLines)).map((line) => ({
       ...line,
       keeping: keeping(line.item),
@@ -30,7 +30,7 @@ export async function openTripper() {
       edits: Object.fromEntries(lines.map(({ id, name }) => [id, edits[name]])),
       gone: Object.fromEntries(lines.map(({ itemId, name }) => [itemId, gone[name]])),
     });
-    return home.write(finishTrip, tripOf(read, { lines, overdue: [], usualDates }, rules));
+    return home.write(finishTrip, tripOf(read, { lines, overdue: [], usualDates }, { rules, lineTotals }));
   }
 
   async function shopOn(day, basket, typed?) {

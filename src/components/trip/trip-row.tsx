@@ -3,15 +3,19 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { GoodPicture } from '@/components/pictures/good-picture';
 import { Badge } from '@/components/ui/badge';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { FieldError } from '@/components/ui/form/field-error';
+import { Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
+import { roomFor } from '@/components/ui/whole-words';
 import { SIZE, SPACE } from '@/constants/theme';
 import { costOf } from '@/domain/price';
-import type { TripLine } from '@/domain/shopping/trip';
-import { isOldPrice, type LineEdit, priceOf, priceQuantityOf, type TypedTrip } from '@/domain/shopping/trip-form';
+import type { LineEdit, TripLine } from '@/domain/shopping/trip';
+import type { TypedTrip } from '@/domain/shopping/trip-form';
+import { isOldPrice, priceOf, priceQuantityOf } from '@/domain/shopping/trip-prices';
 import { isWellAbove } from '@/domain/stock/prices';
 import { usePriceWords } from '@/hooks/stock/use-price-words';
 import { type Form, useFieldRules } from '@/hooks/use-form';
@@ -19,6 +23,8 @@ import { useFormat, useSettings } from '@/hooks/use-settings';
 
 import { ExpiryChips } from './expiry-chips';
 import { PriceBox } from './price-box';
+
+const PICTURE = 28;
 
 /** The price fields that are mounted, by their line's id. */
 export type PriceFields = Map<string, { focus(): void } | null>;
@@ -45,7 +51,7 @@ export function TripRow({ form, line, priceFields, onNext }: Props): ReactElemen
   const change = (changes: LineEdit): void => form.set(`edits.${id}`, { ...edit, ...changes });
 
   const included = !edit?.leftOut;
-  const { problem, ...priced } = priceOf(line, edit, useFieldRules());
+  const { problem, ...priced } = priceOf(line, edit, { rules: useFieldRules(), lineTotals });
   const priceQuantity = priceQuantityOf(line, edit, lineTotals);
   const price = edit?.price ?? format.typedMoney(line.price && costOf([{ ...line, quantity: priceQuantity }]));
   const cost = priced.price !== null && format.money(costOf([{ ...priced, quantity }]));
@@ -59,11 +65,13 @@ export function TripRow({ form, line, priceFields, onNext }: Props): ReactElemen
       <Checkbox label={name} checked={included} onChange={(checked) => change({ leftOut: !checked })} />
       <View style={styles.body}>
         <View style={styles.top}>
-          <View style={styles.words}>
+          <View style={[styles.words, { flexBasis: PICTURE + SPACE.sm + roomFor(name, 'row') }]}>
+<GoodPicture name={name} picture={line.picture} categoryId={line.categoryId} size={PICTURE} />
+<Stack fill gap="xxs">
             <Text variant="row" tone={included ? 'text' : 'secondary'}>
               {name}
             </Text>
-            <Caption>{caption.filter(Boolean).join(' · ')}</Caption>
+            <Caption>{caption.filter(Boolean).join(' · ')}</Caption></Stack>
           </View>
           {included && (
             <PriceBox
@@ -71,7 +79,7 @@ export function TripRow({ form, line, priceFields, onNext }: Props): ReactElemen
               line={line}
               price={price}
               priceQuantity={priceQuantity}
-              onChangePrice={(typed) => change({ price: typed, priceQuantity })}
+              onChangePrice={(typed) => change({ price: typed })}
               onChangeQuantity={(chosen) => change({ price, priceQuantity: chosen })}
               onNext={onNext && (() => onNext(line))}
             />
@@ -122,5 +130,5 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
   },
-  words: { flexGrow: 100, flexShrink: 1, minWidth: 110, justifyContent: 'center', minHeight: SIZE.touch },
+  words: { flexGrow: 100, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: SIZE.touch },
 });

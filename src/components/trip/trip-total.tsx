@@ -8,18 +8,19 @@ import { Caption } from '@/components/ui/text';
 import type { TripLine } from '@/domain/shopping/trip';
 import { tallyOf, type TypedTrip } from '@/domain/shopping/trip-form';
 import { type Form, useFieldRules } from '@/hooks/use-form';
-import { useFormat } from '@/hooks/use-settings';
+import { useFormat, useSettings } from '@/hooks/use-settings';
 
 /** The total as it is typed, and what it rests on or leaves out. */
 export function TripTotal({ form, lines }: { form: Form<TypedTrip>; lines: TripLine[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { lineTotals } = useSettings();
   const rules = useFieldRules();
   const [edits, typedReceipt, recordsExpense] = useWatch({
     control: form.control,
     name: ['edits', 'receipt', 'recordsExpense'],
   });
-  const { included, unpriced, sum } = tallyOf(lines, edits, rules);
+  const { included, unpriced, sum } = tallyOf(lines, edits, { rules, lineTotals });
   const receipt = rules.optionalAmount.safeParse(typedReceipt).data ?? null;
   const leavesOut = recordsExpense && receipt === null && unpriced > 0;
 

@@ -4,21 +4,12 @@ import type { Day } from '@/utils/days';
 
 import type { FieldRules } from '../field-rules';
 import type { Money } from '../money';
-import { costOf, defaultPriceQuantity, type Priced } from '../price';
-import { ONE, type Quantity } from '../quantity';
+import { costOf } from '../price';
 import { RuleError } from '../rule-error';
-import type { SettledLine, Trip, TripLine } from './trip';
+import type { LineEdit, SettledLine, Trip, TripLine } from './trip';
+import { isOldPrice, priceOf, type PriceReading, UNPRICED } from './trip-prices';
 import { type EarlierStock, earlierStockOf, usualDateOf } from './trip-stock';
 import { answerTo, type Doubt } from '../stock/check';
-
-/** What the user changed on a line. The rest follows the line, so lines may come and go under the form. */
-export interface LineEdit {
-  leftOut?: boolean;
-  price?: string;
-  priceQuantity?: Quantity;
-  /** Null refuses the usual date too. */
-  expiryDate?: Day | null;
-}
 
 export type TypedTrip = {
   /** By the line's id. */
@@ -55,37 +46,6 @@ export const tripSchema = (rules: FieldRules): z.ZodType<ReadTrip, TypedTrip> =>
     note: rules.memo,
   });
 
-const UNPRICED: Priced = { price: null, priceQuantity: null };
-
-/** The quantity that a price typed on this line is for. */
-export function priceQuantityOf(line: TripLine, edit: LineEdit | undefined, lineTotals: boolean): Quantity {
-  const usual = line.priceQuantity ?? defaultPriceQuantity(line.unit, line.quantity);
-  return edit?.priceQuantity ?? (lineTotals ? line.quantity : usual);
-}
-
-/** A line's price as it stands. One that cannot be read counts as none, and says why. */
-export function priceOf(
-  line: TripLine,
-  edit: LineEdit | undefined,
-  rules: FieldRules,
-): Priced & { problem?: string } {
-  if (edit?.price === undefined) return { price: line.price, priceQuantity: line.priceQuantity };
-  const { data: price, error } = rules.optionalAmount.safeParse(edit.price);
-  if (!price) return { ...UNPRICED, problem: error?.issues[0]?.message };
-
-  const priceQuantity = priceQuantityOf(line, edit, false);
-  // A total of 2.38 for 2 L is kept as 1.19 per L.
-  const each = (price * ONE) / priceQuantity;
-  const isTotal = priceQuantity === line.quantity && defaultPriceQuantity(line.unit, line.quantity) === ONE;
-  return isTotal && Number.isInteger(each) && each < price
-    ? { price: each, priceQuantity: ONE }
-    : { price, priceQuantity };
-}
-
-/** Whether a line's price is just what it cost last time. */
-export const isOldPrice = (line: TripLine, edit: LineEdit | undefined): boolean =>
-  line.price !== null && !line.ownPrice && edit?.price === undefined;
-
 export const includedOf = (lines: readonly TripLine[], edits: TypedTrip['edits']): TripLine[] =>
   lines.filter(({ id }) => !edits[id]?.leftOut);
 
@@ -93,11 +53,11 @@ export const includedOf = (lines: readonly TripLine[], edits: TypedTrip['edits']
 export function tallyOf(
   lines: readonly TripLine[],
   edits: TypedTrip['edits'],
-  rules: FieldRules,
+  reading: PriceReading,
 ): { included: number; unpriced: number; sum: Money } {
   const goods = includedOf(lines, edits).map((line) => ({
     quantity: line.quantity,
-    ...priceOf(line, edits[line.id], rules),
+    ...priceOf(line, edits[line.id], reading),
   }));
   return {
     included: goods.length,
@@ -127,14 +87,14 @@ interface Shown {
 }
 
 /** What Save records: all that the form shows. */
-export function tripOf(read: ReadTrip, { lines, overdue, usualDates }: Shown, rules: FieldRules): Trip {
+export function tripOf(read: ReadTrip, { lines, overdue, usualDates }: Shown, reading: PriceReading): Trip {
   const { edits, gone, clearsOverdue, date, shop, recordsExpense, ...expense } = read;
   // Last time's prices count as paid only where they make up the expense.
   const sumsPrices = recordsExpense && expense.receipt === null;
 
   const settled = (line: TripLine): SettledLine => {
     const edit = edits[line.id];
-    const { problem, ...priced } = priceOf(line, edit, rules);
+    const { problem, ...priced } = priceOf(line, edit, reading);
     if (problem) throw new RuleError('trip.badPrice', { values: { name: line.name, problem } });
     const estimated = usualDates && edit?.expiryDate === undefined;
     return {

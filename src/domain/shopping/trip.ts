@@ -4,6 +4,7 @@ import type { Day } from '@/utils/days';
 import type { Expense } from '../ledger/expense';
 import type { Money } from '../money';
 import type { Priced } from '../price';
+import type { Quantity } from '../quantity';
 import type { Line } from './line';
 import type { Answer } from '../stock/check';
 import type { Keeping } from '../stock/keeping';
@@ -23,6 +24,15 @@ export interface WaitingLine extends Line {
 export interface TripLine extends WaitingLine {
   keeping: Keeping;
   usualPlaceId: string | null;
+}
+
+/** What the user changed on a line. The rest follows the line, so lines may come and go under the form. */
+export interface LineEdit {
+  leftOut?: boolean;
+  price?: string;
+  priceQuantity?: Quantity;
+  /** Null refuses the usual date too. */
+  expiryDate?: Day | null;
 }
 
 /** What the end of a trip tells about one line. Its price is what was paid, if that is known. */

@@ -17,7 +17,7 @@ const useLastTrip = create<{ lineIds: string[]; typed?: TypedTrip }>(() => ({ li
 export function useTripForm(lines: TripLine[], overdue: Doubt[], categories: Category[]): Form<TypedTrip> {
   const format = useFormat();
   const rules = useFieldRules();
-  const { usualDates } = useSettings();
+  const { usualDates, lineTotals } = useSettings();
   const finish = useFinishTrip();
   const last = useLastTrip();
   const undone = lines.some(({ id }) => last.lineIds.includes(id)) ? last.typed : undefined;
@@ -36,7 +36,7 @@ export function useTripForm(lines: TripLine[], overdue: Doubt[], categories: Cat
       note: '',
     },
     async save(read) {
-      const trip = tripOf(read, { lines, overdue, usualDates }, rules);
+      const trip = tripOf(read, { lines, overdue, usualDates }, { rules, lineTotals });
       await finish.attempt(trip);
       useLastTrip.setState({
         lineIds: trip.lines.map(({ id }) => id),

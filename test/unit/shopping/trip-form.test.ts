@@ -19,8 +19,8 @@ test.each([
   ['3.29 for 12 eggs stays so', ['Eggs', 12, ''], '3,29', priced(329, 12), 329],
   ['5.00 for 500 g stays so', ['Ham', 500, 'g'], '5', priced(500, 500), 500],
 ])('a line’s total: %s', async (_, [name, units, unit], price, kept, amount) => {
-  const edits = { [name]: { price, priceQuantity: units * 1000 } };
-  expect((await home.shopOn('2027-01-08', [[name, units, unit]], { edits })).expense.amount).toBe(amount);
+  const typed = { lineTotals: true, edits: { [name]: { price } } };
+  expect((await home.shopOn('2027-01-08', [[name, units, unit]], typed)).expense.amount).toBe(amount);
   expect(await home.item(name, unit)).toMatchObject(kept);
 });
 
