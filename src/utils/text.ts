@@ -1,22 +1,32 @@
+// Most text needs none of the steps below, which are slow on a phone, so each first asks whether it does.
+const UNTIDY = /[^\S ]| {2}|[\0\u00ad\u200b\u200e\u200f\u2060]/;
+const BEYOND_ASCII = /[^ -~]/;
+
 /** Typed text as it is stored: on one line, trimmed, with single spaces and nothing invisible. */
-export const tidy = (text: string): string =>
-  text
+export function tidy(text: string): string {
+  if (!UNTIDY.test(text)) return text.trim();
+  return text
     .replace(/[\0\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
+}
 
 /** The form in which two names are the same name. SQLite folds only ASCII, so this is done here. */
-export const foldKey = (text: string): string => tidy(text.normalize('NFKC')).toLowerCase();
+export const foldKey = (text: string): string =>
+  (BEYOND_ASCII.test(text) || text.includes('  ') ? tidy(text.normalize('NFKC')) : text.trim()).toLowerCase();
 
 /** Like `foldKey`, and without the accents of Latin letters. Kana keep their voicing marks. */
-export const foldSearch = (text: string): string =>
-  foldKey(text)
+export function foldSearch(text: string): string {
+  const key = foldKey(text);
+  if (!BEYOND_ASCII.test(key)) return key;
+  return key
     .normalize('NFD')
     .replace(/([a-z])[\u0300-\u036f]+/g, '$1')
     .normalize('NFC')
     .replace(/[‘’]/g, "'")
     .replace(/œ/g, 'oe')
     .replace(/ß/g, 'ss');
+}
 
 /** A record's searchable column. Parts stand on their own lines, so no match spans two of them. */
 export const searchTextOf = (...parts: (string | null | undefined)[]): string =>
