@@ -1,7 +1,8 @@
 import { dayIn, daysFrom, monthNumber } from './basics';
 import { waitingBills } from './bills';
+import { budgetsIn } from './budgets';
 import { waits } from './chores';
-import { spentIn } from './ledger';
+import { monthOf } from './ledger';
 import { lowItems } from './list';
 import { datesOf } from './lots';
 
@@ -27,10 +28,7 @@ export function attentionOf(ref) {
       (date) => date.warnDays !== 0 && isWithin(daysUntil(date, today), date.warnDays ?? lookAheadDays),
     ),
     chores: count(ref.chores, (chore) => waits(chore, today)),
-    budgets: count(
-      Object.entries(ref.budgets),
-      ([id, { limit }]) => spentIn(ref, today.slice(0, 7), id) > limit,
-    ),
+    budgets: count(budgetsIn(ref, monthOf(ref, today)), ({ limit, spent }) => spent > limit),
     cravings: count(
       ref.cravings,
       ({ status, thoughts, threshold }) => status === 'active' && thoughts >= threshold,
