@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { SIZE, SPACE, type Tone } from '@/constants/theme';
 
@@ -36,7 +36,7 @@ export function Row(props: RowProps): ReactElement {
     <>
       {icon ? <View style={styles.icon}>{icon}</View> : null}
       <View style={styles.main}>
-        <View style={figure ? wholeWords(words, 'row') : styles.words}>
+        <View style={PixelRatio.getFontScale() > 1 ? wholeWords(words, 'row') : styles.words}>
           <Text variant="row" tone={done ? 'secondary' : 'text'} style={done && styles.done}>
             {title}
           </Text>
@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACE.sm,
   },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%' },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: '45%', minWidth: 'auto', maxWidth: '100%' },
   figure: { flexShrink: 1 },
   under: { width: '100%', gap: SPACE.xs, marginTop: SPACE.xs },
   done: { textDecorationLine: 'line-through' },

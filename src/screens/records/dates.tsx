@@ -58,7 +58,7 @@ function Actions(): ReactElement {
   const navigator = useNavigator();
   return (
     <IconButton
-      icon="swap-vertical"
+      icon="download-outline"
       label={t('dateFiles.title')}
       onPress={() => navigator.navigate('DateFiles')}
     />
