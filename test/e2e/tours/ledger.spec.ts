@@ -8,6 +8,9 @@ tour('the ledger', async ({ app, look }) => {
   await look('ledger-empty');
   await app.loadSample();
   await look('ledger');
+  await app.press('Select several');
+  await app.role('checkbox', /^Bakery/).first().click();
+  await look('ledger-selecting');
   await app.press('Trash');
   await look('trash');
 
@@ -19,6 +22,10 @@ tour('the ledger', async ({ app, look }) => {
   await look('entries-long');
   await app.button(/999\.99$/).click();
   await look('expense-detail-long');
+  await app.press('Split');
+  await look('split-long');
+  await app.press('Close');
+  await app.button(/999\.99$/).click();
   await app.press('Edit');
   await look('expense-edit-long');
 });
@@ -27,7 +34,7 @@ tour('quick add', async ({ app, look }) => {
   await app.open();
   await app.loadSample();
   await app.press('Add');
-  await app.fill({ Amount: '12.50', Note: 'co' });
+  await app.fill({ Amount: '12+3.50', Note: 'co' });
   await expect(app.button('Coffee · usually Eating out')).toBeVisible();
   await look('quick-add');
 });

@@ -37,7 +37,7 @@ tour('the sample’s spending and budgets', async ({ app, look }) => {
 
   await app.goTo('Budgets');
   await look('budgets');
-  await row(app, 'Groceries').click();
+  await row(app, 'Leisure').click();
   await look('budget-form');
 });
 

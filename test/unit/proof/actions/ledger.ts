@@ -37,16 +37,6 @@ async function expenseForm(user, note = user.text()) {
   };
 }
 
-/** For the writes that record the one expense of a craving, a reward or a repair. */
-export const linkedExpense = (chooseRecord) => ({
-  async choose(user) {
-    const { id } = await chooseRecord(user);
-    return { ...(await expenseForm(user, `For ${id}`)), recordId: id };
-  },
-  args: ({ recordId, ...expense }) => [recordId, expense],
-  effect: ledger.spend,
-});
-
 /** With the reference's key as its `note`. */
 const keyed = (entry) => ({
   ...entry,
