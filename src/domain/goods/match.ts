@@ -2,10 +2,11 @@ import { foldKey, foldSearch } from '@/utils/text';
 
 import type { Language } from '../language';
 import type { Facts, Good } from './good';
-import { headOf, isAllWords, phraseOf } from './head';
+import { headOf } from './head';
 import { ALSO_COSMETIC, KINDS, WHEN_FRESH, type Kind } from './kinds';
 import { lexiconOf, VOCABULARIES, type Term } from './lexicon';
 import { misspeltTerm } from './misspelt';
+import { isAllWords, phraseOf } from './phrase';
 import type { Vocabulary } from './vocabulary';
 
 /** The language's own reading wins, unless English knows a longer name: "peanut butter" is no "Butter". */
@@ -13,10 +14,8 @@ function termOf(line: string, language: Language): Term | undefined {
   const own = headOf(line, language);
   const mayBeEnglish = language !== 'en' && (own ? /[a-z][ -][a-z]/ : /[a-z]{3}/).test(foldKey(line));
   const english = mayBeEnglish ? headOf(line, 'en') : null;
-  return (
-    (english && (!own || english.words > Math.max(own.words, 1)) ? english : own)?.term ??
-    misspeltTerm(line, language)
-  );
+  const isEnglish = english && (!own || english.words > Math.max(own.words, 1));
+  return (isEnglish ? english : own)?.term ?? misspeltTerm(line, language);
 }
 
 /** A kind's facts, as changed by what else the line says: frozen peas, dried basil, dog shampoo. */
@@ -38,11 +37,8 @@ function factsOf(kind: Kind, says: (sign: keyof Vocabulary['signs']) => boolean)
       keeps: { fresh: days, opened: null, frozen: days },
     };
   }
-  if (
-    (aisle === 'produce' || aisle === 'meat_fish' || kind === 'beans' || kind === 'pulses') &&
-    says('canned')
-  )
-    return KINDS.can;
+  const mayBeCanned = aisle === 'produce' || aisle === 'meat_fish' || kind === 'beans' || kind === 'pulses';
+  if (mayBeCanned && says('canned')) return KINDS.can;
   return aisle === 'produce' && says('dried') ? KINDS.driedFood : facts;
 }
 
@@ -59,7 +55,7 @@ export function findGood(name: string, language: Language): Good | null {
   };
 }
 
-/** The catalogue's name for a spelling or a plural of it. Null when the text is unknown, or could be two things. */
+/** The name that a text is a spelling or plural of. Null when it is unknown, or could be two things. */
 function usualForm(text: string, language: Language): string | null {
   const folded = foldSearch(text);
   if (!isAllWords(folded)) return null;

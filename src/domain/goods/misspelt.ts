@@ -8,8 +8,8 @@ import { lexiconOf, type Term } from './lexicon';
 /** A shorter word is too often one letter from another: batter and butter. */
 const FEWEST_LETTERS = 7;
 
-const keysBeginning = memoize((language: Language, initial: string): string[] =>
-  [...lexiconOf(language).keys()].filter((key) => key.startsWith(initial)),
+const commonTermsOf = memoize((language: Language): [key: string, term: Term][] =>
+  [...lexiconOf(language)].flatMap(([key, [term]]) => (term?.role === 'common' ? [[key, term]] : [])),
 );
 
 /** Whether one letter added, dropped or changed makes one word the other. */
@@ -21,13 +21,10 @@ function isOneSlipFrom(word: string, key: string): boolean {
   return short.endsWith(long.slice(same + 1));
 }
 
-/** The term that a line of one long word is a slip for, when it can be no other: "cucmber". */
+/** The common good that a line of one long word is a slip for: "cucmber". */
 export function misspeltTerm(line: string, language: Language): Term | undefined {
   const [typed = '', ...more] = foldSearch(line).match(/[a-z]{3,}/g) ?? [];
   if (typed.length < FEWEST_LETTERS || more.length) return undefined;
   const word = GRAMMARS[language].stem(typed);
-  const terms = keysBeginning(language, word.charAt(0))
-    .filter((key) => isOneSlipFrom(word, key))
-    .flatMap((key) => lexiconOf(language).get(key) ?? []);
-  return terms.every(({ kind }) => kind === terms[0]?.kind) ? terms[0] : undefined;
+  return commonTermsOf(language).find(([key]) => key[0] === word[0] && isOneSlipFrom(word, key))?.[1];
 }

@@ -11,7 +11,6 @@ export const FLAVOURED = new Set<Kind>([
   'yogurt',
   'creamCheese',
   'biscuit',
-  'sweets',
   'dessert',
   'iceCream',
   'juice',
