@@ -2,9 +2,9 @@ import { and, eq, gt, isNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Bill, BillDraft } from '@/domain/bills/bill';
 import { CLOCK_LEEWAY } from '@/domain/bills/catch-up';
-import { endOfPast, firstTurnOf, isSameInterval } from '@/domain/bills/schedule';
+import { endOfPast, firstTurnOf, isSameInterval, movedDays } from '@/domain/bills/schedule';
 import { found } from '@/domain/rule-error';
-import { addDays, clampedDay, monthOf } from '@/utils/days';
+import { addDays } from '@/utils/days';
 
 import type { Writer } from '../database';
 import { restoreRecords } from '../linked-expenses/record';
@@ -31,23 +31,24 @@ async function startAfresh({ db, today }: Writer, bill: Edited): Promise<void> {
 
 /** Gives what waits the new amount and day, and drops what lies before a start that was moved up. */
 async function changeWaiting({ db, today }: Writer, saved: Bill, edited: Edited): Promise<void> {
-  const { id, amount, dayOfMonth } = edited;
+  const { id, amount } = edited;
   const { dueDate } = billInstances;
   const waiting = await db
     .update(billInstances)
     .set({ amount })
     .where(waitsFor(id, lte(dueDate, today)))
     .returning();
-  if (!isSameInterval(saved, edited)) return;
+  const moves = movedDays(
+    edited,
+    waiting.map((due) => due.dueDate),
+    today,
+  );
+  await db.run(sql`
+    UPDATE OR IGNORE ${billInstances} SET due_date = value ->> 1 FROM json_each(${JSON.stringify(moves)})
+    WHERE ${waitsFor(id, sql`${dueDate} = value ->> 0`)}`);
 
-  if (!edited.intervalWeeks) {
-    const moves = waiting.map((due) => [due.dueDate, clampedDay(monthOf(due.dueDate), dayOfMonth)]);
-    await db.run(sql`
-      UPDATE OR IGNORE ${billInstances} SET due_date = value ->> 1 FROM json_each(${JSON.stringify(moves)})
-      WHERE ${waitsFor(id, sql`${dueDate} = value ->> 0`)}`);
-  }
   const startOf = (bill: Edited): string => (bill.intervalWeeks ? firstTurnOf(bill) : bill.firstMonth);
-  if (startOf(edited) > startOf(saved))
+  if (isSameInterval(saved, edited) && startOf(edited) > startOf(saved))
     await db.delete(billInstances).where(waitsFor(id, lt(dueDate, startOf(edited))));
 }
 
@@ -57,17 +58,19 @@ export async function saveBill(writer: Writer, draft: BillDraft, alsoWaiting = f
   await addDueInstances(writer);
   const saved = await getBill(writer, draft.id);
   const edited = { intervalWeeks: null, ...draft, income: (saved ?? draft).income ?? false };
-  const keepsTurns = saved && isSameInterval(saved, edited) && firstTurnOf(saved) === firstTurnOf(edited);
+  const keepsTurns =
+    saved &&
+    isSameInterval(saved, edited) &&
+    saved.firstMonth === edited.firstMonth &&
+    saved.dayOfMonth === edited.dayOfMonth;
   const fields = { ...edited, scheduledOn: keepsTurns ? saved.scheduledOn : today };
   await db
     .insert(bills)
     .values({ ...fields, active: true, createdAt: now })
     .onConflictDoUpdate({ target: bills.id, set: fields });
 
-  if (saved) {
-    if (alsoWaiting) await changeWaiting(writer, saved, edited);
-    await startAfresh(writer, edited);
-  }
+  if (saved && alsoWaiting) await changeWaiting(writer, saved, edited);
+  if (saved && (!keepsTurns || saved.amount !== edited.amount)) await startAfresh(writer, edited);
   await addDueInstances(writer);
 }
 

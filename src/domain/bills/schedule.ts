@@ -1,3 +1,4 @@
+import { groupBy } from '@/utils/collections';
 import { addDays, clampedDay, compareDays, type Day, dayOfMonth, firstDayOf, monthOf } from '@/utils/days';
 
 import { nextOccurrence, occurrencesBetween, type Recurrence } from '../recurrence';
@@ -43,6 +44,16 @@ export function startAfterNewInterval(saved: BillWithPast, interval: Interval, t
   const day = saved.intervalWeeks || interval.intervalWeeks ? dayOfMonth(lastDue) : saved.dayOfMonth;
   const rhythm = { ...interval, firstMonth: monthOf(lastDue), dayOfMonth: day };
   return startFrom(rhythm, lastDue < today ? today : addDays(lastDue, 1));
+}
+
+/** Where waiting dues go when they take a new day of the month. None goes to a later day on which the bill has no turn. */
+export function movedDays(schedule: Schedule, days: readonly Day[], today: Day): [from: Day, to: Day][] {
+  if (schedule.intervalWeeks) return [];
+  return [...groupBy(days, monthOf)].flatMap(([month, [day, another]]): [Day, Day][] => {
+    const moved = clampedDay(month, schedule.dayOfMonth);
+    const stillComes = moved <= today || nextOccurrence(recurrenceOf(schedule), moved) === moved;
+    return day && !another && stillComes ? [[day, moved]] : [];
+  });
 }
 
 const dueOn = ({ id, name, kind, income, amount, categoryId }: Bill, dueDate: Day): DueBill => ({

@@ -78,11 +78,16 @@ function closePast({ today }, bill) {
 const hasRhythmOf = (bill, other) => bill.weeks === other.weeks && (bill.weeks || bill.every === other.every);
 
 function changeWaiting({ today }, bill, saved) {
-  for (const [day, due] of Object.entries(bill.dues).sort()) {
-    if (due.status !== 'pending' || day > today) continue;
+  const waiting = Object.entries(bill.dues).filter(
+    ([day, { status }]) => status === 'pending' && day <= today,
+  );
+  for (const [day, due] of waiting) {
     due.amount = bill.amount;
-    const moved = dayIn(monthNumber(day), bill.day);
-    if (bill.weeks || !hasRhythmOf(bill, saved) || bill.dues[moved]) continue;
+    const month = monthNumber(day);
+    const moved = dayIn(month, bill.day);
+    const isAlone = waiting.filter(([other]) => monthNumber(other) === month).length === 1;
+    const isTurn = month >= bill.first && (month - bill.first) % bill.every === 0;
+    if (bill.weeks || !isAlone || bill.dues[moved] || (moved > today && !isTurn)) continue;
     delete bill.dues[day];
     bill.dues[moved] = due;
   }
@@ -97,9 +102,10 @@ export function save(ref, { id, alsoWaiting, income, amount, categoryId, ...sche
   const { dayOfMonth: day, intervalMonths: every, intervalWeeks: weeks } = schedule;
   const fields = { amount, categoryId, day, every, weeks, first: monthNumber(schedule.firstMonth) };
   const bill = (ref.bills[id] = { active: true, income, dues: {}, upTo: '', ...saved, ...fields });
-  if (!saved || !hasRhythmOf(bill, saved) || turnOf(bill, 0) !== turnOf(saved, 0)) bill.setOn = ref.today;
+  const keepsTurns = saved && hasRhythmOf(bill, saved) && bill.first === saved.first && day === saved.day;
+  if (!keepsTurns) bill.setOn = ref.today;
   if (saved && alsoWaiting) changeWaiting(ref, bill, saved);
-  if (saved) closePast(ref, bill);
+  if (saved && (!keepsTurns || amount !== saved.amount)) closePast(ref, bill);
   addDue(ref);
 }
 
