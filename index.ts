@@ -1,4 +1,5 @@
 import '@/device/plural-rules';
+import '@/device/text-decoder';
 
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
