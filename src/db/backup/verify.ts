@@ -1,4 +1,4 @@
-import { FIRST_SEALED_FORMAT } from '@/domain/backup/seal';
+import { FIRST_SEALED_FORMAT, type Seal } from '@/domain/backup/seal';
 import { RuleError } from '@/domain/rule-error';
 import type { Connection, SqlValue } from '@/services/database';
 
@@ -39,7 +39,7 @@ export async function verifyUnsealed(backup: Connection, size: number): Promise<
   }
 }
 
-export async function verifyStructure(backup: Connection): Promise<void> {
+export async function verifyStructure(backup: Connection, seal: Seal): Promise<void> {
   // The file's own CHECKs could say anything. Those of the live tables judge its rows.
   await backup.exec('PRAGMA trusted_schema = OFF; PRAGMA ignore_check_constraints = ON');
   // Views, triggers and virtual tables are what has no pages.
@@ -47,5 +47,6 @@ export async function verifyStructure(backup: Connection): Promise<void> {
     `SELECT 1 FROM sqlite_schema WHERE type NOT IN ('table', 'index') OR NOT ifnull(rootpage, 0)`,
   );
   if (code) throw new RuleError('backup.refusals.altered');
-  await checkIntegrity(backup);
+  // The indexes are not imported. Comparing them only finds changed rows, which a seal rules out.
+  await checkIntegrity(backup, seal === 'intact' ? 'quick_check' : 'integrity_check');
 }

@@ -55,11 +55,13 @@ export async function finishBackup(
   { now, today }: Moment,
   onProgress?: OnProgress,
 ): Promise<void> {
-  await backups.open(DRAFT_FILE, (backup) =>
-    inTransaction(backup, async () => {
+  await backups.open(DRAFT_FILE, async (backup) => {
+    // A draft that is cut short is thrown away, so it needs no way back.
+    await backup.exec('PRAGMA journal_mode = OFF; PRAGMA synchronous = OFF');
+    await inTransaction(backup, async () => {
       await markAsBackup(backup, now, today);
       await packPhotos(backup, photos, onProgress);
-    }),
-  );
+    });
+  });
   await backups.seal(DRAFT_FILE);
 }

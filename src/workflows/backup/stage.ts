@@ -38,9 +38,15 @@ async function readCurrentContents(services: Services): Promise<Contents | null>
   return (await isLiveFileSound({ database, services })) ? database.read(getContents) : null;
 }
 
-async function examine(services: Services, backup: Connection, source: BackupSource): Promise<BackupPreview> {
+async function examine(
+  services: Services,
+  backup: Connection,
+  source: BackupSource,
+  seal: Seal,
+): Promise<BackupPreview> {
+  if (seal === 'none' && 'size' in source) await verifyUnsealed(backup, source.size);
   await enlargePageCache(backup);
-  await verifyStructure(backup);
+  await verifyStructure(backup, seal);
   await migrate(backup);
   const incoming = await databaseOn(backup, services).read(getContents);
   if (!isCurrency(incoming.currency)) throw brokenRule('settings', 'currency_known');
@@ -66,9 +72,7 @@ export const stageBackup = (services: Services, source: BackupSource): Promise<B
       if (seal === 'broken') throw new RuleError('backup.refusals.damaged');
       const preview = await services.backups.open(STAGED_FILE, async (backup) => {
         await verifyHeader(backup).catch(refuseHeader);
-        if (seal === 'none' && 'size' in source)
-          await verifyUnsealed(backup, source.size).catch(refuseContent);
-        return examine(services, backup, source).catch(refuseContent);
+        return examine(services, backup, source, seal).catch(refuseContent);
       });
       staged.set(services, preview);
       return preview;
