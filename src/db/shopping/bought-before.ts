@@ -29,7 +29,8 @@ export async function listOffers({ db, today }: Reader): Promise<Offer[]> {
     )
     SELECT items.id, name, unit, quantity, min_stock, category_id, picture, purchases, EXISTS (
       SELECT 1 FROM stock_changes
-      WHERE item_id = items.id AND day >= last_day AND stock_changes.created_at >= last_at AND amount < 0
+      WHERE item_id = items.id AND day >= last_day AND stock_changes.created_at >= last_at
+        AND amount < 0 AND NOT guessed
     ), EXISTS (
       SELECT 1 FROM dismissed_offers WHERE item_id = items.id AND last_bought_on >= last_day
     )

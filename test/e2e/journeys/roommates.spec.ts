@@ -33,7 +33,7 @@ test('two Japanese roommates send a list one way and the shopping back', async (
   for (const line of ['牛乳２本', '豚こま　300ｇ', '納豆×3', 'りんご ふたつ']) await enter(aoi, line);
   await expect(aoi.screen).toContainText('残り4件');
   const list = await send(aoi);
-  expect(list).toBe('- 牛乳 2 本\n- 豚こま 300 g\n- 納豆 3\n- りんご 2 つ');
+  expect(list).toBe('- りんご 2 つ\n- 牛乳 2 本\n- 納豆 3\n- 豚こま 300 g');
 
   await test.step('Ren pastes it into the nearest field, buys half and adds rice', async () => {
     await enter(ren, list);

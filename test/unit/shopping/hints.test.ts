@@ -67,6 +67,13 @@ describe('what is due', () => {
     expect(await offersOn('01-25')).toHaveLength(1);
   });
 
+  test('stock that the app cleared by a guess is no sign that enough is left', async () => {
+    await boughtOn(WEEKLY);
+    await home.count('Milk', 2, 'L');
+    await home.sql('UPDATE stock_changes SET guessed = 1 WHERE amount < 0');
+    expect(await offersOn('01-23')).toHaveLength(1);
+  });
+
   test('a dismissed offer stays away until it is next bought', async () => {
     await boughtOn(WEEKLY);
     const [offer] = await offersOn('01-23');
@@ -144,14 +151,14 @@ describe('in Finish trip', () => {
     await buyMilkOn('01-01', 2, { expiryDate: '2027-01-11' });
     await buyMilkOn('01-08', 2, { expiryDate: '2027-01-15' });
     await buyMilkOn('01-15');
-    expect((await nextMilk()).shelfLife).toBe(7);
+    expect((await nextMilk()).item.shelfLife).toBe(7);
     await home.finish();
     expect((await home.item('Milk', 'L')).packs).toHaveLength(2);
   });
 
   test('no shelf life is offered for what was never dated', async () => {
     await buyMilkOn('01-01');
-    expect((await nextMilk()).shelfLife).toBeNull();
+    expect((await nextMilk()).item.shelfLife).toBeNull();
   });
 
   test.each(['2026-01-15', '2072-01-15'])(
@@ -159,7 +166,7 @@ describe('in Finish trip', () => {
     async (slip) => {
       await buyMilkOn('01-01', 2, { expiryDate: '2027-01-11' });
       await buyMilkOn('01-08', 2, { expiryDate: slip });
-      expect((await nextMilk()).shelfLife).toBe(10);
+      expect((await nextMilk()).item.shelfLife).toBe(10);
     },
   );
 
