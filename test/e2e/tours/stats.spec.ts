@@ -68,7 +68,10 @@ tour('money with long names and nine-digit amounts', async ({ app, look }) => {
     ('b', 100, 0, 'gifts', '2026-12-05', 'manual', '', 2),
     ('c', 40000000000, 1, 'gifts', '2026-11-05', 'manual', '', 3)`);
   await app.sql(`INSERT INTO budgets (category_id, monthly_limit) VALUES ('groceries', 12345678900)`);
-  await app.sql(`INSERT INTO jars VALUES ('j', 'goal', ?, 99999999999, 1)`, [LONG_NAME]);
+  await app.sql(
+    `INSERT INTO jars (id, kind, name, goal, target_date, created_at) VALUES ('j', 'goal', ?, 99999999999, '2027-03-01', 1)`,
+    [LONG_NAME],
+  );
   await app.sql(
     `INSERT INTO jar_moves (id, jar_id, amount, date, created_at) VALUES ('m', 'j', 12345678900, '2027-01-05', 1)`,
   );
