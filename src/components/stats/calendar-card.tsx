@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { MonthGrid } from '@/components/ui/calendar/month-grid';
 import { Card, CardHeader } from '@/components/ui/card';
+import { Figure } from '@/components/ui/figure';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SIZE, SPACE, wash } from '@/constants/theme';
@@ -13,9 +14,6 @@ import { useFormat, useToday } from '@/hooks/use-settings';
 import { themedStyles } from '@/hooks/use-theme';
 import { compactAmount } from '@/i18n/compact-amount';
 import { type Day, dayOfMonth } from '@/utils/days';
-
-/** Seven amounts share the width, so they can grow only a little with the system's text size. */
-const LARGEST_AMOUNT_SCALE = 1.2;
 
 /** The month's days, shaded by what each cost. A day opens its entries. */
 export function CalendarCard({ stats }: { stats: Stats }): ReactElement {
@@ -38,15 +36,9 @@ export function CalendarCard({ stats }: { stats: Stats }): ReactElement {
         <Text variant={total === 0 ? 'chip' : 'chipActive'} tone={total === 0 ? 'secondary' : tone}>
           {dayOfMonth(day)}
         </Text>
-        <Text
-          variant="tick"
-          align="center"
-          tone={total < 0 ? 'positive' : tone}
-          maxFontSizeMultiplier={LARGEST_AMOUNT_SCALE}
-          style={styles.amount}
-        >
+        <Figure variant="tick" align="center" tone={total < 0 ? 'positive' : tone}>
           {total === 0 ? '\u00a0' : compactAmount(format, total)}
-        </Text>
+        </Figure>
       </Touchable>
     );
   };
@@ -78,5 +70,4 @@ const useStyles = themedStyles((theme) => ({
   medium: { backgroundColor: wash(theme.accent, 'chosen') },
   heavy: { backgroundColor: theme.accent },
   today: { borderColor: theme.text },
-  amount: { maxWidth: '100%' },
 }));

@@ -3,7 +3,7 @@ import { foldSearch } from '@/utils/text';
 
 import type { Category } from '../category';
 import { found } from '../rule-error';
-import { wordsOf } from '../search';
+import { termsOf } from '../search-terms';
 import type { EntryKind } from './expense';
 
 const MOST_OFFERED = 5;
@@ -50,9 +50,9 @@ export function suggestNotes(past: readonly PastNote[], typed: string): NoteSugg
   const wanted = foldSearch(typed);
   const closeness = (key: string): number => Number(key === wanted) + Number(key.startsWith(wanted));
   // An entry may have been found by a tag alone.
-  const words = wordsOf(typed);
+  const terms = termsOf(typed);
   return [...groupBy(past, (use) => foldSearch(use.note))]
-    .filter(([key]) => words.every((word) => key.includes(word)))
+    .filter(([key]) => terms.every(({ word }) => key.includes(word)))
     .sort(([a, aUses], [b, bUses]) => closeness(b) - closeness(a) || bUses.length - aUses.length)
     .slice(0, MOST_OFFERED)
     .map(([key, uses]) => ({ note: uses[0]?.note ?? key, categoryId: likelyCategory(uses) }));
