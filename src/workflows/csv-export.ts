@@ -1,79 +1,120 @@
 import { listCategories } from '@/db/categories';
-import { listAllExpenses, listAllItems } from '@/db/csv/export';
+import { type ExportedEntry, listAllItems, listExportedEntries } from '@/db/csv/export';
 import type { Reader } from '@/db/database';
 import { getSettings } from '@/db/settings';
 import { CATEGORY_SCOPES } from '@/domain/category';
-import { writeCsv } from '@/domain/csv/write-csv';
+import { type Cell, writeCsv } from '@/domain/csv/write-csv';
+import { decimalsOf } from '@/domain/money';
 import { type MessageKey, RuleError } from '@/domain/rule-error';
-import { expiryOf } from '@/domain/stock/item';
+import { expiryOf, type StockItem } from '@/domain/stock/item';
+import { fixedNumber } from '@/domain/typed-number';
 import { type Format, formatFor } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
 import { categoryName } from '@/i18n/names';
+import { runnerOf } from '@/utils/slices';
 
 import type { AppContext } from './context';
 
-interface Words {
-  format: Format;
-  /** A category's or a place's. */
-  nameOf(id: string | null): string | undefined;
+interface Table<Row> {
+  subject: string;
+  query(reader: Reader): Promise<Row[]>;
+  headings: MessageKey[];
+  /** `names` has those of categories and places. */
+  speller(format: Format, names: Map<string | null, string>): (row: Row) => Cell[];
 }
 
-type Columns<Row> = [heading: MessageKey, cell: (row: Row, words: Words) => string | null | undefined][];
-
-async function shareTable<Row>(
-  { database, services }: AppContext,
-  subject: string,
-  query: (reader: Reader) => Promise<Row[]>,
-  columns: Columns<Row>,
-): Promise<void> {
+async function shareTable<Row>({ database, services }: AppContext, table: Table<Row>): Promise<void> {
   const names = new Map<string | null, string>();
   const { rows, settings, today } = await database.read(async (reader) => {
     for (const scope of CATEGORY_SCOPES) {
       for (const category of await listCategories(reader, scope))
         names.set(category.id, categoryName(i18n.t, category));
     }
-    return { rows: await query(reader), settings: await getSettings(reader), today: reader.today };
+    return { rows: await table.query(reader), settings: await getSettings(reader), today: reader.today };
   });
   if (rows.length === 0) throw new RuleError('csv.export.nothing');
 
-  const words: Words = {
-    format: formatFor(settings, services.locale(), today),
-    nameOf: (id) => names.get(id),
-  };
-  const header = columns.map(([heading]) => i18n.t(heading));
-  const cells = rows.map((row) => columns.map(([, cell]) => cell(row, words) ?? ''));
+  const format = formatFor(settings, services.locale(), today);
+  const header = table.headings.map((heading) => i18n.t(heading));
   await services.sharing.shareFile({
-    name: `cubbybook-${subject}-${today}.csv`,
+    name: `cubbybook-${table.subject}-${today}.csv`,
     mimeType: 'text/csv',
-    text: writeCsv([header, ...cells], words.format.marks.decimal),
+    text: await runnerOf()(writeCsv(header, rows, table.speller(format, names), format.marks.decimal)),
   });
 }
 
-/** `isOurExport` knows this file by the order of its columns. */
+/** `own-export.ts` reads this file back, and knows it by its first six headings. A new column goes last. */
 export const exportExpenses = (app: AppContext): Promise<void> =>
-  shareTable(app, 'expenses', listAllExpenses, [
-    ['fields.date', ({ date }) => date],
-    ['csv.export.type', ({ refund }) => i18n.t(refund ? 'csv.export.refund' : 'csv.export.expense')],
-    ['fields.amount', ({ amount }, { format }) => format.typedMoney(amount)],
-    ['csv.export.currency', (_, { format }) => format.currency],
-    ['fields.category', ({ categoryId }, { nameOf }) => nameOf(categoryId)],
-    ['fields.note', ({ note }) => note],
-  ]);
+  shareTable<ExportedEntry>(app, {
+    subject: 'expenses',
+    query: listExportedEntries,
+    headings: [
+      'fields.date',
+      'csv.export.type',
+      'fields.amount',
+      'csv.export.currency',
+      'fields.category',
+      'fields.note',
+      'fields.tags',
+      'csv.export.originalAmount',
+      'csv.export.originalCurrency',
+      'csv.export.rate',
+    ],
+    speller({ currency, typedMoney, marks }, names) {
+      const kinds = {
+        expense: i18n.t('csv.kinds.expense'),
+        refund: i18n.t('csv.kinds.refund'),
+        income: i18n.t('csv.kinds.income'),
+      };
+      return ([date, kind, amount, categoryId, note, tags, original, abroad, rate]) => [
+        date,
+        kinds[kind],
+        typedMoney(amount),
+        currency,
+        names.get(categoryId),
+        note,
+        tags && (JSON.parse(tags) as string[]).join(', '),
+        abroad && fixedNumber(original ?? 0, decimalsOf(abroad), marks.decimal),
+        abroad,
+        rate?.replace('.', marks.decimal),
+      ];
+    },
+  });
 
 export const exportStock = (app: AppContext): Promise<void> =>
-  shareTable(app, 'stock', listAllItems, [
-    ['fields.name', ({ name }) => name],
-    ['fields.quantity', ({ quantity }, { format }) => format.quantity(quantity)],
-    ['fields.unit', ({ unit }) => unit],
-    ['fields.category', ({ categoryId }, { nameOf }) => nameOf(categoryId)],
-    ['fields.place', ({ placeId }, { nameOf }) => nameOf(placeId)],
-    ['csv.export.minimum', ({ minStock }, { format }) => format.quantity(minStock)],
-    ['csv.export.expiry', expiryOf],
-    ['csv.export.purchased', ({ purchaseDate }) => purchaseDate],
-    ['fields.price', ({ price }, { format }) => format.typedMoney(price)],
-    ['csv.export.priceQuantity', ({ priceQuantity }, { format }) => format.quantity(priceQuantity)],
-    ['csv.export.currency', ({ price }, { format }) => (price === null ? null : format.currency)],
-    ['csv.export.usageCount', ({ usageCount }) => String(usageCount)],
-    ['csv.export.favourite', ({ favourite }) => (favourite ? '★' : null)],
-    ['fields.tags', ({ tags }) => tags.join(', ')],
-  ]);
+  shareTable<StockItem>(app, {
+    subject: 'stock',
+    query: listAllItems,
+    headings: [
+      'fields.name',
+      'fields.quantity',
+      'fields.unit',
+      'fields.category',
+      'fields.place',
+      'csv.export.minimum',
+      'csv.export.expiry',
+      'csv.export.purchased',
+      'fields.price',
+      'csv.export.priceQuantity',
+      'csv.export.currency',
+      'csv.export.usageCount',
+      'csv.export.favourite',
+      'fields.tags',
+    ],
+    speller: (format, names) => (item) => [
+      item.name,
+      format.quantity(item.quantity),
+      item.unit,
+      names.get(item.categoryId),
+      names.get(item.placeId),
+      format.quantity(item.minStock),
+      expiryOf(item),
+      item.purchaseDate,
+      format.typedMoney(item.price),
+      format.quantity(item.priceQuantity),
+      item.price === null ? null : format.currency,
+      String(item.usageCount),
+      item.favourite ? '★' : null,
+      item.tags.join(', '),
+    ],
+  });

@@ -3,10 +3,10 @@ import type { TFunction } from 'i18next';
 import type { Option } from '@/components/ui/option';
 import type { Column } from '@/domain/csv/columns';
 import { DATE_ORDERS } from '@/domain/csv/dates';
-import { ENCODINGS } from '@/domain/csv/decode';
-import { type Separator, SEPARATORS } from '@/domain/csv/lines';
-import type { Choices, Reading } from '@/domain/csv/read-csv';
-import { SPENDING_RULES } from '@/domain/csv/spending';
+import { type Layout, SPENDING_RULES } from '@/domain/csv/layout';
+import type { Line } from '@/domain/csv/lines';
+import { balanceColumnOf } from '@/domain/csv/money-columns';
+import type { TableReading } from '@/domain/csv/reading';
 import type { Format } from '@/i18n/format';
 import { range } from '@/utils/collections';
 import { type Day, yearOf } from '@/utils/days';
@@ -15,15 +15,20 @@ import { truncate } from '@/utils/text';
 const YEARS_OFFERED = 12;
 const WORDS_OFFERED = 8;
 const LONGEST_WORDS = 40;
+const CELLS_SHOWN = 10;
 const ENDS_IN_YEAR = /^(\d\d?\D){2}\d{4}/;
 
-type Choice = Choices[keyof Choices];
+type Choice = Layout[keyof Layout];
 
 /** The first few different cells of a column. */
-export const examplesOf = (column: Column | undefined, count: number): string[] =>
+const examplesOf = (column: Column | undefined, count: number): string[] =>
   [...new Set(column?.sample)].slice(0, count);
 
-export const shortened = (cell: string): string => truncate(cell, LONGEST_WORDS);
+const shortened = (cell: string): string => truncate(cell.slice(0, 2 * LONGEST_WORDS), LONGEST_WORDS);
+
+/** A line as the file has it. */
+export const excerptOf = ({ cells }: Line): string =>
+  cells.filter(Boolean).slice(0, CELLS_SHOWN).map(shortened).join(' · ');
 
 /** A column goes by its heading or, when it has none, by its number and its first cell. */
 export function columnOption(t: TFunction, column: Column): Option<Choice> {
@@ -39,8 +44,8 @@ interface Surroundings {
 
 /** What the user can set one of the reader's choices to. */
 export function optionsFor(
-  name: keyof Choices,
-  { choices, columns }: Reading,
+  name: keyof Layout,
+  { layout, columns }: TableReading,
   { t, format, today }: Surroundings,
 ): Option<Choice>[] {
   const anyColumn = columns.map((column) => columnOption(t, column));
@@ -48,6 +53,8 @@ export function optionsFor(
     case 'date':
     case 'amount':
       return anyColumn;
+    case 'credit':
+    case 'fee':
     case 'note':
     case 'category':
     case 'direction':
@@ -55,7 +62,7 @@ export function optionsFor(
       return [...anyColumn, { value: null, label: t('fields.none') }];
     case 'dateOrder': {
       const [example = ''] = examplesOf(
-        columns.find(({ index }) => index === choices.date),
+        columns.find(({ index }) => index === layout.date),
         1,
       );
       const orders = DATE_ORDERS.filter((order) => order !== 'ymd' || !ENDS_IN_YEAR.test(example));
@@ -71,8 +78,8 @@ export function optionsFor(
         { value: ',', label: t('csv.marks.comma') },
       ];
     case 'spending': {
-      const direction = columns.find(({ index }) => index === choices.direction);
-      const rules = SPENDING_RULES.filter((rule) => rule !== 'direction' || direction);
+      const direction = columns.find(({ index }) => index === layout.direction);
+      const rules = SPENDING_RULES.filter((rule) => (rule !== 'direction' || direction) && (rule !== 'balance' || balanceColumnOf(columns)));
       return [
         ...rules.map((value) => ({ value, label: t(`csv.spending.${value}`) })),
         ...examplesOf(direction, WORDS_OFFERED).map((word) => ({
@@ -81,12 +88,5 @@ export function optionsFor(
         })),
       ];
     }
-    case 'encoding':
-      return [...new Set([choices.encoding, ...ENCODINGS])].map((value) => ({ value, label: value }));
-    case 'separator':
-      return (Object.keys(SEPARATORS) as Separator[]).map((value) => ({
-        value,
-        label: t(`csv.separators.${value}`),
-      }));
   }
 }

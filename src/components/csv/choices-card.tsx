@@ -6,44 +6,50 @@ import { FormGroup } from '@/components/ui/form/form-group';
 import { SelectRow } from '@/components/ui/form/rows';
 import { Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
+import { ENCODINGS } from '@/domain/csv/formats/decode';
+import { type Separator, SEPARATORS } from '@/domain/csv/formats/delimited';
+import type { Layout } from '@/domain/csv/layout';
 import type { Preview } from '@/domain/csv/preview';
-import type { Choices } from '@/domain/csv/read-csv';
+import { found } from '@/domain/rule-error';
+import type { CsvDraft } from '@/hooks/csv/use-csv-draft';
 import { useFormat, useToday } from '@/hooks/use-settings';
 
-import { optionsFor } from './choice-options';
+import { excerptOf, optionsFor } from './choice-options';
 
-const NAMES: (keyof Choices)[] = [
+const NAMES: (keyof Layout)[] = [
   'date',
   'dateOrder',
   'year',
   'amount',
+  'credit',
+  'fee',
   'decimalMark',
   'spending',
   'direction',
   'currency',
   'note',
   'category',
-  'encoding',
-  'separator',
 ];
 
-interface Props {
-  preview: Preview;
-  onCorrect(corrections: Partial<Choices>): void;
-}
+const LINES_SHOWN = 8;
 
 /** The file's first lines, and under them every choice of the reader, to correct. */
-export function ChoicesCard({ preview, onCorrect }: Props): ReactElement {
+export function ChoicesCard({ preview, draft }: { preview: Preview; draft: CsvDraft }): ReactElement {
   const { t } = useTranslation();
   const surroundings = { t, format: useFormat(), today: useToday() };
-  const { file, opening, choices, likelyAmounts } = preview;
-  const [open, setOpen] = useState(choices.date === null || likelyAmounts.length === 0);
-  const shown = open ? NAMES.filter((name) => name !== 'year' || choices.year !== null) : [];
+  const { file, source, tables } = preview;
+  const [place, setPlace] = useState<number>();
+  const table = found(tables.find((each) => each.place === place) ?? tables[0]);
+  const { layout } = table;
+  const [open, setOpen] = useState(layout.date === null || table.likelyAmounts.length === 0);
+  const shown = open ? NAMES.filter((name) => name !== 'year' || layout.year !== null) : [];
   return (
     <FormGroup>
       <Stack padded gap="xs">
         <Text variant="row">{file.name}</Text>
-        <Caption numberOfLines={open ? 8 : 3}>{opening}</Caption>
+        <Caption numberOfLines={open ? LINES_SHOWN : 2}>
+          {source.pages[0]?.lines.slice(0, LINES_SHOWN).map(excerptOf).join('\n')}
+        </Caption>
       </Stack>
       <Button
         variant="plain"
@@ -51,15 +57,45 @@ export function ChoicesCard({ preview, onCorrect }: Props): ReactElement {
         label={t('csv.adjust')}
         onPress={() => setOpen(!open)}
       />
+      {open && tables.length > 1 && (
+        <SelectRow
+          label={t('csv.choices.table')}
+          options={tables.map(({ place: value, header }) => ({
+            value,
+            label: [header?.sheet, t('csv.line', { number: header?.number ?? 1 })].filter(Boolean).join(' · '),
+          }))}
+          value={table.place}
+          onChange={setPlace}
+        />
+      )}
       {shown.map((name) => (
         <SelectRow
           key={name}
           label={t(`csv.choices.${name}`)}
-          options={optionsFor(name, preview, surroundings)}
-          value={choices[name]}
-          onChange={(value) => onCorrect({ [name]: value })}
+          options={optionsFor(name, table, surroundings)}
+          value={layout[name]}
+          onChange={(value) => draft.correct(table.place, { [name]: value })}
         />
       ))}
+      {open && source.encoding && (
+        <SelectRow
+          label={t('csv.choices.encoding')}
+          options={ENCODINGS.map((value) => ({ value, label: value }))}
+          value={source.encoding}
+          onChange={(encoding) => draft.correctText({ encoding })}
+        />
+      )}
+      {open && source.separator && (
+        <SelectRow
+          label={t('csv.choices.separator')}
+          options={(Object.keys(SEPARATORS) as Separator[]).map((value) => ({
+            value,
+            label: t(`csv.separators.${value}`),
+          }))}
+          value={source.separator}
+          onChange={(separator) => draft.correctText({ separator })}
+        />
+      )}
     </FormGroup>
   );
 }

@@ -4,27 +4,27 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/button';
 import { Inline } from '@/components/ui/layout';
 import { TaskCard } from '@/components/ui/task-card';
-import { useImportSum, useUndoImport } from '@/hooks/csv/use-csv';
+import { type Imported, useImportSum, useUndoImport } from '@/hooks/csv/use-csv';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
 
 /** What an import added. It can be undone here after the toast has gone. */
-export function ImportDone({ id }: { id: string }): ReactElement | null {
+export function ImportDone({ imported }: { imported: Imported }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const openSegment = useOpenSegment();
   const undoImport = useUndoImport();
-  const sum = useImportSum(id);
-  if (!sum?.count) return null;
+  const sum = useImportSum(imported.id);
+  if (!sum || sum.expenses + sum.incomes === 0) return null;
+
+  const lines = [
+    sum.expenses > 0 && t('csv.summary', { count: sum.expenses, total: format.money(sum.total) }),
+    sum.incomes > 0 && t('csv.incomeSummary', { count: sum.incomes, total: format.money(sum.income) }),
+  ];
   return (
-    <TaskCard
-      icon="checkmark"
-      tone="positive"
-      title={t('csv.done')}
-      explanation={t('csv.summary', { count: sum.count, total: format.money(sum.total) })}
-    >
+    <TaskCard icon="checkmark" tone="positive" title={t('csv.done')} explanation={lines.filter(Boolean).join('\n')}>
       <Inline>
-        <Button grow variant="secondary" label={t('csv.undoImport')} onPress={() => undoImport.run(id)} />
+        <Button grow variant="secondary" label={t('csv.undoImport')} onPress={() => undoImport.run(imported)} />
         <Button grow label={t('csv.openLedger')} onPress={() => openSegment('ledger')} />
       </Inline>
     </TaskCard>

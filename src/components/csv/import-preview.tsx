@@ -1,29 +1,33 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
-import { Inline, Stack } from '@/components/ui/layout';
+import { Inline } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import { Caption } from '@/components/ui/text';
-import { expensesOf, type Preview } from '@/domain/csv/preview';
-import { type CsvDraft, useImportExpenses } from '@/hooks/csv/use-csv';
-import { useFormat } from '@/hooks/use-settings';
-import { showFailure } from '@/hooks/use-write';
+import { type Preview, tallyOf } from '@/domain/csv/preview';
+import type { CsvDraft } from '@/hooks/csv/use-csv-draft';
 import { describeError } from '@/i18n/describe-error';
 
 import { ChoicesCard } from './choices-card';
+import { ImportProgress } from './import-progress';
 import { PreviewList } from './preview-list';
 import { QuestionCard } from './question-card';
+import { SimilarBar } from './similar';
 import { SummaryCard } from './summary-card';
 
 interface Props {
   draft: CsvDraft;
   preview: Preview;
-  onImported(id: string): void;
+  /** The progress of the import, once it has begun. */
+  importing: number | null;
+  onImport(): void;
 }
 
-export function ImportPreview({ draft, preview, onImported }: Props): ReactElement {
+export function ImportPreview({ draft, preview, importing, onImport }: Props): ReactElement {
+  const { t } = useTranslation();
+  const tally = tallyOf(preview);
+  const asking = preview.tables.find(({ question }) => question);
+  const ready = tally.expenses + tally.incomes + tally.noted > 0;
   return (
     <>
       <PreviewList
@@ -31,60 +35,28 @@ export function ImportPreview({ draft, preview, onImported }: Props): ReactEleme
         onDecide={draft.decide}
         header={
           <>
-            {draft.error && <Notice tone="negative" message={describeError(draft.error)} />}
-            {preview.question ? (
-              <QuestionCard question={preview.question} reading={preview} onAnswer={draft.correct} />
+            {draft.error !== null && <Notice tone="negative" message={describeError(draft.error)} />}
+            {asking?.question ? (
+              <QuestionCard question={asking.question} table={asking} onAnswer={draft.correct} />
             ) : (
-              <SummaryCard preview={preview} onDecide={draft.decide} />
+              <SummaryCard preview={preview} tally={tally} onAddCategories={draft.addCategories} />
             )}
-            <ChoicesCard preview={preview} onCorrect={draft.correct} />
+            <ChoicesCard preview={preview} draft={draft} />
           </>
         }
       />
-      <ImportBar draft={draft} preview={preview} onImported={onImported} />
+      {importing !== null ? (
+        <ImportProgress padded step="importing" share={importing} />
+      ) : draft.progress !== null ? (
+        <ImportProgress padded step="reading" share={draft.progress} onCancel={draft.close} />
+      ) : tally.unanswered > 0 ? (
+        <SimilarBar preview={preview} count={tally.unanswered} onDecide={draft.decide} />
+      ) : (
+        <Inline padded>
+          <Button variant="secondary" label={t('actions.cancel')} onPress={draft.close} />
+          <Button grow label={t('csv.import')} disabled={!ready} onPress={onImport} />
+        </Inline>
+      )}
     </>
-  );
-}
-
-/** Cancel and Import, or the progress of the import. */
-function ImportBar({ draft, preview, onImported }: Props): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const importExpenses = useImportExpenses();
-  const [progress, setProgress] = useState<number | null>(null);
-
-  const start = (): void => {
-    setProgress(0);
-    importExpenses
-      .attempt(preview, setProgress)
-      .then(() => onImported(preview.id), showFailure)
-      .finally(() => setProgress(null));
-  };
-
-  if (progress !== null) {
-    return (
-      <Stack padded>
-        <Caption accessibilityLiveRegion="polite">
-          {t('csv.importing', { share: format.percent(progress) })}
-        </Caption>
-        <ProgressBar share={progress} />
-      </Stack>
-    );
-  }
-  return (
-    <Inline padded>
-      <Button
-        variant="secondary"
-        label={t('actions.cancel')}
-        disabled={draft.reading}
-        onPress={draft.close}
-      />
-      <Button
-        grow
-        label={t(draft.reading ? 'csv.reading' : 'csv.import')}
-        disabled={draft.reading || expensesOf(preview).length === 0}
-        onPress={start}
-      />
-    </Inline>
   );
 }

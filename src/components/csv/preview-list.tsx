@@ -3,26 +3,23 @@ import { useTranslation } from 'react-i18next';
 
 import { Band } from '@/components/ui/band';
 import { Button } from '@/components/ui/button';
-import { Divider } from '@/components/ui/card';
 import { ChoiceChips } from '@/components/ui/chip';
 import { List } from '@/components/ui/list';
-import { sorterOf } from '@/domain/csv/categories';
-import { categoriesOf, type Preview } from '@/domain/csv/preview';
-import { type ReadRow, REASONS } from '@/domain/csv/rows';
-import type { CsvDraft } from '@/hooks/csv/use-csv';
+import { Row } from '@/components/ui/row';
+import { Segments } from '@/components/ui/segments';
+import { type Section, sectionsOf } from '@/domain/csv/groups';
+import { categoriesIn, type Preview } from '@/domain/csv/preview';
+import { isEntryRow } from '@/domain/csv/twins';
+import { RULE_SUBJECTS, type RuleSubject } from '@/domain/payees/rule';
+import type { CsvDraft } from '@/hooks/csv/use-csv-draft';
 import { useCategories } from '@/hooks/use-categories';
 import { useFormat } from '@/hooks/use-settings';
-import { groupBy, toggled } from '@/utils/collections';
+import { toggled } from '@/utils/collections';
 
-import { PreviewRow } from './preview-row';
-
-const GROUPS = ['expenses', ...REASONS] as const;
-type Group = (typeof GROUPS)[number];
-
-/** How many of each group show while all the groups do. */
-const GLIMPSE = 5;
-
-const groupOf = ({ reason }: ReadRow): Group => reason ?? 'expenses';
+import { excerptOf } from './choice-options';
+import { GroupRow } from './group-row';
+import { type Item, itemsOf } from './preview-items';
+import { SimilarRow } from './similar';
 
 interface Props {
   preview: Preview;
@@ -30,70 +27,71 @@ interface Props {
   onDecide: CsvDraft['decide'];
 }
 
-/** Every row of the file: the expenses, then those left out, under the reason why. */
+/** Every row of the file: those in doubt, those to import, and those left out, under the reason why. */
 export function PreviewList({ preview, header, onDecide }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [chosen, setChosen] = useState<Group | null>(null);
-  const categories = [...(useCategories('expense') ?? []), ...preview.newCategories];
-  const categoryIdOf = sorterOf(categoriesOf(preview));
-  const grouped = groupBy(preview.rows, groupOf);
-  const groups = GROUPS.filter((group) => grouped.has(group));
-  const only = groups.find((group) => group === chosen) ?? null;
-  const rowsOf = (group: Group): ReadRow[] => grouped.get(group) ?? [];
+  const { rows, known, rules, own } = preview;
+  const [chosen, setChosen] = useState<Section | null>(null);
+  const [subject, setSubject] = useState<RuleSubject>(own ? 'category' : 'payee');
+  const [unfolded, setUnfolded] = useState<string[]>([]);
+  const categories = [...(useCategories('expense') ?? []), ...(useCategories('income') ?? []), ...preview.newCategories];
+  const categoryOf = categoriesIn(preview);
+  const sections = sectionsOf(rows, subject, { known, rules, own });
+  const only = sections.find(({ section }) => section === chosen);
 
-  const renderRow = (row: ReadRow): ReactElement => {
-    const { line, expense } = row;
-    const siblings = rowsOf(groupOf(row));
-    const categoryId = expense && categoryIdOf(expense);
-    return (
-      <>
-        <PreviewRow
-          row={row}
-          category={categories.find(({ id }) => id === categoryId)}
-          included={preview.included.has(line.number)}
-          onInclude={() => onDecide({ included: new Set(toggled([...preview.included], line.number)) })}
-        />
-        {!only && siblings.length > GLIMPSE && row === siblings[GLIMPSE - 1] && (
-          <>
-            <Divider />
-            <Button
-              variant="plain"
-              label={t('csv.showAll', { count: siblings.length })}
-              onPress={() => setChosen(groupOf(row))}
-            />
-          </>
-        )}
-      </>
+  const renderRow = ({ key, listed, group, inner = false, row, button }: Item): ReactNode => {
+    if (group) {
+      const folding = { inner, unfolded: unfolded.includes(key), onUnfold: () => setUnfolded(toggled(unfolded, key)) };
+      return <GroupRow {...{ group, preview, categories, categoryOf, onDecide }} {...folding} />;
+    }
+    if (row?.twin && isEntryRow(row)) return <SimilarRow twin={row.twin} {...{ row, preview, onDecide }} />;
+    if (row) return <Row title={t('csv.line', { number: row.line.number })} caption={[row.line.sheet, excerptOf(row.line)]} />;
+    return button === 'showAll' ? (
+      <Button variant="plain" label={t('csv.showAll', { count: listed.rows.length })} onPress={() => setChosen(listed.section)} />
+    ) : (
+      <Button
+        variant="plain"
+        label={t('csv.includeAll')}
+        onPress={() => onDecide({ rows: listed.rows.filter(isEntryRow) }, { included: true })}
+      />
     );
   };
 
   return (
     <List
-      rows={only ? rowsOf(only) : groups.flatMap((group) => rowsOf(group).slice(0, GLIMPSE))}
-      keyOf={({ line }) => String(line.number)}
-      groupOf={groupOf}
+      rows={only ? itemsOf([only], unfolded, true) : itemsOf(sections, unfolded, sections.length === 1)}
+      keyOf={({ key }) => key}
+      groupOf={({ listed }) => listed.section}
       inset="text"
-      renderBand={(row) => (
+      renderBand={({ listed: { section, rows: members } }) => (
         <Band
-          title={t(`csv.groups.${groupOf(row)}`)}
-          note={row.reason && t(row.expense ? 'csv.tickToInclude' : 'csv.notImported')}
-          figure={format.number(rowsOf(groupOf(row)).length)}
+          title={t(`csv.groups.${section}`)}
+          note={section === 'similar' ? undefined : members[0]?.reason && t(members[0].expense ? 'csv.tickToInclude' : 'csv.notImported')}
+          figure={format.number(members.length)}
         />
       )}
       renderRow={renderRow}
       header={
         <>
           {header}
-          {preview.rows.length > GLIMPSE && groups.length > 1 && (
+          {rows.some(({ expense }) => expense?.category) && (
+            <Segments<RuleSubject>
+              label={t('csv.groupBy.label')}
+              options={RULE_SUBJECTS.map((value) => ({ value, label: t(`csv.groupBy.${value}`) }))}
+              value={subject}
+              onChange={setSubject}
+            />
+          )}
+          {sections.length > 1 && (
             <ChoiceChips
               scrolls
               label={t('csv.show')}
-              options={[null, ...groups].map((value) => ({
+              options={[null, ...sections.map(({ section }) => section)].map((value) => ({
                 value,
                 label: t(`csv.groups.${value ?? 'all'}`),
               }))}
-              value={only}
+              value={only?.section ?? null}
               onChange={setChosen}
             />
           )}

@@ -5,41 +5,44 @@ import { FormGroup } from '@/components/ui/form/form-group';
 import { SwitchRow } from '@/components/ui/form/rows';
 import { Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
-import { expensesOf, type Preview, spanOf } from '@/domain/csv/preview';
-import { signedAmountOf } from '@/domain/ledger/expense';
-import type { CsvDraft } from '@/hooks/csv/use-csv';
+import type { Preview, Tally } from '@/domain/csv/preview';
 import { useFormat } from '@/hooks/use-settings';
-import { sumOf } from '@/utils/collections';
+
+const NAMES_SHOWN = 12;
+
+interface Props {
+  preview: Preview;
+  tally: Tally;
+  onAddCategories(adds: boolean): void;
+}
 
 /** What the import would add. */
-export function SummaryCard({
-  preview,
-  onDecide,
-}: {
-  preview: Preview;
-  onDecide: CsvDraft['decide'];
-}): ReactElement {
+export function SummaryCard({ preview, tally, onAddCategories }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { rows, newCategories, addsCategories } = preview;
-  const expenses = expensesOf(preview);
-  const span = spanOf(expenses);
-  const leftOut = rows.length - expenses.length;
+  const { newCategories, addsCategories } = preview;
+  const { expenses, total, incomes, income, span, leftOut } = tally;
+  const names = newCategories.slice(0, NAMES_SHOWN).map(({ name }) => name);
   return (
     <FormGroup>
       <Stack padded gap="xxs">
         <Text role="heading" aria-level={2} accessibilityLiveRegion="polite" variant="tile">
-          {t('csv.summary', { count: expenses.length, total: format.money(sumOf(expenses, signedAmountOf)) })}
+          {t('csv.summary', { count: expenses, total: format.money(total) })}
         </Text>
+        {incomes > 0 && (
+          <Text variant="row" tone="positive">
+            {t('csv.incomeSummary', { count: incomes, total: format.money(income) })}
+          </Text>
+        )}
         {span && <Caption>{[...new Set(span)].map(format.fullDay).join(' – ')}</Caption>}
         {leftOut > 0 && <Caption>{t('csv.leftOut', { count: leftOut })}</Caption>}
       </Stack>
       {newCategories.length > 0 && (
         <SwitchRow
           label={t('csv.addCategories', { count: newCategories.length })}
-          hint={newCategories.map(({ name }) => name).join(' · ')}
+          hint={(newCategories.length > NAMES_SHOWN ? [...names, '…'] : names).join(' · ')}
           value={addsCategories}
-          onChange={(adds) => onDecide({ addsCategories: adds })}
+          onChange={onAddCategories}
         />
       )}
     </FormGroup>

@@ -1,87 +1,118 @@
-import { and, between, count, eq, max, ne, notExists, or, type SQL, sql } from 'drizzle-orm';
-import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
+import { and, count, eq, isNull, notExists, sql } from 'drizzle-orm';
 
-import { UNCATEGORIZED } from '@/constants/categories';
-import { sorterOf } from '@/domain/csv/categories';
-import { categoriesOf, expensesOf, type Preview } from '@/domain/csv/preview';
-import type { Recorded } from '@/domain/csv/recorded';
+import { fingerprintOf } from '@/domain/csv/identity';
+import { categoriesIn, isIncluded, isNoted, kindIn, type Preview, type Tally } from '@/domain/csv/preview';
+import { type EntryRow, isEntryRow } from '@/domain/csv/twins';
 import type { Money } from '@/domain/money';
 import { found } from '@/domain/rule-error';
-import type { Day } from '@/utils/days';
 
 import { saveCategory } from '../categories';
 import type { Reader, Writer } from '../database';
+import { insertMany } from '../insert-many';
+import { beginsBetween } from './household';
 import { saveExpenses } from '../ledger/expenses';
-import { isLive, liveBetween, netTotal } from '../ledger/sums';
+import { bothTotals, isLive } from '../ledger/sums';
+import { changeRules, type FormerRules, replaceRules } from '../payees/rules';
 import { bills } from '../schema/bills';
 import { budgets } from '../schema/budgets';
 import { categories } from '../schema/categories';
 import { expenses } from '../schema/expenses';
+import { importedRows } from '../schema/imports';
 
 const ROWS_PER_STEP = 2500;
 
-/** Text from what begins with `first` to what begins with `last`. A tilde sorts after all that can follow. */
-const beginsBetween = (column: SQLiteColumn, first: string, last = first): SQL =>
-  between(column, first, `${last}~`);
-
-/** The live expenses of those days, and whatever a file brought for them, even if since edited or trashed. */
-export async function listRecorded({ db }: Reader, from: Day, to: Day): Promise<Recorded[]> {
-  const { date, amount, refund, note, source, importKey } = expenses;
-  return db
-    .select({ date, amount, refund, note, source, importKey })
-    .from(expenses)
-    .where(or(liveBetween(from, to), beginsBetween(importKey, from, to)));
+/** An entry that was pending, and posted with another amount. */
+interface Posting {
+  id: string;
+  from: Money;
+  to: Money;
 }
 
-/** The category that each note last had, by the note's search text. */
-export async function listCategoriesByNote({ db }: Reader): Promise<Map<string, string>> {
-  // Beside max(), SQLite takes the other columns from the row that has the maximum.
-  const latest = max(sql`${expenses.date} || ${expenses.createdAt}`);
-  const rows = await db
-    .select({ note: expenses.searchText, categoryId: expenses.categoryId, latest })
-    .from(expenses)
-    .where(and(isLive, ne(expenses.searchText, ''), ne(expenses.categoryId, UNCATEGORIZED)))
-    .groupBy(expenses.searchText);
-  return new Map(rows.map(({ note, categoryId }) => [note, categoryId]));
+/** What an import did, for Undo. */
+export interface Imported {
+  id: string;
+  rules: FormerRules;
+  postings: Posting[];
 }
+
+export type ImportSum = Pick<Tally, 'expenses' | 'total' | 'incomes' | 'income'>;
 
 /** What is left in the ledger of an import. */
-export async function sumImport({ db }: Reader, id: string): Promise<{ count: number; total: Money }> {
+export async function sumImport({ db }: Reader, id: string): Promise<ImportSum> {
+  const counts = { expenses: count(sql`nullif(${expenses.income}, 1)`), incomes: count(sql`nullif(${expenses.income}, 0)`) };
   const imported = and(beginsBetween(expenses.id, id), isLive);
-  return found(await db.select({ count: count(), total: netTotal }).from(expenses).where(imported).get());
+  return found(await db.select({ ...counts, ...bothTotals }).from(expenses).where(imported).get());
 }
 
-/** Gives the import's id, for Undo, or null when it was done before. `onProgress` gets a share from 0 to 1. */
+/** An entry that the user typed, split or gave another amount stays as it is. */
+async function post({ db }: Writer, { id, from, to }: Posting): Promise<void> {
+  const untouched = [eq(expenses.amount, from), eq(expenses.source, 'import'), isNull(expenses.splitId), isNull(expenses.rate)];
+  await db.update(expenses).set({ amount: to }).where(and(eq(expenses.id, id), ...untouched));
+}
+
+const postingOf = ({ twin, expense }: EntryRow): Posting[] =>
+  twin?.expenseId && twin.known?.pending && Math.abs(twin.signed) !== expense.amount
+    ? [{ id: twin.expenseId, from: Math.abs(twin.signed), to: expense.amount }]
+    : [];
+
+/** Null when it was done before. `onProgress` gets a share from 0 to 1. */
 export async function importExpenses(
   writer: Writer,
   preview: Preview,
   onProgress: (share: number) => void,
-): Promise<string | null> {
-  if ((await writer.db.$count(expenses, beginsBetween(expenses.id, preview.id))) > 0) return null;
+): Promise<Imported | null> {
+  if ((await writer.db.$count(importedRows, beginsBetween(importedRows.id, preview.id))) > 0) return null;
   for (const category of preview.addsCategories ? preview.newCategories : []) {
     await saveCategory(writer, category);
   }
 
-  const read = expensesOf(preview);
-  const categoryOf = sorterOf(categoriesOf(preview));
-  for (let start = 0; start < read.length; start += ROWS_PER_STEP) {
-    const rows = read.slice(start, start + ROWS_PER_STEP).map((expense, index) => ({
-      ...expense,
+  const categoryOf = categoriesIn(preview);
+  const all = preview.rows.filter(isEntryRow).filter((row) => isNoted(preview, row) || isIncluded(preview, row));
+  for (let start = 0; start < all.length; start += ROWS_PER_STEP) {
+    const rows = all.slice(start, start + ROWS_PER_STEP).map((row, index) => ({
+      row,
       id: `${preview.id}-${start + index}`,
-      categoryId: categoryOf(expense) ?? UNCATEGORIZED,
-      source: 'import' as const,
+      added: !isNoted(preview, row),
       // Within a day, the ledger then keeps the file's order.
-      createdAt: writer.now - read.length + start + index,
+      createdAt: writer.now - all.length + start + index,
     }));
-    await saveExpenses(writer, rows);
-    onProgress((start + rows.length) / read.length);
+    await saveExpenses(
+      writer,
+      rows
+        .filter(({ added }) => added)
+        .map(({ row, id, createdAt }) => {
+          const { date, amount, note, later } = row.expense;
+          const kind = kindIn(preview, row);
+          const filed = { refund: kind === 'refund', income: kind === 'income', categoryId: categoryOf(row) };
+          return { id, date, amount, note, ...filed, ...later, source: 'import' as const, createdAt };
+        }),
+    );
+    await insertMany(
+      writer,
+      importedRows,
+      rows.map(({ row: { line, expense, twin }, id, added }) => ({
+        id,
+        ...fingerprintOf(line, expense, preview.decimals),
+        pending: expense.pending,
+        expenseId: added ? id : twin?.expenseId,
+      })),
+    );
+    onProgress((start + rows.length) / all.length);
   }
-  return preview.id;
+
+  const postings = all.filter((row) => isNoted(preview, row)).flatMap(postingOf);
+  for (const posting of postings) await post(writer, posting);
+  return { id: preview.id, rules: await changeRules(writer, preview.ruleChanges), postings };
 }
 
-/** Takes back an import's expenses, and those of its categories that nothing else has come to use. */
-export async function undoImport({ db }: Writer, id: string): Promise<void> {
-  await db.delete(expenses).where(beginsBetween(expenses.id, id));
+/** Takes back all that an import did, but for those of its categories that something else has come to use. */
+export async function undoImport(writer: Writer, { id, rules, postings }: Imported): Promise<void> {
+  const { db } = writer;
+  if ((await db.$count(importedRows, beginsBetween(importedRows.id, id))) === 0) return;
+  await db.delete(importedRows).where(beginsBetween(importedRows.id, id));
+  await db.delete(expenses).where(sql`${beginsBetween(expenses.id, id)} OR ${beginsBetween(expenses.splitId, id)}`);
+  for (const posting of postings) await post(writer, { ...posting, from: posting.to, to: posting.from });
+  await replaceRules(writer, rules);
   const unused = [expenses, bills, budgets].map((table) =>
     notExists(db.select().from(table).where(eq(table.categoryId, categories.id))),
   );

@@ -25,6 +25,7 @@ export async function replaceRules(writer: Writer, { keys, rules }: FormerRules)
 export async function changeRules(writer: Writer, changes: readonly RuleChange[]): Promise<FormerRules> {
   const keys = changes.map(({ key }) => key);
   const rules = await writer.db.select().from(filingRules).where(among(filingRules.key, keys));
-  await replaceRules(writer, { keys, rules: [...withChanges(rules, changes).values()] });
+  const changed = [...withChanges(rules, changes).values()];
+  await replaceRules(writer, { keys, rules: changed.filter((rule) => rule.treatment ?? rule.categoryId) });
   return { keys, rules };
 }

@@ -16,10 +16,9 @@ export interface WrittenAmount {
 }
 
 const LONGEST_AMOUNT = 40;
+const PLAIN = /^-?\d+([.,]\d+)?$/;
 const WRITTEN = /^(\D*?)([.,]?\d(?:[\d.,' ]*\d)?)(\D*)$/;
 const MINUS = /[-‐−–—▲△(]|\bdr\b/;
-// Groups of three, or India's groups of two before the last three.
-const WHOLE = /^(\d*|[1-9]\d{0,2}([.,' ]\d{2,3})*[.,' ]\d{3})$/;
 
 /** The currencies that a sign, a word or a code can mean. Empty for any other text. */
 export function currenciesOf(text: string): string[] {
@@ -29,7 +28,12 @@ export function currenciesOf(text: string): string[] {
 
 /** Reads `-12.50`, `12,50 €`, `(12.50)`, `12.50-`, `12.50 DR` and `12,–`. Null for anything else. */
 export function writtenAmountOf(cell: string): WrittenAmount | null {
-  if (cell.length > LONGEST_AMOUNT) return null;
+  if (cell === '' || cell.length > LONGEST_AMOUNT) return null;
+  if (PLAIN.test(cell)) {
+    const negative = cell[0] === '-';
+    return { digits: negative ? cell.slice(1) : cell, negative, credit: false, currencies: [] };
+  }
+  if (!/[\d０-９]/.test(cell)) return null;
   const text = foldKey(cell)
     .replaceAll('’', "'")
     .replace(/(\d)[.,][-–]+|([a-z])\./g, '$1$2');
@@ -43,28 +47,49 @@ export function writtenAmountOf(cell: string): WrittenAmount | null {
   return { digits, negative: MINUS.test(beside), credit: /\+|\bcr\b/.test(beside), currencies };
 }
 
+/** Splits `150.00 (40.00 refunded)` into the amount and the remark, which is blank if it has none. */
+export function withoutRemark(cell: string): [amount: string, remark: string] {
+  const bracketed = cell.length <= 2 * LONGEST_AMOUNT && (cell.endsWith(')') || cell.endsWith('）'));
+  const [, amount, remark] = (bracketed && /^(\D*\d[^(（]*)[(（](.+).$/.exec(cell)) || [];
+  if (amount === undefined || remark === undefined) return [cell, ''];
+  return writtenAmountOf(amount + remark) && /^\D+$/.test(remark) ? [amount + remark, ''] : [amount.trim(), remark];
+}
+
+export const amountIn = (cell: string): WrittenAmount | null => writtenAmountOf(withoutRemark(cell)[0]);
+
 export const isZero = ({ digits }: WrittenAmount): boolean => !/[1-9]/.test(digits);
 
-function split(digits: string, mark: DecimalMark): [whole: string, fraction: string] | null {
-  const [whole = '', fraction = '', extra] = digits.split(mark);
-  return extra === undefined && WHOLE.test(whole) && /^\d*$/.test(fraction) ? [whole, fraction] : null;
-}
+// Groups of three, or India's groups of two before the last three.
+const SPELLED: Record<DecimalMark, RegExp> = {
+  '.': /^(\d*|[1-9]\d{0,2}(?:[,' ]\d{2,3})*[,' ]\d{3})(?:\.(\d*))?$/,
+  ',': /^(\d*|[1-9]\d{0,2}(?:[.' ]\d{2,3})*[.' ]\d{3})(?:,(\d*))?$/,
+};
 
 /**
- * The mark under which most of a column reads. When that leaves both, as `1.250` does, a mark is
- * grouping unless the currency has three decimals.
+ * The mark under which most of a column reads. When that leaves both, as `1.250` does, the currency
+ * decides, or else the mark that is `usual` in such a file. Null if that would give three decimals.
  */
-export function decimalMarkOf(amounts: readonly WrittenAmount[], decimals: number): DecimalMark {
-  const readable = (mark: DecimalMark): number => amounts.filter(({ digits }) => split(digits, mark)).length;
+export function decimalMarkOf(
+  amounts: readonly WrittenAmount[],
+  decimals: number,
+  usual: DecimalMark,
+): DecimalMark | null {
+  const readable = (mark: DecimalMark): number => amounts.filter(({ digits }) => SPELLED[mark].test(digits)).length;
   const lead = readable('.') - readable(',');
   if (lead !== 0) return lead > 0 ? '.' : ',';
-  return amounts.some(({ digits }) => digits.includes(decimals === 3 ? ',' : '.')) ? ',' : '.';
+  const holds = (mark: DecimalMark): boolean => amounts.some(({ digits }) => digits.includes(mark));
+  if (decimals === 0) return holds('.') ? ',' : '.';
+  if (decimals === 3) return holds(',') ? ',' : '.';
+  return holds(usual) ? null : usual;
 }
 
-/** Null when the digits do not fit the mark, the currency's decimals or the limit. Nothing is rounded. */
+/** Rounded half up, as a formula's result must be. Null when the digits do not fit the mark or the limit. */
 export function moneyOf({ digits }: WrittenAmount, mark: DecimalMark, decimals: number): Money | null {
-  const [whole, fraction = ''] = split(digits, mark) ?? [];
-  if (whole === undefined || /[1-9]/.test(fraction.slice(decimals))) return null;
-  const amount = Number(whole.replace(/\D/g, '') + fraction.slice(0, decimals).padEnd(decimals, '0'));
+  const parts = SPELLED[mark].exec(digits);
+  if (!parts) return null;
+  const whole = parts[1] ?? '';
+  const fraction = (parts[2] ?? '').padEnd(decimals, '0');
+  const cut = Number((whole.length > 4 ? whole.replace(/\D/g, '') : whole) + fraction.slice(0, decimals));
+  const amount = fraction.charAt(decimals) >= '5' ? cut + 1 : cut;
   return amount > LIMITS.amount ? null : amount;
 }

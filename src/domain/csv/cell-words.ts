@@ -15,8 +15,11 @@ const DIRECTION_WORDS: Record<Direction, string[]> = {
     'haben,h,einnahme,einnahmen,eingang,gutschrift,gehalt,bij,revenu,revenus,recette,entree,salaire',
     'ingreso,ingresos,abono,credito,nomina,收入,収入,收,入金,給与,給料,工资,薪資,存入,贷,貸,수입,입금,급여',
   ],
-  refund: ['refund,erstattung,ruckerstattung,remboursement,reembolso,devolucion,返金,退款,환불'],
-  neither: ['/,transfer,umbuchung,transfert,traspaso,振替,不计收支,转账,轉帳,이체'],
+  refund: [
+    'refund,refunds,return,returns,erstattung,ruckerstattung,retoure,ruckgabe,remboursement,retour,avoir',
+    'reembolso,devolucion,返金,返品,退款,退货,退貨,환불,반품',
+  ],
+  neither: ['/,transfer,transfers,xfer,umbuchung,transfert,traspaso,振替,不计收支,转账,轉帳,이체'],
 };
 
 const DIRECTIONS = new Map(
@@ -31,23 +34,6 @@ export function directionOf(cell: string): Direction | undefined {
   const [first, ...others] = words.map((word) => DIRECTIONS.get(word));
   return others.every((other) => other === first) ? first : undefined;
 }
-
-/** In a note, these mark money coming in, and so tell which sign a file gives to spending. */
-export const INCOME_NOTE =
-  /thank you|payment received|autopay|refund|cashback|salary|payroll|gehalt|erstattung|salaire|rembours|nomina|devolucion|給与|返金|工资|退款|还款|급여|환불/;
-
-/** A sheet's own sum, which sometimes has a date like any other row. */
-export const SUM_NOTE = /^((sub|grand )?total|sum(me|a)?|gesamt|[合小总總][计計]|[합소총]계):?$/i;
-
-/** Under such a heading, such a cell says that no money was spent. */
-export const VOID_MARKS = [
-  {
-    heading: /stat(us|e|ut)|etat|estado|[状狀][态態況]|상태|구분|여부/,
-    cell: /^(revert|revers|declin|denied|fail|cancel|void|stornier|abgelehnt|annul|refus|anulad|rechazad)|关闭|關閉|失[败敗]|全[额額]退款|取消|キャンセル|^(승인|전체|매입)? ?취소|거절/,
-  },
-  { heading: /^(is )?(transfer|振替|취소 ?여부)$/, cell: /^(1|y|yes|true)$/ },
-  { heading: /balance impact|auswirkung/, cell: /^memo$/ },
-];
 
 /** How each month's name begins. */
 export const MONTHS = [

@@ -1,9 +1,9 @@
 import { bestOf, range } from '@/utils/collections';
+import { mapSliced, type Sliced } from '@/utils/slices';
 
 import { looksLikeDate, writtenDateOf } from './dates';
 import { foldHeading, HEADINGS } from './heading-words';
-import { cellOf, type Line } from './lines';
-import { MOST_COLUMNS } from './table';
+import type { Line } from './lines';
 
 export interface Column {
   index: number;
@@ -15,20 +15,27 @@ export interface Column {
   sample: string[];
 }
 
-const SAMPLE_SIZE = 200;
+const SAMPLE_SIZE = 100;
+const CELLS_PER_SLICE = 20_000;
 
 /** Empty, or a dash or slash that stands for empty. */
-export const isBlank = (cell: string): boolean => cell === '' || /^[-–—/]+$/.test(cell);
+export const isBlank = (cell: string): boolean => cell === '' || (cell.length < 6 && /^[-–—/]+$/.test(cell));
 
-export function columnsOf(header: Line | null, rows: Line[]): Column[] {
-  const widest =
-    header?.cells.length ?? Math.max(0, ...rows.slice(0, SAMPLE_SIZE).map(({ cells }) => cells.length));
-  return range(Math.min(widest, MOST_COLUMNS)).map((index) => {
+/** The first cells that pass a test, enough to judge a column by. */
+export function sampleOf(cells: string[], test: (cell: string) => boolean): string[] {
+  const sample: string[] = [];
+  cells.some((cell) => test(cell) && sample.push(cell) === SAMPLE_SIZE);
+  return sample;
+}
+
+export function columnsOf(header: Line | null, rows: Line[]): Sliced<Column[]> {
+  const widest = header?.cells.length ?? rows.reduce((most, { cells }) => Math.max(most, cells.length), 0);
+  const columnAt = (index: number): Column => {
     const name = header?.cells[index] ?? '';
-    const cells = rows.map((row) => cellOf(row, index));
-    const sample = cells.filter((cell) => !isBlank(cell)).slice(0, SAMPLE_SIZE);
-    return { index, name, heading: foldHeading(name), cells, sample };
-  });
+    const cells = rows.map((row) => row.cells[index] ?? '');
+    return { index, name, heading: foldHeading(name), cells, sample: sampleOf(cells, (cell) => !isBlank(cell)) };
+  };
+  return mapSliced(range(widest), columnAt, Math.ceil(CELLS_PER_SLICE / rows.length));
 }
 
 export const isNamed = ({ heading }: Column, ...words: RegExp[]): boolean =>

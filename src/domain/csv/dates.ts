@@ -1,5 +1,6 @@
 import { addDays, type Day, isDay } from '@/utils/days';
 import { memoize } from '@/utils/memoize';
+import { mapSliced, type Sliced } from '@/utils/slices';
 import { foldSearch, twoDigits } from '@/utils/text';
 
 import { MONTHS } from './cell-words';
@@ -51,7 +52,8 @@ function inDigits(text: string): WrittenDate | null {
 
 /** Null for what cannot be a date. A time or a weekday beside it is ignored. */
 export function writtenDateOf(cell: string): WrittenDate | null {
-  if (cell.length > LONGEST_DATE) return null;
+  if (cell.length > LONGEST_DATE || !/[\d０-９]/.test(cell)) return null;
+  if (/^\d{4}-\d\d-\d\d($| \d\d:\d\d)/.test(cell)) return { numbers: cell.slice(0, 10).split('-').map(Number), order: 'ymd' };
   const text = foldSearch(cell).replace(TIME, '').replace(WEEKDAY, '').trim();
   const spelled = /^[3-5]\d{4}([.,]\d+)?$/.test(text)
     ? addDays(SPREADSHEET_EPOCH, parseInt(text, 10))
@@ -108,7 +110,7 @@ export function daysOf(
   dates: readonly (WrittenDate | null)[],
   order: DateOrder,
   lastYear: number,
-): (Day | null)[] {
+): Sliced<(Day | null)[]> {
   const years: number[] = [];
   let [year, latest] = [0, 0];
   let previous: number | undefined;
@@ -122,5 +124,11 @@ export function daysOf(
     years.push(year);
   }
   const checked = memoize((day: string) => (isDay(day) ? day : null));
-  return dates.map((date, row) => date && checked(spell(date, order, lastYear - latest + (years[row] ?? 0))));
+  const full = new Map<WrittenDate, Day | null>();
+  return mapSliced(dates, (date, row) => {
+    if (!date) return null;
+    if (lacksYear(date)) return checked(spell(date, order, lastYear - latest + (years[row] ?? 0)));
+    if (!full.has(date)) full.set(date, checked(spell(date, order, lastYear)));
+    return full.get(date) ?? null;
+  });
 }

@@ -6,9 +6,9 @@ import { foldSearch } from '@/utils/text';
 const LONGEST_HEADING = 60;
 
 export const foldHeading = (name: string): string =>
-  name.length > LONGEST_HEADING ? '' : foldSearch(name.replaceAll('_', ' '));
+  name.length > LONGEST_HEADING ? '' : foldSearch(name.replace(/_|([a-z])(?=[A-Z][a-z])/g, '$1 '));
 
-const anyOf = (...patterns: RegExp[]): RegExp => new RegExp(patterns.map(({ source }) => source).join('|'));
+export const anyOf = (...patterns: RegExp[]): RegExp => new RegExp(patterns.map(({ source }) => source).join('|'));
 
 export const HEADINGS = {
   date: anyOf(
@@ -31,6 +31,9 @@ export const HEADINGS = {
     /betrag|umsatz|preis|kosten|summe|brut|montant|prix|cout|somme|importe|monto|precio|cantidad|valor/,
     /[额額]|[价價]|[费費]|料金|値段|合[计計]|금액|가격|비용/,
   ),
+  plainAmount: /^(transaction )?(amount|betrag|montant|importe|monto|金[额額]|금액)( ?\(.*\))?$/,
+  /** One signed column, whose heading names both ways. */
+  bothWays: /\bin ?(\/|&|and|or|-) ?out|\bout ?\/ ?in|ein-? ?(\/|und) ?aus|[入出][\/・]?[出入]|[收収]\/?支|입\/?출|借\/?[贷貸]|存\/?提/,
   moneyOut: anyOf(
     /debit|withdraw|\bout\b|outflow|outgoing|spen[dt]|expense/,
     /soll|ausg(abe|ang)|belastung|depense|sortie|cargo|gasto|retiro|\bdebe\b/,
@@ -46,10 +49,15 @@ export const HEADINGS = {
   /** What was paid abroad, before the bank converted it. */
   foreign:
     /foreign|original|local|exchange|fremd|ursprung|origine|現地|海外|外[币幣貨]|原[币幣]|해외|현지|외화/,
+  fee: /\bfees?\b|commission|gebuhr|entgelt|frais|comision|手数料|手[续續][费費]|服[务務][费費]|수수료/,
+  /** Says that a fee is a part of the amount, over either of the two. */
+  feeIncluded: /incl|inkl|of which|davon|\bdont\b|shipping|versand|うち|内手|含|포함/,
+  total: /\b(total|net|netto|gesamt)|総額|总额|總額|合[计計]|합계/,
+  refunded: /refund|erstatt|rembours|reembols|返金|払戻|退款|환불|취소/,
   /** Money beside the amount, or a part of it. */
   extra: anyOf(
     /\bfees?\b|^(sales )?(tax|vat)|discount|shipping|insurance|budget|unit/,
-    /gebuhr|steuer|versicherung|einzel|frais|comision/,
+    /gebuhr|steuer|versicherung|einzel|frais|com+is+ion/,
     /手数料|手[续續][费費]|服务费|[単单單][価价價]|[优優]惠|수수료|할인|부가세|단가/,
   ),
   /** Digits that are not money. */
@@ -63,8 +71,8 @@ export const HEADINGS = {
   notes: [
     anyOf(
       /payee|merchant( name)?$|vendor|counter ?party( name)?$|partner ?name|^(name|shop|store)\b/,
-      /empfanger|begunstigter|handler|beneficia|commercant|comercio|establecimiento/,
-      /店名|店舗|^名前|利用(先|箇所|場所)|お店|交易[对對]方|商[户戶家]名|가맹점명?$|사용처|이용처|거래처|받는 ?분/,
+      /empfa?e?nger|begue?nstigter|zahlungsbeteiligter|handler|geschaft$|^laden|beneficia|commercant|magasin|comercio|tienda|establecimiento/,
+      /店名|店舗|^名前|(利用|取引|支払い?)(先|箇所|場所)|お店|交易[对對]方|[对對]方户名|商[户戶家店](名|$)|賣方名|가맹점명?$|사용처|이용처|거래처|받는 ?분/,
     ),
     anyOf(
       /descri|\bdesc\b|detail|narrative|particulars|^(item|title|what|expense)\b/,
@@ -73,6 +81,12 @@ export const HEADINGS = {
     ),
     /note|memo|comment|remark|purpose|text|notiz|bemerkung|nota|observaci|メモ|備[考註]|备注|메모|비고/,
   ],
+  /** Who paid, where a file has that beside who was paid. */
+  payer: /^(payer|sender|from$|zahlungspflichtige|auftraggeber$|absender|ordenante|emetteur)/,
+  /** What tells a transaction from another like it: the bank's number for it, its card or its time. */
+  reference:
+    /^(transaction |trans )?(id|time)$|^(account|card) (no|number|#)|^reference (no|number)|uhrzeit|transaktions(code|-id)|交易(订?单)?号|取引番号|승인 ?번호/,
+  status: /stat(us|e|ut)\b|etat|estado|^info$|[状狀][态態況]|상태|구분|여부/,
   category: /[ck]ategor|rubrique|rubro|カテゴリ|大項目|費目|分[类類]|[类類][别別]|카테고리|분류|업종/,
   /** Here "Credit" and "Debit" are cards, not directions. */
   method:

@@ -1,116 +1,104 @@
 import { memoize } from '@/utils/memoize';
+import type { Sliced } from '@/utils/slices';
 
 import type { DecimalMark } from '../typed-number';
-import { decimalMarkOf, isZero, writtenAmountOf } from './amounts';
-import { directionOf } from './cell-words';
-import { type Column, columnsOf, dateColumnOf, isNamed } from './columns';
-import { type DateOrder, dateOrderOf, lacksYear, type WrittenDate, writtenDateOf } from './dates';
-import { HEADINGS } from './heading-words';
+import { amountIn, decimalMarkOf } from './amounts';
+import { withDatesRepeated } from './blank-dates';
+import { type Column, columnsOf, dateColumnOf, sampleOf } from './columns';
+import { type DateOrder, dateOrderOf, type WrittenDate, writtenDateOf } from './dates';
 import { cellOf, type Line } from './lines';
-import { amountColumnsOf, creditColumnOf, currencyColumnOf, isDoubtful, isMoneyOut } from './money-columns';
-import { type Movement, type Spending, spendingOf } from './spending';
+import { amountColumnsOf, creditColumnOf, currencyColumnOf, feeColumnOf, isDoubtful } from './money-columns';
+import { isOwnHeader, OWN_COLUMNS } from './own-export';
 import type { Table } from './table';
-import { categoryColumnOf, directionColumnOf, noteColumnOf } from './word-columns';
+import { categoryColumnOf, directionColumnOf, noteColumnsOf } from './word-columns';
 
-type ColumnRole = 'date' | 'amount' | 'note' | 'category' | 'direction' | 'currency';
+type ColumnRole = 'date' | 'amount' | 'credit' | 'fee' | 'note' | 'category' | 'direction' | 'currency';
+
+/**
+ * Which rows are spending: those of one sign, all of them, those at which the balance falls, those that
+ * the direction column calls spending in words we know, or, after an `=`, those in which it has that very word.
+ */
+export const SPENDING_RULES = ['negative', 'positive', 'all', 'balance', 'direction'] as const;
+export type Spending = (typeof SPENDING_RULES)[number] | `=${string}`;
 
 /** How a table is read: the column for each role, and what its cells mean. The user can correct each. */
 export interface Layout extends Record<ColumnRole, number | null> {
   dateOrder: DateOrder | null;
   /** For dates that have none. */
   year: number | null;
-  decimalMark: DecimalMark;
+  decimalMark: DecimalMark | null;
   spending: Spending | null;
 }
 
-export type Question = 'date' | 'amount' | 'dateOrder' | 'year' | 'spending';
-
-/** A table with its layout, and its rows' dates and amounts as they are written. */
-export interface Survey {
+/** A table with what its columns are. Which rows are spending is still to be weighed. */
+export interface Survey extends Table {
   layout: Layout;
-  /** The first thing that neither the file nor the user has settled. */
-  question: Question | undefined;
+  own: boolean;
   columns: Column[];
   likelyAmounts: Column[];
-  /** The note's column before any correction, so that a row is known again however it was imported. */
-  proposedNote: number | null;
-  credit: number | null;
+  /** Every column that could be the note, the likeliest first. */
+  notes: number[];
+  /** One for each row. */
   dates: (WrittenDate | null)[];
-  movements: (Movement | null)[];
 }
 
-const ROWS_FOR_DATE = 200;
+export interface Conventions {
+  /** Those of the household's currency. */
+  decimals: number;
+  /** The decimal mark that goes with the file's separator. */
+  usualMark: DecimalMark;
+}
 
-export const isMovement = (movement: Movement | null): movement is Movement =>
-  movement !== null && !isZero(movement.amount);
+const ROWS_FOR_DATE = 100;
+
+/** Only an amount that does not end in a group of three can show which mark is which. */
+const showsMark = (cell: string): boolean => cell !== '' && /[.,](\d\d?|\d{4,})\D*$/.test(cell);
 
 /** Proposes a layout. What follows from a correction, such as another column's date order, is proposed afresh. */
-export function survey({ header, rows }: Table, decimals: number, corrections: Partial<Layout>): Survey {
-  const settle = (role: ColumnRole, proposed: Column | undefined): number | null =>
-    corrections[role] === undefined ? (proposed?.index ?? null) : corrections[role];
+export function* survey(table: Table, conventions: Conventions, corrected: Partial<Layout>): Sliced<Survey> {
+  const own = isOwnHeader(table.header);
+  const given: Partial<Layout> = own ? { ...OWN_COLUMNS, credit: null, fee: null, ...corrected } : corrected;
+  const settle = (role: ColumnRole, propose: () => Column | undefined): number | null =>
+    given[role] === undefined ? (propose()?.index ?? null) : given[role];
 
-  const opening = columnsOf(header, rows.slice(0, ROWS_FOR_DATE));
-  const date = settle('date', dateColumnOf(opening));
+  const opening = yield* columnsOf(table.header, table.rows.slice(0, ROWS_FOR_DATE));
+  const date = settle('date', () => dateColumnOf(opening));
   const dateIn = memoize(writtenDateOf);
+  const rows: Line[] = date === null ? table.rows : yield* withDatesRepeated(table.rows, date, dateIn);
   const dates = rows.map((row) => dateIn(cellOf(row, date)));
-  const distinctDates = [...new Set(dates)].filter((written) => written !== null);
 
   // Totals and footnotes have no date, and no say in what the columns are.
   const datedRows = rows.filter((_, row) => dates[row]);
-  const columns = datedRows.length > 0 ? columnsOf(header, datedRows) : opening;
+  const columns = datedRows.length > 0 ? yield* columnsOf(table.header, datedRows) : opening;
   const besides = (...taken: (number | null)[]): Column[] =>
     columns.filter(({ index }) => !taken.includes(index));
 
   const likelyAmounts = amountColumnsOf(besides(date));
   const evident = likelyAmounts.length === 1 && !likelyAmounts.some(isDoubtful);
-  const amount = settle('amount', evident ? likelyAmounts[0] : undefined);
+  const amount = settle('amount', () => (evident ? likelyAmounts[0] : undefined));
   const amounts = columns.find(({ index }) => index === amount);
   const others = besides(date, amount);
-  const credit = (amounts && creditColumnOf(others, amounts)?.index) ?? null;
-  const currency = settle('currency', amounts && currencyColumnOf(others, amounts));
-  const direction = settle('direction', directionColumnOf(others));
-  const category = settle('category', categoryColumnOf(others));
-  const proposedNote = noteColumnOf(besides(date, amount, currency, direction, category));
-  const note = settle('note', proposedNote);
+  const fee = settle('fee', () => amounts && feeColumnOf(others, amounts));
+  const credit = settle('credit', () => amounts && creditColumnOf(others, amounts));
+  yield 0;
+  const currency = settle('currency', () => amounts && currencyColumnOf(others, amounts));
+  const direction = settle('direction', () => directionColumnOf(others));
+  const category = settle('category', () => categoryColumnOf(others));
+  const notes = noteColumnsOf(besides(date, amount, credit, currency, direction, category));
+  const note = settle('note', () => notes[0]);
+  yield 0;
 
-  const directionIn = memoize(directionOf);
-  const movementIn = (row: Line): Movement | null => {
-    const [written, word] = [writtenAmountOf(cellOf(row, amount)), cellOf(row, direction)];
-    return written && { amount: written, word, direction: directionIn(word), note: cellOf(row, note) };
-  };
-  const movements = rows.map((row, index) => (dates[index] ? movementIn(row) : null));
-  const moved = movements.filter(isMovement);
-
+  const written = columns
+    .filter(({ index }) => index === amount || index === credit)
+    .flatMap(({ cells, sample }) => [...new Set([...sample, ...sampleOf(cells, showsMark)])])
+    .flatMap((cell) => amountIn(cell) ?? []);
   const layout: Layout = {
-    date,
-    amount,
-    note,
-    category,
-    direction,
-    currency,
-    dateOrder: dateOrderOf(distinctDates),
+    ...{ date, amount, credit, fee, note, category, direction, currency },
+    dateOrder: dateOrderOf([...new Set(dates)].filter((each) => each !== null)),
     year: null,
-    decimalMark: decimalMarkOf(
-      moved.map((movement) => movement.amount),
-      decimals,
-    ),
-    spending: spendingOf(moved, {
-      debitColumn: amounts !== undefined && isMoneyOut(amounts),
-      balance: credit === null && others.some((column) => isNamed(column, HEADINGS.balance)),
-    }),
-    ...corrections,
+    decimalMark: decimalMarkOf(written, conventions.decimals, conventions.usualMark),
+    spending: null,
+    ...given,
   };
-  const needed: Question[] = ['date', 'amount', 'dateOrder', 'spending'];
-  if (distinctDates.some(lacksYear)) needed.push('year');
-
-  return {
-    layout,
-    columns,
-    likelyAmounts,
-    credit,
-    dates,
-    movements,
-    question: needed.find((part) => layout[part] === null),
-    proposedNote: proposedNote?.index ?? null,
-  };
+  return { ...table, rows, layout, own, columns, likelyAmounts, dates, notes: notes.map(({ index }) => index) };
 }

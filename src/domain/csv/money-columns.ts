@@ -1,15 +1,17 @@
 import { bestOf } from '@/utils/collections';
 
-import { currenciesOf, isZero, writtenAmountOf } from './amounts';
+import { amountIn, currenciesOf } from './amounts';
 import { type Column, isNamed, mostly } from './columns';
 import { HEADINGS } from './heading-words';
+
+const ROWS_COMPARED = 200;
 
 /** "Amount (USD)", "Umsatz in EUR" and "金额(元)" all end in their currency. */
 export const currenciesNamedBy = (column: Column | undefined): string[] =>
   currenciesOf(column?.heading.split(/[ ()[\]]+/).findLast(Boolean) ?? '');
 
 const isNamedMoney = (column: Column): boolean =>
-  isNamed(column, HEADINGS.amount, HEADINGS.moneyOut) || currenciesNamedBy(column).length > 0;
+  isNamed(column, HEADINGS.amount, HEADINGS.moneyOut, HEADINGS.bothWays) || currenciesNamedBy(column).length > 0;
 
 /** Bare whole numbers under a heading that we do not know could be anything. */
 export const isDoubtful = (column: Column): boolean =>
@@ -17,45 +19,70 @@ export const isDoubtful = (column: Column): boolean =>
 
 /** "Debit" is, but "Debit/Credit" is not. */
 export const isMoneyOut = (column: Column): boolean =>
-  isNamed(column, HEADINGS.moneyOut) && !isNamed(column, HEADINGS.moneyIn);
+  isNamed(column, HEADINGS.moneyOut) && !isNamed(column, HEADINGS.moneyIn, HEADINGS.bothWays);
 
-const isMoneyIn = (column: Column): boolean =>
-  isNamed(column, HEADINGS.moneyIn) && !isNamed(column, HEADINGS.moneyOut);
+export const isMoneyIn = (column: Column): boolean =>
+  isNamed(column, HEADINGS.moneyIn) && !isNamed(column, HEADINGS.moneyOut, HEADINGS.bothWays);
 
-export function holdsMoney(cell: string): boolean {
-  const amount = writtenAmountOf(cell);
-  return amount !== null && !isZero(amount);
-}
+export const holdsMoney = (cell: string): boolean => cell !== '' && /[1-9１-９]/.test(cell);
+
+const digitsOf = (cell = ''): string => cell.replace(/\D/g, '').replace(/^0+|0+$/g, '');
+
+/** Whether a column says nothing that another does not, as "Money out" beside "Amount". */
+const repeats = (column: Column, other: Column): boolean =>
+  column.cells
+    .slice(0, ROWS_COMPARED)
+    .every((cell, row) => !holdsMoney(cell) || digitsOf(cell) === digitsOf(other.cells[row]));
+
+/** The same on every row, as a statement's total is. */
+const isConstant = ({ cells }: Column): boolean => cells.length > 2 && cells.every((cell) => cell === cells[0]);
 
 /** The columns that could be the amount. More than one is for the user to settle. */
 export function amountColumnsOf(columns: Column[]): Column[] {
-  const { balance, foreign, extra, counter, date } = HEADINGS;
+  const { balance, foreign, extra, counter, date, plainAmount } = HEADINGS;
   const possible = columns.filter((column) => {
     if (isNamed(column, balance, foreign, extra) || isMoneyIn(column)) return false;
-    if (!isNamedMoney(column)) return !isNamed(column, counter, date) && mostly(column, writtenAmountOf);
+    if (!isNamedMoney(column)) return !isNamed(column, counter, date) && mostly(column, amountIn);
     // A statement with nothing but income leaves its debit column empty.
     if (column.sample.length === 0) return columns.some(isMoneyIn);
-    return column.sample.some(writtenAmountOf);
+    return column.sample.some(amountIn);
   });
   const ranks: ((column: Column) => boolean)[] = [
     isNamedMoney,
     (column) => !isNamed(column, counter, date),
-    isMoneyOut,
-    ({ sample }) => sample.some(holdsMoney),
+    (column) => isMoneyOut(column) || isNamed(column, plainAmount),
+    (column) => column.cells.some(holdsMoney),
+    (column) => !isConstant(column) || isNamed(column, plainAmount),
   ];
   const best = ranks.reduce(bestOf, possible);
-  return new Set(best.map(({ cells }) => cells.join('\n'))).size === 1 ? best.slice(0, 1) : best;
+  const whole = best.find((column) => best.every((other) => other === column || repeats(other, column)));
+  return whole ? [whole] : best;
 }
 
-/** A column that holds money only where the amount's column holds none. */
+const isBeside = (column: Column): boolean =>
+  !isNamed(column, HEADINGS.balance, HEADINGS.foreign) && mostly(column, amountIn) && column.cells.some(holdsMoney);
+
+/** The column of money coming in: one so named, or else one that holds money only where the amount's holds none. */
 export function creditColumnOf(columns: Column[], amount: Column): Column | undefined {
-  const spent = amount.cells.map(holdsMoney);
-  return columns.find(
-    (column) =>
-      mostly(column, writtenAmountOf) &&
-      !column.cells.some((cell, row) => spent[row] && holdsMoney(cell)) &&
-      column.cells.some(holdsMoney),
-  );
+  const { extra, counter, refunded } = HEADINGS;
+  const overlaps = ({ cells }: Column): boolean =>
+    cells.some((cell, row) => holdsMoney(cell) && holdsMoney(amount.cells[row] ?? ''));
+  const possible = columns.filter((column) => {
+    if (!isBeside(column) || isNamed(column, extra)) return false;
+    if (!isMoneyIn(column)) return !isNamed(column, counter) && !overlaps(column);
+    return !overlaps(column) || (!isConstant(column) && (isMoneyOut(amount) || isNamed(column, refunded)));
+  });
+  return bestOf(bestOf(possible, isMoneyIn), ({ index }) => -Math.abs(index - amount.index))[0];
+}
+
+export const balanceColumnOf = (columns: Column[]): Column | undefined =>
+  columns.find((column) => isNamed(column, HEADINGS.balance) && mostly(column, amountIn));
+
+/** A column of fees, unless a heading says that the amount includes them. */
+export function feeColumnOf(columns: Column[], amount: Column): Column | undefined {
+  const { fee, feeIncluded, total } = HEADINGS;
+  if (isNamed(amount, feeIncluded, total)) return undefined;
+  return columns.find((column) => isNamed(column, fee) && !isNamed(column, feeIncluded, /rate|%|率/) && isBeside(column));
 }
 
 /** The nearest column of currencies, unless it belongs to an amount paid abroad. */

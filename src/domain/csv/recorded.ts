@@ -1,52 +1,86 @@
-import { groupBy, range } from '@/utils/collections';
-import { addDays, type Day } from '@/utils/days';
-import { memoize } from '@/utils/memoize';
+import { mapSliced, type Sliced } from '@/utils/slices';
+import { foldKey } from '@/utils/text';
 
-import { importKeyOf, type ReadExpense, type ReadRow } from './rows';
-import { type Expense, signedAmountOf } from '../ledger/expense';
+import { referenceOf, signedOf } from './identity';
+import { type Fits, type Match, Matcher } from './matcher';
+import { matchSimilar } from './similar';
+import {
+  type EntryRow,
+  isEntryRow,
+  type KnownRow,
+  knownTwins,
+  type LedgerEntry,
+  type PreviewRow,
+  type Twin,
+  twinOfEntry,
+  typedTwins,
+} from './twins';
 
-/** A bank books a purchase up to this many days from the day on which it was typed. */
-export const PAIRING_DAYS = 3;
-
-/** An expense that the household already has. */
-export interface Recorded extends Omit<Expense, 'id' | 'categoryId'> {
-  importKey: string | null;
+interface File {
+  rows: PreviewRow[];
+  digests: Map<PreviewRow, string>;
+  own: boolean;
 }
 
-type Waiting = Map<string | null, Recorded[]>;
+interface Household {
+  known: KnownRow[];
+  entries: LedgerEntry[];
+  decimals: number;
+}
 
-/**
- * Marks the rows that the ledger already has. Each recorded expense pairs off with one row at most,
- * so two equal fares on one day stay two.
- */
-export function markRecorded(rows: ReadRow[], recorded: Recorded[], decimals: number): ReadRow[] {
-  const unpaired = new Set(recorded);
-  const paired = new Set<ReadRow>();
+const rowPlace = ({ expense }: EntryRow): string => `${expense.date} ${signedOf(expense)}`;
+const twinPlace = ({ date, signed }: Twin): string => `${date} ${signed}`;
+const rowKey = (row: EntryRow): string => `${rowPlace(row)} ${foldKey(row.expense.note ?? '')}`;
+const twinKey = (twin: Twin): string => `${twinPlace(twin)} ${foldKey(twin.note)}`;
 
-  const waitingBy = (keyOf: (ours: Recorded) => string | null): Waiting => groupBy([...unpaired], keyOf);
-  const pairOff = (waiting: Waiting, keyOf: (read: ReadExpense) => string): void => {
-    if (waiting.size === 0) return;
-    for (const row of rows) {
-      const ours = row.expense && !row.reason && !paired.has(row) && waiting.get(keyOf(row.expense))?.pop();
-      if (!ours) continue;
-      unpaired.delete(ours);
-      paired.add(row);
-    }
-  };
+const hasSameReference: Fits = ({ expense }, { known }) =>
+  !known?.reference || known.pending || !expense.reference || known.reference === referenceOf(expense);
 
-  // First what a file brought before, then what is the same in every way, as in our own export.
-  const asRead = ({ importKey }: ReadExpense): string => importKey;
-  const imported = waitingBy(({ importKey }) => importKey);
-  pairOff(imported, asRead);
-  const asTheyStand = waitingBy((ours) => importKeyOf(ours, decimals));
-  pairOff(asTheyStand, asRead);
+/** Whichever column was taken for the note then, the row still has that cell. Format 1 took even a blank one. */
+const holdsNote: Fits = (row, twin) =>
+  (twin.note !== '' || twin.known?.digest === null) &&
+  row.line.cells.some((cell) => foldKey(cell) === twin.note) &&
+  hasSameReference(row, twin);
 
-  const typed = waitingBy((ours) =>
-    ours.source === 'import' ? null : `${ours.date} ${signedAmountOf(ours)}`,
-  );
-  for (const days of new Set(range(PAIRING_DAYS + 1).flatMap((distance) => [-distance, distance]))) {
-    const shifted = memoize((day: Day) => addDays(day, days));
-    pairOff(typed, (read) => `${shifted(read.date)} ${signedAmountOf(read)}`);
+/** Finds the rows that an earlier file had. */
+function* matchKnown(matcher: Matcher, rows: EntryRow[], { digests }: File, twins: Twin[]): Sliced<void> {
+  // One entry may have stood in files both as pending and as posted, and each of those rows is known.
+  const byDigest = yield* matcher.waiting(twins, ({ known }) => known?.digest);
+  yield* mapSliced(rows.filter(matcher.isOpen), (row) => {
+    const twin = byDigest.get(digests.get(row))?.pop();
+    if (twin) matcher.take(row, twin, 'known');
+  });
+  yield* matcher.match('known', rows, yield* matcher.waiting(twins, twinKey), rowKey, hasSameReference);
+
+  const byPlace = yield* matcher.waiting(twins, twinPlace);
+  yield* matcher.match('known', rows, byPlace, rowPlace, holdsNote);
+  // Format 1 knew no fees and no income.
+  const asFormat1 = ({ expense }: EntryRow): string => `${expense.date} ${expense.stated}`;
+  yield* matcher.match('known', rows, byPlace, asFormat1, (row, twin) => !twin.known?.digest && holdsNote(row, twin));
+}
+
+function marked(row: PreviewRow, { twin, as }: Match): PreviewRow {
+  const reason = as === 'similar' ? as : twin.known?.live === false ? 'dismissed' : 'recorded';
+  return { ...row, reason, twin, pairs: as === 'paired' };
+}
+
+/** Marks the rows that the household has or may have, going from the surest sign to the weakest. */
+export function* markRecorded(file: File, { known, entries, decimals }: Household): Sliced<PreviewRow[]> {
+  if (known.length + entries.length === 0) return file.rows;
+  const matcher = new Matcher();
+  const read = file.rows.filter(isEntryRow);
+  // A row that is left out anyway must not take the twin of one that is not.
+  const rows = read.filter(({ reason }) => !reason).concat(read.filter(({ reason }) => reason));
+
+  if (file.own) {
+    yield* matcher.match('known', rows, yield* matcher.waiting(entries.map(twinOfEntry), twinKey), rowKey);
   }
-  return rows.map((row) => (paired.has(row) ? { ...row, reason: 'recorded' } : row));
+  const earlier = yield* knownTwins(known, decimals);
+  if (earlier.length > 0) yield* matchKnown(matcher, rows, file, earlier);
+  yield* matchSimilar(matcher, rows, earlier.concat(typedTwins(entries)).filter(matcher.isFree));
+
+  return yield* mapSliced(file.rows, (row) => {
+    const match = isEntryRow(row) && matcher.matches.get(row);
+    return match ? marked(row, match) : row;
+  });
 }

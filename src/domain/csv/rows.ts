@@ -1,111 +1,131 @@
+import type { Day } from '@/utils/days';
 import { memoize } from '@/utils/memoize';
-import { foldKey, foldSearch, truncate } from '@/utils/text';
+import { mapSliced, type Sliced } from '@/utils/slices';
 
-import type { Expense } from '../ledger/expense';
 import { LIMITS } from '../limits';
-import { decimalsOf } from '../money';
-import { plainNumber } from '../typed-number';
-import { currenciesOf, moneyOf } from './amounts';
-import { VOID_MARKS } from './cell-words';
-import { type Column, isBlank, isNamed } from './columns';
+import type { Money } from '../money';
+import { type Payee, payeeOf } from '../payees/payee';
+import { currenciesOf } from './amounts';
+import { isNamed } from './columns';
 import { daysOf } from './dates';
-import { isMovement, type Survey } from './layout';
+import { HEADINGS } from './heading-words';
+import type { Survey } from './layout';
 import { cellOf, type Line } from './lines';
-import { currenciesNamedBy, holdsMoney } from './money-columns';
-import { directionReader } from './spending';
-import { isEntry, type Table } from './table';
+import { currenciesNamedBy } from './money-columns';
+import { type Movement, within } from './movements';
+import { type LaterFields, laterFieldsIn } from './own-export';
+import { judgeOf, type Kind } from './verdicts';
 
-/** Why a row is left out, in the order in which the preview lists them. */
+/** Why a row is not imported unless the user says so, in the order in which the preview lists them. */
 export const REASONS = [
+  'similar',
+  'unclear',
   'recorded',
+  'dismissed',
+  'repeated',
   'unreadable',
   'currency',
   'notSpending',
+  'cancelled',
   'noDate',
   'noAmount',
-  'income',
 ] as const;
 export type Reason = (typeof REASONS)[number];
 
-type Spent = Pick<Expense, 'date' | 'amount' | 'refund' | 'note'>;
-
-export interface ReadExpense extends Spent {
+export interface ReadExpense {
+  date: Day;
+  amount: Money;
+  /** The amount as its cell has it, without any fee. */
+  stated: Money;
+  kind: Kind;
+  /** Which way the file says that it went, whatever the user makes of it. */
+  incoming: boolean;
+  note: string | null;
+  payee: Payee;
   /** What the file calls its category. */
   category: string;
-  importKey: string;
+  pending: boolean;
+  /** The bank's own marks on it: its number, card or time. */
+  reference: string;
+  /** What else, beside its cells, makes it the row that it is. */
+  context: string;
+  later?: LaterFields;
 }
 
 /** A row that is left out still has its expense when it could be included all the same. */
-export type ReadRow = { line: Line } & (
-  { expense: ReadExpense; reason?: Reason } | { expense?: undefined; reason: Reason }
-);
-
-/** It begins with the day, and holds the amount at face value, which a change of currency keeps. */
-export const importKeyOf = ({ date, amount, refund, note }: Spent, decimals: number): string =>
-  `${date} ${refund ? '-' : ''}${plainNumber(amount, decimals, '.')} ${foldKey(note ?? '')}`;
-
-const within = (limit: number, cell: string): string =>
-  cell.length > limit ? truncate(cell, limit).trim() : cell;
-
-const noteIn = (line: Line, column: number | null): string | null =>
-  within(LIMITS.memo, cellOf(line, column)) || null;
-
-function voidTest(columns: Column[]): (line: Line) => boolean {
-  const marks = VOID_MARKS.flatMap(({ heading, cell }) =>
-    columns.filter((column) => isNamed(column, heading)).map(({ index }) => ({ index, cell })),
-  );
-  const folded = memoize(foldSearch);
-  return (line) => marks.some(({ index, cell }) => cell.test(folded(cellOf(line, index))));
+export interface ReadRow {
+  line: Line;
+  expense?: ReadExpense;
+  reason?: Reason;
 }
 
-/** One result for each row under the header. None until the layout's questions are answered. */
-export function readRows({ above, header, rows }: Table, found: Survey, currency: string): ReadRow[] {
-  const { layout, columns, movements } = found;
-  if (found.question || !layout.dateOrder || !layout.spending) return [];
+/** A row for each line under the header, and a second where a line also holds a refund or a transfer's fee. */
+export function* readRows(table: Survey, movements: (Movement | null)[], currency: string): Sliced<ReadRow[]> {
+  const { layout, columns, header, dates } = table;
+  const days = yield* daysOf(dates, layout.dateOrder ?? 'ymd', layout.year ?? 0);
+  const moved = movements.filter((movement): movement is Movement => !!movement?.amount);
+  const judge = judgeOf(moved, table, layout.spending ?? 'all');
+  yield 0;
 
-  const decimals = decimalsOf(currency);
-  const days = daysOf(found.dates, layout.dateOrder, layout.year ?? 0);
-  const directionOf = directionReader(movements.filter(isMovement), layout.spending);
-  const currenciesIn = memoize(currenciesOf);
-  const columnCurrencies = currenciesNamedBy(columns.find(({ index }) => index === layout.amount));
-  const isVoid = voidTest(columns);
+  const columnAt = (place: number | null) => columns.find(({ index }) => index === place);
+  const placesOf = (words: RegExp): number[] =>
+    columns.filter((column) => isNamed(column, words)).map(({ index }) => index);
+  const references = placesOf(HEADINGS.reference);
+  const [payer = null] = layout.note === table.notes[0] ? placesOf(HEADINGS.payer) : [];
+  const creditsRefund = placesOf(HEADINGS.refunded).includes(layout.credit ?? -1);
+  const isForeign = (codes: string[]): boolean => codes.length > 0 && !codes.includes(currency);
+  const isForeignCell = memoize((cell: string) => isForeign(currenciesOf(cell)));
+  const foreignColumn = isForeign(currenciesNamedBy(columnAt(layout.amount)));
 
-  const read = (line: Line, row: number): ReadRow => {
-    const leftOut = (reason: Reason): ReadRow => ({ line, reason });
-    const [date, movement = null] = [days[row], movements[row]];
-    if (!date)
-      return leftOut(/^\d/.test(cellOf(line, layout.date)) || found.dates[row] ? 'unreadable' : 'noDate');
+  const rows: ReadRow[] = [];
+  const whyUnread = (line: Line, row: number): Reason | undefined => {
+    const movement = movements[row];
+    if (!days[row]) return /^\d/.test(cellOf(line, layout.date)) || dates[row] ? 'unreadable' : 'noDate';
     // An unquoted separator has shifted the cells, and may have cut the amount in two.
-    if (header && line.cells.slice(header.cells.length).some(Boolean)) return leftOut('unreadable');
-    if (movement === null && !isBlank(cellOf(line, layout.amount))) return leftOut('unreadable');
-    if (!isMovement(movement)) return leftOut(holdsMoney(cellOf(line, found.credit)) ? 'income' : 'noAmount');
-
-    const direction = directionOf(movement);
-    if (direction === 'in') return leftOut('income');
-    const stated = [
-      movement.amount.currencies,
-      columnCurrencies,
-      currenciesIn(cellOf(line, layout.currency)),
-    ];
-    if (stated.some((codes) => codes.length > 0 && !codes.includes(currency))) return leftOut('currency');
-    const amount = moneyOf(movement.amount, layout.decimalMark, decimals);
-    if (amount === null) return leftOut('unreadable');
-
-    const refund = direction === 'refund';
-    const note = noteIn(line, layout.note);
-    const category = within(LIMITS.name, cellOf(line, layout.category));
-    const importKey = importKeyOf({ date, amount, refund, note: noteIn(line, found.proposedNote) }, decimals);
-    const spent = direction !== 'neither' && !isVoid(line);
-    return {
-      line,
-      expense: { date, amount, refund, note, category, importKey },
-      reason: spent ? undefined : 'notSpending',
-    };
+    const width = header?.cells.length ?? Infinity;
+    if (!movement || (line.cells.length > width && line.cells.slice(width).some(Boolean))) return 'unreadable';
+    if (movement.amount === 0 && movement.fee === 0) return 'noAmount';
+    if (movement.amount + movement.fee > LIMITS.amount) return 'unreadable';
+    const foreign = foreignColumn || isForeign(movement.written.currencies) || isForeignCell(cellOf(line, layout.currency));
+    return foreign ? 'currency' : undefined;
   };
 
-  // What looks like an entry above the header belongs to some other table.
-  return [
-    ...above.filter(isEntry).map((line): ReadRow => ({ line, reason: 'unreadable' })),
-    ...rows.map(read),
-  ];
+  yield* mapSliced(table.rows, (line, row) => {
+    const date = days[row];
+    const movement = movements[row];
+    const unread = whyUnread(line, row);
+    if (unread || !date || !movement) return rows.push({ line, reason: unread });
+
+    const { amount, fee, returned, credited } = movement;
+    const { kind, reason } = judge(movement);
+    const incoming = kind !== 'expense';
+    const paidBy = incoming && within(LIMITS.memo, cellOf(line, payer));
+    const written = cellOf(line, layout.date);
+    const time = written.includes(':') ? (/\d:\d\d/.exec(written)?.[0] ?? '') : '';
+    const feeApart = amount === 0 || reason === 'notSpending' || (incoming && fee >= amount);
+    const expense: ReadExpense = {
+      date,
+      amount: feeApart ? amount : incoming ? amount - fee : amount + fee,
+      stated: amount,
+      kind: credited && creditsRefund ? 'refund' : kind,
+      incoming,
+      note: paidBy || movement.note,
+      payee: paidBy ? payeeOf(paidBy) : movement.payee,
+      category: within(LIMITS.name, cellOf(line, layout.category)),
+      pending: !!movement.marks.pending,
+      reference: references.reduce((marks, column) => marks + cellOf(line, column), time),
+      context: layout.year === null ? '' : date,
+      later: table.own ? laterFieldsIn(line) : undefined,
+    };
+    if (amount > 0) rows.push({ line, expense, reason });
+    if (reason === 'cancelled') return;
+
+    const addPart = (part: Kind, size: Money): number => {
+      const own = { kind: part, incoming: part !== 'expense', context: `${expense.context} ${part}` };
+      return rows.push({ line, expense: { ...expense, ...own, amount: size, stated: size } });
+    };
+    if (fee > 0 && feeApart) addPart('expense', fee);
+    if (returned > 0) addPart(layout.credit === null || creditsRefund ? 'refund' : 'income', returned);
+  });
+  return rows;
 }

@@ -1,83 +1,102 @@
-import { foldSearch } from '@/utils/text';
+import { sumOf } from '@/utils/collections';
 
-import type { WrittenAmount } from './amounts';
-import { type Direction, INCOME_NOTE, SUM_NOTE } from './cell-words';
+import { isNamed } from './columns';
+import { HEADINGS } from './heading-words';
+import type { Spending, Survey } from './layout';
+import { isMoneyOut } from './money-columns';
+import type { Movement } from './movements';
 
-/**
- * Which rows are spending: those of one sign, all of them, those that the direction column calls
- * spending in words we know, or, after an `=`, those in which it has that very word.
- */
-export const SPENDING_RULES = ['negative', 'positive', 'all', 'direction'] as const;
-export type Spending = (typeof SPENDING_RULES)[number] | `=${string}`;
+type Sign = 'negative' | 'positive';
 
-/** What one row says about the way its money went. */
-export interface Movement {
-  amount: WrittenAmount;
-  word: string;
-  direction: Direction | undefined;
-  note: string;
-}
+/** A sign is settled by evidence of this weight, if it also outweighs the other sign's so many times. */
+const ENOUGH = 2;
+const LEAD = 3;
+const ROWS_WEIGHED = 3000;
 
-interface Clues {
-  /** The amount's column is for money going out. */
-  debitColumn: boolean;
-  /** The file keeps a balance, as an account does and a list of expenses does not. */
-  balance: boolean;
-}
+const ACCOUNT_HEADINGS = /iban|\bbic\b|sort code|wertstellung|valuta|verwendungszweck|date de valeur|fecha valor/;
 
-const isNegative = ({ amount }: Movement): boolean => amount.negative;
+const isNegative = ({ written }: Movement): boolean => written.negative;
 
-const isOutgoing = ({ direction }: Movement): boolean => direction === 'out';
+export const isOutgoing = ({ direction }: Movement): boolean => direction === 'out';
 
-const mostlyNegative = (movements: Movement[]): boolean =>
+export const mostlyNegative = (movements: Movement[]): boolean =>
   movements.filter(isNegative).length > movements.length / 2;
 
+/** Interest is charged as well as earned, so it says nothing. */
+export const soundsEarned = ({ payee }: Movement): boolean =>
+  payee.income === 'salary' || payee.income === 'benefits';
+
+const soundsIncoming = (movement: Movement): boolean =>
+  soundsEarned(movement) ||
+  Boolean(movement.marks.refund) ||
+  /thank ?you|received|deposit\b|erhalten|gutschrift|re[cç]u\b|recibid|gracias/i.test(movement.note ?? '');
+
+const soundsSpent = (movement: Movement): boolean => !!movement.payee.expense && !soundsIncoming(movement);
+
+const payeesAmong = (movements: Movement[]): number => new Set(movements.map(({ payee }) => payee.key)).size;
+
 /** The sign of spending, when all the rows whose direction is known agree on it. */
-function agreedSign(known: Movement[], isOut: (movement: Movement) => boolean): Spending | null {
-  const signs = new Set(known.map((movement) => isNegative(movement) === isOut(movement)));
+function agreedSign(typed: Movement[]): Sign | null {
+  const signs = new Set(typed.map((movement) => isNegative(movement) === isOutgoing(movement)));
   if (signs.size !== 1) return null;
   return signs.has(true) ? 'negative' : 'positive';
 }
 
-/** Null when the file does not settle it. */
-export function spendingOf(all: Movement[], { debitColumn, balance }: Clues): Spending | null {
-  const movements = all.filter(({ amount }) => !amount.credit);
+/** For amounts of both signs. How many rows have each is no evidence: a card may be repaid more often than used. */
+function weighedSign(movements: Movement[], isAccount: boolean): Sign | null {
+  const [minus, plus] = [movements.filter(isNegative), movements.filter((each) => !isNegative(each))];
+  const byWords = (spent: Movement[], incoming: Movement[]): number =>
+    payeesAmong(spent.filter(soundsSpent)) + ENOUGH * payeesAmong(incoming.filter(soundsIncoming));
+  // An account's balance moves with its amounts, though so does a card's debt. Against them, plus is spending.
+  const along = sumOf(movements, (each) => Math.sign(each.step ?? 0) * (isNegative(each) ? -1 : 1));
+  // A household pays many and is paid by few.
+  const manyPaid = payeesAmong(minus) >= Math.max(5, LEAD * payeesAmong(plus));
+  const onlyRepaid = minus.every(({ marks }) => marks.repayment ?? marks.funding ?? marks.moved ?? marks.refund);
+
+  const negative = byWords(minus, plus) + ENOUGH * (Number(isAccount && along >= 0) + Number(manyPaid));
+  const positive = byWords(plus, minus) + ENOUGH * Number(along < 0) + Number(onlyRepaid);
+  if (negative >= Math.max(ENOUGH, LEAD * positive)) return 'negative';
+  return positive >= Math.max(ENOUGH, LEAD * negative) ? 'positive' : null;
+}
+
+/** For amounts of one sign: a list of expenses, unless its words or its balance say otherwise. */
+function soleSign(movements: Movement[], sign: Sign, isAccount: boolean): Spending | null {
+  const other = sign === 'negative' ? 'positive' : 'negative';
+  const incoming = movements.filter((each) => soundsIncoming(each) || each.payee.income);
+  if (sign === 'positive' && movements.some(({ step }) => (step ?? 0) < 0)) return 'balance';
+  if (incoming.length === movements.length && movements.some(soundsEarned) && sign === 'positive') return other;
+  const spent = movements.filter(soundsSpent).length;
+  if (incoming.length * 2 >= movements.length && spent === 0) return null;
+  return sign === 'positive' && isAccount && spent * 2 <= movements.length ? null : sign;
+}
+
+/** Which rows are spending. Null when the file does not settle it. */
+export function spendingOf(all: Movement[], table: Survey): Spending | null {
+  const { columns, layout, account } = table;
+  const movements = all.filter(({ written, credited, amount }) => !written.credit && !credited && amount > 0);
   const negatives = movements.filter(isNegative).length;
   // A refund can be received or sent, so beside signs it tells nothing.
   const telling: Movement['direction'][] = negatives > 0 ? ['out', 'in'] : ['out', 'in', 'refund'];
-  const typed = movements.filter(({ direction }) => telling.includes(direction));
-  if (debitColumn && typed.every(isOutgoing)) return mostlyNegative(movements) ? 'negative' : 'positive';
+  const typed = movements.filter(({ direction }) => direction && telling.includes(direction));
+  const amounts = columns.find(({ index }) => index === layout.amount);
+  const named = (words: RegExp): boolean => columns.some((column) => isNamed(column, words));
+  const weighed = movements.filter((_, row) => row % Math.ceil(movements.length / ROWS_WEIGHED) === 0);
+
+  if (amounts && (isMoneyOut(amounts) || layout.credit !== null) && typed.every(isOutgoing)) {
+    const mixed = negatives > 0 && negatives < movements.length && layout.credit === null;
+    if (!mostlyNegative(movements)) return 'positive';
+    return mixed ? weighedSign(weighed, false) : 'negative';
+  }
   // Signs are preferred where they agree with the words, since they also cover words we do not know.
-  if (typed.length > 0) return (negatives > 0 && agreedSign(typed, isOutgoing)) || 'direction';
-  if (negatives === 0) return balance && movements.length === all.length ? null : 'positive';
-  if (mostlyNegative(movements)) return 'negative';
+  if (typed.length > 0 && negatives > 0) return agreedSign(typed) ?? (account ? 'negative' : 'direction');
+  if (typed.length > 0) return 'direction';
+  if (account || (table.ofIncome && negatives === 0)) return 'negative';
+  if (amounts && isNamed(amounts, HEADINGS.bothWays) && negatives > 0) return 'negative';
+  if (movements.length === 0 || all.some(({ written }) => written.credit)) {
+    return negatives > 0 ? 'negative' : 'positive';
+  }
 
-  // Mostly positive: a card's statement, or an account with more coming in than going out.
-  const income = movements.filter(({ note }) => INCOME_NOTE.test(foldSearch(note)));
-  const hinted = agreedSign(income, () => false);
-  if (balance) return hinted === 'positive' ? null : 'negative';
-  return hinted ?? (negatives * 2 === movements.length ? 'negative' : null);
-}
-
-/** Tells the direction of each of a file's rows under a rule. */
-export function directionReader(movements: Movement[], spending: Spending): (row: Movement) => Direction {
-  const outgoing = movements.filter(isOutgoing);
-  const unknown = movements.filter(({ direction }) => !direction);
-  const outIsNegative = mostlyNegative(outgoing.length > 0 ? outgoing : unknown);
-  // Where most words are unknown they are categories, among which only income is named.
-  const unknownMeans = outgoing.length >= unknown.length ? 'neither' : 'out';
-
-  return ({ amount, word, direction, note }) => {
-    if (!direction && !amount.negative && SUM_NOTE.test(note)) return 'neither';
-    if (spending === 'negative' || spending === 'positive') {
-      if (!amount.credit && amount.negative === (spending === 'negative')) return 'out';
-      return direction === 'refund' ? direction : 'in';
-    }
-    if (direction === 'refund') return direction;
-    if (spending === 'all' || spending === `=${word}`) return 'out';
-    if (spending !== 'direction') return direction === 'in' ? 'in' : 'neither';
-    const said = direction ?? unknownMeans;
-    const reversed = amount.credit || amount.negative !== outIsNegative;
-    return said === 'out' && reversed ? 'in' : said;
-  };
+  const isAccount = named(ACCOUNT_HEADINGS) || named(HEADINGS.bothWays) || all.some(({ balance }) => balance !== null);
+  if (negatives > 0 && negatives < movements.length) return weighedSign(weighed, isAccount);
+  return soleSign(weighed, negatives > 0 ? 'negative' : 'positive', isAccount);
 }

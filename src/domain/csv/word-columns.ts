@@ -35,17 +35,35 @@ export const categoryColumnOf = (columns: Column[]): Column | undefined =>
     (column) => -column.heading.length,
   )[0];
 
-export function noteColumnOf(columns: Column[]): Column | undefined {
-  const filled = ({ cells }: Column): number => cells.filter((cell) => !isBlank(cell)).length;
-  const named = columns.filter((column) => isNamed(column, ...HEADINGS.notes) && column.sample.length > 0);
-  if (named.length === 0) {
-    const worded = columns.filter((column) => isText(column) && !isNamed(column, HEADINGS.counter));
-    return bestOf(worded, ({ sample }) => [...new Set(sample)].join('').length)[0];
+/** Words for a kind of payment, which say nothing of who was paid. */
+const KIND_OF_PAYMENT =
+  /^((pos|card|visa|debit|credit|direct|purchase|payment|withdrawal|lastschrift|kartenzahlung|支払い?|체크카드)\b[ _]?)+$/i;
+
+const isKindOfPayment = (cell: string): boolean => !!directionOf(cell) || KIND_OF_PAYMENT.test(cell);
+
+/** The columns that could be the note, the likeliest first. A row takes the first that it has filled. */
+export function noteColumnsOf(columns: Column[]): Column[] {
+  const { notes, counter, status, method } = HEADINGS;
+  const variety = ({ sample }: Column): number => new Set(sample).size;
+  const isWorded = (column: Column): boolean => isText(column) && !isNamed(column, counter);
+  const rankOf = (column: Column): number => notes.findIndex((words) => isNamed(column, words));
+  // One shop may be on every row, but so may the holder's name.
+  const isSameThroughout = (column: Column): boolean =>
+    column.sample.length > 1 && variety(column) === 1 && (rankOf(column) !== 0 || isNamed(column, /^(name|名前)$/));
+
+  const scores: ((column: Column) => number | boolean)[] = [
+    isWorded,
+    (column) => !mostly(column, isKindOfPayment),
+    (column) => rankOf(column) >= 0 || !isNamed(column, status, method),
+    (column) => !isSameThroughout(column),
+    (column) => (rankOf(column) < 0 ? -notes.length : -rankOf(column)),
+    (column) => (rankOf(column) < 0 ? [...new Set(column.sample)].join('').length : 0),
+  ];
+  const ranked: Column[] = [];
+  let rest = columns.filter((column) => column.sample.length > 0 && (rankOf(column) >= 0 || isWorded(column)));
+  for (let [best] = scores.reduce(bestOf, rest); best; [best] = scores.reduce(bestOf, rest)) {
+    ranked.push(best);
+    rest = rest.filter((column) => !ranked.includes(column) && (rankOf(column) >= 0 || column.name === ''));
   }
-  const worded = bestOf(named, (column) => isText(column) && !isNamed(column, HEADINGS.counter));
-  const fullest = Math.max(...worded.map(filled));
-  return bestOf(
-    worded.filter((column) => filled(column) >= 0.6 * fullest),
-    (column) => -HEADINGS.notes.findIndex((words) => isNamed(column, words)),
-  )[0];
+  return ranked;
 }

@@ -1,23 +1,35 @@
 import Papa from 'papaparse';
 
+import type { Sliced } from '@/utils/slices';
+
 import type { DecimalMark } from '../typed-number';
-import type { Layout } from './layout';
 import { FORMULA_START } from './lines';
 
-/** Whether a file's columns stand as they do in our own export of expenses. */
-export const isOurExport = ({ date, direction, amount, currency, category }: Layout): boolean =>
-  [date, direction, amount, currency, category].every((column, place) => column === place);
+export type Cell = string | null | undefined;
+
+const ROWS_PER_SLICE = 1000;
 
 /**
  * Text that Excel and LibreOffice open rightly. The BOM tells them that it is UTF-8, and where the
  * comma is the decimal mark they expect semicolons.
  */
-export function writeCsv(rows: string[][], decimalMark: DecimalMark): string {
-  const table = Papa.unparse(rows, {
-    delimiter: decimalMark === ',' ? ';' : ',',
+export function* writeCsv<Row>(
+  header: string[],
+  rows: Row[],
+  cellsOf: (row: Row) => Cell[],
+  decimalMark: DecimalMark,
+): Sliced<string> {
+  const [delimiter, other] = decimalMark === ',' ? [';', ','] : [',', ';'];
+  const options = {
+    delimiter,
     // A spreadsheet may split at either mark, and would run the second half of `x;=1+1`.
-    quotes: (cell: string) => /[,;]/.test(cell),
+    quotes: (cell: string) => cell.includes(other),
     escapeFormulae: FORMULA_START,
-  });
-  return `\ufeff${table}\r\n`;
+  };
+  const parts = [Papa.unparse([header], options)];
+  for (let start = 0; start < rows.length; start += ROWS_PER_SLICE) {
+    parts.push(Papa.unparse(rows.slice(start, start + ROWS_PER_SLICE).map(cellsOf), options));
+    yield start / rows.length;
+  }
+  return `\ufeff${parts.join('\r\n')}\r\n`;
 }

@@ -104,3 +104,14 @@ export function payeeOf(note: string): Payee {
 
 /** A bank's notes differ mostly by long numbers. Without them, what is worked out for one serves many. */
 export const withoutNumbers = (note: string): string => note.replace(/\d{3,}/g, '0');
+
+function mentions(note: string, { key }: Payee): boolean {
+  const words = ` ${foldSearch(note).match(WORD)?.join(' ')} `;
+  return key !== '' && words.includes(isUnspaced(key) ? key : ` ${key} `);
+}
+
+/** Whether two notes name the same payee, as "Bus" and "CITY BUS 12" do. */
+export function areOnePayee(note: string, other: string): boolean {
+  const [one, another] = [payeeOf(note), payeeOf(other)];
+  return (one.key !== '' && one.key === another.key) || mentions(note, another) || mentions(other, one);
+}

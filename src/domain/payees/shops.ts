@@ -1,5 +1,5 @@
 // Big chains and plain words of our languages' countries, by built-in category. Model-written.
-// Each is spelled as `wordsIn` gives it: in lower case, with no accents, and a space for any punctuation.
+// Each is in lower case, with no accents, and a space for any punctuation.
 // A name that is also a common word has a ^, and counts only where a payee begins.
 
 export const CHAINS: Record<string, string> = {

@@ -1,0 +1,91 @@
+import Papa from 'papaparse';
+
+import { bestOf } from '@/utils/collections';
+import type { Sliced } from '@/utils/slices';
+
+import { writtenAmountOf } from '../amounts';
+import { cleanCell, type Line } from '../lines';
+import { isEntry, MOST_LINES, namesDateAndAmount, OPENING_LINES } from '../table';
+
+/** The comma is last, since it also stands inside amounts and so wins no tie. */
+export const SEPARATORS = { tab: '\t', semicolon: ';', bar: '|', comma: ',' } as const;
+export type Separator = keyof typeof SEPARATORS;
+
+const PIECE_LENGTH = 30_000;
+
+/** One line by itself. A quotation mark that is never closed is dropped. */
+function cellsAlone(line: string, delimiter: string): string[] {
+  const { data, errors } = Papa.parse<string[]>(line, { delimiter, newline: '\n' });
+  const cells = data[0] ?? [];
+  const unclosed = errors.some(({ code }) => code === 'MissingQuotes');
+  return unclosed ? [...cells.slice(0, -1), ...(cells.at(-1)?.split(delimiter) ?? [])] : cells;
+}
+
+/** Whether lines that two quotation marks have joined into one row of this width are rows themselves. */
+function areRows(joined: string[], delimiter: string, width: number): boolean {
+  const lines = joined.map((line) => cellsAlone(line, delimiter));
+  return (
+    lines.filter((cells) => cells.length >= width && cells.some(writtenAmountOf)).length > 1 ||
+    lines.slice(1, -1).some((cells) => cells.length >= width - 1 && isEntry({ cells }))
+  );
+}
+
+/** The first `limit` rows that hold anything. */
+function* linesOf(text: string, delimiter: string, limit: number): Sliced<Line[]> {
+  const lines: Line[] = [];
+  let [number, done] = [1, 0];
+
+  const keep = (written: string[], offset: number): void => {
+    const cells = written.map(cleanCell);
+    if (cells.some(Boolean)) lines.push({ number: number + offset, cells });
+  };
+
+  const readPiece = (piece: string): number => {
+    let cursor = 0;
+    Papa.parse<string[]>(piece, {
+      delimiter,
+      newline: '\n',
+      step({ data, errors, meta }, parser) {
+        const mayBeCut = cursor > 0 && meta.cursor >= piece.length;
+        if (mayBeCut || lines.length >= limit) return parser.abort();
+        const spanned = piece.slice(cursor, meta.cursor - 1).split('\n');
+        const width = Math.min(data.length, Math.max(2, lines.at(-1)?.cells.length ?? Infinity));
+        // A stray quotation mark would swallow the rows after it.
+        if (errors.length > 0 || (spanned.length > 1 && areRows(spanned, delimiter, width))) {
+          spanned.forEach((line, offset) => keep(cellsAlone(line, delimiter), offset));
+        } else keep(data, 0);
+        number += spanned.length;
+        cursor = meta.cursor;
+      },
+    });
+    return cursor;
+  };
+
+  while (done < text.length && lines.length < limit) {
+    done += readPiece(text.slice(done, text.indexOf('\n', done + PIECE_LENGTH) + 1 || undefined));
+    if (limit > OPENING_LINES) yield done / text.length;
+  }
+  return lines;
+}
+
+/** The separator that shows a table. Counting cells is not enough, since titles and decimal commas mislead. */
+function* separatorOf(text: string): Sliced<Separator> {
+  const tried: { separator: Separator; found: number }[] = [];
+  for (const [separator, delimiter] of Object.entries(SEPARATORS) as [Separator, string][]) {
+    const lines = text.includes(delimiter) ? yield* linesOf(text, delimiter, OPENING_LINES) : [];
+    tried.push({ separator, found: lines.filter((line) => isEntry(line) || namesDateAndAmount(line)).length });
+  }
+  const [best] = bestOf(tried, ({ found }) => found);
+  return best?.found ? best.separator : 'comma';
+}
+
+export function* readDelimited(
+  written: string,
+  chosen?: Separator,
+): Sliced<{ lines: Line[]; separator: Separator }> {
+  const ended = `${written}\n`.replaceAll('\r\n', '\n').replaceAll('\r', '\n').replaceAll('\ufeff', '');
+  // A quotation mark opens a cell only when it stands right after the separator.
+  const text = ended.includes(' "') ? ended.replace(/([,;|\t]) +"(?![",;\n])/g, '$1"') : ended;
+  const separator = chosen ?? (yield* separatorOf(text));
+  return { separator, lines: yield* linesOf(text, SEPARATORS[separator], MOST_LINES + 1) };
+}

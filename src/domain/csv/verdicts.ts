@@ -1,0 +1,104 @@
+import { groupBy } from '@/utils/collections';
+
+import type { Direction } from './cell-words';
+import { isNamed } from './columns';
+import type { Spending, Survey } from './layout';
+import type { Movement } from './movements';
+import { isOutgoing, mostlyNegative, soundsEarned } from './spending';
+import type { Treatment } from '../payees/rule';
+
+export type Kind = Exclude<Treatment, 'skip'>;
+
+/** What a row is, or would be if the user included it, and why it is left out. */
+export interface Verdict {
+  kind: Kind;
+  reason?: 'cancelled' | 'notSpending' | 'unclear';
+}
+
+const CARD_HEADINGS = /card|karte|carte|tarjeta|カード|利用|卡|카드|승인|^post(ed)? date/;
+const NO_PURCHASE = /tax|steuer|finanzamt|impot|hacienda|\birs\b|hmrc|cash ?back|reward|還付|退[税稅]/i;
+
+/** Which way each row's money went under a rule. Undefined where the rule does not say. */
+function flowReader(movements: Movement[], spending: Spending): (row: Movement) => Direction | undefined {
+  const outgoing = movements.filter(isOutgoing);
+  const unknown = movements.filter(({ direction }) => !direction);
+  const outIsNegative = mostlyNegative(outgoing.length > 0 ? outgoing : unknown);
+  // Where most words are unknown they are categories, among which only income is named.
+  const unknownMeans = outgoing.length >= unknown.length && !outIsNegative ? undefined : 'out';
+
+  return ({ written, credited, word, direction, step, payee }) => {
+    if (credited) return 'in';
+    if (spending === 'negative' || spending === 'positive') {
+      return !written.credit && written.negative === (spending === 'negative') ? 'out' : 'in';
+    }
+    if (direction === 'refund') return direction;
+    if (spending === 'all' || spending === `=${word}`) return 'out';
+    // The earliest row has no balance before it.
+    if (spending === 'balance' && step === null) return payee.income ? 'in' : payee.expense ? 'out' : undefined;
+    if (spending === 'balance') return (step ?? 0) < 0 ? 'out' : 'in';
+    if (spending !== 'direction') return direction === 'out' ? undefined : direction;
+    const said = direction ?? unknownMeans;
+    const reversed = written.credit || written.negative !== outIsNegative;
+    if (said === 'in' && written.negative && outIsNegative) return 'out';
+    return said === 'out' && reversed ? 'in' : said;
+  };
+}
+
+/** Judges each of a table's rows, by its own words and by the rows around it. */
+export function judgeOf(movements: Movement[], table: Survey, spending: Spending): (row: Movement) => Verdict {
+  const flowOf = flowReader(movements, spending);
+  const spent = movements.filter((movement) => flowOf(movement) === 'out');
+  const spentAt = groupBy(spent, ({ payee }) => payee.key);
+  const spentAs = groupBy(spent, ({ amount }) => amount);
+  const dearest = new Map([...spentAt].map(([key, all]) => [key, all.reduce((most, { amount }) => Math.max(most, amount), 0)]));
+
+  const credits = table.columns.find(({ index }) => index === table.layout.credit);
+  // A card is never paid a salary, and neither is a list of costs: what comes in repays it or is a refund.
+  const onlySpends = table.account
+    ? table.account === 'card'
+    : (spending === 'positive' && !credits && !movements.some(({ written }) => written.credit)) ||
+      (!movements.some((each) => each.balance !== null || soundsEarned(each)) &&
+        (table.columns.some((column) => isNamed(column, CARD_HEADINGS)) ||
+          movements.some(({ word, marks, note }) => /^sale$/i.test(word) || (marks.moved && /thank/i.test(note ?? '')))));
+  const unsigned = spending === 'positive' && spent.length === movements.length && !credits;
+  // In a tracker's three types, "Transfer" is between accounts. Among a bank's many it may be the rent.
+  const plainTypes = movements.every(({ direction }) => direction) && spent.some(isOutgoing);
+
+  const purchasesLike = ({ amount, payee }: Movement): Movement[] =>
+    spentAs.get(amount)?.slice(0, 100).filter((other) => other.payee.key === payee.key && payee.key) ?? [];
+
+  const isRefund = (row: Movement): boolean => {
+    const { marks, direction, payee, note, amount } = row;
+    if (direction === 'refund') return true;
+    if (table.own || payee.income || NO_PURCHASE.test(note ?? '')) return false;
+    if (marks.refund || direction === 'out' || onlySpends) return true;
+    return !!payee.expense && payee.expense !== 'gifts' && (dearest.get(payee.key) ?? 0) >= amount;
+  };
+
+  return (row) => {
+    const { marks, payee, direction } = row;
+    const flow = flowOf(row);
+    const undirected = flow === undefined || flow === 'neither';
+    const incoming = undirected ? !!marks.refund : flow !== 'out';
+    const kind = !incoming ? 'expense' : isRefund(row) ? 'refund' : 'income';
+    if (table.own && !undirected) return { kind };
+
+    // A cancellation is either a mark on the purchase or a row that takes it back, and some files have both.
+    if (incoming && (marks.cancelled || kind === 'refund')) {
+      const purchases = purchasesLike(row);
+      if (purchases.some((purchase) => purchase.marks.cancelled)) return { kind, reason: 'cancelled' };
+      if (purchases.length > 0 && !marks.moved) return { kind: 'refund' };
+    }
+    if (marks.cancelled) return { kind, reason: 'cancelled' };
+    if (kind === 'refund' && (marks.refund || direction === 'refund')) return { kind };
+
+    const repays = incoming && (marks.funding ?? (onlySpends && marks.repayment));
+    const typedSo = direction === 'neither' && (plainTypes || undirected);
+    if (marks.moved || repays || typedSo || (marks.sum && !direction)) return { kind, reason: 'notSpending' };
+    if (undirected) return { kind, reason: 'unclear' };
+    if (marks.transfer && !plainTypes && !(incoming ? payee.income : payee.expense)) return { kind, reason: 'unclear' };
+    if (unsigned && marks.refund) return { kind: 'refund', reason: 'unclear' };
+    if (unsigned && soundsEarned(row) && !payee.expense) return { kind: 'income', reason: 'unclear' };
+    return { kind };
+  };
+}
