@@ -12,6 +12,9 @@ UPDATE bills SET caught_up_to = (
     AND later.month = strftime('%Y-%m', own.month || '-01', bills.interval_months || ' months')))
 WHERE EXISTS (SELECT 1 FROM bill_instances WHERE bill_id = bills.id AND month = bills.first_month);
 
+-- drops expenses.import_key
+CREATE TEMP TABLE import_keys AS SELECT id, import_key FROM expenses WHERE import_key IS NOT NULL;
+
 DROP INDEX `bill_instances_by_status`;
 DROP INDEX `bill_instances_expense_id_unique`;
 DROP INDEX `chore_tasks_by_date`;
@@ -666,6 +669,10 @@ WHERE EXISTS (SELECT 1 FROM categories) AND NOT EXISTS (
   WHERE own.scope = added.scope AND lower(replace(replace(own.name, 'É', 'é'), 'Ñ', 'ñ')) = lower(known.value)
 )
 ORDER BY added.position;
+
+-- What a file said of a row was kept on its expense, and was lost with it.
+INSERT INTO imported_rows (id, key, expense_id) SELECT id, import_key, id FROM import_keys;
+DROP TABLE import_keys;
 
 -- A date that had come when it was entered keeps counting up.
 UPDATE date_events SET counts_up = 1 WHERE date <= date(created_at / 1000, 'unixepoch');
