@@ -6,7 +6,6 @@ import { ACTIONS } from './table';
 /** The functions that screens call and that change no record themselves. */
 const CHANGE_NO_RECORDS = [
   'backUpAutomatically',
-  'chooseCsv',
   'chooseDateFile',
   'discardStaged',
   'exportBackup',
@@ -18,6 +17,7 @@ const CHANGE_NO_RECORDS = [
   'keepWeeklyCopy',
   'listFinishedCopies',
   'listOwnBackups',
+  'openCsv',
   'previewCsv',
   'saveToFolder',
   'shareRawFile',
