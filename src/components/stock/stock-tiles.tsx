@@ -8,6 +8,7 @@ import { Figure } from '@/components/ui/figure';
 import { IconDisc, type IconName } from '@/components/ui/icon';
 import { Caption } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { wholeWords } from '@/components/ui/whole-words';
 import { SPACE, type Tone } from '@/constants/theme';
 import { useStockCounts } from '@/hooks/stock/use-stock';
 import { useNavigator, useOpenSegment } from '@/hooks/use-navigator';
@@ -84,7 +85,7 @@ function Tile({ label, count, icon, tone, onPress }: TileProps): ReactElement {
   return (
     <Touchable label={`${label} ${figure}`} onPress={onPress} style={styles.tile}>
       <IconDisc name={icon} size={34} tone={count > 0 ? tone : 'outline'} />
-      <View style={styles.words}>
+      <View style={wholeWords(label, 'caption')}>
         <Caption>{label}</Caption>
         <Figure tone={count > 0 ? 'text' : 'secondary'}>{figure}</Figure>
       </View>
@@ -97,12 +98,13 @@ const useStyles = themedStyles((theme) => ({
   hairline: { width: StyleSheet.hairlineWidth, backgroundColor: theme.muted },
   tile: {
     flex: 1,
+    minWidth: 'auto',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACE.md,
+    columnGap: SPACE.md,
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.xs,
     paddingVertical: SPACE.md,
   },
-  words: { flex: 1 },
 }));
