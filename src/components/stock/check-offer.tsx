@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCategoryOptions } from '@/components/categories/category-options';
 import { GoodPicture } from '@/components/pictures/good-picture';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
+import { IconDisc } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/layout';
 import { OptionSheet } from '@/components/ui/overlay/option-sheet';
 import { Row } from '@/components/ui/row';
+import { DURATION } from '@/constants/theme';
 import { useQuickCheckLater } from '@/hooks/stock/use-stock-check';
 import { useNavigator } from '@/hooks/use-navigator';
 import { openSheet } from '@/store/sheets.store';
@@ -18,8 +20,26 @@ const MOST_PICTURES = 3;
 export function CheckOffer(): ReactElement | null {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const doubts = useQuickCheckLater();
-  if (!doubts?.length) return null;
+  const doubts = useQuickCheckLater() ?? [];
+  const any = doubts.length > 0;
+
+  // A step can settle the last doubt, and the rows must not move from under the next tap.
+  const [lingers, setLingers] = useState(false);
+  if (any && !lingers) setLingers(true);
+  useEffect(() => {
+    if (any || !lingers) return;
+    const timer = setTimeout(() => setLingers(false), DURATION.toast);
+    return () => clearTimeout(timer);
+  }, [any, lingers]);
+
+  if (!lingers) return null;
+  if (!any) {
+    return (
+      <Card>
+        <Row icon={<IconDisc name="checkmark" tone="positive" />} title={t('stock.check.title')} caption={t('stock.check.empty')} />
+      </Card>
+    );
+  }
   return (
     <Card>
       <Row

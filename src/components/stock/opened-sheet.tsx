@@ -49,6 +49,7 @@ export function OpenedSheet({ item, portion, days }: Props): ReactElement {
           form={form}
           name="days"
           inputMode="numeric"
+          placeholder={format.number(0)}
           label={t('stock.open.days')}
           hint={
             chosen

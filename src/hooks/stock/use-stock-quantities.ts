@@ -50,7 +50,8 @@ export function useFinishItem(): Action<[ListedItem], TakenGoods | null> {
     message: ({ name }) => i18n.t('stock.finished.done', { name }),
     undo: undoTaking,
     action: ({ name, unit, quantity: had }, item) => {
-      const quantity = Math.max(item.lastBought ?? had, clearingAmount({ ...item, quantity: 0 }));
+      const least = item.minStock === null ? 0 : clearingAmount({ ...item, quantity: 0 });
+      const quantity = Math.max(item.lastBought ?? had, least);
       return { label: i18n.t('stock.addToList'), run: () => list.run([{ name, unit, quantity }]) };
     },
   });

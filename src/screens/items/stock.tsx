@@ -41,7 +41,7 @@ function Body(): ReactElement {
         key={filter}
         header={
           <>
-            <ChipRow>
+            <ChipRow scrolls>
               <CategoryFilter
                 scope="item"
                 value={search.categoryId}

@@ -24,6 +24,7 @@ test('twelve weekly shops with no eating logged leave stock true', async ({ app 
   await app.open('/edit/item', '2027-01-01T10:00');
   await app.fill({ Name: 'Rice', Quantity: '5', Unit: 'bag' });
   await app.press('Save');
+  await expect(app.role('tab', 'Items')).toBeVisible();
   const text = [...FRESH, ...KEEPING].join('\n');
   await app.open(`/paste?text=${encodeURIComponent(text)}`);
   await app.press(/^Add to list/);
@@ -39,6 +40,7 @@ test('twelve weekly shops with no eating logged leave stock true', async ({ app 
     if (week === 0) await expect(app.role('group', 'Milk')).toContainText('Until about');
     if (week === 2) await expect(app.role('group', 'The old one is gone')).toContainText('Eggs');
     await app.press('Save');
+    await expect(app.toast).toContainText('Trip finished');
   }
 
   const stock = await app.sql(`

@@ -14,7 +14,12 @@ tour('stock', async ({ app, look }) => {
 
   await app.loadSample();
   await expect(row(app, 'Apples')).toBeVisible();
+  await expect(app.button(/^Still have these/)).toBeVisible();
   await look('stock');
+  await app.press(/^Still have these/);
+  await app.role('checkbox', /^Lettuce/).click();
+  await look('stock-check');
+  await app.press('Save');
 
   await app.choose('Low');
   await expect(app.button('Add all low')).toBeVisible();
@@ -28,6 +33,9 @@ tour('stock', async ({ app, look }) => {
   await look('item');
   await row(app, 'Thu, Jan 7').click();
   await look('item-pack');
+  await app.press('Close');
+  await app.button('Opened today').last().click();
+  await look('item-opened');
   await app.press('Close');
   await app.press('Edit');
   await expect(app.field('Name')).toHaveValue('Milk');
