@@ -19,7 +19,7 @@ const SAMPLE_SIZE = 100;
 const CELLS_PER_SLICE = 20_000;
 
 /** Empty, or a dash or slash that stands for empty. */
-export const isBlank = (cell: string): boolean => cell === '' || (cell.length < 6 && /^[-–—/]+$/.test(cell));
+export const isBlank = (cell: string): boolean => cell === '' || ('-–—/'.includes(cell.slice(-1)) && /^[-–—/]+$/.test(cell));
 
 /** The first cells that pass a test, enough to judge a column by. */
 export function sampleOf(cells: string[], test: (cell: string) => boolean): string[] {

@@ -57,7 +57,7 @@ export function writtenDateOf(cell: string): WrittenDate | null {
   const text = foldSearch(cell).replace(TIME, '').replace(WEEKDAY, '').trim();
   const spelled = /^[3-5]\d{4}([.,]\d+)?$/.test(text)
     ? addDays(SPREADSHEET_EPOCH, parseInt(text, 10))
-    : text.replace(/^((?:19|20)\d\d)([01]\d)([0-3]\d)$/, '$1-$2-$3');
+    : text.replace(/^((?:19|20)\d\d)([01]\d)([0-3]\d)([ t]?\d{6}([.[].*)?)?$/, '$1-$2-$3');
   return inDigits(spelled.replace(/ ?([^\d ]) ?/g, '$1')) ?? withMonthName(text);
 }
 

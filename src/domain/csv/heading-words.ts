@@ -28,7 +28,7 @@ export const HEADINGS = {
 
   amount: anyOf(
     /amount|amt|money|price|cost|total|\bsum\b|value|gross|paid|payment|charge/,
-    /betrag|umsatz|preis|kosten|summe|brut|montant|prix|cout|somme|importe|monto|precio|cantidad|valor/,
+    /betrag|bedrag|importo|umsatz|preis|kosten|summe|brut|montant|prix|cout|somme|importe|monto|precio|cantidad|valor/,
     /[额額]|[价價]|[费費]|料金|値段|合[计計]|금액|가격|비용/,
   ),
   plainAmount: /^(transaction )?(amount|betrag|montant|importe|monto|金[额額]|금액)( ?\(.*\))?$/,
@@ -72,7 +72,7 @@ export const HEADINGS = {
     anyOf(
       /payee|merchant( name)?$|vendor|counter ?party( name)?$|partner ?name|^(name|shop|store)\b/,
       /empfa?e?nger|begue?nstigter|zahlungsbeteiligter|handler|geschaft$|^laden|beneficia|commercant|magasin|comercio|tienda|establecimiento/,
-      /店名|店舗|^名前|(利用|取引|支払い?)(先|箇所|場所)|お店|交易[对對]方|[对對]方户名|商[户戶家店](名|$)|賣方名|가맹점명?$|사용처|이용처|거래처|받는 ?분/,
+      /店名|店舗|^名前|(利用|取引|支払い?)(先|箇所|場所)|お店|交易[对對]方|[对對]方账?户名|对手(名称|信息)|商[户戶家店](名|$)|賣方名|가맹점명?$|사용처|이용처|거래처|받는 ?분/,
     ),
     anyOf(
       /descri|\bdesc\b|detail|narrative|particulars|^(item|title|what|expense)\b/,
@@ -82,7 +82,7 @@ export const HEADINGS = {
     /note|memo|comment|remark|purpose|text|notiz|bemerkung|nota|observaci|メモ|備[考註]|备注|메모|비고/,
   ],
   /** Who paid, where a file has that beside who was paid. */
-  payer: /^(payer|sender|from$|zahlungspflichtige|auftraggeber$|absender|ordenante|emetteur)/,
+  payer: /^(payer|sender|zahlungspflichtige|auftraggeber$|absender|ordenante|emetteur)/,
   /** What tells a transaction from another like it: the bank's number for it, its card or its time. */
   reference:
     /^(transaction |trans )?(id|time)$|^(account|card) (no|number|#)|^reference (no|number)|uhrzeit|transaktions(code|-id)|交易(订?单)?号|取引番号|승인 ?번호/,
@@ -92,5 +92,5 @@ export const HEADINGS = {
   method:
     /method|paid|pay(ment)? ?(by|mode|type|$)|card|account|zahl(ungs)?(art|mittel)|paiement|pago|方[式法]|수단/,
   direction:
-    /typ|kind|direction|^[cdsh]r? ?\/ ?[cdsh]r?$|art$|sens|tipo|[类類]型|収支|收\/?支|種別|種類|区分|구분|유형|종류/,
+    /typ|kind|direction|^[cdsh]r? ?\/ ?[cdsh]r?$|art$|sens|tipo|[类類]型|交易名称|収支|收\/?支|種別|種類|区分|구분|유형|종류/,
 };

@@ -10,6 +10,7 @@ import { cellOf, type Line } from './lines';
 import { amountColumnsOf, creditColumnOf, currencyColumnOf, feeColumnOf, isDoubtful } from './money-columns';
 import { isOwnHeader, OWN_COLUMNS } from './own-export';
 import type { Table } from './table';
+import { withProvenHeadings } from './unnamed-columns';
 import { categoryColumnOf, directionColumnOf, noteColumnsOf } from './word-columns';
 
 type ColumnRole = 'date' | 'amount' | 'credit' | 'fee' | 'note' | 'category' | 'direction' | 'currency';
@@ -69,7 +70,8 @@ export function* survey(table: Table, conventions: Conventions, corrected: Parti
 
   // Totals and footnotes have no date, and no say in what the columns are.
   const datedRows = rows.filter((_, row) => dates[row]);
-  const columns = datedRows.length > 0 ? yield* columnsOf(table.header, datedRows) : opening;
+  const all = datedRows.length > 0 ? yield* columnsOf(table.header, datedRows) : opening;
+  const columns = table.header ? all : withProvenHeadings(all, date);
   const besides = (...taken: (number | null)[]): Column[] =>
     columns.filter(({ index }) => !taken.includes(index));
 

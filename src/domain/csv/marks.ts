@@ -31,7 +31,7 @@ const ANYWHERE = {
     /internal transfer|own account|between accounts|acct.xfer|balance transfer|pot transfer|^transfer ?: |^exchanged? to /,
     /(^|transfer |tfr |xfer )(to|from) (my |our |[a-z]{3} )?(savings?|sav|checking|chequing|chk|vault|pocket|isa)\b|savings transfer/,
     /umbuchung|eigenes konto|(eigen|konto)ubertrag|tagesgeld|virement interne|vers livret|traspaso|cuenta propia/,
-    /提现|[转轉][入出到]+(零钱通|余额宝)|(零钱通|余额宝)-?.{0,4}转[入出]|口座間|내 ?계좌/,
+    /提现|[购结换]汇|換匯|両替|환전|[转轉][入出到]+(零钱通|余额宝)|(零钱通|余额宝)-?.{0,4}转[入出]|口座間|내 ?계좌/,
     new RegExp(`${CARD} (bill |auto ?|e-?|re|ach |online )?(pay|pmt|pymt)(ment)?\\b(?! (to|at) )|payment to .*${CARD}`),
     /payment\W+(received\W+)?thank ?you|thank you for your payment|card (repayment|autopay|bill)|payment to .*card ending/,
     /kreditkarten-?(abr|ausgleich)|(visa|karten)-?abrechnung|releve (de )?carte|(pago|liquidacion) (de )?(la )?(tarjeta (de )?credito|tdc)/,
@@ -43,7 +43,12 @@ const ANYWHERE = {
     /ausgleich|su pago|チャージ|充值|儲值|[还還]款|[缴繳]款|自動?扣繳|충전/,
   ),
   repayment: /\b(payment|pymt|pmt|direct debit|zahlung|lastschrift|paiement|reglement|prelevement|pago)\b|einzahlung|入金|支払|振替|입금|결제/,
-  transfer: /^((online|internet|mobile) )?(banking )?(transfer|tfr|xfer)\b(?! fee)/,
+  transfer: anyOf(
+    /^((online|internet|mobile|funds?) )?(banking )?(transfer|tfr|xfer)\b(?! fee)/,
+    /^振替( |$)|預金$|積立|적금/,
+    // A card's issuer, as a bank names it.
+    /..(?<!デビット|ギフト|図書)カ[ー-](ド|ト ?\u3099)(サ[ー-]|\W?カ?\W?$)|(신한|삼성|현대|국민|롯데|우리|하나|비씨|농협)카드$/,
+  ),
   sum: anyOf(
     /^((sub|grand|monthly|daily) ?)?total\W*( (for|spent|expenses?|balance)\b.*)?$| total\W*$|^(sum(me|a)?|(gesamt|zwischen)(summe)?|sous-total)\W*$/,
     /^((opening|closing|beginning|ending|starting|previous|new) balance|balance (brought|carried|b\/f|c\/f)|(average|balance)$)/,
@@ -70,7 +75,7 @@ const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
       cancelled: CANCELLED,
       pending: /pend|^authori|^processing|uncleared|hold|vorgemerkt|^offen|ausstehend|en attente|en cours|未確定|未入[账帳]|[处處]理中|미매입|대기/,
       refund: /^(refund|return|退款成功|返品|返金|환불|반품|부분 ?취소)$/,
-      transfer: /^(振替|이체)$/,
+      transfer: /チャージ$|移行|^(充值|儲值)$/,
     },
   ],
   [
@@ -89,7 +94,7 @@ const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
     {
       ...ANYWHERE,
       cancelled: /^(void(ed)?|cancell?ed|declined|failed|storniert|annule|anulad[ao]|作[废廢]|取消|(승인 ?)?취소)$/,
-      transfer: /^((standard|instant) )?(transfers?|transfert|tfr|xfer|振替|[转轉][账帳]|이체)([ -](in|out))?$/,
+      transfer: /^((standard|instant) )?(transfers?|transfert|tfr|xfer|top.?up|チャージ|充值|儲值)([ -](in|out))?$/,
     },
   ],
 ];

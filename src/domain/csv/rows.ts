@@ -96,7 +96,7 @@ export function* readRows(table: Survey, movements: (Movement | null)[], currenc
     const unread = whyUnread(line, row);
     if (unread || !date || !movement) return rows.push({ line, reason: unread });
 
-    const { amount, fee, returned, credited } = movement;
+    const { amount, fee, returned } = movement;
     const { kind, reason } = judge(movement);
     const incoming = kind !== 'expense';
     const paidBy = incoming && within(LIMITS.memo, cellOf(line, payer));
@@ -107,7 +107,7 @@ export function* readRows(table: Survey, movements: (Movement | null)[], currenc
       date,
       amount: feeApart ? amount : incoming ? amount - fee : amount + fee,
       stated: amount,
-      kind: credited && creditsRefund ? 'refund' : kind,
+      kind,
       incoming,
       note: paidBy || movement.note,
       payee: paidBy ? payeeOf(paidBy) : movement.payee,

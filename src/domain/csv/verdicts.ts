@@ -2,6 +2,7 @@ import { groupBy } from '@/utils/collections';
 
 import type { Direction } from './cell-words';
 import { isNamed } from './columns';
+import { HEADINGS } from './heading-words';
 import type { Spending, Survey } from './layout';
 import type { Movement } from './movements';
 import { isOutgoing, mostlyNegative, soundsEarned } from './spending';
@@ -15,8 +16,10 @@ export interface Verdict {
   reason?: 'cancelled' | 'notSpending' | 'unclear';
 }
 
-const CARD_HEADINGS = /card|karte|carte|tarjeta|カード|利用|卡|카드|승인|^post(ed)? date/;
-const NO_PURCHASE = /tax|steuer|finanzamt|impot|hacienda|\birs\b|hmrc|cash ?back|reward|還付|退[税稅]/i;
+const CARD_HEADINGS = /(?<!bank |debit )card|karten?(nummer|inhaber|$)|carte|tarjeta|カード|利用|^卡|카드|승인|^post(ed)? date/;
+/** The same amount back from the same payee, within so many lines, reverses the payment. */
+const NEAR_LINES = 30;
+const NO_PURCHASE = /tax|steuer|finanzamt|impot|hacienda|\birs\b|hmrc|cash ?back|reward|還付|退[税稅]|奖励|返现|回饋|キャッシュバック|캐시백/i;
 
 /** Which way each row's money went under a rule. Undefined where the rule does not say. */
 function flowReader(movements: Movement[], spending: Spending): (row: Movement) => Direction | undefined {
@@ -67,12 +70,17 @@ export function judgeOf(movements: Movement[], table: Survey, spending: Spending
   const purchasesLike = ({ amount, payee }: Movement): Movement[] =>
     spentAs.get(amount)?.slice(0, 100).filter((other) => other.payee.key === payee.key && payee.key) ?? [];
 
-  const isRefund = (row: Movement): boolean => {
-    const { marks, direction, payee, note, amount } = row;
-    if (direction === 'refund') return true;
+  /** Whether money that came in is a refund. Undefined if it well may be. */
+  const isRefund = (row: Movement): boolean | undefined => {
+    const { marks, direction, payee, note, amount, line } = row;
+    if (direction === 'refund' || (row.credited && credits && isNamed(credits, HEADINGS.refunded))) return true;
     if (table.own || payee.income || NO_PURCHASE.test(note ?? '')) return false;
-    if (marks.refund || direction === 'out' || onlySpends) return true;
-    return !!payee.expense && payee.expense !== 'gifts' && (dearest.get(payee.key) ?? 0) >= amount;
+    if (marks.refund || direction === 'out') return true;
+    if (purchasesLike(row).some((purchase) => Math.abs(purchase.line.number - line.number) <= NEAR_LINES)) return true;
+    const isShop = !!payee.expense && payee.expense !== 'gifts';
+    const wasPaid = (dearest.get(payee.key) ?? 0) >= amount;
+    if (onlySpends) return isShop || wasPaid || undefined;
+    return (isShop && wasPaid) || (payee.chain ? undefined : false);
   };
 
   return (row) => {
@@ -80,7 +88,8 @@ export function judgeOf(movements: Movement[], table: Survey, spending: Spending
     const flow = flowOf(row);
     const undirected = flow === undefined || flow === 'neither';
     const incoming = undirected ? !!marks.refund : flow !== 'out';
-    const kind = !incoming ? 'expense' : isRefund(row) ? 'refund' : 'income';
+    const refund = incoming && isRefund(row);
+    const kind = !incoming ? 'expense' : refund === false ? 'income' : 'refund';
     if (table.own && !undirected) return { kind };
 
     // A cancellation is either a mark on the purchase or a row that takes it back, and some files have both.
@@ -95,8 +104,8 @@ export function judgeOf(movements: Movement[], table: Survey, spending: Spending
     const repays = incoming && (marks.funding ?? (onlySpends && marks.repayment));
     const typedSo = direction === 'neither' && (plainTypes || undirected);
     if (marks.moved || repays || typedSo || (marks.sum && !direction)) return { kind, reason: 'notSpending' };
-    if (undirected) return { kind, reason: 'unclear' };
-    if (marks.transfer && !plainTypes && !(incoming ? payee.income : payee.expense)) return { kind, reason: 'unclear' };
+    if (undirected || refund === undefined) return { kind, reason: 'unclear' };
+    if ((marks.transfer || direction === 'neither') && !(incoming ? payee.income : payee.expense)) return { kind, reason: 'unclear' };
     if (unsigned && marks.refund) return { kind: 'refund', reason: 'unclear' };
     if (unsigned && soundsEarned(row) && !payee.expense) return { kind: 'income', reason: 'unclear' };
     return { kind };

@@ -10,6 +10,7 @@ export function directionColumnOf(columns: Column[]): Column | undefined {
   const { direction, category, moneyIn, moneyOut, notes, method } = HEADINGS;
   const isTyped = (column: Column): boolean =>
     isNamed(column, direction) || (isNamed(column, moneyIn) && isNamed(column, moneyOut));
+  const isAll = ({ sample }: Column): boolean => sample.length > 0 && sample.every(directionOf);
   const possible = columns.filter((column) => {
     if (isNamed(column, method)) return false;
     if (isTyped(column) || isNamed(column, category)) {
@@ -17,7 +18,8 @@ export function directionColumnOf(columns: Column[]): Column | undefined {
       const saysIncome = (cell: string): boolean => ['in', 'refund'].includes(directionOf(cell) ?? '');
       return mostly(column, directionOf) || [...new Set(column.cells)].some(saysIncome);
     }
-    return !isNamed(column, ...notes) && column.sample.length > 0 && column.sample.every(directionOf);
+    if (column.name === '') return mostly(column, (cell) => cell.length > 1 && directionOf(cell)) || isAll(column);
+    return !isNamed(column, ...notes) && isAll(column);
   });
   return bestOf(
     bestOf(possible, (column) => mostly(column, directionOf)),
@@ -37,7 +39,7 @@ export const categoryColumnOf = (columns: Column[]): Column | undefined =>
 
 /** Words for a kind of payment, which say nothing of who was paid. */
 const KIND_OF_PAYMENT =
-  /^((pos|card|visa|debit|credit|direct|purchase|payment|withdrawal|lastschrift|kartenzahlung|支払い?|체크카드)\b[ _]?)+$/i;
+  /^((pos|card|visa|debit|credit|direct|purchase|payment|withdrawal|lastschrift|kartenzahlung|支払い?|체크카드)[ _]?)+$/i;
 
 const isKindOfPayment = (cell: string): boolean => !!directionOf(cell) || KIND_OF_PAYMENT.test(cell);
 
@@ -53,11 +55,11 @@ export function noteColumnsOf(columns: Column[]): Column[] {
 
   const scores: ((column: Column) => number | boolean)[] = [
     isWorded,
-    (column) => !mostly(column, isKindOfPayment),
+    ({ sample }) => sample.filter(isKindOfPayment).length <= sample.length / 2,
     (column) => rankOf(column) >= 0 || !isNamed(column, status, method),
     (column) => !isSameThroughout(column),
     (column) => (rankOf(column) < 0 ? -notes.length : -rankOf(column)),
-    (column) => (rankOf(column) < 0 ? [...new Set(column.sample)].join('').length : 0),
+    (column) => (rankOf(column) < 0 ? [...new Set(column.sample)].join('').replace(/[\d ]/g, '').length : 0),
   ];
   const ranked: Column[] = [];
   let rest = columns.filter((column) => column.sample.length > 0 && (rankOf(column) >= 0 || isWorded(column)));

@@ -9,6 +9,7 @@ import { CHAINS, INCOME_WORDS, SPENDING_WORDS } from './shops';
 export interface Payee {
   /** The same for "STORES 3021" and "Card payment to Stores 5544". Each of its words is in the folded note. */
   key: string;
+  chain: boolean;
   /** The built-in category that its name suggests, for an expense and for income. */
   expense: string | undefined;
   income: string | undefined;
@@ -97,6 +98,7 @@ export function payeeOf(note: string): Payee {
   const term = bestTermIn(words, name);
   return {
     key: term?.chain ? term.text : name.length > LIMITS.name ? truncate(name, LIMITS.name) : name,
+    chain: !!term?.chain,
     expense: term?.categoryId,
     income: Object.keys(INCOME_WORDS).find((id) => INCOME_WORDS[id]?.test(folded)),
   };

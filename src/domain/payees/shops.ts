@@ -59,7 +59,7 @@ export const SPENDING_WORDS: Record<string, string> = {
     brasserie,creperie,resto,dejeuner,restaurante,cafeteria,taqueria,cerveceria,almuerzo,cena,desayuno,ristorante,trattoria,
     レストラン,カフェ,コーヒー,珈琲,食堂,居酒屋,ラーメン,そば,うどん,寿司,焼肉,外食,ランチ,昼食,夕食,弁当,
     餐厅,餐廳,餐饮,餐飲,咖啡,外卖,外送,早餐,午餐,晚餐,小吃,火锅,火鍋,面馆,米线,奶茶,便當,烧烤,식당,카페,커피,치킨,피자,김밥,외식,점심,저녁`,
-  transport: `petrol,fuel,gasoline,gas station,diesel,parking,taxi,cab,bus,train,tram,metro,transit,rail,railway,toll,fare,car wash,transportation,
+  transport: `petrol,fuel,gasoline,gas station,diesel,parking,taxi,cab,bus,train,tram,metro,transit,rail,railway,toll,fare,car wash,transport,transportation,
     tankstelle,tanken,benzin,parkhaus,parken,bahn,fahrkarte,deutschlandticket,essence,carburant,peage,autoroute,
     gasolina,gasolinera,peaje,aparcamiento,estacionamiento,autobus,
     ガソリン,タクシー,駐車,電車,鉄道,バス,交通,加油,停车,停車,地铁,公交,打车,高铁,铁路,捷運,高鐵,計程車,公車,주유,택시,버스,지하철,주차,교통`,
