@@ -4,8 +4,9 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { GoodPicture } from '@/components/pictures/good-picture';
 import { Icon } from '@/components/ui/icon';
-import { Caption, Text } from '@/components/ui/text';
+import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { roomFor } from '@/components/ui/whole-words';
 import { RADIUS, SPACE, wash } from '@/constants/theme';
 import type { Offer } from '@/domain/shopping/bought-before';
 import { useFormat } from '@/hooks/use-settings';
@@ -28,6 +29,7 @@ export function OfferTile({ offer, listed, onPick, onDismiss }: Props): ReactEle
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(2, Math.min(4, Math.floor(width / fontScale / LEAST_WIDTH)));
+  const fits = roomFor(name, 'caption') <= width / columns - SPACE.sm;
   const amount = useFormat().quantity(offer.quantity, offer.unit);
   const isDue = dueEvery !== null && !listed;
   return (
@@ -56,9 +58,9 @@ export function OfferTile({ offer, listed, onPick, onDismiss }: Props): ReactEle
           </View>
         )}
       </View>
-      <Caption tone="text" align="center" style={styles.words}>
+      <Text variant={fits ? 'caption' : 'tick'} align="center" style={styles.words}>
         {name}
-      </Caption>
+      </Text>
       <Text
         tabular
         variant="tick"
@@ -86,8 +88,8 @@ const useStyles = themedStyles((theme) => ({
   due: { backgroundColor: wash(theme.accent, 'chosen') },
   mark: {
     position: 'absolute',
-    top: -SPACE.xxs,
-    right: -SPACE.xs,
+    top: 0,
+    right: 0,
     borderRadius: RADIUS.pill,
     backgroundColor: theme.card,
   },

@@ -1,6 +1,6 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInputKeyPressEvent } from 'react-native';
+import { Platform, StyleSheet, type TextInputKeyPressEvent } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/form/field-error';
@@ -62,7 +62,8 @@ export function OneLineField(): ReactElement {
       <InputBox
         // A single-line field would turn the breaks of a pasted list into spaces.
         multiline
-        {...{ rows: wholeList === null ? 1 : 3 }}
+        // A phone's field grows by itself.
+        {...(Platform.OS === 'web' && { rows: wholeList === null ? 1 : 3 })}
         submitBehavior={blank ? 'blurAndSubmit' : 'submit'}
         onKeyPress={submitOnEnter}
         style={styles.field}
