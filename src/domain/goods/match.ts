@@ -9,13 +9,20 @@ import { misspeltTerm } from './misspelt';
 import { isAllWords, phraseOf } from './phrase';
 import type { Vocabulary } from './vocabulary';
 
-/** The language's own reading wins, unless English knows a longer name: "peanut butter" is no "Butter". */
+const ONE_WORD = /^[^a-z]*[a-z]+[^a-z]*$/;
+
+/**
+ * The language's own reading wins, unless English knows a longer name: in German, "peanut butter" is no
+ * Butter and "bananas" no compound of Ananas.
+ */
 function termOf(line: string, language: Language): Term | undefined {
   const own = headOf(line, language);
-  const mayBeEnglish = language !== 'en' && (own ? /[a-z][ -][a-z]/ : /[a-z]{3}/).test(foldKey(line));
-  const english = mayBeEnglish ? headOf(line, 'en') : null;
-  const isEnglish = english && (!own || english.words > Math.max(own.words, 1));
-  return (isEnglish ? english : own)?.term ?? misspeltTerm(line, language);
+  const folded = foldSearch(line);
+  const isPartOfOnlyWord = language === 'de' && own?.words === 0 && ONE_WORD.test(folded);
+  const wordsToBeat = !own || isPartOfOnlyWord ? 0 : Math.max(own.words, 1);
+  const mayBeEnglish = language !== 'en' && (wordsToBeat ? /[a-z][ -][a-z]/ : /[a-z]/).test(folded);
+  const english = mayBeEnglish ? headOf(line, 'en') : undefined;
+  return (english && english.words > wordsToBeat ? english : own)?.term ?? misspeltTerm(line, language);
 }
 
 /** A kind's facts, as changed by what else the line says: frozen peas, dried basil, dog shampoo. */

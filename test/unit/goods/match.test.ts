@@ -11,6 +11,7 @@ const LINES: Record<Language, Record<string, string[]>> = {
       'bananas if you can',
       'cucmber',
     ],
+    bakery: ['porridge oats', 'Cornflakes'],
     dairy: ['Tesco semi-skimmed milk', 'milk for coffee', 'yoghurt strawberry', 'chocolate milk'],
     meat_fish: ['hot-dogs', 'ground beef', 'fresh tuna'],
     staples: ['pepper', 'peanut butter', 'tomatoes, cans', 'dried basil', 'tuna in olive oil', 'cloves'],
@@ -107,6 +108,11 @@ const LINES: Record<Language, Record<string, string[]>> = {
 };
 
 describe('findGood', () => {
+  test('reads a whole English word before the end of a German compound', () => {
+    expect(findGood('6 Bananas', 'de')?.picture).toBe('banana');
+    expect(findGood('Babyananas', 'de')?.picture).toBe('pineapple');
+  });
+
   test.each(Object.entries(LINES))('files lines in %s', (language, aisles) => {
     const filed: Record<string, string[]> = {};
     for (const line of Object.values(aisles).flat()) {

@@ -21,7 +21,7 @@ export const CUPBOARD = {
       mix: null,
     },
   ),
-  ...shelf('staples', { place: 'pantry', fresh: 270, opened: 90 }, { cereal: 'cereal', oats: 'oats' }),
+  ...shelf('bakery', { place: 'pantry', fresh: 270, opened: 90 }, { cereal: 'cereal', oats: 'oats' }),
   ...shelf('staples', { place: 'pantry' }, { salt: 'salt', sugar: 'sugar', vinegar: 'vinegar' }),
   ...shelf(
     'staples',

@@ -190,7 +190,7 @@ export const FRESH = {
   ...shelf(
     'meat_fish',
     { place: 'fridge', fresh: 10, opened: 4, frozen: 60 },
-    { ham: 'ham', coldCuts: null, fishCake: 'fish-cake-with-swirl' },
+    { ham: 'ham', coldCuts: null, fishCake: null },
   ),
   ...shelf('meat_fish', { place: 'fridge', fresh: 30, opened: 21, frozen: 60 }, { salami: 'salami' }),
   ...shelf(
