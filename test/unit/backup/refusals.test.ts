@@ -31,7 +31,7 @@ test.each([
   ['a backup without its last byte', 'cutShort', () => backup.slice(0, -1)],
   ['a backup with a hole in it', 'damaged', () => backup.slice().fill(0, 100_000, 140_000)],
   ['a missing table', 'damaged', () => edited(backup, 'DROP TABLE packs')],
-  ['a missing column', 'damaged', () => edited(backup, 'ALTER TABLE expenses RENAME import_key TO other')],
+  ['a missing column', 'damaged', () => edited(backup, 'ALTER TABLE expenses RENAME search_text TO other')],
   ['a newer version', 'newer', () => edited(backup, 'PRAGMA user_version = 999')],
   ['a view', 'altered', () => edited(backup, 'CREATE VIEW everything AS SELECT 1')],
   [
