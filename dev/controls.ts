@@ -1,5 +1,7 @@
 import { LIVE_FILE } from '@/constants/files';
 import { databaseOn, type Write } from '@/db/database';
+import { listLines } from '@/db/shopping/list';
+import { tickLine } from '@/db/shopping/ticks';
 import type { SqlValue } from '@/services/database';
 
 import { addSampleHousehold } from './sample/household';
@@ -58,6 +60,10 @@ export const controls = {
   damagePageWith,
   resume,
   loadSample: (): Promise<void> => fill(addSampleHousehold),
+  tickWholeList: (): Promise<void> =>
+    fill(async (writer) => {
+      for (const { id } of await listLines(writer, 'open')) await tickLine(writer, id);
+    }),
   moveClockTo(instant: number): void {
     setClock(instant);
     resume();
