@@ -10,6 +10,7 @@ import {
   kindOf,
 } from '@/domain/ledger/expense';
 import { useAddExpense, useCategoryChoice, useEditExpense } from '@/hooks/ledger/use-ledger';
+import { useOfferAlike } from '@/hooks/payees/use-offer-alike';
 import { useRecordId } from '@/hooks/use-form';
 
 import { ExpenseForm } from './expense-form';
@@ -41,6 +42,7 @@ export function ExpenseSheet({
   const choice = useCategoryChoice(kind);
   const add = useAddExpense();
   const edit = useEditExpense();
+  const offeringAlike = useOfferAlike();
   if (!choice) return null;
 
   const { source = 'manual' } = draft;
@@ -54,7 +56,9 @@ export function ExpenseSheet({
     />
   );
 
-  const record = save ?? (draft.id ? edit : add).attempt;
+  const change = (expense: Expense): Promise<void> =>
+    offeringAlike(expense, draft.categoryId, () => edit.attempt(expense));
+  const record = save ?? (draft.id ? change : add.attempt);
   return (
     <ExpenseForm
       title={title ?? t(draft.id ? `ledger.edit.${kind}` : `ledger.new.${kind}`)}

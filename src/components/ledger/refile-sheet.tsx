@@ -5,6 +5,7 @@ import { Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/overlay/sheet';
 import type { Expense } from '@/domain/ledger/expense';
 import { useRefileEntries } from '@/hooks/ledger/use-entry-changes';
+import { useOfferAlike } from '@/hooks/payees/use-offer-alike';
 import { useCategories } from '@/hooks/use-categories';
 import { useSheet } from '@/hooks/use-sheet';
 import { showFailure } from '@/hooks/use-write';
@@ -23,10 +24,13 @@ export function RefileSheet({ entries, onRefiled }: Props): ReactElement | null 
   const kind = entries.every(({ income }) => income) ? 'income' : 'expense';
   const categories = useCategories(kind);
   const refile = useRefileEntries();
+  const offeringAlike = useOfferAlike();
   if (!categories) return null;
 
   const pick = async (categoryId: string): Promise<void> => {
-    await refile.attempt(entries.map(({ id }) => ({ id, categoryId })));
+    const move = () => refile.attempt(entries.map(({ id }) => ({ id, categoryId })));
+    const [only, other] = entries;
+    await (only && !other ? offeringAlike({ ...only, categoryId }, only.categoryId, move) : move());
     close();
     onRefiled();
   };

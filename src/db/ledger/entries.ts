@@ -10,7 +10,7 @@ import { bothTotals, isLive, isTagged, liveBetween } from './sums';
 import { categories } from '../schema/categories';
 import { expenses } from '../schema/expenses';
 
-const { deletedOn, importKey, splitId, searchText, createdAt, ...shown } = getTableColumns(expenses);
+const { deletedOn, splitId, searchText, createdAt, ...shown } = getTableColumns(expenses);
 
 /** Those of an `Expense`. */
 export const expenseColumns = shown;

@@ -12,7 +12,7 @@ import { expenses } from '../schema/expenses';
 import { searchTextFor } from '../schema/traits';
 
 /** An expense, and what only the one that adds it can say. */
-type Recorded = Expense & Partial<Pick<typeof expenses.$inferInsert, 'importKey' | 'splitId' | 'createdAt'>>;
+type Recorded = Expense & Partial<Pick<typeof expenses.$inferInsert, 'splitId' | 'createdAt'>>;
 
 /** The one writer of expenses. It adds each, or replaces the one with its id, which keeps its source. */
 export async function saveExpenses(writer: Writer, saved: readonly Recorded[]): Promise<void> {

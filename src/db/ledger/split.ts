@@ -29,7 +29,6 @@ export async function splitExpense(writer: Writer, parts: readonly SplitPart[]):
     splitInto(whole, parts).map((part) => ({
       ...part,
       splitId,
-      importKey: null,
       createdAt: whole.createdAt,
     })),
   );

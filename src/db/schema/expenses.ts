@@ -32,8 +32,6 @@ export const expenses = withTraits(
       source: text('source', { enum: EXPENSE_SOURCES }).notNull(),
       /** The local day on which it went to the trash. */
       deletedOn: text('deleted_on'),
-      /** On an imported row, what the file said, so that it is known again after the user edits it. */
-      importKey: text('import_key'),
       searchText: text('search_text').notNull(),
       createdAt: integer('created_at').notNull(),
     },

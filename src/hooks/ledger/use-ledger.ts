@@ -1,9 +1,10 @@
 import { type Page, type Reader, withSummary } from '@/db/database';
 import { listEntries, sumEntries } from '@/db/ledger/entries';
 import { addExpense, editExpense, eraseExpense } from '@/db/ledger/expenses';
-import { getCategoryChoice, listExchanges, listNoteSuggestions } from '@/db/ledger/habits';
+import { getCategoryChoice, listExchanges } from '@/db/ledger/habits';
 import { sumRefunds } from '@/db/ledger/refunds';
 import { emptyTrash, listTrash, purgeExpense, restoreExpense, trashExpense } from '@/db/ledger/trash';
+import { listPayeeSuggestions } from '@/db/payees/suggestions';
 import { ALL_ENTRIES, type EntryFilter, entryFilterOf } from '@/domain/ledger/entry-filter';
 import type { Exchange } from '@/domain/ledger/exchange';
 import { type EntryKind, type EntrySum, kindOf, type ListedEntry } from '@/domain/ledger/expense';
@@ -46,7 +47,7 @@ export const useExchanges = (): Exchange[] | undefined => useRead(listExchanges)
 export const useRefunded = (id: string): Money | undefined => useRead(sumRefunds, id);
 
 export const useNoteSuggestions = (typed: string, kind: EntryKind): NoteSuggestion[] | undefined =>
-  useReadLater(listNoteSuggestions, typed, kind);
+  useReadLater(listPayeeSuggestions, typed, kind);
 
 export const useTrash = (): Paged<TrashedEntry> => usePagedRead(listTrash);
 

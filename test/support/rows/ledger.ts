@@ -18,7 +18,7 @@ export const ROWS = {
     expense('e-craving', 'craving', 2999),
     expense('e-reward', 'reward', 450),
     expense('e-repair', 'repair', 8000),
-    expense('e-refund', 'import', 30, { refund: 1, category_id: 'animals', import_key: 'key', refund_of: 'e-trash' }),
+    expense('e-refund', 'import', 30, { refund: 1, category_id: 'animals', refund_of: 'e-trash' }),
     expense('e-trash', 'manual', 700, {
       deleted_on: '2027-01-06', tags: '["Japan"]', search_text: 'japan', split_id: 'e-trash',
       original_amount: 1148, original_currency: 'JPY', rate: '0.0061',

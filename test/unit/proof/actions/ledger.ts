@@ -13,6 +13,7 @@ import {
   trashExpense,
   trashExpenses,
 } from '@/db/ledger/trash';
+import { refileAlike, undoRefileAlike } from '@/db/payees/alike';
 import { ALL_ENTRIES } from '@/domain/ledger/entry-filter';
 import { previewCsv } from '@/workflows/csv-import';
 
@@ -126,6 +127,22 @@ export const LEDGER = [
       category: await user.oneOf(listCategories, user.pick(['expense', 'expense', 'income'])),
     }),
     args: ({ entries, category }) => [entries.map(({ id }) => ({ id, categoryId: category.id }))],
+    effect: ledger.refile,
+  },
+  {
+    write: refileAlike,
+    undo: undoRefileAlike,
+    odds: 0.2,
+    choose: async (user) => ({
+      entries: await someEntries(user),
+      category: await user.oneOf(listCategories, 'expense'),
+    }),
+    args: ({ entries, category: { id: categoryId } }) => [
+      {
+        entries: entries.map(({ id }) => ({ id, categoryId })),
+        rule: { subject: 'payee', key: 'stores', incoming: false, name: 'Stores', categoryId },
+      },
+    ],
     effect: ledger.refile,
   },
   {
