@@ -221,7 +221,6 @@ CREATE TABLE `new_expenses` (
 	`split_id` text,
 	`source` text NOT NULL,
 	`deleted_on` text,
-	`import_key` text,
 	`search_text` text NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE no action,
@@ -241,7 +240,7 @@ CREATE TABLE `new_expenses` (
 	CONSTRAINT `deleted_on_is_day` CHECK(`deleted_on` IS date(`deleted_on`, '+0 days') AND `deleted_on` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
 ) STRICT;
-INSERT INTO `new_expenses` (`id`, `amount`, `refund`, `category_id`, `date`, `note`, `source`, `deleted_on`, `import_key`, `search_text`, `created_at`) SELECT `id`, `amount`, `refund`, `category_id`, `date`, `note`, `source`, `deleted_on`, `import_key`, `search_text`, `created_at` FROM `expenses` ORDER BY rowid;
+INSERT INTO `new_expenses` (`id`, `amount`, `refund`, `category_id`, `date`, `note`, `source`, `deleted_on`, `search_text`, `created_at`) SELECT `id`, `amount`, `refund`, `category_id`, `date`, `note`, `source`, `deleted_on`, `search_text`, `created_at` FROM `expenses` ORDER BY rowid;
 DROP TABLE `expenses`;
 ALTER TABLE `new_expenses` RENAME TO `expenses`;
 CREATE TABLE `filing_rules` (
