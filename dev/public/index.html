@@ -19,7 +19,7 @@
       }
       /* A browser would scroll a sheet's frame to reach a field that takes focus while it slides in. */
       [role='dialog'],
-      [role='dialog'] > div > div {
+      [role='dialog'] > div {
         overflow: clip !important;
       }
       /* A covered screen keeps its layout, as on a phone. With none, a list takes every row to be in view. */
