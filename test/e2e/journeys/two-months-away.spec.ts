@@ -47,6 +47,7 @@ test('someone sets up a home in Chinese, and catches up after two months away', 
   await expect(app.screen.getByRole('checkbox')).toHaveCount(2);
   await expect(app.button('洗滤网 原定3月8日')).toBeVisible();
   for (const chore of ['洗滤网', '倒垃圾']) await app.role('checkbox', chore).click();
+  await app.press(/^今日家务/);
   await expect(app.screen).toContainText('全部完成');
 
   await app.goTo('财务', '统计');
