@@ -77,5 +77,3 @@ export function excerptOf(text: string, typed: string): string {
   const [start, end] = [Math.max(0, place), Math.max(0, place) + EXCERPT.length];
   return `${start > 0 ? '…' : ''}${letters.slice(start, end).join('')}${end < letters.length ? '…' : ''}`;
 }
-
-export const wordsOf = (typed: string): string[] => termsOf(typed).map(({ word }) => word);

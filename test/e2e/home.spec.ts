@@ -71,3 +71,17 @@ test('left open across midnight at the end of a month, every card moves on', asy
   await expect(app.role('checkbox', 'Read the meters')).toBeVisible();
   await expect(button('Bins')).toContainText('was due Jan 31');
 });
+
+test('the welcome stays dismissed, and the cards stay as they were arranged', async ({ app }) => {
+  await app.open();
+  for (const name of ['Dismiss welcome', 'Arrange Home', 'Move up: Today’s chores']) await app.press(name);
+  const spending = app.role('checkbox', 'Spending and budget');
+  await spending.click();
+  await expect(spending).not.toBeChecked();
+
+  await app.open();
+  await expect(app.screen.getByRole('button', { name: /^Add first/ })).toHaveText(
+    ['chore', 'item', 'date', 'note'].map((record) => `Add first ${record}`),
+  );
+  await expect(app.screen).not.toContainText('Welcome');
+});

@@ -20,13 +20,13 @@ export function TimeField({ form }: { form: Form<TypedDate> }): ReactElement {
   const [{ value, onChange, ...row }] = useField<TypedDate, Time | null>({
     form,
     name: 'time',
-    label: t('settings.time'),
+    label: t('dates.time'),
   });
   return (
     <PickerRow
       {...row}
       shown={value && format.time(value)}
-      onPress={() => openSheet(<TimeSheet first={value ?? '12:00'} onSave={onChange} />)}
+      onPress={() => openSheet(<TimeSheet title={row.label} first={value ?? '12:00'} onSave={onChange} />)}
       onClear={() => onChange(null)}
     />
   );

@@ -18,11 +18,12 @@ export function JarHit({ id }: { id: string }): ReactElement | null {
 
 export function NoteHit({ note, typed }: { note: Findable['notes']; typed: string }): ReactElement {
   const openNote = useOpenNote();
+  const excerpt = excerptOf(note.body, typed);
   return (
     <Row
       icon={<NoteIcon kind={note.kind} />}
       title={note.title}
-      caption={[excerptOf(note.body, typed), hashed(note.tags)]}
+      caption={[excerpt !== note.title && excerpt, hashed(note.tags)]}
       onPress={() => openNote(note.id)}
     />
   );

@@ -38,7 +38,11 @@ export function ReminderSettings(): ReactElement {
           shown={format.time(reminderTime)}
           onPress={() =>
             openSheet(
-              <TimeSheet first={reminderTime} onSave={(time) => update.attempt({ reminderTime: time })} />,
+              <TimeSheet
+                title={t('settings.time')}
+                first={reminderTime}
+                onSave={(time) => update.attempt({ reminderTime: time })}
+              />,
             )
           }
         />

@@ -1,11 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
 
 import { SIZE } from '@/constants/theme';
 import { DOUBLE_TAP_MS } from '@/hooks/use-one-tap';
 
-/** A screen that shows later than this after a touch is too late for its second half. */
+/** What shows later than this after a touch is too late for its second half. */
 const SLOWEST_ARRIVAL_MS = 2000;
 
 let lastTouch: { x: number; y: number; at: number } | null = null;
@@ -20,14 +19,10 @@ const recentTouch = (): typeof lastTouch =>
   lastTouch && performance.now() - lastTouch.at < SLOWEST_ARRIVAL_MS ? lastTouch : null;
 
 /**
- * When a tap opens or uncovers a screen, this covers the spot under the finger for a moment, so that the
- * second half of a double tap presses nothing. The rest of the screen answers at once.
+ * Mounted with a screen, sheet or dialog, this covers the spot under the finger for a moment, so that the
+ * second half of a double tap presses nothing. Everything else answers at once.
  */
 export function DoubleTapShield(): ReactElement | null {
-  return useIsFocused() ? <Shield /> : null;
-}
-
-function Shield(): ReactElement | null {
   const frame = useRef<View>(null);
   const [touch, setTouch] = useState(recentTouch);
   const [spot, setSpot] = useState<{ left: number; top: number }>();

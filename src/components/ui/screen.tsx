@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -45,9 +46,14 @@ export function Screen({ title, note, tab, actions, children }: Props): ReactEle
         {actions}
       </View>
       {children}
-      <DoubleTapShield />
+      <ArrivalShield />
     </View>
   );
+}
+
+/** Each time that the screen is opened or uncovered. Apart, so that the screen is not drawn again for it. */
+function ArrivalShield(): ReactElement | null {
+  return useIsFocused() ? <DoubleTapShield /> : null;
 }
 
 /** Controls that stay put above or below a body that scrolls. */

@@ -18,12 +18,13 @@ const HOURS = range(24).map(twoDigits);
 const MINUTES = range(12).map((step) => twoDigits(step * 5));
 
 interface Props {
+  title: string;
   first: Time;
   onSave(time: Time): unknown;
 }
 
 /** Every hour as the locale writes it, and minutes in steps of five. */
-export function TimeSheet({ first, onSave }: Props): ReactElement {
+export function TimeSheet({ title, first, onSave }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const sheet = useSheet();
@@ -38,7 +39,7 @@ export function TimeSheet({ first, onSave }: Props): ReactElement {
 
   return (
     <Sheet
-      title={t('settings.time')}
+      title={title}
       changed={time !== first}
       footer={<Button label={t('actions.save')} onPress={save} />}
     >
