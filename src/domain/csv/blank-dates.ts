@@ -28,7 +28,8 @@ export function* withDatesRepeated(
     const filled = row.cells.filter((other, place) => other && place !== column);
     if (filled.some(isSum) && index < lastDated) return row;
     const amounts = filled.filter(amountIn).length;
-    const isEntry = DITTO.test(cell) && amounts > 0 && !filled.some(isSum);
+    const linesUp = row.cells.some((other, place) => other && above?.cells[place]);
+    const isEntry = DITTO.test(cell) && amounts > 0 && linesUp && !filled.some(isSum);
     const underTable = index > lastDated && (gap > closest || amounts === filled.length);
     if (!isEntry || underTable || above?.sheet !== row.sheet) above = undefined;
     // An amount with no words is a day's total, unless no row has any.

@@ -75,7 +75,6 @@ const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
       cancelled: CANCELLED,
       pending: /pend|^authori|^processing|uncleared|hold|vorgemerkt|^offen|ausstehend|en attente|en cours|未確定|未入[账帳]|[处處]理中|미매입|대기/,
       refund: /^(refund|return|退款成功|返品|返金|환불|반품|부분 ?취소)$/,
-      transfer: /チャージ$|移行|^(充值|儲值)$/,
     },
   ],
   [
@@ -94,7 +93,7 @@ const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
     {
       ...ANYWHERE,
       cancelled: /^(void(ed)?|cancell?ed|declined|failed|storniert|annule|anulad[ao]|作[废廢]|取消|(승인 ?)?취소)$/,
-      transfer: /^((standard|instant) )?(transfers?|transfert|tfr|xfer|top.?up|チャージ|充值|儲值)([ -](in|out))?$/,
+      transfer: /^((standard|instant) )?(transfers?|transfert|tfr|xfer|top.?up|(オート)?チャージ|充值|儲值)([ -](in|out))?$|移行/,
     },
   ],
 ];

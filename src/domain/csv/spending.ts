@@ -11,7 +11,7 @@ type Sign = 'negative' | 'positive';
 /** A sign is settled by evidence of this weight, if it also outweighs the other sign's so many times. */
 const ENOUGH = 2;
 const LEAD = 3;
-const ROWS_WEIGHED = 3000;
+const ROWS_WEIGHED = 1000;
 
 const ACCOUNT_HEADINGS = /iban|\bbic\b|sort code|wertstellung|valuta|verwendungszweck|date de valeur|fecha valor/;
 
@@ -45,13 +45,16 @@ function agreedSign(typed: Movement[]): Sign | null {
 /** For amounts of both signs. How many rows have each is no evidence: a card may be repaid more often than used. */
 function weighedSign(movements: Movement[], isAccount: boolean): Sign | null {
   const [minus, plus] = [movements.filter(isNegative), movements.filter((each) => !isNegative(each))];
+  // A loan's instalment is called a refund in some languages.
+  const refundsTell = ![minus, plus].every((side) => side.some(({ marks }) => marks.refund));
+  const tells = (each: Movement): boolean => soundsIncoming(each) && (refundsTell || !each.marks.refund);
   const byWords = (spent: Movement[], incoming: Movement[]): number =>
-    payeesAmong(spent.filter(soundsSpent)) + ENOUGH * payeesAmong(incoming.filter(soundsIncoming));
+    payeesAmong(spent.filter(soundsSpent)) + ENOUGH * payeesAmong(incoming.filter(tells));
   // An account's balance moves with its amounts, though so does a card's debt. Against them, plus is spending.
   const along = sumOf(movements, (each) => Math.sign(each.step ?? 0) * (isNegative(each) ? -1 : 1));
   // A household pays many and is paid by few.
   const manyPaid = payeesAmong(minus) >= Math.max(5, LEAD * payeesAmong(plus));
-  const onlyRepaid = minus.every(({ marks }) => marks.repayment ?? marks.funding ?? marks.moved ?? marks.refund);
+  const onlyRepaid = !isAccount && minus.every(({ marks }) => marks.repayment ?? marks.funding ?? marks.moved ?? marks.refund);
 
   const negative = byWords(minus, plus) + ENOUGH * (Number(isAccount && along >= 0) + Number(manyPaid));
   const positive = byWords(plus, minus) + ENOUGH * Number(along < 0) + Number(onlyRepaid);
@@ -80,7 +83,7 @@ export function spendingOf(all: Movement[], table: Survey): Spending | null {
   const typed = movements.filter(({ direction }) => direction && telling.includes(direction));
   const amounts = columns.find(({ index }) => index === layout.amount);
   const named = (words: RegExp): boolean => columns.some((column) => isNamed(column, words));
-  const weighed = movements.filter((_, row) => row % Math.ceil(movements.length / ROWS_WEIGHED) === 0);
+  const weighed = [true, false].flatMap((sign) => movements.filter((each) => isNegative(each) === sign).slice(0, ROWS_WEIGHED));
 
   if (amounts && (isMoneyOut(amounts) || layout.credit !== null) && typed.every(isOutgoing)) {
     const mixed = negatives > 0 && negatives < movements.length && layout.credit === null;

@@ -1,5 +1,6 @@
 import { writtenAmountOf } from './amounts';
 import { type Column, mostly } from './columns';
+import { looksLikeDate } from './dates';
 import { holdsMoney } from './money-columns';
 
 const ROWS_COMPARED = 50;
@@ -23,17 +24,27 @@ function stepsExplained(balances: number[], added: number[]): number {
 export function withProvenHeadings(columns: Column[], date: number | null): Column[] {
   const numeric = columns.filter((column) => column.index !== date && mostly(column, writtenAmountOf));
   const isBare = ({ sample }: Column): boolean => sample.every((cell) => /^\d+$/.test(cell) || !writtenAmountOf(cell));
+  // Where every row has an amount with cents, bare whole numbers are not money.
+  const inCents = columns[0]?.cells
+    .slice(0, ROWS_COMPARED)
+    .every((_, row) => numeric.some(({ cells }) => /^[^.]*\.\d\d\D*$|,\d\d\D*$/.test(cells[row] ?? '')));
   const counters = numeric.filter(
-    (column) => isBare(column) && (!numeric.every(isBare) || column.sample.every((cell) => /^0\d|\d{9}/.test(cell))),
+    (column) =>
+      mostly(column, looksLikeDate) ||
+      (isBare(column) && (inCents || column.sample.every((cell) => /^0\d|\d{9}/.test(cell)))),
   );
   const headings = new Map(counters.map((column) => [column, 'number']));
 
-  const money = numeric.filter((column) => !counters.includes(column)).slice(0, MOST_COLUMNS);
+  const money = numeric.filter((column) => !counters.includes(column) && column.cells.some(holdsMoney)).slice(0, MOST_COLUMNS);
   const values = new Map(money.map((column) => [column, column.cells.slice(0, ROWS_COMPARED).map(hundredthsIn)]));
   const valuesOf = (column?: Column): number[] => (column && values.get(column)) ?? [];
   const excludes = (column: Column, other: Column): boolean =>
     other !== column && !column.cells.some((cell, row) => holdsMoney(cell) && holdsMoney(other.cells[row] ?? ''));
 
+  for (const column of money) {
+    const credit = money.find((other) => excludes(column, other));
+    if (credit && valuesOf(column).every((value) => value <= 0)) headings.set(column, 'debit').set(credit, 'credit');
+  }
   for (const balance of money) {
     const proves = (added: number[]): boolean => stepsExplained(valuesOf(balance), added) * 2 >= added.length;
     for (const column of money.filter((other) => other !== balance)) {

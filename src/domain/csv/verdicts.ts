@@ -17,6 +17,8 @@ export interface Verdict {
 }
 
 const CARD_HEADINGS = /(?<!bank |debit )card|karten?(nummer|inhaber|$)|carte|tarjeta|カード|利用|^卡|카드|승인|^post(ed)? date/;
+/** A transfer to such a payee pays a bill. */
+const BILLED = ['housing', 'utilities', 'education', 'children', 'health'];
 /** The same amount back from the same payee, within so many lines, reverses the payment. */
 const NEAR_LINES = 30;
 const NO_PURCHASE = /tax|steuer|finanzamt|impot|hacienda|\birs\b|hmrc|cash ?back|reward|還付|退[税稅]|奖励|返现|回饋|キャッシュバック|캐시백/i;
@@ -80,7 +82,7 @@ export function judgeOf(movements: Movement[], table: Survey, spending: Spending
     const isShop = !!payee.expense && payee.expense !== 'gifts';
     const wasPaid = (dearest.get(payee.key) ?? 0) >= amount;
     if (onlySpends) return isShop || wasPaid || undefined;
-    return (isShop && wasPaid) || (payee.chain ? undefined : false);
+    return (isShop && wasPaid) || (payee.chain && spending !== 'direction' ? undefined : false);
   };
 
   return (row) => {
@@ -105,7 +107,7 @@ export function judgeOf(movements: Movement[], table: Survey, spending: Spending
     const typedSo = direction === 'neither' && (plainTypes || undirected);
     if (marks.moved || repays || typedSo || (marks.sum && !direction)) return { kind, reason: 'notSpending' };
     if (undirected || refund === undefined) return { kind, reason: 'unclear' };
-    if ((marks.transfer || direction === 'neither') && !(incoming ? payee.income : payee.expense)) return { kind, reason: 'unclear' };
+    if ((marks.transfer || direction === 'neither') && !(incoming ? payee.income : BILLED.includes(payee.expense ?? ''))) return { kind, reason: 'unclear' };
     if (unsigned && marks.refund) return { kind: 'refund', reason: 'unclear' };
     if (unsigned && soundsEarned(row) && !payee.expense) return { kind: 'income', reason: 'unclear' };
     return { kind };

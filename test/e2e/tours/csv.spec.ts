@@ -3,7 +3,8 @@ import { chooseFile } from '../choose-file';
 import { tour } from './tour';
 
 const STATEMENT = `Date,Description,Category,Amount
-01/02/2027,Corner market,Groceries,-36.60
+01/02/2027,Corner market 12,Groceries,-36.60
+01/04/2027,Corner market 34,Groceries,-6.10
 01/03/2027,${'The long name of a very large purchase '.repeat(2)},Boats,-999999999.99
 01/05/2027,Salary,,2000.00
 01/06/2027,Pharmacy,Health,-9.00
@@ -20,8 +21,17 @@ tour('CSV import and export', async ({ app, look }) => {
   await look('csv-question');
 
   await app.choose('Month first');
-  await expect(app.button('Import')).toBeEnabled();
+  await expect(app.button('All the same')).toBeVisible();
+  await look('csv-similar');
+
+  await app.press('All the same');
+  await app.choose('Expenses');
+  await app.screen.getByRole('button', { name: /^Corner market.*2/ }).click();
   await look('csv-preview');
+
+  await app.screen.getByRole('button', { name: /^Corner market/ }).first().click();
+  await look('csv-filing');
+  await app.choose('Leave out');
 
   await app.press('Columns and format');
   await look('csv-choices');

@@ -15,7 +15,7 @@ const layouts = blocks.map((block) => {
     currency,
     answers: JSON.parse(answers),
     text: halves.map(([written]) => written).join('\n'),
-    expected: halves.flatMap(([, result]) => result ?? []),
+    expected: halves.flatMap(([, ...results]) => results),
   };
 });
 

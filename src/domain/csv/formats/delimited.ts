@@ -35,11 +35,6 @@ function* linesOf(text: string, delimiter: string, limit: number): Sliced<Line[]
   const lines: Line[] = [];
   let [number, done] = [1, 0];
 
-  const keep = (written: string[], offset: number): void => {
-    const cells = written.map(cleanCell);
-    if (cells.some(Boolean)) lines.push({ number: number + offset, cells });
-  };
-
   const readPiece = (piece: string): number => {
     let cursor = 0;
     Papa.parse<string[]>(piece, {
@@ -50,12 +45,14 @@ function* linesOf(text: string, delimiter: string, limit: number): Sliced<Line[]
         if (mayBeCut || lines.length >= limit) return parser.abort();
         const spanned = piece.slice(cursor, meta.cursor - 1).split('\n');
         const width = Math.min(data.length, Math.max(2, lines.at(-1)?.cells.length ?? Infinity));
-        // A stray quotation mark would swallow the rows after it.
-        if (errors.length > 0 || (spanned.length > 1 && areRows(spanned, delimiter, width))) {
-          spanned.forEach((line, offset) => keep(cellsAlone(line, delimiter), offset));
-        } else keep(data, 0);
-        number += spanned.length;
-        cursor = meta.cursor;
+        // A stray quotation mark would swallow the rows after it, so its line is read alone.
+        const stray = errors.length > 0 || (spanned.length > 1 && areRows(spanned, delimiter, width));
+        const first = spanned[0] ?? '';
+        const cells = (stray ? cellsAlone(first, delimiter) : data).map(cleanCell);
+        if (cells.some(Boolean)) lines.push({ number, cells });
+        number += stray ? 1 : spanned.length;
+        cursor = stray ? cursor + first.length + 1 : meta.cursor;
+        if (cursor < meta.cursor) parser.abort();
       },
     });
     return cursor;
@@ -70,13 +67,14 @@ function* linesOf(text: string, delimiter: string, limit: number): Sliced<Line[]
 
 /** The separator that shows a table. Counting cells is not enough, since titles and decimal commas mislead. */
 function* separatorOf(text: string): Sliced<Separator> {
-  const tried: { separator: Separator; found: number }[] = [];
+  const tried: { separator: Separator; found: number; width: number }[] = [];
   for (const [separator, delimiter] of Object.entries(SEPARATORS) as [Separator, string][]) {
     const lines = text.includes(delimiter) ? yield* linesOf(text, delimiter, OPENING_LINES) : [];
-    tried.push({ separator, found: lines.filter((line) => isEntry(line) || namesDateAndAmount(line)).length });
+    const found = lines.filter((line) => isEntry(line) || namesDateAndAmount(line)).length;
+    tried.push({ separator, found, width: lines[0]?.cells.length ?? 0 });
   }
-  const [best] = bestOf(tried, ({ found }) => found);
-  return best?.found ? best.separator : 'comma';
+  const best = bestOf(tried, ({ found }) => found);
+  return bestOf(best, ({ found, width }) => found || width)[0]?.separator ?? 'comma';
 }
 
 export function* readDelimited(

@@ -53,7 +53,8 @@ function spellerFor(book: WorkBook): (cell: CellObject | undefined) => string {
     if (cell?.t === 'e') return '#ERROR';
     if (typeof cell?.v !== 'number') return cleanCell(String(cell?.v ?? ''));
     const format = String(cell.z ?? '');
-    const moment = isDate(format) ? formats.parse_date_code(cell.v, { date1904 }) : null;
+    const dated = format ? isDate(format) : /^\d+\/\d+\/\d+$/.test(cell.w ?? '');
+    const moment = dated ? formats.parse_date_code(cell.v, { date1904 }) : null;
     if (!moment) return asDecimal(String(Number(cell.v.toFixed(8)))) + currencyIn(format);
     const [day, time] = [
       [moment.y, moment.m, moment.d].map(twoDigits).join('-'),
@@ -66,15 +67,19 @@ function spellerFor(book: WorkBook): (cell: CellObject | undefined) => string {
 function* open(content: Uint8Array | string): Sliced<WorkBook> {
   try {
     if (typeof content !== 'string' && content[0] === 'P'.charCodeAt(0)) yield* checkUnpackedSize(content);
-    return read(content, {
+    const readWith = (cellText: boolean): WorkBook => read(content, {
       type: typeof content === 'string' ? 'string' : 'array',
       dense: true,
       sheetRows: MOST_LINES + 1,
       cellNF: true,
-      cellText: false,
+      cellText,
       cellHTML: false,
       cellFormula: false,
     });
+    // An East Asian date format is known only by the text that it gives, which is slow to make. Without
+    // it such a date stays a count of days, and that reads rightly unless the count began in 1904.
+    const book = readWith(false);
+    return book.Workbook?.WBProps?.date1904 ? readWith(true) : book;
   } catch (error) {
     throw error instanceof RuleError ? error : new RuleError('csv.refusals.workbook');
   }
