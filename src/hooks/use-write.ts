@@ -78,7 +78,9 @@ export function useWrite<Args extends unknown[], Result>(
     const undo = (): void =>
       void reversal
         .attempt((writer) => revert(writer, result))
-        .catch((error: unknown) => showToast({ message: describeError(error), failed: true, undo, untilNextWrite }));
+        .catch((error: unknown) =>
+          showToast({ message: describeError(error), failed: true, undo, untilNextWrite }),
+        );
     return undo;
   };
 

@@ -154,7 +154,9 @@ test('a place is made from the form, filters the list, and is renamed, moved and
   await expect(row(app, 'Wine')).toContainText('Pantry');
 });
 
-test('grams become kilograms in the form, and Finished folds an item away and can list it', async ({ app }) => {
+test('grams become kilograms in the form, and Finished folds an item away and can list it', async ({
+  app,
+}) => {
   await app.open('/items/stock');
   await addItem(app, { Name: 'Flour', Quantity: '500', Unit: 'g', Price: '1.29' });
   await row(app, 'Flour').click();

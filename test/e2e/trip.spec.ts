@@ -1,6 +1,8 @@
 import { expect, test } from './app';
 
-test('typed prices outlast the Undo of a tick and of the trip, and the expense shows what was bought', async ({ app }) => {
+test('typed prices outlast the Undo of a tick and of the trip, and the expense shows what was bought', async ({
+  app,
+}) => {
   await app.open(`/paste?text=${encodeURIComponent('Milk 2 L\nBread')}`);
   await app.press(/^Add to list/);
   await app.goTo('Items');

@@ -32,7 +32,9 @@ export function CheckGrid({ title, note, doubts }: Props): ReactElement {
   const toggle = (id: string): void => setGoneIds((ids) => toggled(ids, id));
 
   const save = useOneTap((allGone: boolean): void => {
-    const answers = (doubts ?? []).map((doubt) => answerTo(doubt, allGone || goneIds.includes(doubt.item.id)));
+    const answers = (doubts ?? []).map((doubt) =>
+      answerTo(doubt, allGone || goneIds.includes(doubt.item.id)),
+    );
     saveAnswers.attempt(answers).then(finish, showFailure);
   });
 
@@ -45,7 +47,9 @@ export function CheckGrid({ title, note, doubts }: Props): ReactElement {
         keyOf={({ item }) => item.id}
         columns={columns}
         header={asks && <Caption align="center">{t('stock.check.hint')}</Caption>}
-        renderRow={(doubt) => <GoneTile doubt={doubt} gone={goneIds.includes(doubt.item.id)} onChange={toggle} />}
+        renderRow={(doubt) => (
+          <GoneTile doubt={doubt} gone={goneIds.includes(doubt.item.id)} onChange={toggle} />
+        )}
         empty={<EmptyState icon="checkmark-circle-outline" message={t('stock.check.empty')} />}
       />
       {asks && (

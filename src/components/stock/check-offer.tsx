@@ -36,7 +36,11 @@ export function CheckOffer(): ReactElement | null {
   if (!any) {
     return (
       <Card>
-        <Row icon={<IconDisc name="checkmark" tone="positive" />} title={t('stock.check.title')} caption={t('stock.check.empty')} />
+        <Row
+          icon={<IconDisc name="checkmark" tone="positive" />}
+          title={t('stock.check.title')}
+          caption={t('stock.check.empty')}
+        />
       </Card>
     );
   }
@@ -68,6 +72,7 @@ export function StocktakeChip({ placeId }: { placeId: string | null | undefined 
 
   const label = t('stock.check.stocktake');
   const start = (chosen: string): void => navigator.navigate('StockCheck', { placeId: chosen });
-  const choose = (): void => openSheet(<OptionSheet title={label} options={places} value="" onPick={start} />);
+  const choose = (): void =>
+    openSheet(<OptionSheet title={label} options={places} value="" onPick={start} />);
   return <Chip icon="grid-outline" label={label} onPress={placeId ? () => start(placeId) : choose} />;
 }

@@ -60,7 +60,12 @@ export function GoneTile({ doubt: { item, portions, whole }, gone, onChange }: P
       <View style={gone && styles.faded}>
         <GoodPicture name={name} picture={item.picture} categoryId={item.categoryId} />
       </View>
-      <Text variant="caption" tone={gone ? 'secondary' : 'text'} align="center" style={[styles.words, gone && styles.struck]}>
+      <Text
+        variant="caption"
+        tone={gone ? 'secondary' : 'text'}
+        align="center"
+        style={[styles.words, gone && styles.struck]}
+      >
         {name}
       </Text>
       <Text variant="tick" tone="secondary" align="center" style={styles.words}>

@@ -75,7 +75,11 @@ export function ItemForm({ item, isNew = false }: { item: ListedItem; isNew?: bo
       <FormGroup>
         <CategoryField form={form} name="categoryId" scope="item" />
         <CategoryField form={form} name="placeId" scope="place" />
-        <PictureField form={form} name="picture" automatic={<GoodPicture name={name} categoryId={categoryId} />} />
+        <PictureField
+          form={form}
+          name="picture"
+          automatic={<GoodPicture name={name} categoryId={categoryId} />}
+        />
       </FormGroup>
       <MoreFields
         form={form}

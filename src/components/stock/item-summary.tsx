@@ -38,9 +38,7 @@ export function ItemSummary({ item }: { item: ListedItem }): ReactElement {
           <Text role="heading" aria-level={2} variant="tile">
             {name}
           </Text>
-          <Caption>
-            {[category, ...places].map((one) => categoryName(t, one)).join(' · ')}
-          </Caption>
+          <Caption>{[category, ...places].map((one) => categoryName(t, one)).join(' · ')}</Caption>
         </Stack>
       </Inline>
       <TagList tags={item.tags} />

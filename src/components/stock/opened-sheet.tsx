@@ -43,7 +43,9 @@ export function OpenedSheet({ item, portion, days }: Props): ReactElement {
   const chosen = daysRule.safeParse(typedDays).data;
   return (
     <FormSheet title={t('stock.open.button')} form={form}>
-      {portion.quantity > ONE && <PartField form={form} name="quantity" whole={portion.quantity} unit={item.unit} />}
+      {portion.quantity > ONE && (
+        <PartField form={form} name="quantity" whole={portion.quantity} unit={item.unit} />
+      )}
       <FormGroup>
         <TextField
           form={form}

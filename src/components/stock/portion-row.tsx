@@ -34,7 +34,8 @@ export function PortionRow(props: { item: StockItem; portion: Portion }): ReactE
   const frozen = !!freezerId && placeOf(item, portion) === freezerId;
   // The catalogue gives a place to food only.
   const mayBeFood = !good || good.place !== null;
-  const thawsInId = goods?.placeId('fridge') ?? places.find(({ value }) => value !== freezerId)?.value ?? null;
+  const thawsInId =
+    goods?.placeId('fridge') ?? places.find(({ value }) => value !== freezerId)?.value ?? null;
   const title = expiryDate ? format.dayWithWeekday(expiryDate) : t('stock.packs.undated');
 
   return (
@@ -58,21 +59,27 @@ export function PortionRow(props: { item: StockItem; portion: Portion }): ReactE
             <Chip
               icon="time-outline"
               label={t('stock.open.button')}
-              onPress={() => openSheet(<OpenedSheet {...props} days={item.keepsOpened ?? good?.keeps.opened} />)}
+              onPress={() =>
+                openSheet(<OpenedSheet {...props} days={item.keepsOpened ?? good?.keeps.opened} />)
+              }
             />
           )}
           {!!freezerId && !frozen && mayBeFood && (
             <Chip
               icon="snow-outline"
               label={t('stock.freeze.button')}
-              onPress={() => openSheet(<MoveSheet {...props} move="freeze" placeId={freezerId} days={daysFrozen(good)} />)}
+              onPress={() =>
+                openSheet(<MoveSheet {...props} move="freeze" placeId={freezerId} days={daysFrozen(good)} />)
+              }
             />
           )}
           {frozen && (
             <Chip
               icon="water-outline"
               label={t('stock.thaw.button')}
-              onPress={() => openSheet(<MoveSheet {...props} move="thaw" placeId={thawsInId} days={daysThawed(good)} />)}
+              onPress={() =>
+                openSheet(<MoveSheet {...props} move="thaw" placeId={thawsInId} days={daysThawed(good)} />)
+              }
             />
           )}
         </ChipRow>

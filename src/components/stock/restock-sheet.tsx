@@ -21,7 +21,9 @@ export function RestockSheet({ item }: { item: ListedItem }): ReactElement {
   const labelOf = (value: Quantity): string => {
     const quantity = format.quantity(value, unit);
     if (value === item.lastBought) return t('stock.restock.asLastTime', { quantity });
-    return value > amount && value === clearingAmount(item) ? t('stock.restock.clears', { quantity }) : quantity;
+    return value > amount && value === clearingAmount(item)
+      ? t('stock.restock.clears', { quantity })
+      : quantity;
   };
   const facts = [
     t('stock.restock.atHome', { quantity: format.quantity(item.quantity, unit) }),

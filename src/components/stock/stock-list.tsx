@@ -53,7 +53,11 @@ export function StockList({ hold, finished, empty, ...list }: Props): ReactEleme
           <Button
             variant="plain"
             icon={finished.unfolded ? 'chevron-up' : 'chevron-down'}
-            label={finished.unfolded ? t('stock.finished.hide') : t('stock.finished.show', { total: finished.count })}
+            label={
+              finished.unfolded
+                ? t('stock.finished.hide')
+                : t('stock.finished.show', { total: finished.count })
+            }
             onPress={finished.toggle}
           />
         )

@@ -47,29 +47,33 @@ export function StockRow({ item, places, actions }: Props): ReactElement {
       <Row
         title={name}
         caption={[
-          expiryDate && t(item.packs[0]?.estimated ? 'stock.untilAbout' : 'stock.until', { date: format.day(expiryDate) }),
+          expiryDate &&
+            t(item.packs[0]?.estimated ? 'stock.untilAbout' : 'stock.until', {
+              date: format.day(expiryDate),
+            }),
           low && t('stock.minimum', { quantity: format.quantity(item.minStock, unit) }),
           ...places,
         ]}
         icon={<GoodPicture name={name} picture={item.picture} categoryId={item.categoryId} />}
         onPress={() => actions.open(item)}
         trailing={
-<>
-          <QuantityStepper
-            allowsZero
-            name={name}
-            unit={unit}
-            quantity={quantity}
-            onStep={(direction) => actions.step(item, direction)}
-            onSet={(typed) => actions.setQuantity(item, typed)}
-          />
-          <IconButton
-            icon="checkmark-done"
-            tone="accentIcon"
-            label={t('stock.finished.done', { name })}
-            disabled={quantity === 0}
-            onPress={() => actions.finish(item)}
-          /></>
+          <>
+            <QuantityStepper
+              allowsZero
+              name={name}
+              unit={unit}
+              quantity={quantity}
+              onStep={(direction) => actions.step(item, direction)}
+              onSet={(typed) => actions.setQuantity(item, typed)}
+            />
+            <IconButton
+              icon="checkmark-done"
+              tone="accentIcon"
+              label={t('stock.finished.done', { name })}
+              disabled={quantity === 0}
+              onPress={() => actions.finish(item)}
+            />
+          </>
         }
       />
       {(state !== null || low || listed || item.favourite) && (

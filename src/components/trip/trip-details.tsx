@@ -26,7 +26,10 @@ interface Props {
 /** All that most trips need: the total, the day, the shop and the category. */
 export function TripDetails({ form, lines, shops }: Props): ReactElement {
   const { t } = useTranslation();
-  const [shop, recordsExpense, note] = useWatch({ control: form.control, name: ['shop', 'recordsExpense', 'note'] });
+  const [shop, recordsExpense, note] = useWatch({
+    control: form.control,
+    name: ['shop', 'recordsExpense', 'note'],
+  });
   return (
     <>
       <FormGroup>

@@ -26,7 +26,14 @@ export function TripPurchases({ expenseId }: { expenseId: string }): ReactElemen
       {purchases.slice(0, shown).map((bought) => (
         <Row
           key={bought.id}
-          icon={<GoodPicture name={bought.name} picture={bought.picture} categoryId={bought.categoryId} size={30} />}
+          icon={
+            <GoodPicture
+              name={bought.name}
+              picture={bought.picture}
+              categoryId={bought.categoryId}
+              size={30}
+            />
+          }
           title={bought.name}
           caption={format.quantity(bought.quantity, bought.unit)}
           figure={bought.price === null ? undefined : format.money(costOf([bought]))}

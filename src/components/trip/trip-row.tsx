@@ -53,7 +53,8 @@ export function TripRow({ form, line, priceFields, onNext }: Props): ReactElemen
   const included = !edit?.leftOut;
   const { problem, ...priced } = priceOf(line, edit, { rules: useFieldRules(), lineTotals });
   const priceQuantity = priceQuantityOf(line, edit, lineTotals);
-  const price = edit?.price ?? format.typedMoney(line.price && costOf([{ ...line, quantity: priceQuantity }]));
+  const price =
+    edit?.price ?? format.typedMoney(line.price && costOf([{ ...line, quantity: priceQuantity }]));
   const cost = priced.price !== null && format.money(costOf([{ ...priced, quantity }]));
   const costWords = isOldPrice(line, edit) ? t('trip.atLastPrice', { amount: cost }) : cost;
   // A first price is often copied from the receipt, which shows the whole line's.
@@ -66,12 +67,13 @@ export function TripRow({ form, line, priceFields, onNext }: Props): ReactElemen
       <View style={styles.body}>
         <View style={styles.top}>
           <View style={[styles.words, { flexBasis: PICTURE + SPACE.sm + roomFor(name, 'row') }]}>
-<GoodPicture name={name} picture={line.picture} categoryId={line.categoryId} size={PICTURE} />
-<Stack fill gap="xxs">
-            <Text variant="row" tone={included ? 'text' : 'secondary'}>
-              {name}
-            </Text>
-            <Caption>{caption.filter(Boolean).join(' · ')}</Caption></Stack>
+            <GoodPicture name={name} picture={line.picture} categoryId={line.categoryId} size={PICTURE} />
+            <Stack fill gap="xxs">
+              <Text variant="row" tone={included ? 'text' : 'secondary'}>
+                {name}
+              </Text>
+              <Caption>{caption.filter(Boolean).join(' · ')}</Caption>
+            </Stack>
           </View>
           {included && (
             <PriceBox
@@ -130,5 +132,12 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
     rowGap: SPACE.xs,
   },
-  words: { flexGrow: 100, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, minHeight: SIZE.touch },
+  words: {
+    flexGrow: 100,
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: SIZE.touch,
+  },
 });

@@ -32,9 +32,9 @@ export function TripTotal({ form, lines }: { form: Form<TypedTrip>; lines: TripL
   };
 
   return (
-      <Stack padded gap="xs">
-        <HeroFigure label={t('trip.total')}>{format.money(receipt ?? sum)}</HeroFigure>
-        <Caption tone={leavesOut ? 'warning' : 'secondary'}>{basis()}</Caption>
-      </Stack>
+    <Stack padded gap="xs">
+      <HeroFigure label={t('trip.total')}>{format.money(receipt ?? sum)}</HeroFigure>
+      <Caption tone={leavesOut ? 'warning' : 'secondary'}>{basis()}</Caption>
+    </Stack>
   );
 }

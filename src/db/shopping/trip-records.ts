@@ -27,7 +27,16 @@ export async function listPurchases(reader: Reader, expenseId: string): Promise<
   const partIds = (await listParts(reader, [expenseId])).map((part) => part.id);
   const { id, name, unit, quantity, price, priceQuantity } = lines;
   return reader.db
-    .select({ id, name, unit, quantity, price, priceQuantity, picture: items.picture, categoryId: items.categoryId })
+    .select({
+      id,
+      name,
+      unit,
+      quantity,
+      price,
+      priceQuantity,
+      picture: items.picture,
+      categoryId: items.categoryId,
+    })
     .from(trips)
     .innerJoin(lines, eq(lines.tripId, trips.id))
     .leftJoin(items, eq(items.id, lines.itemId))

@@ -94,7 +94,8 @@ export async function finishTrip(writer: Writer, trip: Trip): Promise<FinishedTr
   if (settled.length === 0) return null;
 
   const [id, { date, shop: typed = null }] = [writer.newId(), trip];
-  const shop = typed && ((await listShops(writer)).find((known) => foldKey(known) === foldKey(typed)) ?? typed);
+  const shop =
+    typed && ((await listShops(writer)).find((known) => foldKey(known) === foldKey(typed)) ?? typed);
   const cleared = await saveAnswers(writer, trip.earlier ?? []);
   const lineIds = settled.map((line) => line.id);
   const snapshot = await takeSnapshot(
@@ -110,7 +111,13 @@ export async function finishTrip(writer: Writer, trip: Trip): Promise<FinishedTr
   await updateMany(
     writer,
     lines,
-    settled.map(({ price, priceQuantity, ...line }) => ({ id: line.id, tripId: id, boughtOn: date, price, priceQuantity })),
+    settled.map(({ price, priceQuantity, ...line }) => ({
+      id: line.id,
+      tripId: id,
+      boughtOn: date,
+      price,
+      priceQuantity,
+    })),
   );
   await settlePurchases(writer, settled, date);
   return { expense, snapshots: cleared ? [snapshot, cleared] : [snapshot] };

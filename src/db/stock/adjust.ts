@@ -46,7 +46,9 @@ export async function adjustQuantity(
   const left = resize(holding, quantity);
   await storeHoldings(writer, [[item, left]]);
   const reason = amount < 0 ? reasonForLess : 'corrected';
-  await recordChanges(writer, [{ id: writer.newId(), itemId: item.id, amount, reason, takenPacks: taken.packs }]);
+  await recordChanges(writer, [
+    { id: writer.newId(), itemId: item.id, amount, reason, takenPacks: taken.packs },
+  ]);
   return left;
 }
 

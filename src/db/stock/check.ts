@@ -10,8 +10,8 @@ import { among } from '../conditions';
 import type { Reader, Writer } from '../database';
 import { recordChanges, rowsOfItems, storeHoldings } from './holdings';
 import { findItems, itemColumns } from './items';
-import { listWithPast } from './past';
 import { isKeptIn } from './listing';
+import { listWithPast } from './past';
 import { items, stockChanges } from '../schema/stock';
 import { type Snapshot, takeSnapshot } from '../snapshot';
 
@@ -61,7 +61,9 @@ export async function saveAnswers(writer: Writer, answers: readonly Answer[]): P
     const left = answered(item, answer, today);
     const amount = left.quantity - item.quantity;
     const isNews = amount < 0 || left.packs.length < item.packs.length || item.checkedOn !== today;
-    return isNews && item.quantity === answer.outOf ? { id: newId(), item, itemId: item.id, left, amount } : [];
+    return isNews && item.quantity === answer.outOf
+      ? { id: newId(), item, itemId: item.id, left, amount }
+      : [];
   });
   if (changes.length === 0) return null;
 

@@ -9,7 +9,7 @@ import type { Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { type Removed, removeRows, restoreRows } from '../removal';
 import { findItem, findNamesake } from './items';
-import { selectThrownOut } from './waste';
+import { listThrownOut } from './waste';
 import { dismissedOffers, lines } from '../schema/shopping';
 import { items, packs, pastWaste, stockChanges } from '../schema/stock';
 import { isAmong, isOpenFor, type LineRow } from '../shopping/lines';
@@ -57,7 +57,7 @@ export async function deleteItem(writer: Writer, itemId: string): Promise<Delete
     lines,
     listed.map((line) => inherited(line, item)),
   );
-  const waste = await selectThrownOut(writer, eq(stockChanges.itemId, itemId));
+  const waste = await listThrownOut(writer, eq(stockChanges.itemId, itemId));
   await insertMany(writer, pastWaste, waste);
 
   const removed = await removeRows(

@@ -56,7 +56,9 @@ export async function answerFilingOffer(
     items,
     offer
       .filter(({ id }) => open.has(id))
-      .map(({ id, categoryId, placeId }) => (accepted ? { id, categoryId, placeId } : { id, leftUnfiled: true })),
+      .map(({ id, categoryId, placeId }) =>
+        accepted ? { id, categoryId, placeId } : { id, leftUnfiled: true },
+      ),
   );
   return snapshot;
 }

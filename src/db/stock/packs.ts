@@ -49,7 +49,12 @@ export async function learnShelfLife({ db, today }: Writer, item: StockItem, now
 }
 
 /** Adds stock that was bought without the list. `changeId` names its row in the history, so twice is once. */
-export async function addPack(writer: Writer, itemId: string, added: Portion, changeId: string): Promise<void> {
+export async function addPack(
+  writer: Writer,
+  itemId: string,
+  added: Portion,
+  changeId: string,
+): Promise<void> {
   if (await isRecorded(writer, changeId)) return;
   const item = await requireItem(writer, itemId);
   const pack = placed(item, added);

@@ -54,7 +54,10 @@ interface Addition {
 }
 
 /** The history rows with these ids, by item. */
-export async function additionsByItem({ db }: Reader, ids: readonly string[]): Promise<[StockItem, Addition[]][]> {
+export async function additionsByItem(
+  { db }: Reader,
+  ids: readonly string[],
+): Promise<[StockItem, Addition[]][]> {
   const rows = await db
     .select({
       item: itemColumns,
@@ -98,7 +101,9 @@ export async function takeBackPurchases(writer: Writer, ids: readonly string[]):
   const history = db
     .select({ id: stockChanges.id })
     .from(stockChanges)
-    .where(and(eq(stockChanges.itemId, items.id), or(ne(stockChanges.amount, 0), eq(stockChanges.id, items.id))));
+    .where(
+      and(eq(stockChanges.itemId, items.id), or(ne(stockChanges.amount, 0), eq(stockChanges.id, items.id))),
+    );
   const itemIds = added.map(({ item }) => item.id);
   await db
     .delete(items)

@@ -25,7 +25,8 @@ export type EmptiedPack = Snapshot & Pick<Named, 'name'>;
 async function moveTo(writer: Writer, item: StockItem, quantity: Quantity): Promise<EmptiedPack | null> {
   const todays = sql`${stockChanges.itemId} = ${item.id} AND ${stockChanges.day} = ${writer.today}`;
   const mayEmpty = quantity < item.quantity && item.packs.length > 0;
-  const snapshot = mayEmpty && (await takeSnapshot(writer, ...rowsOfItems([item.id]), [stockChanges, todays]));
+  const snapshot =
+    mayEmpty && (await takeSnapshot(writer, ...rowsOfItems([item.id]), [stockChanges, todays]));
   const left = await adjustQuantity(writer, item, quantity, 'used');
   return snapshot && left.packs.length < item.packs.length ? { ...snapshot, name: item.name } : null;
 }
@@ -44,7 +45,9 @@ export async function setItemQuantity(
   const item = await requireItem(writer, id);
   if (quantity !== item.quantity) return moveTo(writer, item, quantity);
   const evenIfNone = (await findUncounted(writer, [id])).has(id);
-  await recordChanges(writer, [{ id: writer.newId(), itemId: id, amount: 0, reason: 'corrected', evenIfNone }]);
+  await recordChanges(writer, [
+    { id: writer.newId(), itemId: id, amount: 0, reason: 'corrected', evenIfNone },
+  ]);
   return null;
 }
 

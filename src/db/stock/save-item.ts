@@ -80,7 +80,10 @@ export async function mergeItem(writer: Writer, draft: ItemDraft, isNew = false)
   );
 
   const added = saved ? await editHolding(writer, saved, draft) : await arrive(writer, survivor.id, draft);
-  await db.update(stockChanges).set({ itemId: survivor.id, takenPacks: null }).where(among(stockChanges.itemId, both));
+  await db
+    .update(stockChanges)
+    .set({ itemId: survivor.id, takenPacks: null })
+    .where(among(stockChanges.itemId, both));
   await db.update(lines).set({ itemId: survivor.id }).where(eq(lines.itemId, draft.id));
   await db.delete(items).where(eq(items.id, draft.id));
   await storeHoldings(writer, [[survivor, combine(survivor, added)]]);

@@ -1,5 +1,5 @@
-import type { SettledLine } from '@/domain/shopping/trip';
 import { found } from '@/domain/rule-error';
+import type { SettledLine } from '@/domain/shopping/trip';
 import { repack } from '@/domain/stock/holding';
 import type { Goods, Item, StockItem } from '@/domain/stock/item';
 import type { Day } from '@/utils/days';

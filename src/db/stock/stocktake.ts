@@ -42,10 +42,18 @@ export async function takeStock(writer: Writer, counted: readonly Goods[]): Prom
   );
   await recordChanges(
     writer,
-    counts.map(({ id, item, amount, evenIfNone }) => ({ id, amount, evenIfNone, itemId: item.id, reason: 'corrected' })),
+    counts.map(({ id, item, amount, evenIfNone }) => ({
+      id,
+      amount,
+      evenIfNone,
+      itemId: item.id,
+      reason: 'corrected',
+    })),
   );
   return {
-    raised: counts.filter(({ amount, evenIfNone }) => amount > 0 || (amount === 0 && evenIfNone)).map(({ id }) => id),
+    raised: counts
+      .filter(({ amount, evenIfNone }) => amount > 0 || (amount === 0 && evenIfNone))
+      .map(({ id }) => id),
     lowered: counts
       .filter(({ amount }) => amount < 0)
       .map(({ id, item, amount }) => ({ ...takeEarliest(item, -amount).taken, changeId: id })),

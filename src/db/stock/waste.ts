@@ -7,8 +7,10 @@ import type { Reader } from '../database';
 import { getMonths } from '../months';
 import { items, pastWaste, stockChanges } from '../schema/stock';
 
+type ThrownOut = typeof pastWaste.$inferSelect & { itemId: string };
+
 /** What had no price when it was thrown out is valued at its item's price of today. */
-export const selectThrownOut = ({ db }: Reader, where: SQL) =>
+export const listThrownOut = ({ db }: Reader, where: SQL): Promise<ThrownOut[]> =>
   db
     .select({
       id: stockChanges.id,
@@ -22,12 +24,13 @@ export const selectThrownOut = ({ db }: Reader, where: SQL) =>
     })
     .from(stockChanges)
     .innerJoin(items, eq(items.id, stockChanges.itemId))
-    .where(and(eq(stockChanges.reason, 'thrown_out'), lt(stockChanges.amount, 0), where));
+    .where(and(eq(stockChanges.reason, 'thrown_out'), lt(stockChanges.amount, 0), where))
+    .orderBy(items.searchText);
 
 /** What was thrown out in one of the household's months, also of items that are deleted since. */
 export async function getWaste(reader: Reader, month: Month): Promise<Waste> {
   const { from, to } = (await getMonths(reader)).span(month);
-  const ofItems = await selectThrownOut(reader, between(stockChanges.day, from, to)).orderBy(items.searchText);
+  const ofItems = await listThrownOut(reader, between(stockChanges.day, from, to));
   const ofDeleted = await reader.db
     .select()
     .from(pastWaste)

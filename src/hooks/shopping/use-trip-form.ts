@@ -40,7 +40,12 @@ export function useTripForm(lines: TripLine[], overdue: Doubt[], categories: Cat
       await finish.attempt(trip);
       useLastTrip.setState({
         lineIds: trip.lines.map(({ id }) => id),
-        typed: { ...read, shop: read.shop ?? '', receipt: format.typedMoney(read.receipt), note: read.note ?? '' },
+        typed: {
+          ...read,
+          shop: read.shop ?? '',
+          receipt: format.typedMoney(read.receipt),
+          note: read.note ?? '',
+        },
       });
     },
   });

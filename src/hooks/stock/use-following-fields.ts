@@ -32,7 +32,11 @@ export function useFiledByName(form: Form<TypedItem>, isNew: boolean): void {
   const names = isNew && name ? [name] : [];
   const goods = useGoods();
   useFollowing(form, 'categoryId', useRead(fileNames, names)?.get(name));
-  useFollowing(form, 'placeId', names.length > 0 ? goods?.placeId(goods.find({ name, unit })?.place) : undefined);
+  useFollowing(
+    form,
+    'placeId',
+    names.length > 0 ? goods?.placeId(goods.find({ name, unit })?.place) : undefined,
+  );
 }
 
 /** Shows 500 g as 0.5 once the unit is kg. */

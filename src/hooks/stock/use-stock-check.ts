@@ -17,7 +17,9 @@ const doubtAbout = (item: StockItem, portions: Portion[]): Doubt[] =>
 function useProbablyGone(items: ItemWithPast[] | undefined): Doubt[] | undefined {
   const goods = useGoods();
   const today = useToday();
-  return goods && items?.flatMap((item) => doubtAbout(item, probablyGone(item, goods.keeping(item), today, false)));
+  return (
+    goods && items?.flatMap((item) => doubtAbout(item, probablyGone(item, goods.keeping(item), today, false)))
+  );
 }
 
 export const useQuickCheck = (): Doubt[] | undefined => useProbablyGone(useRead(listItemsInDoubt));

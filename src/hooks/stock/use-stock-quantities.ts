@@ -26,7 +26,8 @@ const EMPTIED_PACK = {
 
 export const useStepItem = (): ActionOf<typeof stepItem> => useWrite(stepItem, EMPTIED_PACK);
 
-export const useSetItemQuantity = (): ActionOf<typeof setItemQuantity> => useWrite(setItemQuantity, EMPTIED_PACK);
+export const useSetItemQuantity = (): ActionOf<typeof setItemQuantity> =>
+  useWrite(setItemQuantity, EMPTIED_PACK);
 
 function useThrowingOut<Args extends unknown[]>(
   write: Write<Args, TakenGoods | null>,

@@ -38,7 +38,11 @@ function withHeld(
  */
 export function useStockRows(filter: StockFilter, search: StockSearch): StockRows {
   const folds = filter === 'all' && search.text === '';
-  const { rows: matching, loadMore } = usePagedRead(listStock, filter, folds ? { ...search, finished: false } : search);
+  const { rows: matching, loadMore } = usePagedRead(
+    listStock,
+    filter,
+    folds ? { ...search, finished: false } : search,
+  );
   const [unfolded, setUnfolded] = useState(false);
   const finished = useSummarisedRead(listFinished, { ...search, text: '' }, unfolded);
   const [view, setView] = useState({ filter, search, held: [] as Held[] });

@@ -12,7 +12,8 @@ beforeEach(async () => {
   home = await openTripper();
 });
 
-const paid = async () => (await home.sql(`SELECT price FROM stock_changes WHERE reason = 'bought' ORDER BY rowid`)).flat();
+const paid = async () =>
+  (await home.sql(`SELECT price FROM stock_changes WHERE reason = 'bought' ORDER BY rowid`)).flat();
 
 test.each([
   ['2.38 for 2 L is 1.19 per L', MILK, '2.38', priced(119), 238],
@@ -35,7 +36,10 @@ test('last time’s price counts as paid only where it makes up the expense', as
 
 test('a price that cannot be read names its line, unless that is left out', async () => {
   const shopping = home.shopOn('2027-01-08', [MILK, ['Jam']], { edits: { Jam: { price: '1..2' } } });
-  await expect(shopping).rejects.toMatchObject({ key: 'trip.badPrice', details: { values: { name: 'Jam' } } });
+  await expect(shopping).rejects.toMatchObject({
+    key: 'trip.badPrice',
+    details: { values: { name: 'Jam' } },
+  });
   await home.save({ edits: { Jam: { price: '1..2', leftOut: true } } });
   expect(await home.sql('SELECT name FROM list_lines WHERE trip_id IS NULL')).toEqual([['Jam']]);
 });
@@ -58,7 +62,12 @@ test('Undo, even twice, leaves everything as it was before Save', async () => {
   await home.buy(...MILK);
   await home.buy('Bread');
   const before = await dump(home);
-  const trip = await home.save({ usualDates: true, date: '2027-01-29', shop: 'Aldi', edits: { Milk: { price: '1' } } });
+  const trip = await home.save({
+    usualDates: true,
+    date: '2027-01-29',
+    shop: 'Aldi',
+    edits: { Milk: { price: '1' } },
+  });
   expect(await home.inStock('Milk', 'L')).toBe(2);
   await home.write(undoTrip, trip);
   await home.write(undoTrip, trip);

@@ -137,7 +137,9 @@ test('a trip’s day and shop go to its purchases, and its expense shows them', 
   const { expense } = await shopOn('2027-01-05', 'ALDI');
   expect(expense).toMatchObject({ date: '2027-01-05', note: 'Aldi · for the party' });
   expect(await paid()).toMatchObject([{ day: '2027-01-05', shop: 'Aldi' }, { day: '2027-01-02' }]);
-  expect(await home.read(listPurchases, expense.id)).toMatchObject([{ name: 'Milk', quantity: 2000, price: 119 }]);
+  expect(await home.read(listPurchases, expense.id)).toMatchObject([
+    { name: 'Milk', quantity: 2000, price: 119 },
+  ]);
 
   await home.write(amendExpense, expense.id, { date: '2027-01-06' });
   await home.write(followExpenses, [expense.id]);

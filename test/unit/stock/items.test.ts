@@ -88,8 +88,17 @@ describe('merging', () => {
   test('the survivor keeps its minimum, price and category, and Undo parts the two again', async () => {
     const own = { minStock: 2000, price: 119, priceQuantity: 1000, categoryId: 'dairy' };
     await home.add('Milk', 'L', 1000, { ...own, expiryDate: '2027-01-10' });
-    await home.add('Oat', 'L', 3000, { minStock: 0, price: 249, priceQuantity: 1000, categoryId: 'drinks', placeId: 'pantry' });
-    await home.write(addLines, ['Milk', 'Oat'].map((name) => ({ name, unit: 'L', quantity: 1000 })));
+    await home.add('Oat', 'L', 3000, {
+      minStock: 0,
+      price: 249,
+      priceQuantity: 1000,
+      categoryId: 'drinks',
+      placeId: 'pantry',
+    });
+    await home.write(
+      addLines,
+      ['Milk', 'Oat'].map((name) => ({ name, unit: 'L', quantity: 1000 })),
+    );
     const before = await dump(home);
 
     const merged = await home.write(mergeItem, await home.edited('Oat', { name: 'Milk', quantity: 2000 }));
@@ -109,7 +118,9 @@ describe('merging', () => {
   test('a sum past the limit is refused and changes nothing', async () => {
     await home.add('Rice', 'g', 1e9);
     const before = await dump(home);
-    await expect(home.write(mergeItem, itemDraft('rice', 'g', 1), true)).rejects.toThrow('stock.errors.tooMuch');
+    await expect(home.write(mergeItem, itemDraft('rice', 'g', 1), true)).rejects.toThrow(
+      'stock.errors.tooMuch',
+    );
     expect(await dump(home)).toEqual(before);
   });
 });

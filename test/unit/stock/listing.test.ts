@@ -70,7 +70,9 @@ test("the filters and Home's counts follow the earliest pack and the window", as
 test('Upcoming lists a later pack although the first has expired', async () => {
   await home.add('Milk', 'L', 1000, { expiryDate: '2027-01-05' });
   await home.write(addPack, 'Milk', { quantity: 2000, expiryDate: '2027-01-15' }, 'fresh');
-  expect((await home.read(readAgenda)).entries).toMatchObject([{ day: '2027-01-15', item: { quantity: 2000 } }]);
+  expect((await home.read(readAgenda)).entries).toMatchObject([
+    { day: '2027-01-15', item: { quantity: 2000 } },
+  ]);
 });
 
 test('Finished empties an item, which folds away unless it has a minimum, and Undo brings back its date', async () => {
@@ -102,7 +104,13 @@ test.each([
 ])(
   '%s at %d with minimum %d is listed as %d, and cleared by %s',
   (unit, quantity, minimum, amount, clearing) => {
-    const item = { unit, quantity: quantity * 1000, minStock: minimum * 1000, priceQuantity: null, lastBought: 7000 };
+    const item = {
+      unit,
+      quantity: quantity * 1000,
+      minStock: minimum * 1000,
+      priceQuantity: null,
+      lastBought: 7000,
+    };
     expect(restockAmount(item)).toBe(amount * 1000);
     expect(clearingAmount(item)).toBe(clearing * 1000);
     expect(likelyAmounts(item)).toEqual(expect.arrayContaining([amount * 1000, clearing * 1000, 7000]));

@@ -33,7 +33,11 @@ test.each([
 
 describe('800 g of chicken until the 11th', () => {
   const freeze = async (quantity) =>
-    home.write(movePortion, 'Chicken', (await portions('Chicken'))[0], { quantity, expiryDate: '2027-10-05', placeId: 'freezer' });
+    home.write(movePortion, 'Chicken', (await portions('Chicken'))[0], {
+      quantity,
+      expiryDate: '2027-10-05',
+      placeId: 'freezer',
+    });
   const namesIn = (placeId) => home.names('all', { placeId });
   beforeEach(() => home.add('Chicken', 'g', 800_000, { expiryDate: '2027-01-11', placeId: 'fridge' }));
 

@@ -84,7 +84,10 @@ describe('waste', () => {
 
   test('deleting an item, and its Undo, leave the figures alone', async () => {
     const deleted = await home.write(deleteItem, 'Salmon');
-    expect(await january()).toMatchObject({ total: 585, items: [{ id: null, name: 'Salmon', cost: 466 }, {}, {}] });
+    expect(await january()).toMatchObject({
+      total: 585,
+      items: [{ id: null, name: 'Salmon', cost: 466 }, {}, {}],
+    });
     await home.write(restoreItem, deleted);
     expect((await january()).total).toBe(585);
   });

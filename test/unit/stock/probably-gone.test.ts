@@ -10,7 +10,12 @@ import { addDays } from '@/utils/days';
 import { dump } from '../../support/household';
 import { openTripper } from '../../support/trips';
 
-const [MILK, BREAD, EGGS, RICE] = [['Milk', 4, 'pints'], ['Bread', 1, ''], ['Eggs', 12, ''], ['Rice', 1, 'bag']];
+const [MILK, BREAD, EGGS, RICE] = [
+  ['Milk', 4, 'pints'],
+  ['Bread', 1, ''],
+  ['Eggs', 12, ''],
+  ['Rice', 1, 'bag'],
+];
 const CHICKEN = ['Chicken', 800, 'g'];
 const saturday = (week, days = 0) => addDays('2027-01-02', 7 * week + days);
 
@@ -24,12 +29,15 @@ const held = (...basket) => Promise.all(basket.map(([name, , unit]) => home.inSt
 const asked = async (day) => (await home.doubtsOn(day)).map(({ item }) => item.name);
 
 describe('the old one is gone', () => {
-  test.each([false, true])('milk, bread and eggs stay at a week’s worth from the third shop (usual dates: %s)', async (usualDates) => {
-    for (const week of range(6)) {
-      await home.shopOn(saturday(week, week === 4 ? -2 : 0), [MILK, BREAD, EGGS], { usualDates });
-      if (week >= 2) expect(await held(MILK, BREAD, EGGS)).toEqual([4, 1, 12]);
-    }
-  });
+  test.each([false, true])(
+    'milk, bread and eggs stay at a week’s worth from the third shop (usual dates: %s)',
+    async (usualDates) => {
+      for (const week of range(6)) {
+        await home.shopOn(saturday(week, week === 4 ? -2 : 0), [MILK, BREAD, EGGS], { usualDates });
+        if (week >= 2) expect(await held(MILK, BREAD, EGGS)).toEqual([4, 1, 12]);
+      }
+    },
+  );
 
   test('two bags of rice a week apart make two, and stocking up is no rhythm', async () => {
     for (const week of range(2)) await home.shopOn(saturday(week), [RICE]);
@@ -49,7 +57,11 @@ describe('the old one is gone', () => {
     ['lowered', ({ id }) => home.write(stepItem, id, -1), 7],
     ['typed as it was', ({ id }) => home.write(setItemQuantity, id, 4000), 8],
     ['pasted as it was', () => home.count(...MILK), 8],
-    ['stepped by a slip', ({ id }) => home.write(stepItem, id, -1).then(() => home.write(stepItem, id, 1)), 4],
+    [
+      'stepped by a slip',
+      ({ id }) => home.write(stepItem, id, -1).then(() => home.write(stepItem, id, 1)),
+      4,
+    ],
   ])('milk that was %s since it was bought', async (_, touch, pints) => {
     await home.shopOn(saturday(0), [MILK]);
     await touch(await itemOf(MILK));
@@ -75,7 +87,12 @@ describe('the old one is gone', () => {
   test('what was frozen stays when the rest goes', async () => {
     await home.shopOn(saturday(0), [CHICKEN]);
     const frozen = { quantity: 400_000, expiryDate: saturday(30), placeId: 'freezer' };
-    await home.write(movePortion, (await itemOf(CHICKEN)).id, { quantity: 800_000, expiryDate: null }, frozen);
+    await home.write(
+      movePortion,
+      (await itemOf(CHICKEN)).id,
+      { quantity: 800_000, expiryDate: null },
+      frozen,
+    );
     await home.shopOn(saturday(1), [CHICKEN]);
     expect(await itemOf(CHICKEN)).toMatchObject({ quantity: 1_200_000, packs: [frozen] });
   });
@@ -90,7 +107,10 @@ describe('the old one is gone', () => {
 
 describe('the quick check', () => {
   const answer = async (day, isGone) =>
-    home.write(saveAnswers, (await home.doubtsOn(day)).map((doubt) => answerTo(doubt, isGone)));
+    home.write(
+      saveAnswers,
+      (await home.doubtsOn(day)).map((doubt) => answerTo(doubt, isGone)),
+    );
   const expired = async () => (await home.read(getStockCounts)).expired;
   beforeEach(() => home.shopOn(saturday(0), [MILK, CHICKEN, RICE], { usualDates: true }));
 

@@ -3,13 +3,7 @@ import fc from 'fast-check';
 import { restoreSnapshot } from '@/db/snapshot';
 import { addPack, editPortion } from '@/db/stock/packs';
 import { addPurchases, takeBackPurchases } from '@/db/stock/purchases';
-import {
-  setItemQuantity,
-  stepItem,
-  throwOut,
-  throwOutPack,
-  undoTaking,
-} from '@/db/stock/quantities';
+import { setItemQuantity, stepItem, throwOut, throwOutPack, undoTaking } from '@/db/stock/quantities';
 import { settlePurchases } from '@/db/stock/settle';
 import { expiredQuantity } from '@/domain/stock/holding';
 import { range, sumOf } from '@/utils/collections';

@@ -46,7 +46,10 @@ export const UPKEEP = [
         estimated: user.chance(0.5),
         ...(user.chance(0.8) ? priced : { price: null, priceQuantity: null }),
       }));
-      const earlier = answersFor(user, (await itemsOf(user)).filter(() => user.chance(0.3)));
+      const earlier = answersFor(
+        user,
+        (await itemsOf(user)).filter(() => user.chance(0.3)),
+      );
       const receipt = user.chance(0.3) ? user.amount() : null;
       const expense = { categoryId: await user.categoryId(), note: user.text(), receipt };
       return { date: user.day(), lines, earlier, expense: user.chance(0.8) ? expense : null };
@@ -77,7 +80,10 @@ export const UPKEEP = [
     async choose(user) {
       const { quantity, ...part } = await aPart(user);
       const placeId = user.maybe(await user.categoryId('place'));
-      return { ...part, to: { quantity, placeId, expiryDate: user.day(0, 12), openedOn: part.from.openedOn } };
+      return {
+        ...part,
+        to: { quantity, placeId, expiryDate: user.day(0, 12), openedOn: part.from.openedOn },
+      };
     },
     args: ({ item, from, to }) => [item.id, from, to],
     effect: stock.move,

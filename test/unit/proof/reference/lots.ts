@@ -15,7 +15,15 @@ export const itemNamed = (ref, named) => ref.items.find(({ key }) => key === key
 export const itemChangedBy = (ref, change) => ref.items.find(({ history }) => history.includes(change));
 
 export function newItem(ref, named) {
-  const blank = { lots: {}, history: [], byHand: {}, minStock: null, price: null, usageCount: 0, touched: false };
+  const blank = {
+    lots: {},
+    history: [],
+    byHand: {},
+    minStock: null,
+    price: null,
+    usageCount: 0,
+    touched: false,
+  };
   ref.items.push({ ...blank, id: serial(), key: keyOf(named) });
   return ref.items.at(-1);
 }
