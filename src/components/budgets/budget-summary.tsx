@@ -17,10 +17,11 @@ export function BudgetSummary({ overview }: { overview: BudgetOverview }): React
   const format = useFormat();
   const pace = paceOf(overview, useToday());
   const { limit, spent, running } = pace;
+  const side = spent > limit ? 'over' : 'left';
   return (
     <Card>
       <Stack padded>
-        <HeroFigure label={t(`budgets.${spent > limit ? 'over' : 'left'}${running ? 'ThisMonth' : 'AtEnd'}`)}>
+        <HeroFigure label={t(running ? `budgets.${side}ThisMonth` : `budgets.${side}AtEnd`)}>
           {format.money(Math.abs(limit - spent))}
         </HeroFigure>
         <Stack gap="xs">

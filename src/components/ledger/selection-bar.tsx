@@ -3,8 +3,8 @@ import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, IconButton } from '@/components/ui/button';
-import { FigureLine } from '@/components/ui/figure-line';
 import { Card, CardFooter } from '@/components/ui/card';
+import { FigureLine } from '@/components/ui/figure-line';
 import { Inline } from '@/components/ui/layout';
 import { Toolbar } from '@/components/ui/screen';
 import { sumsOf } from '@/domain/ledger/expense';

@@ -18,9 +18,6 @@ export const isTagged = sql`${expenses.tags} <> '[]'`;
 export const liveBetween = (from: Day, to: Day): SQL =>
   sql`${isLive} AND ${between(expenses.date, from, to)}`;
 
-/** Like `liveBetween`, without income: for counting, listing or grouping what was spent. */
-export const spentBetween = (from: Day, to: Day): SQL => sql`${liveBetween(from, to)} AND NOT ${income}`;
-
 // Each total leaves the other kind out by itself, so no query can mix income into spending by
 // forgetting a condition.
 const sumOfSpending = sql`sum(CASE WHEN ${income} THEN 0 WHEN ${refund} THEN -${amount} ELSE ${amount} END)`;

@@ -1,6 +1,5 @@
 import { LIMITS } from '../limits';
 import { decimalsOf, divideRounded, type Money } from '../money';
-import { RuleError } from '../rule-error';
 import { type DecimalMark, fixedNumber, type NumberMarks, parseSum, tooLarge } from '../typed-number';
 import { type Expense, type ExpenseDraft, PAID_AT_HOME } from './expense';
 

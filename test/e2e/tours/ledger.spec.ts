@@ -9,7 +9,10 @@ tour('the ledger', async ({ app, look }) => {
   await app.loadSample();
   await look('ledger');
   await app.press('Select several');
-  await app.role('checkbox', /^Bakery/).first().click();
+  await app
+    .role('checkbox', /^Bakery/)
+    .first()
+    .click();
   await look('ledger-selecting');
   await app.press('Trash');
   await look('trash');
