@@ -1,7 +1,7 @@
 import { type BuiltInCategoryId, GROCERIES } from '@/constants/categories';
 import type { Writer } from '@/db/database';
 import { addLines } from '@/db/shopping/add-lines';
-import type { LineRow } from '@/db/shopping/lines';
+import { listLines } from '@/db/shopping/list';
 import { tickLine } from '@/db/shopping/ticks';
 import { finishTrip } from '@/db/shopping/trips';
 import { changeHolding } from '@/db/stock/holdings';
@@ -52,18 +52,18 @@ const OPEN = [
   { ...line('Plasters', 1, 'box'), shop: 'Chemist' },
 ];
 
-async function buy(writer: Writer, wanted: NewLine[]): Promise<LineRow[]> {
+async function buy(writer: Writer, wanted: NewLine[]): Promise<void> {
   const { made } = await addLines(writer, wanted);
   for (const [index, { id }] of made.entries()) await tickLine({ ...writer, now: writer.now + index }, id);
-  return made;
 }
 
 async function addWeeklyTrip(writer: Writer, days: number): Promise<void> {
   const then = daysAgo(writer, days);
   const expiryDate = addDays(then.today, WEEKLY_SHELF_LIFE);
+  await buy(then, WEEKLY);
   await finishTrip(then, {
     date: then.today,
-    lines: (await buy(then, WEEKLY)).map((bought) => ({ ...bought, expiryDate })),
+    lines: (await listLines(then, 'bought')).map((bought) => ({ ...bought, expiryDate })),
     expense: { categoryId: GROCERIES, note: 'Corner shop', receipt: null },
   });
   for (const item of (await findItemsByKey(writer, WEEKLY)).values()) {

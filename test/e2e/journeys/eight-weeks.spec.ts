@@ -73,14 +73,14 @@ const WEEKS = {
       await app.fill({ 'Price of Milk': '2' });
       await expect(milk).toContainText('Above the usual $1.50 per L');
       await app.fill({ 'Price of Milk': '1.50' });
+      await app.press('Expiry date');
+      await app.press('3 days');
     });
   },
 
   async '2027-01-30'(app) {
     await app.goTo('Stock');
-    await app.press('Throw out');
-    await app.sheet.getByRole('button', { name: 'Throw out' }).click();
-    await app.press('Milk');
+    await app.press(/^Milk Fridge/);
     await app.press('Used');
     await expect(app.role('group', 'Times used 1')).toBeVisible();
     await expect(app.screen).not.toContainText('Cost per use');
@@ -88,8 +88,10 @@ const WEEKS = {
     await expect(app.role('group', 'Cost per use $6.50')).toBeVisible();
     await expect(app.screen).toContainText('Usually $1.50 per L, going by the last 4 purchases.');
     await app.press('Back');
+    await app.press('Throw out');
+    await app.sheet.getByRole('button', { name: 'Throw out' }).click();
     await app.goTo('Money');
-    await expect(app.button('Milk 4 L $6.00')).toBeVisible();
+    await expect(app.button('Milk 2 L $3.00')).toBeVisible();
   },
 
   async '2027-02-06'(app) {
@@ -119,10 +121,6 @@ const WEEKS = {
   async '2027-02-20'(app) {
     await app.goTo('Items', 'Shopping');
     await expect(app.screen).toContainText('Nothing to buy');
-    await expect(app.button('Milk 2 L')).toBeVisible();
-    await app.goTo('Stock');
-    await app.button('Decrease Milk').click({ clickCount: 4 });
-    await app.goTo('Shopping');
     await app.press('Milk 2 L Bought every 7 days');
     await buyMilk(app);
 
