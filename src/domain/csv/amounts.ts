@@ -17,6 +17,7 @@ export interface WrittenAmount {
 
 const LONGEST_AMOUNT = 40;
 const PLAIN = /^-?\d+([.,]\d+)?$/;
+const SCIENTIFIC = /^-?\d(\.\d+)?e[-+]0?\d$/i;
 const WRITTEN = /^(\D*?)([.,]?\d(?:[\d.,' ]*\d)?)(\D*)$/;
 const MINUS = /[-‐−–—▲△(]|\bdr\b/;
 
@@ -34,6 +35,7 @@ export function writtenAmountOf(cell: string): WrittenAmount | null {
     return { digits: negative ? cell.slice(1) : cell, negative, credit: false, currencies: [] };
   }
   if (!/[\d０-９]/.test(cell)) return null;
+  if (SCIENTIFIC.test(cell)) return writtenAmountOf(Number(cell).toFixed(4));
   const text = foldKey(cell)
     .replaceAll('’', "'")
     .replace(/(\d)[.,][-–]+|([a-z])\./g, '$1$2');

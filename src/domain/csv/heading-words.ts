@@ -48,21 +48,21 @@ export const HEADINGS = {
     /balance|\bbal\b|running|cumul|saldo|kontostand|guthaben|solde|disponible|残|[余餘][额額]|結餘|잔액|잔고/,
   /** What was paid abroad, before the bank converted it. */
   foreign:
-    /foreign|original|local|exchange|fremd|ursprung|origine|現地|海外|外[币幣貨]|原[币幣]|해외|현지|외화/,
-  fee: /\bfees?\b|commission|gebuhr|entgelt|frais|comision|手数料|手[续續][费費]|服[务務][费費]|수수료/,
+    /foreign|original|target|local|exchange|fremd|ursprung|origine|現地|海外|外[币幣貨]|原[币幣]|해외|현지|외화/,
+  fee: /\bfees?\b|(sur|service |bank |^)charges?$|commission|gebuhr|entgelt|frais|comision|手数料|手[续續][费費]|服[务務][费費]|수수료/,
   /** Says that a fee is a part of the amount, over either of the two. */
   feeIncluded: /incl|inkl|of which|davon|\bdont\b|shipping|versand|うち|内手|含|포함/,
   total: /\b(total|net|netto|gesamt)|総額|总额|總額|合[计計]|합계/,
   refunded: /refund|erstatt|rembours|reembols|返金|払戻|退款|환불|취소/,
   /** Money beside the amount, or a part of it. */
   extra: anyOf(
-    /\bfees?\b|^(sales )?(tax|vat)|discount|shipping|insurance|budget|unit/,
+    /(?<!after )\bfees?\b|^(sales )?(tax|vat)|discount|shipping|insurance|budget|unit/,
     /gebuhr|steuer|versicherung|einzel|frais|com+is+ion/,
     /手数料|手[续續][费費]|服务费|[単单單][価价價]|[优優]惠|수수료|할인|부가세|단가/,
   ),
   /** Digits that are not money. */
   counter: anyOf(
-    /\b(id|no|nr|qty|rate|year|month)\b|#|num[bme]|ref|iban|account|card|code|quantit|point|konto|menge|anzahl|kurs/,
+    /\b(id|no|nr|qty|rate|year|month)\b|#|num[bme]|ref(?!erence$|und)|iban|account|card|code|quantit|point|konto|menge|anzahl|kurs/,
     /[号號]|数量|回数|ポイント|レート|번호|수량|포인트|할부/,
   ),
   currency: /currency|\bccy\b|wahrung|devise|monnaie|divisa|moneda|通貨|[币幣]|통화/,
@@ -79,7 +79,7 @@ export const HEADINGS = {
       /verwendungszweck|beschreibung|bezeichnung|libelle|intitule|concepto|detalle|omschrijving/,
       /内容|內容|摘要|商品|品名|[说說]明|[项項]目|내용|내역|적요/,
     ),
-    /note|memo|comment|remark|purpose|text|notiz|bemerkung|nota|observaci|メモ|備[考註]|备注|메모|비고/,
+    /note|memo|^(payment )?reference$|comment|remark|purpose|text|notiz|bemerkung|nota|observaci|メモ|備[考註]|备注|메모|비고/,
   ],
   /** Who paid, where a file has that beside who was paid. */
   payer: /^(payer|sender|zahlungspflichtige|auftraggeber$|absender|ordenante|emetteur)/,

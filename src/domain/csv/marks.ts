@@ -9,12 +9,13 @@ import type { Line } from './lines';
 /**
  * What a row's words say of it.
  *
+ * - `refunded`: a purchase that has been paid back in full.
  * - `moved`: between the household's own accounts, to its card, or to settle up.
  * - `funding`: the same, if the money came in. Going out, a top-up or an autopay is spending.
  * - `repayment`: the same, if it came in to a card.
  * - `transfer`: perhaps the same, and perhaps a payment to someone else.
  */
-export type Mark = 'cancelled' | 'pending' | 'refund' | 'moved' | 'funding' | 'repayment' | 'transfer' | 'sum';
+export type Mark = 'cancelled' | 'pending' | 'refund' | 'refunded' | 'moved' | 'funding' | 'repayment' | 'transfer' | 'sum';
 export type Marks = Partial<Record<Mark, true>>;
 type Patterns = Partial<Record<Mark, RegExp>>;
 
@@ -28,7 +29,7 @@ const ANYWHERE = {
     /erstattung|retoure|rembours|\bavoir\b|devolucion|reembolso|返金|返品|退款|退[货貨]|환불|반품/,
   ),
   moved: anyOf(
-    /internal transfer|own account|between accounts|acct.xfer|balance transfer|pot transfer|^transfer ?: |^exchanged? to /,
+    /internal transfer|^standard transfer$|general withdrawal|own account|between accounts|acct.xfer|balance transfer|pot transfer|^transfer ?: |^exchanged? to /,
     /(^|transfer |tfr |xfer )(to|from) (my |our |[a-z]{3} )?(savings?|sav|checking|chequing|chk|vault|pocket|isa)\b|savings transfer/,
     /umbuchung|eigenes konto|(eigen|konto)ubertrag|tagesgeld|virement interne|vers livret|traspaso|cuenta propia/,
     /提现|[购结换]汇|換匯|両替|환전|[转轉][入出到]+(零钱通|余额宝)|(零钱通|余额宝)-?.{0,4}转[入出]|口座間|내 ?계좌/,
@@ -50,7 +51,7 @@ const ANYWHERE = {
     /..(?<!デビット|ギフト|図書)カ[ー-](ド|ト ?\u3099)(サ[ー-]|\W?カ?\W?$)|(신한|삼성|현대|국민|롯데|우리|하나|비씨|농협)카드$/,
   ),
   sum: anyOf(
-    /^((sub|grand|monthly|daily) ?)?total\W*( (for|spent|expenses?|balance)\b.*)?$| total\W*$|^(sum(me|a)?|(gesamt|zwischen)(summe)?|sous-total)\W*$/,
+    /^((sub|grand|monthly|daily) ?)?total\W*( (for|spent|expenses?|balance)\b.*)?$|^(sum(me|a)?|(gesamt|zwischen)(summe)?|sous-total)\W*$/,
     /^((opening|closing|beginning|ending|starting|previous|new) balance|balance (brought|carried|b\/f|c\/f)|(average|balance)$)/,
     /^((anfangs|end)saldo|(alter|neuer) kontostand|saldo (anterior|inicial|final)|(ancien|nouveau) solde)/,
     /^.{0,3}([合小总總][计計]|[합소총]계)\W?$|^(前月)?繰越/,
@@ -74,6 +75,7 @@ const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
     {
       cancelled: CANCELLED,
       pending: /pend|^authori|^processing|uncleared|hold|vorgemerkt|^offen|ausstehend|en attente|en cours|未確定|未入[账帳]|[处處]理中|미매입|대기/,
+      refunded: /^(refunded|returned|(zuruck)?erstattet|remboursee?|reembolsad[ao]|返金済み?|已退款|환불 ?완료)$/,
       refund: /^(refund|return|退款成功|返品|返金|환불|반품|부분 ?취소)$/,
     },
   ],
@@ -88,12 +90,13 @@ const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
       ),
     },
   ],
+  [/^(payment|card|account) ?type/, {}],
   [
     HEADINGS.direction,
     {
       ...ANYWHERE,
       cancelled: /^(void(ed)?|cancell?ed|declined|failed|storniert|annule|anulad[ao]|作[废廢]|取消|(승인 ?)?취소)$/,
-      transfer: /^((standard|instant) )?(transfers?|transfert|tfr|xfer|top.?up|(オート)?チャージ|充值|儲值)([ -](in|out))?$|移行/,
+      transfer: /^(instant )?(transfers?|transfert|tfr|xfer|top.?up|(オート)?チャージ|充值|儲值)([ -](in|out))?$|移行/,
     },
   ],
 ];
@@ -125,4 +128,5 @@ export function markReader(columns: Column[], notes: number[]): (line: Line) => 
     }, {});
 }
 
-export const isSum = (cell: string): boolean => ANYWHERE.sum.test(foldSearch(cell));
+/** For a row with no date, where "December total" cannot be a shop. */
+export const isSum = (cell: string): boolean => /\b(totals?|summe)\b/i.test(cell) || ANYWHERE.sum.test(foldSearch(cell));

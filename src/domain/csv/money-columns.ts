@@ -47,10 +47,12 @@ export function amountColumnsOf(columns: Column[]): Column[] {
     if (column.sample.length === 0) return columns.some(isMoneyIn);
     return column.sample.some(amountIn);
   });
+  // Beside only "Price" or "Total", "Amount" may be how many.
+  const mayLead = possible.some(isMoneyOut) || columns.some((column) => isNamed(column, HEADINGS.fee));
   const ranks: ((column: Column) => boolean)[] = [
     isNamedMoney,
     (column) => !isNamed(column, counter, date),
-    (column) => isMoneyOut(column) || isNamed(column, plainAmount),
+    (column) => isMoneyOut(column) || (mayLead && isNamed(column, plainAmount)),
     (column) => column.cells.some(holdsMoney),
     (column) => !isConstant(column) || isNamed(column, plainAmount),
   ];

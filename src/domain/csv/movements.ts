@@ -5,6 +5,7 @@ import { truncate } from '@/utils/text';
 import { LIMITS } from '../limits';
 import type { Money } from '../money';
 import { type Payee, payeeOf, withoutNumbers } from '../payees/payee';
+import type { DecimalMark } from '../typed-number';
 import { moneyOf, withoutRemark, type WrittenAmount, writtenAmountOf } from './amounts';
 import { type Direction, directionOf } from './cell-words';
 import { isBlank } from './columns';
@@ -107,4 +108,16 @@ export function followBalance(movements: Movement[]): void {
   const [down, up] = [stepsFrom(-1), stepsFrom(1)];
   const lead = down.filter(Boolean).length - up.filter(Boolean).length;
   if (lead !== 0) kept.forEach((movement, row) => (movement.step = (lead > 0 ? down : up)[row] ?? null));
+}
+
+/** Whether the amounts have their fees in them already, as the balance or a column of net amounts may show. */
+export function includeFees(movements: Movement[], mark: DecimalMark, decimals: number): boolean {
+  const signed = movements.some(({ written }) => written.negative);
+  const holds = ({ cells }: Line, size: Money): boolean =>
+    cells.map(writtenAmountOf).some((written) => written && moneyOf(written, mark, decimals) === size);
+  const charged = movements.filter(({ fee, amount, written }) => fee > 0 && amount > 2 * fee && written.negative === signed);
+  return (
+    charged.some(({ step, amount }) => Math.abs(step ?? NaN) === amount) ||
+    (charged.length > 0 && charged.slice(0, 20).every(({ line, amount, fee }) => holds(line, amount - fee)))
+  );
 }

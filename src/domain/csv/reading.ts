@@ -6,7 +6,7 @@ import { lacksYear } from './dates';
 import type { Source } from './formats/source';
 import { type Conventions, type Layout, type Survey, survey } from './layout';
 import { cellOf, type Line } from './lines';
-import { followBalance, type Movement, movementsOf } from './movements';
+import { followBalance, includeFees, type Movement, movementsOf } from './movements';
 import { type ReadRow, readRows } from './rows';
 import { spendingOf } from './spending';
 import { isEntry, namesDateAndAmount, tablesOf } from './table';
@@ -96,8 +96,7 @@ export function* readTables(source: Source, currency: string, corrections: Corre
     const movements = yield* movementsOf(table, decimals);
     const moved = movements.filter((movement) => movement !== null);
     followBalance(moved);
-    const feesIncluded = moved.some(({ fee, step, amount }) => fee > 0 && Math.abs(step ?? NaN) === amount);
-    if (feesIncluded && corrections[place]?.fee === undefined) {
+    if (corrections[place]?.fee === undefined && includeFees(moved, layout.decimalMark ?? '.', decimals)) {
       layout.fee = null;
       for (const movement of moved) movement.fee = 0;
     }

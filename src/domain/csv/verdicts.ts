@@ -16,7 +16,7 @@ export interface Verdict {
   reason?: 'cancelled' | 'notSpending' | 'unclear';
 }
 
-const CARD_HEADINGS = /(?<!bank |debit )card|karten?(nummer|inhaber|$)|carte|tarjeta|カード|利用|^卡|카드|승인|^post(ed)? date/;
+const CARD_HEADINGS = /(?<!bank |debit )card|karten?(nummer|inhaber|$)|carte|tarjeta|カード|利用(年月)?日|^卡|카드|승인|^post(ed)? date/;
 /** A transfer to such a payee pays a bill. */
 const BILLED = ['housing', 'utilities', 'education', 'children', 'health'];
 /** The same amount back from the same payee, within so many lines, reverses the payment. */
@@ -55,6 +55,7 @@ export function judgeOf(movements: Movement[], table: Survey, spending: Spending
   const spent = movements.filter((movement) => flowOf(movement) === 'out');
   const spentAt = groupBy(spent, ({ payee }) => payee.key);
   const spentAs = groupBy(spent, ({ amount }) => amount);
+  const cameBack = new Set(movements.filter((movement) => flowOf(movement) !== 'out').map(({ amount }) => amount));
   const dearest = new Map([...spentAt].map(([key, all]) => [key, all.reduce((most, { amount }) => Math.max(most, amount), 0)]));
 
   const credits = table.columns.find(({ index }) => index === table.layout.credit);
@@ -100,10 +101,10 @@ export function judgeOf(movements: Movement[], table: Survey, spending: Spending
       if (purchases.some((purchase) => purchase.marks.cancelled)) return { kind, reason: 'cancelled' };
       if (purchases.length > 0 && !marks.moved) return { kind: 'refund' };
     }
-    if (marks.cancelled) return { kind, reason: 'cancelled' };
+    if (marks.cancelled || (marks.refunded && !incoming && !cameBack.has(row.amount))) return { kind, reason: 'cancelled' };
     if (kind === 'refund' && (marks.refund || direction === 'refund')) return { kind };
 
-    const repays = incoming && (marks.funding ?? (onlySpends && marks.repayment));
+    const repays = incoming && (marks.funding ?? (onlySpends && marks.repayment && !payee.chain));
     const typedSo = direction === 'neither' && (plainTypes || undirected);
     if (marks.moved || repays || typedSo || (marks.sum && !direction)) return { kind, reason: 'notSpending' };
     if (undirected || refund === undefined) return { kind, reason: 'unclear' };

@@ -59,7 +59,7 @@ export function noteColumnsOf(columns: Column[]): Column[] {
     (column) => rankOf(column) >= 0 || !isNamed(column, status, method),
     (column) => !isSameThroughout(column),
     (column) => (rankOf(column) < 0 ? -notes.length : -rankOf(column)),
-    (column) => (rankOf(column) < 0 ? [...new Set(column.sample)].join('').replace(/[\d ]/g, '').length : 0),
+    (column) => (rankOf(column) < 0 ? [...new Set(column.sample)].join('').replace(/[\d ]/g, '').length : variety(column) > 1),
   ];
   const ranked: Column[] = [];
   let rest = columns.filter((column) => column.sample.length > 0 && (rankOf(column) >= 0 || isWorded(column)));
