@@ -12,8 +12,10 @@ export interface Traces {
 
 /** Run it in the transaction that deletes the records: an erase has then either not begun or will be finished. */
 export async function noteTraces(connection: Connection, traces: Traces): Promise<void> {
-  await connection.exec(`DROP TABLE IF EXISTS ${ERASING_TABLE}; CREATE TABLE ${ERASING_TABLE} (traces TEXT)`);
-  await connection.query(`INSERT INTO ${ERASING_TABLE} VALUES (?)`, [JSON.stringify(traces)]);
+  await connection.exec(
+    `DROP TABLE IF EXISTS ${ERASING_TABLE}; CREATE TABLE ${ERASING_TABLE} (id INTEGER PRIMARY KEY, traces TEXT)`,
+  );
+  await connection.query(`INSERT INTO ${ERASING_TABLE} VALUES (1, ?)`, [JSON.stringify(traces)]);
 }
 
 export const isErasing = async (connection: Connection): Promise<boolean> =>

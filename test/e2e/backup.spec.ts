@@ -1,7 +1,14 @@
 import { DURATION } from '@/constants/theme';
 
 import { App, expect, test } from './app';
-import { addExpenses, chooseBackup, downloadBy, FULL_BACKUP, replaceAllData, setFolders } from './backup-page';
+import {
+  addExpenses,
+  chooseBackup,
+  downloadBy,
+  FULL_BACKUP,
+  replaceAllData,
+  setFolders,
+} from './backup-page';
 import { memoryConnection } from '../fakes/database';
 
 async function contentsOf(backup) {

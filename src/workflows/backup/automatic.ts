@@ -70,9 +70,13 @@ export async function turnAutomaticBackupOn({ services }: AppContext): Promise<b
   return true;
 }
 
-/** The files that it has saved stay. */
-export const turnAutomaticBackupOff = ({ services }: AppContext): Promise<void> =>
-  inTurn(() => services.phoneState.update({ automatic: null }));
+/** Files in the user's folder stay. Those it saved in the app's own go, or the phone would go on backing them up. */
+export const turnAutomaticBackupOff = ({ services: { folders, phoneState } }: AppContext): Promise<void> =>
+  inTurn(async () => {
+    const { automatic } = await phoneState.read();
+    if (automatic?.folder === null) for (const { uri } of automatic.saved) await folders.remove(uri);
+    await phoneState.update({ automatic: null });
+  });
 
 /** The backups in the app's own folder, the latest first. The phone's backup may have brought them. */
 export const listOwnBackups = ({ folders }: Services): Promise<PickedFile[]> =>

@@ -3,7 +3,12 @@ import { fingerprintOf } from '@/db/backup/fingerprint';
 import { getSettings } from '@/db/settings';
 import { switchLanguage } from '@/i18n/i18n';
 import { addDays } from '@/utils/days';
-import { backUpAutomatically, listOwnBackups, turnAutomaticBackupOn } from '@/workflows/backup/automatic';
+import {
+  backUpAutomatically,
+  listOwnBackups,
+  turnAutomaticBackupOff,
+  turnAutomaticBackupOn,
+} from '@/workflows/backup/automatic';
 import { exportBackup, noteBackedUp } from '@/workflows/backup/export';
 import { restoreBackup } from '@/workflows/backup/restore';
 import { stageBackup } from '@/workflows/backup/stage';
@@ -111,6 +116,18 @@ test('on iOS a new phone finds the latest backup in the app’s own folder, whic
   expect(await other.read(countRecords)).toBe(2);
   await eraseAll(other);
   expect(savedDays()).toEqual([]);
+});
+
+test.each([
+  ['a picked folder keeps its files', null, [8]],
+  ['the app’s own folder, which the phone backs up, does not', { uri: 'own', name: 'own' }, []],
+])('turned off, it saves no more, and %s', async (_, ownFolder, left) => {
+  folders.ownFolder = ownFolder;
+  await turnAutomaticBackupOn(home);
+  await spend().then(() => onDay(8));
+  await turnAutomaticBackupOff(home);
+  await spend().then(() => onDay(9));
+  expect(savedDays()).toEqual(left);
 });
 
 test('a backup with the reminder on asks the new phone for permission, and one without does not', async () => {
