@@ -14,7 +14,9 @@ test('with the sample household, each figure on Home is the one in its section',
   for (const tile of ['To buy', 'Low', 'Expiring', 'Expired']) {
     const count = await figureOf('button', tile);
     await app.press(`${tile} ${count}`);
-    await expect(app.button(/^Increase/)).toHaveCount(Number(count));
+    const rows =
+      tile === 'To buy' ? app.screen.getByRole('checkbox', { checked: false }) : app.button(/^Increase/);
+    await expect(rows).toHaveCount(Number(count));
     await app.goTo('Home');
   }
 
