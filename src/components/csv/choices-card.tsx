@@ -33,7 +33,7 @@ const NAMES: (keyof Layout)[] = [
 
 const LINES_SHOWN = 8;
 
-/** The file's first lines, and under them every choice of the reader, to correct. */
+/** Unfolds the file's first lines, and under them every choice of the reader, to correct. */
 export function ChoicesCard({ preview, draft }: { preview: Preview; draft: CsvDraft }): ReactElement {
   const { t } = useTranslation();
   const surroundings = { t, format: useFormat(), today: useToday() };
@@ -45,18 +45,20 @@ export function ChoicesCard({ preview, draft }: { preview: Preview; draft: CsvDr
   const shown = open ? NAMES.filter((name) => name !== 'year' || layout.year !== null) : [];
   return (
     <FormGroup>
-      <Stack padded gap="xs">
-        <Text variant="row">{file.name}</Text>
-        <Caption numberOfLines={open ? LINES_SHOWN : 2}>
-          {source.pages[0]?.lines.slice(0, LINES_SHOWN).map(excerptOf).join('\n')}
-        </Caption>
-      </Stack>
       <Button
         variant="plain"
         icon={open ? 'chevron-up' : 'chevron-down'}
         label={t('csv.adjust')}
         onPress={() => setOpen(!open)}
       />
+      {open && (
+      <Stack padded gap="xs">
+        <Text variant="row">{file.name}</Text>
+        <Caption numberOfLines={LINES_SHOWN}>
+          {source.pages[0]?.lines.slice(0, LINES_SHOWN).map(excerptOf).join('\n')}
+        </Caption>
+      </Stack>
+      )}
       {open && tables.length > 1 && (
         <SelectRow
           label={t('csv.choices.table')}

@@ -26,6 +26,7 @@ export function SummaryCard({ preview, tally, onAddCategories }: Props): ReactEl
   return (
     <FormGroup>
       <Stack padded gap="xxs">
+        <Caption>{preview.file.name}</Caption>
         <Text role="heading" aria-level={2} accessibilityLiveRegion="polite" variant="tile">
           {t('csv.summary', { count: expenses, total: format.money(total) })}
         </Text>

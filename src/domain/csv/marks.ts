@@ -1,7 +1,6 @@
 import { memoize } from '@/utils/memoize';
 import { foldSearch } from '@/utils/text';
 
-import { withoutNumbers } from '../payees/payee';
 import { type Column, isNamed } from './columns';
 import { anyOf, HEADINGS } from './heading-words';
 import type { Line } from './lines';
@@ -114,16 +113,19 @@ export const marksInRemark = (remark: string): Marks =>
 /** Only the start of a long text is read, where a bank says what kind of payment it is. */
 const LONGEST_READ = 120;
 
-/** Reads the marks of a table's rows from its notes, and from its columns of types, categories and states. */
-export function markReader(columns: Column[], notes: number[]): (line: Line) => Marks {
+/**
+ * Reads the marks of a table's rows from its notes, and from its columns of types, categories and states.
+ * Cells of one shape are read once.
+ */
+export function markReader(columns: Column[], notes: number[], shapeOf: (cell: string) => string): (line: Line) => Marks {
   const readers = columns.flatMap((column) => {
     const own = UNDER_HEADINGS.find(([heading]) => isNamed(column, heading))?.[1];
     const patterns = own ?? (notes.includes(column.index) ? ANYWHERE : undefined);
-    return patterns ? { index: column.index, read: memoize((cell: string) => marksIn(cell, patterns)) } : [];
+    return patterns ? { index: column.index, read: memoize((cell: string) => marksIn(cell.slice(0, LONGEST_READ), patterns)) } : [];
   });
   return ({ cells }) =>
     readers.reduce<Marks>((marks, { index, read }) => {
-      const found = cells[index] && read(withoutNumbers(cells[index].slice(0, LONGEST_READ)));
+      const found = cells[index] && read(shapeOf(cells[index]));
       return found ? { ...marks, ...found } : marks;
     }, {});
 }

@@ -45,7 +45,8 @@ export function movementsOf(table: Survey, decimals: number): Sliced<(Movement |
   const notes = layout.note === null ? [] : [layout.note, ...table.notes];
   const directionIn = memoize(directionOf);
   const payeeIn = memoize(payeeOf);
-  const marksOf = markReader(own ? [] : columns, table.notes);
+  const shapeOf = memoize(withoutNumbers);
+  const marksOf = markReader(own ? [] : columns, table.notes, shapeOf);
 
   const signedIn = (cell: string): Money | null => {
     const written = writtenAmountOf(cell);
@@ -88,7 +89,7 @@ export function movementsOf(table: Survey, decimals: number): Sliced<(Movement |
       word,
       direction: word ? directionIn(word) : undefined,
       note: note || null,
-      payee: payeeIn(withoutNumbers(note)),
+      payee: payeeIn(shapeOf(note)),
       marks,
     };
   });

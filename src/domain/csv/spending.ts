@@ -11,7 +11,7 @@ type Sign = 'negative' | 'positive';
 /** A sign is settled by evidence of this weight, if it also outweighs the other sign's so many times. */
 const ENOUGH = 2;
 const LEAD = 3;
-const ROWS_WEIGHED = 1000;
+const ROWS_WEIGHED = 300;
 
 const ACCOUNT_HEADINGS = /iban|\bbic\b|sort code|wertstellung|valuta|verwendungszweck|date de valeur|fecha valor/;
 

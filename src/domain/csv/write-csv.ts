@@ -1,13 +1,18 @@
-import Papa from 'papaparse';
-
-import type { Sliced } from '@/utils/slices';
+import { mapSliced, type Sliced } from '@/utils/slices';
 
 import type { DecimalMark } from '../typed-number';
 import { FORMULA_START } from './lines';
 
 export type Cell = string | null | undefined;
 
-const ROWS_PER_SLICE = 1000;
+// A spreadsheet may split at either separator, and would run the second half of `x;=1+1`.
+const NEEDS_QUOTES = new RegExp(`${FORMULA_START.source}|[",;\\r\\n]`);
+
+/** Papa Parse's writer takes a dozen steps over every cell, which on a phone was most of an export's time. */
+function written(cell: Cell): string {
+  if (!cell || !NEEDS_QUOTES.test(cell)) return cell ?? '';
+  return `"${FORMULA_START.test(cell) ? "'" : ''}${cell.replaceAll('"', '""')}"`;
+}
 
 /**
  * Text that Excel and LibreOffice open rightly. The BOM tells them that it is UTF-8, and where the
@@ -19,17 +24,8 @@ export function* writeCsv<Row>(
   cellsOf: (row: Row) => Cell[],
   decimalMark: DecimalMark,
 ): Sliced<string> {
-  const [delimiter, other] = decimalMark === ',' ? [';', ','] : [',', ';'];
-  const options = {
-    delimiter,
-    // A spreadsheet may split at either mark, and would run the second half of `x;=1+1`.
-    quotes: (cell: string) => cell.includes(other),
-    escapeFormulae: FORMULA_START,
-  };
-  const parts = [Papa.unparse([header], options)];
-  for (let start = 0; start < rows.length; start += ROWS_PER_SLICE) {
-    parts.push(Papa.unparse(rows.slice(start, start + ROWS_PER_SLICE).map(cellsOf), options));
-    yield start / rows.length;
-  }
-  return `\ufeff${parts.join('\r\n')}\r\n`;
+  const separator = decimalMark === ',' ? ';' : ',';
+  const lineOf = (cells: Cell[]): string => `${cells.map(written).join(separator)}\r\n`;
+  const lines = yield* mapSliced(rows, (row) => lineOf(cellsOf(row)));
+  return `\ufeff${lineOf(header)}${lines.join('')}`;
 }

@@ -11,7 +11,7 @@ import { isEntry, MOST_LINES, namesDateAndAmount, OPENING_LINES } from '../table
 export const SEPARATORS = { tab: '\t', semicolon: ';', bar: '|', comma: ',' } as const;
 export type Separator = keyof typeof SEPARATORS;
 
-const PIECE_LENGTH = 30_000;
+const PIECE_LENGTH = 8000;
 
 /** One line by itself. A quotation mark that is never closed is dropped. */
 function cellsAlone(line: string, delimiter: string): string[] {
@@ -21,9 +21,10 @@ function cellsAlone(line: string, delimiter: string): string[] {
   return unclosed ? [...cells.slice(0, -1), ...(cells.at(-1)?.split(delimiter) ?? [])] : cells;
 }
 
-/** Whether lines that two quotation marks have joined into one row of this width are rows themselves. */
-function areRows(joined: string[], delimiter: string, width: number): boolean {
-  const lines = joined.map((line) => cellsAlone(line, delimiter));
+/** Whether lines that two quotation marks have joined into one row are rows themselves. */
+function areRows(joined: string[], delimiter: string, row: string[], above?: Line): boolean {
+  const width = Math.min(row.length, Math.max(2, above?.cells.length ?? Infinity));
+  const lines = joined.slice(0, OPENING_LINES).map((line) => cellsAlone(line, delimiter));
   return (
     lines.filter((cells) => cells.length >= width && cells.some(writtenAmountOf)).length > 1 ||
     lines.slice(1, -1).some((cells) => cells.length >= width - 1 && isEntry({ cells }))
@@ -43,15 +44,14 @@ function* linesOf(text: string, delimiter: string, limit: number): Sliced<Line[]
       step({ data, errors, meta }, parser) {
         const mayBeCut = cursor > 0 && meta.cursor >= piece.length;
         if (mayBeCut || lines.length >= limit) return parser.abort();
-        const spanned = piece.slice(cursor, meta.cursor - 1).split('\n');
-        const width = Math.min(data.length, Math.max(2, lines.at(-1)?.cells.length ?? Infinity));
+        const lineEnd = piece.indexOf('\n', cursor);
+        const spanned = lineEnd + 1 < meta.cursor ? piece.slice(cursor, meta.cursor - 1).split('\n') : null;
         // A stray quotation mark would swallow the rows after it, so its line is read alone.
-        const stray = errors.length > 0 || (spanned.length > 1 && areRows(spanned, delimiter, width));
-        const first = spanned[0] ?? '';
-        const cells = (stray ? cellsAlone(first, delimiter) : data).map(cleanCell);
+        const stray = errors.length > 0 || (spanned && areRows(spanned, delimiter, data, lines.at(-1)));
+        const cells = (stray ? cellsAlone(piece.slice(cursor, lineEnd), delimiter) : data).map(cleanCell);
         if (cells.some(Boolean)) lines.push({ number, cells });
-        number += stray ? 1 : spanned.length;
-        cursor = stray ? cursor + first.length + 1 : meta.cursor;
+        number += stray ? 1 : (spanned?.length ?? 1);
+        cursor = stray ? lineEnd + 1 : meta.cursor;
         if (cursor < meta.cursor) parser.abort();
       },
     });
