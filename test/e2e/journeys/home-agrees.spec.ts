@@ -22,7 +22,7 @@ test('with the sample household, each figure on Home is the one in its section',
 
   const sections = [
     ['Spent this month', 'Ledger', 'January 2027'],
-    ['Spent this month', 'Stats', 'Total'],
+    ['Spent this month', 'Stats', 'Spent'],
     ['Left per day', 'Budgets', 'Left per day'],
     ['Bills still to come', 'Bills', 'Left to pay this month'],
   ];
