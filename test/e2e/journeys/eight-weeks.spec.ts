@@ -80,7 +80,7 @@ const WEEKS = {
 
   async '2027-01-30'(app) {
     await app.goTo('Stock');
-    await app.press(/^Milk Fridge/);
+    await app.press(/^Milk Until Jan 26/);
     await app.press('Used');
     await expect(app.role('group', 'Times used 1')).toBeVisible();
     await expect(app.screen).not.toContainText('Cost per use');
