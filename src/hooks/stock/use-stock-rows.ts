@@ -6,28 +6,28 @@ import { stepFor } from '@/domain/quantity';
 import type { ListedItem, StockFilter, StockSearch } from '@/domain/stock/item';
 import { type Paged, usePagedRead, useRead, useSummarisedRead } from '@/hooks/use-read';
 
+type Row = ListedItem & { folded?: boolean };
+
 interface Held {
-  item: ListedItem;
+  item: Row;
   position: number;
 }
 
-export interface StockRows extends Paged<ListedItem & { folded?: boolean }> {
+export interface StockRows extends Paged<Row> {
   /** Keeps a row in its place until the filter or the search changes, or under All for a few seconds. */
   hold(item: ListedItem): void;
   /** The items at zero with no minimum, which end the rows while they are unfolded. */
   finished: { count: number; unfolded: boolean; toggle(): void };
 }
 
-function withHeld(
-  matching: ListedItem[],
-  held: Held[],
-  current: Record<string, ListedItem | null>,
-): ListedItem[] {
-  const rows = [...matching];
+function withHeld(matching: Row[], held: Held[], current: Record<string, ListedItem | null>): Row[] {
+  const changedSides = (row: Row): boolean =>
+    held.some(({ item }) => item.id === row.id && item.folded !== row.folded);
+  const rows = matching.filter((row) => !changedSides(row));
   for (const { item, position } of [...held].sort((a, b) => a.position - b.position)) {
     const latest = current[item.id];
-    if (latest !== null && !matching.some(({ id }) => id === item.id))
-      rows.splice(position, 0, latest ?? item);
+    if (latest !== null && !rows.some(({ id }) => id === item.id))
+      rows.splice(position, 0, { ...item, ...latest });
   }
   return rows;
 }
@@ -50,11 +50,11 @@ export function useStockRows(filter: StockFilter, search: StockSearch): StockRow
   const heldIds = view.held.map(({ item }) => item.id);
   const current = useRead(getListedItems, heldIds);
 
-  const shown = matching && withHeld(matching, view.held, current ?? {});
   const folded = (folds && unfolded ? (finished.rows ?? []) : [])
-    .filter(({ id }) => !shown?.some((item) => item.id === id))
+    .filter(({ id }) => !matching?.some((item) => item.id === id))
     .map((item) => ({ ...item, folded: true }));
-  const rows = shown && finished.summary !== undefined ? [...shown, ...folded] : undefined;
+  const loaded = matching && finished.summary !== undefined;
+  const rows = loaded ? withHeld([...matching, ...folded], view.held, current ?? {}) : undefined;
 
   useEffect(() => {
     if (view.filter !== 'all' || view.held.length === 0) return;

@@ -88,3 +88,13 @@ tour('categories', async ({ app, look }) => {
   await expect(app.role('heading', 'Delete Groceries?')).toBeVisible();
   await look('category-delete');
 });
+
+tour('a trip that replaces earlier stock', async ({ app, look }) => {
+  await app.open('/items/shopping');
+  await app.loadSample();
+  await app.page.evaluate(() => window.controls.tickWholeList());
+  await app.press('Finish trip');
+  await app.role('switch', 'Usual dates').click();
+  await centre(app.role('switch', 'Usual dates'));
+  await look('trip-earlier-stock');
+});
