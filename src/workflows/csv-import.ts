@@ -83,13 +83,22 @@ async function heldAgainstLedger(
   return run(markRecorded({ rows, digests, own }, { known, entries, decimals }));
 }
 
-function newCategoriesIn({ id, rows, known, own }: Pick<Preview, 'id' | 'rows' | 'known' | 'own'>): CategoryDraft[] {
-  const filed = rows.filter(isEntryRow).filter(({ reason, expense }) => expense.category && (!reason || reason === 'similar'));
+function newCategoriesIn({
+  id,
+  rows,
+  known,
+  own,
+}: Pick<Preview, 'id' | 'rows' | 'known' | 'own'>): CategoryDraft[] {
+  const filed = rows
+    .filter(isEntryRow)
+    .filter(({ reason, expense }) => expense.category && (!reason || reason === 'similar'));
   const drafts = ENTRY_KINDS.flatMap((scope) => {
     const expenses = filed.map(({ expense }) => expense).filter(({ kind }) => scopeOf(kind) === scope);
     return unknownCategories(expenses, known[scope]).map((name) => ({ name, scope, icon: 'label' }));
   });
-  return drafts.length > MOST_NEW && !own ? [] : drafts.map((draft, index) => ({ ...draft, id: `${id}-${index}` }));
+  return drafts.length > MOST_NEW && !own
+    ? []
+    : drafts.map((draft, index) => ({ ...draft, id: `${id}-${index}` }));
 }
 
 /** Reads a file in slices and holds it against the ledger. Nothing is written. */
@@ -107,7 +116,10 @@ export async function previewCsv(
 
   const rules = await database.read(listRules);
   const treatments = withChanges(own ? [] : rules.filter(({ treatment }) => treatment), []);
-  const ruled = treatments.size > 0 ? await run(mapSliced(reading.rows, (row) => byRules(row, treatments))) : reading.rows;
+  const ruled =
+    treatments.size > 0
+      ? await run(mapSliced(reading.rows, (row) => byRules(row, treatments)))
+      : reading.rows;
   const rows = await heldAgainstLedger(database, run, { rows: ruled, decimals, own });
   const known = await knownCategories(database, run);
   const id = services.newId();

@@ -1,6 +1,6 @@
+import { utils, write } from '@e965/xlsx';
 import { readFileSync } from 'node:fs';
 
-import { utils, write } from '@e965/xlsx';
 
 import { expect, test } from './app';
 import { chooseFile } from './choose-file';
@@ -21,7 +21,8 @@ pending;Bakery;-3,00;EUR`;
 
 const choose = (app, content) => chooseFile(app, 'Choose file', 'statement.csv', content);
 const heading = (app, name) => app.page.getByRole('heading', { name });
-const count = async (app, where = 'TRUE') => (await app.sql(`SELECT count(*) FROM expenses WHERE ${where}`))[0][0];
+const count = async (app, where = 'TRUE') =>
+  (await app.sql(`SELECT count(*) FROM expenses WHERE ${where}`))[0][0];
 
 test('a statement is previewed, filed, imported once, exported and undone', async ({ app, page }) => {
   await app.open('/settings/import');
@@ -55,9 +56,16 @@ test('a statement is previewed, filed, imported once, exported and undone', asyn
   expect(await count(app)).toBe(1);
 });
 
-test('the reader’s choices can be corrected, and one later change offers to file the rest', async ({ app }) => {
+test('the reader’s choices can be corrected, and one later change offers to file the rest', async ({
+  app,
+}) => {
   await app.open('/settings/import');
-  await choose(app, ['Date,Amount,Shop,Remark', ...[1, 2, 3].map((day) => `2027-01-0${day},1.250,Kiosk,Gum ${day}`)].join('\n'));
+  await choose(
+    app,
+    ['Date,Amount,Shop,Remark', ...[1, 2, 3].map((day) => `2027-01-0${day},1.250,Kiosk,Gum ${day}`)].join(
+      '\n',
+    ),
+  );
   await app.choose('Point (12.50)');
   await app.press('Columns and format');
   await app.press('Note column: Shop');
@@ -78,11 +86,20 @@ test('the reader’s choices can be corrected, and one later change offers to fi
 test.describe('far to the west', () => {
   test.use({ timezoneId: 'Pacific/Honolulu' });
 
-  test('a workbook opened from another app is previewed, with its dates on their days', async ({ app, page }) => {
-    const sheet = utils.aoa_to_sheet([['Date', 'Note', 'Amount'], [{ t: 'n', v: 46388, z: 'm/d/yy' }, 'Tea', 3]]);
+  test('a workbook opened from another app is previewed, with its dates on their days', async ({
+    app,
+    page,
+  }) => {
+    const sheet = utils.aoa_to_sheet([
+      ['Date', 'Note', 'Amount'],
+      [{ t: 'n', v: 46388, z: 'm/d/yy' }, 'Tea', 3],
+    ]);
     const bytes = [...write(utils.book_new(sheet), { bookType: 'xlsx', type: 'buffer' })];
     await app.open('/');
-    await page.evaluate((content) => window.controls.openWith(new File([Uint8Array.from(content)], 'statement')), bytes);
+    await page.evaluate(
+      (content) => window.controls.openWith(new File([Uint8Array.from(content)], 'statement')),
+      bytes,
+    );
     await expect(heading(app, '1 expense, total €3.00')).toBeVisible();
     expect(await count(app)).toBe(0);
     await app.press('Import');

@@ -79,11 +79,13 @@ export function optionsFor(
       ];
     case 'spending': {
       const direction = columns.find(({ index }) => index === layout.direction);
-      const rules = SPENDING_RULES.filter((rule) => (rule !== 'direction' || direction) && (rule !== 'balance' || balanceColumnOf(columns)));
+      const rules = SPENDING_RULES.filter(
+        (rule) => (rule !== 'direction' || direction) && (rule !== 'balance' || balanceColumnOf(columns)),
+      );
       return [
         ...rules.map((value) => ({ value, label: t(`csv.spending.${value}`) })),
         ...examplesOf(direction, WORDS_OFFERED).map((word) => ({
-          value: `=${word}`,
+          value: `=${word}` as const,
           label: t('csv.spending.word', { word: shortened(word) }),
         })),
       ];

@@ -52,19 +52,21 @@ export function ChoicesCard({ preview, draft }: { preview: Preview; draft: CsvDr
         onPress={() => setOpen(!open)}
       />
       {open && (
-      <Stack padded gap="xs">
-        <Text variant="row">{file.name}</Text>
-        <Caption numberOfLines={LINES_SHOWN}>
-          {source.pages[0]?.lines.slice(0, LINES_SHOWN).map(excerptOf).join('\n')}
-        </Caption>
-      </Stack>
+        <Stack padded gap="xs">
+          <Text variant="row">{file.name}</Text>
+          <Caption numberOfLines={LINES_SHOWN}>
+            {source.pages[0]?.lines.slice(0, LINES_SHOWN).map(excerptOf).join('\n')}
+          </Caption>
+        </Stack>
       )}
       {open && tables.length > 1 && (
         <SelectRow
           label={t('csv.choices.table')}
           options={tables.map(({ place: value, header }) => ({
             value,
-            label: [header?.sheet, t('csv.line', { number: header?.number ?? 1 })].filter(Boolean).join(' · '),
+            label: [header?.sheet, t('csv.line', { number: header?.number ?? 1 })]
+              .filter(Boolean)
+              .join(' · '),
           }))}
           value={table.place}
           onChange={setPlace}

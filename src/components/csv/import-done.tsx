@@ -22,9 +22,19 @@ export function ImportDone({ imported }: { imported: Imported }): ReactElement |
     sum.incomes > 0 && t('csv.incomeSummary', { count: sum.incomes, total: format.money(sum.income) }),
   ];
   return (
-    <TaskCard icon="checkmark" tone="positive" title={t('csv.done')} explanation={lines.filter(Boolean).join('\n')}>
+    <TaskCard
+      icon="checkmark"
+      tone="positive"
+      title={t('csv.done')}
+      explanation={lines.filter(Boolean).join('\n')}
+    >
       <Inline>
-        <Button grow variant="secondary" label={t('csv.undoImport')} onPress={() => undoImport.run(imported)} />
+        <Button
+          grow
+          variant="secondary"
+          label={t('csv.undoImport')}
+          onPress={() => undoImport.run(imported)}
+        />
         <Button grow label={t('csv.openLedger')} onPress={() => openSegment('ledger')} />
       </Inline>
     </TaskCard>

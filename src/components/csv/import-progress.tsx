@@ -20,7 +20,9 @@ export function ImportProgress({ step, share, padded, onCancel }: Props): ReactE
   return (
     <Inline nowrap padded={padded} gap="lg">
       <Stack fill>
-        <Caption accessibilityLiveRegion="polite">{t(`csv.${step}`, { share: format.percent(share) })}</Caption>
+        <Caption accessibilityLiveRegion="polite">
+          {t(`csv.${step}`, { share: format.percent(share) })}
+        </Caption>
         <ProgressBar share={share} />
       </Stack>
       {onCancel && <Button variant="secondary" label={t('actions.cancel')} onPress={onCancel} />}

@@ -24,7 +24,12 @@ export function itemsOf(sections: ListedSection[], unfolded: string[], whole: bo
     const withMembers = (group: Group, place: number): Item[] => {
       const key = `${section} ${group.target ? ruleIdOf(group.target) : place}`;
       const members = unfolded.includes(key) ? group.rows : [];
-      const inner = members.map((row, index) => ({ key: `${index} ${key}`, listed, group: { rows: [row] }, inner: true }));
+      const inner = members.map((row, index) => ({
+        key: `${index} ${key}`,
+        listed,
+        group: { rows: [row] },
+        inner: true,
+      }));
       return [{ key, listed, group }, ...inner];
     };
     const items: Item[] =

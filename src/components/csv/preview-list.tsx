@@ -35,20 +35,38 @@ export function PreviewList({ preview, header, onDecide }: Props): ReactElement 
   const [chosen, setChosen] = useState<Section | null>(null);
   const [subject, setSubject] = useState<RuleSubject>(own ? 'category' : 'payee');
   const [unfolded, setUnfolded] = useState<string[]>([]);
-  const categories = [...(useCategories('expense') ?? []), ...(useCategories('income') ?? []), ...preview.newCategories];
+  const categories = [
+    ...(useCategories('expense') ?? []),
+    ...(useCategories('income') ?? []),
+    ...preview.newCategories,
+  ];
   const categoryOf = categoriesIn(preview);
   const sections = sectionsOf(rows, subject, { known, rules, own });
   const only = sections.find(({ section }) => section === chosen);
 
   const renderRow = ({ key, listed, group, inner = false, row, button }: Item): ReactNode => {
     if (group) {
-      const folding = { inner, unfolded: unfolded.includes(key), onUnfold: () => setUnfolded(toggled(unfolded, key)) };
+      const folding = {
+        inner,
+        unfolded: unfolded.includes(key),
+        onUnfold: () => setUnfolded(toggled(unfolded, key)),
+      };
       return <GroupRow {...{ group, preview, categories, categoryOf, onDecide }} {...folding} />;
     }
     if (row?.twin && isEntryRow(row)) return <SimilarRow twin={row.twin} {...{ row, preview, onDecide }} />;
-    if (row) return <Row title={t('csv.line', { number: row.line.number })} caption={[row.line.sheet, excerptOf(row.line)]} />;
+    if (row)
+      return (
+        <Row
+          title={t('csv.line', { number: row.line.number })}
+          caption={[row.line.sheet, excerptOf(row.line)]}
+        />
+      );
     return button === 'showAll' ? (
-      <Button variant="plain" label={t('csv.showAll', { count: listed.rows.length })} onPress={() => setChosen(listed.section)} />
+      <Button
+        variant="plain"
+        label={t('csv.showAll', { count: listed.rows.length })}
+        onPress={() => setChosen(listed.section)}
+      />
     ) : (
       <Button
         variant="plain"
@@ -67,7 +85,11 @@ export function PreviewList({ preview, header, onDecide }: Props): ReactElement 
       renderBand={({ listed: { section, rows: members } }) => (
         <Band
           title={t(`csv.groups.${section}`)}
-          note={section === 'similar' ? undefined : members[0]?.reason && t(members[0].expense ? 'csv.tickToInclude' : 'csv.notImported')}
+          note={
+            section === 'similar'
+              ? undefined
+              : members[0]?.reason && t(members[0].expense ? 'csv.tickToInclude' : 'csv.notImported')
+          }
           figure={format.number(members.length)}
         />
       )}

@@ -17,12 +17,22 @@ interface Props {
 }
 
 /** A row of the file beside the entry that it may be. */
-export function SimilarRow({ row, twin, preview, onDecide }: Props & { row: EntryRow; twin: Twin }): ReactElement {
+export function SimilarRow({
+  row,
+  twin,
+  preview,
+  onDecide,
+}: Props & { row: EntryRow; twin: Twin }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const sides = [
     { side: t('csv.similar.inFile'), ...row.expense },
-    { side: t('csv.similar.inLedger'), date: twin.date, amount: Math.abs(twin.signed), note: twin.known?.note ?? twin.note },
+    {
+      side: t('csv.similar.inLedger'),
+      date: twin.date,
+      amount: Math.abs(twin.signed),
+      note: twin.known?.note ?? twin.note,
+    },
   ];
   return (
     <Stack padded gap="xs">
@@ -52,14 +62,21 @@ export function SimilarRow({ row, twin, preview, onDecide }: Props & { row: Entr
 export function SimilarBar({ preview, count, onDecide }: Props & { count: number }): ReactElement {
   const { t } = useTranslation();
   const answerAll = (included: boolean): void => {
-    const rows = preview.rows.filter(isEntryRow).filter((row) => row.reason === 'similar' && !preview.decisions.has(row));
+    const rows = preview.rows
+      .filter(isEntryRow)
+      .filter((row) => row.reason === 'similar' && !preview.decisions.has(row));
     onDecide({ rows }, { included });
   };
   return (
     <Stack padded>
       <Text variant="chip">{t('csv.similar.ask', { count })}</Text>
       <Inline>
-        <Button grow variant="secondary" label={t('csv.similar.allDifferent')} onPress={() => answerAll(true)} />
+        <Button
+          grow
+          variant="secondary"
+          label={t('csv.similar.allDifferent')}
+          onPress={() => answerAll(true)}
+        />
         <Button grow variant="secondary" label={t('csv.similar.allSame')} onPress={() => answerAll(false)} />
       </Inline>
     </Stack>

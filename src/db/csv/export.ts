@@ -25,7 +25,8 @@ export type ExportedEntry = [
 
 /** All but the trash, the oldest first. As plain values, since Drizzle is slow to map ten years of rows. */
 export function listExportedEntries({ db }: Reader): Promise<ExportedEntry[]> {
-  const { date, income, refund, amount, categoryId, note, tags, originalAmount, originalCurrency, rate } = expenses;
+  const { date, income, refund, amount, categoryId, note, tags, originalAmount, originalCurrency, rate } =
+    expenses;
   return db.values(sql`
     SELECT ${date}, CASE WHEN ${income} THEN 'income' WHEN ${refund} THEN 'refund' ELSE 'expense' END, ${amount},
       ${categoryId}, ${note}, nullif(${tags}, '[]'), ${originalAmount}, ${originalCurrency}, ${rate}

@@ -25,7 +25,12 @@ export const hasImported = async ({ db }: Reader): Promise<boolean> =>
   (await db.select({ id: importedRows.id }).from(importedRows).limit(1)).length > 0;
 
 /** The rows that earlier files had for those days, or with those very cells. */
-export async function listKnownRows({ db }: Reader, from: Day, to: Day, digests: string[]): Promise<KnownRow[]> {
+export async function listKnownRows(
+  { db }: Reader,
+  from: Day,
+  to: Day,
+  digests: string[],
+): Promise<KnownRow[]> {
   const { key, digest, reference, pending, expenseId } = importedRows;
   type Text = string | null;
   const rows = await db.values<[string, Text, Text, number, Text, number, Text, number]>(sql`
@@ -46,7 +51,12 @@ export async function listKnownRows({ db }: Reader, from: Day, to: Day, digests:
 }
 
 /** The live entries of those days that have one of those amounts, or may add up to one. */
-export async function listEntriesLike({ db }: Reader, from: Day, to: Day, amounts: Money[]): Promise<LedgerEntry[]> {
+export async function listEntriesLike(
+  { db }: Reader,
+  from: Day,
+  to: Day,
+  amounts: Money[],
+): Promise<LedgerEntry[]> {
   const { id, date, amount, refund, income, note, splitId, source } = expenses;
   const rows = await db.values<[string, Day, Money, string | null, string | null, number]>(sql`
     SELECT ${id}, ${date}, iif(${refund} OR ${income}, -${amount}, ${amount}), ${note}, ${splitId},
@@ -64,7 +74,9 @@ export async function listEntriesLike({ db }: Reader, from: Day, to: Day, amount
 }
 
 /** The category that each note last had, the latest first. */
-export function listFiledNotes({ db }: Reader): Promise<[note: string, categoryId: string, income: number][]> {
+export function listFiledNotes({
+  db,
+}: Reader): Promise<[note: string, categoryId: string, income: number][]> {
   const { note, categoryId, income, date, createdAt } = expenses;
   // Beside max(), SQLite takes the other columns from the row that has the maximum.
   return db.values(sql`

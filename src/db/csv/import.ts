@@ -39,15 +39,32 @@ export type ImportSum = Pick<Tally, 'expenses' | 'total' | 'incomes' | 'income'>
 
 /** What is left in the ledger of an import. */
 export async function sumImport({ db }: Reader, id: string): Promise<ImportSum> {
-  const counts = { expenses: count(sql`nullif(${expenses.income}, 1)`), incomes: count(sql`nullif(${expenses.income}, 0)`) };
+  const counts = {
+    expenses: count(sql`nullif(${expenses.income}, 1)`),
+    incomes: count(sql`nullif(${expenses.income}, 0)`),
+  };
   const imported = and(beginsBetween(expenses.id, id), isLive);
-  return found(await db.select({ ...counts, ...bothTotals }).from(expenses).where(imported).get());
+  return found(
+    await db
+      .select({ ...counts, ...bothTotals })
+      .from(expenses)
+      .where(imported)
+      .get(),
+  );
 }
 
 /** An entry that the user typed, split or gave another amount stays as it is. */
 async function post({ db }: Writer, { id, from, to }: Posting): Promise<void> {
-  const untouched = [eq(expenses.amount, from), eq(expenses.source, 'import'), isNull(expenses.splitId), isNull(expenses.rate)];
-  await db.update(expenses).set({ amount: to }).where(and(eq(expenses.id, id), ...untouched));
+  const untouched = [
+    eq(expenses.amount, from),
+    eq(expenses.source, 'import'),
+    isNull(expenses.splitId),
+    isNull(expenses.rate),
+  ];
+  await db
+    .update(expenses)
+    .set({ amount: to })
+    .where(and(eq(expenses.id, id), ...untouched));
 }
 
 const postingOf = ({ twin, expense }: EntryRow): Posting[] =>
@@ -67,7 +84,9 @@ export async function importExpenses(
   }
 
   const categoryOf = categoriesIn(preview);
-  const all = preview.rows.filter(isEntryRow).filter((row) => isNoted(preview, row) || isIncluded(preview, row));
+  const all = preview.rows
+    .filter(isEntryRow)
+    .filter((row) => isNoted(preview, row) || isIncluded(preview, row));
   for (let start = 0; start < all.length; start += ROWS_PER_STEP) {
     const rows = all.slice(start, start + ROWS_PER_STEP).map((row, index) => ({
       row,
@@ -110,7 +129,9 @@ export async function undoImport(writer: Writer, { id, rules, postings }: Import
   const { db } = writer;
   if ((await db.$count(importedRows, beginsBetween(importedRows.id, id))) === 0) return;
   await db.delete(importedRows).where(beginsBetween(importedRows.id, id));
-  await db.delete(expenses).where(sql`${beginsBetween(expenses.id, id)} OR ${beginsBetween(expenses.splitId, id)}`);
+  await db
+    .delete(expenses)
+    .where(sql`${beginsBetween(expenses.id, id)} OR ${beginsBetween(expenses.splitId, id)}`);
   for (const posting of postings) await post(writer, { ...posting, from: posting.to, to: posting.from });
   await replaceRules(writer, rules);
   const unused = [expenses, bills, budgets].map((table) =>

@@ -54,7 +54,9 @@ export function withoutRemark(cell: string): [amount: string, remark: string] {
   const bracketed = cell.length <= 2 * LONGEST_AMOUNT && (cell.endsWith(')') || cell.endsWith('）'));
   const [, amount, remark] = (bracketed && /^(\D*\d[^(（]*)[(（](.+).$/.exec(cell)) || [];
   if (amount === undefined || remark === undefined) return [cell, ''];
-  return writtenAmountOf(amount + remark) && /^\D+$/.test(remark) ? [amount + remark, ''] : [amount.trim(), remark];
+  return writtenAmountOf(amount + remark) && /^\D+$/.test(remark)
+    ? [amount + remark, '']
+    : [amount.trim(), remark];
 }
 
 export const amountIn = (cell: string): WrittenAmount | null => writtenAmountOf(withoutRemark(cell)[0]);
@@ -76,7 +78,8 @@ export function decimalMarkOf(
   decimals: number,
   usual: DecimalMark,
 ): DecimalMark | null {
-  const readable = (mark: DecimalMark): number => amounts.filter(({ digits }) => SPELLED[mark].test(digits)).length;
+  const readable = (mark: DecimalMark): number =>
+    amounts.filter(({ digits }) => SPELLED[mark].test(digits)).length;
   const lead = readable('.') - readable(',');
   if (lead !== 0) return lead > 0 ? '.' : ',';
   const holds = (mark: DecimalMark): boolean => amounts.some(({ digits }) => digits.includes(mark));

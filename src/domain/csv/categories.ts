@@ -2,11 +2,11 @@ import { memoize } from '@/utils/memoize';
 import { foldKey } from '@/utils/text';
 
 import type { CategoryDraft } from '../category';
+import type { ReadExpense } from './rows';
+import type { Kind } from './verdicts';
 import type { EntryKind } from '../ledger/expense';
 import { payeeOf } from '../payees/payee';
 import { type FilingRule, ruleIdOf, type RuleSubject } from '../payees/rule';
-import type { ReadExpense } from './rows';
-import type { Kind } from './verdicts';
 
 /** More than this, and another app's column is not a list of categories. */
 export const MOST_NEW = 100;

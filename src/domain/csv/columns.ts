@@ -19,7 +19,8 @@ const SAMPLE_SIZE = 100;
 const CELLS_PER_SLICE = 20_000;
 
 /** Empty, or a dash or slash that stands for empty. */
-export const isBlank = (cell: string): boolean => cell === '' || ('-–—/'.includes(cell.slice(-1)) && /^[-–—/]+$/.test(cell));
+export const isBlank = (cell: string): boolean =>
+  cell === '' || ('-–—/'.includes(cell.slice(-1)) && /^[-–—/]+$/.test(cell));
 
 /** The first cells that pass a test, enough to judge a column by. */
 export function sampleOf(cells: string[], test: (cell: string) => boolean): string[] {
@@ -33,7 +34,13 @@ export function columnsOf(header: Line | null, rows: Line[]): Sliced<Column[]> {
   const columnAt = (index: number): Column => {
     const name = header?.cells[index] ?? '';
     const cells = rows.map((row) => row.cells[index] ?? '');
-    return { index, name, heading: foldHeading(name), cells, sample: sampleOf(cells, (cell) => !isBlank(cell)) };
+    return {
+      index,
+      name,
+      heading: foldHeading(name),
+      cells,
+      sample: sampleOf(cells, (cell) => !isBlank(cell)),
+    };
   };
   return mapSliced(range(widest), columnAt, Math.ceil(CELLS_PER_SLICE / rows.length));
 }

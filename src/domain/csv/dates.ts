@@ -53,7 +53,8 @@ function inDigits(text: string): WrittenDate | null {
 /** Null for what cannot be a date. A time or a weekday beside it is ignored. */
 export function writtenDateOf(cell: string): WrittenDate | null {
   if (cell.length > LONGEST_DATE || !/[\d０-９]/.test(cell)) return null;
-  if (/^\d{4}-\d\d-\d\d($| \d\d:\d\d)/.test(cell)) return { numbers: cell.slice(0, 10).split('-').map(Number), order: 'ymd' };
+  if (/^\d{4}-\d\d-\d\d($| \d\d:\d\d)/.test(cell))
+    return { numbers: cell.slice(0, 10).split('-').map(Number), order: 'ymd' };
   const text = foldSearch(cell).replace(TIME, '').replace(WEEKDAY, '').trim();
   const spelled = /^[3-5]\d{4}([.,]\d+)?$/.test(text)
     ? addDays(SPREADSHEET_EPOCH, parseInt(text, 10))

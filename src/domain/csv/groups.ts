@@ -2,7 +2,14 @@ import { groupBy } from '@/utils/collections';
 import { truncate } from '@/utils/text';
 
 import { LIMITS } from '../limits';
-import { type FilingRule, type RuleChange, ruleIdOf, type RuleSubject, type RuleTarget, sharedName } from '../payees/rule';
+import {
+  type FilingRule,
+  type RuleChange,
+  ruleIdOf,
+  type RuleSubject,
+  type RuleTarget,
+  sharedName,
+} from '../payees/rule';
 import { found } from '../rule-error';
 import { keyOf } from './categories';
 import { categoriesIn, type Decision, type Filing, type Preview } from './preview';
@@ -40,7 +47,10 @@ function groupsOf(rows: EntryRow[], subject: RuleSubject): Group[] {
     const target = targetOf(row, subject);
     return target ? ruleIdOf(target) : row;
   });
-  return [...grouped.values()].map((members) => ({ rows: members, target: targetOf(found(members[0]), subject) }));
+  return [...grouped.values()].map((members) => ({
+    rows: members,
+    target: targetOf(found(members[0]), subject),
+  }));
 }
 
 export interface ListedSection {
@@ -80,7 +90,8 @@ function ruleChangeOf(group: Group, { included, kind, categories }: Decision): R
   const isAboutPayee = reason === 'unclear' || reason === 'notSpending' || (ruled && !reason);
   // One purchase that is left out, or one that was not cancelled after all, says nothing of the shop's others.
   if (included === false && (isAboutPayee || (!reason && group.rows.length > 1))) choice.treatment = 'skip';
-  if (included) choice.treatment = isAboutPayee || (kind && kind !== expense.kind) ? (kind ?? expense.kind) : null;
+  if (included)
+    choice.treatment = isAboutPayee || (kind && kind !== expense.kind) ? (kind ?? expense.kind) : null;
   if (!group.target || Object.keys(choice).length === 0) return [];
   return [{ ...group.target, name: truncate(nameOf(group), LIMITS.name), ...choice }];
 }
@@ -100,5 +111,7 @@ export function byRules(row: ReadRow, rules: Map<string, FilingRule>): PreviewRo
     rules.get(ruleIdOf({ subject, key: keyOf(expense, subject), incoming: expense.incoming }))?.treatment;
   const kind = treatmentBy('payee') ?? treatmentBy('category');
   if (!kind) return row;
-  return kind === 'skip' ? { ...row, reason: 'dismissed' } : { line: row.line, expense: { ...expense, kind }, ruled: true };
+  return kind === 'skip'
+    ? { ...row, reason: 'dismissed' }
+    : { line: row.line, expense: { ...expense, kind }, ruled: true };
 }

@@ -8,7 +8,8 @@ const LONGEST_HEADING = 60;
 export const foldHeading = (name: string): string =>
   name.length > LONGEST_HEADING ? '' : foldSearch(name.replace(/_|([a-z])(?=[A-Z][a-z])/g, '$1 '));
 
-export const anyOf = (...patterns: RegExp[]): RegExp => new RegExp(patterns.map(({ source }) => source).join('|'));
+export const anyOf = (...patterns: RegExp[]): RegExp =>
+  new RegExp(patterns.map(({ source }) => source).join('|'));
 
 export const HEADINGS = {
   date: anyOf(
@@ -33,7 +34,8 @@ export const HEADINGS = {
   ),
   plainAmount: /^(transaction )?(amount|betrag|montant|importe|monto|金[额額]|금액)( ?\(.*\))?$/,
   /** One signed column, whose heading names both ways. */
-  bothWays: /\bin ?(\/|&|and|or|-) ?out|\bout ?\/ ?in|ein-? ?(\/|und) ?aus|[入出][\/・]?[出入]|[收収]\/?支|입\/?출|借\/?[贷貸]|存\/?提/,
+  bothWays:
+    /\bin ?(\/|&|and|or|-) ?out|\bout ?\/ ?in|ein-? ?(\/|und) ?aus|[入出][\/・]?[出入]|[收収]\/?支|입\/?출|借\/?[贷貸]|存\/?提/,
   moneyOut: anyOf(
     /debit|withdraw|\bout\b|outflow|outgoing|spen[dt]|expense/,
     /soll|ausg(abe|ang)|belastung|depense|sortie|cargo|gasto|retiro|\bdebe\b/,

@@ -44,7 +44,8 @@ function hashOf(text: string): string {
 export const digestOf = (line: Line, { context }: ReadExpense): string =>
   hashOf(`${context}\t${line.cells.join('\t')}`.trimEnd());
 
-export const referenceOf = ({ reference }: ReadExpense): string | null => (reference ? hashOf(reference) : null);
+export const referenceOf = ({ reference }: ReadExpense): string | null =>
+  reference ? hashOf(reference) : null;
 
 export const fingerprintOf = (line: Line, expense: ReadExpense, decimals: number): Fingerprint => ({
   key: keyStart(expense.date, signedOf(expense), decimals) + foldKey(expense.note ?? ''),

@@ -65,7 +65,8 @@ export function* survey(table: Table, conventions: Conventions, corrected: Parti
   const opening = yield* columnsOf(table.header, table.rows.slice(0, ROWS_FOR_DATE));
   const date = settle('date', () => dateColumnOf(opening));
   const dateIn = memoize(writtenDateOf);
-  const rows: Line[] = date === null || table.account ? table.rows : yield* withDatesRepeated(table.rows, date, dateIn);
+  const rows: Line[] =
+    date === null || table.account ? table.rows : yield* withDatesRepeated(table.rows, date, dateIn);
   const dates = rows.map((row) => dateIn(cellOf(row, date)));
 
   // Totals and footnotes have no date, and no say in what the columns are.
@@ -102,5 +103,14 @@ export function* survey(table: Table, conventions: Conventions, corrected: Parti
     spending: null,
     ...given,
   };
-  return { ...table, rows, layout, own, columns, likelyAmounts, dates, notes: notes.map(({ index }) => index) };
+  return {
+    ...table,
+    rows,
+    layout,
+    own,
+    columns,
+    likelyAmounts,
+    dates,
+    notes: notes.map(({ index }) => index),
+  };
 }

@@ -14,11 +14,13 @@ import type { Line } from './lines';
  * - `repayment`: the same, if it came in to a card.
  * - `transfer`: perhaps the same, and perhaps a payment to someone else.
  */
-export type Mark = 'cancelled' | 'pending' | 'refund' | 'refunded' | 'moved' | 'funding' | 'repayment' | 'transfer' | 'sum';
+export type Mark =
+  'cancelled' | 'pending' | 'refund' | 'refunded' | 'moved' | 'funding' | 'repayment' | 'transfer' | 'sum';
 export type Marks = Partial<Record<Mark, true>>;
 type Patterns = Partial<Record<Mark, RegExp>>;
 
-const CARD = '(credit ?ca?rd|\\bcc|amex|american express|barclaycard|mbna|applecard|apple card|discover|capital one)';
+const CARD =
+  '(credit ?ca?rd|\\bcc|amex|american express|barclaycard|mbna|applecard|apple card|discover|capital one)';
 
 /** In any words. Each pattern is in lower case and without accents. */
 const ANYWHERE = {
@@ -32,7 +34,9 @@ const ANYWHERE = {
     /(^|transfer |tfr |xfer )(to|from) (my |our |[a-z]{3} )?(savings?|sav|checking|chequing|chk|vault|pocket|isa)\b|savings transfer/,
     /umbuchung|eigenes konto|(eigen|konto)ubertrag|tagesgeld|virement interne|vers livret|traspaso|cuenta propia/,
     /提现|[购结换]汇|換匯|両替|환전|[转轉][入出到]+(零钱通|余额宝)|(零钱通|余额宝)-?.{0,4}转[入出]|口座間|내 ?계좌/,
-    new RegExp(`${CARD} (bill |auto ?|e-?|re|ach |online )?(pay|pmt|pymt)(ment)?\\b(?! (to|at) )|payment to .*${CARD}`),
+    new RegExp(
+      `${CARD} (bill |auto ?|e-?|re|ach |online )?(pay|pmt|pymt)(ment)?\\b(?! (to|at) )|payment to .*${CARD}`,
+    ),
     /payment\W+(received\W+)?thank ?you|thank you for your payment|card (repayment|autopay|bill)|payment to .*card ending/,
     /kreditkarten-?(abr|ausgleich)|(visa|karten)-?abrechnung|releve (de )?carte|(pago|liquidacion) (de )?(la )?(tarjeta (de )?credito|tdc)/,
     /信用卡.{0,2}([还還]款|[缴繳]款|卡?費)|花呗.{0,4}还款|カード(引き?落|代金)|카드 ?대금/,
@@ -42,7 +46,8 @@ const ANYWHERE = {
     /top.?up|auto ?pay|automatic payment|(bank|card) deposit to|general card deposit|add(ed)? money|aufladung|auf paypal-konto/,
     /ausgleich|su pago|チャージ|充值|儲值|[还還]款|[缴繳]款|自動?扣繳|충전/,
   ),
-  repayment: /\b(payment|pymt|pmt|direct debit|zahlung|lastschrift|paiement|reglement|prelevement|pago)\b|einzahlung|入金|支払|振替|입금|결제/,
+  repayment:
+    /\b(payment|pymt|pmt|direct debit|zahlung|lastschrift|paiement|reglement|prelevement|pago)\b|einzahlung|入金|支払|振替|입금|결제/,
   transfer: anyOf(
     /^((online|internet|mobile|funds?) )?(banking )?(transfer|tfr|xfer)\b(?! fee)/,
     /^振替( |$)|預金$|積立|적금/,
@@ -73,8 +78,10 @@ const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
     HEADINGS.status,
     {
       cancelled: CANCELLED,
-      pending: /pend|^authori|^processing|uncleared|hold|vorgemerkt|^offen|ausstehend|en attente|en cours|未確定|未入[账帳]|[处處]理中|미매입|대기/,
-      refunded: /^(refunded|returned|(zuruck)?erstattet|remboursee?|reembolsad[ao]|返金済み?|已退款|환불 ?완료)$/,
+      pending:
+        /pend|^authori|^processing|uncleared|hold|vorgemerkt|^offen|ausstehend|en attente|en cours|未確定|未入[账帳]|[处處]理中|미매입|대기/,
+      refunded:
+        /^(refunded|returned|(zuruck)?erstattet|remboursee?|reembolsad[ao]|返金済み?|已退款|환불 ?완료)$/,
       refund: /^(refund|return|退款成功|返品|返金|환불|반품|부분 ?취소)$/,
     },
   ],
@@ -94,8 +101,10 @@ const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
     HEADINGS.direction,
     {
       ...ANYWHERE,
-      cancelled: /^(void(ed)?|cancell?ed|declined|failed|storniert|annule|anulad[ao]|作[废廢]|取消|(승인 ?)?취소)$/,
-      transfer: /^(instant )?(transfers?|transfert|tfr|xfer|top.?up|(オート)?チャージ|充值|儲值)([ -](in|out))?$|移行/,
+      cancelled:
+        /^(void(ed)?|cancell?ed|declined|failed|storniert|annule|anulad[ao]|作[废廢]|取消|(승인 ?)?취소)$/,
+      transfer:
+        /^(instant )?(transfers?|transfert|tfr|xfer|top.?up|(オート)?チャージ|充值|儲值)([ -](in|out))?$|移行/,
     },
   ],
 ];
@@ -117,11 +126,20 @@ const LONGEST_READ = 120;
  * Reads the marks of a table's rows from its notes, and from its columns of types, categories and states.
  * Cells of one shape are read once.
  */
-export function markReader(columns: Column[], notes: number[], shapeOf: (cell: string) => string): (line: Line) => Marks {
+export function markReader(
+  columns: Column[],
+  notes: number[],
+  shapeOf: (cell: string) => string,
+): (line: Line) => Marks {
   const readers = columns.flatMap((column) => {
     const own = UNDER_HEADINGS.find(([heading]) => isNamed(column, heading))?.[1];
     const patterns = own ?? (notes.includes(column.index) ? ANYWHERE : undefined);
-    return patterns ? { index: column.index, read: memoize((cell: string) => marksIn(cell.slice(0, LONGEST_READ), patterns)) } : [];
+    return patterns
+      ? {
+          index: column.index,
+          read: memoize((cell: string) => marksIn(cell.slice(0, LONGEST_READ), patterns)),
+        }
+      : [];
   });
   return ({ cells }) =>
     readers.reduce<Marks>((marks, { index, read }) => {
@@ -131,4 +149,5 @@ export function markReader(columns: Column[], notes: number[], shapeOf: (cell: s
 }
 
 /** For a row with no date, where "December total" cannot be a shop. */
-export const isSum = (cell: string): boolean => /\b(totals?|summe)\b/i.test(cell) || ANYWHERE.sum.test(foldSearch(cell));
+export const isSum = (cell: string): boolean =>
+  /\b(totals?|summe)\b/i.test(cell) || ANYWHERE.sum.test(foldSearch(cell));

@@ -52,7 +52,9 @@ export class Matcher {
   ): Sliced<void> {
     yield* mapSliced(waiting.size > 0 ? rows.filter(this.isOpen) : [], (row) => {
       const twins = waiting.get(keyOf(row));
-      const twin = twins?.slice(-MOST_TRIED).findLast((each) => this.isFree(each) && (fits?.(row, each) ?? true));
+      const twin = twins
+        ?.slice(-MOST_TRIED)
+        .findLast((each) => this.isFree(each) && (fits?.(row, each) ?? true));
       if (!twins || !twin) return;
       twins.splice(twins.lastIndexOf(twin), 1);
       this.take(row, twin, as);

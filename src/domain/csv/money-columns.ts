@@ -11,7 +11,8 @@ export const currenciesNamedBy = (column: Column | undefined): string[] =>
   currenciesOf(column?.heading.split(/[ ()[\]]+/).findLast(Boolean) ?? '');
 
 const isNamedMoney = (column: Column): boolean =>
-  isNamed(column, HEADINGS.amount, HEADINGS.moneyOut, HEADINGS.bothWays) || currenciesNamedBy(column).length > 0;
+  isNamed(column, HEADINGS.amount, HEADINGS.moneyOut, HEADINGS.bothWays) ||
+  currenciesNamedBy(column).length > 0;
 
 /** Bare whole numbers under a heading that we do not know could be anything. */
 export const isDoubtful = (column: Column): boolean =>
@@ -35,7 +36,8 @@ const repeats = (column: Column, other: Column): boolean =>
     .every((cell, row) => !holdsMoney(cell) || digitsOf(cell) === digitsOf(other.cells[row]));
 
 /** The same on every row, as a statement's total is. */
-const isConstant = ({ cells }: Column): boolean => cells.length > 2 && cells.every((cell) => cell === cells[0]);
+const isConstant = ({ cells }: Column): boolean =>
+  cells.length > 2 && cells.every((cell) => cell === cells[0]);
 
 /** The columns that could be the amount. More than one is for the user to settle. */
 export function amountColumnsOf(columns: Column[]): Column[] {
@@ -62,7 +64,9 @@ export function amountColumnsOf(columns: Column[]): Column[] {
 }
 
 const isBeside = (column: Column): boolean =>
-  !isNamed(column, HEADINGS.balance, HEADINGS.foreign) && mostly(column, amountIn) && column.cells.some(holdsMoney);
+  !isNamed(column, HEADINGS.balance, HEADINGS.foreign) &&
+  mostly(column, amountIn) &&
+  column.cells.some(holdsMoney);
 
 /** The column of money coming in: one so named, or else one that holds money only where the amount's holds none. */
 export function creditColumnOf(columns: Column[], amount: Column): Column | undefined {
@@ -84,7 +88,9 @@ export const balanceColumnOf = (columns: Column[]): Column | undefined =>
 export function feeColumnOf(columns: Column[], amount: Column): Column | undefined {
   const { fee, feeIncluded, total } = HEADINGS;
   if (isNamed(amount, feeIncluded, total)) return undefined;
-  return columns.find((column) => isNamed(column, fee) && !isNamed(column, feeIncluded, /rate|%|率/) && isBeside(column));
+  return columns.find(
+    (column) => isNamed(column, fee) && !isNamed(column, feeIncluded, /rate|%|率/) && isBeside(column),
+  );
 }
 
 /** The nearest column of currencies, unless it belongs to an amount paid abroad. */

@@ -116,7 +116,9 @@ export function includeFees(movements: Movement[], mark: DecimalMark, decimals: 
   const signed = movements.some(({ written }) => written.negative);
   const holds = ({ cells }: Line, size: Money): boolean =>
     cells.map(writtenAmountOf).some((written) => written && moneyOf(written, mark, decimals) === size);
-  const charged = movements.filter(({ fee, amount, written }) => fee > 0 && amount > 2 * fee && written.negative === signed);
+  const charged = movements.filter(
+    ({ fee, amount, written }) => fee > 0 && amount > 2 * fee && written.negative === signed,
+  );
   return (
     charged.some(({ step, amount }) => Math.abs(step ?? NaN) === amount) ||
     (charged.length > 0 && charged.slice(0, 20).every(({ line, amount, fee }) => holds(line, amount - fee)))

@@ -40,7 +40,8 @@ export function laterFieldsIn({ cells }: Line): LaterFields {
   }
   const written = writtenAmountOf(original);
   const rate = writtenRate.replace(',', '.');
-  if (!written || !isCurrency(originalCurrency) || !/^(?=.*[1-9])(?=.{1,20}$)\d*\.?\d*$/.test(rate)) return fields;
+  if (!written || !isCurrency(originalCurrency) || !/^(?=.*[1-9])(?=.{1,20}$)\d*\.?\d*$/.test(rate))
+    return fields;
   const mark: DecimalMark = original.includes(',') ? ',' : '.';
   const originalAmount = moneyOf(written, mark, decimalsOf(originalCurrency));
   return originalAmount ? { ...fields, originalAmount, originalCurrency, rate } : fields;

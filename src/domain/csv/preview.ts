@@ -3,8 +3,8 @@ import type { Day } from '@/utils/days';
 import type { CategoryDraft } from '../category';
 import type { EntryKind } from '../ledger/expense';
 import type { Money } from '../money';
-import { type FilingRule, type RuleChange, withChanges } from '../payees/rule';
 import { filerOf, type KnownCategories, scopeOf } from './categories';
+import { type FilingRule, type RuleChange, withChanges } from '../payees/rule';
 import type { Source, TextChoices } from './formats/source';
 import type { Corrections, Reading } from './reading';
 import { type EntryRow, isEntryRow, type PreviewRow } from './twins';
@@ -48,7 +48,8 @@ type Decided = Pick<Preview, 'decisions'>;
 export const isIncluded = ({ decisions }: Decided, row: PreviewRow): row is EntryRow =>
   isEntryRow(row) && (decisions.get(row)?.included ?? !row.reason);
 
-export const kindIn = ({ decisions }: Decided, row: EntryRow): Kind => decisions.get(row)?.kind ?? row.expense.kind;
+export const kindIn = ({ decisions }: Decided, row: EntryRow): Kind =>
+  decisions.get(row)?.kind ?? row.expense.kind;
 
 /** A row that is left out and that an import notes all the same, so that the next file leaves it out too. */
 export function isNoted({ decisions }: Decided, row: PreviewRow): boolean {
@@ -90,9 +91,19 @@ export interface Tally {
 }
 
 export function tallyOf(preview: Pick<Preview, 'rows' | 'decisions'>): Tally {
-  const tally: Tally = { expenses: 0, total: 0, incomes: 0, income: 0, span: null, leftOut: 0, unanswered: 0, noted: 0 };
+  const tally: Tally = {
+    expenses: 0,
+    total: 0,
+    incomes: 0,
+    income: 0,
+    span: null,
+    leftOut: 0,
+    unanswered: 0,
+    noted: 0,
+  };
   preview.rows.forEach((row) => {
-    if (row.reason === 'similar' && preview.decisions.get(row)?.included === undefined) return tally.unanswered++;
+    if (row.reason === 'similar' && preview.decisions.get(row)?.included === undefined)
+      return tally.unanswered++;
     if (!isIncluded(preview, row)) {
       tally.noted += Number(isNoted(preview, row));
       return tally.leftOut++;

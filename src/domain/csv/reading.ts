@@ -43,7 +43,8 @@ function examplesOf({ rows, dates, layout, likelyAmounts }: Survey, moved: Movem
   const ofSign = (negative: boolean): Movement[] =>
     moved.filter(({ written, amount }) => amount > 0 && written.negative === negative).slice(0, 2);
   const signed = [...ofSign(true), ...ofSign(false)].map(({ line }) => line);
-  const amounts = layout.amount === null ? likelyAmounts.map(({ index }) => index) : [layout.amount, layout.credit];
+  const amounts =
+    layout.amount === null ? likelyAmounts.map(({ index }) => index) : [layout.amount, layout.credit];
   return (signed.length > 0 ? signed : rows.filter((_, row) => dates[row]).slice(0, 3)).map((line) => ({
     ...line,
     cells: [layout.date, layout.note, ...amounts].map((column) => cellOf(line, column)),
@@ -73,7 +74,11 @@ function withoutRepeats(rows: ReadRow[]): Sliced<ReadRow[]> {
 }
 
 /** Reads the transactions in a file from any bank, app or sheet. It throws only a `RuleError`, to refuse the file. */
-export function* readTables(source: Source, currency: string, corrections: Corrections = {}): Sliced<Reading> {
+export function* readTables(
+  source: Source,
+  currency: string,
+  corrections: Corrections = {},
+): Sliced<Reading> {
   const decimals = decimalsOf(currency);
   const conventions: Conventions = { decimals, usualMark: source.separator === 'semicolon' ? ',' : '.' };
   const all: Survey[] = [];
@@ -88,7 +93,9 @@ export function* readTables(source: Source, currency: string, corrections: Corre
   for (const [place, table] of all.entries()) {
     // What looks like an entry and is in no table that was read is listed all the same.
     const strays = wanted.includes(table) ? table.above : table.above.concat(table.rows);
-    const unread = yield* mapSliced(strays, (line): ReadRow[] => (isEntry(line) ? [{ line, reason: 'unreadable' }] : []));
+    const unread = yield* mapSliced(strays, (line): ReadRow[] =>
+      isEntry(line) ? [{ line, reason: 'unreadable' }] : [],
+    );
     rows = rows.concat(unread.flat());
     if (!wanted.includes(table)) continue;
 
@@ -96,7 +103,11 @@ export function* readTables(source: Source, currency: string, corrections: Corre
     const movements = yield* movementsOf(table, decimals);
     const moved = movements.filter((movement) => movement !== null);
     followBalance(moved);
-    if (corrections[place]?.fee === undefined && includeFees(moved, layout.decimalMark ?? '.', decimals)) {
+    if (
+      layout.fee !== null &&
+      corrections[place]?.fee === undefined &&
+      includeFees(moved, layout.decimalMark ?? '.', decimals)
+    ) {
       layout.fee = null;
       for (const movement of moved) movement.fee = 0;
     }
@@ -105,9 +116,21 @@ export function* readTables(source: Source, currency: string, corrections: Corre
     layout.spending ??= spendingOf(moved, table);
 
     const question = questionOf(table);
-    tables.push({ place, layout, columns, likelyAmounts, header, question, examples: question ? examplesOf(table, moved) : [] });
+    tables.push({
+      place,
+      layout,
+      columns,
+      likelyAmounts,
+      header,
+      question,
+      examples: question ? examplesOf(table, moved) : [],
+    });
     if (!question) rows = rows.concat(yield* readRows(table, movements, currency));
   }
   if (rows[0]?.line.sheet !== undefined) rows = yield* withoutRepeats(rows);
-  return { tables, rows: tables.some(({ question }) => question) ? [] : rows, own: wanted.every(({ own }) => own) };
+  return {
+    tables,
+    rows: tables.some(({ question }) => question) ? [] : rows,
+    own: wanted.every(({ own }) => own),
+  };
 }

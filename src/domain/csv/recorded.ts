@@ -56,7 +56,13 @@ function* matchKnown(matcher: Matcher, rows: EntryRow[], { digests }: File, twin
   yield* matcher.match('known', rows, byPlace, rowPlace, holdsNote);
   // Format 1 knew no fees and no income.
   const asFormat1 = ({ expense }: EntryRow): string => `${expense.date} ${expense.stated}`;
-  yield* matcher.match('known', rows, byPlace, asFormat1, (row, twin) => !twin.known?.digest && holdsNote(row, twin));
+  yield* matcher.match(
+    'known',
+    rows,
+    byPlace,
+    asFormat1,
+    (row, twin) => !twin.known?.digest && holdsNote(row, twin),
+  );
 }
 
 function marked(row: PreviewRow, { twin, as }: Match): PreviewRow {

@@ -4,7 +4,6 @@ import { mapSliced, type Sliced } from '@/utils/slices';
 
 import { LIMITS } from '../limits';
 import type { Money } from '../money';
-import { type Payee, payeeOf } from '../payees/payee';
 import { currenciesOf } from './amounts';
 import { isNamed } from './columns';
 import { daysOf } from './dates';
@@ -15,6 +14,7 @@ import { currenciesNamedBy } from './money-columns';
 import { type Movement, within } from './movements';
 import { type LaterFields, laterFieldsIn } from './own-export';
 import { judgeOf, type Kind } from './verdicts';
+import { type Payee, payeeOf } from '../payees/payee';
 
 /** Why a row is not imported unless the user says so, in the order in which the preview lists them. */
 export const REASONS = [
@@ -60,7 +60,11 @@ export interface ReadRow {
 }
 
 /** A row for each line under the header, and a second where a line also holds a refund or a transfer's fee. */
-export function* readRows(table: Survey, movements: (Movement | null)[], currency: string): Sliced<ReadRow[]> {
+export function* readRows(
+  table: Survey,
+  movements: (Movement | null)[],
+  currency: string,
+): Sliced<ReadRow[]> {
   const { layout, columns, header, dates } = table;
   const days = yield* daysOf(dates, layout.dateOrder ?? 'ymd', layout.year ?? 0);
   const moved = movements.filter((movement): movement is Movement => !!movement?.amount);
@@ -83,10 +87,14 @@ export function* readRows(table: Survey, movements: (Movement | null)[], currenc
     if (!days[row]) return /^\d/.test(cellOf(line, layout.date)) || dates[row] ? 'unreadable' : 'noDate';
     // An unquoted separator has shifted the cells, and may have cut the amount in two.
     const width = header?.cells.length ?? Infinity;
-    if (!movement || (line.cells.length > width && line.cells.slice(width).some(Boolean))) return 'unreadable';
+    if (!movement || (line.cells.length > width && line.cells.slice(width).some(Boolean)))
+      return 'unreadable';
     if (movement.amount === 0 && movement.fee === 0) return 'noAmount';
     if (movement.amount + movement.fee > LIMITS.amount) return 'unreadable';
-    const foreign = foreignColumn || isForeign(movement.written.currencies) || isForeignCell(cellOf(line, layout.currency));
+    const foreign =
+      foreignColumn ||
+      isForeign(movement.written.currencies) ||
+      (layout.currency !== null && isForeignCell(cellOf(line, layout.currency)));
     return foreign ? 'currency' : undefined;
   };
 
@@ -113,7 +121,8 @@ export function* readRows(table: Survey, movements: (Movement | null)[], currenc
       payee: paidBy ? payeeOf(paidBy) : movement.payee,
       category: within(LIMITS.name, cellOf(line, layout.category)),
       pending: !!movement.marks.pending,
-      reference: references.reduce((marks, column) => marks + cellOf(line, column), time),
+      reference:
+        references.length > 0 ? time + references.map((column) => cellOf(line, column)).join('') : time,
       context: layout.year === null ? '' : date,
       later: table.own ? laterFieldsIn(line) : undefined,
     };

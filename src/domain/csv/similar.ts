@@ -1,10 +1,10 @@
 import { groupBy, range } from '@/utils/collections';
 import { mapSliced, type Sliced } from '@/utils/slices';
 
-import { areOnePayee } from '../payees/payee';
 import { signedOf } from './identity';
 import type { Fits, Matcher } from './matcher';
 import { type EntryRow, spanOf, type Twin } from './twins';
+import { areOnePayee } from '../payees/payee';
 
 /** A bank books a purchase up to this many days from the day on which it was typed. */
 const TYPED_DAYS = 3;
@@ -49,13 +49,17 @@ export function* matchSimilar(matcher: Matcher, all: EntryRow[], twins: Twin[]):
   };
 
   const byPlace = yield* matcher.waiting(twins, ({ date, signed }) => `${dayOf(date)} ${signed}`);
-  const placeOf = ({ expense }: EntryRow, shift: number): string => `${dayOf(expense.date) + shift} ${signedOf(expense)}`;
+  const placeOf = ({ expense }: EntryRow, shift: number): string =>
+    `${dayOf(expense.date) + shift} ${signedOf(expense)}`;
   const hasNear = yield* mapSliced(
     rows,
     (row) => twinsOf.has(signedOf(row.expense)) && SHIFTS.some((shift) => byPlace.has(placeOf(row, shift))),
   );
   const near = rows.filter((_, index) => hasNear[index]);
-  for (const [as, test] of [['paired', isSure], ['similar', isPossible]] as const) {
+  for (const [as, test] of [
+    ['paired', isSure],
+    ['similar', isPossible],
+  ] as const) {
     for (const shift of SHIFTS) {
       const fits: Fits = (row, twin) => test(row, twin, shift);
       yield* matcher.match(as, near, byPlace, (row) => placeOf(row, shift), fits);
@@ -66,6 +70,12 @@ export function* matchSimilar(matcher: Matcher, all: EntryRow[], twins: Twin[]):
   const pending = twins.filter(({ known }) => known?.pending);
   const byDay = yield* matcher.waiting(pending, ({ date }) => dayOf(date));
   for (const days of range(PAIRING_DAYS + 1)) {
-    yield* matcher.match('similar', posted, byDay, ({ expense }) => dayOf(expense.date) - days, mayHaveChanged);
+    yield* matcher.match(
+      'similar',
+      posted,
+      byDay,
+      ({ expense }) => dayOf(expense.date) - days,
+      mayHaveChanged,
+    );
   }
 }

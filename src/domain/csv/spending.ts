@@ -3,7 +3,7 @@ import { sumOf } from '@/utils/collections';
 import { isNamed } from './columns';
 import { HEADINGS } from './heading-words';
 import type { Spending, Survey } from './layout';
-import { isMoneyOut } from './money-columns';
+import { balanceColumnOf, isMoneyOut } from './money-columns';
 import type { Movement } from './movements';
 
 type Sign = 'negative' | 'positive';
@@ -13,14 +13,18 @@ const ENOUGH = 2;
 const LEAD = 3;
 const ROWS_WEIGHED = 300;
 
-const ACCOUNT_HEADINGS = /iban|\bbic\b|sort code|wertstellung|valuta|verwendungszweck|date de valeur|fecha valor/;
+const ACCOUNT_HEADINGS =
+  /iban|\bbic\b|sort code|wertstellung|valuta|verwendungszweck|date de valeur|fecha valor/;
+
+const BARE_PAYMENT =
+  /^(\S+ )?(payment|pymt|zahlung|paiement|pago|入金|입금)( \S+)?$|^(online|internet|mobile|received)$/;
 
 const isNegative = ({ written }: Movement): boolean => written.negative;
 
 export const isOutgoing = ({ direction }: Movement): boolean => direction === 'out';
 
 export const mostlyNegative = (movements: Movement[]): boolean =>
-  movements.filter(isNegative).length > movements.length / 2;
+  movements.filter(isNegative).length >= Math.max(1, movements.length / 2);
 
 /** Interest is charged as well as earned, so it says nothing. */
 export const soundsEarned = ({ payee }: Movement): boolean =>
@@ -29,7 +33,9 @@ export const soundsEarned = ({ payee }: Movement): boolean =>
 const soundsIncoming = (movement: Movement): boolean =>
   soundsEarned(movement) ||
   Boolean(movement.marks.refund) ||
-  /thank ?you|received|deposit\b|erhalten|gutschrift|re[cç]u\b|recibid|gracias/i.test(movement.note ?? '');
+  /^(transfer )?from |thank ?you|received|deposit\b|erhalten|gutschrift|re[cç]u\b|recibid|gracias/i.test(
+    movement.note ?? '',
+  );
 
 const soundsSpent = (movement: Movement): boolean => !!movement.payee.expense && !soundsIncoming(movement);
 
@@ -54,7 +60,9 @@ function weighedSign(movements: Movement[], isAccount: boolean): Sign | null {
   const along = sumOf(movements, (each) => Math.sign(each.step ?? 0) * (isNegative(each) ? -1 : 1));
   // A household pays many and is paid by few.
   const manyPaid = payeesAmong(minus) >= Math.max(5, LEAD * payeesAmong(plus));
-  const onlyRepaid = !isAccount && minus.every(({ marks }) => marks.repayment ?? marks.funding ?? marks.moved ?? marks.refund);
+  const onlyRepaid = minus.every(
+    ({ marks, payee }) => marks.funding ?? marks.moved ?? marks.refund ?? BARE_PAYMENT.test(payee.key),
+  );
 
   const negative = byWords(minus, plus) + ENOUGH * (Number(isAccount && along >= 0) + Number(manyPaid));
   const positive = byWords(plus, minus) + ENOUGH * Number(along < 0) + Number(onlyRepaid);
@@ -67,7 +75,8 @@ function soleSign(movements: Movement[], sign: Sign, isAccount: boolean): Spendi
   const other = sign === 'negative' ? 'positive' : 'negative';
   const incoming = movements.filter((each) => soundsIncoming(each) || each.payee.income);
   if (sign === 'positive' && movements.some(({ step }) => (step ?? 0) < 0)) return 'balance';
-  if (incoming.length === movements.length && movements.some(soundsEarned) && sign === 'positive') return other;
+  if (incoming.length === movements.length && movements.some(soundsEarned) && sign === 'positive')
+    return other;
   const spent = movements.filter(soundsSpent).length;
   if (incoming.length * 2 >= movements.length && spent === 0) return null;
   return sign === 'positive' && isAccount && spent * 2 <= movements.length ? null : sign;
@@ -77,13 +86,17 @@ function soleSign(movements: Movement[], sign: Sign, isAccount: boolean): Spendi
 export function spendingOf(all: Movement[], table: Survey): Spending | null {
   const { columns, layout, account } = table;
   const movements = all.filter(({ written, credited, amount }) => !written.credit && !credited && amount > 0);
-  const negatives = movements.filter(isNegative).length;
+  const minus = movements.filter(isNegative);
+  const plus = minus.length < movements.length ? movements.filter((each) => !isNegative(each)) : [];
+  const negatives = minus.length;
   // A refund can be received or sent, so beside signs it tells nothing.
   const telling: Movement['direction'][] = negatives > 0 ? ['out', 'in'] : ['out', 'in', 'refund'];
-  const typed = movements.filter(({ direction }) => direction && telling.includes(direction));
+  const typed = (layout.direction === null ? [] : movements).filter(
+    ({ direction }) => direction && telling.includes(direction),
+  );
   const amounts = columns.find(({ index }) => index === layout.amount);
   const named = (words: RegExp): boolean => columns.some((column) => isNamed(column, words));
-  const weighed = [true, false].flatMap((sign) => movements.filter((each) => isNegative(each) === sign).slice(0, ROWS_WEIGHED));
+  const weighed = [minus, plus].flatMap((side) => side.slice(0, ROWS_WEIGHED));
 
   if (amounts && (isMoneyOut(amounts) || layout.credit !== null) && typed.every(isOutgoing)) {
     const mixed = negatives > 0 && negatives < movements.length && layout.credit === null;
@@ -99,7 +112,7 @@ export function spendingOf(all: Movement[], table: Survey): Spending | null {
     return negatives > 0 ? 'negative' : 'positive';
   }
 
-  const isAccount = named(ACCOUNT_HEADINGS) || named(HEADINGS.bothWays) || all.some(({ balance }) => balance !== null);
+  const isAccount = named(ACCOUNT_HEADINGS) || named(HEADINGS.bothWays) || !!balanceColumnOf(columns);
   if (negatives > 0 && negatives < movements.length) return weighedSign(weighed, isAccount);
   return soleSign(weighed, negatives > 0 ? 'negative' : 'positive', isAccount);
 }

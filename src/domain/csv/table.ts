@@ -52,8 +52,13 @@ export const namesDateAndAmount = (line: Cells): boolean =>
     (heading) => HEADINGS.amount.test(heading) || HEADINGS.moneyOut.test(heading),
   );
 
+const isDigit = (letter = ''): boolean => letter >= '0' && letter <= '9';
+
+const isNumeric = (cell: string): boolean =>
+  isDigit(cell[cell[0] === '-' ? 1 : 0]) && isDigit(cell[cell.length - 1]);
+
 /** A quick way to tell nearly every row from a header. */
-const hasNumber = ({ cells }: Cells): boolean => cells.some((cell) => /^-?\d+([-/.,]\d|$)/.test(cell));
+const hasNumber = ({ cells }: Cells): boolean => cells.some(isNumeric);
 
 /** The widest line that names a date and an amount or, failing that, a line of words over the first entry. */
 function headerAmong(lines: Line[]): Line | null {
@@ -61,7 +66,9 @@ function headerAmong(lines: Line[]): Line | null {
   const above = firstEntry ? lines.slice(0, lines.indexOf(firstEntry)) : lines;
   const below = lines.slice(above.length).filter((line) => !hasNumber(line) && isWords(line));
   const named = [...above, ...below].filter(namesDateAndAmount);
-  const unnamed = above.findLast((line) => firstEntry && isWords(line) && widthOf(line) >= widthOf(firstEntry));
+  const unnamed = above.findLast(
+    (line) => firstEntry && isWords(line) && widthOf(line) >= widthOf(firstEntry),
+  );
   return bestOf(unnamed ? [...named, unnamed] : named, widthOf)[0] ?? null;
 }
 
@@ -70,7 +77,8 @@ function isHeader(line: Line, index: number, lines: Line[]): boolean {
   if (hasNumber(line) || !isWords(line) || !namesDateAndAmount(line)) return false;
   const next = lines.slice(index + 1, index + 6);
   return line.cells.some(
-    (name, column) => namesDate(foldHeading(name)) && next.some(({ cells }) => writtenDateOf(cells[column] ?? '')),
+    (name, column) =>
+      namesDate(foldHeading(name)) && next.some(({ cells }) => writtenDateOf(cells[column] ?? '')),
   );
 }
 
@@ -80,7 +88,8 @@ function* tablesOn({ lines, account }: Page): Sliced<Table[]> {
   yield* mapSliced(lines, (line, index) => {
     if (!isHeader(line, index, lines)) return;
     // A date and a balance in a title do not make a table.
-    if (headed || index >= OPENING_LINES || lines.slice(0, index).filter(isEntry).length > 2) starts.push(index);
+    if (headed || index >= OPENING_LINES || lines.slice(0, index).filter(isEntry).length > 2)
+      starts.push(index);
     headed = true;
   });
   return yield* mapSliced(starts, (start, place) => {
@@ -88,7 +97,9 @@ function* tablesOn({ lines, account }: Page): Sliced<Table[]> {
     const header = place > 0 || account ? found(own[0]) : headerAmong(own.slice(0, OPENING_LINES));
     const at = header ? own.indexOf(header) : -1;
     const titles = [lines[start + at - 1]?.cells.join(''), own[0]?.sheet];
-    const ofIncome = titles.some((title) => directionOf(title ?? '') === 'in' && !/^(c|h|cr.*)$/i.test(title ?? ''));
+    const ofIncome = titles.some(
+      (title) => directionOf(title ?? '') === 'in' && !/^(c|h|cr.*)$/i.test(title ?? ''),
+    );
     return { account, above: own.slice(0, Math.max(0, at)), header, rows: own.slice(at + 1), ofIncome };
   });
 }
@@ -101,7 +112,8 @@ export function* tablesOf(pages: Page[]): Sliced<Table[]> {
   const alike = groupBy(onPages.flat(), (table) =>
     table.header ? [table.account, table.ofIncome, ...table.header.cells].join('\n').trim() : table,
   );
-  if (alike.size > MOST_TABLES) throw new RuleError('csv.refusals.tooManyTables', { values: { limit: MOST_TABLES } });
+  if (alike.size > MOST_TABLES)
+    throw new RuleError('csv.refusals.tooManyTables', { values: { limit: MOST_TABLES } });
   return [...alike.values()].map((tables) => {
     const first = found(tables[0]);
     const rows = tables.length > 1 ? tables.flatMap((table) => table.rows) : first.rows;

@@ -76,7 +76,8 @@ export function knownTwins(rows: KnownRow[], decimals: number): Sliced<Twin[]> {
   const posted = new Set(rows.filter(({ pending }) => !pending).map(({ expenseId }) => expenseId));
   return mapSliced(rows, (row): Twin => {
     const { date, signed, note } = readKey(row.key, decimals);
-    const known = row.pending && row.expenseId && posted.has(row.expenseId) ? { ...row, pending: false } : row;
+    const known =
+      row.pending && row.expenseId && posted.has(row.expenseId) ? { ...row, pending: false } : row;
     return { date, signed, note, expenseId: row.expenseId, known };
   });
 }

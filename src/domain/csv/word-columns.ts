@@ -2,7 +2,7 @@ import { bestOf } from '@/utils/collections';
 
 import { writtenAmountOf } from './amounts';
 import { directionOf } from './cell-words';
-import { type Column, isBlank, isNamed, mostly } from './columns';
+import { type Column, isNamed, mostly } from './columns';
 import { looksLikeDate } from './dates';
 import { HEADINGS } from './heading-words';
 
@@ -18,7 +18,8 @@ export function directionColumnOf(columns: Column[]): Column | undefined {
       const saysIncome = (cell: string): boolean => ['in', 'refund'].includes(directionOf(cell) ?? '');
       return mostly(column, directionOf) || [...new Set(column.cells)].some(saysIncome);
     }
-    if (column.name === '') return mostly(column, (cell) => cell.length > 1 && directionOf(cell)) || isAll(column);
+    if (column.name === '')
+      return mostly(column, (cell) => cell.length > 1 && directionOf(cell)) || isAll(column);
     return !isNamed(column, ...notes) && isAll(column);
   });
   return bestOf(
@@ -51,7 +52,9 @@ export function noteColumnsOf(columns: Column[]): Column[] {
   const rankOf = (column: Column): number => notes.findIndex((words) => isNamed(column, words));
   // One shop may be on every row, but so may the holder's name.
   const isSameThroughout = (column: Column): boolean =>
-    column.sample.length > 1 && variety(column) === 1 && (rankOf(column) !== 0 || isNamed(column, /^(name|名前)$/));
+    column.sample.length > 1 &&
+    variety(column) === 1 &&
+    (rankOf(column) !== 0 || isNamed(column, /^(name|名前)$/));
 
   const scores: ((column: Column) => number | boolean)[] = [
     isWorded,
@@ -59,10 +62,15 @@ export function noteColumnsOf(columns: Column[]): Column[] {
     (column) => rankOf(column) >= 0 || !isNamed(column, status, method),
     (column) => !isSameThroughout(column),
     (column) => (rankOf(column) < 0 ? -notes.length : -rankOf(column)),
-    (column) => (rankOf(column) < 0 ? [...new Set(column.sample)].join('').replace(/[\d ]/g, '').length : variety(column) > 1),
+    (column) =>
+      rankOf(column) < 0
+        ? [...new Set(column.sample)].join('').replace(/[\d ]/g, '').length
+        : variety(column) > 1,
   ];
   const ranked: Column[] = [];
-  let rest = columns.filter((column) => column.sample.length > 0 && (rankOf(column) >= 0 || isWorded(column)));
+  let rest = columns.filter(
+    (column) => column.sample.length > 0 && (rankOf(column) >= 0 || isWorded(column)),
+  );
   for (let [best] = scores.reduce(bestOf, rest); best; [best] = scores.reduce(bestOf, rest)) {
     ranked.push(best);
     rest = rest.filter((column) => !ranked.includes(column) && (rankOf(column) >= 0 || column.name === ''));

@@ -28,10 +28,13 @@ const WORD = /[a-z\d\u00df-\u024f]+|[\u0370-\u1fff\u3041-\u30fa\u30fc-\ud7ff]+/g
 /** What banks and card readers put around a name. */
 const FILLERS = new Set(
   `pos card visa mastercard debit credit direct dd ach purchase payment pmt to at from on the ref authorized recurring
+  bill eftpos wdl pin faster fpo bgc purch dbt crd achats transaction txn
   contactless checkcard pending sales return refund qr applepay aplpay paypal sq tst sumup zettle zelle www com inc ltd llc
   kartenzahlung lastschrift girocard sepa dauerauftrag uberweisung auftraggeber empfanger buchungstext erstattung gmbh
   cb carte paiement par achat prlv prelevement vir virement facture du remboursement compra pago tarjeta tarj en con recibo
-  devolucion デビット カード 返金 株式会社 消费 消費 财付通 支付宝 退款 체크카드 주식회사 주 환불`.split(/\s+/),
+  devolucion デビット カード 返金 株式会社 消费 消費 财付通 支付宝 退款 체크카드 주식회사 주 환불`.split(
+    /\s+/,
+  ),
 );
 
 /** Chinese, Japanese and Korean names are found inside words, and others only as whole words. */

@@ -1,3 +1,5 @@
+import { payeeOf } from './payee';
+
 /** What a row of a file can be made. */
 export const TREATMENTS = ['expense', 'refund', 'income', 'skip'] as const;
 export type Treatment = (typeof TREATMENTS)[number];
@@ -38,12 +40,12 @@ export function withChanges(
   return changed;
 }
 
-/** What several notes of one payee begin with, in whole words, or else the first of them. */
+/** What several notes of one payee begin with, if that still names the payee, or else the first of them. */
 export function sharedName(notes: readonly string[]): string {
   const [first = ''] = notes;
   let shared = `${first} `;
   for (const note of notes) {
     while (!`${note} `.startsWith(shared)) shared = shared.replace(/\S* $/, '');
   }
-  return shared.trim() || first;
+  return shared && payeeOf(shared).key === payeeOf(first).key ? shared.trim() : first;
 }

@@ -43,7 +43,8 @@ export const CHAINS: Record<string, string> = {
     dropbox,adobe,microsoft,openai,patreon,deezer,dazn,canal plus,ネットフリックス,爱奇艺,腾讯视频,优酷,网易云音乐,哔哩哔哩,kkbox,넷플릭스,유튜브,티빙`,
   travel: `airbnb,booking com,expedia,agoda,trip com,marriott,hilton,hyatt,ibis,premier inn,travelodge,ryanair,easyjet,lufthansa,eurowings,
     air france,air canada,delta air,klm,iberia,vueling,aeromexico,qantas,jal,全日空,じゃらん,楽天トラベル,携程,去哪儿,飞猪,华住,야놀자,여기어때,아시아나`,
-  education: 'udemy,coursera,duolingo,waterstones,barnes noble,thalia,hugendubel,紀伊國屋,新华书店,誠品,博客來,교보문고',
+  education:
+    'udemy,coursera,duolingo,waterstones,barnes noble,thalia,hugendubel,紀伊國屋,新华书店,誠品,博客來,교보문고',
   children: 'toys r us,smyths,lego,mothercare,トイザらス,西松屋,アカチャンホンポ,孩子王,麗嬰房',
   pet_care: 'petco,petsmart,chewy,pets at home,fressnapf,zooplus,maxi zoo,kiwoko,tiendanimal',
 };

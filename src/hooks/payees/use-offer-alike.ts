@@ -21,7 +21,10 @@ export function useOfferAlike(): Moving {
     showToast({
       message: i18n.t('ledger.selection.refiled', { count: 1 }),
       ...(toasted && useToastStore.getState().toast),
-      action: { label: i18n.t('csv.alsoChange', { count: alike.entries.length }), run: () => refile.run(alike) },
+      action: {
+        label: i18n.t('csv.alsoChange', { count: alike.entries.length }),
+        run: () => refile.run(alike),
+      },
     });
   });
 

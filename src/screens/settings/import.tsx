@@ -40,7 +40,12 @@ export function ImportScreen(): ReactElement {
   if (preview) {
     return (
       <Screen title={t('csv.title')}>
-        <ImportPreview draft={draft} preview={preview} importing={importing} onImport={() => start(preview)} />
+        <ImportPreview
+          draft={draft}
+          preview={preview}
+          importing={importing}
+          onImport={() => start(preview)}
+        />
       </Screen>
     );
   }

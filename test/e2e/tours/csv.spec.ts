@@ -29,7 +29,10 @@ tour('CSV import and export', async ({ app, look }) => {
   await app.screen.getByRole('button', { name: /^Corner market.*2/ }).click();
   await look('csv-preview');
 
-  await app.screen.getByRole('button', { name: /^Corner market/ }).first().click();
+  await app.screen
+    .getByRole('button', { name: /^Corner market/ })
+    .first()
+    .click();
   await look('csv-filing');
   await app.choose('Leave out');
 

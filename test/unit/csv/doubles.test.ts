@@ -2,7 +2,17 @@ import { undoImport } from '@/db/csv/import';
 import { splitExpense } from '@/db/ledger/split';
 import { emptyTrash, trashExpense } from '@/db/ledger/trash';
 
-import { answered, commit, decided, entriesOf, importText, preview, reasonsOf, record, sheet } from './importing';
+import {
+  answered,
+  commit,
+  decided,
+  entriesOf,
+  importText,
+  preview,
+  reasonsOf,
+  record,
+  sheet,
+} from './importing';
 import { dump, openHousehold } from '../../support/household';
 
 const FARES = sheet('2027-01-04,2.80,Bus,', '2027-01-04,2.80,Bus,');
@@ -35,8 +45,12 @@ test('a row is known again whatever is guessed, and in a file that was saved ane
   const text = 'Date,Store,Item,Amount\n01/02/2027,Market,Towels,20.50';
   const as = (corrected) => ({ corrections: { 0: corrected } });
   await commit(home, await preview(home, text, as({ dateOrder: 'dmy', note: 2 })));
-  expect(await reasons(text, as({ dateOrder: 'mdy', note: null, spending: 'negative' }))).toEqual(['recorded']);
-  expect(await reasons('Store;Date;Item;Amount;Paid by\nMarket;1.2.27;TOWELS;20,5;Ann')).toEqual(['recorded']);
+  expect(await reasons(text, as({ dateOrder: 'mdy', note: null, spending: 'negative' }))).toEqual([
+    'recorded',
+  ]);
+  expect(await reasons('Store;Date;Item;Amount;Paid by\nMarket;1.2.27;TOWELS;20,5;Ann')).toEqual([
+    'recorded',
+  ]);
 });
 
 test('a row that format 1 imported is known, with a blank note, without its fee, or as the wrong kind', async () => {
@@ -44,7 +58,8 @@ test('a row that format 1 imported is known, with a blank note, without its fee,
     const id = await record(home, { source: 'import' });
     await home.sql('INSERT INTO imported_rows (id, key, expense_id) VALUES (?, ?, ?)', [id, key, id]);
   }
-  const text = 'Date,Store,Item,Amount,Fee\n2027-01-01,,Rent,-1200,\n2027-01-02,Cash,,-100,2\n2027-01-03,Salary,,900,';
+  const text =
+    'Date,Store,Item,Amount,Fee\n2027-01-01,,Rent,-1200,\n2027-01-02,Cash,,-100,2\n2027-01-03,Salary,,900,';
   expect(await reasons(text)).toEqual(['recorded', 'recorded', 'recorded']);
 });
 
@@ -86,7 +101,10 @@ test('a typed fare is paired with one bank row for good', async () => {
   expect(await reasons(sheet('2027-01-03,2.80,CITY BUS 12,'))).toEqual(['recorded']);
 });
 
-test.each([['same', 1], ['different', 2]])('where only amount and day agree, "%s" is asked once', async (answer, count) => {
+test.each([
+  ['same', 1],
+  ['different', 2],
+])('where only amount and day agree, "%s" is asked once', async (answer, count) => {
   await record(home, { amount: 2000, note: 'Haircut' });
   const text = sheet('2027-01-05,20.00,Petrol,');
   const previewed = await preview(home, text);
@@ -102,8 +120,13 @@ test('an entry is offered to the nearest row of its amount within three days, an
   await record(home, { amount: 4000, refund: true });
   await home.write(trashExpense, await record(home, { amount: 5000 }));
   const id = await record(home, { amount: 6000 });
-  await home.write(splitExpense, [{ id, amount: 5900, categoryId: 'health' }, { id: 'part', amount: 100, categoryId: 'gifts' }]);
-  const text = sheet(...['06,10', '05,10', '08,30', '07,30', '04,40', '04,50', '04,60'].map((row) => `2027-01-${row}`));
+  await home.write(splitExpense, [
+    { id, amount: 5900, categoryId: 'health' },
+    { id: 'part', amount: 100, categoryId: 'gifts' },
+  ]);
+  const text = sheet(
+    ...['06,10', '05,10', '08,30', '07,30', '04,40', '04,50', '04,60'].map((row) => `2027-01-${row}`),
+  );
   expect(await reasons(text)).toEqual(['new', 'similar', 'new', 'similar', 'new', 'new', 'similar']);
 });
 

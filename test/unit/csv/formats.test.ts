@@ -12,16 +12,26 @@ describe.each(['xlsx', 'xls', 'ods', 'xlml'])('a workbook saved as %s', (type) =
   });
 
   test('is read sheet by sheet, without its summary and what it lists twice', () => {
-    const [tea, bus] = [['2026-11-02', 'Tea', 3], ['2026-12-02', 'Bus', 2]];
+    const [tea, bus] = [
+      ['2026-11-02', 'Tea', 3],
+      ['2026-12-02', 'Bus', 2],
+    ];
     const sheets = {
-      Summary: [['Month', 'Total'], ['November', 3]],
+      Summary: [
+        ['Month', 'Total'],
+        ['November', 3],
+      ],
       November: [HEADER, tea],
       December: [HEADER, bus, bus],
       All: [HEADER, tea],
       Income: [HEADER, ['2026-12-25', 'Acme', 900]],
     };
     expect(read(workbookOf(type, sheets))).toEqual([
-      '2026-11-02 300 Tea', '2026-12-02 200 Bus', '2026-12-02 200 Bus', 'repeated', 'income',
+      '2026-11-02 300 Tea',
+      '2026-12-02 200 Bus',
+      '2026-12-02 200 Bus',
+      'repeated',
+      'income',
     ]);
   });
 });
@@ -32,7 +42,9 @@ test.each(['xlsx', 'xls'])('an %s file may count its days from 1904', (type) => 
 });
 
 test('a workbook that unpacks past the limit is refused, even if it says that it is small', () => {
-  const bomb = Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(51 * 2 ** 20) }, { level: 1 }));
+  const bomb = Buffer.from(
+    zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(51 * 2 ** 20) }, { level: 1 }),
+  );
   expect(() => read(bomb)).toThrow('csv.refusals.unpacksTooLarge');
   for (const at of [22, bomb.lastIndexOf('PK\x01\x02') + 24]) bomb.writeUInt32LE(100, at);
   expect(() => read(bomb)).toThrow('csv.refusals.unpacksTooLarge');
@@ -58,7 +70,13 @@ describe('OFX', () => {
       </BANKTRANLIST></STMTRS><CCSTMTRS><CURDEF>EUR<BANKTRANLIST>
       ${sgml('CREDIT', '120,00', 'Payment')}${sgml('CREDIT', '30,00', 'Shoe shop')}</BANKTRANLIST></CCSTMTRS></OFX>`;
     expect(read(text)).toEqual([
-      '2026-12-14 1275 B&Q', 'income', 'notSpending', 'currency', '2026-12-14 800 Inn', 'notSpending', '2026-12-14 -3000 Shoe shop',
+      '2026-12-14 1275 B&Q',
+      'income',
+      'notSpending',
+      'currency',
+      '2026-12-14 800 Inn',
+      'notSpending',
+      '2026-12-14 -3000 Shoe shop',
     ]);
   });
 
@@ -72,17 +90,34 @@ describe('OFX', () => {
 
 test('QIF keeps thousands, splits and categories, and leaves transfers and lists out', () => {
   const text = `!Type:Cat|NFood|E|^|!Type:Bank|D12/14'26|T-1,250.50|PSofa shop|LHousehold|^
-    D1/ 5' 7|T-30|PMarket|SGroceries|$-20|SGifts|$-10|^|D12/15/2026|T-100|L[Savings]|^|D12/25/2026|T900|PAcme`.replaceAll('|', '\r\n');
+    D1/ 5' 7|T-30|PMarket|SGroceries|$-20|SGifts|$-10|^|D12/15/2026|T-100|L[Savings]|^|D12/25/2026|T900|PAcme`.replaceAll(
+    '|',
+    '\r\n',
+  );
   expect(read(text)).toEqual([
-    '2026-12-14 125050 Sofa shop', '2007-01-05 2000 Market', '2007-01-05 1000 Market', 'notSpending', 'income',
+    '2026-12-14 125050 Sofa shop',
+    '2007-01-05 2000 Market',
+    '2007-01-05 1000 Market',
+    'notSpending',
+    'income',
   ]);
-  expect(readingOf(text).rows.map(({ expense }) => expense.category)).toEqual(['Household', 'Groceries', 'Gifts', '', '']);
+  expect(readingOf(text).rows.map(({ expense }) => expense.category)).toEqual([
+    'Household',
+    'Groceries',
+    'Gifts',
+    '',
+    '',
+  ]);
 });
 
 test.each([
   ['UTF-8', Buffer.from(`Date,Note,Amount\n${'2026-12-14,Tea,1\n'.repeat(20_000)}2026-12-14,Café,1`), 'Café'],
   ['Big5', Buffer.from('a4e9b4c12cb6b5a5d82caaf7c3420a323032362f31322f31342cb971b64f2c31', 'hex'), '電費'],
-  ['Shift_JIS', Buffer.from('93fa95742c93e097652c8be08a7a0a323032362f31322f31342c8358815b8370815b2c31', 'hex'), 'スーパー'],
+  [
+    'Shift_JIS',
+    Buffer.from('93fa95742c93e097652c8be08a7a0a323032362f31322f31342c8358815b8370815b2c31', 'hex'),
+    'スーパー',
+  ],
 ])('text in %s is recognised', (_, bytes, note) => {
   expect(read(bytes).at(-1)).toBe(`2026-12-14 100 ${note}`);
 });

@@ -11,41 +11,40 @@ import { runs } from '../../support/property';
 const sheet = (...rows) => ['Date;Amount;Note', ...rows].join('\n');
 const ANSWERS = { year: 2026, dateOrder: 'dmy', decimalMark: '.', spending: 'all' };
 
-  const bits = [
-    '2026-12-14',
-    '3/4',
-    '31.12.26',
-    'Dec',
-    '-12.50',
-    '1,250',
-    '€',
-    'Date',
-    'Amount',
-    'Refund',
-    'Fee',
-    'Balance',
-    '(refunded 3)',
-    '<OFX><STMTTRN>',
-    '<DTPOSTED>20261214<TRNAMT>',
-    '<tr><td colspan=-3>',
-    '!Type:Bank\nD',
-    '\n^\n',
-    '\nT',
-    ',',
-    ';',
-    '\t',
-    '"',
-    ' ',
-    '\n',
-    '\r',
-    '\ufeff',
-  ];
-  const jumble = fc
-    .array(fc.oneof({ arbitrary: fc.constantFrom(...bits), weight: 6 }, fc.string({ unit: 'binary' })), {
-      size: 'medium',
-    })
-    .map((parts) => parts.join(''));
-
+const bits = [
+  '2026-12-14',
+  '3/4',
+  '31.12.26',
+  'Dec',
+  '-12.50',
+  '1,250',
+  '€',
+  'Date',
+  'Amount',
+  'Refund',
+  'Fee',
+  'Balance',
+  '(refunded 3)',
+  '<OFX><STMTTRN>',
+  '<DTPOSTED>20261214<TRNAMT>',
+  '<tr><td colspan=-3>',
+  '!Type:Bank\nD',
+  '\n^\n',
+  '\nT',
+  ',',
+  ';',
+  '\t',
+  '"',
+  ' ',
+  '\n',
+  '\r',
+  '\ufeff',
+];
+const jumble = fc
+  .array(fc.oneof({ arbitrary: fc.constantFrom(...bits), weight: 6 }, fc.string({ unit: 'binary' })), {
+    size: 'medium',
+  })
+  .map((parts) => parts.join(''));
 
 function readsOrRefuses(content) {
   try {
@@ -67,7 +66,12 @@ test('any text or bytes are refused with a reason, or give entries that can be s
 test.each(['xlsx', 'xls', 'ods'])('so is a damaged %s file', (type) => {
   // SheetJS logs each record that it does not know.
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const sound = workbookOf(type, { Bank: [['Date', 'Amount'], ['2026-12-14', 12.5]] });
+  const sound = workbookOf(type, {
+    Bank: [
+      ['Date', 'Amount'],
+      ['2026-12-14', 12.5],
+    ],
+  });
   const damage = fc.array(fc.tuple(fc.nat(sound.length - 1), fc.nat(255)), { maxLength: 6 });
   fc.assert(
     fc.property(fc.noBias(damage), fc.nat(4 * sound.length), (changes, length) => {
@@ -94,11 +98,23 @@ test('no line vanishes, whatever quotation marks stand around it', () => {
 });
 
 test('rows with stray quotation marks in their notes all stay rows', () => {
-  const note = fc.constantFrom('Tea', '"Corner diner', 'Pizza 12"', '"Said ""no"""', '"two\nlines"', 'a "b" c');
+  const note = fc.constantFrom(
+    'Tea',
+    '"Corner diner',
+    'Pizza 12"',
+    '"Said ""no"""',
+    '"two\nlines"',
+    'a "b" c',
+  );
   fc.assert(
     fc.property(fc.array(note, { minLength: 1 }), (notes) => {
-      const text = ['Date,Note,Amount', ...notes.map((each, index) => `2026-12-14,${each},${index + 1}`)].join('\n');
-      expect(readingOf(text).rows.map(({ expense }) => expense?.amount)).toEqual(notes.map((_, index) => 100 * (index + 1)));
+      const text = [
+        'Date,Note,Amount',
+        ...notes.map((each, index) => `2026-12-14,${each},${index + 1}`),
+      ].join('\n');
+      expect(readingOf(text).rows.map(({ expense }) => expense?.amount)).toEqual(
+        notes.map((_, index) => 100 * (index + 1)),
+      );
     }),
     runs(200),
   );

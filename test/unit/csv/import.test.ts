@@ -20,7 +20,12 @@ test('an import reports progress, has one effect when fired twice, and is undone
   const imported = await home.write(importExpenses, previewed, progress);
   expect(progress.mock.calls).toEqual([[0.5], [1]]);
   expect(await commit(home, previewed)).toBeNull();
-  expect(await home.read(sumImport, imported.id)).toEqual({ expenses: 4999, total: 499900, incomes: 1, income: 90000 });
+  expect(await home.read(sumImport, imported.id)).toEqual({
+    expenses: 4999,
+    total: 499900,
+    incomes: 1,
+    income: 90000,
+  });
   await home.write(undoImport, imported);
   await home.write(undoImport, imported);
   expect(await dump(home)).toEqual(before);

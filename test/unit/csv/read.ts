@@ -16,13 +16,15 @@ export function read(content, currency?, corrections?) {
   const { tables, rows } = readingOf(content, currency, corrections);
   const { question } = tables.find((table) => table.question) ?? {};
   if (question) return `asks ${question}`;
-  return rows.map(({ expense: { date, kind, amount, note } = {}, reason }) =>
-    reason ?? (kind === 'income' ? kind : `${date} ${kind === 'refund' ? '-' : ''}${amount} ${note}`),
+  return rows.map(
+    ({ expense: { date, kind, amount, note } = {}, reason }) =>
+      reason ?? (kind === 'income' ? kind : `${date} ${kind === 'refund' ? '-' : ''}${amount} ${note}`),
   );
 }
 
 export function workbookOf(bookType, sheets, properties = {}) {
   const book = { ...utils.book_new(), Workbook: properties };
-  for (const [name, rows] of Object.entries(sheets)) utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
+  for (const [name, rows] of Object.entries(sheets))
+    utils.book_append_sheet(book, utils.aoa_to_sheet(rows), name);
   return write(book, { bookType, type: 'buffer', compression: true });
 }

@@ -70,7 +70,12 @@ test('the decimal mark is decided for the whole column', () => {
 test('an amount is rounded half up, and never guessed at', () => {
   const bad = ['about 3', '#REF!', '1e3', '2+3', '1000000000.01'];
   expect(read(amounts('1.50', ...bad)).slice(1)).toEqual(bad.map(() => 'unreadable'));
-  expect(partsOf(read(amounts('33.33333333', '1.005', '0.004', '9.99999')), 1)).toEqual(['3333', '101', 'noAmount', '1000']);
+  expect(partsOf(read(amounts('33.33333333', '1.005', '0.004', '9.99999')), 1)).toEqual([
+    '3333',
+    '101',
+    'noAmount',
+    '1000',
+  ]);
   expect(partsOf(read(amounts('12.5'), 'JPY'), 1)).toEqual(['13']);
   expect(read('Date,Note,Amount\n2026-12-14,Tea,3\n2026-12-15,Sofa,1,250.00')).toEqual([
     '2026-12-14 300 Tea',

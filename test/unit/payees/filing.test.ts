@@ -6,7 +6,17 @@ import { payeeOf } from '@/domain/payees/payee';
 import { CHAINS, SPENDING_WORDS } from '@/domain/payees/shops';
 
 import { dump, openHousehold } from '../../support/household';
-import { commit, decided, entriesOf, groupsIn, importText, preview, reasonsOf, record, sheet } from '../csv/importing';
+import {
+  commit,
+  decided,
+  entriesOf,
+  groupsIn,
+  importText,
+  preview,
+  reasonsOf,
+  record,
+  sheet,
+} from '../csv/importing';
 
 let home;
 beforeEach(async () => (home = await openHousehold()));
@@ -29,22 +39,41 @@ test.each([
 ])('"%s" is the payee "%s"', (note, key, expense) => expect(payeeOf(note)).toMatchObject({ key, expense }));
 
 test('every chain and word is spelled so that it is found', () => {
-  const missed = [CHAINS, SPENDING_WORDS].flatMap(Object.entries).flatMap(([id, list]) =>
-    list.split(/,\s*/).filter((term) => payeeOf(term).expense !== id),
-  );
+  const missed = [CHAINS, SPENDING_WORDS]
+    .flatMap(Object.entries)
+    .flatMap(([id, list]) => list.split(/,\s*/).filter((term) => payeeOf(term).expense !== id));
   expect(missed).toEqual([]);
 });
 
 test('a category comes from its name in any language, the payee’s past, a chain or a plain word', async () => {
   await record(home, { note: 'Café Rex', categoryId: 'gifts', date: '2026-01-01' });
   await record(home, { note: 'Café Rex', categoryId: 'leisure', date: '2026-02-01' });
-  const rows = ['a,GROCERIES', 'b,Everyday: Health', 'c,Geschenke', 'CAFE REX 22,Dining', 'IKEA 12,', 'd,Dining', 'e,Boats'];
+  const rows = [
+    'a,GROCERIES',
+    'b,Everyday: Health',
+    'c,Geschenke',
+    'CAFE REX 22,Dining',
+    'IKEA 12,',
+    'd,Dining',
+    'e,Boats',
+  ];
   await importText(home, month(12, ...rows.map((row) => `1,${row}`)));
-  expect((await filed()).slice(2)).toEqual(['groceries', 'health', 'gifts', 'leisure', 'household', 'eating_out', 'uncategorized']);
+  expect((await filed()).slice(2)).toEqual([
+    'groceries',
+    'health',
+    'gifts',
+    'leisure',
+    'household',
+    'eating_out',
+    'uncategorized',
+  ]);
 });
 
 test('one choice files a payee’s rows, in this file, in the next and on the keypad', async () => {
-  const first = await preview(home, month(11, '-5,STORES 3021,', '-6,STORES 5544,', '-7,Club 1,', '-8,Club 2,', '9,Ann,', '900,Salary,'));
+  const first = await preview(
+    home,
+    month(11, '-5,STORES 3021,', '-6,STORES 5544,', '-7,Club 1,', '-8,Club 2,', '9,Ann,', '900,Salary,'),
+  );
   expect(groupsIn(first).map(nameOf)).toEqual(['STORES', 'Club', 'Ann', 'Salary']);
   const choices = {
     STORES: { categories: { expense: 'groceries' } },
@@ -61,8 +90,14 @@ test('one choice files a payee’s rows, in this file, in the next and on the ke
     { categoryId: 'travel', refund: true },
     { categoryId: 'salary', income: true },
   ]);
-  expect((await home.read(listPayeeSuggestions, 'sto', 'expense'))[0]).toEqual({ note: 'STORES', categoryId: 'groceries' });
-  expect((await home.read(listPayeeSuggestions, 'Stores', 'expense'))[0]).toEqual({ note: 'Stores', categoryId: 'groceries' });
+  expect((await home.read(listPayeeSuggestions, 'sto', 'expense'))[0]).toEqual({
+    note: 'STORES',
+    categoryId: 'groceries',
+  });
+  expect((await home.read(listPayeeSuggestions, 'Stores', 'expense'))[0]).toEqual({
+    note: 'Stores',
+    categoryId: 'groceries',
+  });
   expect(await home.read(listPayeeSuggestions, 'Stores', 'income')).toEqual([]);
 
   await commit(home, decided(await preview(home, month(10, '-4,Club 4,')), { 'Club 4': { included: true } }));

@@ -35,6 +35,7 @@ export function decode(bytes: Uint8Array, chosen?: string): { text: string; enco
 
   const text = legacyHookDecode(bytes, encoding);
   const head = text.slice(0, HEAD_LENGTH);
-  if ((head.match(CONTROL_CODES)?.length ?? 0) > head.length / 50) throw new RuleError('csv.refusals.notText');
+  if ((head.match(CONTROL_CODES)?.length ?? 0) > head.length / 50)
+    throw new RuleError('csv.refusals.notText');
   return { text, encoding };
 }

@@ -28,7 +28,8 @@ const WORKBOOK = /^(PK\x03\x04|\xd0\xcf\x11\xe0)/;
 const HEAD_LENGTH = 2000;
 
 function* byContent(bytes: Uint8Array, chosen: TextChoices): Sliced<Source> {
-  if (WORKBOOK.test(String.fromCharCode(...bytes.subarray(0, 4)))) return { pages: yield* readWorkbook(bytes) };
+  if (WORKBOOK.test(String.fromCharCode(...bytes.subarray(0, 4))))
+    return { pages: yield* readWorkbook(bytes) };
 
   const { text, encoding } = decode(bytes, chosen.encoding);
   yield 0;

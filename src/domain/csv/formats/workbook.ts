@@ -15,7 +15,10 @@ const PACKED_PIECE = 4096;
 
 const formats = SSF as {
   is_date(format: string): boolean;
-  parse_date_code(serial: number, options: { date1904: boolean }): Record<'y' | 'm' | 'd' | 'H' | 'M', number> | null;
+  parse_date_code(
+    serial: number,
+    options: { date1904: boolean },
+  ): Record<'y' | 'm' | 'd' | 'H' | 'M', number> | null;
 };
 
 /** Adds up sizes, and refuses when they pass the limit. */
@@ -67,15 +70,16 @@ function spellerFor(book: WorkBook): (cell: CellObject | undefined) => string {
 function* open(content: Uint8Array | string): Sliced<WorkBook> {
   try {
     if (typeof content !== 'string' && content[0] === 'P'.charCodeAt(0)) yield* checkUnpackedSize(content);
-    const readWith = (cellText: boolean): WorkBook => read(content, {
-      type: typeof content === 'string' ? 'string' : 'array',
-      dense: true,
-      sheetRows: MOST_LINES + 1,
-      cellNF: true,
-      cellText,
-      cellHTML: false,
-      cellFormula: false,
-    });
+    const readWith = (cellText: boolean): WorkBook =>
+      read(content, {
+        type: typeof content === 'string' ? 'string' : 'array',
+        dense: true,
+        sheetRows: MOST_LINES + 1,
+        cellNF: true,
+        cellText,
+        cellHTML: false,
+        cellFormula: false,
+      });
     // An East Asian date format is known only by the text that it gives, which is slow to make. Without
     // it such a date stays a count of days, and that reads rightly unless the count began in 1904.
     const book = readWith(false);
@@ -93,12 +97,14 @@ export function* readWorkbook(content: Uint8Array | string): Sliced<Page[]> {
   const pages: Page[] = [];
   for (const name of names) {
     const { '!data': rows = [], '!fullref': uncut } = book.Sheets[name] ?? {};
-    if (uncut && utils.decode_range(uncut as string).e.r > MOST_LINES && rows[MOST_LINES]) throw tooManyRows();
+    if (uncut && utils.decode_range(uncut as string).e.r > MOST_LINES && rows[MOST_LINES])
+      throw tooManyRows();
     const sheet = names.length > 1 ? name : undefined;
-    const lines = yield* mapSliced(
-      Array.from(rows as CellObject[][]),
-      (row = [], index): Line => ({ number: index + 1, cells: Array.from(row, spell), sheet }),
-    );
+    const lines = yield* mapSliced(Array.from(rows as CellObject[][]), (row = [], index): Line => ({
+      number: index + 1,
+      cells: Array.from(row, spell),
+      sheet,
+    }));
     pages.push({ lines: lines.filter(({ cells }) => cells.some(Boolean)) });
   }
   return pages;
