@@ -11,6 +11,7 @@ import { blobOf, bytesOf } from './stand-ins/bytes';
 import { setClock } from './stand-ins/clock';
 import { openWith, pickedFileOf } from './stand-ins/files';
 import { folderControls } from './stand-ins/folders';
+import { allowCamera } from './stand-ins/photos';
 import { reminderControls } from './stand-ins/reminders';
 import { useSentMessage } from './stand-ins/sharing';
 
@@ -56,6 +57,7 @@ export const controls = {
   ...reminderControls,
   ...folderControls,
   openWith,
+  allowCamera,
   moveToNewPhone,
   damagePageWith,
   resume,
@@ -69,7 +71,11 @@ export const controls = {
     resume();
   },
   listPhotos: services.photos.list,
-  writePhoto: services.photos.write,
+  /** With the thumbnail that a photo has once a list has shown it. */
+  async writePhoto(name: string, bytes: Uint8Array): Promise<void> {
+    await services.photos.write(name, bytes);
+    await services.photos.thumbnailOf(name);
+  },
   sentMessage: useSentMessage.getState,
   async sql(statement: string, params?: SqlValue[]): Promise<SqlValue[][]> {
     const database = databaseOn(await services.database.open(), services);

@@ -10,3 +10,6 @@ export const DRAFT_FILE = 'draft.db';
 // Both are in the app's document folder. app.config.ts keeps them out of iOS's backup.
 export const DATABASE_FOLDER = 'SQLite';
 export const PHOTO_FOLDER = 'photos';
+
+/** In the cache folder, since a thumbnail can be made again. */
+export const THUMBNAIL_FOLDER = 'thumbnails';

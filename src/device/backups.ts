@@ -2,7 +2,7 @@ import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
 
-import { PHOTO_FOLDER } from '@/constants/files';
+import { PHOTO_FOLDER, THUMBNAIL_FOLDER } from '@/constants/files';
 import { checkSeal, sealFor } from '@/domain/backup/seal';
 import type { BackupStore } from '@/services/backups';
 
@@ -16,7 +16,7 @@ import { closingAfter, openDatabase } from './sqlite';
 const UNFINISHED = 'unfinished.tmp';
 
 /** Where the pickers, the image manipulator and our photo store keep files in the cache. */
-const CACHE_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', PHOTO_FOLDER];
+const CACHE_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator', PHOTO_FOLDER, THUMBNAIL_FOLDER];
 
 /** Copying is not atomic, so the copy takes its name only when it is whole. */
 async function copyIn(source: File, name: string): Promise<void> {

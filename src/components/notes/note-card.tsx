@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DayLeaf } from '@/components/dates/day-leaf';
+import { Thumbnail } from '@/components/photos/photo-image';
 import { TagList } from '@/components/tags/tag-list';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
@@ -36,6 +37,13 @@ export function NoteCard({ note, onPress }: { note: NoteSummary; onPress(): void
           </Inline>
         </Inline>
         {lines.length === 0 && <Excerpt note={note} />}
+        {!!note.photos?.length && (
+          <Inline>
+            {note.photos.map((name) => (
+              <Thumbnail key={name} name={name} />
+            ))}
+          </Inline>
+        )}
         <TagList tags={note.tags} />
       </Touchable>
       {lines.length > 0 && <Checklist key={note.id} id={note.id} lines={lines} glimpse={8} />}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { PhotosField } from '@/components/photos/photos-field';
 import { TagsField } from '@/components/tags/tags-field';
 import { ChoiceChips } from '@/components/ui/chip';
 import { DayField, SwitchField } from '@/components/ui/form/fields';
@@ -48,6 +49,7 @@ export function NoteForm({ note, kind: firstKind = 'note' }: Props): ReactElemen
         {kind === 'moment' && <DayField form={form} name="date" label={t('fields.date')} />}
         <SwitchField form={form} name="pinned" label={t('notes.pin')} />
         <TagsField form={form} name="tags" />
+        <PhotosField form={form} name="photos" label={t('photos.label')} />
       </FormGroup>
     </FormScreen>
   );

@@ -3,6 +3,7 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { PhotosField } from '@/components/photos/photos-field';
 import { AmountField, ChoiceField, DayField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
@@ -13,8 +14,15 @@ import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { RepairExpense } from './repair-expense';
 import { offerExpenseAfter } from './repair-expense-sheet';
+import { RepairItem } from './repair-item';
 
-export function RepairForm({ repair }: { repair?: ShownRepair }): ReactElement {
+interface Props {
+  repair?: ShownRepair;
+  /** What a new one is about. */
+  itemId?: string;
+}
+
+export function RepairForm({ repair, itemId: firstItemId }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -29,6 +37,8 @@ export function RepairForm({ repair }: { repair?: ShownRepair }): ReactElement {
     status: repair?.status ?? 'open',
     openedOn: repair?.openedOn ?? today,
     closedOn: repair?.closedOn ?? today,
+    itemId: repair ? (repair.itemId ?? null) : (firstItemId ?? null),
+    photos: repair?.photos ?? [],
   };
   const form = useForm({
     schema: (rules) =>
@@ -40,11 +50,16 @@ export function RepairForm({ repair }: { repair?: ShownRepair }): ReactElement {
         status: z.enum(REPAIR_STATUSES),
         openedOn: rules.day,
         closedOn: rules.day,
+        itemId: z.string().nullable(),
+        photos: z.array(z.string()),
       }),
     initial,
     save: (values) => save.attempt({ ...values, id }).then(offerExpenseAfter),
   });
-  const status = useWatch({ control: form.control, name: 'status' });
+  const [status, itemId, openedOn] = useWatch({
+    control: form.control,
+    name: ['status', 'itemId', 'openedOn'],
+  });
   const { isDirty } = useFormState({ control: form.control });
 
   // Recording or restoring its expense from here changes the cost, and Save must not put the old one back.
@@ -75,7 +90,13 @@ export function RepairForm({ repair }: { repair?: ShownRepair }): ReactElement {
           />
         ))}
         <AmountField optional form={form} name="cost" label={t('repairs.cost')} />
+        <PhotosField form={form} name="photos" label={t('photos.label')} />
       </FormGroup>
+      <RepairItem
+        itemId={itemId}
+        openedOn={openedOn ?? today}
+        onChange={(picked) => form.set('itemId', picked)}
+      />
       <FormGroup>
         <ChoiceField
           form={form}

@@ -28,13 +28,17 @@ interface Props {
 export function RepairRow({ repair, onPress, onMove }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { title: name, status, cost, openedOn, closedOn, expenseId, expenseTrashed } = repair;
+  const { title: name, status, cost, openedOn, closedOn, expenseId, expenseTrashed, photos = [] } = repair;
   return (
     <>
       <Row
         icon={<IconDisc {...STATUS_SYMBOLS[status]} />}
         title={name}
-        caption={[repair.location, repair.vendor]}
+        caption={[
+          repair.location,
+          repair.vendor,
+          photos.length > 0 && t('photos.count', { count: photos.length }),
+        ]}
         figure={cost === null ? undefined : format.money(cost)}
         onPress={onPress}
       >

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryField } from '@/components/categories/category-field';
+import { PhotosField } from '@/components/photos/photos-field';
 import { GoodPicture } from '@/components/pictures/good-picture';
 import { PictureField } from '@/components/pictures/picture-field';
 import { TagsField } from '@/components/tags/tags-field';
@@ -12,7 +13,9 @@ import { FormRow } from '@/components/ui/form/form-row';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { MoreFields } from '@/components/ui/form/more-fields';
 import { Text } from '@/components/ui/text';
+import { WarrantyField } from '@/components/warranty/warranty-field';
 import type { ListedItem } from '@/domain/stock/item';
+import { hasPapers } from '@/domain/warranty';
 import { useFiledByName, useQuantitiesInUnit } from '@/hooks/stock/use-following-fields';
 import { useItemForm } from '@/hooks/stock/use-item-form';
 import { useFormat } from '@/hooks/use-settings';
@@ -32,7 +35,12 @@ export function ItemForm({ item, isNew = false }: { item: ListedItem; isNew?: bo
   useFiledByName(form, isNew);
   useQuantitiesInUnit(form, item);
   const hasRareFields =
-    !!item.shop || !!item.purchaseDate || item.usageCount > 0 || item.favourite || item.tags.length > 0;
+    !!item.shop ||
+    !!item.purchaseDate ||
+    item.usageCount > 0 ||
+    item.favourite ||
+    item.tags.length > 0 ||
+    hasPapers(item);
   return (
     <FormScreen title={t(isNew ? 'stock.newItem' : 'stock.editItem')} form={form}>
       <FormGroup>
@@ -83,11 +91,14 @@ export function ItemForm({ item, isNew = false }: { item: ListedItem; isNew?: bo
       </FormGroup>
       <MoreFields
         form={form}
-        names={['shop', 'purchaseDate', 'usageCount', 'favourite', 'tags']}
+        names={['shop', 'purchaseDate', 'warrantyUntil', 'note', 'usageCount', 'favourite', 'tags']}
         open={hasRareFields}
       >
         <TextField form={form} name="shop" label={t('trip.shop')} placeholder={t('fields.optional')} />
         <DayField optional form={form} name="purchaseDate" label={t('stock.fields.purchaseDate')} />
+        <WarrantyField form={form} itemId={item.id} />
+        <TextField form={form} name="note" label={t('fields.note')} placeholder={t('warranty.noteExample')} />
+        <PhotosField form={form} name="photos" label={t('photos.label')} />
         <TextField form={form} name="usageCount" label={t('stock.use.times')} inputMode="numeric" />
         <SwitchField form={form} name="favourite" label={t('stock.fields.favourite')} />
         <TagsField form={form} name="tags" />

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/badge';
 import { Inline } from '@/components/ui/layout';
 import { Row } from '@/components/ui/row';
+import { RowActions } from '@/components/ui/row-actions';
 import type { Outfit } from '@/domain/wardrobe/piece';
 import { useNavigator } from '@/hooks/use-navigator';
 
 import { PiecePicture } from './piece-picture';
+import { WearButtons } from './wear-buttons';
 
 const MOST_SHOWN = 10;
 
@@ -18,18 +20,25 @@ export function OutfitRow({ outfit: { id, name, pieces } }: { outfit: Outfit }):
   const shown = pieces.slice(0, MOST_SHOWN);
   const rest = pieces.length - shown.length;
   return (
-    <Row
-      chevron
-      title={name}
-      caption={[...shown.map((piece) => piece.name), rest > 0 && t('wardrobe.morePieces', { count: rest })]}
-      onPress={() => navigator.navigate('OutfitEditor', { id })}
-    >
-      <Inline gap="xs">
-        {shown.map((piece) => (
-          <PiecePicture key={piece.id} piece={piece} size={58} />
-        ))}
-        {pieces.length === 0 && <Badge label={t('wardrobe.empty')} />}
-      </Inline>
-    </Row>
+    <>
+      <Row
+        chevron
+        title={name}
+        caption={[...shown.map((piece) => piece.name), rest > 0 && t('wardrobe.morePieces', { count: rest })]}
+        onPress={() => navigator.navigate('OutfitEditor', { id })}
+      >
+        <Inline gap="xs">
+          {shown.map((piece) => (
+            <PiecePicture key={piece.id} piece={piece} size={58} />
+          ))}
+          {pieces.length === 0 && <Badge label={t('wardrobe.empty')} />}
+        </Inline>
+      </Row>
+      {pieces.length > 0 && (
+        <RowActions>
+          <WearButtons name={name} pieces={pieces} />
+        </RowActions>
+      )}
+    </>
   );
 }

@@ -1,10 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PhotoButtons } from '@/components/photos/photo-buttons';
 import { Button } from '@/components/ui/button';
-import { Inline } from '@/components/ui/layout';
-import { Notice } from '@/components/ui/notice';
-import { usePickPhoto } from '@/hooks/wardrobe/use-photo';
+import { PIXELS } from '@/domain/photo';
+import { usePickPhoto } from '@/hooks/photos/use-pick-photo';
 
 import { PhotoCard } from './photo-card';
 import type { PictureProps } from './piece-picture';
@@ -15,36 +15,13 @@ interface Props extends Pick<PictureProps, 'piece'> {
 
 export function PhotoPicker({ piece, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const pickPhoto = usePickPhoto();
-  const [state, setState] = useState<'ready' | 'picking' | 'failed'>('ready');
-
-  const pick = (): void => {
-    setState('picking');
-    pickPhoto().then(
-      (photo) => {
-        if (photo) onChange(photo);
-        setState('ready');
-      },
-      () => setState('failed'),
-    );
-  };
-
+  const picking = usePickPhoto(PIXELS.plain, onChange);
   return (
     <PhotoCard piece={piece} size={132}>
-      {state === 'failed' && <Notice tone="negative" message={t('wardrobe.photoFailed')} />}
-      <Inline>
-        <Button
-          grow
-          variant="secondary"
-          icon="image-outline"
-          label={t(piece.photo ? 'wardrobe.changePhoto' : 'wardrobe.addPhoto')}
-          disabled={state === 'picking'}
-          onPress={pick}
-        />
-        {piece.photo !== null && (
-          <Button grow variant="secondary" label={t('wardrobe.removePhoto')} onPress={() => onChange(null)} />
-        )}
-      </Inline>
+      <PhotoButtons {...picking} replaces={piece.photo !== null} />
+      {piece.photo !== null && (
+        <Button variant="plain" label={t('photos.remove')} onPress={() => onChange(null)} />
+      )}
     </PhotoCard>
   );
 }

@@ -5,11 +5,12 @@ import { View } from 'react-native';
 import { z } from 'zod';
 
 import { TagsField } from '@/components/tags/tags-field';
-import { ChoiceField, TextField } from '@/components/ui/form/fields';
+import { AmountField, ChoiceField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
 import { type Piece, PIECE_TYPES } from '@/domain/wardrobe/piece';
 import { useForm, useRecordId } from '@/hooks/use-form';
+import { useFormat } from '@/hooks/use-settings';
 import { useSavePiece } from '@/hooks/wardrobe/use-wardrobe';
 import { setView, useSegmentsStore } from '@/store/segments.store';
 
@@ -19,6 +20,7 @@ import { PhotoPicker } from './photo-picker';
 /** Edits the piece, or with none adds one of the type that the grid shows. */
 export function PieceForm({ piece }: { piece: Piece | null }): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const id = useRecordId(piece?.id);
   const savePiece = useSavePiece();
   const shownType = useSegmentsStore(({ wardrobe }) => PIECE_TYPES.find((type) => type === wardrobe));
@@ -29,6 +31,7 @@ export function PieceForm({ piece }: { piece: Piece | null }): ReactElement {
         type: z.enum(PIECE_TYPES),
         brand: rules.optionalName,
         colour: rules.optionalName,
+        price: rules.optionalAmount,
         photo: z.string().nullable(),
         tags: rules.tags,
       }),
@@ -37,6 +40,7 @@ export function PieceForm({ piece }: { piece: Piece | null }): ReactElement {
       type: piece?.type ?? shownType ?? 'tops',
       brand: piece?.brand ?? '',
       colour: piece?.colour ?? '',
+      price: format.typedMoney(piece?.price ?? null),
       photo: piece?.photo ?? null,
       tags: piece?.tags ?? [],
     },
@@ -77,6 +81,7 @@ export function PieceForm({ piece }: { piece: Piece | null }): ReactElement {
           />
           <ColourSwatches typed={colour} onPick={(picked) => form.set('colour', picked)} />
         </View>
+        <AmountField optional form={form} name="price" label={t('fields.price')} />
         <TagsField form={form} name="tags" />
       </FormGroup>
     </FormScreen>

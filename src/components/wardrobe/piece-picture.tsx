@@ -1,13 +1,13 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G, Path } from 'react-native-svg';
 
+import { PhotoImage } from '@/components/photos/photo-image';
 import { RADIUS, wash } from '@/constants/theme';
 import { type Likeness, likenessOf } from '@/domain/wardrobe/likeness';
 import type { Piece } from '@/domain/wardrobe/piece';
+import { usePhoto } from '@/hooks/photos/use-photo';
 import { useTheme } from '@/hooks/use-theme';
-import { usePhoto } from '@/hooks/wardrobe/use-photo';
 
 import { CLOTHS, DRAWINGS } from './drawings';
 
@@ -15,28 +15,19 @@ export interface PictureProps {
   piece: Pick<Piece, 'name' | 'type' | 'colour' | 'photo'>;
   /** Makes it a rounded square of its own. Otherwise it is as wide as its parent. */
   size?: number;
-  /** Shows all of a photo that is not square, rather than its middle. */
+  /** Shows all of the photo itself, which is too heavy for a list, rather than the middle of its thumbnail. */
   whole?: boolean;
 }
 
 /** A piece's photo or, when it has none that can be shown, a drawing of it. Always decoration. */
 export function PiecePicture({ piece, size, whole }: PictureProps): ReactElement {
-  const { uri, reportUnreadable } = usePhoto(piece.photo);
+  const { uri, reportUnreadable } = usePhoto(piece.photo, whole ? 'full' : 'thumbnail');
   return (
     <View aria-hidden style={[styles.square, size !== undefined && [styles.rounded, { width: size }]]}>
-      {uri === null ? (
-        <Drawing {...likenessOf(piece)} />
-      ) : (
-        <Image
-          source={uri && { uri }}
-          // A copy in the disk cache would outlive the photo.
-          cachePolicy="memory"
-          recyclingKey={piece.photo}
-          contentFit={whole ? 'contain' : 'cover'}
-          onError={reportUnreadable}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {uri === null && <Drawing {...likenessOf(piece)} />}
+      {uri ? (
+        <PhotoImage uri={uri} contentFit={whole ? 'contain' : 'cover'} onError={reportUnreadable} />
+      ) : null}
     </View>
   );
 }

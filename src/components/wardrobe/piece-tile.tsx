@@ -14,10 +14,11 @@ interface Props {
   piece: Piece;
   /** Set it, either way, and the tile is a checkbox rather than a button. */
   chosen?: boolean;
+  caption?: string | null;
   onPress(): void;
 }
 
-export function PieceTile({ piece, chosen, onPress }: Props): ReactElement {
+export function PieceTile({ piece, chosen, caption, onPress }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -34,7 +35,7 @@ export function PieceTile({ piece, chosen, onPress }: Props): ReactElement {
         <Text variant="chip" tone={chosen ? 'onAccent' : 'text'}>
           {piece.name}
         </Text>
-        {piece.brand && chosen === undefined ? <Caption>{piece.brand}</Caption> : null}
+        {caption ? <Caption>{caption}</Caption> : null}
       </View>
       {chosen && (
         <View style={styles.tick}>

@@ -40,15 +40,21 @@ export const isReminderOn = async (backup: Connection): Promise<boolean> =>
 
 /** The photos that a database's rows name. One of an earlier format may lack some of the columns. */
 export async function listNamedPhotos(connection: Connection): Promise<string[]> {
-  const names = new Set<string>();
-  for (const column of PHOTO_COLUMNS) {
-    const table = getTableName(column.table);
-    const known = await connection.query(`SELECT name FROM pragma_table_info(?, 'main')`, [table]);
-    if (!known.flat().includes(column.name)) continue;
-    const rows = await connection.query(`SELECT "${column.name}" FROM main."${table}"`);
-    for (const [name] of rows) if (name !== null) names.add(String(name));
-  }
-  return [...names];
+  const present = await connection.query(
+    `SELECT own.name || '.' || field.name
+    FROM main.sqlite_schema AS own, pragma_table_info(own.name, 'main') AS field
+    WHERE own.type = 'table' AND field.name IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(PHOTO_COLUMNS.map(({ name }) => name))],
+  );
+  const selects = PHOTO_COLUMNS.flatMap(({ table, name, dataType }) => {
+    if (!present.flat().includes(`${getTableName(table)}.${name}`)) return [];
+    const rows = `main."${getTableName(table)}"`;
+    return dataType === 'json'
+      ? `SELECT entry.value FROM ${rows}, json_each("${name}") AS entry WHERE "${name}" <> '[]'`
+      : `SELECT "${name}" FROM ${rows} WHERE "${name}" IS NOT NULL`;
+  });
+  const names = selects.length > 0 ? await connection.query(selects.join(' UNION ALL ')) : [];
+  return [...new Set(names.flat().map(String))];
 }
 
 export async function addPhoto(backup: Connection, name: string, bytes: Uint8Array): Promise<void> {

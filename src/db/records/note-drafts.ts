@@ -32,7 +32,7 @@ export async function keepDraft(writer: Writer, typed: Note, draftId: string): P
   await finishDraft(writer, note, draftId);
   for (const [index, body] of sequels.entries()) {
     const title = `${shortened(titleOf(note), SEQUEL_TITLE_LENGTH)} (${index + 2})`;
-    await saveNote(writer, { ...note, id: `${draftId}:${index}`, title, body });
+    await saveNote(writer, { ...note, id: `${draftId}:${index}`, title, body, photos: [] });
   }
   return { id: draftId, noteId: typed.id, before };
 }

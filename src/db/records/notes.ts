@@ -30,6 +30,7 @@ const SUMMARY = {
   pinned: notes.pinned,
   date: notes.date,
   tags: notes.tags,
+  photos: notes.photos,
   preview: notes.preview,
   list: sql<
     string | null

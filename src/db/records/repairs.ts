@@ -20,6 +20,7 @@ import { type Removed, removeRows } from '../removal';
 import { expenses } from '../schema/expenses';
 import { repairs } from '../schema/repairs';
 import { searchTextFor } from '../schema/traits';
+import { findItem, updateItem } from '../stock/items';
 
 const COLUMNS = {
   ...getTableColumns(repairs),
@@ -44,6 +45,10 @@ export const listRepairs = ({ db }: Reader, page: Page): Promise<ShownRepair[]> 
 export const listOpenRepairs = ({ db }: Reader): Promise<Repair[]> =>
   db.select().from(repairs).where(isOpen).orderBy(repairs.openedOn);
 
+/** The latest first. */
+export const listRepairsOf = ({ db }: Reader, itemId: string): Promise<Repair[]> =>
+  db.select().from(repairs).where(eq(repairs.itemId, itemId)).orderBy(desc(repairs.openedOn));
+
 export async function sumRepairs({ db, today }: Reader): Promise<RepairTotals> {
   const pastYear = and(eq(repairs.status, 'done'), gt(repairs.closedOn, addDays(today, -365)));
   const costWhere = (condition?: SQL): SQL<number> =>
@@ -60,9 +65,17 @@ export async function getRepair({ db }: Reader, id: string): Promise<ShownRepair
   return (await db.select(COLUMNS).from(repairs).where(eq(repairs.id, id)).get()) ?? null;
 }
 
+/** Touches the item, so that unticking the line that made it no longer removes it. Null if it was deleted meanwhile. */
+async function claimItem(writer: Writer, itemId: string): Promise<string | null> {
+  if (!(await findItem(writer, itemId))) return null;
+  await updateItem(writer, itemId, {});
+  return itemId;
+}
+
 export async function saveRepair(writer: Writer, draft: RepairDraft): Promise<RepairChange> {
   const row = {
     ...draft,
+    itemId: draft.itemId && (await claimItem(writer, draft.itemId)),
     closedOn: closingDayOf(draft, writer.today),
     searchText: searchTextFor(repairs, draft),
   };

@@ -5,6 +5,7 @@ import { LIMITS } from '@/domain/limits';
 import { NOTE_KINDS, PREVIEW_LENGTH } from '@/domain/records/note';
 
 import { hasLength, isCount, isDay, isFlag, isList, isName, isOneOf } from './checks';
+import { isPhotoList } from './photos';
 import { withTraits } from './traits';
 
 export const notes = withTraits(
@@ -21,6 +22,7 @@ export const notes = withTraits(
       happenedOn: text('happened_on'),
       updatedAt: integer('updated_at').notNull(),
       tags: text('tags', { mode: 'json' }).$type<string[]>().notNull(),
+      photos: text('photos', { mode: 'json' }).$type<string[]>().notNull().default([]),
       // The long columns come last, so that SQLite reaches the others without reading them.
       preview: text('preview').notNull().default(''),
       body: text('body').notNull(),
@@ -42,13 +44,14 @@ export const notes = withTraits(
       isDay(t.happenedOn),
       isCount(t.updatedAt),
       isList(t.tags),
+      ...isPhotoList('notes', t.photos),
       hasLength(t.preview, 0, PREVIEW_LENGTH),
       hasLength(t.body, 0, LIMITS.noteBody),
     ],
   ),
   {
     numbers: { openCount: 'plain' },
-    photos: [],
+    photos: ['photos'],
     tags: ['tags'],
     search: { group: 'notes', fields: ['title', 'tags', 'body'] },
     records: { section: 'notes' },

@@ -6,6 +6,8 @@ import { REPAIR_STATUSES } from '@/domain/records/repair';
 
 import { isBetween, isCount, isDay, isName, isOneOf } from './checks';
 import { expenses } from './expenses';
+import { isPhotoList } from './photos';
+import { items } from './stock';
 import { withTraits } from './traits';
 
 export const repairs = withTraits(
@@ -23,11 +25,14 @@ export const repairs = withTraits(
       expenseId: text('expense_id')
         .unique()
         .references(() => expenses.id, { onDelete: 'set null' }),
+      itemId: text('item_id').references(() => items.id, { onDelete: 'set null' }),
+      photos: text('photos', { mode: 'json' }).$type<string[]>().notNull().default([]),
       searchText: text('search_text').notNull(),
       createdAt: integer('created_at').notNull(),
     },
     (t) => [
       index('repairs_by_status').on(t.status, t.closedOn, t.openedOn),
+      index('repairs_by_item').on(t.itemId, t.openedOn),
       isName(t.title),
       isName(t.vendor),
       isName(t.location),
@@ -37,12 +42,13 @@ export const repairs = withTraits(
       isDay(t.closedOn),
       check('done_has_closing_day', sql`(${t.status} = 'done') = (${t.closedOn} IS NOT NULL)`),
       check('closed_after_opened', sql`${t.closedOn} >= ${t.openedOn}`),
+      ...isPhotoList('repairs', t.photos),
       isCount(t.createdAt),
     ],
   ),
   {
     numbers: { cost: 'money' },
-    photos: [],
+    photos: ['photos'],
     tags: [],
     search: { group: 'repairs', fields: ['title', 'vendor', 'location'] },
     records: { section: 'repairs' },

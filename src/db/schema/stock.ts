@@ -18,6 +18,7 @@ import {
   isPriced,
   isQuantity,
 } from './checks';
+import { isPhotoList } from './photos';
 import { withTraits } from './traits';
 
 export const items = withTraits(
@@ -43,6 +44,9 @@ export const items = withTraits(
       usageCount: integer('usage_count').notNull().default(0),
       favourite: integer('favourite', { mode: 'boolean' }).notNull().default(false),
       tags: text('tags', { mode: 'json' }).$type<string[]>().notNull().default([]),
+      note: text('note'),
+      warrantyUntil: text('warranty_until'),
+      photos: text('photos', { mode: 'json' }).$type<string[]>().notNull().default([]),
       /** The days that it keeps once opened, as last given. */
       keepsOpened: integer('keeps_opened'),
       /** When the user last said that it is still there. */
@@ -69,6 +73,9 @@ export const items = withTraits(
         .where(sql`quantity = 0 AND min_stock IS NULL`),
       index('items_by_category').on(t.categoryId, t.searchText),
       index('items_by_place').on(t.placeId, t.searchText),
+      index('items_by_warranty')
+        .on(t.warrantyUntil)
+        .where(sql`warranty_until IS NOT NULL`),
       isName(t.name),
       hasLength(t.unit, 0, LIMITS.unit),
       hasLength(t.shop, 1, LIMITS.name),
@@ -80,6 +87,9 @@ export const items = withTraits(
       isCount(t.usageCount),
       isFlag(t.favourite),
       isList(t.tags),
+      hasLength(t.note, 1, LIMITS.memo),
+      isDay(t.warrantyUntil),
+      ...isPhotoList('items', t.photos),
       isBetween(t.keepsOpened, 1, LONGEST_KEEPING),
       isDay(t.checkedOn),
       isFlag(t.leftUnfiled),
@@ -96,9 +106,9 @@ export const items = withTraits(
       usageCount: 'plain',
       keepsOpened: 'plain',
     },
-    photos: [],
+    photos: ['photos'],
     tags: ['tags'],
-    search: { group: 'stock', fields: ['name', 'unit', 'tags'] },
+    search: { group: 'stock', fields: ['name', 'unit', 'tags', 'note'] },
     records: { section: 'stock' },
   },
 );

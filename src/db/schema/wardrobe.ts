@@ -3,7 +3,7 @@ import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-or
 
 import { PIECE_TYPES } from '@/domain/wardrobe/piece';
 
-import { isCount, isList, isName, isOneOf } from './checks';
+import { isAmount, isCount, isDay, isList, isName, isOneOf } from './checks';
 import { withTraits } from './traits';
 
 export const pieces = withTraits(
@@ -15,6 +15,7 @@ export const pieces = withTraits(
       type: text('type', { enum: PIECE_TYPES }).notNull(),
       brand: text('brand'),
       colour: text('colour'),
+      price: integer('price'),
       /** A bare file name, because iOS moves the document folder at updates. */
       photo: text('photo'),
       tags: text('tags', { mode: 'json' }).$type<string[]>().notNull(),
@@ -27,22 +28,38 @@ export const pieces = withTraits(
       isOneOf(t.type, PIECE_TYPES),
       isName(t.brand),
       isName(t.colour),
+      isAmount(t.price),
       isName(t.photo),
       check(
         'photo_is_bare_name',
-        sql`${t.photo} GLOB '[0-9a-z]*.jpg' AND ${t.photo} NOT GLOB '*[^0-9a-z.-]*'`,
+        sql`(${t.photo} GLOB '[0-9a-z]*.jpg' OR ${t.photo} GLOB '[0-9a-z]*.webp') AND ${t.photo} NOT GLOB '*[^0-9a-z.-]*'`,
       ),
       isList(t.tags),
       isCount(t.createdAt),
     ],
   ),
   {
-    numbers: {},
+    numbers: { price: 'money' },
     photos: ['photo'],
     tags: ['tags'],
     search: { group: 'wardrobe', fields: ['name', 'brand', 'colour', 'tags'] },
     records: { section: 'wardrobe' },
   },
+);
+
+/** The days on which each piece was worn. */
+export const wears = withTraits(
+  sqliteTable(
+    'wears',
+    {
+      pieceId: text('piece_id')
+        .notNull()
+        .references(() => pieces.id, { onDelete: 'cascade' }),
+      day: text('day').notNull(),
+    },
+    (t) => [primaryKey({ columns: [t.pieceId, t.day] }), isDay(t.day)],
+  ),
+  { numbers: {}, photos: [], tags: [], search: null, records: null },
 );
 
 export const outfits = withTraits(

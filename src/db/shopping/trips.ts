@@ -52,6 +52,7 @@ export async function listTripLines(reader: Reader): Promise<WaitingLine[]> {
 async function recordExpense(writer: Writer, trip: Trip, sum: Money): Promise<Expense | null> {
   const { date, shop, expense } = trip;
   const amount = expense?.receipt ?? sum;
+  if (amount === 0 && expense?.photos?.length) throw new RuleError('photos.needsTotal', { field: 'receipt' });
   if (!expense || amount === 0) return null;
   if (amount > LIMITS.amount) throw new RuleError('trip.tooLarge');
 
@@ -68,6 +69,7 @@ async function recordExpense(writer: Writer, trip: Trip, sum: Money): Promise<Ex
     categoryId: expense.categoryId,
     date,
     note: note || null,
+    photos: expense.photos,
     source: 'trip',
   };
   await saveExpense(writer, recorded);

@@ -10,6 +10,7 @@ import { insertMany } from '../insert-many';
 import { type Removed, removeRows, restoreRows } from '../removal';
 import { findItem, findNamesake } from './items';
 import { listThrownOut } from './waste';
+import { repairs } from '../schema/repairs';
 import { dismissedOffers, lines } from '../schema/shopping';
 import { items, packs, pastWaste, stockChanges } from '../schema/stock';
 import { isAmong, isOpenFor, type LineRow } from '../shopping/lines';
@@ -38,10 +39,11 @@ interface DeletedItem {
   /** Its lines on the list, as they were. */
   listed: Borrowed[];
   wasteIds: string[];
+  repairIds: string[];
   removed: Removed;
 }
 
-/** Deletes an item with its packs and history. Its lines stay as they showed, and so does past waste. */
+/** Deletes an item with its packs and history. Its lines stay as they showed, and so do its repairs and past waste. */
 export async function deleteItem(writer: Writer, itemId: string): Promise<DeletedItem | null> {
   const { db } = writer;
   const item = await findItem(writer, itemId);
@@ -59,6 +61,7 @@ export async function deleteItem(writer: Writer, itemId: string): Promise<Delete
   );
   const waste = await listThrownOut(writer, eq(stockChanges.itemId, itemId));
   await insertMany(writer, pastWaste, waste);
+  const mended = await db.select({ id: repairs.id }).from(repairs).where(eq(repairs.itemId, itemId));
 
   const removed = await removeRows(
     writer,
@@ -68,17 +71,23 @@ export async function deleteItem(writer: Writer, itemId: string): Promise<Delete
     [dismissedOffers, eq(dismissedOffers.itemId, itemId)],
   );
   const [lineIds, wasteIds] = [linked.map((line) => line.id), waste.map((row) => row.id)];
-  return removed && { item, lineIds, listed, wasteIds, removed };
+  return (
+    removed && { item, lineIds, listed, wasteIds, repairIds: mended.map((repair) => repair.id), removed }
+  );
 }
 
 export async function restoreItem(writer: Writer, deleted: DeletedItem): Promise<void> {
   const { db } = writer;
-  const { item, lineIds, listed, wasteIds, removed } = deleted;
+  const { item, lineIds, listed, wasteIds, repairIds, removed } = deleted;
   if (await findNamesake(writer, item))
     throw new RuleError('stock.errors.addedAgain', { values: { name: item.name } });
   await restoreRows(writer, removed);
   await db.delete(pastWaste).where(among(pastWaste.id, wasteIds));
   await db.update(lines).set({ itemId: item.id }).where(among(id, lineIds));
+  await db
+    .update(repairs)
+    .set({ itemId: item.id })
+    .where(and(among(repairs.id, repairIds), isNull(repairs.itemId)));
 
   // A line that was edited since keeps what it has now.
   const present = await db.select(borrowedColumns).from(lines).where(isAmong(listed));

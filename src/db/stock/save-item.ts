@@ -12,6 +12,7 @@ import { recordChanges, rowsOfItems, storeHoldings } from './holdings';
 import { findItem, findNamesake, insertItems, updateItem } from './items';
 import { learnShelfLife } from './packs';
 import { isRecorded } from './quantities';
+import { repairs } from '../schema/repairs';
 import { dismissedOffers, lines } from '../schema/shopping';
 import { items, stockChanges } from '../schema/stock';
 import { searchTextFor } from '../schema/traits';
@@ -76,6 +77,7 @@ export async function mergeItem(writer: Writer, draft: ItemDraft, isNew = false)
     [stockChanges, among(stockChanges.itemId, both)],
     [lines, among(lines.itemId, both)],
     [lines, isOpenFor([survivor, saved ?? draft])],
+    [repairs, among(repairs.itemId, both)],
     [dismissedOffers, eq(dismissedOffers.itemId, draft.id)],
   );
 
@@ -85,6 +87,7 @@ export async function mergeItem(writer: Writer, draft: ItemDraft, isNew = false)
     .set({ itemId: survivor.id, takenPacks: null })
     .where(among(stockChanges.itemId, both));
   await db.update(lines).set({ itemId: survivor.id }).where(eq(lines.itemId, draft.id));
+  await db.update(repairs).set({ itemId: survivor.id }).where(eq(repairs.itemId, draft.id));
   await db.delete(items).where(eq(items.id, draft.id));
   await storeHoldings(writer, [[survivor, combine(survivor, added)]]);
   await writeFields(writer, mergedItem(survivor, draft));

@@ -1,6 +1,6 @@
 import { desc, eq, inArray, type SQL, sql } from 'drizzle-orm';
 
-import { inDressingOrder, type Outfit } from '@/domain/wardrobe/piece';
+import { inDressingOrder, type Outfit, type Piece } from '@/domain/wardrobe/piece';
 import { groupBy } from '@/utils/collections';
 
 import { among } from '../conditions';
@@ -34,12 +34,12 @@ async function outfitsWhere({ db }: Reader, where: SQL | undefined, page?: Page)
 export const listOutfits = (reader: Reader, page: Page): Promise<Outfit[]> =>
   outfitsWhere(reader, undefined, page);
 
-export function listOutfitsWith(reader: Reader, pieceId: string): Promise<Outfit[]> {
+export function listOutfitsWith(reader: Reader, page: Page, pieceId: string): Promise<Outfit[]> {
   const ids = reader.db
     .select({ id: outfitPieces.outfitId })
     .from(outfitPieces)
     .where(eq(outfitPieces.pieceId, pieceId));
-  return outfitsWhere(reader, inArray(outfits.id, ids));
+  return outfitsWhere(reader, inArray(outfits.id, ids), page);
 }
 
 export async function getOutfit(reader: Reader, id: string): Promise<Outfit | null> {
@@ -48,7 +48,7 @@ export async function getOutfit(reader: Reader, id: string): Promise<Outfit | nu
 }
 
 /** A piece that was deleted while the builder was open is left out. */
-export async function saveOutfit({ db, now }: Writer, { id, name, ...outfit }: Outfit): Promise<void> {
+export async function saveOutfit({ db, now }: Writer, { id, name, ...outfit }: Outfit<Piece>): Promise<void> {
   const pieceIds = outfit.pieces.map((piece) => piece.id);
   await db
     .insert(outfits)

@@ -18,6 +18,7 @@ interface NoteHead {
   /** When it was last written or, for a moment, when it happened. */
   date: Day;
   tags: string[];
+  photos?: string[];
 }
 
 export interface Note extends NoteHead {

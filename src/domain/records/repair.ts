@@ -1,3 +1,4 @@
+import { sumOf } from '@/utils/collections';
 import type { Day } from '@/utils/days';
 
 import type { Money } from '../money';
@@ -16,6 +17,9 @@ export interface RepairDraft {
   openedOn: Day;
   /** Set while it is done, and only then. */
   closedOn: Day | null;
+  /** The stock item that it mends. */
+  itemId?: string | null;
+  photos?: string[];
 }
 
 export interface Repair extends RepairDraft {
@@ -40,6 +44,10 @@ export interface RepairTotals {
   /** The costs of those done in the last twelve months. */
   pastYear: Money;
 }
+
+/** The cost of an open one is only an estimate, and does not count. */
+export const spentOn = (repairs: readonly Repair[]): Money =>
+  sumOf(repairs, ({ status, cost }) => (status === 'done' ? (cost ?? 0) : 0));
 
 export const lacksExpense = ({ status, cost, expenseId }: Repair): boolean =>
   status === 'done' && cost !== 0 && expenseId === null;

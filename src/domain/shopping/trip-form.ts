@@ -24,6 +24,8 @@ export type TypedTrip = {
   receipt: string;
   categoryId: string;
   note: string;
+  /** Of the receipt. */
+  photos: string[];
 };
 
 type ReadTrip = Omit<TypedTrip, 'date' | 'shop' | 'receipt' | 'note'> & {
@@ -44,6 +46,7 @@ export const tripSchema = (rules: FieldRules): z.ZodType<ReadTrip, TypedTrip> =>
     receipt: rules.optionalAmount,
     categoryId: z.string(),
     note: rules.memo,
+    photos: z.array(z.string()),
   });
 
 export const includedOf = (lines: readonly TripLine[], edits: TypedTrip['edits']): TripLine[] =>

@@ -51,7 +51,7 @@ export interface Trip {
   /** What became of the stock that was there before. */
   earlier?: Answer[];
   /** Null finishes with no expense. The receipt's total replaces the sum of the lines. */
-  expense: (Pick<Expense, 'categoryId' | 'note'> & { receipt: Money | null }) | null;
+  expense: (Pick<Expense, 'categoryId' | 'note' | 'photos'> & { receipt: Money | null }) | null;
 }
 
 /** The day of the last tick. */

@@ -1,7 +1,9 @@
 import type { Day } from '@/utils/days';
+import { lengthOf } from '@/utils/text';
 
 import { tidyTags } from '../field-rules';
 import { LIMITS } from '../limits';
+import { MOST_PHOTOS } from '../photo';
 import { RuleError } from '../rule-error';
 import { type Holding, holdingOf } from './holding';
 import { expiryOf, type Item, MOST_USES } from './item';
@@ -29,6 +31,16 @@ export function holdingAfterEdit(before: Holding, resized: Holding, { expiryDate
   return { quantity, packs: holdingOf(dated).packs };
 }
 
+/** A serial number or a receipt cannot be had again, so both items' are kept, or the merge is refused. */
+function mergedPapers(survivor: Item, other: Item): Pick<Item, 'note' | 'photos'> {
+  const note = [...new Set([survivor.note, other.note])].filter(Boolean).join(' · ');
+  const photos = [...new Set([...survivor.photos, ...other.photos])];
+  if (lengthOf(note) > LIMITS.memo || photos.length > MOST_PHOTOS) {
+    throw new RuleError('warranty.tooMuchToMerge', { values: { photos: MOST_PHOTOS, limit: LIMITS.memo } });
+  }
+  return { note: note || null, photos };
+}
+
 /** Two items as one. The survivor keeps what it has, and takes from the other only what it lacks. */
 export function mergedItem(survivor: Item, other: Item): Item {
   const { price, priceQuantity } = survivor.price === null ? other : survivor;
@@ -41,6 +53,8 @@ export function mergedItem(survivor: Item, other: Item): Item {
     picture: survivor.picture ?? other.picture,
     minStock: survivor.minStock ?? other.minStock,
     purchaseDate: survivor.purchaseDate ?? other.purchaseDate,
+    warrantyUntil: survivor.warrantyUntil ?? other.warrantyUntil,
+    ...mergedPapers(survivor, other),
     price,
     priceQuantity,
     usageCount: Math.min(MOST_USES, survivor.usageCount + other.usageCount),

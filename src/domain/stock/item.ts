@@ -35,6 +35,10 @@ export interface Item extends Goods, Priced {
   usageCount: number;
   favourite: boolean;
   tags: string[];
+  /** A serial number, or a filter's size. */
+  note: string | null;
+  warrantyUntil: Day | null;
+  photos: string[];
 }
 
 export interface StockItem extends Item, Holding {
@@ -97,6 +101,9 @@ export const blankItem = (id: string, { name, unit }: Named): StockItem => ({
   usageCount: 0,
   favourite: false,
   tags: [],
+  note: null,
+  warrantyUntil: null,
+  photos: [],
   keepsOpened: null,
   checkedOn: null,
   leftUnfiled: false,

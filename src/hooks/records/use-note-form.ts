@@ -19,7 +19,7 @@ import { setView, useSegmentsStore } from '@/store/segments.store';
 import type { Day } from '@/utils/days';
 import { tidy } from '@/utils/text';
 
-export type TypedNote = Omit<Note, 'id' | 'date'> & { date: Day | null };
+export type TypedNote = Omit<Required<Note>, 'id' | 'date'> & { date: Day | null };
 
 /** Keeps the list's filter and search from hiding a note that was just written. */
 function revealNotesOf(kind: NoteKind): void {
@@ -51,6 +51,7 @@ export function useNoteForm(
         date: rules.day,
         pinned: z.boolean(),
         tags: rules.tags,
+        photos: z.array(z.string()),
       }),
     initial: {
       kind: note?.kind ?? kind,
@@ -59,6 +60,7 @@ export function useNoteForm(
       date: note?.happenedOn ?? note?.date ?? today,
       pinned: note?.pinned ?? false,
       tags: note?.tags ?? [],
+      photos: note?.photos ?? [],
     },
     save: async (values) => {
       await finish.attempt({ ...values, id }, draftId);

@@ -34,6 +34,7 @@ export function useTripForm(lines: TripLine[], overdue: Doubt[], categories: Cat
       receipt: '',
       categoryId: categoryIdFor(GROCERIES, categories) ?? UNCATEGORIZED,
       note: '',
+      photos: [],
     },
     async save(read) {
       const trip = tripOf(read, { lines, overdue, usualDates }, { rules, lineTotals });

@@ -14,7 +14,7 @@ import { ask } from '@/store/dialog.store';
 
 import { useMergeItem, useSaveItem } from './use-stock';
 
-type TypedField = 'shop' | 'quantity' | 'minStock' | 'price' | 'priceQuantity' | 'usageCount';
+type TypedField = 'shop' | 'note' | 'quantity' | 'minStock' | 'price' | 'priceQuantity' | 'usageCount';
 export type TypedItem = Omit<Required<ItemDraft>, 'id' | TypedField> & Record<TypedField, string>;
 
 /** An item's form. Saving under another item's name and unit offers to merge the two. */
@@ -77,10 +77,14 @@ export function useItemForm(item: ListedItem, isNew: boolean): Form<TypedItem> {
         usageCount: rules.wholeNumber(0, MOST_USES),
         favourite: z.boolean(),
         tags: rules.tags,
+        note: rules.memo,
+        warrantyUntil: rules.optionalDay,
+        photos: z.array(z.string()),
       }),
     initial: {
       ...item,
       shop: item.shop ?? '',
+      note: item.note ?? '',
       quantity: format.quantity(item.quantity),
       expiryDate: expiryOf(item),
       minStock: format.quantity(item.minStock),

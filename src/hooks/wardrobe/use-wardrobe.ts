@@ -1,15 +1,18 @@
 import { restoreRows } from '@/db/removal';
 import { deleteOutfit, getOutfit, listOutfits, listOutfitsWith, saveOutfit } from '@/db/wardrobe/outfits';
 import { deletePiece, getPiece, listPieces, savePiece } from '@/db/wardrobe/pieces';
-import type { Outfit, Piece, PieceType } from '@/domain/wardrobe/piece';
+import { NEWEST_FIRST, type Outfit, type PieceType, type WornPiece } from '@/domain/wardrobe/piece';
 import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
-export const usePieces = (type: PieceType | 'all', typed = ''): Paged<Piece> =>
-  usePagedRead(listPieces, type, typed);
+export const usePieces = (
+  type: PieceType | 'all',
+  typed = '',
+  arrangement = NEWEST_FIRST,
+): Paged<WornPiece> => usePagedRead(listPieces, type, typed, arrangement);
 
-export const usePiece = (id = ''): Piece | null | undefined => useRead(getPiece, id);
+export const usePiece = (id = ''): WornPiece | null | undefined => useRead(getPiece, id);
 
 export const useSavePiece = (): ActionOf<typeof savePiece> => useWrite(savePiece);
 
@@ -21,7 +24,7 @@ export const useDeletePiece = (name: string): ActionOf<typeof deletePiece> =>
 
 export const useOutfits = (): Paged<Outfit> => usePagedRead(listOutfits);
 
-export const useOutfitsWith = (pieceId: string): Outfit[] | undefined => useRead(listOutfitsWith, pieceId);
+export const useOutfitsWith = (pieceId: string): Paged<Outfit> => usePagedRead(listOutfitsWith, pieceId);
 
 export const useOutfit = (id = ''): Outfit | null | undefined => useRead(getOutfit, id);
 

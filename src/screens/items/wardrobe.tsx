@@ -1,11 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceChips } from '@/components/ui/chip';
 import { Toolbar } from '@/components/ui/screen';
 import { OutfitList } from '@/components/wardrobe/outfit-list';
 import { PieceGrid } from '@/components/wardrobe/piece-grid';
-import { PIECE_TYPES } from '@/domain/wardrobe/piece';
+import { NEWEST_FIRST, PIECE_TYPES } from '@/domain/wardrobe/piece';
 import { setView, useSegmentsStore, useView, type WardrobeView } from '@/store/segments.store';
 
 import type { Segment } from '../segment';
@@ -13,6 +13,7 @@ import type { Segment } from '../segment';
 function Body(): ReactElement {
   const { t } = useTranslation();
   const view = useView('wardrobe');
+  const [arrangement, setArrangement] = useState(NEWEST_FIRST);
   return (
     <>
       <Toolbar>
@@ -28,7 +29,11 @@ function Body(): ReactElement {
           onChange={(chosen) => setView('wardrobe', chosen)}
         />
       </Toolbar>
-      {view === 'outfits' ? <OutfitList /> : <PieceGrid key={view} type={view} />}
+      {view === 'outfits' ? (
+        <OutfitList />
+      ) : (
+        <PieceGrid key={view} type={view} arrangement={arrangement} onArrange={setArrangement} />
+      )}
     </>
   );
 }

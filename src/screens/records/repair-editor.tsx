@@ -11,5 +11,7 @@ export function RepairEditorScreen({ route }: ScreenProps<'RepairEditor'>): Reac
   const id = route.params?.id;
   const repair = useRepair(id);
   if (id && !repair) return <AbsentRecord title={t('repairs.edit')} record={repair} />;
-  return <RepairForm key={repair?.id} repair={repair ?? undefined} />;
+  return (
+    <RepairForm key={repair?.id} repair={repair ?? undefined} itemId={route.params?.itemId || undefined} />
+  );
 }

@@ -33,8 +33,9 @@ export const keepWeeklyCopy = (app: AppContext): Promise<void> =>
  */
 export const findLeftovers = ({ database, services }: AppContext): Promise<string[]> =>
   inTurn(async () => {
-    const named = new Set(await database.readExclusive(listNamedPhotos));
-    const strays = (await services.photos.list()).filter((name) => !named.has(name));
+    const stored = await services.photos.list();
+    const named = new Set(stored.length > 0 ? await database.readExclusive(listNamedPhotos) : []);
+    const strays = stored.filter((name) => !named.has(name));
     for (const file of [STAGED_FILE, DRAFT_FILE]) await services.backups.remove(file);
     return strays;
   });

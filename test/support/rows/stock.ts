@@ -12,7 +12,7 @@ export const ROWS = {
   items: [{ id: 'milk', ...milk, ...priced, quantity: 3000, category_id: 'dairy', place_id: 'fridge',
     min_stock: 1000, purchase_date: '2027-01-05', usage_count: 2, favourite: 1, tags: '["daily","朝"]',
     shop: 'Markt', picture: 'glass-of-milk', keeps_opened: 3, checked_on: '2027-01-06', left_unfiled: 1,
-    created_at: 1 }],
+    note: 'Lot 7', warranty_until: '2029-01-05', created_at: 1 }],
   packs: [{ item_id: 'milk', expiry_date: '2027-01-15', quantity: 2000, place_id: 'freezer',
     opened_on: '2027-01-06', estimated: 1 }],
   stock_changes: [{ id: 'bought', item_id: 'milk', ...priced, day: '2027-01-05', amount: 3000,

@@ -12,8 +12,11 @@ const piece = (name, type, more) => ({
   type,
   brand: null,
   colour: null,
+  price: null,
   photo: null,
   tags: [],
+  wears: 0,
+  lastWorn: null,
   ...more,
 });
 const shirt = piece('Shirt', 'tops', { brand: 'Écru & Co', photo: 'a1.jpg', tags: ['work'] });
@@ -41,8 +44,8 @@ test('pieces are listed newest first, by type and by their words', async () => {
 test('an outfit shows its pieces from the top down, and a piece its outfits', async () => {
   const home = await dressed();
   expect((await home.read(getOutfit, 'office')).pieces).toEqual([shirt, jeans]);
-  expect(names(await home.read(listOutfitsWith, 'Shirt'))).toEqual(['Beach', 'Office']);
-  expect(names(await home.read(listOutfitsWith, 'Jeans'))).toEqual(['Office']);
+  expect(names(await home.read(listOutfitsWith, PAGE, 'Shirt'))).toEqual(['Beach', 'Office']);
+  expect(names(await home.read(listOutfitsWith, PAGE, 'Jeans'))).toEqual(['Office']);
 });
 
 test('a deleted piece leaves both its outfits, the emptied one stays, and Undo brings all back', async () => {
@@ -93,7 +96,7 @@ test('the grid and the outfits are read through indexes', async () => {
   const scanned = await tablesScannedBy(home, async () => {
     await home.read(listPieces, PAGE, 'tops', '');
     await home.read(listOutfits, PAGE);
-    await home.read(listOutfitsWith, 'Shirt');
+    await home.read(listOutfitsWith, PAGE, 'Shirt');
   });
   expect(scanned).toEqual([]);
 });

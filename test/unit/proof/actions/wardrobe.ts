@@ -1,8 +1,9 @@
 import { deleteOutfit, listOutfits, saveOutfit } from '@/db/wardrobe/outfits';
 import { deletePiece, listPieces, savePiece } from '@/db/wardrobe/pieces';
+import { addWear, removeWear } from '@/db/wardrobe/wear';
 
 import { plainRecord } from './records';
-import { remove } from '../reference/basics';
+import { refuseIf, remove, without } from '../reference/basics';
 import { ALL, byId } from '../user';
 
 const allPieces = (reader) => listPieces(reader, ALL, 'all', '');
@@ -17,6 +18,26 @@ function takeOutOfOutfits(ref, { id }) {
   };
 }
 
+/** Marks or clears a day for those of the pieces that are still there, and gives the way back. */
+function setWorn(ref, { pieceIds, day }, worn) {
+  const changed = pieceIds.filter((id) => ref.pieces[id] && !!ref.pieces[id].days?.includes(day) !== worn);
+  for (const id of changed) {
+    const { days = [] } = ref.pieces[id];
+    ref.pieces[id].days = worn ? [...days, day] : without(days, day);
+  }
+  return changed.length > 0 ? () => setWorn(ref, { pieceIds: changed, day }, !worn) : undefined;
+}
+
+const someWear = async (user) => ({
+  pieceIds: user.someOf(await user.home.read(allPieces)).map(({ id }) => id),
+  day: user.day(-9, 1),
+});
+
+async function aDayWorn(user) {
+  const { id, lastWorn } = user.pick((await user.home.read(allPieces)).filter(({ wears }) => wears > 0));
+  return { pieceIds: [...new Set([id, ...(await someWear(user)).pieceIds])], day: lastWorn };
+}
+
 export const WARDROBE = [
   ...plainRecord('pieces', allPieces, {
     save: savePiece,
@@ -27,6 +48,22 @@ export const WARDROBE = [
       return { name: user.text(), type: 'tops', brand: null, colour: null, photo, tags: [] };
     },
   }),
+  {
+    write: addWear,
+    undo: removeWear,
+    choose: someWear,
+    effect(ref, wear) {
+      refuseIf(wear.day > ref.today);
+      return setWorn(ref, wear, true);
+    },
+  },
+  {
+    write: removeWear,
+    undo: addWear,
+    odds: 0.4,
+    choose: aDayWorn,
+    effect: (ref, wear) => setWorn(ref, wear, false),
+  },
   ...plainRecord('outfits', (reader) => listOutfits(reader, ALL), {
     save: saveOutfit,
     deletion: { write: deleteOutfit, args: byId },

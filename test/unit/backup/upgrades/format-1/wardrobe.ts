@@ -1,0 +1,1 @@
+export const upgrade = ({ pieces }) => ({ pieces: pieces.map((piece) => ({ ...piece, price: null })) });
