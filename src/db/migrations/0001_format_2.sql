@@ -35,6 +35,7 @@ DROP INDEX `notes_by_recency`;
 DROP INDEX `notes_by_use`;
 DROP INDEX `notes_tagged`;
 DROP INDEX `packs_by_expiry`;
+DROP INDEX `pieces_by_age`;
 DROP INDEX `repairs_by_status`;
 DROP INDEX `repairs_expense_id_unique`;
 DROP INDEX `stock_changes_by_item`;
@@ -214,6 +215,7 @@ CREATE TABLE `new_expenses` (
 	`date` text NOT NULL,
 	`note` text,
 	`tags` text DEFAULT '[]' NOT NULL,
+	`photos` text DEFAULT '[]' NOT NULL,
 	`original_amount` integer,
 	`original_currency` text,
 	`rate` text,
@@ -232,6 +234,8 @@ CREATE TABLE `new_expenses` (
 	CONSTRAINT `date_is_day` CHECK(`date` IS date(`date`, '+0 days') AND `date` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `note_length` CHECK(length(`note`) BETWEEN 1 AND 500),
 	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `photos_is_list` CHECK(json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
+	CONSTRAINT `photos_is_bare_name` CHECK(instr(`photos`, '/') = 0),
 	CONSTRAINT `original_amount_in_range` CHECK(`original_amount` BETWEEN 1 AND 100000000000),
 	CONSTRAINT `original_currency_is_code` CHECK(`original_currency` GLOB '[A-Z][A-Z][A-Z]'),
 	CONSTRAINT `rate_is_decimal` CHECK(length(`rate`) <= 20 AND `rate` GLOB '*[1-9]*' AND `rate` NOT GLOB '*[^0-9.]*' AND `rate` NOT GLOB '*.*.*'),
@@ -290,6 +294,9 @@ CREATE TABLE `new_items` (
 	`usage_count` integer DEFAULT 0 NOT NULL,
 	`favourite` integer DEFAULT false NOT NULL,
 	`tags` text DEFAULT '[]' NOT NULL,
+	`note` text,
+	`warranty_until` text,
+	`photos` text DEFAULT '[]' NOT NULL,
 	`keeps_opened` integer,
 	`checked_on` text,
 	`left_unfiled` integer DEFAULT false NOT NULL,
@@ -311,6 +318,10 @@ CREATE TABLE `new_items` (
 	CONSTRAINT `usage_count_in_range` CHECK(`usage_count` BETWEEN 0 AND 100000000000000),
 	CONSTRAINT `favourite_in_range` CHECK(`favourite` BETWEEN 0 AND 1),
 	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `note_length` CHECK(length(`note`) BETWEEN 1 AND 500),
+	CONSTRAINT `warranty_until_is_day` CHECK(`warranty_until` IS date(`warranty_until`, '+0 days') AND `warranty_until` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `photos_is_list` CHECK(json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
+	CONSTRAINT `photos_is_bare_name` CHECK(instr(`photos`, '/') = 0),
 	CONSTRAINT `keeps_opened_in_range` CHECK(`keeps_opened` BETWEEN 1 AND 2190),
 	CONSTRAINT `checked_on_is_day` CHECK(`checked_on` IS date(`checked_on`, '+0 days') AND `checked_on` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `left_unfiled_in_range` CHECK(`left_unfiled` BETWEEN 0 AND 1),
@@ -389,6 +400,7 @@ CREATE TABLE `new_notes` (
 	`happened_on` text,
 	`updated_at` integer NOT NULL,
 	`tags` text NOT NULL,
+	`photos` text DEFAULT '[]' NOT NULL,
 	`preview` text DEFAULT '' NOT NULL,
 	`body` text NOT NULL,
 	`search_text` text NOT NULL,
@@ -401,6 +413,8 @@ CREATE TABLE `new_notes` (
 	CONSTRAINT `happened_on_is_day` CHECK(`happened_on` IS date(`happened_on`, '+0 days') AND `happened_on` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `updated_at_in_range` CHECK(`updated_at` BETWEEN 0 AND 100000000000000),
 	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `photos_is_list` CHECK(json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
+	CONSTRAINT `photos_is_bare_name` CHECK(instr(`photos`, '/') = 0),
 	CONSTRAINT `preview_length` CHECK(length(`preview`) BETWEEN 0 AND 160),
 	CONSTRAINT `body_length` CHECK(length(`body`) BETWEEN 0 AND 20000)
 ) STRICT;
@@ -440,6 +454,30 @@ CREATE TABLE `past_waste` (
 	CONSTRAINT `price_quantity_in_range` CHECK(`price_quantity` BETWEEN 1 AND 1000000000),
 	CONSTRAINT `price_has_quantity` CHECK((`price` IS NULL) = (`price_quantity` IS NULL))
 ) STRICT;
+CREATE TABLE `new_pieces` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`type` text NOT NULL,
+	`brand` text,
+	`colour` text,
+	`price` integer,
+	`photo` text,
+	`tags` text NOT NULL,
+	`search_text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	CONSTRAINT `name_length` CHECK(length(`name`) BETWEEN 1 AND 80),
+	CONSTRAINT `type_known` CHECK(`type` = 'tops' OR `type` = 'bottoms' OR `type` = 'outerwear' OR `type` = 'shoes' OR `type` = 'accessories'),
+	CONSTRAINT `brand_length` CHECK(length(`brand`) BETWEEN 1 AND 80),
+	CONSTRAINT `colour_length` CHECK(length(`colour`) BETWEEN 1 AND 80),
+	CONSTRAINT `price_in_range` CHECK(`price` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `photo_length` CHECK(length(`photo`) BETWEEN 1 AND 80),
+	CONSTRAINT `photo_is_bare_name` CHECK((`photo` GLOB '[0-9a-z]*.jpg' OR `photo` GLOB '[0-9a-z]*.webp') AND `photo` NOT GLOB '*[^0-9a-z.-]*'),
+	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
+INSERT INTO `new_pieces` (`id`, `name`, `type`, `brand`, `colour`, `photo`, `tags`, `search_text`, `created_at`) SELECT `id`, `name`, `type`, `brand`, `colour`, `photo`, `tags`, `search_text`, `created_at` FROM `pieces` ORDER BY rowid;
+DROP TABLE `pieces`;
+ALTER TABLE `new_pieces` RENAME TO `pieces`;
 CREATE TABLE `new_repairs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
@@ -450,9 +488,12 @@ CREATE TABLE `new_repairs` (
 	`opened_on` text NOT NULL,
 	`closed_on` text,
 	`expense_id` text,
+	`item_id` text,
+	`photos` text DEFAULT '[]' NOT NULL,
 	`search_text` text NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`expense_id`) REFERENCES `expenses`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`item_id`) REFERENCES `items`(`id`) ON UPDATE no action ON DELETE set null,
 	CONSTRAINT `title_length` CHECK(length(`title`) BETWEEN 1 AND 80),
 	CONSTRAINT `vendor_length` CHECK(length(`vendor`) BETWEEN 1 AND 80),
 	CONSTRAINT `location_length` CHECK(length(`location`) BETWEEN 1 AND 80),
@@ -462,6 +503,8 @@ CREATE TABLE `new_repairs` (
 	CONSTRAINT `closed_on_is_day` CHECK(`closed_on` IS date(`closed_on`, '+0 days') AND `closed_on` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `done_has_closing_day` CHECK((`status` = 'done') = (`closed_on` IS NOT NULL)),
 	CONSTRAINT `closed_after_opened` CHECK(`closed_on` >= `opened_on`),
+	CONSTRAINT `photos_is_list` CHECK(json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
+	CONSTRAINT `photos_is_bare_name` CHECK(instr(`photos`, '/') = 0),
 	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
 ) STRICT;
 INSERT INTO `new_repairs` (`id`, `title`, `vendor`, `location`, `cost`, `status`, `opened_on`, `closed_on`, `expense_id`, `search_text`, `created_at`) SELECT `id`, `title`, `vendor`, `location`, `cost`, `status`, `opened_on`, `closed_on`, `expense_id`, `search_text`, `created_at` FROM `repairs` ORDER BY rowid;
@@ -553,6 +596,13 @@ CREATE TABLE `new_trips` (
 INSERT INTO `new_trips` (`id`, `date`, `expense_id`) SELECT `id`, `date`, `expense_id` FROM `trips` ORDER BY rowid;
 DROP TABLE `trips`;
 ALTER TABLE `new_trips` RENAME TO `trips`;
+CREATE TABLE `wears` (
+	`piece_id` text NOT NULL,
+	`day` text NOT NULL,
+	PRIMARY KEY(`piece_id`, `day`),
+	FOREIGN KEY (`piece_id`) REFERENCES `pieces`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT `day_is_day` CHECK(`day` IS date(`day`, '+0 days') AND `day` BETWEEN '1900-01-01' AND '2199-12-31')
+) STRICT;
 CREATE INDEX `arrivals_by_time` ON `arrivals` (`latest`);
 CREATE INDEX `bill_instances_by_status` ON `bill_instances` (`status`,`due_date`);
 CREATE UNIQUE INDEX `bill_instances_expense_id_unique` ON `bill_instances` (`expense_id`);
@@ -568,14 +618,17 @@ CREATE INDEX `expenses_in_trash` ON `expenses` (`deleted_on`) WHERE deleted_on I
 CREATE INDEX `expenses_live_by_date` ON `expenses` (`date`,`created_at`,`category_id`,`amount`,`refund`,`income`,`deleted_on`) WHERE deleted_on IS NULL;
 CREATE INDEX `expenses_refunding` ON `expenses` (`refund_of`) WHERE refund_of IS NOT NULL;
 CREATE INDEX `expenses_tagged` ON `expenses` (`date`,`tags`,`created_at`,`amount`,`refund`,`income`,`deleted_on`) WHERE tags <> '[]';
+CREATE INDEX `expenses_with_photos` ON `expenses` (`photos`) WHERE photos <> '[]';
 CREATE INDEX `imported_rows_by_expense` ON `imported_rows` (`expense_id`);
 CREATE INDEX `items_by_category` ON `items` (`category_id`,`search_text`);
 CREATE UNIQUE INDEX `items_by_key` ON `items` (`name_key`,`unit_key`);
 CREATE INDEX `items_by_place` ON `items` (`place_id`,`search_text`);
+CREATE INDEX `items_by_warranty` ON `items` (`warranty_until`) WHERE warranty_until IS NOT NULL;
 CREATE INDEX `items_favourite` ON `items` (`search_text`) WHERE favourite;
 CREATE INDEX `items_finished` ON `items` (`search_text`) WHERE quantity = 0 AND min_stock IS NULL;
 CREATE INDEX `items_in_order` ON `items` (`search_text`);
 CREATE INDEX `items_low` ON `items` (`search_text`) WHERE quantity <= min_stock;
+CREATE INDEX `items_with_photos` ON `items` (`photos`) WHERE photos <> '[]';
 CREATE INDEX `list_lines_by_item` ON `list_lines` (`item_id`);
 CREATE INDEX `list_lines_by_trip` ON `list_lines` (`trip_id`);
 CREATE UNIQUE INDEX `list_lines_one_open_per_key` ON `list_lines` (`name_key`,`unit_key`) WHERE status = 'open';
@@ -583,12 +636,16 @@ CREATE INDEX `notes_by_kind` ON `notes` (`kind`,`pinned`,`date`,`updated_at`);
 CREATE INDEX `notes_by_recency` ON `notes` (`pinned`,`updated_at`);
 CREATE INDEX `notes_by_use` ON `notes` (`pinned`,`open_count`,`updated_at`);
 CREATE INDEX `notes_tagged` ON `notes` (`tags`,`updated_at`) WHERE tags <> '[]';
+CREATE INDEX `notes_with_photos` ON `notes` (`photos`) WHERE photos <> '[]';
 CREATE INDEX `packs_by_expiry` ON `packs` (`expiry_date`,`item_id`);
 CREATE INDEX `packs_by_item` ON `packs` (`item_id`,`expiry_date`);
 CREATE INDEX `packs_by_place` ON `packs` (`place_id`);
 CREATE INDEX `past_waste_by_day` ON `past_waste` (`day`);
+CREATE INDEX `pieces_by_age` ON `pieces` (`created_at`);
+CREATE INDEX `repairs_by_item` ON `repairs` (`item_id`,`opened_on`);
 CREATE INDEX `repairs_by_status` ON `repairs` (`status`,`closed_on`,`opened_on`);
 CREATE UNIQUE INDEX `repairs_expense_id_unique` ON `repairs` (`expense_id`);
+CREATE INDEX `repairs_with_photos` ON `repairs` (`photos`) WHERE photos <> '[]';
 CREATE INDEX `stock_changes_by_item` ON `stock_changes` (`item_id`,`day`,`created_at`);
 CREATE INDEX `stock_changes_by_reason` ON `stock_changes` (`reason`,`day`);
 CREATE INDEX `stock_changes_dated` ON `stock_changes` (`item_id`,`day`,`created_at`) WHERE expiry_date IS NOT NULL;
