@@ -10,6 +10,7 @@ import { addSampleSavings } from './savings';
 import { addSampleShopping } from './shopping';
 import { addSampleStock } from './stock';
 import { addSampleWardrobe } from './wardrobe';
+import { addSampleWarranty } from './warranty';
 
 /** A family of four, some months into using the app. Its dates count back from today. */
 export async function addSampleHousehold(writer: Writer): Promise<void> {
@@ -24,4 +25,5 @@ export async function addSampleHousehold(writer: Writer): Promise<void> {
   await addSampleBudgets(writer);
   await addSampleSavings(writer);
   await addSampleRecords(writer);
+  await addSampleWarranty(writer);
 }

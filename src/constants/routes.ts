@@ -43,7 +43,7 @@ export type StackRoutes = {
   DateFiles: undefined;
   ChoreEditor: Editing;
   NoteEditor: Editing<{ kind?: NoteKind }>;
-  RepairEditor: Editing;
+  RepairEditor: Editing<{ itemId?: string }>;
   Entries: { day?: Day; month?: Month; year?: string; categoryId?: string; tag?: string };
   Trash: undefined;
   Bill: { id: string };

@@ -10,12 +10,13 @@ import type { Reader } from '../database';
 import { BILLS_INVARIANTS } from './bills';
 import { CATEGORIES_INVARIANTS } from './categories';
 import { LEDGER_INVARIANTS } from './ledger';
+import { PHOTOS_INVARIANTS } from './photos';
 import { RECORDS_INVARIANTS } from './records';
-import { forbidden, hasNul, type Invariant, listOf, required, type Violation } from './rules';
+import { forbidden, type Invariant, listOf, required, type Violation } from './rules';
 import { SAVINGS_INVARIANTS } from './savings';
 import { SHOPPING_INVARIANTS } from './shopping';
 import { STOCK_INVARIANTS } from './stock';
-import { PHOTO_COLUMNS, TAG_COLUMNS } from '../schema/all';
+import { TAG_COLUMNS } from '../schema/all';
 import { settings } from '../schema/settings';
 
 const invariants = (): Invariant[] => [
@@ -28,7 +29,7 @@ const invariants = (): Invariant[] => [
   ...TAG_COLUMNS.map((tags) =>
     listOf(tags, sql`entry.type = 'text' AND length(entry.value) BETWEEN 1 AND ${LIMITS.tag}`),
   ),
-  ...PHOTO_COLUMNS.map((photo) => forbidden(photo.table, `${photo.name}_is_bare_name`, hasNul(photo))),
+  ...PHOTOS_INVARIANTS,
   ...CATEGORIES_INVARIANTS,
   ...LEDGER_INVARIANTS,
   ...BILLS_INVARIANTS,

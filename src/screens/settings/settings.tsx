@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EraseAllButton } from '@/components/backup/erase-all-button';
+import { PhotoRoomRow } from '@/components/photos/photo-room-row';
 import { GeneralSettings } from '@/components/settings/general-settings';
 import { ReminderSettings } from '@/components/settings/reminder-settings';
 import { SettingsSection } from '@/components/settings/settings-section';
@@ -60,6 +61,7 @@ export function SettingsScreen(): ReactElement {
             <Divided>
               {pageRow('Backup')}
               {pageRow('Import')}
+              <PhotoRoomRow />
             </Divided>
           </Card>
           <EraseAllButton />
