@@ -47,6 +47,7 @@ function PlainRow({ entry, dated, original, ...row }: EntryRowProps & { original
         refund && t('ledger.refund'),
         sourceName(t, entry),
         original,
+        !!entry.photos?.length && t('photos.count', { count: entry.photos.length }),
         shortNote(tags.map((tag) => `#${tag}`).join(' ')),
       ]}
       figure={amountText(format, entry)}

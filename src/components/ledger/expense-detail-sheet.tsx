@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryIcon } from '@/components/categories/category-icon';
+import { PhotoStrip } from '@/components/photos/photo-strip';
 import { TagList } from '@/components/tags/tag-list';
 import { TripPurchases } from '@/components/trip/trip-purchases';
 import { Badge } from '@/components/ui/badge';
@@ -70,6 +71,7 @@ export function ExpenseDetailSheet({ entry }: { entry: Entry }): ReactElement | 
         )}
         {source && <Badge label={source} />}
       </Inline>
+      {!!entry.photos?.length && <PhotoStrip names={entry.photos} />}
       <TagList tags={tags} />
       {entry.source === 'trip' && <TripPurchases expenseId={entry.id} />}
     </Sheet>

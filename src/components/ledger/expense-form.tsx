@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { pictureOf } from '@/components/categories/category-icon';
 import { KeypadSheet } from '@/components/keypad/keypad-sheet';
+import { PhotosChip } from '@/components/photos/photos-sheet';
 import { Chip } from '@/components/ui/chip';
 import type { SheetProps } from '@/components/ui/overlay/sheet';
 import { FALLBACK_CATEGORIES } from '@/constants/categories';
@@ -54,6 +55,7 @@ export function ExpenseForm({ choice, draft, refundable, allowsZero, save, ...sh
       z.object({
         ...keypadRules(rules),
         amount: rules.paid(exchange, allowsZero),
+        photos: z.array(z.string()),
         tags: rules.tags,
         refund: z.boolean(),
       }),
@@ -61,6 +63,7 @@ export function ExpenseForm({ choice, draft, refundable, allowsZero, save, ...sh
       amount: typedAmountOf(draft, format.marks.decimal, format.decimals),
       date: draft.date ?? today,
       note: draft.note ?? '',
+      photos: draft.photos ?? [],
       tags: draft.tags ?? [],
       refund: draft.refund ?? false,
     },
@@ -75,6 +78,7 @@ export function ExpenseForm({ choice, draft, refundable, allowsZero, save, ...sh
   });
   const [note, tags, refund] = useWatch({ control: form.control, name: ['note', 'tags', 'refund'] });
   const suggestions = useNoteSuggestions(note === (draft.note ?? '') ? '' : note, kind) ?? [];
+  const photos = useWatch({ control: form.control, name: 'photos' });
   const likelyId = typedInFull(suggestions, note)?.categoryId ?? null;
   if (likelyId !== guessedId) setGuessedId(likelyId);
 
@@ -99,6 +103,7 @@ export function ExpenseForm({ choice, draft, refundable, allowsZero, save, ...sh
       chips={
         <>
           <TagsChip tags={tags} onChange={(changed) => form.set('tags', changed)} />
+          <PhotosChip names={photos} onChange={(changed) => form.set('photos', changed)} />
           <ExchangeChips value={exchange} onChange={setExchange} />
           {refundable && !income && (
             <Chip label={t('ledger.refund')} selected={refund} onPress={() => form.set('refund', !refund)} />

@@ -6,6 +6,7 @@ import { LIMITS } from '@/domain/limits';
 
 import { categories } from './categories';
 import { hasLength, isAmount, isCount, isDay, isFlag, isList, isOneOf } from './checks';
+import { isPhotoList } from './photos';
 import { withTraits } from './traits';
 
 /** The ledger. It holds income too, so sum it only through `ledger/sums.ts`. */
@@ -23,6 +24,7 @@ export const expenses = withTraits(
       date: text('date').notNull(),
       note: text('note'),
       tags: text('tags', { mode: 'json' }).$type<string[]>().notNull().default([]),
+      photos: text('photos', { mode: 'json' }).$type<string[]>().notNull().default([]),
       originalAmount: integer('original_amount'),
       originalCurrency: text('original_currency'),
       rate: text('rate'),
@@ -65,6 +67,7 @@ export const expenses = withTraits(
       isDay(t.date),
       hasLength(t.note, 1, LIMITS.memo),
       isList(t.tags),
+      ...isPhotoList('expenses', t.photos),
       isAmount(t.originalAmount),
       check('original_currency_is_code', sql`${t.originalCurrency} GLOB '[A-Z][A-Z][A-Z]'`),
       check(
@@ -82,7 +85,7 @@ export const expenses = withTraits(
   ),
   {
     numbers: { amount: 'money', originalAmount: 'plain' },
-    photos: [],
+    photos: ['photos'],
     tags: ['tags'],
     search: { group: 'ledger', fields: ['note', 'tags'] },
     records: { section: 'ledger', where: sql`deleted_on IS NULL` },

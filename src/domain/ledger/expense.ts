@@ -21,6 +21,7 @@ export interface Expense {
   /** Money that came in. Its category has the scope `income`, and it is never a refund. */
   income?: boolean;
   tags?: string[];
+  photos?: string[];
   /** What was paid abroad, in minor units of `originalCurrency`. These three are set together. */
   originalAmount?: number | null;
   originalCurrency?: string | null;
@@ -59,8 +60,8 @@ export interface EntrySum extends Sums {
 export const signedAmountOf = ({ amount, refund }: Pick<Expense, 'amount' | 'refund'>): Money =>
   refund ? -amount : amount;
 
-/** The same again, today and as the user's own. */
-export function copyOf({ id, date, source, ...fields }: Expense): ExpenseDraft {
+/** The same again, today and as the user's own, without the receipt. */
+export function copyOf({ id, date, source, photos, ...fields }: Expense): ExpenseDraft {
   return fields;
 }
 

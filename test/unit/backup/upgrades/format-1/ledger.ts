@@ -3,6 +3,7 @@ export const upgrade = ({ budgets, expenses, settings }) => ({
     ...expense,
     income: 0,
     tags: '[]',
+    photos: '[]',
     original_amount: null,
     original_currency: null,
     rate: null,
