@@ -48,6 +48,15 @@ export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
           onPress={() => (day <= today ? openSegment('bills') : navigator.navigate('Bill', { id }))}
         />
       );
+    case 'warranty':
+      return (
+        <Row
+          icon={<IconDisc name="shield-checkmark" tone="warning" />}
+          title={entry.warranty.name}
+          caption={t('warranty.ends', { day: format.day(entry.warranty.until) })}
+          onPress={() => navigator.navigate('Item', { id })}
+        />
+      );
     case 'expiry':
       return (
         <Row

@@ -7,6 +7,7 @@ import type { Reader } from '../database';
 import { readForecast } from './forecast';
 import { listDatesAhead } from '../records/dates';
 import { listComingExpiries } from '../stock/alerts';
+import { listEndingWarranties } from '../warranty/warranties';
 
 /** It has more than a forecast does: income, an item's later packs, and the dates whose warning is "none". */
 export async function readAgenda(reader: Reader): Promise<Agenda> {
@@ -16,5 +17,6 @@ export async function readAgenda(reader: Reader): Promise<Agenda> {
   return agendaOf(
     { ...forecast, bills: await listDues(reader, last), expiries: await listComingExpiries(reader, last) },
     datesBetween(await listDatesAhead(reader), today, last),
+    await listEndingWarranties(reader, last),
   );
 }

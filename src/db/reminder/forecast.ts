@@ -4,6 +4,8 @@ import { isQuiet, type Forecast, quietForecast, type Horizon } from '@/domain/re
 import { YEAR_AHEAD } from '@/domain/reminder/plan';
 import { type DaySummary, summaryFor } from '@/domain/reminder/summary';
 import type { ReminderSubject } from '@/domain/settings';
+import { noticeDayOf } from '@/domain/warranty';
+import { groupBy } from '@/utils/collections';
 import { addDays, type Day } from '@/utils/days';
 
 import { listBillsDue } from '../bills/due';
@@ -15,8 +17,9 @@ import { listDatesAhead } from '../records/dates';
 import { listOpenRepairs } from '../records/repairs';
 import { listCravingsPastThreshold } from '../savings/craving-queries';
 import { countLowItems, listExpiries } from '../stock/alerts';
+import { listEndingWarranties } from '../warranty/warranties';
 
-/** Each subject's part of a forecast, in one statement. The cheapest come first. */
+/** Each subject's part of a forecast, in a statement or two. The cheapest come first. */
 const PARTS: Record<ReminderSubject, Query<[Horizon & { last: Day }], Partial<Forecast>>> = {
   low: async (reader) => ({ lowItems: await countLowItems(reader) }),
   repairs: async (reader) => ({ openRepairs: (await listOpenRepairs(reader)).length }),
@@ -35,6 +38,10 @@ const PARTS: Record<ReminderSubject, Query<[Horizon & { last: Day }], Partial<Fo
   bills: async (reader, { last }) => ({ bills: await listBillsDue(reader, last) }),
   expiring: async (reader, { last, lookAheadDays }) => ({
     expiries: await listExpiries(reader, addDays(last, lookAheadDays)),
+    warranties: groupBy(
+      (await listEndingWarranties(reader, last)).filter((one) => noticeDayOf(one) >= reader.today),
+      noticeDayOf,
+    ),
   }),
 };
 

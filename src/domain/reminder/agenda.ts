@@ -6,6 +6,7 @@ import type { Money } from '../money';
 import type { Forecast } from './forecast';
 import type { Chore } from '../records/chore';
 import type { CountedDate } from '../records/date-event';
+import { noticeDayOf, type Warranty } from '../warranty';
 
 /** Today and the 30 days after it. */
 export const AGENDA_LENGTH = 31;
@@ -13,6 +14,7 @@ export const AGENDA_LENGTH = 31;
 export type AgendaEntry = { id: string; day: Day } & (
   | { kind: 'date'; date: CountedDate }
   | { kind: 'bill'; bill: DueBill }
+  | { kind: 'warranty'; warranty: Warranty }
   | { kind: 'expiry'; item: Forecast['expiries'][number] }
   | { kind: 'chore'; chore: Chore }
 );
@@ -27,6 +29,7 @@ export interface Agenda {
 export function agendaOf(
   { today, bills, expiries, chores }: Forecast,
   dates: readonly CountedDate[],
+  warranties: readonly Warranty[],
 ): Agenda {
   // A daily chore is listed on its first day alone, or it would bury the rest.
   const listedDailies = new Set<string>();
@@ -47,6 +50,11 @@ export function agendaOf(
       ...expiries
         .filter(({ expiryDate }) => expiryDate >= today)
         .map((item): AgendaEntry => ({ kind: 'expiry', id: item.id, day: item.expiryDate, item })),
+      // Once the day of its notice has passed, a warranty stands on its last day.
+      ...warranties.map((warranty): AgendaEntry => {
+        const notice = noticeDayOf(warranty);
+        return { kind: 'warranty', id: warranty.id, day: notice < today ? warranty.until : notice, warranty };
+      }),
       ...choreEntries,
     ].sort((a, b) => compareDays(a.day, b.day)),
     billCount: toPay.length,

@@ -6,6 +6,7 @@ import type { DueChore } from '../records/chore-forecast';
 import type { CountedDate } from '../records/date-event';
 import type { Craving } from '../savings/craving';
 import type { Goods } from '../stock/item';
+import type { Warranty } from '../warranty';
 
 /** What the coming days will bring if nobody touches the app. */
 export interface Forecast {
@@ -15,6 +16,8 @@ export interface Forecast {
   lookAheadDays: number;
   /** Each item by its earliest pack, soonest first, the expired included. */
   expiries: (Goods & { id: string; expiryDate: Day; low: boolean })[];
+  /** By the one day on which each is mentioned. */
+  warranties: Map<Day, Warranty[]>;
   lowItems: number;
   /** Soonest first, the overdue included. */
   bills: DueBill[];
@@ -35,6 +38,7 @@ export const quietForecast = (today: Day, horizon: Horizon): Forecast => ({
   today,
   ...horizon,
   expiries: [],
+  warranties: new Map(),
   lowItems: 0,
   bills: [],
   dates: [],
@@ -45,7 +49,7 @@ export const quietForecast = (today: Day, horizon: Horizon): Forecast => ({
 });
 
 export const isQuiet = (forecast: Forecast): boolean =>
-  forecast.lowItems + forecast.openRepairs === 0 &&
+  forecast.lowItems + forecast.openRepairs + forecast.warranties.size === 0 &&
   [
     forecast.expiries,
     forecast.bills,

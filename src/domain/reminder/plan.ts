@@ -34,6 +34,7 @@ function newsOf(forecast: Forecast): (day: Day, index: number) => boolean {
 
   return (day, index) =>
     dueDates.has(day) ||
+    forecast.warranties.has(day) ||
     expiryDates.has(day) ||
     expiryDates.has(addDays(day, forecast.lookAheadDays)) ||
     (forecast.dates[index] ?? []).some(({ days }) => days === 0) ||

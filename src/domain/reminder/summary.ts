@@ -4,16 +4,17 @@ import { type Day, daysBetween } from '@/utils/days';
 import { REMINDER_SUBJECTS } from '../settings';
 import type { Forecast } from './forecast';
 import { expiryState } from '../stock/item';
+import { WARRANTY_NOTICE } from '../warranty';
 
 const MOST_NAMES = 3;
 
-/** What is counted. Expired stock is counted apart, under the switch for expiring stock. */
-export const TOPICS = ['expired', ...REMINDER_SUBJECTS] as const;
+/** What is counted. Expired stock and warranties are counted apart, under the switch for expiring stock. */
+export const TOPICS = ['expired', 'warranties', ...REMINDER_SUBJECTS] as const;
 export type Topic = (typeof TOPICS)[number];
 
 /** A record that is called by its name. */
 export interface Lead {
-  topic: 'cravings' | 'dates' | 'expiring' | 'bills' | 'chores';
+  topic: 'warranties' | 'cravings' | 'dates' | 'expiring' | 'bills' | 'chores';
   id: string;
   name: string;
   /** A craving's thoughts, and for anything else the days that are left. */
@@ -56,6 +57,7 @@ const few = <Row>(rows: readonly Row[]): Row[] => rows.slice(0, MOST_NAMES);
 export function summaryFor(forecast: Forecast, day: Day): DaySummary {
   const { expiries, bills, cravings, lookAheadDays } = forecast;
   const index = daysBetween(forecast.today, day);
+  const warranties = forecast.warranties.get(day) ?? [];
   const dates = forecast.dates[index] ?? [];
   const chores = forecast.chores[index] ?? [];
 
@@ -83,8 +85,9 @@ export function summaryFor(forecast: Forecast, day: Day): DaySummary {
 
   return {
     day,
-    // A craving has one chance to be named, and a chore would crowd out a birthday every day.
+    // A warranty or a craving has one chance to be named, and a chore would crowd out a birthday every day.
     leads: few([
+      ...few(warranties).map(({ id, name }) => lead('warranties', id, name, WARRANTY_NOTICE)),
       ...few(newCravings).map(({ id, name, thoughtCount }) => lead('cravings', id, name, thoughtCount)),
       ...deadlines,
       ...few(chores).map((chore) => ({
@@ -94,6 +97,7 @@ export function summaryFor(forecast: Forecast, day: Day): DaySummary {
     ]),
     counts: {
       expired: dated.length - expiring.length,
+      warranties: warranties.length,
       expiring: expiring.length,
       low: forecast.lowItems,
       bills: waiting.length,
@@ -114,7 +118,7 @@ export const SECTIONS = ['stock', 'bills', 'dates', 'chores', 'budgets', 'cravin
 export type Section = (typeof SECTIONS)[number];
 
 export const recordsIn = (summary: DaySummary, section: Section): number =>
-  section === 'stock' ? summary.stockItems : summary.counts[section];
+  section === 'stock' ? summary.stockItems + summary.counts.warranties : summary.counts[section];
 
 export const totalOf = (summary: DaySummary): number =>
   sumOf(SECTIONS, (section) => recordsIn(summary, section));

@@ -15,7 +15,9 @@ const largest = <Key>(keys: readonly Key[], sizeOf: (key: Key) => number): Key =
  * what the reminder names first.
  */
 export function targetOf(summary: DaySummary, expiryWindow: number): Target {
-  const named = summary.leads.map(({ topic }): Section => (topic === 'expiring' ? 'stock' : topic));
+  const named = summary.leads.map(({ topic }): Section =>
+    topic === 'expiring' || topic === 'warranties' ? 'stock' : topic,
+  );
   const section = largest([...named, ...SECTIONS], (each) => recordsIn(summary, each));
   if (section !== 'stock') return { section };
 

@@ -21,6 +21,7 @@ export function attentionOf(ref) {
   return {
     expired: count(daysLeft, (days) => days < 0),
     expiring: count(daysLeft, (days) => isWithin(days, lookAheadDays)),
+    warranties: 0,
     low: lowItems(ref).length,
     bills: waitingBills(ref).length,
     dates: count(
