@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/ui/icon';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/text';
 import type { Money } from '@/domain/money';
-import { goalShareOf } from '@/domain/savings/craving-context';
+import { goalShareOf, type Owned } from '@/domain/savings/craving-context';
 import { type Jar, lackOf } from '@/domain/savings/jar';
 import { useFormat } from '@/hooks/use-settings';
 
@@ -31,10 +31,14 @@ export function GoalHint({ price, jars }: { price: Money | null; jars: Jar[] }):
 }
 
 /** What the household already owns of the kind. */
-export function OwnedHint({ owned }: { owned: string[] }): ReactElement | null {
+export function OwnedHint({ owned }: { owned: Owned[] }): ReactElement | null {
   const { t } = useTranslation();
   if (owned.length === 0) return null;
-  const values = { names: owned.slice(0, MOST_NAMED).join(' · '), more: owned.length - MOST_NAMED };
+  const names = owned.slice(0, MOST_NAMED).map(({ name, wears }) => {
+    if (wears === null) return name;
+    return wears === 0 ? t('wear.ownedUnworn', { name }) : t('wear.owned', { name, count: wears });
+  });
+  const values = { names: names.join(' · '), more: owned.length - MOST_NAMED };
   return (
     <Hint
       icon="home-outline"

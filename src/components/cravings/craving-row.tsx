@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/row';
 import { Caption } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
 import type { Craving } from '@/domain/savings/craving';
+import type { Owned } from '@/domain/savings/craving-context';
 import type { Jar } from '@/domain/savings/jar';
 import { useDayName } from '@/hooks/use-day-name';
 import { useFormat } from '@/hooks/use-settings';
@@ -27,7 +28,7 @@ const DISCS = {
 interface Props {
   craving: Craving;
   jars: Jar[];
-  owned?: string[];
+  owned?: Owned[];
   onAddThoughts(id: string, count: number): void;
   onDecide: Decide;
 }

@@ -45,3 +45,9 @@ export function areAlike(one: string, other: string): boolean {
   const [a, b] = [tellingWordsOf(one), tellingWordsOf(other)];
   return holdsAll(a, b) || holdsAll(b, a);
 }
+
+/** Something in stock, or a piece and how often it was worn. */
+export interface Owned {
+  name: string;
+  wears: number | null;
+}

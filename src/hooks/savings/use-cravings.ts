@@ -15,6 +15,7 @@ import { getOwnedByCraving, listOwnedAlike } from '@/db/savings/owned-alike';
 import { sumResisted } from '@/db/savings/resisted';
 import type { Entry } from '@/domain/ledger/expense';
 import type { Craving, CravingDetails, CravingStatus, Resisted } from '@/domain/savings/craving';
+import type { Owned } from '@/domain/savings/craving-context';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
 import { type SummarisedPages, useRead, useSummarisedRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
@@ -34,9 +35,9 @@ export const useCravings = (): SummarisedPages<Craving, Resisted> => useSummaris
 export const useCraving = (id: string): (Craving & { entries: Entry[] }) | null | undefined =>
   useRead(findCravingWithEntries, id);
 
-export const useOwnedAlike = (name: string): string[] | undefined => useRead(listOwnedAlike, name);
+export const useOwnedAlike = (name: string): Owned[] | undefined => useRead(listOwnedAlike, name);
 
-export const useOwnedByCraving = (): Record<string, string[]> | undefined => useRead(getOwnedByCraving);
+export const useOwnedByCraving = (): Record<string, Owned[]> | undefined => useRead(getOwnedByCraving);
 
 export const useSaveCraving = (): ActionOf<typeof saveCraving> => useWrite(saveCraving);
 

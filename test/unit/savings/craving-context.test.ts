@@ -69,16 +69,22 @@ describe('what is already owned', () => {
       );
     }
 
-    expect(await home.read(listOwnedAlike, 'Boots')).toEqual(['Chelsea boots', 'Rubber boots']);
-    expect(await home.read(listOwnedAlike, '降噪耳机')).toEqual(['耳机']);
+    await home.sql(
+      `INSERT INTO wears VALUES ('Chelsea boots', '2027-01-02'), ('Chelsea boots', '2027-01-03')`,
+    );
+    expect(await home.read(listOwnedAlike, 'Boots')).toEqual([
+      { name: 'Chelsea boots', wears: 2 },
+      { name: 'Rubber boots', wears: null },
+    ]);
+    expect(await home.read(listOwnedAlike, '降噪耳机')).toEqual([{ name: '耳机', wears: null }]);
     expect(await home.read(listOwnedAlike, '%')).toEqual([]);
 
     for (const name of ['Red sandals', '降噪耳机', 'Drone']) {
       await home.write(saveCraving, { id: name, name, price: null, threshold: 3, tags: [] });
     }
     expect(await home.read(getOwnedByCraving)).toEqual({
-      'Red sandals': ['Sandals'],
-      降噪耳机: ['耳机'],
+      'Red sandals': [{ name: 'Sandals', wears: 0 }],
+      降噪耳机: [{ name: '耳机', wears: null }],
       Drone: [],
     });
   });
