@@ -117,7 +117,7 @@ export async function addSampleStock(writer: Writer): Promise<void> {
         priceQuantity: per * ONE,
         purchaseDate: inUse && addDays(today, -inUse[0]),
         usageCount: inUse?.[1],
-        searchText: searchTextFor(items, { name, unit, tags }),
+        searchText: searchTextFor(items, { name, unit, tags, note: null }),
         createdAt: now,
       },
       packs: (extras.packs ?? []).map(([part, days, state]) => ({

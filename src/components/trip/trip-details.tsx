@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryField } from '@/components/categories/category-field';
+import { PhotosField } from '@/components/photos/photos-field';
 import { ChoiceChips } from '@/components/ui/chip';
 import { AmountField, DayField, SwitchField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
@@ -35,6 +36,7 @@ export function TripDetails({ form, lines, shops }: Props): ReactElement {
       <FormGroup>
         <TripTotal form={form} lines={lines} />
         <AmountField optional form={form} name="receipt" label={t('trip.receipt')} />
+        {recordsExpense && <PhotosField form={form} name="photos" label={t('photos.receipt')} />}
         <DayField form={form} name="date" label={t('fields.date')} />
         <View>
           <TextField form={form} name="shop" label={t('trip.shop')} placeholder={t('fields.optional')} />

@@ -6,11 +6,12 @@ import { addDays, addMonths, clampedDay, type Day, dayOfMonth, monthOf } from '@
 import type { Option } from '../option';
 
 /** `recent` suits spending, and `ahead` an expiry. */
-export type DayShortcuts = 'recent' | 'ahead';
+export type DayShortcuts = 'recent' | 'ahead' | Option<Day>[];
 
 export function useDayShortcuts(shortcuts: DayShortcuts): Option<Day>[] {
   const { t } = useTranslation();
   const today = useToday();
+  if (Array.isArray(shortcuts)) return shortcuts;
   if (shortcuts === 'recent') {
     return [
       { label: t('days.today'), value: today },
