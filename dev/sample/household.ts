@@ -5,6 +5,7 @@ import { items } from '@/db/schema/stock';
 import { addSampleBills } from './bills';
 import { addSampleBudgets } from './budgets';
 import { addSampleLedger } from './ledger';
+import { addSamplePeople } from './people';
 import { addSampleRecords } from './records';
 import { addSampleSavings } from './savings';
 import { addSampleShopping } from './shopping';
@@ -25,5 +26,6 @@ export async function addSampleHousehold(writer: Writer): Promise<void> {
   await addSampleBudgets(writer);
   await addSampleSavings(writer);
   await addSampleRecords(writer);
+  await addSamplePeople(writer);
   await addSampleWarranty(writer);
 }

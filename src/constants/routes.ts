@@ -49,7 +49,10 @@ export type StackRoutes = {
   Bill: { id: string };
   BillEditor: Editing;
   Jar: { id: string };
+  Balances: undefined;
+  Person: { id: string };
   Settings: undefined;
+  People: undefined;
   Currency: undefined;
   Backup: undefined;
   Import: undefined;

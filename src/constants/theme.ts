@@ -47,6 +47,17 @@ const dark: Theme = {
 
 export const THEMES = { light, dark };
 
+/** The same in both themes. White text has a contrast of 4.5 on each. */
+export const PERSON_FILLS = {
+  blue: '#2563C9',
+  orange: '#B8480F',
+  green: '#0B7343',
+  pink: '#C2337A',
+  purple: '#7A45C9',
+  teal: '#0A7480',
+  grey: '#60646C',
+} as const;
+
 export const TONES = [
   'text',
   'secondary',

@@ -37,6 +37,8 @@ export interface Settings {
   usualDates: boolean;
   /** Whether a price typed in Finish trip is for the whole line. */
   lineTotals: boolean;
+  /** Off for a family with one purse. It means nothing until there are two people. */
+  splitsCosts: boolean;
   currency: string;
   /** The day on which the household's month begins, from 1 to 31. */
   monthStart: number;
@@ -65,6 +67,7 @@ export const defaultSettings = (currency: string, startedOn: Day): Settings => (
   expiryWindow: 7,
   usualDates: false,
   lineTotals: false,
+  splitsCosts: true,
   currency,
   monthStart: 1,
   locale: null,

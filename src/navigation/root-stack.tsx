@@ -12,10 +12,12 @@ import { PasteListScreen } from '@/screens/items/paste-list';
 import { PieceScreen } from '@/screens/items/piece';
 import { PieceEditorScreen } from '@/screens/items/piece-editor';
 import { StockCheckScreen } from '@/screens/items/stock-check';
+import { BalancesScreen } from '@/screens/money/balances';
 import { BillScreen } from '@/screens/money/bill';
 import { BillEditorScreen } from '@/screens/money/bill-editor';
 import { EntriesScreen } from '@/screens/money/entries';
 import { JarScreen } from '@/screens/money/jar';
+import { PersonScreen } from '@/screens/money/person';
 import { TrashScreen } from '@/screens/money/trash';
 import { ChoreEditorScreen } from '@/screens/records/chore-editor';
 import { DateEditorScreen } from '@/screens/records/date-editor';
@@ -27,6 +29,7 @@ import { BackupScreen } from '@/screens/settings/backup';
 import { CategoriesScreen } from '@/screens/settings/categories';
 import { CurrencyScreen } from '@/screens/settings/currency';
 import { ImportScreen } from '@/screens/settings/import';
+import { PeopleScreen } from '@/screens/settings/people';
 import { SettingsScreen } from '@/screens/settings/settings';
 
 import { Tabs } from './tabs';
@@ -58,6 +61,9 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Bill" getComponent={() => BillScreen} />
       <Stack.Screen name="BillEditor" getComponent={() => BillEditorScreen} />
       <Stack.Screen name="Jar" getComponent={() => JarScreen} />
+      <Stack.Screen name="Balances" getComponent={() => BalancesScreen} />
+      <Stack.Screen name="Person" getComponent={() => PersonScreen} />
+      <Stack.Screen name="People" getComponent={() => PeopleScreen} />
       <Stack.Screen name="Categories" getComponent={() => CategoriesScreen} />
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="Currency" getComponent={() => CurrencyScreen} />

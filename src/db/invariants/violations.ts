@@ -10,6 +10,7 @@ import type { Reader } from '../database';
 import { BILLS_INVARIANTS } from './bills';
 import { CATEGORIES_INVARIANTS } from './categories';
 import { LEDGER_INVARIANTS } from './ledger';
+import { PEOPLE_INVARIANTS } from './people';
 import { PHOTOS_INVARIANTS } from './photos';
 import { RECORDS_INVARIANTS } from './records';
 import { forbidden, type Invariant, listOf, required, type Violation } from './rules';
@@ -37,6 +38,7 @@ const invariants = (): Invariant[] => [
   ...STOCK_INVARIANTS,
   ...RECORDS_INVARIANTS,
   ...SAVINGS_INVARIANTS,
+  ...PEOPLE_INVARIANTS,
 ];
 
 /** Every foreign key and rule across rows that the data breaks. Sound data gives none. */

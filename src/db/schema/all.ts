@@ -9,6 +9,7 @@ import * as dates from './dates';
 import * as expenses from './expenses';
 import * as imports from './imports';
 import * as notes from './notes';
+import * as people from './people';
 import * as repairs from './repairs';
 import * as savings from './savings';
 import * as settings from './settings';
@@ -27,6 +28,7 @@ export const SCHEMA: Record<string, SQLiteTable & HasTraits> = {
   ...expenses,
   ...imports,
   ...notes,
+  ...people,
   ...repairs,
   ...savings,
   ...settings,

@@ -41,6 +41,17 @@ export function SettingsScreen(): ReactElement {
       <ScrollBody>
         <ReminderSettings />
         <GeneralSettings />
+        <SettingsSection title={t('people.household')}>
+          <Card>
+            <Row
+              chevron
+              icon={<IconDisc name="people" />}
+              title={t('people.title')}
+              caption={t('people.hint')}
+              onPress={() => navigator.navigate('People')}
+            />
+          </Card>
+        </SettingsSection>
         <SettingsSection title={t('settings.headings.categories')}>
           <Card>
             <Divided>

@@ -4,6 +4,7 @@ import { BILLS } from './actions/bills';
 import { CHORES } from './actions/chores';
 import { CLOCK, WHOLE_DATA } from './actions/household';
 import { LEDGER } from './actions/ledger';
+import { PEOPLE } from './actions/people';
 import { RECORDS } from './actions/records';
 import { REPAIRS } from './actions/repairs';
 import { CRAVINGS, JARS } from './actions/savings';
@@ -40,6 +41,7 @@ export const PARTS = Object.fromEntries(
     items: [...STOCK, ...SHOPPING],
     ledger: LEDGER,
     bills: BILLS,
+    people: PEOPLE,
     jars: JARS,
     cravings: CRAVINGS,
     repairs: REPAIRS,

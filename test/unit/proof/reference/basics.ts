@@ -17,6 +17,8 @@ export const emptyReference = () => ({
   deletedCategories: [],
   budgets: {},
   bills: {},
+  people: {},
+  repayments: {},
   jars: { nest_egg: { goal: null }, reward: { goal: null } },
   moves: [],
   cravings: {},
