@@ -15,6 +15,7 @@ import type { Jar } from './savings/jar';
 import { termsOf } from './search-terms';
 import type { Goods, Item } from './stock/item';
 import type { Outfit, Piece } from './wardrobe/piece';
+import type { Person } from './people/person';
 
 interface FoundLine extends Goods {
   id: string;
@@ -41,6 +42,7 @@ export interface Findable {
   budgets: Category;
   savings: Pick<Jar, 'id' | 'kind' | 'name'>;
   cravings: Craving;
+  people: Person;
   ledger: Entry;
 }
 

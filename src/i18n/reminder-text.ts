@@ -20,7 +20,9 @@ export function reminderText(t: TFunction, summary: DaySummary): Pick<Reminder, 
     (topic) => counts[topic] > leads.filter((lead) => lead.topic === topic).length,
   );
   const lines = [
-    ...leads.map((lead) => leadText(t, lead)),
+    ...leads.map(
+      (lead) => leadText(t, lead) + (lead.turn ? ` · ${t('turns.whose', { name: lead.turn })}` : ''),
+    ),
     counted.map((topic) => t(`reminder.counts.${topic}`, { count: counts[topic] })).join(' · '),
   ];
   return { title: t('reminder.title', { count: totalOf(summary) }), body: lines.filter(Boolean).join('\n') };

@@ -15,6 +15,7 @@ import { categoryName } from '@/i18n/names';
 
 import { BILL_PICTURES, type ShownKind } from './bill-icon';
 import { ScheduleFields } from './schedule-fields';
+import { BillSharing } from '@/components/people/bill-sharing';
 
 const USUAL_CATEGORIES: Record<ShownKind, BuiltInCategoryId> = {
   water: 'utilities',
@@ -89,6 +90,7 @@ export function BillForm({ saved, categories }: Props): ReactElement {
         <CategoryField form={form} name="categoryId" scope={income ? 'income' : 'expense'} />
       </FormGroup>
       <ScheduleFields form={form} saved={saved} />
+      {!income && <BillSharing form={form} />}
       {!!saved?.waitingCount && (
         <FormGroup>
           <SwitchField

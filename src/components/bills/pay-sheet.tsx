@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -9,20 +9,39 @@ import { keypadRules } from '@/domain/ledger/keypad';
 import { useConfirmBills } from '@/hooks/bills/use-bills';
 import { useForm } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
+import { SharingChips } from '@/components/people/sharing-chips';
+import { membersOf } from '@/domain/people/person';
+import { checkExactAmounts, type Sharing } from '@/domain/people/sharing';
+import { useBillSharing, usePayers, useShareBill } from '@/hooks/people/use-sharing';
 
 /** Confirms one turn of a bill, at the amount and on the day that it was really paid. */
 export function PaySheet({ due }: { due: DueBill }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const confirm = useConfirmBills();
+  const shareBill = useShareBill();
+  const people = usePayers() ?? [];
+  const own = useBillSharing(due.billId);
+  const [sharing, setSharing] = useState<Sharing>();
   const { amount, date, note } = typicalPayment(due, useToday());
   const form = useForm({
     schema: (rules) => z.object(keypadRules(rules)),
     initial: { amount: format.typedMoney(amount), date, note: note ?? '' },
-    save: (paid) => confirm.attempt([{ ...paid, due }]),
+    async save(paid) {
+      if (sharing && sharing.division !== own?.division) checkExactAmounts(sharing, paid.amount);
+      await confirm.attempt([{ ...paid, due, sharing }]);
+    },
   });
+
+  const share = async (chosen: Sharing, remembers?: boolean): Promise<void> => {
+    if (remembers) await shareBill.attempt(due.billId, chosen);
+    setSharing(chosen);
+  };
+  const chips = own && !due.income && membersOf(people).length > 0 && (
+    <SharingChips keeps="bill" form={form} people={people} value={sharing ?? own} onChange={share} />
+  );
   return (
-    <KeypadSheet title={due.name} form={form}>
+    <KeypadSheet title={due.name} form={form} changed={!!sharing} pinned={chips}>
       <Caption>{t('bills.payHint', { date: format.day(due.dueDate) })}</Caption>
     </KeypadSheet>
   );

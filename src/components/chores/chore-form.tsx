@@ -13,6 +13,7 @@ import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { CyclePreview } from './cycle-preview';
 import { WeekdaysField } from './weekdays-field';
+import { RotaFields } from '@/components/people/rota-fields';
 
 export function ChoreForm({ chore }: { chore?: TrackedChore }): ReactElement {
   const { t } = useTranslation();
@@ -78,6 +79,7 @@ export function ChoreForm({ chore }: { chore?: TrackedChore }): ReactElement {
         )}
       </FormGroup>
       <CyclePreview form={form} chore={chore} />
+      <RotaFields form={form} />
     </FormScreen>
   );
 }

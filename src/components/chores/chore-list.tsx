@@ -16,6 +16,8 @@ import { ChoreRow } from './chore-row';
 import { ChoresHero } from './chores-hero';
 import { MissedRow } from './missed-row';
 import { TaskRow } from './task-row';
+import { TallyCard } from '@/components/people/tally-card';
+import { useChoreTally } from '@/hooks/people/use-people';
 
 /** From this many missed chores on, as after a holiday, they can be skipped at once. */
 const MANY_MISSED = 3;
@@ -28,6 +30,7 @@ export function ChoreList({ chores }: { chores: TrackedChore[] }): ReactElement 
   const tick = useTickTask();
   const doToday = useOneTap(useDoChoreToday().run);
   const skip = useOneTap(useSkipChores().run);
+  const tally = useChoreTally() ?? [];
   const agenda = agendaOf(chores, today);
   const missed = agenda.flatMap(({ group, chore }) => (group === 'missed' ? chore : []));
 
@@ -58,12 +61,21 @@ export function ChoreList({ chores }: { chores: TrackedChore[] }): ReactElement 
     if (entry.group === 'all') return <ChoreRow chore={chore} onPress={edit} />;
     if (entry.group !== 'missed') {
       const onSkip = entry.group === 'today' ? () => skip([chore]) : undefined;
-      return <TaskRow task={entry.task} onTick={tick.run} onPress={edit} onSkip={onSkip} />;
+      return (
+        <TaskRow
+          task={entry.task}
+          asksWho={tally.length > 0}
+          onTick={tick.run}
+          onPress={edit}
+          onSkip={onSkip}
+        />
+      );
     }
     return (
       <MissedRow
         title={chore.title}
         due={entry.due}
+        turn={chore.takers?.[0]}
         onDoToday={() => doToday(chore)}
         onSkip={() => skip([chore])}
       />
@@ -76,6 +88,7 @@ export function ChoreList({ chores }: { chores: TrackedChore[] }): ReactElement 
       rows={agenda}
       keyOf={({ group, chore }) => `${group} ${chore.id}`}
       header={<ChoresHero chores={chores} />}
+      footer={tally.length > 0 && <TallyCard tally={tally} chores={chores} />}
       groupOf={({ group }) => group}
       renderBand={renderBand}
       renderRow={renderRow}

@@ -28,7 +28,7 @@ export function ChoreRow({ chore, onPress }: { chore: TrackedChore; onPress(): v
     <Row
       icon={<IconDisc name={CYCLE_ICONS[chore.cycle]} />}
       title={chore.title}
-      caption={cycleWords(t, format, chore)}
+      caption={[cycleWords(t, format, chore), chore.takers?.map(({ name }) => name).join(' → ')]}
       onPress={onPress}
     >
       <Inline gap="xs">

@@ -7,15 +7,17 @@ import { Row } from '@/components/ui/row';
 import { RowActions } from '@/components/ui/row-actions';
 import { useFormat } from '@/hooks/use-settings';
 import type { Day } from '@/utils/days';
+import type { Person } from '@/domain/people/person';
 
 interface Props {
   title: string;
   due: Day;
+  turn?: Person;
   onDoToday(): void;
   onSkip(): void;
 }
 
-export function MissedRow({ title, due, onDoToday, onSkip }: Props): ReactElement {
+export function MissedRow({ title, due, turn, onDoToday, onSkip }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -23,7 +25,10 @@ export function MissedRow({ title, due, onDoToday, onSkip }: Props): ReactElemen
       <Row
         icon={<IconDisc name="time" tone="warning" />}
         title={title}
-        caption={t('chores.wasDue', { day: format.day(due) })}
+        caption={[
+          turn && t('turns.whose', { name: turn.name }),
+          t('chores.wasDue', { day: format.day(due) }),
+        ]}
       />
       <RowActions>
         <Button

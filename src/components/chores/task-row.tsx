@@ -5,33 +5,43 @@ import { IconButton } from '@/components/ui/button';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Row } from '@/components/ui/row';
 import type { Task } from '@/domain/records/chore-agenda';
+import { DoneByButton } from '@/components/people/done-by-button';
 
 interface Props {
   task: Task;
   onTick(task: Task, done: boolean): void;
   caption?: string;
+  /** Lets the user say who did it, even if it is nobody's. */
+  asksWho?: boolean;
   onPress(): void;
   onSkip?: () => void;
 }
 
-export function TaskRow({ task, caption, onTick, onPress, onSkip }: Props): ReactElement {
+export function TaskRow({ task, caption, asksWho, onTick, onPress, onSkip }: Props): ReactElement {
   const { t } = useTranslation();
+  const { person } = task;
+  const who = (asksWho || person) && <DoneByButton task={task} />;
   return (
     <Row
       leading={<Checkbox label={task.title} checked={task.done} onChange={(done) => onTick(task, done)} />}
       title={task.title}
       done={task.done}
-      caption={caption}
+      caption={[person && t(task.done ? 'turns.doneBy' : 'turns.whose', { name: person.name }), caption]}
       onPress={onPress}
       trailing={
-        onSkip && (
-          <IconButton
-            icon="play-skip-forward-outline"
-            tone="secondary"
-            label={t('chores.skipNamed', { name: task.title })}
-            disabled={task.done}
-            onPress={onSkip}
-          />
+        (who || onSkip) && (
+          <>
+            {who}
+            {onSkip && (
+              <IconButton
+                icon="play-skip-forward-outline"
+                tone="secondary"
+                label={t('chores.skipNamed', { name: task.title })}
+                disabled={task.done}
+                onPress={onSkip}
+              />
+            )}
+          </>
         )
       }
     />

@@ -15,7 +15,7 @@ export function CravingExpenseSheet({ craving, date }: { craving: Craving; date?
   return (
     <ExpenseSheet
       title={t('savings.offerExpense')}
-      draft={{ amount: craving.price, note: craving.name, date, categoryId: 'leisure' }}
+      draft={{ amount: craving.price, note: craving.name, date, categoryId: 'leisure', paidBy: null }}
       save={(expense) => record.attempt(craving.id, expense)}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -17,13 +17,16 @@ interface Props<Typed extends KeypadFields>
     Pick<SheetProps, 'title' | 'heading' | 'changed' | 'children'>,
     Pick<KeypadProps, 'exchange' | 'chips' | 'suggestions'> {
   form: Form<Typed>;
+  /** Stays in view above the keypad. */
+  pinned?: ReactNode;
   savePicture?: PictureName;
   onDelete?: OnDelete;
 }
 
 /** A form that is mostly an amount. Its children scroll above the note, date, amount and keys. */
 export function KeypadSheet<Typed extends KeypadFields>(props: Props<Typed>): ReactElement {
-  const { form, exchange, chips, suggestions, savePicture, changed, onDelete, children, ...sheet } = props;
+  const { form, exchange, chips, suggestions, pinned, savePicture, changed, onDelete, children, ...sheet } =
+    props;
   const { t } = useTranslation();
   const { close } = useSheet();
   const { isDirty } = useFormState({ control: form.control });
@@ -36,6 +39,7 @@ export function KeypadSheet<Typed extends KeypadFields>(props: Props<Typed>): Re
       footer={
         <>
           <FormError form={form} />
+          {pinned}
           <Keypad
             // react-hook-form cannot tell that a form with more fields still has these three.
             form={form as unknown as Form<KeypadFields>}

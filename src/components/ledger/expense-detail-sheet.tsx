@@ -19,6 +19,7 @@ import { amountText, exchangeText, sourceName } from '@/i18n/ledger-text';
 import { categoryName } from '@/i18n/names';
 
 import { EntryActions } from './entry-actions';
+import { EntryShares } from '@/components/people/entry-shares';
 
 export function ExpenseDetailSheet({ entry }: { entry: Entry }): ReactElement | null {
   const { t } = useTranslation();
@@ -73,6 +74,7 @@ export function ExpenseDetailSheet({ entry }: { entry: Entry }): ReactElement | 
       </Inline>
       {!!entry.photos?.length && <PhotoStrip names={entry.photos} />}
       <TagList tags={tags} />
+      {entry.division && <EntryShares entry={entry} />}
       {entry.source === 'trip' && <TripPurchases expenseId={entry.id} />}
     </Sheet>
   );

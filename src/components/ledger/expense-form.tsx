@@ -21,22 +21,37 @@ import { CategoryGrid } from './category-grid';
 import { ExchangeChips } from './exchange-chips';
 import { NoteSuggestions } from './note-suggestions';
 import { TagsChip } from './tags-sheet';
+import { SharingChips } from '@/components/people/sharing-chips';
+import { membersOf, type Person } from '@/domain/people/person';
+import { checkExactAmounts, NOT_SHARED, type Sharing, sharingOfDraft } from '@/domain/people/sharing';
 
 interface Props extends Pick<SheetProps, 'title' | 'heading'> {
   choice: CategoryChoice;
+  people: Person[];
   draft: ExpenseDraft;
   refundable: boolean;
   allowsZero?: boolean;
   save(values: Omit<Expense, 'id' | 'source'>): Promise<unknown>;
 }
 
-export function ExpenseForm({ choice, draft, refundable, allowsZero, save, ...sheet }: Props): ReactElement {
+export function ExpenseForm({
+  choice,
+  people,
+  draft,
+  refundable,
+  allowsZero,
+  save,
+  ...sheet
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
   const { kind, categories, lastUsedId } = choice;
   const income = kind === 'income';
   const [exchange, setExchange] = useState(exchangeOf(draft));
+  const [chosenSharing, setSharing] = useState<Sharing | null>(null);
+  const sharing = income ? NOT_SHARED : (chosenSharing ?? sharingOfDraft(draft, people));
+  const mayShare = !income && (sharing.paidBy ? people : membersOf(people)).length > 0;
   const [pickedId, setPickedId] = useState<string | null>(null);
   const [guessedId, setGuessedId] = useState<string | null>(null);
   const [suggestedId, setSuggestedId] = useState<string | null>(null);
@@ -67,14 +82,20 @@ export function ExpenseForm({ choice, draft, refundable, allowsZero, save, ...sh
       tags: draft.tags ?? [],
       refund: draft.refund ?? false,
     },
-    save: ({ amount, refund, ...values }) =>
-      save({
+    save: async ({ amount, refund, ...values }) => {
+      const paid = keepingAmount(amount, draft);
+      // A refund, like an entry that is left as it was, keeps the proportions of exact amounts.
+      if (chosenSharing || (paid.amount !== draft.amount && !draft.refundOf))
+        checkExactAmounts(sharing, paid.amount);
+      return save({
         ...values,
-        ...keepingAmount(amount, draft),
+        ...paid,
+        ...sharing,
         ...(refund && !income ? { refund, refundOf: draft.refundOf } : { refund: false }),
         income,
         categoryId: category.id,
-      }),
+      });
+    },
   });
   const [note, tags, refund] = useWatch({ control: form.control, name: ['note', 'tags', 'refund'] });
   const suggestions = useNoteSuggestions(note === (draft.note ?? '') ? '' : note, kind) ?? [];
@@ -87,9 +108,24 @@ export function ExpenseForm({ choice, draft, refundable, allowsZero, save, ...sh
       {...sheet}
       form={form}
       exchange={exchange}
-      changed={pickedId !== null || (exchange?.rate ?? null) !== (draft.rate ?? null)}
+      changed={
+        pickedId !== null || chosenSharing !== null || (exchange?.rate ?? null) !== (draft.rate ?? null)
+      }
       // On a small phone the chosen category may be scrolled out of view.
       savePicture={pictureOf(category)}
+      pinned={
+        mayShare && (
+          <SharingChips
+            keeps="usual"
+            form={form}
+            exchange={exchange}
+            refund={refund}
+            people={people}
+            value={sharing}
+            onChange={setSharing}
+          />
+        )
+      }
       suggestions={
         <NoteSuggestions
           suggestions={suggestions}

@@ -14,6 +14,7 @@ import { useOfferAlike } from '@/hooks/payees/use-offer-alike';
 import { useRecordId } from '@/hooks/use-form';
 
 import { ExpenseForm } from './expense-form';
+import { usePayers } from '@/hooks/people/use-sharing';
 
 interface Props {
   title?: string;
@@ -40,10 +41,11 @@ export function ExpenseSheet({
   const [switchedTo, switchTo] = useState<EntryKind>();
   const kind = switchedTo ?? kindOf(draft);
   const choice = useCategoryChoice(kind);
+  const people = usePayers();
   const add = useAddExpense();
   const edit = useEditExpense();
   const offeringAlike = useOfferAlike();
-  if (!choice) return null;
+  if (!choice || !people) return null;
 
   const { source = 'manual' } = draft;
   const standsAlone = !save && (source === 'manual' || source === 'import');
@@ -64,6 +66,7 @@ export function ExpenseSheet({
       title={title ?? t(draft.id ? `ledger.edit.${kind}` : `ledger.new.${kind}`)}
       heading={heading ?? kindSwitch}
       choice={choice}
+      people={people}
       draft={draft}
       allowsZero={allowsZero}
       refundable={standsAlone || !!draft.refund}

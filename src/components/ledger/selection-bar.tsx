@@ -24,6 +24,7 @@ import { openSheet, useSheetsStore } from '@/store/sheets.store';
 
 import { RefileSheet } from './refile-sheet';
 import { TagsSheet } from './tags-sheet';
+import { ShareEntriesButton } from '@/components/people/share-entries-button';
 
 /** For a header. Selecting ends with Back, and when that header goes. */
 export function SelectButton({ list }: { list: EntryListName }): ReactElement {
@@ -78,6 +79,7 @@ export function SelectionBar({ list }: { list: EntryListName }): ReactElement {
                 openSheet(<TagsSheet tags={[]} onChange={(tags) => tag.attempt(ids, tags).then(done)} />)
               }
             />
+            <ShareEntriesButton ids={ids} onShared={done} />
             <Button
               {...button}
               variant="danger"

@@ -76,11 +76,12 @@ export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
             />
           }
           title={entry.chore.title}
-          caption={
+          caption={[
+            entry.turn && t('turns.whose', { name: entry.turn.name }),
             day < today
               ? t('reminder.upcoming.wasDue', { day: format.day(day) })
-              : t(entry.chore.cycle === 'daily' ? 'reminder.upcoming.dailyChore' : 'reminder.upcoming.chore')
-          }
+              : t(entry.chore.cycle === 'daily' ? 'reminder.upcoming.dailyChore' : 'reminder.upcoming.chore'),
+          ]}
           onPress={() => (day <= today ? openSegment('chores') : navigator.navigate('ChoreEditor', { id }))}
         />
       );

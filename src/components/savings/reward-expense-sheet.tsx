@@ -16,7 +16,7 @@ export function RewardExpenseSheet({
   return (
     <ExpenseSheet
       title={t('savings.offerExpense')}
-      draft={{ amount: -amount, date, note, categoryId: 'leisure' }}
+      draft={{ amount: -amount, date, note, categoryId: 'leisure', paidBy: null }}
       save={(expense) => record.attempt(id, expense)}
     />
   );

@@ -15,8 +15,10 @@ import { HitRow } from './hit-row';
 
 const keyOf = ({ group, record }: Hit): string => `${group} ${record.id}`;
 
-export const groupName = (t: TFunction, group: SearchGroup): string =>
-  group === 'outfits' ? t('search.outfits') : t(`segments.${group}`);
+export function groupName(t: TFunction, group: SearchGroup): string {
+  if (group === 'people') return t('people.title');
+  return group === 'outfits' ? t('search.outfits') : t(`segments.${group}`);
+}
 
 interface GroupProps {
   results: SearchResults;

@@ -18,7 +18,7 @@ import { useFormat } from '@/hooks/use-settings';
 import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
-import { hashed, JarHit, NoteHit } from './hits';
+import { hashed, JarHit, NoteHit, PersonHit } from './hits';
 import { LineHit } from './line-hit';
 
 /** A found record, which a tap opens. */
@@ -123,6 +123,8 @@ export function HitRow({ hit: { group, record }, typed }: { hit: Hit; typed: str
           onPress={() => openSheet(<CravingSheet id={id} />)}
         />
       );
+    case 'people':
+      return <PersonHit person={record} />;
     case 'ledger':
       return <ExpenseRow dated entry={record} />;
   }

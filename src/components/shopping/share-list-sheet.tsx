@@ -11,12 +11,14 @@ import { sharedList } from '@/domain/paste/shared-text';
 import { useLinesToShare } from '@/hooks/shopping/use-shopping';
 import { useServices } from '@/hooks/use-app';
 import { useFormat } from '@/hooks/use-settings';
+import { useReceiptText } from '@/hooks/people/use-receipts';
 
 export function ShareListSheet(): ReactElement | null {
   const { t } = useTranslation();
   const { marks } = useFormat();
   const { clock } = useServices();
   const lines = useLinesToShare();
+  const receipt = useReceiptText(lines);
   const [withBought, setWithBought] = useState(false);
   if (!lines) return null;
   if (lines.length === 0) {
@@ -29,15 +31,17 @@ export function ShareListSheet(): ReactElement | null {
 
   const open = lines.filter(({ status }) => status === 'open');
   const hasBoth = open.length > 0 && open.length < lines.length;
+  const onlyOpen = hasBoth && !withBought;
+  const list = sharedList(onlyOpen ? open : lines, {
+    mark: marks.decimal,
+    boughtTitle: t('shopping.bought'),
+    timeZone: clock.timeZone(),
+  });
   return (
     <ShareSheet
       title={t('shopping.share.title')}
       fileName="shopping-list.txt"
-      text={sharedList(hasBoth && !withBought ? open : lines, {
-        mark: marks.decimal,
-        boughtTitle: t('shopping.bought'),
-        timeZone: clock.timeZone(),
-      })}
+      text={receipt && !onlyOpen ? `${list}\n${receipt}` : list}
     >
       {open.length === 0 && <Caption>{t('shopping.share.onlyBought')}</Caption>}
       {hasBoth && (

@@ -13,7 +13,7 @@ import { getBill } from './due';
 import { addDueInstances, isPending } from './instances';
 import { billInstances, bills } from '../schema/bills';
 
-type Edited = Required<BillDraft>;
+type Edited = Omit<Bill, 'active'>;
 
 const waitsFor = (id: string, condition: SQL): SQL | undefined =>
   and(eq(billInstances.billId, id), isPending, condition);

@@ -13,6 +13,7 @@ import { eraseLinked, trashLinked } from '../linked-expenses/record';
 import { reinsert } from '../reinsert';
 import { billInstances, bills } from '../schema/bills';
 import { expenses } from '../schema/expenses';
+import { sharingsOfBills } from '../people/sharing';
 
 const { status, amount, expenseId } = billInstances;
 
@@ -48,8 +49,13 @@ export async function confirmBills(writer: Writer, payments: readonly Payment[])
     writer,
     open.flatMap(({ earlierId }) => earlierId ?? []),
   );
-  const entries = open.map(({ due: { categoryId, income }, ...payment }) => ({
+  const sharings = await sharingsOfBills(
+    writer,
+    open.map(({ due }) => due.billId),
+  );
+  const entries = open.map(({ due: { billId, categoryId, income }, sharing, ...payment }) => ({
     ...payment,
+    ...(sharing ?? sharings.get(billId)),
     categoryId,
     income,
     refund: false,

@@ -10,6 +10,7 @@ import type { Writer } from '../database';
 import { followExpenses } from '../linked-expenses/follow';
 import { expenses } from '../schema/expenses';
 import { searchTextFor } from '../schema/traits';
+import { withOddCents } from '../people/odd-cents';
 
 /** An expense, and what only the one that adds it can say. */
 type Recorded = Expense & Partial<Pick<typeof expenses.$inferInsert, 'splitId' | 'createdAt'>>;
@@ -17,7 +18,7 @@ type Recorded = Expense & Partial<Pick<typeof expenses.$inferInsert, 'splitId' |
 /** The one writer of expenses. It adds each, or replaces the one with its id, which keeps its source. */
 export async function saveExpenses(writer: Writer, saved: readonly Recorded[]): Promise<void> {
   const { id, source, ...editable } = expenseColumns;
-  const rows = saved.map((expense) => ({
+  const rows = (await withOddCents(writer, saved)).map((expense) => ({
     createdAt: writer.now,
     ...expense,
     searchText: searchTextFor(expenses, { note: expense.note, tags: expense.tags ?? null }),

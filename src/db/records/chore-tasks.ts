@@ -16,10 +16,12 @@ import { insertMany } from '../insert-many';
 import { type Removed, restoreRows } from '../removal';
 import { getChore, isTask, listChores } from './chores';
 import { choreTasks } from '../schema/chores';
+import { followTask } from '../people/turns';
 
 type TaskRow = typeof choreTasks.$inferInsert;
 /** A task as a write left it, and its status before. */
 type Change = TaskRow & { was: TaskStatus | null };
+type Ticked = Pick<Task, 'choreId' | 'date' | 'missedOn'>;
 type Named = Pick<Chore, 'id'> & Partial<Pick<Chore, 'title'>>;
 
 /** Null while the household has no chores at all. */
@@ -47,16 +49,24 @@ export async function createTodaysTasks(writer: Writer): Promise<void> {
  */
 export async function tickTask(
   writer: Writer,
-  { choreId, date, missedOn }: Pick<Task, 'choreId' | 'date' | 'missedOn'>,
+  { choreId, date, missedOn }: Ticked,
   done: boolean,
 ): Promise<void> {
   if (missedOn && done) await doChoreToday(writer, { id: choreId });
-  await writer.db
+  const [changed] = await writer.db
     .update(choreTasks)
     .set({ status: done ? 'done' : 'open' })
     .where(
       and(isTask(choreId, missedOn ? writer.today : date), eq(choreTasks.status, done ? 'open' : 'done')),
-    );
+    )
+    .returning({ date: choreTasks.date });
+  if (changed) await followTask(writer, choreId, changed.date);
+}
+
+/** Ticks a task for the person who did it, or corrects who that was. */
+export async function creditTask(writer: Writer, task: Ticked, personId: string): Promise<void> {
+  await tickTask(writer, task, true);
+  await followTask(writer, task.choreId, task.missedOn ? writer.today : task.date, personId);
 }
 
 async function changeTasks(writer: Writer, changes: Change[]): Promise<Change[] | null> {

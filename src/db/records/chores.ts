@@ -9,6 +9,7 @@ import type { Reader, Writer } from '../database';
 import { type Removed, removeRows } from '../removal';
 import { chores, choreTasks } from '../schema/chores';
 import { searchTextFor } from '../schema/traits';
+import { withTakers } from '../people/turns';
 
 // Each of these seeks in the tasks' primary key, so years of history cost nothing.
 const ownTasks = sql`FROM ${choreTasks} WHERE ${choreTasks.choreId} = ${chores.id}`;
@@ -19,14 +20,16 @@ const lastTaskDay = (condition: SQL): SQL<Day | null> =>
 const lastSettled = (today: Day): SQL<Day | null> =>
   lastTaskDay(sql`${choreTasks.date} < ${today} AND ${choreTasks.status} <> 'open'`);
 
-function selectChores({ db, today }: Reader, where: SQL): Promise<TrackedChore[]> {
-  const { date, status, standsFor } = choreTasks;
-  return db
+async function selectChores(reader: Reader, where: SQL): Promise<TrackedChore[]> {
+  const { db, today } = reader;
+  const { date, status, standsFor, doneBy } = choreTasks;
+  const listed = await db
     .select({
       ...getTableColumns(chores),
       lastDone: lastTaskDay(sql`${date} <= ${today} AND ${status} = 'done'`),
       lastSettled: lastSettled(today),
       doneFor: sql<Day | null>`(SELECT max(${standsFor}) ${ownTasks} AND ${status} = 'done' AND ${standsFor} IS NOT NULL)`,
+      doneById: sql<string | null>`(SELECT ${doneBy} ${ownTasks} AND ${date} = ${today})`,
       tasks: sql`(SELECT json_group_object(${date}, ${status}) ${ownTasks} AND ${date} >= ${today})`.mapWith(
         (json: string): Progress['tasks'] => JSON.parse(json),
       ),
@@ -34,6 +37,7 @@ function selectChores({ db, today }: Reader, where: SQL): Promise<TrackedChore[]
     .from(chores)
     .where(where)
     .orderBy(chores.createdAt, chores.id);
+  return withTakers(reader, listed);
 }
 
 /** All but those that happened once and are over, which only Search still finds. */

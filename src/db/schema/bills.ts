@@ -12,6 +12,8 @@ import { categories } from './categories';
 import { isAmount, isBetween, isCount, isDay, isFlag, isMonth, isName, isOneOf } from './checks';
 import { expenses } from './expenses';
 import { withTraits } from './traits';
+import type { Division } from '@/domain/people/division';
+import { people } from './people';
 
 export const bills = withTraits(
   sqliteTable(
@@ -29,6 +31,8 @@ export const bills = withTraits(
       firstMonth: text('first_month').notNull(),
       intervalMonths: integer('interval_months').$type<Interval['intervalMonths']>().notNull(),
       intervalWeeks: integer('interval_weeks').$type<Interval['intervalWeeks']>(),
+      paidBy: text('paid_by').references(() => people.id),
+      division: text('division', { mode: 'json' }).$type<Division>(),
       active: integer('active', { mode: 'boolean' }).notNull(),
       caughtUpTo: text('caught_up_to'),
       scheduledOn: text('scheduled_on'),

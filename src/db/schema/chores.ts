@@ -6,6 +6,8 @@ import { MONDAY } from '@/domain/recurrence';
 
 import { isBetween, isCount, isDay, isList, isName, isOneOf } from './checks';
 import { withTraits } from './traits';
+import { MOST_PEOPLE } from '@/domain/people/person';
+import { people } from './people';
 
 export const chores = withTraits(
   sqliteTable(
@@ -20,6 +22,7 @@ export const chores = withTraits(
       monthDay: integer('month_day'),
       startsOn: text('starts_on').notNull(),
       dueOn: text('due_on'),
+      rota: text('rota', { mode: 'json' }).$type<string[]>().notNull().default([]),
       searchText: text('search_text').notNull(),
       createdAt: integer('created_at').notNull(),
     },
@@ -38,6 +41,7 @@ export const chores = withTraits(
       isBetween(t.weekStart, 0, 6),
       isDay(t.startsOn),
       isDay(t.dueOn),
+      isList(t.rota, MOST_PEOPLE),
       isCount(t.createdAt),
     ],
   ),
@@ -61,6 +65,9 @@ export const choreTasks = withTraits(
       status: text('status', { enum: TASK_STATUSES }).notNull(),
       /** The later turn whose place it takes. */
       standsFor: text('stands_for'),
+      doneBy: text('done_by').references(() => people.id),
+      /** Whose turn it was when it was done. */
+      turnOf: text('turn_of').references(() => people.id),
     },
     (t) => [
       primaryKey({ columns: [t.choreId, t.date] }),

@@ -8,6 +8,8 @@ import { categories } from './categories';
 import { hasLength, isAmount, isCount, isDay, isFlag, isList, isOneOf } from './checks';
 import { isPhotoList } from './photos';
 import { withTraits } from './traits';
+import type { Division } from '@/domain/people/division';
+import { people } from './people';
 
 /** The ledger. It holds income too, so sum it only through `ledger/sums.ts`. */
 export const expenses = withTraits(
@@ -31,6 +33,8 @@ export const expenses = withTraits(
       refundOf: text('refund_of').references((): AnySQLiteColumn => expenses.id, { onDelete: 'set null' }),
       /** Shared by all parts of an entry that was split. */
       splitId: text('split_id'),
+      paidBy: text('paid_by').references(() => people.id),
+      division: text('division', { mode: 'json' }).$type<Division>(),
       source: text('source', { enum: EXPENSE_SOURCES }).notNull(),
       /** The local day on which it went to the trash. */
       deletedOn: text('deleted_on'),
@@ -60,6 +64,16 @@ export const expenses = withTraits(
       index('expenses_by_split')
         .on(t.splitId)
         .where(sql`split_id IS NOT NULL`),
+      // These three hold only shared entries. Balances are read from the first two alone.
+      index('expenses_by_payer')
+        .on(t.paidBy, t.amount, t.refund, t.deletedOn)
+        .where(sql`paid_by IS NOT NULL`),
+      index('expenses_by_division')
+        .on(t.division, t.refund, t.amount, t.deletedOn)
+        .where(sql`division IS NOT NULL`),
+      index('expenses_shared_by_date')
+        .on(t.date, t.createdAt)
+        .where(sql`paid_by IS NOT NULL`),
       isAmount(t.amount),
       isFlag(t.refund),
       isFlag(t.income),
@@ -78,6 +92,8 @@ export const expenses = withTraits(
         'original_amount_has_rate',
         sql`(${t.originalAmount} IS NULL) = (${t.originalCurrency} IS NULL) AND (${t.originalAmount} IS NULL) = (${t.rate} IS NULL)`,
       ),
+      check('payer_has_division', sql`(${t.paidBy} IS NULL) = (${t.division} IS NULL)`),
+      check('income_is_not_shared', sql`NOT ${t.income} OR ${t.paidBy} IS NULL`),
       isOneOf(t.source, EXPENSE_SOURCES),
       isDay(t.deletedOn),
       isCount(t.createdAt),

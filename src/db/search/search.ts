@@ -20,6 +20,7 @@ import { cravings, jars } from '../schema/savings';
 import { lines } from '../schema/shopping';
 import { items } from '../schema/stock';
 import { outfits, pieces } from '../schema/wardrobe';
+import { people } from '../schema/people';
 
 /** How many of a group show beside other groups, and when it is the only one. */
 const GLIMPSE = { shared: 3, alone: 12 };
@@ -54,6 +55,7 @@ const findLines: Finder<Findable['shopping']> = ({ db }, page, condition) =>
 
 /** In the order in which results are shown. */
 const FINDERS: { [Group in SearchGroup]: Finder<Findable[Group]> } = {
+  people: finder(people, [people.archived, people.createdAt]),
   stock: finder(items, [items.nameKey, items.unitKey]),
   shopping: findLines,
   wardrobe: finder(pieces, [desc(pieces.createdAt)]),

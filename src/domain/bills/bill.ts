@@ -2,6 +2,7 @@ import type { Day, Month } from '@/utils/days';
 
 import type { Expense } from '../ledger/expense';
 import type { Money } from '../money';
+import type { Sharing } from '../people/sharing';
 
 export const BILL_KINDS = ['water', 'electricity', 'gas', 'internet', 'rent', 'other'] as const;
 export type BillKind = (typeof BILL_KINDS)[number];
@@ -24,7 +25,7 @@ export interface Schedule extends Interval {
 }
 
 /** The template. What falls due at each turn is an instance of it. */
-export interface Bill extends Schedule {
+export interface Bill extends Schedule, Partial<Sharing> {
   id: string;
   name: string;
   kind: BillKind;
@@ -78,6 +79,8 @@ export interface BillInstance extends DueBill {
 /** What was really paid for a turn. */
 export interface Payment extends Pick<Expense, 'amount' | 'date' | 'note'> {
   due: DueBill;
+  /** The bill's own unless given. */
+  sharing?: Sharing;
 }
 
 /** On its due day, or today if it is paid early. */

@@ -4,12 +4,13 @@ import type { Day } from '@/utils/days';
 import type { Category } from '../category';
 import type { Money } from '../money';
 import type { Sums } from '../stats/totals';
+import type { Sharing } from '../people/sharing';
 
 export const EXPENSE_SOURCES = ['manual', 'trip', 'bill', 'craving', 'reward', 'repair', 'import'] as const;
 export type ExpenseSource = (typeof EXPENSE_SOURCES)[number];
 
 /** A line of the ledger: money spent, refunded or earned. */
-export interface Expense {
+export interface Expense extends Partial<Sharing> {
   id: string;
   /** Always above zero; a refund is told by its flag. */
   amount: Money;

@@ -4,6 +4,7 @@ import { findGood } from '../goods/match';
 import type { Language } from '../language';
 import { isRemark } from './remarks';
 import { isAmountAlone, LONGEST_PHRASE, narrowed, splitPhrase } from './split-phrase';
+import { readReceipt } from '../people/receipt';
 
 // What chats, notes apps and Markdown put around the things on a list.
 
@@ -64,7 +65,7 @@ export const entriesOf = (text: string, language: Language): string[] =>
   text
     .split(/[\n\r\v\f\u2028\u2029]/)
     .map((line) => tidy(line).replace(SENDER, '').replace(CODE_FENCE, ''))
-    .filter(Boolean)
+    .filter((line) => line !== '' && !readReceipt(line))
     .filter(
       (line, index, all) =>
         !TABLE_RULE.test(line) && !(line.includes('|') && TABLE_RULE.test(all[index + 1] ?? '')),

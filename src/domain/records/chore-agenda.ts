@@ -1,6 +1,7 @@
 import type { Day } from '@/utils/days';
 
 import { CHORE_CYCLES, isAnyTime, missedOn, type TrackedChore } from './chore';
+import type { Person } from '../people/person';
 
 const TASKS_ON_HOME = 5;
 
@@ -13,6 +14,8 @@ export interface Task {
   anyTime: boolean;
   /** The day on which it was due, if it is a missed turn. */
   missedOn?: Day;
+  /** Whose turn it is or, once it is done, who did it. */
+  person?: Person;
 }
 
 export type AgendaEntry = { chore: TrackedChore } & (
@@ -27,6 +30,7 @@ const taskOf = (chore: TrackedChore, today: Day): Task => ({
   date: today,
   done: chore.tasks[today] === 'done',
   anyTime: isAnyTime(chore),
+  person: chore.tasks[today] === 'done' ? chore.doneBy : chore.takers?.[0],
 });
 
 /** Today's tasks, the missed chores, those for any time, then every chore by its kind of cycle. A tick moves no row. */

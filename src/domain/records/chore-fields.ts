@@ -14,6 +14,7 @@ export interface TypedChore {
   monthDay: string;
   startsOn: Day | null;
   dueOn: Day | null;
+  rota: string[];
 }
 
 /** A new chore falls on today, whichever cycle is chosen. */
@@ -25,6 +26,7 @@ export const typedChoreOf = (chore: Chore | undefined, today: Day): TypedChore =
   monthDay: String(chore?.monthDay ?? dayOfMonth(today)),
   startsOn: chore?.startsOn ?? today,
   dueOn: (chore?.cycle === 'once' && chore.dueOn) || null,
+  rota: chore?.rota ?? [],
 });
 
 /** Fields that the chosen cycle hides are neither checked nor kept. */
@@ -46,5 +48,6 @@ export const choreSchema = (rules: FieldRules): z.ZodType<Omit<Chore, 'id'>, Typ
         monthDay: rules.wholeNumber(1, 31).nullable(),
         startsOn: rules.day,
         dueOn: rules.optionalDay,
+        rota: z.array(z.string()),
       }),
     );

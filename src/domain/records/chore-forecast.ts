@@ -11,7 +11,7 @@ import {
   turnAfter,
 } from './chore';
 
-export interface DueChore extends Chore {
+export interface DueChore extends Chore, Pick<TrackedChore, 'takers'> {
   /** The day of the turn that still waits, if that has passed. */
   missedOn?: Day;
 }

@@ -1,6 +1,7 @@
 import { addDays, type Day, daysBetween } from '@/utils/days';
 
 import { nextOccurrence, previousOccurrence, type Recurrence } from '../recurrence';
+import type { Person } from '../people/person';
 
 export const CHORE_CYCLES = ['once', 'daily', 'weekly', 'monthly', 'after_done'] as const;
 export type ChoreCycle = (typeof CHORE_CYCLES)[number];
@@ -28,6 +29,8 @@ export interface Schedule {
 export interface Chore extends Schedule {
   id: string;
   title: string;
+  /** The people who take turns, the next one first. With one, it is theirs alone. */
+  rota?: string[];
 }
 
 /** What the rules need of a chore's tasks, as of today. */
@@ -44,6 +47,10 @@ export const NO_PROGRESS: Progress = { lastSettled: null, doneFor: null, tasks: 
 
 export interface TrackedChore extends Chore, Progress {
   lastDone: Day | null;
+  /** Those of its rota who still live here. */
+  takers?: Person[];
+  /** Who did it today. */
+  doneBy?: Person;
 }
 
 type Tracked = Schedule & Progress;

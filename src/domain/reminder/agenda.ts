@@ -7,6 +7,8 @@ import type { Forecast } from './forecast';
 import type { Chore } from '../records/chore';
 import type { CountedDate } from '../records/date-event';
 import { noticeDayOf, type Warranty } from '../warranty';
+import type { Person } from '../people/person';
+import { comingTurns } from '../people/turns';
 
 /** Today and the 30 days after it. */
 export const AGENDA_LENGTH = 31;
@@ -16,7 +18,7 @@ export type AgendaEntry = { id: string; day: Day } & (
   | { kind: 'bill'; bill: DueBill }
   | { kind: 'warranty'; warranty: Warranty }
   | { kind: 'expiry'; item: Forecast['expiries'][number] }
-  | { kind: 'chore'; chore: Chore }
+  | { kind: 'chore'; chore: Chore; turn?: Person }
 );
 
 export interface Agenda {
@@ -33,13 +35,10 @@ export function agendaOf(
 ): Agenda {
   // A daily chore is listed on its first day alone, or it would bury the rest.
   const listedDailies = new Set<string>();
-  const choreEntries = chores.flatMap((due, index) => {
-    const day = addDays(today, index);
-    return due.flatMap((chore): AgendaEntry[] => {
-      if (listedDailies.has(chore.id) || (chore.missedOn && index > 0)) return [];
-      if (chore.cycle === 'daily') listedDailies.add(chore.id);
-      return [{ kind: 'chore', id: chore.id, day: chore.missedOn ?? day, chore }];
-    });
+  const choreEntries = comingTurns(chores, today).flatMap(({ day, chore, turn }): AgendaEntry[] => {
+    if (listedDailies.has(chore.id)) return [];
+    if (chore.cycle === 'daily') listedDailies.add(chore.id);
+    return [{ kind: 'chore', id: chore.id, day: chore.missedOn ?? day, chore, turn }];
   });
 
   const toPay = bills.filter(({ income }) => !income);

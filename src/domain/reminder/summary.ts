@@ -21,6 +21,8 @@ export interface Lead {
   count: number;
   /** A chore whose day has passed. */
   missed?: true;
+  /** The name of the person whose turn a chore is. */
+  turn?: string;
 }
 
 export interface DaySummary {
@@ -92,6 +94,7 @@ export function summaryFor(forecast: Forecast, day: Day): DaySummary {
       ...deadlines,
       ...few(chores).map((chore) => ({
         ...lead('chores', chore.id, chore.title),
+        turn: chore.takers?.[0]?.name,
         ...(chore.missedOn && { missed: true as const }),
       })),
     ]),

@@ -7,6 +7,7 @@ import { useFormat, useToday } from '@/hooks/use-settings';
 import { dayOfMonth, monthOf } from '@/utils/days';
 
 import { useSaveBill } from './use-bills';
+import type { Division } from '@/domain/people/division';
 
 export type TypedBill = Omit<Bill, 'id' | 'active' | 'amount' | 'dayOfMonth'> & {
   amount: string;
@@ -31,6 +32,8 @@ export function useBillForm(saved: Bill | null): Form<TypedBill> {
         intervalMonths: z.literal(MONTH_INTERVALS),
         intervalWeeks: z.literal(WEEK_INTERVALS).nullable(),
         firstMonth: z.string(),
+        paidBy: z.string().nullish(),
+        division: z.custom<Division>().nullish(),
         alsoWaiting: z.boolean(),
       }),
     initial: {
@@ -43,6 +46,8 @@ export function useBillForm(saved: Bill | null): Form<TypedBill> {
       intervalMonths: saved?.intervalMonths ?? 1,
       intervalWeeks: saved?.intervalWeeks ?? null,
       firstMonth: saved?.firstMonth ?? monthOf(today),
+      paidBy: saved?.paidBy ?? null,
+      division: saved?.division ?? null,
       alsoWaiting: false,
     },
     save: ({ alsoWaiting, ...bill }) => save.attempt({ ...bill, id }, alsoWaiting),

@@ -32,6 +32,9 @@ import {
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { describeError } from '@/i18n/describe-error';
+import { ReceiptNotice } from '@/components/people/receipt-notice';
+import { receiptsIn } from '@/domain/people/receipt';
+import { useReceiptOffers } from '@/hooks/people/use-receipts';
 
 const isUnticked = ({ ticked }: ReadLine): boolean => !ticked;
 
@@ -44,6 +47,9 @@ export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactEleme
   const read = useReading(pasted);
   const saveTo = { shopping: usePasteToList(), stock: usePasteToStock() };
   const receive = useReceiveBought();
+  const receipts = receiptsIn(text);
+  const offers = useReceiptOffers(receipts);
+  const unrecorded = offers.filter(({ status }) => status === 'new').length;
   const blank = text.trim() === '';
   const leave = useLeaveGuard(!blank);
   const openSegment = useOpenSegment();
@@ -56,14 +62,22 @@ export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactEleme
     setError(null);
   };
 
-  /** Ticked and unticked lines have a button each. The screen stays while either kind is left. */
+  /** Replaces the lines, and keeps the totals under them. */
+  const rewrite = (lines: string): void =>
+    change([lines, ...receipts.map(({ source }) => source)].filter(Boolean).join('\n'));
+
+  const finish = (): void => {
+    leave();
+    openSegment(destination);
+  };
+
+  /** Ticked lines, unticked lines and a trip's total have a button each. The screen stays while any is left. */
   const settle = (saving: Promise<unknown>, isLeft: (line: ReadLine) => boolean): void =>
     void saving.then(
       () => {
         const left = readList(pasted)?.filter(isLeft) ?? [];
-        if (left.length > 0) return change(textOf(left));
-        leave();
-        openSegment(destination);
+        if (left.length + unrecorded > 0) rewrite(textOf(left));
+        else finish();
       },
       (failure: unknown) => setError(describeError(failure)),
     );
@@ -84,7 +98,9 @@ export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactEleme
       actions={
         <Button
           label={t(`paste.save.${destination}`)}
-          disabled={blank || read === null || (bought.length > 0 && bought.length === read?.length)}
+          disabled={
+            blank || read === null || (bought.length + receipts.length > 0 && bought.length === read?.length)
+          }
           onPress={saveUnticked}
         />
       }
@@ -93,7 +109,7 @@ export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactEleme
       <PastePreview
         read={read ?? []}
         destination={destination}
-        onRewrite={change}
+        onRewrite={rewrite}
         header={
           <>
             <Card padded>
@@ -118,8 +134,15 @@ export function PasteListScreen({ route }: ScreenProps<'PasteList'>): ReactEleme
               <Caption>{t(`paste.hints.${destination}`)}</Caption>
             </Card>
             {read === null && <Notice tone="negative" message={t('paste.tooMany', { limit: MOST_LINES })} />}
-            {read && <HeadingsOffer read={read.flatMap(({ parts }) => parts)} onRewrite={change} />}
+            {read && <HeadingsOffer read={read.flatMap(({ parts }) => parts)} onRewrite={rewrite} />}
             {bought.length > 0 && <BoughtOffer bought={bought} onAccept={saveTicked} />}
+            {offers.map((offer) => (
+              <ReceiptNotice
+                key={offer.id}
+                offer={offer}
+                onRecorded={() => read?.length === 0 && unrecorded === 1 && finish()}
+              />
+            ))}
           </>
         }
       />

@@ -13,6 +13,7 @@ import { useNavigator } from '@/hooks/use-navigator';
 import { openSheet } from '@/store/sheets.store';
 
 import type { Segment } from '../segment';
+import { BalancesCard } from '@/components/people/balances-card';
 
 const add = (): void => openSheet(<ExpenseSheet />);
 
@@ -25,7 +26,12 @@ function Body(): ReactElement {
       name="ledger"
       rows={rows}
       loadMore={loadMore}
-      header={sum && rows?.length !== 0 && <TotalCard label={label} sum={sum} />}
+      header={
+        <>
+          {sum && rows?.length !== 0 && <TotalCard label={label} sum={sum} />}
+          <BalancesCard />
+        </>
+      }
       empty={
         <EmptyState
           icon="receipt-outline"

@@ -1,0 +1,40 @@
+import {
+  archivePerson,
+  bringPersonBack,
+  deletePerson,
+  hasHistory,
+  listPeople,
+  savePerson,
+} from '@/db/people/people';
+import { type Tally, tallyChores } from '@/db/people/turns';
+import { creditTask } from '@/db/records/chore-tasks';
+import { restoreRows } from '@/db/removal';
+import type { Person } from '@/domain/people/person';
+import { useRead } from '@/hooks/use-read';
+import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
+
+export const usePeople = (): Person[] | undefined => useRead(listPeople);
+
+export const useHasHistory = (id: string): boolean | undefined => useRead(hasHistory, id);
+
+export const useSavePerson = (): ActionOf<typeof savePerson> => useWrite(savePerson);
+
+export const useBringPersonBack = (): ActionOf<typeof bringPersonBack> => useWrite(bringPersonBack);
+
+export const useArchivePerson = (): ActionOf<typeof archivePerson> =>
+  useWrite(archivePerson, {
+    message: (_, { name }) => i18n.t('people.archivedNamed', { name }),
+    undo: bringPersonBack,
+  });
+
+export const useDeletePerson = (): ActionOf<typeof deletePerson> =>
+  useWrite(deletePerson, {
+    message: (_, { name }) => i18n.t('actions.deleted', { name }),
+    undo: restoreRows,
+    untilNextWrite: true,
+  });
+
+export const useChoreTally = (): Tally | undefined => useRead(tallyChores);
+
+export const useCreditTask = (): ActionOf<typeof creditTask> => useWrite(creditTask);

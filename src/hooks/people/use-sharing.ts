@@ -1,0 +1,21 @@
+import { timesShared } from '@/db/people/odd-cents';
+import { getBillSharing, listPayers, setUsualSplit, shareBill, shareEntries } from '@/db/people/sharing';
+import type { Money } from '@/domain/money';
+import type { Person } from '@/domain/people/person';
+import type { Sharing } from '@/domain/people/sharing';
+import { useRead } from '@/hooks/use-read';
+import { type ActionOf, useWrite } from '@/hooks/use-write';
+import { i18n } from '@/i18n/i18n';
+
+export const usePayers = (): Person[] | undefined => useRead(listPayers);
+
+export const useTimesShared = (amount: Money): number | undefined => useRead(timesShared, amount);
+
+export const useBillSharing = (id: string): Sharing | undefined => useRead(getBillSharing, id);
+
+export const useSetUsualSplit = (): ActionOf<typeof setUsualSplit> => useWrite(setUsualSplit);
+
+export const useShareBill = (): ActionOf<typeof shareBill> => useWrite(shareBill);
+
+export const useShareEntries = (): ActionOf<typeof shareEntries> =>
+  useWrite(shareEntries, { message: () => i18n.t('sharing.changed'), undo: shareEntries });
