@@ -6,11 +6,12 @@ import { Icon } from '@/components/ui/icon';
 import { OptionSheet } from '@/components/ui/overlay/option-sheet';
 import { Touchable } from '@/components/ui/touchable';
 import type { Task } from '@/domain/records/chore-agenda';
-import { useCreditTask, usePeople } from '@/hooks/people/use-people';
+import { usePeople } from '@/hooks/people/use-people';
 import { openSheet } from '@/store/sheets.store';
 
 import { Avatar } from './avatar';
 import { personOptions } from './sharing-words';
+import { useTickTask } from '@/hooks/records/use-chores';
 
 /** Shows whose a task is, and ticks it for whoever really did it. */
 export function DoneByButton({ task }: { task: Task }): ReactElement {
@@ -33,14 +34,14 @@ export function DoneByButton({ task }: { task: Task }): ReactElement {
 function DoneBySheet({ task }: { task: Task }): ReactElement | null {
   const { t } = useTranslation();
   const people = usePeople();
-  const credit = useCreditTask();
+  const tick = useTickTask();
   if (!people) return null;
   return (
     <OptionSheet
       title={t('turns.whoDid')}
       options={personOptions(people)}
       value={(task.done && task.person?.id) || ''}
-      onPick={(id) => credit.run(task, id)}
+      onPick={(id) => tick.run(task, true, id)}
     />
   );
 }

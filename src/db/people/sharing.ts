@@ -46,13 +46,16 @@ export async function shareBill({ db }: Writer, id: string, sharing: Sharing): P
 
 export type Reshared = (Sharing & { id: string })[];
 
+const termsOf = ({ paidBy, division }: Sharing): string => JSON.stringify([paidBy, division?.weights]);
+
 /** Shares each expense as told, and passes over income. Gives what that replaced, so it is its own Undo. */
 export async function shareEntries(writer: Writer, wanted: Reshared): Promise<Reshared | null> {
   const sharingOf = new Map(wanted.map((sharing) => [sharing.id, sharing]));
-  const entries = await writer.db
+  const stored = await writer.db
     .select(expenseColumns)
     .from(expenses)
     .where(and(among(expenses.id, [...sharingOf.keys()]), eq(expenses.income, false)));
+  const entries = stored.filter((entry) => termsOf(entry) !== termsOf(sharingOf.get(entry.id) ?? entry));
   await saveExpenses(
     writer,
     entries.map((entry) => ({ ...entry, ...sharingOf.get(entry.id) })),

@@ -45,28 +45,24 @@ export async function createTodaysTasks(writer: Writer): Promise<void> {
 
 /**
  * The task is named by its day, so a tick in the seconds after midnight reaches the one on screen.
- * A missed turn gets its task by being ticked.
+ * A missed turn gets its task by being ticked. A person given is credited with it, even if it was done already.
  */
 export async function tickTask(
   writer: Writer,
   { choreId, date, missedOn }: Ticked,
   done: boolean,
+  personId?: string,
 ): Promise<void> {
+  const day = missedOn ? writer.today : date;
   if (missedOn && done) await doChoreToday(writer, { id: choreId });
   const [changed] = await writer.db
     .update(choreTasks)
     .set({ status: done ? 'done' : 'open' })
     .where(
-      and(isTask(choreId, missedOn ? writer.today : date), eq(choreTasks.status, done ? 'open' : 'done')),
+      and(isTask(choreId, day), eq(choreTasks.status, done ? 'open' : 'done')),
     )
     .returning({ date: choreTasks.date });
-  if (changed) await followTask(writer, choreId, changed.date);
-}
-
-/** Ticks a task for the person who did it, or corrects who that was. */
-export async function creditTask(writer: Writer, task: Ticked, personId: string): Promise<void> {
-  await tickTask(writer, task, true);
-  await followTask(writer, task.choreId, task.missedOn ? writer.today : task.date, personId);
+  if (changed || personId) await followTask(writer, choreId, day, personId);
 }
 
 async function changeTasks(writer: Writer, changes: Change[]): Promise<Change[] | null> {

@@ -7,7 +7,6 @@ import {
   savePerson,
 } from '@/db/people/people';
 import { type Tally, tallyChores } from '@/db/people/turns';
-import { creditTask } from '@/db/records/chore-tasks';
 import { restoreRows } from '@/db/removal';
 import type { Person } from '@/domain/people/person';
 import { useRead } from '@/hooks/use-read';
@@ -36,5 +35,3 @@ export const useDeletePerson = (): ActionOf<typeof deletePerson> =>
   });
 
 export const useChoreTally = (): Tally | undefined => useRead(tallyChores);
-
-export const useCreditTask = (): ActionOf<typeof creditTask> => useWrite(creditTask);

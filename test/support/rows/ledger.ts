@@ -1,3 +1,5 @@
+import { SHARED } from './people';
+
 const expense = (id, source, amount, rest = {}) => ({
   id,
   amount,
@@ -14,7 +16,7 @@ const expense = (id, source, amount, rest = {}) => ({
 export const ROWS = {
   expenses: [
     expense('e-trip', 'trip', 1250, { note: `O'Brien's "market"`, search_text: `o'brien's "market"` }),
-    expense('e-bill', 'bill', 95000, { category_id: 'housing' }),
+    expense('e-bill', 'bill', 95000, { category_id: 'housing', ...SHARED }),
     expense('e-craving', 'craving', 2999),
     expense('e-reward', 'reward', 450),
     expense('e-repair', 'repair', 8000),

@@ -2,6 +2,7 @@ import { getBudgetOverview } from '@/db/budgets/overview';
 import { findViolations } from '@/db/invariants/violations';
 import { sumEntries } from '@/db/ledger/entries';
 import { getMonths } from '@/db/months';
+import { getStatement } from '@/db/people/dealings';
 import { readForecast, readTodaysSummary } from '@/db/reminder/forecast';
 import { sumResisted } from '@/db/savings/resisted';
 import { getSettings } from '@/db/settings';
@@ -9,10 +10,13 @@ import { listLines } from '@/db/shopping/list';
 import { tickLine, untickLine } from '@/db/shopping/ticks';
 import { getStats } from '@/db/stats/stats';
 import { entryFilterOf } from '@/domain/ledger/entry-filter';
+import { balancesOf, broughtForward } from '@/domain/people/balances';
+import { settles } from '@/domain/people/settle';
 import { summaryFor, totalOf } from '@/domain/reminder/summary';
 import { REMINDER_SUBJECTS } from '@/domain/settings';
 import { i18n } from '@/i18n/i18n';
 import { reminderText } from '@/i18n/reminder-text';
+import { FIRST_DAY } from '@/utils/days';
 import { catchUp } from '@/workflows/catch-up';
 import { reminderPlanner, turnReminderOn } from '@/workflows/plan-reminder';
 
@@ -32,6 +36,13 @@ import { statementsOf } from '../../support/query-plans';
 export async function discard({ services: { backups } }) {
   for (const file of await backups.list()) await backups.remove(file);
 }
+
+/** The balances sum to zero, the statement's lines add up to them, and Settle up clears them. */
+const soundnessOf = (statement) => ({
+  sumOfBalances: sum(statement.accounts.map(({ balance }) => balance)),
+  unexplained: [...broughtForward(statement)].filter(([, amount]) => amount !== 0),
+  planSettles: settles(statement.plan, balancesOf(statement.accounts)),
+});
 
 let violationsQuery;
 
@@ -56,6 +67,7 @@ async function inspect(home, month) {
       ofCategories: sum(ranking.map((category) => category.total)),
       ofEntries: (await sumEntries(reader, entryFilterOf(await getMonths(reader), { month }))).total,
       resisted: await sumResisted(reader),
+      ...soundnessOf(await getStatement(reader, FIRST_DAY)),
     };
   });
 }
@@ -77,6 +89,9 @@ export async function expectAgreement({ home, ref, user }) {
     ofCategories: spent,
     ofEntries: spent,
     resisted: { count: resisted.length, amount: sum(resisted) },
+    sumOfBalances: 0,
+    unexplained: [],
+    planSettles: true,
   });
 }
 

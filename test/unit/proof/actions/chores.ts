@@ -10,14 +10,18 @@ import { deleteChore, listChores, saveChore } from '@/db/records/chores';
 import { CHORE_CYCLES, missedOn } from '@/domain/records/chore';
 
 import * as chores from '../reference/chores';
+import { memberIds } from './people';
+import { passTurn } from '../reference/people';
 
 const aChore = (user) => user.oneOf(listChores);
+const aTask = async (user) => user.pick((await user.home.read(listTodaysTasks)) ?? []);
 
 export const CHORES = [
   {
     write: saveChore,
     async choose(user) {
       const [saved, cycle] = [await user.edited(listChores), user.pick(CHORE_CYCLES)];
+      const members = await memberIds(user);
       return {
         id: saved?.id ?? user.newId(),
         title: user.text(),
@@ -27,6 +31,7 @@ export const CHORES = [
         monthDay: cycle === 'monthly' ? user.pick([user.int(1, 28), 31]) : null,
         weekStart: user.pick([0, 1, 6]),
         dueOn: cycle === 'once' ? user.maybe(user.day(-3, 3)) : null,
+        rota: members.length > 0 && user.chance(0.8) ? user.someOf(members) : [],
         startsOn: user.day(saved ? 0 : -20, 1),
       };
     },
@@ -34,9 +39,23 @@ export const CHORES = [
   },
   {
     write: tickTask,
-    choose: async (user) => user.pick((await user.home.read(listTodaysTasks)) ?? []),
+    choose: aTask,
     args: (task) => [task, !task.done],
-    effect: chores.tick,
+    effect(ref, task) {
+      chores.tick(ref, task);
+      passTurn(ref, task.choreId);
+    },
+  },
+  {
+    name: 'tickTask for someone',
+    write: tickTask,
+    odds: 0.5,
+    choose: async (user) => [await aTask(user), true, user.pick(await memberIds(user))],
+    args: (choice) => choice,
+    effect(ref, [task, , personId]) {
+      chores.tick(ref, { ...task, done: false });
+      passTurn(ref, task.choreId, personId);
+    },
   },
   { write: doChoreToday, undo: takeTasksBack, odds: 0.5, choose: aChore, effect: chores.doToday },
   {

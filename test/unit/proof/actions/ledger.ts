@@ -15,9 +15,11 @@ import {
 } from '@/db/ledger/trash';
 import { refileAlike, undoRefileAlike } from '@/db/payees/alike';
 import { ALL_ENTRIES } from '@/domain/ledger/entry-filter';
+import { NOT_SHARED } from '@/domain/people/sharing';
 import { previewCsv } from '@/workflows/csv-import';
 
 import { BUDGETS } from './budgets';
+import { aSharing } from './people';
 import * as ledger from '../reference/ledger';
 import { ALL, byId, nothing, NothingToChoose } from '../user';
 
@@ -35,6 +37,7 @@ async function expenseForm(user, note = user.text()) {
     note,
     tags: user.chance(0.3) ? [user.pick(TAGS)] : [],
     source: 'manual',
+    ...(income ? NOT_SHARED : await aSharing(user)),
   };
 }
 

@@ -13,6 +13,7 @@ const MONEY = {
   openings: 'opening',
   bills: 'amount',
   dues: 'amount',
+  repayments: 'amount',
   jars: 'goal',
   moves: 'amount',
   cravings: 'price',
