@@ -73,12 +73,15 @@ CREATE TABLE `new_bills` (
 	`first_month` text NOT NULL,
 	`interval_months` integer NOT NULL,
 	`interval_weeks` integer,
+	`paid_by` text,
+	`division` text,
 	`active` integer NOT NULL,
 	`caught_up_to` text,
 	`scheduled_on` text,
 	`clock_back_on` text,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`paid_by`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE no action,
 	CONSTRAINT `name_length` CHECK(length(`name`) BETWEEN 1 AND 80),
 	CONSTRAINT `kind_known` CHECK(`kind` = 'water' OR `kind` = 'electricity' OR `kind` = 'gas' OR `kind` = 'internet' OR `kind` = 'rent' OR `kind` = 'other'),
 	CONSTRAINT `amount_in_range` CHECK(`amount` BETWEEN 1 AND 100000000000),
@@ -134,8 +137,12 @@ CREATE TABLE `new_chore_tasks` (
 	`date` text NOT NULL,
 	`status` text NOT NULL,
 	`stands_for` text,
+	`done_by` text,
+	`turn_of` text,
 	PRIMARY KEY(`chore_id`, `date`),
 	FOREIGN KEY (`chore_id`) REFERENCES `chores`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`done_by`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE no action,
+	FOREIGN KEY (`turn_of`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE no action,
 	CONSTRAINT `date_is_day` CHECK(`date` IS date(`date`, '+0 days') AND `date` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `stands_for_is_day` CHECK(`stands_for` IS date(`stands_for`, '+0 days') AND `stands_for` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `status_known` CHECK(`status` = 'open' OR `status` = 'done' OR `status` = 'skipped')
@@ -153,6 +160,7 @@ CREATE TABLE `new_chores` (
 	`month_day` integer,
 	`starts_on` text NOT NULL,
 	`due_on` text,
+	`rota` text DEFAULT '[]' NOT NULL,
 	`search_text` text NOT NULL,
 	`created_at` integer NOT NULL,
 	CONSTRAINT `title_length` CHECK(length(`title`) BETWEEN 1 AND 80),
@@ -166,6 +174,7 @@ CREATE TABLE `new_chores` (
 	CONSTRAINT `week_start_in_range` CHECK(`week_start` BETWEEN 0 AND 6),
 	CONSTRAINT `starts_on_is_day` CHECK(`starts_on` IS date(`starts_on`, '+0 days') AND `starts_on` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `due_on_is_day` CHECK(`due_on` IS date(`due_on`, '+0 days') AND `due_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `rota_is_list` CHECK(json_valid(`rota`) AND json_type(`rota`) = 'array' AND json_array_length(`rota`) <= 20),
 	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
 ) STRICT;
 INSERT INTO `new_chores` (`id`, `title`, `cycle`, `every`, `weekdays`, `month_day`, `starts_on`, `search_text`, `created_at`) SELECT `id`, `title`, `cycle`, `every`, `weekdays`, `month_day`, `starts_on`, `search_text`, `created_at` FROM `chores` ORDER BY rowid;
@@ -221,12 +230,15 @@ CREATE TABLE `new_expenses` (
 	`rate` text,
 	`refund_of` text,
 	`split_id` text,
+	`paid_by` text,
+	`division` text,
 	`source` text NOT NULL,
 	`deleted_on` text,
 	`search_text` text NOT NULL,
 	`created_at` integer NOT NULL,
 	FOREIGN KEY (`category_id`) REFERENCES `categories`(`id`) ON UPDATE no action ON DELETE no action,
 	FOREIGN KEY (`refund_of`) REFERENCES `expenses`(`id`) ON UPDATE no action ON DELETE set null,
+	FOREIGN KEY (`paid_by`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE no action,
 	CONSTRAINT `amount_in_range` CHECK(`amount` BETWEEN 1 AND 100000000000),
 	CONSTRAINT `refund_in_range` CHECK(`refund` BETWEEN 0 AND 1),
 	CONSTRAINT `income_in_range` CHECK(`income` BETWEEN 0 AND 1),
@@ -240,6 +252,8 @@ CREATE TABLE `new_expenses` (
 	CONSTRAINT `original_currency_is_code` CHECK(`original_currency` GLOB '[A-Z][A-Z][A-Z]'),
 	CONSTRAINT `rate_is_decimal` CHECK(length(`rate`) <= 20 AND `rate` GLOB '*[1-9]*' AND `rate` NOT GLOB '*[^0-9.]*' AND `rate` NOT GLOB '*.*.*'),
 	CONSTRAINT `original_amount_has_rate` CHECK((`original_amount` IS NULL) = (`original_currency` IS NULL) AND (`original_amount` IS NULL) = (`rate` IS NULL)),
+	CONSTRAINT `payer_has_division` CHECK((`paid_by` IS NULL) = (`division` IS NULL)),
+	CONSTRAINT `income_is_not_shared` CHECK(NOT `income` OR `paid_by` IS NULL),
 	CONSTRAINT `source_known` CHECK(`source` = 'manual' OR `source` = 'trip' OR `source` = 'bill' OR `source` = 'craving' OR `source` = 'reward' OR `source` = 'repair' OR `source` = 'import'),
 	CONSTRAINT `deleted_on_is_day` CHECK(`deleted_on` IS date(`deleted_on`, '+0 days') AND `deleted_on` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
@@ -454,6 +468,22 @@ CREATE TABLE `past_waste` (
 	CONSTRAINT `price_quantity_in_range` CHECK(`price_quantity` BETWEEN 1 AND 1000000000),
 	CONSTRAINT `price_has_quantity` CHECK((`price` IS NULL) = (`price_quantity` IS NULL))
 ) STRICT;
+CREATE TABLE `people` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`colour` text NOT NULL,
+	`me` integer NOT NULL,
+	`archived` integer NOT NULL,
+	`usual_share` integer NOT NULL,
+	`search_text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	CONSTRAINT `name_length` CHECK(length(`name`) BETWEEN 1 AND 80),
+	CONSTRAINT `colour_known` CHECK(`colour` = 'blue' OR `colour` = 'orange' OR `colour` = 'green' OR `colour` = 'pink' OR `colour` = 'purple' OR `colour` = 'teal' OR `colour` = 'grey'),
+	CONSTRAINT `me_in_range` CHECK(`me` BETWEEN 0 AND 1),
+	CONSTRAINT `archived_in_range` CHECK(`archived` BETWEEN 0 AND 1),
+	CONSTRAINT `usual_share_in_range` CHECK(`usual_share` BETWEEN 0 AND 999),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
 CREATE TABLE `new_pieces` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -510,6 +540,24 @@ CREATE TABLE `new_repairs` (
 INSERT INTO `new_repairs` (`id`, `title`, `vendor`, `location`, `cost`, `status`, `opened_on`, `closed_on`, `expense_id`, `search_text`, `created_at`) SELECT `id`, `title`, `vendor`, `location`, `cost`, `status`, `opened_on`, `closed_on`, `expense_id`, `search_text`, `created_at` FROM `repairs` ORDER BY rowid;
 DROP TABLE `repairs`;
 ALTER TABLE `new_repairs` RENAME TO `repairs`;
+CREATE TABLE `repayments` (
+	`id` text PRIMARY KEY NOT NULL,
+	`from_id` text NOT NULL,
+	`to_id` text NOT NULL,
+	`amount` integer NOT NULL,
+	`date` text NOT NULL,
+	`note` text,
+	`plan` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`from_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`to_id`) REFERENCES `people`(`id`) ON UPDATE no action ON DELETE cascade,
+	CONSTRAINT `between_two_people` CHECK(`from_id` <> `to_id`),
+	CONSTRAINT `amount_in_range` CHECK(`amount` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `date_is_day` CHECK(`date` IS date(`date`, '+0 days') AND `date` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `note_length` CHECK(length(`note`) BETWEEN 1 AND 500),
+	CONSTRAINT `plan_is_list` CHECK(json_valid(`plan`) AND json_type(`plan`) = 'array' AND json_array_length(`plan`) <= 1000),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
 CREATE TABLE `new_settings` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`reminder_on` integer NOT NULL,
@@ -522,6 +570,7 @@ CREATE TABLE `new_settings` (
 	`expiry_window` integer NOT NULL,
 	`usual_dates` integer DEFAULT false NOT NULL,
 	`line_totals` integer DEFAULT false NOT NULL,
+	`splits_costs` integer DEFAULT true NOT NULL,
 	`currency` text NOT NULL,
 	`month_start` integer DEFAULT 1 NOT NULL,
 	`locale` text,
@@ -543,6 +592,7 @@ CREATE TABLE `new_settings` (
 	CONSTRAINT `expiry_window_known` CHECK(`expiry_window` = 3 OR `expiry_window` = 7 OR `expiry_window` = 14 OR `expiry_window` = 30),
 	CONSTRAINT `usual_dates_in_range` CHECK(`usual_dates` BETWEEN 0 AND 1),
 	CONSTRAINT `line_totals_in_range` CHECK(`line_totals` BETWEEN 0 AND 1),
+	CONSTRAINT `splits_costs_in_range` CHECK(`splits_costs` BETWEEN 0 AND 1),
 	CONSTRAINT `currency_is_code` CHECK(`currency` GLOB '[A-Z][A-Z][A-Z]'),
 	CONSTRAINT `month_start_in_range` CHECK(`month_start` BETWEEN 1 AND 31),
 	CONSTRAINT `locale_known` CHECK(`locale` = 'en' OR `locale` = 'zh-Hans' OR `locale` = 'zh-Hant' OR `locale` = 'ja' OR `locale` = 'ko' OR `locale` = 'es' OR `locale` = 'fr' OR `locale` = 'de'),
@@ -612,11 +662,14 @@ CREATE INDEX `chore_tasks_by_date` ON `chore_tasks` (`date`);
 CREATE INDEX `chore_tasks_early` ON `chore_tasks` (`chore_id`,`status`,`stands_for`) WHERE stands_for IS NOT NULL;
 CREATE INDEX `chore_tasks_open` ON `chore_tasks` (`date`) WHERE status = 'open';
 CREATE INDEX `expenses_abroad` ON `expenses` (`original_currency`,`created_at`,`rate`) WHERE original_currency IS NOT NULL;
+CREATE INDEX `expenses_by_division` ON `expenses` (`division`,`refund`,`amount`,`deleted_on`) WHERE division IS NOT NULL;
+CREATE INDEX `expenses_by_payer` ON `expenses` (`paid_by`,`amount`,`refund`,`deleted_on`) WHERE paid_by IS NOT NULL;
 CREATE INDEX `expenses_by_split` ON `expenses` (`split_id`) WHERE split_id IS NOT NULL;
 CREATE INDEX `expenses_earned` ON `expenses` (`deleted_on`,`date`,`income`) WHERE income = 1;
 CREATE INDEX `expenses_in_trash` ON `expenses` (`deleted_on`) WHERE deleted_on IS NOT NULL;
 CREATE INDEX `expenses_live_by_date` ON `expenses` (`date`,`created_at`,`category_id`,`amount`,`refund`,`income`,`deleted_on`) WHERE deleted_on IS NULL;
 CREATE INDEX `expenses_refunding` ON `expenses` (`refund_of`) WHERE refund_of IS NOT NULL;
+CREATE INDEX `expenses_shared_by_date` ON `expenses` (`date`,`created_at`) WHERE paid_by IS NOT NULL;
 CREATE INDEX `expenses_tagged` ON `expenses` (`date`,`tags`,`created_at`,`amount`,`refund`,`income`,`deleted_on`) WHERE tags <> '[]';
 CREATE INDEX `expenses_with_photos` ON `expenses` (`photos`) WHERE photos <> '[]';
 CREATE INDEX `imported_rows_by_expense` ON `imported_rows` (`expense_id`);
@@ -641,11 +694,13 @@ CREATE INDEX `packs_by_expiry` ON `packs` (`expiry_date`,`item_id`);
 CREATE INDEX `packs_by_item` ON `packs` (`item_id`,`expiry_date`);
 CREATE INDEX `packs_by_place` ON `packs` (`place_id`);
 CREATE INDEX `past_waste_by_day` ON `past_waste` (`day`);
+CREATE UNIQUE INDEX `people_one_me` ON `people` (`me`) WHERE me = 1;
 CREATE INDEX `pieces_by_age` ON `pieces` (`created_at`);
 CREATE INDEX `repairs_by_item` ON `repairs` (`item_id`,`opened_on`);
 CREATE INDEX `repairs_by_status` ON `repairs` (`status`,`closed_on`,`opened_on`);
 CREATE UNIQUE INDEX `repairs_expense_id_unique` ON `repairs` (`expense_id`);
 CREATE INDEX `repairs_with_photos` ON `repairs` (`photos`) WHERE photos <> '[]';
+CREATE INDEX `repayments_by_date` ON `repayments` (`date`,`created_at`);
 CREATE INDEX `stock_changes_by_item` ON `stock_changes` (`item_id`,`day`,`created_at`);
 CREATE INDEX `stock_changes_by_reason` ON `stock_changes` (`reason`,`day`);
 CREATE INDEX `stock_changes_dated` ON `stock_changes` (`item_id`,`day`,`created_at`) WHERE expiry_date IS NOT NULL;
