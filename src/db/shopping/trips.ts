@@ -3,6 +3,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Expense } from '@/domain/ledger/expense';
 import { LIMITS } from '@/domain/limits';
 import type { Money } from '@/domain/money';
+import { checkExactAmounts, usualSharingOf } from '@/domain/people/sharing';
 import { costOf } from '@/domain/price';
 import { RuleError } from '@/domain/rule-error';
 import type { Trip, WaitingLine } from '@/domain/shopping/trip';
@@ -15,6 +16,7 @@ import { listLines } from './list';
 import { listShops } from './trip-records';
 import { saveExpense } from '../ledger/expenses';
 import { eraseLinked } from '../linked-expenses/record';
+import { listPayers } from '../people/sharing';
 import { lines, trips } from '../schema/shopping';
 import { items, stockChanges } from '../schema/stock';
 import { restoreSnapshot, type Snapshot, takeSnapshot } from '../snapshot';
@@ -62,7 +64,10 @@ async function recordExpense(writer: Writer, trip: Trip, sum: Money): Promise<Ex
     const limit = lengthOf(expense.note ?? '') - excess;
     throw new RuleError('errors.tooLong', { field: 'note', values: { limit } });
   }
+  const sharing = trip.sharing ?? usualSharingOf(await listPayers(writer));
+  checkExactAmounts(sharing, amount);
   const recorded: Expense = {
+    ...sharing,
     id: writer.newId(),
     amount,
     refund: false,

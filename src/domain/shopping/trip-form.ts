@@ -4,6 +4,7 @@ import type { Day } from '@/utils/days';
 
 import type { FieldRules } from '../field-rules';
 import type { Money } from '../money';
+import type { Sharing } from '../people/sharing';
 import { costOf } from '../price';
 import { RuleError } from '../rule-error';
 import type { LineEdit, SettledLine, Trip, TripLine } from './trip';
@@ -23,6 +24,7 @@ export type TypedTrip = {
   recordsExpense: boolean;
   receipt: string;
   categoryId: string;
+  sharing?: Sharing;
   note: string;
   /** Of the receipt. */
   photos: string[];
@@ -45,6 +47,7 @@ export const tripSchema = (rules: FieldRules): z.ZodType<ReadTrip, TypedTrip> =>
     recordsExpense: z.boolean(),
     receipt: rules.optionalAmount,
     categoryId: z.string(),
+    sharing: z.custom<Sharing>().optional(),
     note: rules.memo,
     photos: z.array(z.string()),
   });
@@ -91,7 +94,7 @@ interface Shown {
 
 /** What Save records: all that the form shows. */
 export function tripOf(read: ReadTrip, { lines, overdue, usualDates }: Shown, reading: PriceReading): Trip {
-  const { edits, gone, clearsOverdue, date, shop, recordsExpense, ...expense } = read;
+  const { edits, gone, clearsOverdue, date, shop, sharing, recordsExpense, ...expense } = read;
   // Last time's prices count as paid only where they make up the expense.
   const sumsPrices = recordsExpense && expense.receipt === null;
 
@@ -117,6 +120,7 @@ export function tripOf(read: ReadTrip, { lines, overdue, usualDates }: Shown, re
     shop,
     lines: includedOf(lines, edits).map(settled),
     earlier: [...answers, ...(clearsOverdue ? overdue.map((doubt) => answerTo(doubt, true)) : [])],
+    sharing,
     expense: recordsExpense ? expense : null,
   };
 }

@@ -3,6 +3,7 @@ import type { Day } from '@/utils/days';
 
 import type { Expense } from '../ledger/expense';
 import type { Money } from '../money';
+import type { Sharing } from '../people/sharing';
 import type { Priced } from '../price';
 import type { Quantity } from '../quantity';
 import type { Line } from './line';
@@ -50,6 +51,8 @@ export interface Trip {
   lines: SettledLine[];
   /** What became of the stock that was there before. */
   earlier?: Answer[];
+  /** Of its expense. As usual unless given. */
+  sharing?: Sharing;
   /** Null finishes with no expense. The receipt's total replaces the sum of the lines. */
   expense: (Pick<Expense, 'categoryId' | 'note' | 'photos'> & { receipt: Money | null }) | null;
 }
