@@ -7,7 +7,7 @@ const LONG = 'Grandmother’s hand-knitted winter cardigan with the wooden butto
 );
 
 tour('the wardrobe', async ({ app, look }) => {
-  const named = (name) => app.page.getByRole('button', { name });
+  const named = (name) => app.page.getByRole('button', { name: new RegExp(`^${name}`) });
   await app.open('/items/wardrobe');
   await expect(app.button('Add first piece')).toBeVisible();
   await look('wardrobe-empty');
@@ -31,6 +31,11 @@ tour('the wardrobe', async ({ app, look }) => {
   await app.sql(`UPDATE pieces SET name = ? WHERE name = 'Merino jumper'`, [LONG]);
   await expect(app.role('heading', LONG)).toBeVisible();
   await look('piece-long');
+
+  await app.press('Days worn');
+  await expect(app.role('radio', 'January 3, 2027')).toBeChecked();
+  await look('days-worn');
+  await app.press('Close');
 
   await app.press('Edit');
   await expect(app.field('Brand')).toBeVisible();
