@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CategoryField } from '@/components/categories/category-field';
+import { TripSharing } from '@/components/people/trip-sharing';
 import { PhotosField } from '@/components/photos/photos-field';
 import { ChoiceChips } from '@/components/ui/chip';
 import { AmountField, DayField, SwitchField, TextField } from '@/components/ui/form/fields';
@@ -54,6 +55,7 @@ export function TripDetails({ form, lines, shops }: Props): ReactElement {
         </View>
         {recordsExpense && <CategoryField form={form} name="categoryId" scope="expense" />}
       </FormGroup>
+      {recordsExpense && <TripSharing form={form} lines={lines} />}
       <MoreFields form={form} names={['note']} open={!recordsExpense || note !== ''}>
         <SwitchField form={form} name="recordsExpense" label={t('trip.recordExpense')} />
         {recordsExpense && (
