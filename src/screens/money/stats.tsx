@@ -21,6 +21,7 @@ import { periodName } from '@/i18n/stats-text';
 import { openSheet } from '@/store/sheets.store';
 
 import type { Segment } from '../segment';
+import { SharesCard } from '@/components/people/shares-card';
 
 const add = (): void => openSheet(<ExpenseSheet />);
 
@@ -55,6 +56,7 @@ function Breakdown({ stats }: { stats: Stats }): ReactElement {
           />
         </Card>
       )}
+      <SharesCard period={period} />
       {tags.length > 0 && <TagCard stats={stats} />}
       {income > 0 && <IncomeCard stats={stats} />}
       {!monthly && income > 0 && <LeftOverCard stats={stats} />}
