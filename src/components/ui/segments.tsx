@@ -7,6 +7,7 @@ import { DURATION, RADIUS, SPACE } from '@/constants/theme';
 import { useChosenInView } from '@/hooks/use-chosen-in-view';
 import { themedStyles } from '@/hooks/use-theme';
 
+import { Icon } from './icon';
 import type { Option } from './option';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -16,6 +17,7 @@ const THUMB_INSET = 3;
 interface Props<Value extends string> {
   /** Names the group for screen readers. */
   label: string;
+  /** An icon takes the place of its label. */
   options: readonly Option<Value>[];
   value: Value;
   onChange(value: Value): void;
@@ -80,7 +82,15 @@ interface CellProps<Value> extends Option<Value> {
   onMeasure(index: number, event: LayoutChangeEvent): void;
 }
 
-function Cell<Value>({ value, label, index, chosen, onChoose, onMeasure }: CellProps<Value>): ReactElement {
+function Cell<Value>({
+  value,
+  label,
+  icon,
+  index,
+  chosen,
+  onChoose,
+  onMeasure,
+}: CellProps<Value>): ReactElement {
   return (
     <Touchable
       role="tab"
@@ -90,7 +100,11 @@ function Cell<Value>({ value, label, index, chosen, onChoose, onMeasure }: CellP
       onLayout={(event) => onMeasure(index, event)}
       style={useStyles().cell}
     >
-      <Text variant={chosen ? 'chipActive' : 'chip'}>{label}</Text>
+      {icon ? (
+        <Icon name={icon} size={20} tone="text" />
+      ) : (
+        <Text variant={chosen ? 'chipActive' : 'chip'}>{label}</Text>
+      )}
     </Touchable>
   );
 }
