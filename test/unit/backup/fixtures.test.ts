@@ -1,7 +1,7 @@
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 
 import { findViolations } from '@/db/invariants/violations';
-import { migrate, versionOf } from '@/db/migrate';
+import { applyMigrations, versionOf } from '@/db/migrate';
 import bundled from '@/db/migrations/bundle.json';
 import { nextCopy } from '@/domain/backup/safety-copy';
 import { restoreBackup } from '@/workflows/backup/restore';
@@ -89,7 +89,7 @@ describe.each(readdirSync('test/fixtures').filter((name) => name.startsWith('for
             await exec(statement);
           }
         };
-        const failure = await migrate(connection, next).catch(String);
+        const failure = await applyMigrations(connection, next).catch(String);
         const reopened = await memoryConnection(bytesOf(connection.raw));
         if ((await versionOf(reopened)) > version) return expect(lifespan).toBeGreaterThan(4);
         expect(failure).toBe('Error: killed');
@@ -102,7 +102,7 @@ describe.each(readdirSync('test/fixtures').filter((name) => name.startsWith('for
       const [[pages]] = await connection.query('PRAGMA page_count');
       for (let room = 0; ; room++) {
         await connection.exec(`PRAGMA max_page_count = ${pages + room}`);
-        const failure = await migrate(connection, next).catch(String);
+        const failure = await applyMigrations(connection, next).catch(String);
         if (!failure) return expect(room).toBeGreaterThan(0);
         expect(failure).toMatch('disk is full');
         expect([await versionOf(connection), await cellsOf(connection)]).toEqual([version, cells]);

@@ -1,6 +1,6 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { migrate, versionOf } from '@/db/migrate';
+import { applyMigrations, migrate, versionOf } from '@/db/migrate';
 import { removeRows, restoreRows } from '@/db/removal';
 import { outfits } from '@/db/schema/wardrobe';
 
@@ -81,8 +81,8 @@ describe('migrations', () => {
 
   test('rebuilding a table keeps its children', async () => {
     const connection = await memoryConnection();
-    await migrate(connection, [first]);
-    await migrate(connection, [
+    await applyMigrations(connection, [first]);
+    await applyMigrations(connection, [
       first,
       `CREATE TABLE next (id TEXT PRIMARY KEY, name TEXT); INSERT INTO next SELECT id, '' FROM parent;
        DROP TABLE parent; ALTER TABLE next RENAME TO parent`,
@@ -93,7 +93,9 @@ describe('migrations', () => {
 
   test('one that orphans rows is rolled back, and those before it stay', async () => {
     const connection = await memoryConnection();
-    await expect(migrate(connection, [first, 'DELETE FROM parent'])).rejects.toThrow('foreign key of child');
+    await expect(applyMigrations(connection, [first, 'DELETE FROM parent'])).rejects.toThrow(
+      'foreign key of child',
+    );
     expect(await connection.query('SELECT * FROM parent')).toEqual([['p']]);
     expect(await versionOf(connection)).toBe(1);
   });

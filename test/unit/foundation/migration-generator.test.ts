@@ -1,7 +1,7 @@
 import { getTableColumns, getTableName } from 'drizzle-orm';
 import { readFileSync } from 'node:fs';
 
-import { migrate } from '@/db/migrate';
+import { applyMigrations, migrate } from '@/db/migrate';
 import bundled from '@/db/migrations/bundle.json';
 import { PHOTO_COLUMNS, TABLES } from '@/db/schema/all';
 import { TRAITS } from '@/db/schema/traits';
@@ -15,7 +15,7 @@ const fixture = () => memoryConnection(readFileSync('test/fixtures/format-1/data
 
 async function structureAfter(migrations) {
   const connection = await memoryConnection();
-  await migrate(connection, migrations);
+  await applyMigrations(connection, migrations);
   return structureOf(connection);
 }
 
@@ -23,7 +23,7 @@ async function structureAfter(migrations) {
 async function migratedTo(columns, steps = []) {
   const wanted = await structureAfter([first.replace('`import_key` text', columns)]);
   const connection = await fixture();
-  await migrate(connection, [first, await migrationFor(await fixture(), wanted, steps)]);
+  await applyMigrations(connection, [first, await migrationFor(await fixture(), wanted, steps)]);
   expect(await structureOf(connection)).toEqual(wanted);
   return cellsOf(connection);
 }
@@ -48,9 +48,15 @@ UPDATE expenses SET shop = upper(shop);`;
 
 test('a migration that names an unknown column in double quotes fails, rather than storing the name', async () => {
   const connection = await fixture();
-  await expect(migrate(connection, [first, 'UPDATE expenses SET note = "shop"'])).rejects.toThrow(
+  await expect(applyMigrations(connection, [first, 'UPDATE expenses SET note = "shop"'])).rejects.toThrow(
     'no such column: shop',
   );
+});
+
+test('a new database has the structure that the migrations lead to', async () => {
+  const connection = await memoryConnection();
+  await migrate(connection);
+  expect(await structureOf(connection)).toEqual(await structureAfter(bundled));
 });
 
 test('the bundled migrations lead to the schema, whose traits name each photo and searchable table', async () => {
