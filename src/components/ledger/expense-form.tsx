@@ -85,7 +85,7 @@ export function ExpenseForm({
     save: async ({ amount, refund, ...values }) => {
       const paid = keepingAmount(amount, draft);
       // A refund, like an entry that is left as it was, keeps the proportions of exact amounts.
-      if (chosenSharing || (paid.amount !== draft.amount && !draft.refundOf))
+      if (chosenSharing || (mayShare && paid.amount !== draft.amount && !draft.refundOf))
         checkExactAmounts(sharing, paid.amount);
       return save({
         ...values,
