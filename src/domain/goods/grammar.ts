@@ -10,6 +10,10 @@ export interface Grammar {
   stem: (text: string) => string;
   /** Words after which comes only a remark on the thing: "tuna in oil", "moule à gâteau". */
   links?: RegExp;
+  /** A remark that is never the thing, even when nothing else is known: "something for the coffee". */
+  aside?: RegExp;
+  /** An unknown word, with any space before it, that is the thing when it follows a good: "banana guard". */
+  noun?: RegExp;
 }
 
 const UNSPACED: Grammar = { head: 'last', compounds: true, stem: (text) => text };
@@ -24,14 +28,17 @@ export const GRAMMARS: Record<Language, Grammar> = {
         .replace(/ies?\b/g, 'y')
         .replace(/(o|x|ch|sh|ss)es?\b/g, '$1')
         .replace(/s\b(?<=\w[^s\W]s)/g, ''),
-    links: / (?:with|without|for|in|from|to|at|plus|such as|like|if) /,
+    links: / (?:in|from|to|at|plus|such as|like|if) /,
+    aside: / (?:for|with|without) .*/,
+    noun: /^ [a-z]{3,}(?<!ed|ly|less|ful|able|est|ic|ian|wise)$/,
   },
   de: {
     head: 'last',
     compounds: true,
     stem: (text) =>
       text.replace(/'|\Be[ns]?\b|e(?<=[aou]e)|n\b(?<=e[lr]n)|s\b(?<=(?:[aoytpnldb]|[^ae]i)s)/g, ''),
-    links: / (?:mit|ohne|fur|fuer|in|im|zum|zur|vom|von|aus|nach|bei|als) /,
+    links: / (?:in|im|zum|zur|vom|von|aus|nach|bei|als) /,
+    aside: / (?:fur|fuer|mit|ohne) .*|\bsaft (?:einer|von(?= \d| einer))\b/,
   },
   es: {
     head: 'first',
@@ -45,10 +52,10 @@ export const GRAMMARS: Record<Language, Grammar> = {
     stem: (text) => text.replace(/[sx]\b(?<=\w{3})/g, ''),
     links: /^(?:de|d|du|a|au|pour|avec|san|en|gout|saveur)$/,
   },
-  ja: UNSPACED,
-  ko: UNSPACED,
-  'zh-Hans': { ...UNSPACED, links: /(?<=.)(?:切|依|随|去皮|用于|或)/ },
-  'zh-Hant': { ...UNSPACED, links: /(?<=.)(?:切|依|隨|去皮|用於|或)/ },
+  ja: { ...UNSPACED, noun: /^[ァ-ヺー]{3,}$/ },
+  ko: { ...UNSPACED, noun: /^ [가-힣]+[기이대함통]$/ },
+  'zh-Hans': { ...UNSPACED, links: /(?<=.)(?:切(?<![白钢果]切)|依|随|去皮|用于|或)/ },
+  'zh-Hant': { ...UNSPACED, links: /(?<=.)(?:切(?<![白鋼果油]切)|依|隨|去皮|用於|或)/ },
 };
 
 const KANA_DISTANCE = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);

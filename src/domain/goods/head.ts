@@ -4,7 +4,7 @@ import type { Language } from '../language';
 import { GRAMMARS } from './grammar';
 import { FLAVOURED, FLAVOURS } from './kinds';
 import type { Term } from './lexicon';
-import { matchesIn, phraseOf } from './phrase';
+import { matchesIn, phraseOf, type Match, type Phrase } from './phrase';
 
 const PUNCTUATION = /[,;:()[\]、。【】]| [-–—] /;
 
@@ -25,9 +25,22 @@ interface Head {
 
 const isOf = (kinds: ReadonlySet<string>, { term }: Head): boolean => kinds.has(term.kind);
 
+/** The unknown word that follows a phrase's last name, hints aside, with any space before it. */
+function unknownAfter(matches: Match[], { written, words, runs }: Phrase): string {
+  const end = matches.find(({ terms }) =>
+    terms.some(({ kind, role }) => kind !== 'qualifier' && role !== 'hint'),
+  )?.end;
+  if (!end || matches.some(({ start }) => start === end)) return '';
+  const next = runs.find((start) => start > end);
+  return (words.includes(end) ? ' ' : '') + written.slice(end, next);
+}
+
 function namesIn(clause: string, line: string, language: Language): Head[] {
   const phrase = phraseOf(clause, language);
   const matches = matchesIn(phrase, language);
+  const unknown = unknownAfter(matches, phrase);
+  // Typed with a capital, the word is taken for a brand: "Colgate Total".
+  if (GRAMMARS[language].noun?.test(unknown) && line.includes(unknown.slice(0, 3))) return [];
   const voided = matches
     .filter(({ terms }) => terms.some(({ kind, role }) => kind === 'qualifier' && role === 'ending'))
     .map(({ start }) => start);
@@ -40,9 +53,10 @@ function namesIn(clause: string, line: string, language: Language): Head[] {
 
 /** The term that says what a line is, from the first of its clauses that has one. */
 export function headOf(line: string, language: Language): Head | undefined {
-  const { head, links } = GRAMMARS[language];
+  const { head, links, aside } = GRAMMARS[language];
   const clauses = foldSearch(line)
     .split(PUNCTUATION)
+    .map((clause) => (aside ? clause.replace(aside, '') : clause))
     .flatMap((clause) => (head === 'last' && links ? clause.split(links) : clause));
   let hint: Head | undefined;
   for (const clause of clauses) {

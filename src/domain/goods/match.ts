@@ -45,7 +45,7 @@ function factsOf(kind: Kind, says: (sign: keyof Vocabulary['signs']) => boolean)
     };
   }
   const mayBeCanned = aisle === 'produce' || aisle === 'meat_fish' || kind === 'beans' || kind === 'pulses';
-  if (mayBeCanned && says('canned')) return KINDS.can;
+  if (mayBeCanned && says('canned')) return kind === 'tomato' ? KINDS.cannedTomatoes : KINDS.can;
   return aisle === 'produce' && says('dried') ? KINDS.driedFood : facts;
 }
 

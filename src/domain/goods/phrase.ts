@@ -9,13 +9,15 @@ const SHORT = /^(?:.|[ぁ-ゖー]{2}|[a-z]{2,3})$/;
 const LONGEST_KEY = 32;
 
 /** A part of a line as the lexicon spells it, with where its words, and its runs of one script, begin. */
-interface Phrase {
+export interface Phrase {
   letters: string;
+  /** The same letters, with katakana left as it is. */
+  written: string;
   words: number[];
   runs: number[];
 }
 
-interface Match {
+export interface Match {
   terms: Term[];
   start: number;
   end: number;
@@ -25,15 +27,22 @@ interface Match {
 export const isAllWords = (folded: string): boolean => /^[ '-]*$/.test(folded.replace(WORDS, ''));
 
 export function phraseOf(folded: string, language: Language): Phrase {
-  const phrase: Phrase = { letters: '', words: [], runs: [] };
+  const phrase: Phrase = { letters: '', written: '', words: [], runs: [] };
   for (const word of GRAMMARS[language].stem(folded).match(WORDS) ?? []) {
     phrase.words.push(phrase.letters.length);
     for (const run of word.match(SCRIPTS) ?? []) {
       phrase.runs.push(phrase.letters.length);
       phrase.letters += toHiragana(run);
+      phrase.written += run;
     }
   }
   return phrase;
+}
+
+/** The terms spelt by a stretch of a phrase. A lone letter finishes no word: "pan o arroz" holds no paño. */
+function termsAt(start: number, end: number, phrase: Phrase, lexicon: Map<string, Term[]>): Term[] {
+  const terms = lexicon.get(phrase.letters.slice(start, end)) ?? [];
+  return terms.filter(({ spelling }) => !phrase.words.includes(end - 1) || !/[a-zñ]{2}$/i.test(spelling));
 }
 
 /** Whether a term whose key lies at this place in the phrase is meant there. */
@@ -60,9 +69,10 @@ function longestEndingAt(end: number, phrase: Phrase, language: Language): Match
   for (let start = Math.max(0, end - LONGEST_KEY); start < end; start++) {
     const inCompound = GRAMMARS[language].compounds && start > wordStart;
     if (!inCompound && !phrase.runs.includes(start)) continue;
-    const key = phrase.letters.slice(start, end);
-    const terms = lexicon.get(key)?.filter((term) => isMeant(term, key, start, phrase, language));
-    if (terms?.length) return { terms, start, end };
+    const terms = termsAt(start, end, phrase, lexicon).filter((term) =>
+      isMeant(term, phrase.letters.slice(start, end), start, phrase, language),
+    );
+    if (terms.length) return { terms, start, end };
   }
   return null;
 }
@@ -79,7 +89,8 @@ function matchesFromEnd(phrase: Phrase, language: Language): Match[] {
 }
 
 /** The known names in a phrase, from its start. None counts that only describes an unknown thing. */
-function matchesFromStart({ letters, words }: Phrase, language: Language): Match[] {
+function matchesFromStart(phrase: Phrase, language: Language): Match[] {
+  const { letters, words } = phrase;
   const lexicon = lexiconOf(language);
   const ends = [...words.slice(1), letters.length];
   const matches: Match[] = [];
@@ -91,8 +102,8 @@ function matchesFromStart({ letters, words }: Phrase, language: Language): Match
       if (afterUnknown) break;
       continue;
     }
-    const end = ends.findLast((each) => each > start && lexicon.has(letters.slice(start, each)));
-    if (end) matches.push({ terms: lexicon.get(letters.slice(start, end)) ?? [], start, end });
+    const end = ends.findLast((each) => each > start && termsAt(start, each, phrase, lexicon).length);
+    if (end) matches.push({ terms: termsAt(start, end, phrase, lexicon), start, end });
     afterUnknown = !end && /\D{3}/.test(word);
   }
   return matches;

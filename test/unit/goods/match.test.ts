@@ -113,6 +113,33 @@ describe('findGood', () => {
     expect(findGood('Babyananas', 'de')?.picture).toBe('pineapple');
   });
 
+  test.each<[Language, string]>([
+    ['en', 'banana hammock'],
+    ['en', '2 egg piercers'],
+    ['en', 'something for the coffee'],
+    ['de', 'Aufsatz für Sahne'],
+    ['ja', '卵セパレーター'],
+    ['ko', '마늘 분쇄기'],
+  ])('in %s leaves %s unfiled, since the good only describes an unknown thing', (language, line) => {
+    expect(findGood(line, language)).toBeNull();
+  });
+
+  test.each<[Language, string, string]>([
+    ['en', 'milk Horizon', 'Milk'],
+    ['en', 'pampers swaddlers', 'Pampers'],
+    ['en', 'bananas ripe', 'Bananas'],
+    ['en', 'onions chopped', 'Onions'],
+    ['en', 'broccoli florets', 'Broccoli'],
+    ['de', 'Saft von 1 Limette', 'Limetten'],
+    ['de', 'Saft von Aldi', 'Saft'],
+    ['es', 'pan o arroz', 'Pan'],
+    ['es', 'medicinas para la tos y la fiebre', 'Medicinas'],
+    ['es', 'vitamina c', 'Vitamina C'],
+    ['ko', '우유 사기', '우유'],
+  ])('in %s reads %s as %s', (language, line, name) => {
+    expect(findGood(line, language)?.name).toBe(name);
+  });
+
   test.each(Object.entries(LINES))('files lines in %s', (language, aisles) => {
     const filed: Record<string, string[]> = {};
     for (const line of Object.values(aisles).flat()) {
@@ -130,9 +157,15 @@ describe('findGood', () => {
     ['serum', { place: null, keeps: { fresh: null, opened: 365 } }],
     ['chicken', { picture: 'poultry-leg', keeps: { fresh: 2, frozen: 270 } }],
     ['frozen chicken', { picture: 'poultry-leg', place: 'freezer', keeps: { fresh: 270 } }],
-    ['canned peaches', { place: 'pantry', keeps: { fresh: 730, opened: 4 } }],
+    ['canned peaches', { picture: null, place: 'pantry', keeps: { fresh: 730, opened: 4 } }],
     ['frying pan', { durable: true }],
     ['parsnips', { picture: null }],
+    ['capers', { picture: null }],
+    ['coconut milk', { picture: null }],
+    ['tomatoes, cans', { picture: 'canned-food' }],
+    ['quiche', { place: 'fridge' }],
+    ['chipolatas', { keeps: { fresh: 2 } }],
+    ['bacon', { keeps: { fresh: 7, frozen: 30 } }],
   ])('knows how %s keeps', (name, facts) => {
     expect(findGood(name, 'en')).toMatchObject(facts);
   });

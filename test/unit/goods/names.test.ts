@@ -6,8 +6,8 @@ describe.each(LANGUAGES)('the names in %s', (language) => {
   const terms = termsOf(language);
   const goods = terms.filter((term) => goodOf(term) && term.role !== 'ending');
 
-  test('number at least 1,500', () => {
-    expect(new Set(goods.map(({ name }) => name)).size).toBeGreaterThanOrEqual(1500);
+  test('number at least 3,000', () => {
+    expect(new Set(goods.map(({ name }) => name)).size).toBeGreaterThanOrEqual(3000);
   });
 
   test('are each listed once', () => {

@@ -22,7 +22,11 @@ export const CUPBOARD = {
     },
   ),
   ...shelf('bakery', { place: 'pantry', fresh: 270, opened: 90 }, { cereal: 'cereal', oats: 'oats' }),
-  ...shelf('staples', { place: 'pantry' }, { salt: 'salt', sugar: 'sugar', vinegar: 'vinegar' }),
+  ...shelf(
+    'staples',
+    { place: 'pantry' },
+    { salt: 'salt', sugar: 'sugar', vinegar: 'vinegar', sweetener: null },
+  ),
   ...shelf(
     'staples',
     { place: 'pantry', fresh: 730, opened: 365 },
@@ -56,13 +60,13 @@ export const CUPBOARD = {
   ...shelf(
     'staples',
     { place: 'pantry', fresh: 365, opened: 30 },
-    { pickles: 'pickles', olives: 'olive', curry: 'curry-rice' },
+    { pickles: 'pickles', preserve: null, olives: 'olive', curry: 'curry-rice' },
   ),
   ...shelf('staples', { place: 'pantry', fresh: 365, opened: 5, frozen: 90 }, { sauce: null }),
   ...shelf(
     'staples',
     { place: 'pantry', fresh: 730, opened: 4, frozen: 60 },
-    { can: 'canned-food', cannedFish: 'fish-tin', soup: 'canned-food' },
+    { cannedTomatoes: 'canned-food', can: null, cannedFish: 'fish-tin', soup: 'pot-of-food' },
   ),
   ...shelf(
     'snacks',

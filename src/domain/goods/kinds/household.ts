@@ -69,7 +69,7 @@ export const HOUSEHOLD = {
   ...shelf('toiletries', { opened: 180 }, { eyeMakeUp: null }),
   ...shelf('toiletries', { durable: true }, { towel: null, grooming: null }),
   ...shelf('medicine', { fresh: 730 }, { pills: 'pill', vitamins: 'pill' }),
-  ...shelf('medicine', { fresh: 730, opened: 180 }, { remedy: 'medicine-bottle' }),
+  ...shelf('medicine', { fresh: 730, opened: 180 }, { remedy: 'medicine-bottle', ointment: null }),
   ...shelf('medicine', { fresh: 730, opened: 28 }, { eyeDrops: null }),
   ...shelf('medicine', {}, { plasters: 'adhesive-bandage', faceMask: 'face-mask', firstAid: null }),
   ...shelf('medicine', { durable: true }, { thermometer: 'thermometer' }),
