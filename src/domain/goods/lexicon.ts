@@ -5,26 +5,26 @@ import type { Language } from '../language';
 import type { Good } from './good';
 import { GRAMMARS, toHiragana } from './grammar';
 import { KINDS, type Kind } from './kinds';
-import de from './names/de';
-import en from './names/en';
-import es from './names/es';
-import fr from './names/fr';
-import ja from './names/ja';
-import ko from './names/ko';
-import zhHans from './names/zh-Hans';
-import zhHant from './names/zh-Hant';
+import { DE } from './names/de';
+import { EN } from './names/en';
+import { ES } from './names/es';
+import { FR } from './names/fr';
+import { JA } from './names/ja';
+import { KO } from './names/ko';
+import { ZH_HANS } from './names/zh-Hans';
+import { ZH_HANT } from './names/zh-Hant';
 import type { Vocabulary } from './vocabulary';
 
 /** Each is a function, so that a language's words are evaluated only when they are needed. */
 export const VOCABULARIES: Record<Language, () => Vocabulary> = {
-  en: () => en,
-  'zh-Hans': () => zhHans,
-  'zh-Hant': () => zhHant,
-  ja: () => ja,
-  ko: () => ko,
-  es: () => es,
-  fr: () => fr,
-  de: () => de,
+  en: () => EN,
+  'zh-Hans': () => ZH_HANS,
+  'zh-Hant': () => ZH_HANT,
+  ja: () => JA,
+  ko: () => KO,
+  es: () => ES,
+  fr: () => FR,
+  de: () => DE,
 };
 
 /** One spelling of one name. */

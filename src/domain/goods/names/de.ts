@@ -1,6 +1,6 @@
 import type { Vocabulary } from '../vocabulary';
 
-export default {
+export const DE: Vocabulary = {
   goods: {
     apple: '*Äpfel, Elstar, Braeburn, Boskop/Boskoop, Jonagold, Pink Lady, Gala, Topaz, Kanzi, Öpfel',
     greenApple: 'Granny Smith, Golden Delicious',
@@ -650,4 +650,4 @@ export default {
     baby: /baby/,
     pets: /\b(?:hunde?\b|hunde(?!rt)|katze(?!nzung)|welpen|hamster|nager)/,
   },
-} satisfies Vocabulary;
+};

@@ -1,6 +1,6 @@
 import type { Vocabulary } from '../vocabulary';
 
-export default {
+export const EN: Vocabulary = {
   goods: {
     apple: `*Apples, Red apples, Braeburn, Pink Lady, Honeycrisp, ~gala, Gala apples, Fuji apples,
       Red Delicious, Cosmic Crisp, Eating apples`,
@@ -784,4 +784,4 @@ export default {
     baby: /\b(?:baby|babies|infant|newborn)\b/,
     pets: /\b(?:(?<!hot.|corn.)dogs?|cats?|kitty|pupp(?:y|ies)|kittens?|pets?|hamsters?)\b/,
   },
-} satisfies Vocabulary;
+};

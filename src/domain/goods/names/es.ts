@@ -1,6 +1,6 @@
 import type { Vocabulary } from '../vocabulary';
 
-export default {
+export const ES: Vocabulary = {
   goods: {
     apple: '*Manzanas, Manzana roja',
     greenApple: 'Manzana verde, ~golden',
@@ -659,4 +659,4 @@ export default {
     baby: /\bbebes?\b/,
     pets: /\b(?:(?<!lenguas? de )gat[oa]s?|gatitos?|perr[oa]s?(?! caliente)|cachorros?|mascotas?)\b/,
   },
-} satisfies Vocabulary;
+};

@@ -1,6 +1,6 @@
 import type { Vocabulary } from '../vocabulary';
 
-export default {
+export const FR: Vocabulary = {
   goods: {
     apple: '*Pommes, Reinettes, Pink lady, ~Gala, Chantecler, Cortland, McIntosh, Boskoop, Pommes à cuire',
     greenApple: 'Golden, Granny smith',
@@ -656,4 +656,4 @@ export default {
     baby: /\bbebes?\b/,
     pets: /\b(?:(?<!langues? de )chats?|chatons?|chiens?|chiots?|hamsters?)\b/,
   },
-} satisfies Vocabulary;
+};

@@ -1,6 +1,6 @@
 import type { Vocabulary } from '../vocabulary';
 
-export default {
+export const JA: Vocabulary = {
   goods: {
     apple: `*りんご/林檎, 紅玉, サンふじ, シナノゴールド, ジョナゴールド, ふじりんご, つがる, シナノスイート,
       秋映`,
@@ -669,4 +669,4 @@ export default {
     baby: /ベビー(?!チーズ)|赤ちゃん/,
     pets: /猫|犬|(?:ねこ|ネコ|いぬ|(?<!カー)ペット)[用の]/,
   },
-} satisfies Vocabulary;
+};

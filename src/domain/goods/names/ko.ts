@@ -1,6 +1,6 @@
 import type { Vocabulary } from '../vocabulary';
 
-export default {
+export const KO: Vocabulary = {
   goods: {
     apple: '*사과, 부사, 홍로, 풋사과, 꿀사과, 세척사과, 시나노골드, 감홍',
     greenApple: '아오리, 청사과',
@@ -559,4 +559,4 @@ export default {
     baby: /아기|유아|베이비/,
     pets: /강아지|고양이|애견|반려|애완/,
   },
-} satisfies Vocabulary;
+};

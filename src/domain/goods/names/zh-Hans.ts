@@ -1,6 +1,6 @@
 import type { Vocabulary } from '../vocabulary';
 
-export default {
+export const ZH_HANS: Vocabulary = {
   goods: {
     apple: '*苹果, 红富士, 嘎啦果, 冰糖心, 花牛, 黄元帅, 富士苹果, 蛇果',
     greenApple: '青苹果',
@@ -523,4 +523,4 @@ export default {
     baby: /婴儿|宝宝|婴幼儿/,
     pets: /宠物|(?<![熊天])猫(?!耳|山)|(?<!热)狗(?!不理)|犬/,
   },
-} satisfies Vocabulary;
+};

@@ -1,6 +1,6 @@
 import type { Vocabulary } from '../vocabulary';
 
-export default {
+export const ZH_HANT: Vocabulary = {
   goods: {
     apple: '紅富士, *蘋果, 嘎啦果, 冰糖心, 花牛, 黃元帥, 富士蘋果, 蛇果',
     greenApple: '青蘋果',
@@ -592,4 +592,4 @@ export default {
     baby: /嬰兒|寶寶|嬰幼兒/,
     pets: /寵物|(?<![熊天])貓(?!耳|山)|(?<!熱)狗(?!不理)|犬/,
   },
-} satisfies Vocabulary;
+};
