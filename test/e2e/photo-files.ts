@@ -24,7 +24,10 @@ export async function drawPicture(page, { width, height, cutOut = false }) {
 /** As a camera held upright saves it: with Exif that says "turn a quarter", and a place in its GPS block. */
 export function withExif(picture, place) {
   const tiff = Buffer.concat([
-    Buffer.from('4d4d002a00000008' + '0002' + '011200030000000100060000' + '882500040000000100000026' + '00000000', 'hex'),
+    Buffer.from(
+      '4d4d002a00000008' + '0002' + '011200030000000100060000' + '882500040000000100000026' + '00000000',
+      'hex',
+    ),
     Buffer.from(`0001001c0007${place.length.toString(16).padStart(8, '0')}0000003800000000`, 'hex'),
     Buffer.from(place),
   ]);
@@ -37,4 +40,5 @@ export async function givePhoto(app, button, picture) {
   await chooser.setFiles(picture);
 }
 
-export const sizeOf = (image) => image.evaluate(({ naturalWidth, naturalHeight }) => [naturalWidth, naturalHeight]);
+export const sizeOf = (image) =>
+  image.evaluate(({ naturalWidth, naturalHeight }) => [naturalWidth, naturalHeight]);

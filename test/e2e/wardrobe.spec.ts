@@ -61,7 +61,9 @@ test('acceptance check 11: a piece in two outfits is deleted, and neither lists 
   await expect(outfit(app, 'Beach')).toContainText('Linen shirt');
 });
 
-test('wear counts from an outfit and from the calendar, and 1,000 outfits are not all mounted', async ({ app }) => {
+test('wear counts from an outfit and from the calendar, and 1,000 outfits are not all mounted', async ({
+  app,
+}) => {
   await app.open('/items/wardrobe');
   await app.press('Add');
   await app.fill({ Name: 'Wool coat', Price: '90' });
@@ -78,6 +80,7 @@ test('wear counts from an outfit and from the calendar, and 1,000 outfits are no
   await app.press('Wool coat');
   await app.press('Days worn');
   for (const day of [2, 3, 4, 5]) await app.choose(`January ${day}, 2027`);
+  await expect(app.role('radio', 'January 3, 2027')).toBeChecked();
   await app.choose('January 3, 2027');
   await app.press('Close');
   await expect(app.role('group', 'Cost per wear $22.50')).toBeVisible();

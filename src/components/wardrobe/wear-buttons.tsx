@@ -32,7 +32,7 @@ export function WearButtons({ name, pieces, main }: Props): ReactElement {
         {...named(t('wear.days'))}
         grow={main}
         variant={main ? 'secondary' : 'plain'}
-        icon="calendar-outline"
+        icon={main ? 'calendar-outline' : undefined}
         onPress={() => openSheet(<WearSheet name={name} pieceIds={pieceIds} />)}
       />
       <Button

@@ -55,9 +55,9 @@ test('every money column is rescaled, and no other', async () => {
   const definitions = Object.fromEntries(await home.sql('SELECT name, sql FROM sqlite_schema'));
   // A column holds money if its CHECK has the limit of amounts, or if it is named like money.
   const isMoney = (table, column) =>
-    new RegExp(`"${column}" BETWEEN \\S+ AND ${LIMITS.amount}\\b`).test(definitions[table]) ||
-    (/(amount|price|cost|goal|limit|total|balance)$/.test(column) &&
-      `${table}.${column}` !== 'stock_changes.amount');
+    !['stock_changes.amount', 'expenses.original_amount'].includes(`${table}.${column}`) &&
+    (new RegExp(`["\`]${column}["\`] BETWEEN \\S+ AND ${LIMITS.amount}\\b`).test(definitions[table]) ||
+      /(amount|price|cost|goal|limit|total|balance)$/.test(column));
   const valuesOf = async (factor) => {
     const values = {};
     for (const [table, column] of await columnsOf(home)) {

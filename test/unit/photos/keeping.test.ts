@@ -34,7 +34,13 @@ async function photographed() {
   }
   await home.write(saveExpense, expense);
   await home.add('Washer', '', 1000, { photos: ['plate.jpg'] });
-  await home.write(saveRepair, { id: 'r', title: 'Leak', status: 'open', openedOn: date, photos: ['leak.jpg'] });
+  await home.write(saveRepair, {
+    id: 'r',
+    title: 'Leak',
+    status: 'open',
+    openedOn: date,
+    photos: ['leak.jpg'],
+  });
   const note = { id: 'n', kind: 'moment', title: 'Cake', body: '', pinned: false, date, tags: [] };
   await home.write(saveNote, { ...note, photos: ['cake.jpg'] });
   return home;
@@ -71,7 +77,10 @@ test('a receipt stays while its expense is in the trash, and goes when that is e
 test('an amended expense and each part of a split keep the receipt, and a duplicate has none', async () => {
   const home = await photographed();
   await home.write(amendExpense, 'e', { amount: 1000 });
-  await home.write(splitExpense, ['e', 'f'].map((id) => ({ id, categoryId: 'groceries', amount: 500 })));
+  await home.write(
+    splitExpense,
+    ['e', 'f'].map((id) => ({ id, categoryId: 'groceries', amount: 500 })),
+  );
   expect((await home.sql('SELECT photos FROM expenses')).map(([list]) => JSON.parse(list))).toEqual([
     expense.photos,
     expense.photos,
@@ -88,15 +97,20 @@ test('all go through a backup, and none outlasts Erase all', async () => {
   expect(await other.services.photos.list()).toEqual([]);
 });
 
-test.each(['["../a.jpg"]', '["..\\u002fa.jpg"]', '["a.jpg\\u0000.db"]', '["a.db"]', '[1]', '[["a.jpg"]]', '["a.jpg","a.jpg"]'])(
-  'a backup whose photos are %s is refused',
-  async (list) => {
-    const backup = await edited(await exported(await photographed()), 'UPDATE notes SET photos = ?', [list]);
-    const other = await openHousehold();
-    await expect(importInto(other, backup)).rejects.toThrow('backup.refusals');
-    expect(await other.services.photos.list()).toEqual([]);
-  },
-);
+test.each([
+  '["../a.jpg"]',
+  '["..\\u002fa.jpg"]',
+  '["a.jpg\\u0000.db"]',
+  '["a.db"]',
+  '[1]',
+  '[["a.jpg"]]',
+  '["a.jpg","a.jpg"]',
+])('a backup whose photos are %s is refused', async (list) => {
+  const backup = await edited(await exported(await photographed()), 'UPDATE notes SET photos = ?', [list]);
+  const other = await openHousehold();
+  await expect(importInto(other, backup)).rejects.toThrow('backup.refusals');
+  expect(await other.services.photos.list()).toEqual([]);
+});
 
 test('the names are found without reading every expense', async () => {
   const home = await photographed();

@@ -17,7 +17,10 @@ async function wardrobeWorn(daysByPiece) {
 }
 
 test('90.00 worn four times is 22.50, and unworn it has no cost per wear', async () => {
-  const home = await wardrobeWorn({ Coat: ['2027-01-08', '2026-12-01', '2027-01-02', '2026-03-01'], Hat: [] });
+  const home = await wardrobeWorn({
+    Coat: ['2027-01-08', '2026-12-01', '2027-01-02', '2026-03-01'],
+    Hat: [],
+  });
   const coat = await home.read(getPiece, 'Coat');
   expect([coat.wears, coat.lastWorn, costPerWear(coat)]).toEqual([4, '2027-01-08', 2250]);
   expect(costPerWear(await home.read(getPiece, 'Hat'))).toBeNull();

@@ -15,7 +15,14 @@ import { dump } from '../../support/household';
 import { openShopper } from '../../support/shopper';
 import { openPantry } from '../../support/stock';
 
-const repair = (id, itemId, more = {}) => ({ id, itemId, title: id, status: 'open', openedOn: '2027-01-02', ...more });
+const repair = (id, itemId, more = {}) => ({
+  id,
+  itemId,
+  title: id,
+  status: 'open',
+  openedOn: '2027-01-02',
+  ...more,
+});
 
 async function withWasher() {
   const home = await openPantry();
@@ -97,7 +104,10 @@ test('a merge keeps the repairs, warranty, notes and photos of both, or is refus
   await home.write(restoreSnapshot, snapshot);
   expect(await dump(home)).toEqual(before);
 
-  const crowded = await home.edited('Washer', { name: 'Machine', photos: [...'abcdef'].map((id) => `${id}.jpg`) });
+  const crowded = await home.edited('Washer', {
+    name: 'Machine',
+    photos: [...'abcdef'].map((id) => `${id}.jpg`),
+  });
   await expect(home.write(mergeItem, crowded)).rejects.toThrow('warranty.tooMuchToMerge');
 });
 
