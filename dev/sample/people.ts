@@ -17,11 +17,24 @@ export async function addSamplePeople(writer: Writer): Promise<void> {
   await savePerson(writer, { id: jonas, name: 'Jonas', colour: 'purple', me: false });
 
   const { division } = usualSharingOf(await listPeople(writer));
-  const recent = await db.select({ id: expenses.id }).from(expenses).where(gte(expenses.date, addDays(today, -14)));
+  const recent = await db
+    .select({ id: expenses.id })
+    .from(expenses)
+    .where(gte(expenses.date, addDays(today, -14)));
   await shareEntries(
     writer,
     recent.map(({ id }, index) => ({ id, division, paidBy: index % 2 === 0 ? nora : jonas })),
   );
-  await saveRepayment(writer, { id: writer.newId(), fromId: jonas, toId: nora, amount: 5000, date: addDays(today, -3), note: null });
-  await db.update(chores).set({ rota: [jonas, nora] }).where(eq(chores.title, 'Vacuum downstairs'));
+  await saveRepayment(writer, {
+    id: writer.newId(),
+    fromId: jonas,
+    toId: nora,
+    amount: 5000,
+    date: addDays(today, -3),
+    note: null,
+  });
+  await db
+    .update(chores)
+    .set({ rota: [jonas, nora] })
+    .where(eq(chores.title, 'Vacuum downstairs'));
 }

@@ -44,7 +44,7 @@ export function PersonSheet({ people, person, name = '' }: Props): ReactElement 
   );
   const form = useForm({
     schema: (rules) => z.object({ name: rules.name, colour: z.enum(PERSON_COLOURS), me: z.boolean() }),
-    initial: { name: person?.name ?? name, colour: person?.colour ?? rarest, me: isMe },
+    initial: { name: person?.name ?? name, colour: person?.colour ?? rarest, me: person?.me ?? false },
     save: (values) => save.attempt({ ...values, id: person?.id ?? freshId }),
   });
   return (

@@ -18,13 +18,11 @@ export async function saveRepayment(writer: Writer, repayment: Repayment): Promi
   const { accounts, plan } = await getBalances(writer);
   const balances = balancesOf(accounts);
   if (!balances.has(fromId) || !balances.has(toId)) throw new RuleError('errors.gone');
-  await db
-    .insert(repayments)
-    .values({
-      ...repayment,
-      plan: planAfter(plan, balances, repayment),
-      createdAt: earlier?.createdAt ?? now,
-    });
+  await db.insert(repayments).values({
+    ...repayment,
+    plan: planAfter(plan, balances, repayment),
+    createdAt: earlier?.createdAt ?? now,
+  });
   return earlier ? null : id;
 }
 

@@ -58,9 +58,7 @@ export async function tickTask(
   const [changed] = await writer.db
     .update(choreTasks)
     .set({ status: done ? 'done' : 'open' })
-    .where(
-      and(isTask(choreId, day), eq(choreTasks.status, done ? 'open' : 'done')),
-    )
+    .where(and(isTask(choreId, day), eq(choreTasks.status, done ? 'open' : 'done')))
     .returning({ date: choreTasks.date });
   if (changed || personId) await followTask(writer, choreId, day, personId);
 }

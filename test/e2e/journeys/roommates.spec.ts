@@ -1,73 +1,96 @@
 import { App, expect, test, watchForFaults } from '../app';
 
-test.use({ locale: 'ja-JP', timezoneId: 'Asia/Tokyo', contextOptions: { reducedMotion: 'reduce' } });
+test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
-async function enter(app, text) {
-  await app.field('1行で追加').click();
-  await app.page.keyboard.insertText(text);
-  await app.page.keyboard.press('Enter');
-}
-
-async function send(app, { withBought = false } = {}) {
-  await app.press('共有');
-  if (withBought) await app.role('switch', '購入済みも含める').click();
-  await app.press('メッセージで送る');
-  await app.press('閉じる');
+async function sent(app) {
+  await app.press(/message/i);
+  await app.press('Close');
   return app.page.evaluate(() => window.controls.sentMessage());
 }
 
-async function buy(app, prices, correct?) {
-  for (const name of Object.keys(prices)) await app.role('checkbox', name).click();
-  await app.press('買い物を完了');
-  for (const [name, price] of Object.entries(prices)) await app.fill({ [`${name}の価格`]: price });
-  await correct?.();
-  await app.press('保存');
+async function paste(app, text) {
+  await app.goTo('Items');
+  await app.press(/^Paste/);
+  await app.screen.getByRole('textbox').fill(text);
 }
 
-test('two Japanese roommates send a list one way and the shopping back', async ({ app: aoi, browser }) => {
+async function shop(app, receipt) {
+  await paste(app, '- Eggs 12\n- Rice 1 kg');
+  await app.press('Add to list');
+  await expect(app.role('checkbox', 'Rice')).toBeVisible();
+  await app.page.evaluate(() => window.controls.tickWholeList());
+  await app.press(/^Finish trip/);
+  await app.field(/^Receipt/).fill(receipt);
+  await app.press('Save');
+  await app.press('Share');
+  return sent(app);
+}
+
+async function receive(app, text) {
+  await paste(app, text);
+  await app.press('Add to stock');
+  await expect(app.button('Add to stock')).toBeHidden();
+  await app.press('Record expense');
+  await app.press('Save');
+}
+
+test('three roommates live a month on two phones, and end with equal stock and nothing owed', async ({
+  app: ana,
+  browser,
+}) => {
+  test.slow();
   const otherPhone = await browser.newContext();
   const faults = watchForFaults(otherPhone);
-  const ren = new App(await otherPhone.newPage());
-  await Promise.all([aoi, ren].map((app) => app.open('/items/shopping')));
+  const ben = new App(await otherPhone.newPage());
+  const onBoth = (step) => Promise.all([ana, ben].map(step));
 
-  for (const line of ['牛乳２本', '豚こま　300ｇ', '納豆×3', 'りんご ふたつ']) await enter(aoi, line);
-  await expect(aoi.screen).toContainText('残り4件');
-  const list = await send(aoi);
-  expect(list).toBe('- りんご 2 つ\n- 牛乳 2 本\n- 納豆 3\n- 豚こま 300 g');
-
-  await test.step('Ren pastes it into the nearest field, buys half and adds rice', async () => {
-    await enter(ren, list);
-    await expect(ren.field('リストのテキスト')).toHaveValue(list);
-    await ren.press('リストに追加');
-    await enter(ren, '米5kg');
-    await buy(ren, { 牛乳: '２３８円', 豚こま: '498' });
-    await expect(ren.toast).toContainText('￥974');
+  await onBoth(async (app) => {
+    await app.open('/settings/people');
+    for (const name of app === ana ? ['Ana', 'Ben', 'Cleo'] : ['Ben', 'Cleo', 'Ana']) {
+      await app.press('Add person');
+      await app.fill({ Name: name });
+      await app.press('Save');
+    }
+    await app.press('Back');
   });
 
-  await test.step('Aoi gets the finished trip with what is left', async () => {
-    await aoi.press('貼り付け');
-    await aoi.fill({ リストのテキスト: await send(ren, { withBought: true }) });
-    await aoi.press('在庫に追加');
-    await expect(aoi.toast).toContainText('2件の在庫を更新しました');
-    await aoi.press('リストに追加');
-    await expect(aoi.screen).toContainText('残り3件');
-    await buy(aoi, { 納豆: '98', りんご: '150', 米: '3,980' }, () => aoi.press('5 kgでの価格'));
+  await test.step('Ben shops, and Ana pastes his message twice', async () => {
+    const message = await shop(ben, '100');
+    expect(message).toMatch(/\nTotal: 100\.00 USD, 2027-01-08 10:0\d\. Paid by: Ben$/);
+    await receive(ana, message);
+    await paste(ana, message);
+    await expect(ana.screen).toContainText('This expense is already in the ledger.');
+    await expect(ana.button('Add to stock')).toBeHidden();
+    await ana.screen.getByRole('textbox').fill('');
+    await ana.press('Back');
   });
 
-  await test.step('Ren gets the rest from her emptied list', async () => {
-    await ren.press('貼り付け');
-    await ren.fill({ リストのテキスト: await send(aoi) });
-    await ren.press('在庫に追加');
-    await expect(ren.screen).toContainText('買うものはありません');
+  await test.step('Ana buys the same again', async () => {
+    await onBoth((app) => app.moveClockTo('2027-01-10T10:00'));
+    await receive(ben, await shop(ana, '40'));
   });
 
-  for (const [spent, app] of Object.entries({ '￥4,574': aoi, '￥974': ren })) {
-    await app.goTo('在庫');
-    for (const held of ['牛乳：2 本', '豚こま：300 g', '納豆：3', 'りんご：2 つ', '米：5 kg'])
-      await expect(app.button(held)).toBeVisible();
-    await app.goTo('ホーム');
-    await expect(app.role('group', `今月の支出 ${spent}`)).toBeVisible();
-  }
+  await onBoth(async (app) => {
+    await app.moveClockTo('2027-01-20T10:00');
+    await app.goTo('Money');
+    await app.press('Add');
+    await app.fill({ Amount: '30' });
+    await app.choose('Cleo');
+    await app.press('Save');
+    await expect(app.screen).toContainText(app === ana ? 'You owe$16.67' : 'You are owed$43.33');
+
+    await app.moveClockTo('2027-02-07T10:00');
+    await app.press(/^Balances/);
+    for (const payment of ['Cleo pays Ben $26.66', 'Ana pays Ben $16.67']) {
+      await app.press(payment);
+      await app.press('Save');
+    }
+    await expect(app.screen).toContainText('All settled');
+    expect(await app.sql('SELECT name, quantity FROM items ORDER BY name')).toEqual([
+      ['Eggs', 24_000],
+      ['Rice', 2000],
+    ]);
+  });
   expect(faults).toEqual([]);
   await otherPhone.close();
 });

@@ -1,7 +1,14 @@
 import { listTrackedBills } from '@/db/bills/due';
 import { listEntries } from '@/db/ledger/entries';
 import { getBalances } from '@/db/people/balances';
-import { archivePerson, bringPersonBack, deletePerson, hasHistory, listPeople, savePerson } from '@/db/people/people';
+import {
+  archivePerson,
+  bringPersonBack,
+  deletePerson,
+  hasHistory,
+  listPeople,
+  savePerson,
+} from '@/db/people/people';
 import { deleteRepayment, saveRepayment } from '@/db/people/repayments';
 import { setUsualSplit, shareBill, shareEntries } from '@/db/people/sharing';
 import { restoreRows } from '@/db/removal';
@@ -21,7 +28,9 @@ const aDivision = (user, ids) => ({ weights: user.someOf(ids).map((id) => [id, u
 
 export async function aSharing(user) {
   const ids = await memberIds(user);
-  return ids.length > 0 && user.chance(0.8) ? { paidBy: user.pick(ids), division: aDivision(user, ids) } : NOT_SHARED;
+  return ids.length > 0 && user.chance(0.8)
+    ? { paidBy: user.pick(ids), division: aDivision(user, ids) }
+    : NOT_SHARED;
 }
 
 const someone = async (user, archived) =>
@@ -40,8 +49,19 @@ export const PEOPLE = [
     }),
     effect: people.savePerson,
   },
-  { write: archivePerson, undo: bringPersonBack, odds: 0.2, choose: (user) => someone(user, false), effect: people.archive },
-  { write: bringPersonBack, odds: 0.4, choose: async (user) => (await someone(user, true)).id, effect: people.bringBack },
+  {
+    write: archivePerson,
+    undo: bringPersonBack,
+    odds: 0.2,
+    choose: (user) => someone(user, false),
+    effect: people.archive,
+  },
+  {
+    write: bringPersonBack,
+    odds: 0.4,
+    choose: async (user) => (await someone(user, true)).id,
+    effect: people.bringBack,
+  },
   {
     write: deletePerson,
     undo: restoreRows,
@@ -68,7 +88,9 @@ export const PEOPLE = [
     undo: shareEntries,
     async choose(user) {
       const sharing = await aSharing(user);
-      return user.someOf(await user.home.read(listEntries, ALL, ALL_ENTRIES)).map(({ id }) => ({ id, ...sharing }));
+      return user
+        .someOf(await user.home.read(listEntries, ALL, ALL_ENTRIES))
+        .map(({ id }) => ({ id, ...sharing }));
     },
   },
   {
@@ -77,9 +99,18 @@ export const PEOPLE = [
     async choose(user) {
       const { accounts, plan } = await user.home.read(getBalances);
       const from = user.pick(accounts);
-      const unplanned = { fromId: from.id, toId: user.pick(without(accounts, from)).id, amount: user.price() };
+      const unplanned = {
+        fromId: from.id,
+        toId: user.pick(without(accounts, from)).id,
+        amount: user.price(),
+      };
       const payment = user.pick([unplanned, ...plan.filter(({ amount }) => amount < 1e9)]);
-      return { ...payment, id: user.chance(0.2) ? await aRepayment(user) : user.newId(), date: user.day(), note: null };
+      return {
+        ...payment,
+        id: user.chance(0.2) ? await aRepayment(user) : user.newId(),
+        date: user.day(),
+        note: null,
+      };
     },
     effect(ref, repayment) {
       ref.repayments[repayment.id] = { ...repayment };
