@@ -15,6 +15,12 @@ import { type ActionOf, useWrite } from './use-write';
 
 export const useCategories = (scope: CategoryScope): Category[] | undefined => useRead(listCategories, scope);
 
+/** The categories of expenses and of income. */
+export function useMoneyCategories(): Category[] | undefined {
+  const [ofExpenses, ofIncome] = [useCategories('expense'), useCategories('income')];
+  return ofExpenses && ofIncome && [...ofExpenses, ...ofIncome];
+}
+
 export const useCategoryUse = (category: Category): CategoryUse | undefined =>
   useRead(getCategoryUse, category);
 
