@@ -91,7 +91,7 @@ async function lookAround(app) {
 
 async function moveData(app) {
   await app.press('Settings');
-  await app.press(/^CSV import and export/);
+  await app.press(/^Import and export/);
   expect(String(await download(app, 'Export expenses'))).toContain('Bakery');
   expect(String(await download(app, 'Export stock'))).toContain('Rice');
   await chooseFile(app, 'Choose file', 'bank.csv', 'Date,Amount,Note\n2027-01-04,-2.50,Bus\n');
