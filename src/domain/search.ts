@@ -5,6 +5,7 @@ import type { Bill } from './bills/bill';
 import type { Category } from './category';
 import type { Entry } from './ledger/expense';
 import type { Money } from './money';
+import type { Person } from './people/person';
 import { wordsIn } from './records/checklist';
 import type { Chore } from './records/chore';
 import type { DateEvent } from './records/date-event';
@@ -15,7 +16,6 @@ import type { Jar } from './savings/jar';
 import { termsOf } from './search-terms';
 import type { Goods, Item } from './stock/item';
 import type { Outfit, Piece } from './wardrobe/piece';
-import type { Person } from './people/person';
 
 interface FoundLine extends Goods {
   id: string;

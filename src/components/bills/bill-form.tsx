@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryField } from '@/components/categories/category-field';
+import { BillSharing } from '@/components/people/bill-sharing';
 import { AmountField, SwitchField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
@@ -15,7 +16,6 @@ import { categoryName } from '@/i18n/names';
 
 import { BILL_PICTURES, type ShownKind } from './bill-icon';
 import { ScheduleFields } from './schedule-fields';
-import { BillSharing } from '@/components/people/bill-sharing';
 
 const USUAL_CATEGORIES: Record<ShownKind, BuiltInCategoryId> = {
   water: 'utilities',

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { KeypadSheet } from '@/components/keypad/keypad-sheet';
+import { SharingChips } from '@/components/people/sharing-chips';
 import { Caption } from '@/components/ui/text';
 import { type DueBill, typicalPayment } from '@/domain/bills/bill';
 import { keypadRules } from '@/domain/ledger/keypad';
-import { useConfirmBills } from '@/hooks/bills/use-bills';
-import { useForm } from '@/hooks/use-form';
-import { useFormat, useToday } from '@/hooks/use-settings';
-import { SharingChips } from '@/components/people/sharing-chips';
 import { membersOf } from '@/domain/people/person';
 import { checkExactAmounts, type Sharing } from '@/domain/people/sharing';
+import { useConfirmBills } from '@/hooks/bills/use-bills';
 import { useBillSharing, usePayers, useShareBill } from '@/hooks/people/use-sharing';
+import { useForm } from '@/hooks/use-form';
+import { useFormat, useToday } from '@/hooks/use-settings';
 
 /** Confirms one turn of a bill, at the amount and on the day that it was really paid. */
 export function PaySheet({ due }: { due: DueBill }): ReactElement {

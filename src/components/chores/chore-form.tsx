@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { RotaFields } from '@/components/people/rota-fields';
 import { ChoiceField, DayField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
@@ -13,7 +14,6 @@ import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { CyclePreview } from './cycle-preview';
 import { WeekdaysField } from './weekdays-field';
-import { RotaFields } from '@/components/people/rota-fields';
 
 export function ChoreForm({ chore }: { chore?: TrackedChore }): ReactElement {
   const { t } = useTranslation();

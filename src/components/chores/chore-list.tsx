@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { TallyCard } from '@/components/people/tally-card';
 import { Band } from '@/components/ui/band';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/card';
 import { List } from '@/components/ui/list';
 import type { TrackedChore } from '@/domain/records/chore';
 import { type AgendaEntry, agendaOf } from '@/domain/records/chore-agenda';
+import { useChoreTally } from '@/hooks/people/use-people';
 import { useDoChoreToday, useSkipChores, useTickTask } from '@/hooks/records/use-chores';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useOneTap } from '@/hooks/use-one-tap';
@@ -16,8 +18,6 @@ import { ChoreRow } from './chore-row';
 import { ChoresHero } from './chores-hero';
 import { MissedRow } from './missed-row';
 import { TaskRow } from './task-row';
-import { TallyCard } from '@/components/people/tally-card';
-import { useChoreTally } from '@/hooks/people/use-people';
 
 /** From this many missed chores on, as after a holiday, they can be skipped at once. */
 const MANY_MISSED = 3;

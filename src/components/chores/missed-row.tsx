@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/button';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { RowActions } from '@/components/ui/row-actions';
+import type { Person } from '@/domain/people/person';
 import { useFormat } from '@/hooks/use-settings';
 import type { Day } from '@/utils/days';
-import type { Person } from '@/domain/people/person';
 
 interface Props {
   title: string;

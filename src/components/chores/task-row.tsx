@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DoneByButton } from '@/components/people/done-by-button';
 import { IconButton } from '@/components/ui/button';
 import { Checkbox } from '@/components/ui/checkbox';
 import { Row } from '@/components/ui/row';
 import type { Task } from '@/domain/records/chore-agenda';
-import { DoneByButton } from '@/components/people/done-by-button';
 
 interface Props {
   task: Task;

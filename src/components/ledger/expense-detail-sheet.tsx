@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CategoryIcon } from '@/components/categories/category-icon';
+import { EntryShares } from '@/components/people/entry-shares';
 import { PhotoStrip } from '@/components/photos/photo-strip';
 import { TagList } from '@/components/tags/tag-list';
 import { TripPurchases } from '@/components/trip/trip-purchases';
@@ -19,7 +20,6 @@ import { amountText, exchangeText, sourceName } from '@/i18n/ledger-text';
 import { categoryName } from '@/i18n/names';
 
 import { EntryActions } from './entry-actions';
-import { EntryShares } from '@/components/people/entry-shares';
 
 export function ExpenseDetailSheet({ entry }: { entry: Entry }): ReactElement | null {
   const { t } = useTranslation();

@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { pictureOf } from '@/components/categories/category-icon';
 import { KeypadSheet } from '@/components/keypad/keypad-sheet';
+import { SharingChips } from '@/components/people/sharing-chips';
 import { PhotosChip } from '@/components/photos/photos-sheet';
 import { Chip } from '@/components/ui/chip';
 import type { SheetProps } from '@/components/ui/overlay/sheet';
@@ -13,6 +14,8 @@ import { exchangeOf, keepingAmount, typedAmountOf } from '@/domain/ledger/exchan
 import type { Expense, ExpenseDraft } from '@/domain/ledger/expense';
 import { keypadRules } from '@/domain/ledger/keypad';
 import { type CategoryChoice, firstOffered, typedInFull } from '@/domain/ledger/likely-category';
+import { membersOf, type Person } from '@/domain/people/person';
+import { checkExactAmounts, NOT_SHARED, type Sharing, sharingOfDraft } from '@/domain/people/sharing';
 import { useNoteSuggestions } from '@/hooks/ledger/use-ledger';
 import { useForm } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
@@ -21,9 +24,6 @@ import { CategoryGrid } from './category-grid';
 import { ExchangeChips } from './exchange-chips';
 import { NoteSuggestions } from './note-suggestions';
 import { TagsChip } from './tags-sheet';
-import { SharingChips } from '@/components/people/sharing-chips';
-import { membersOf, type Person } from '@/domain/people/person';
-import { checkExactAmounts, NOT_SHARED, type Sharing, sharingOfDraft } from '@/domain/people/sharing';
 
 interface Props extends Pick<SheetProps, 'title' | 'heading'> {
   choice: CategoryChoice;

@@ -11,10 +11,10 @@ import {
 } from '@/domain/ledger/expense';
 import { useAddExpense, useCategoryChoice, useEditExpense } from '@/hooks/ledger/use-ledger';
 import { useOfferAlike } from '@/hooks/payees/use-offer-alike';
+import { usePayers } from '@/hooks/people/use-sharing';
 import { useRecordId } from '@/hooks/use-form';
 
 import { ExpenseForm } from './expense-form';
-import { usePayers } from '@/hooks/people/use-sharing';
 
 interface Props {
   title?: string;

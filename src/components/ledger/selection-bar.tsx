@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ShareEntriesButton } from '@/components/people/share-entries-button';
 import { Button, IconButton } from '@/components/ui/button';
 import { Card, CardFooter } from '@/components/ui/card';
 import { FigureLine } from '@/components/ui/figure-line';
@@ -24,7 +25,6 @@ import { openSheet, useSheetsStore } from '@/store/sheets.store';
 
 import { RefileSheet } from './refile-sheet';
 import { TagsSheet } from './tags-sheet';
-import { ShareEntriesButton } from '@/components/people/share-entries-button';
 
 /** For a header. Selecting ends with Back, and when that header goes. */
 export function SelectButton({ list }: { list: EntryListName }): ReactElement {

@@ -7,11 +7,11 @@ import { OptionSheet } from '@/components/ui/overlay/option-sheet';
 import { Touchable } from '@/components/ui/touchable';
 import type { Task } from '@/domain/records/chore-agenda';
 import { usePeople } from '@/hooks/people/use-people';
+import { useTickTask } from '@/hooks/records/use-chores';
 import { openSheet } from '@/store/sheets.store';
 
 import { Avatar } from './avatar';
 import { personOptions } from './sharing-words';
-import { useTickTask } from '@/hooks/records/use-chores';
 
 /** Shows whose a task is, and ticks it for whoever really did it. */
 export function DoneByButton({ task }: { task: Task }): ReactElement {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
 import { NoteIcon } from '@/components/notes/note-icon';
+import { Avatar } from '@/components/people/avatar';
 import { JarRow } from '@/components/savings/jar-row';
 import { Row } from '@/components/ui/row';
 import { excerptOf, type Findable } from '@/domain/search';
+import { usePayers } from '@/hooks/people/use-sharing';
 import { useOpenNote } from '@/hooks/records/use-notes';
 import { useJars } from '@/hooks/savings/use-savings';
-import { Avatar } from '@/components/people/avatar';
-import { usePayers } from '@/hooks/people/use-sharing';
 import { useNavigator } from '@/hooks/use-navigator';
 
 // The found records whose rows read or write something of their own.

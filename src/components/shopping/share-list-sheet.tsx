@@ -8,10 +8,10 @@ import { ShareSheet } from '@/components/ui/overlay/share-sheet';
 import { Sheet } from '@/components/ui/overlay/sheet';
 import { Caption } from '@/components/ui/text';
 import { sharedList } from '@/domain/paste/shared-text';
+import { useReceiptText } from '@/hooks/people/use-receipts';
 import { useLinesToShare } from '@/hooks/shopping/use-shopping';
 import { useServices } from '@/hooks/use-app';
 import { useFormat } from '@/hooks/use-settings';
-import { useReceiptText } from '@/hooks/people/use-receipts';
 
 export function ShareListSheet(): ReactElement | null {
   const { t } = useTranslation();

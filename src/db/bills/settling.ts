@@ -10,10 +10,10 @@ import { addDueInstances, isAmong, isPending } from './instances';
 import { saveExpenses } from '../ledger/expenses';
 import type { Part } from '../linked-expenses/parts';
 import { eraseLinked, trashLinked } from '../linked-expenses/record';
+import { sharingsOfBills } from '../people/sharing';
 import { reinsert } from '../reinsert';
 import { billInstances, bills } from '../schema/bills';
 import { expenses } from '../schema/expenses';
-import { sharingsOfBills } from '../people/sharing';
 
 const { status, amount, expenseId } = billInstances;
 

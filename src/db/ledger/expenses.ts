@@ -8,9 +8,9 @@ import { expenseColumns } from './entries';
 import { limitingRefunds } from './refunds';
 import type { Writer } from '../database';
 import { followExpenses } from '../linked-expenses/follow';
+import { withOddCents } from '../people/odd-cents';
 import { expenses } from '../schema/expenses';
 import { searchTextFor } from '../schema/traits';
-import { withOddCents } from '../people/odd-cents';
 
 /** An expense, and what only the one that adds it can say. */
 type Recorded = Expense & Partial<Pick<typeof expenses.$inferInsert, 'splitId' | 'createdAt'>>;

@@ -13,10 +13,10 @@ import { found } from '@/domain/rule-error';
 
 import type { Reader, Writer } from '../database';
 import { insertMany } from '../insert-many';
+import { followTask } from '../people/turns';
 import { type Removed, restoreRows } from '../removal';
 import { getChore, isTask, listChores } from './chores';
 import { choreTasks } from '../schema/chores';
-import { followTask } from '../people/turns';
 
 type TaskRow = typeof choreTasks.$inferInsert;
 /** A task as a write left it, and its status before. */

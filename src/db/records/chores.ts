@@ -6,10 +6,10 @@ import { found, RuleError } from '@/domain/rule-error';
 import type { Day } from '@/utils/days';
 
 import type { Reader, Writer } from '../database';
+import { withTakers } from '../people/turns';
 import { type Removed, removeRows } from '../removal';
 import { chores, choreTasks } from '../schema/chores';
 import { searchTextFor } from '../schema/traits';
-import { withTakers } from '../people/turns';
 
 // Each of these seeks in the tasks' primary key, so years of history cost nothing.
 const ownTasks = sql`FROM ${choreTasks} WHERE ${choreTasks.choreId} = ${chores.id}`;

@@ -7,13 +7,13 @@ import {
   MONTH_INTERVALS,
   WEEK_INTERVALS,
 } from '@/domain/bills/bill';
+import type { Division } from '@/domain/people/division';
 
 import { categories } from './categories';
 import { isAmount, isBetween, isCount, isDay, isFlag, isMonth, isName, isOneOf } from './checks';
 import { expenses } from './expenses';
-import { withTraits } from './traits';
-import type { Division } from '@/domain/people/division';
 import { people } from './people';
+import { withTraits } from './traits';
 
 export const bills = withTraits(
   sqliteTable(

@@ -1,13 +1,13 @@
 import { sql } from 'drizzle-orm';
 import { check, index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { MOST_PEOPLE } from '@/domain/people/person';
 import { CHORE_CYCLES, MAX_EVERY, TASK_STATUSES } from '@/domain/records/chore';
 import { MONDAY } from '@/domain/recurrence';
 
 import { isBetween, isCount, isDay, isList, isName, isOneOf } from './checks';
-import { withTraits } from './traits';
-import { MOST_PEOPLE } from '@/domain/people/person';
 import { people } from './people';
+import { withTraits } from './traits';
 
 export const chores = withTraits(
   sqliteTable(

@@ -3,13 +3,13 @@ import { type AnySQLiteColumn, check, index, integer, sqliteTable, text } from '
 
 import { EXPENSE_SOURCES } from '@/domain/ledger/expense';
 import { LIMITS } from '@/domain/limits';
+import type { Division } from '@/domain/people/division';
 
 import { categories } from './categories';
 import { hasLength, isAmount, isCount, isDay, isFlag, isList, isOneOf } from './checks';
+import { people } from './people';
 import { isPhotoList } from './photos';
 import { withTraits } from './traits';
-import type { Division } from '@/domain/people/division';
-import { people } from './people';
 
 /** The ledger. It holds income too, so sum it only through `ledger/sums.ts`. */
 export const expenses = withTraits(

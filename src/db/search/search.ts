@@ -15,12 +15,12 @@ import { chores } from '../schema/chores';
 import { dateEvents } from '../schema/dates';
 import { expenses } from '../schema/expenses';
 import { notes } from '../schema/notes';
+import { people } from '../schema/people';
 import { repairs } from '../schema/repairs';
 import { cravings, jars } from '../schema/savings';
 import { lines } from '../schema/shopping';
 import { items } from '../schema/stock';
 import { outfits, pieces } from '../schema/wardrobe';
-import { people } from '../schema/people';
 
 /** How many of a group show beside other groups, and when it is the only one. */
 const GLIMPSE = { shared: 3, alone: 12 };

@@ -3,8 +3,8 @@ import type { Day } from '@/utils/days';
 
 import type { Category } from '../category';
 import type { Money } from '../money';
-import type { Sums } from '../stats/totals';
 import type { Sharing } from '../people/sharing';
+import type { Sums } from '../stats/totals';
 
 export const EXPENSE_SOURCES = ['manual', 'trip', 'bill', 'craving', 'reward', 'repair', 'import'] as const;
 export type ExpenseSource = (typeof EXPENSE_SOURCES)[number];

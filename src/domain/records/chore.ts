@@ -1,7 +1,7 @@
 import { addDays, type Day, daysBetween } from '@/utils/days';
 
-import { nextOccurrence, previousOccurrence, type Recurrence } from '../recurrence';
 import type { Person } from '../people/person';
+import { nextOccurrence, previousOccurrence, type Recurrence } from '../recurrence';
 
 export const CHORE_CYCLES = ['once', 'daily', 'weekly', 'monthly', 'after_done'] as const;
 export type ChoreCycle = (typeof CHORE_CYCLES)[number];

@@ -4,11 +4,11 @@ import { addDays, compareDays, type Day } from '@/utils/days';
 import type { DueBill } from '../bills/bill';
 import type { Money } from '../money';
 import type { Forecast } from './forecast';
+import type { Person } from '../people/person';
+import { comingTurns } from '../people/turns';
 import type { Chore } from '../records/chore';
 import type { CountedDate } from '../records/date-event';
 import { noticeDayOf, type Warranty } from '../warranty';
-import type { Person } from '../people/person';
-import { comingTurns } from '../people/turns';
 
 /** Today and the 30 days after it. */
 export const AGENDA_LENGTH = 31;

@@ -2,12 +2,12 @@ import { z } from 'zod';
 
 import { UNCATEGORIZED } from '@/constants/categories';
 import { type Bill, BILL_KINDS, MONTH_INTERVALS, WEEK_INTERVALS } from '@/domain/bills/bill';
+import type { Division } from '@/domain/people/division';
 import { type Form, useForm, useRecordId } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { dayOfMonth, monthOf } from '@/utils/days';
 
 import { useSaveBill } from './use-bills';
-import type { Division } from '@/domain/people/division';
 
 export type TypedBill = Omit<Bill, 'id' | 'active' | 'amount' | 'dayOfMonth'> & {
   amount: string;

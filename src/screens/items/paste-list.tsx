@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { BoughtOffer } from '@/components/paste/bought-offer';
 import { HeadingsOffer } from '@/components/paste/headings-offer';
 import { PastePreview } from '@/components/paste/paste-preview';
+import { ReceiptNotice } from '@/components/people/receipt-notice';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { ChoiceChips } from '@/components/ui/chip';
@@ -22,6 +23,7 @@ import {
   readList,
   textOf,
 } from '@/domain/paste/read-list';
+import { receiptsIn } from '@/domain/people/receipt';
 import {
   useListText,
   usePasteToList,
@@ -29,12 +31,10 @@ import {
   useReading,
   useReceiveBought,
 } from '@/hooks/paste/use-paste';
+import { useReceiptOffers } from '@/hooks/people/use-receipts';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useOpenSegment } from '@/hooks/use-navigator';
 import { describeError } from '@/i18n/describe-error';
-import { ReceiptNotice } from '@/components/people/receipt-notice';
-import { receiptsIn } from '@/domain/people/receipt';
-import { useReceiptOffers } from '@/hooks/people/use-receipts';
 
 const isUnticked = ({ ticked }: ReadLine): boolean => !ticked;
 

@@ -5,6 +5,7 @@ import { EntryList } from '@/components/ledger/entry-list';
 import { ExpenseSheet } from '@/components/ledger/expense-sheet';
 import { SelectButton } from '@/components/ledger/selection-bar';
 import { TotalCard } from '@/components/ledger/total-card';
+import { BalancesCard } from '@/components/people/balances-card';
 import { IconButton } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { useLedger } from '@/hooks/ledger/use-ledger';
@@ -13,7 +14,6 @@ import { useNavigator } from '@/hooks/use-navigator';
 import { openSheet } from '@/store/sheets.store';
 
 import type { Segment } from '../segment';
-import { BalancesCard } from '@/components/people/balances-card';
 
 const add = (): void => openSheet(<ExpenseSheet />);
 

@@ -9,8 +9,8 @@ import {
 import { deleteChore, listChores, saveChore } from '@/db/records/chores';
 import { CHORE_CYCLES, missedOn } from '@/domain/records/chore';
 
-import * as chores from '../reference/chores';
 import { memberIds } from './people';
+import * as chores from '../reference/chores';
 import { passTurn } from '../reference/people';
 
 const aChore = (user) => user.oneOf(listChores);
