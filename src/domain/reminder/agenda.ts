@@ -1,5 +1,5 @@
 import { sumOf } from '@/utils/collections';
-import { addDays, compareDays, type Day } from '@/utils/days';
+import { compareDays, type Day } from '@/utils/days';
 
 import type { DueBill } from '../bills/bill';
 import type { Money } from '../money';
