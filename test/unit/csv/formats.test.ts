@@ -1,6 +1,10 @@
+import { utils, write } from '@e965/xlsx';
 import { zipSync } from 'fflate';
 
-import { read, readingOf, workbookOf } from './read';
+import { unpack } from '@/domain/csv/formats/archive';
+import { smallWorkbooksOf } from '@/domain/csv/formats/xlsx-pieces';
+
+import { finish, read, readingOf, workbookOf } from './read';
 
 const HEADER = ['Date', 'Payee', 'Amount'];
 const day = (serial) => ({ t: 'n', v: serial, z: 'dd/mm/yyyy' });
@@ -39,6 +43,19 @@ describe.each(['xlsx', 'xls', 'ods', 'xlml'])('a workbook saved as %s', (type) =
 test.each(['xlsx', 'xls'])('an %s file may count its days from 1904', (type) => {
   const book = workbookOf(type, { Bank: [HEADER, [day(44908), 'Tea', 3]] }, { WBProps: { date1904: true } });
   expect(read(book)).toEqual(['2026-12-14 300 Tea']);
+});
+
+test.each([true, false])('a long xlsx file is opened in pieces, with shared texts: %s', (bookSST) => {
+  const notes = Array.from({ length: 1200 }, (_, index) => `B&Q <店> ${index % 700}`);
+  const rows = notes.map((note, index) => [day(44908), note, index + 1, '']);
+  const book = { ...utils.book_new(), Workbook: { WBProps: { date1904: true } } };
+  utils.book_append_sheet(book, utils.aoa_to_sheet([HEADER, ...rows.slice(0, 1100)]), 'Bank');
+  utils.book_append_sheet(book, utils.aoa_to_sheet([HEADER, ...rows.slice(1100)]), 'Card');
+  const bytes = write(book, { type: 'buffer', bookSST, compression: true });
+
+  expect(finish(smallWorkbooksOf(finish(unpack(bytes)))).length).toBeGreaterThan(2);
+  expect(read(bytes)).toEqual(notes.map((note, index) => `2026-12-14 ${(index + 1) * 100} ${note}`));
+  expect(readingOf(bytes).rows[1099].line).toMatchObject({ number: 1101, sheet: 'Bank' });
 });
 
 test('a workbook that unpacks past the limit is refused, even if it says that it is small', () => {

@@ -1,5 +1,7 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { chardet } from 'jschardet/dist/jschardet.esm.min.js';
+
+import { inPieces, type Sliced } from '@/utils/slices';
 
 import { RuleError } from '../../rule-error';
 
@@ -18,6 +20,7 @@ const DETECTED_AS = {
 
 export const ENCODINGS = Object.keys(DETECTED_AS);
 
+const BYTES_PER_PIECE = 32_768;
 const HEAD_LENGTH = 1000;
 const CONTROL_CODES = /[\x01-\x08\x0e-\x19\x1c-\x1f]/g;
 
@@ -28,12 +31,15 @@ function encodingOf(bytes: Uint8Array): string | undefined {
 }
 
 /** A file's text, and the encoding in which it was read. Refuses what is not text. */
-export function decode(bytes: Uint8Array, chosen?: string): { text: string; encoding: string } {
+export function* decode(bytes: Uint8Array, chosen?: string): Sliced<{ text: string; encoding: string }> {
   if (bytes.length === 0) throw new RuleError('csv.refusals.empty');
   const encoding = chosen ?? encodingOf(bytes);
   if (!encoding) throw new RuleError('csv.refusals.notText');
 
-  const text = legacyHookDecode(bytes, encoding);
+  const decoder = new TextDecoder(encoding);
+  const pieces: string[] = [];
+  yield* inPieces(bytes, BYTES_PER_PIECE, (piece) => pieces.push(decoder.decode(piece, { stream: true })));
+  const text = pieces.join('') + decoder.decode();
   const head = text.slice(0, HEAD_LENGTH);
   if ((head.match(CONTROL_CODES)?.length ?? 0) > head.length / 50)
     throw new RuleError('csv.refusals.notText');

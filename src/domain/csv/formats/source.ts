@@ -31,8 +31,7 @@ function* byContent(bytes: Uint8Array, chosen: TextChoices): Sliced<Source> {
   if (WORKBOOK.test(String.fromCharCode(...bytes.subarray(0, 4))))
     return { pages: yield* readWorkbook(bytes) };
 
-  const { text, encoding } = decode(bytes, chosen.encoding);
-  yield 0;
+  const { text, encoding } = yield* decode(bytes, chosen.encoding);
   const head = text.trimStart().slice(0, HEAD_LENGTH);
   if (/^ofxheader|^(<[^]*)?<\??ofx[\s>]/i.test(head)) return { encoding, pages: yield* readOfx(text) };
   if (/^!(type|account|option)|^\^\s*D ?\d/im.test(head)) return { encoding, pages: yield* readQif(text) };

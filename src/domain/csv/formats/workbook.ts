@@ -1,17 +1,15 @@
 import { type CellObject, read, SSF, utils, type WorkBook } from '@e965/xlsx';
-import { Unzip, UnzipInflate, unzipSync } from 'fflate';
 
 import { memoize } from '@/utils/memoize';
-import { inPieces, mapSliced, type Sliced } from '@/utils/slices';
+import { mapSliced, type Sliced } from '@/utils/slices';
 import { twoDigits } from '@/utils/text';
 
-import { CSV_LIMITS } from '../../limits';
+import { unpack } from './archive';
+import { smallWorkbooksOf } from './xlsx-pieces';
 import { RuleError } from '../../rule-error';
 import { currenciesOf } from '../amounts';
 import { asDecimal, cleanCell, type Line, type Page } from '../lines';
 import { MOST_LINES, tooManyRows } from '../table';
-
-const PACKED_PIECE = 4096;
 
 const formats = SSF as {
   is_date(format: string): boolean;
@@ -20,31 +18,6 @@ const formats = SSF as {
     options: { date1904: boolean },
   ): Record<'y' | 'm' | 'd' | 'H' | 'M', number> | null;
 };
-
-/** Adds up sizes, and refuses when they pass the limit. */
-function sizeCounter(): (size: number) => false {
-  let total = 0;
-  return (size) => {
-    total += size;
-    if (total <= CSV_LIMITS.unpackedMegabytes * 2 ** 20) return false;
-    throw new RuleError('csv.refusals.unpacksTooLarge', { values: { limit: CSV_LIMITS.unpackedMegabytes } });
-  };
-}
-
-/** What an archive says of its size is checked at once. It may lie, so it is then unpacked without being kept. */
-function* checkUnpackedSize(bytes: Uint8Array): Sliced<void> {
-  const [stated, unpacked] = [sizeCounter(), sizeCounter()];
-  unzipSync(bytes, { filter: ({ originalSize }) => stated(originalSize) });
-  const archive = new Unzip((part) => {
-    part.ondata = (error, piece) => {
-      if (error) throw error;
-      unpacked(piece.length);
-    };
-    part.start();
-  });
-  archive.register(UnzipInflate);
-  yield* inPieces(bytes, PACKED_PIECE, (piece) => archive.push(piece));
-}
 
 /** Spells a workbook's cells as a CSV file would have them. A date never passes through a time zone. */
 function spellerFor(book: WorkBook): (cell: CellObject | undefined) => string {
@@ -67,45 +40,56 @@ function spellerFor(book: WorkBook): (cell: CellObject | undefined) => string {
   };
 }
 
-function* open(content: Uint8Array | string): Sliced<WorkBook> {
-  try {
-    if (typeof content !== 'string' && content[0] === 'P'.charCodeAt(0)) yield* checkUnpackedSize(content);
-    const readWith = (cellText: boolean): WorkBook =>
-      read(content, {
-        type: typeof content === 'string' ? 'string' : 'array',
-        dense: true,
-        sheetRows: MOST_LINES + 1,
-        cellNF: true,
-        cellText,
-        cellHTML: false,
-        cellFormula: false,
-      });
-    // An East Asian date format is known only by the text that it gives, which is slow to make. Without
-    // it such a date stays a count of days, and that reads rightly unless the count began in 1904.
-    const book = readWith(false);
-    return book.Workbook?.WBProps?.date1904 ? readWith(true) : book;
-  } catch (error) {
-    throw error instanceof RuleError ? error : new RuleError('csv.refusals.workbook');
-  }
+function open(content: Uint8Array | string): WorkBook {
+  const readWith = (cellText: boolean): WorkBook =>
+    read(content, {
+      type: typeof content === 'string' ? 'string' : 'array',
+      dense: true,
+      sheetRows: MOST_LINES + 1,
+      cellNF: true,
+      cellText,
+      cellHTML: false,
+      cellFormula: false,
+    });
+  // An East Asian date format is known only by the text that it gives, which is slow to make. Without
+  // it such a date stays a count of days, and that reads rightly unless the count began in 1904.
+  const book = readWith(false);
+  return book.Workbook?.WBProps?.date1904 ? readWith(true) : book;
 }
 
-/** The visible sheets of an xlsx, xls or ods file, or of Excel's XML as text. */
-export function* readWorkbook(content: Uint8Array | string): Sliced<Page[]> {
-  const book = yield* open(content);
+/** Adds the rows of a workbook's visible sheets to the lines that those sheets have so far. */
+function* addLines(book: WorkBook, sheets: Map<string, Line[]>): Sliced<void> {
   const spell = spellerFor(book);
   const names = book.SheetNames.filter((_, index) => !book.Workbook?.Sheets?.[index]?.Hidden);
-  const pages: Page[] = [];
   for (const name of names) {
     const { '!data': rows = [], '!fullref': uncut } = book.Sheets[name] ?? {};
     if (uncut && utils.decode_range(uncut as string).e.r > MOST_LINES && rows[MOST_LINES])
       throw tooManyRows();
     const sheet = names.length > 1 ? name : undefined;
-    const lines = yield* mapSliced(Array.from(rows as CellObject[][]), (row = [], index): Line => ({
-      number: index + 1,
-      cells: Array.from(row, spell),
-      sheet,
-    }));
-    pages.push({ lines: lines.filter(({ cells }) => cells.some(Boolean)) });
+    const lines = sheets.get(name) ?? [];
+    sheets.set(name, lines);
+    yield* mapSliced(Object.entries(rows as CellObject[][]), ([index, row = []]) => {
+      const cells = Array.from(row, spell);
+      // Rows that do not state their numbers are counted afresh in each piece.
+      const number = Math.max(Number(index), lines.at(-1)?.number ?? 0) + 1;
+      if (cells.some(Boolean)) lines.push({ number, cells, sheet });
+    });
   }
-  return pages;
+}
+
+/** The visible sheets of an xlsx, xls or ods file, or of Excel's XML as text. */
+export function* readWorkbook(content: Uint8Array | string): Sliced<Page[]> {
+  const sheets = new Map<string, Line[]>();
+  try {
+    const isArchive = typeof content !== 'string' && content[0] === 'P'.charCodeAt(0);
+    const pieces = (isArchive && (yield* smallWorkbooksOf(yield* unpack(content)))) || [() => content];
+    for (const [done, piece] of pieces.entries()) {
+      for (const share of addLines(open(piece()), sheets)) yield (done + share) / (pieces.length + 1);
+      yield (done + 1) / (pieces.length + 1);
+    }
+  } catch (error) {
+    throw error instanceof RuleError ? error : new RuleError('csv.refusals.workbook');
+  }
+  yield 1;
+  return [...sheets.values()].map((lines) => ({ lines }));
 }
