@@ -1,7 +1,6 @@
 import { utils, write } from '@e965/xlsx';
 import { readFileSync } from 'node:fs';
 
-
 import { expect, test } from './app';
 import { chooseFile } from './choose-file';
 

@@ -5,7 +5,7 @@ import type { Column } from '@/domain/csv/columns';
 import { DATE_ORDERS } from '@/domain/csv/dates';
 import { type Layout, SPENDING_RULES } from '@/domain/csv/layout';
 import type { Line } from '@/domain/csv/lines';
-import { balanceColumnOf } from '@/domain/csv/money-columns';
+import { AMOUNT_UNITS, balanceColumnOf } from '@/domain/csv/money-columns';
 import type { TableReading } from '@/domain/csv/reading';
 import type { Format } from '@/i18n/format';
 import { range } from '@/utils/collections';
@@ -24,16 +24,16 @@ type Choice = Layout[keyof Layout];
 const examplesOf = (column: Column | undefined, count: number): string[] =>
   [...new Set(column?.sample)].slice(0, count);
 
-const shortened = (cell: string): string => truncate(cell.slice(0, 2 * LONGEST_WORDS), LONGEST_WORDS);
+const cut = (cell: string): string => truncate(cell.slice(0, 2 * LONGEST_WORDS), LONGEST_WORDS);
 
 /** A line as the file has it. */
 export const excerptOf = ({ cells }: Line): string =>
-  cells.filter(Boolean).slice(0, CELLS_SHOWN).map(shortened).join(' · ');
+  cells.filter(Boolean).slice(0, CELLS_SHOWN).map(cut).join(' · ');
 
 /** A column goes by its heading or, when it has none, by its number and its first cell. */
 export function columnOption(t: TFunction, column: Column): Option<Choice> {
   const unnamed = [t('csv.column', { number: column.index + 1 }), ...examplesOf(column, 1)].join(' · ');
-  return { value: column.index, label: shortened(column.name || unnamed) };
+  return { value: column.index, label: cut(column.name || unnamed) };
 }
 
 interface Surroundings {
@@ -77,6 +77,8 @@ export function optionsFor(
         { value: '.', label: t('csv.marks.point') },
         { value: ',', label: t('csv.marks.comma') },
       ];
+    case 'unit':
+      return AMOUNT_UNITS.map((value) => ({ value, label: t(`csv.units.${value}`) }));
     case 'spending': {
       const direction = columns.find(({ index }) => index === layout.direction);
       const rules = SPENDING_RULES.filter(
@@ -86,7 +88,7 @@ export function optionsFor(
         ...rules.map((value) => ({ value, label: t(`csv.spending.${value}`) })),
         ...examplesOf(direction, WORDS_OFFERED).map((word) => ({
           value: `=${word}` as const,
-          label: t('csv.spending.word', { word: shortened(word) }),
+          label: t('csv.spending.word', { word: cut(word) }),
         })),
       ];
     }

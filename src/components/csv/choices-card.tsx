@@ -24,6 +24,7 @@ const NAMES: (keyof Layout)[] = [
   'credit',
   'fee',
   'decimalMark',
+  'unit',
   'spending',
   'direction',
   'currency',

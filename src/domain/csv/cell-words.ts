@@ -6,9 +6,10 @@ export type Direction = 'out' | 'in' | 'refund' | 'neither';
 
 const DIRECTION_WORDS: Record<Direction, string[]> = {
   out: [
-    'debit,dr,db,dbit,d,expense,expenses,spending,spent,out,outgoing,outflow,withdrawal,purchase,sale',
-    'soll,s,ausgabe,ausgaben,ausgang,belastung,af,depense,depenses,sortie,achat,gasto,gastos,cargo,debito,compra',
-    '支出,支,出金,支払,支払い,消费,消費,借,지출,출금',
+    'debit,dr,db,dbit,d,exp,expense,expenses,spending,spent,out,outgoing,outflow,withdrawal,purchase,sale',
+    'soll,s,ausgabe,ausgaben,ausgang,belastung,kauf,af,depense,depenses,sortie,achat,vente',
+    'gasto,gastos,cargo,debito,compra',
+    '支出,支,出金,支払,支払い,購入,消费,消費,借,지출,출금,구매',
   ],
   in: [
     'credit,cr,crdt,c,+,income,salary,in,incoming,inflow,deposit',
@@ -19,7 +20,9 @@ const DIRECTION_WORDS: Record<Direction, string[]> = {
     'refund,refunds,return,returns,erstattung,ruckerstattung,retoure,ruckgabe,remboursement,retour,avoir',
     'reembolso,devolucion,返金,返品,退款,退货,退貨,환불,반품',
   ],
-  neither: ['/,transfer,transfers,xfer,umbuchung,transfert,traspaso,振替,不计收支,转账,轉帳,이체'],
+  neither: [
+    '/,transfer,transfers,transfer-in,transfer-out,xfer,umbuchung,transfert,traspaso,振替,不计收支,转账,轉帳,이체',
+  ],
 };
 
 const DIRECTIONS = new Map(

@@ -83,6 +83,9 @@ function spell(date: WrittenDate, order: DateOrder, missingYear: number): string
 
 const A_LEAP_YEAR = 2024;
 
+const varietyOf = (dates: readonly WrittenDate[], place: number): number =>
+  new Set(dates.flatMap(({ numbers }) => numbers[place] ?? [])).size;
+
 /** The order that a column's dates allow, or null when they allow two that differ, or contradict each other. */
 export function dateOrderOf(dates: readonly WrittenDate[]): DateOrder | null {
   const open = dates.filter((date) => !date.order);
@@ -90,15 +93,20 @@ export function dateOrderOf(dates: readonly WrittenDate[]): DateOrder | null {
 
   const only = (order: DateOrder, other: DateOrder): boolean =>
     open.some((date) => isDay(spell(date, order, A_LEAP_YEAR)) && !isDay(spell(date, other, A_LEAP_YEAR)));
-  const variety = (place: number): number =>
-    new Set(open.flatMap(({ numbers }) => numbers[place] ?? [])).size;
   // A two-digit year comes last, but "years" that vary more than the days are not to be trusted.
-  if (variety(2) > variety(0) && !only('dmy', 'ymd') && !only('mdy', 'ymd')) return null;
+  if (varietyOf(open, 2) > varietyOf(open, 0) && !only('dmy', 'ymd') && !only('mdy', 'ymd')) return null;
 
   const [dayFirst, monthFirst] = [only('dmy', 'mdy'), only('mdy', 'dmy')];
   if (monthFirst) return dayFirst ? null : 'mdy';
   // No country puts the month first with dots.
   return dayFirst || open.every(({ dotted, numbers }) => dotted || numbers[0] === numbers[1]) ? 'dmy' : null;
+}
+
+/** The order in which three days or more all fall in one month. */
+export function orderWithinMonth(dates: readonly WrittenDate[]): DateOrder | null {
+  const [first = 0, second = 0, years = 0] = [0, 1, 2].map((place) => varietyOf(dates, place));
+  if (years > 1 || Math.min(first, second) > 1 || Math.max(first, second) < 3) return null;
+  return first > second ? 'dmy' : 'mdy';
 }
 
 export const lacksYear = (date: WrittenDate): boolean => date.numbers.length < 3;

@@ -32,7 +32,11 @@ export const HEADINGS = {
     /betrag|bedrag|importo|umsatz|preis|kosten|summe|brut|montant|prix|cout|somme|importe|monto|precio|cantidad|valor/,
     /[额額]|[价價]|[费費]|料金|値段|合[计計]|금액|가격|비용/,
   ),
-  plainAmount: /^(transaction )?(amount|betrag|montant|importe|monto|金[额額]|금액)( ?\(.*\))?$/,
+  plainAmount:
+    /^(transaction |交易|取引|거래 ?)?(amount|betrag|montant|importe|monto|金[额額]|금액)( ?\(.*\))?$/,
+  /** What the account was charged, beside what the shop asked. */
+  billed: /bill(ed|ing)|[入记記][账帳]|請求|청구/,
+  cents: /\b(cents?|pence|minor|centimes|centimos|centavos)\b|\(分\)/,
   /** One signed column, whose heading names both ways. */
   bothWays:
     /\bin ?(\/|&|and|or|-) ?out|\bout ?\/ ?in|ein-? ?(\/|und) ?aus|[入出][\/・]?[出入]|[收収]\/?支|입\/?출|借\/?[贷貸]|存\/?提/,
@@ -54,26 +58,29 @@ export const HEADINGS = {
   fee: /\bfees?\b|(sur|service |bank |^)charges?$|commission|gebuhr|entgelt|frais|comision|手数料|手[续續][费費]|服[务務][费費]|수수료/,
   /** Says that a fee is a part of the amount, over either of the two. */
   feeIncluded: /incl|inkl|of which|davon|\bdont\b|shipping|versand|うち|内手|含|포함/,
-  total: /\b(total|net|netto|gesamt)|総額|总额|總額|合[计計]|합계/,
+  net: /\bnet/,
+  total: /\b(total|gesamt|summe)|総額|总额|總額|合[计計]|합계/,
   refunded: /refund|erstatt|rembours|reembols|返金|払戻|退款|환불|취소/,
   /** Money beside the amount, or a part of it. */
   extra: anyOf(
     /(?<!after )\bfees?\b|^(sales )?(tax|vat)|discount|shipping|insurance|budget|unit/,
     /gebuhr|steuer|versicherung|einzel|frais|com+is+ion/,
-    /手数料|手[续續][费費]|服务费|[単单單][価价價]|[优優]惠|수수료|할인|부가세|단가/,
+    /手数料|手[续續][费費]|服务费|[単单單][価价價]|[优優]惠|累[计計]|수수료|할인|부가세|단가|누계/,
   ),
   /** Digits that are not money. */
   counter: anyOf(
     /\b(id|no|nr|qty|rate|year|month)\b|#|num[bme]|ref(?!erence$|und)|iban|account|card|code|quantit|point|konto|menge|anzahl|kurs/,
     /[号號]|数量|回数|ポイント|レート|번호|수량|포인트|할부/,
   ),
+  /** Only a bank's own file has these. */
+  ofAccount: /iban|\bbic\b|sort code|wertstellung|valuta|verwendungszweck|date de valeur|fecha valor/,
   currency: /currency|\bccy\b|wahrung|devise|monnaie|divisa|moneda|通貨|[币幣]|통화/,
 
   /** The most telling first: who was paid, what for, and last any remark. */
   notes: [
     anyOf(
-      /payee|merchant( name)?$|vendor|counter ?party( name)?$|partner ?name|^(name|shop|store)\b/,
-      /empfa?e?nger|begue?nstigter|zahlungsbeteiligter|handler|geschaft$|^laden|beneficia|commercant|magasin|comercio|tienda|establecimiento/,
+      /payee|merchant( name)?$|vendor|(counter|other) ?party( name)?$|partner ?name|^(name|shop|store)\b|^nom(bre)?$/,
+      /empfa?e?nger|begue?nstigter|zahlungsbeteiligter|handler|geschaft$|^laden|beneficia|commercant|^tiers|magasin|comercio|tienda|establecimiento/,
       /店名|店舗|^名前|(利用|取引|支払い?)(先|箇所|場所)|お店|交易[对對]方|[对對]方账?户名|对手(名称|信息)|商[户戶家店](名|$)|賣方名|가맹점명?$|사용처|이용처|거래처|받는 ?분/,
     ),
     anyOf(
@@ -88,11 +95,12 @@ export const HEADINGS = {
   /** What tells a transaction from another like it: the bank's number for it, its card or its time. */
   reference:
     /^(transaction |trans )?(id|time)$|^(account|card) (no|number|#)|^reference (no|number)|uhrzeit|transaktions(code|-id)|交易(订?单)?号|取引番号|승인 ?번호/,
-  status: /stat(us|e|ut)\b|etat|estado|^info$|[状狀][态態況]|상태|구분|여부/,
+  status:
+    /stat(us|e|ut)\b|result|zustand|etat|estado|estatus|situaci|^info$|ステータス|[状狀][态態況]|상태|구분|여부/,
   category: /[ck]ategor|rubrique|rubro|カテゴリ|大項目|費目|分[类類]|[类類][别別]|카테고리|분류|업종/,
   /** Here "Credit" and "Debit" are cards, not directions. */
   method:
     /method|paid|pay(ment)? ?(by|mode|type|$)|card|account|zahl(ungs)?(art|mittel)|paiement|pago|方[式法]|수단/,
   direction:
-    /typ|kind|direction|^[cdsh]r? ?\/ ?[cdsh]r?$|art$|sens|tipo|[类類]型|交易名称|収支|收\/?支|種別|種類|区分|구분|유형|종류/,
+    /typ|kind|direction|^[cdsh]r? ?\/ ?[cdsh]r?$|art$|sens|tipo|タイプ|[类類]型|交易名称|収支|收\/?支|種別|種類|区分|구분|유형|종류/,
 };

@@ -1,13 +1,23 @@
 import { memoize } from '@/utils/memoize';
 import type { Sliced } from '@/utils/slices';
 
+import { payeeOf } from '../payees/payee';
 import type { DecimalMark } from '../typed-number';
 import { amountIn, decimalMarkOf } from './amounts';
 import { withDatesRepeated } from './blank-dates';
-import { type Column, columnsOf, dateColumnOf, sampleOf } from './columns';
-import { type DateOrder, dateOrderOf, type WrittenDate, writtenDateOf } from './dates';
+import { type Column, columnsOf, dateColumnOf, isNamed, sampleOf } from './columns';
+import { type DateOrder, dateOrderOf, orderWithinMonth, type WrittenDate, writtenDateOf } from './dates';
+import { HEADINGS } from './heading-words';
 import { cellOf, type Line } from './lines';
-import { amountColumnsOf, creditColumnOf, currencyColumnOf, feeColumnOf, isDoubtful } from './money-columns';
+import {
+  amountColumnsOf,
+  type AmountUnit,
+  creditColumnOf,
+  currencyColumnOf,
+  feeColumnOf,
+  isDoubtful,
+  unitOf,
+} from './money-columns';
 import { isOwnHeader, OWN_COLUMNS } from './own-export';
 import type { Table } from './table';
 import { withProvenHeadings } from './unnamed-columns';
@@ -28,6 +38,7 @@ export interface Layout extends Record<ColumnRole, number | null> {
   /** For dates that have none. */
   year: number | null;
   decimalMark: DecimalMark | null;
+  unit: AmountUnit | null;
   spending: Spending | null;
 }
 
@@ -54,6 +65,16 @@ const ROWS_FOR_DATE = 100;
 
 /** Only an amount that does not end in a group of three can show which mark is which. */
 const showsMark = (cell: string): boolean => cell !== '' && /[.,](\d\d?|\d{4,})\D*$/.test(cell);
+
+/** A bank's statement with ever new payees cannot be one of the same day in each month, as a list of rents can. */
+function isDailySpending(columns: Column[], notes: Column[]): boolean {
+  const varies = ({ sample }: Column): boolean =>
+    new Set(sample.map((note) => payeeOf(note).key.split(' ')[0])).size > Math.max(2, sample.length / 2);
+  return (
+    columns.some((column) => isNamed(column, HEADINGS.balance, HEADINGS.ofAccount, /^post(ed|ing)? date/)) &&
+    notes.some(varies)
+  );
+}
 
 /** Proposes a layout. What follows from a correction, such as another column's date order, is proposed afresh. */
 export function* survey(table: Table, conventions: Conventions, corrected: Partial<Layout>): Sliced<Survey> {
@@ -95,11 +116,13 @@ export function* survey(table: Table, conventions: Conventions, corrected: Parti
     .filter(({ index }) => index === amount || index === credit)
     .flatMap(({ cells, sample }) => [...new Set([...sample, ...sampleOf(cells, showsMark)])])
     .flatMap((cell) => amountIn(cell) ?? []);
+  const days = [...new Set(dates)].filter((each) => each !== null);
   const layout: Layout = {
     ...{ date, amount, credit, fee, note, category, direction, currency },
-    dateOrder: dateOrderOf([...new Set(dates)].filter((each) => each !== null)),
+    dateOrder: dateOrderOf(days) ?? (isDailySpending(columns, notes) ? orderWithinMonth(days) : null),
     year: null,
     decimalMark: decimalMarkOf(written, conventions.decimals, conventions.usualMark),
+    unit: amounts && conventions.decimals === 2 ? unitOf(amounts, columns) : 'whole',
     spending: null,
     ...given,
   };

@@ -37,7 +37,9 @@ export class Matcher {
     const waiting: Waiting = new Map();
     yield* mapSliced(twins.filter(this.isFree), (twin) => {
       const key = keyOf(twin);
-      if (!waiting.get(key)?.push(twin)) waiting.set(key, [twin]);
+      const others = waiting.get(key);
+      if (others) others.push(twin);
+      else waiting.set(key, [twin]);
     });
     return waiting;
   }

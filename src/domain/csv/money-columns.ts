@@ -4,6 +4,9 @@ import { amountIn, currenciesOf } from './amounts';
 import { type Column, isNamed, mostly } from './columns';
 import { HEADINGS } from './heading-words';
 
+export const AMOUNT_UNITS = ['whole', 'cents'] as const;
+export type AmountUnit = (typeof AMOUNT_UNITS)[number];
+
 const ROWS_COMPARED = 200;
 
 /** "Amount (USD)", "Umsatz in EUR" and "金额(元)" all end in their currency. */
@@ -18,12 +21,15 @@ const isNamedMoney = (column: Column): boolean =>
 export const isDoubtful = (column: Column): boolean =>
   column.name !== '' && !isNamedMoney(column) && column.sample.every((cell) => /^\d+$/.test(cell));
 
-/** "Debit" is, but "Debit/Credit" is not. */
-export const isMoneyOut = (column: Column): boolean =>
-  isNamed(column, HEADINGS.moneyOut) && !isNamed(column, HEADINGS.moneyIn, HEADINGS.bothWays);
+/** As "In/Out" and "Debit/Credit" are. */
+export const isBothWays = (column: Column): boolean =>
+  isNamed(column, HEADINGS.bothWays) ||
+  (isNamed(column, HEADINGS.moneyOut) && isNamed(column, HEADINGS.moneyIn));
 
-export const isMoneyIn = (column: Column): boolean =>
-  isNamed(column, HEADINGS.moneyIn) && !isNamed(column, HEADINGS.moneyOut, HEADINGS.bothWays);
+export const isMoneyOut = (column: Column): boolean =>
+  isNamed(column, HEADINGS.moneyOut) && !isBothWays(column);
+
+const isMoneyIn = (column: Column): boolean => isNamed(column, HEADINGS.moneyIn) && !isBothWays(column);
 
 export const holdsMoney = (cell: string): boolean => cell !== '' && /[1-9１-９]/.test(cell);
 
@@ -37,7 +43,7 @@ const repeats = (column: Column, other: Column): boolean =>
 
 /** The same on every row, as a statement's total is. */
 const isConstant = ({ cells }: Column): boolean =>
-  cells.length > 2 && cells.every((cell) => cell === cells[0]);
+  cells.length > 2 && cells.every((cell) => cell === cells[0] && holdsMoney(cell));
 
 /** The columns that could be the amount. More than one is for the user to settle. */
 export function amountColumnsOf(columns: Column[]): Column[] {
@@ -49,18 +55,35 @@ export function amountColumnsOf(columns: Column[]): Column[] {
     if (column.sample.length === 0) return columns.some(isMoneyIn);
     return column.sample.some(amountIn);
   });
+  // "Total spent" may be a running total, or the statement's.
+  const leads = (column: Column): boolean =>
+    isMoneyOut(column) && !isConstant(column) && !isNamed(column, HEADINGS.total);
   // Beside only "Price" or "Total", "Amount" may be how many.
-  const mayLead = possible.some(isMoneyOut) || columns.some((column) => isNamed(column, HEADINGS.fee));
+  const mayLead = possible.some(leads) || columns.some((column) => isNamed(column, HEADINGS.fee));
   const ranks: ((column: Column) => boolean)[] = [
     isNamedMoney,
     (column) => !isNamed(column, counter, date),
-    (column) => isMoneyOut(column) || (mayLead && isNamed(column, plainAmount)),
+    (column) => leads(column) || (mayLead && isNamed(column, plainAmount)),
     (column) => column.cells.some(holdsMoney),
     (column) => !isConstant(column) || isNamed(column, plainAmount),
+    (column) => isNamed(column, HEADINGS.billed),
   ];
   const best = ranks.reduce(bestOf, possible);
   const whole = best.find((column) => best.every((other) => other === column || repeats(other, column)));
   return whole ? [whole] : best;
+}
+
+/**
+ * What a column counts. Null where a bank or a program has written nothing but large whole numbers,
+ * since people do so for round amounts, but those do so for cents.
+ */
+export function unitOf(amount: Column, columns: Column[]): AmountUnit | null {
+  if (amount.sample.length === 0 || !amount.cells.every((cell) => /^[-+]?\d*$/.test(cell))) return 'whole';
+  if (isNamed(amount, HEADINGS.cents)) return 'cents';
+  const byMachine = columns.some(
+    (column) => isNamed(column, HEADINGS.ofAccount) || column.name.includes('_'),
+  );
+  return byMachine && mostly(amount, (cell) => /\d{3}/.test(cell)) ? null : 'whole';
 }
 
 const isBeside = (column: Column): boolean =>
@@ -86,8 +109,8 @@ export const balanceColumnOf = (columns: Column[]): Column | undefined =>
 
 /** A column of fees, unless a heading says that the amount includes them. */
 export function feeColumnOf(columns: Column[], amount: Column): Column | undefined {
-  const { fee, feeIncluded, total } = HEADINGS;
-  if (isNamed(amount, feeIncluded, total)) return undefined;
+  const { fee, feeIncluded, net, total } = HEADINGS;
+  if (isNamed(amount, feeIncluded, net, total)) return undefined;
   return columns.find(
     (column) => isNamed(column, fee) && !isNamed(column, feeIncluded, /rate|%|率/) && isBeside(column),
   );

@@ -5,7 +5,6 @@ import { truncate } from '@/utils/text';
 import { LIMITS } from '../limits';
 import type { Money } from '../money';
 import { type Payee, payeeOf, withoutNumbers } from '../payees/payee';
-import type { DecimalMark } from '../typed-number';
 import { moneyOf, withoutRemark, type WrittenAmount, writtenAmountOf } from './amounts';
 import { type Direction, directionOf } from './cell-words';
 import { isBlank } from './columns';
@@ -34,7 +33,7 @@ export interface Movement {
   marks: Marks;
 }
 
-export const within = (limit: number, cell: string): string =>
+export const cutTo = (limit: number, cell: string): string =>
   cell.length > limit ? truncate(cell, limit).trim() : cell;
 
 /** One for each row, or null where it has no date or its amount cannot be read. */
@@ -69,13 +68,13 @@ export function movementsOf(table: Survey, decimals: number): Sliced<(Movement |
     let returned = credited ? 0 : sizeOf(credit);
     if (parts[1]) {
       const { refund, ...others } = marksInRemark(parts[1]);
-      const part = sizeOf(/\d([\d.,]*\d)?/.exec(parts[1])?.[0] ?? '');
+      const part = sizeOf(/\d([\d.,' ]*\d)?/.exec(parts[1])?.[0] ?? '');
       if (refund) returned = part || amount;
       else marks = { ...marks, ...others };
     }
 
     const noted = own ? layout.note : (notes.find((column) => !isBlank(cellOf(line, column))) ?? null);
-    const note = within(LIMITS.memo, cellOf(line, noted));
+    const note = cutTo(LIMITS.memo, cellOf(line, noted));
     const word = cellOf(line, layout.direction);
     return {
       line,
@@ -93,34 +92,4 @@ export function movementsOf(table: Survey, decimals: number): Sliced<(Movement |
       marks,
     };
   });
-}
-
-const explains = ({ amount, fee }: Movement, step: Money): boolean =>
-  Math.abs(step) === amount || Math.abs(Math.abs(step) - amount) === fee;
-
-/** Gives a step to each movement that explains a change of the balance, whichever way the rows are sorted. */
-export function followBalance(movements: Movement[]): void {
-  const kept = movements.filter(({ balance }) => balance !== null);
-  const stepsFrom = (offset: number): (Money | null)[] =>
-    kept.map((movement, row) => {
-      const step = (movement.balance ?? 0) - (kept[row + offset]?.balance ?? NaN);
-      return explains(movement, step) ? step : null;
-    });
-  const [down, up] = [stepsFrom(-1), stepsFrom(1)];
-  const lead = down.filter(Boolean).length - up.filter(Boolean).length;
-  if (lead !== 0) kept.forEach((movement, row) => (movement.step = (lead > 0 ? down : up)[row] ?? null));
-}
-
-/** Whether the amounts have their fees in them already, as the balance or a column of net amounts may show. */
-export function includeFees(movements: Movement[], mark: DecimalMark, decimals: number): boolean {
-  const signed = movements.some(({ written }) => written.negative);
-  const holds = ({ cells }: Line, size: Money): boolean =>
-    cells.map(writtenAmountOf).some((written) => written && moneyOf(written, mark, decimals) === size);
-  const charged = movements.filter(
-    ({ fee, amount, written }) => fee > 0 && amount > 2 * fee && written.negative === signed,
-  );
-  return (
-    charged.some(({ step, amount }) => Math.abs(step ?? NaN) === amount) ||
-    (charged.length > 0 && charged.slice(0, 20).every(({ line, amount, fee }) => holds(line, amount - fee)))
-  );
 }

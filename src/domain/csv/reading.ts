@@ -2,16 +2,17 @@ import { bestOf } from '@/utils/collections';
 import { mapSliced, type Sliced } from '@/utils/slices';
 
 import { decimalsOf } from '../money';
+import { dropRepeatedRefunds, feesAreIncluded, followBalance } from './cross-checks';
 import { lacksYear } from './dates';
 import type { Source } from './formats/source';
 import { type Conventions, type Layout, type Survey, survey } from './layout';
 import { cellOf, type Line } from './lines';
-import { followBalance, includeFees, type Movement, movementsOf } from './movements';
+import { type Movement, movementsOf } from './movements';
 import { type ReadRow, readRows } from './rows';
 import { spendingOf } from './spending';
 import { isEntry, namesDateAndAmount, tablesOf } from './table';
 
-export type Question = 'date' | 'amount' | 'dateOrder' | 'decimalMark' | 'spending' | 'year';
+export type Question = 'date' | 'amount' | 'dateOrder' | 'decimalMark' | 'unit' | 'spending' | 'year';
 
 /** The user's corrections, by the place of each table in the file. */
 export type Corrections = Record<number, Partial<Layout>>;
@@ -34,7 +35,7 @@ export interface Reading {
 }
 
 function questionOf({ layout, dates }: Survey): Question | undefined {
-  const needed: Question[] = ['date', 'amount', 'dateOrder', 'decimalMark', 'spending'];
+  const needed: Question[] = ['date', 'amount', 'dateOrder', 'decimalMark', 'unit', 'spending'];
   if (dates.some((date) => date && lacksYear(date))) needed.push('year');
   return needed.find((part) => layout[part] === null);
 }
@@ -100,13 +101,15 @@ export function* readTables(
     if (!wanted.includes(table)) continue;
 
     const { layout, columns, likelyAmounts, header } = table;
-    const movements = yield* movementsOf(table, decimals);
+    const shift = layout.unit === 'cents' ? 0 : decimals;
+    const movements = yield* movementsOf(table, shift);
     const moved = movements.filter((movement) => movement !== null);
     followBalance(moved);
+    dropRepeatedRefunds(moved);
     if (
       layout.fee !== null &&
       corrections[place]?.fee === undefined &&
-      includeFees(moved, layout.decimalMark ?? '.', decimals)
+      feesAreIncluded(moved, layout.decimalMark ?? '.', shift)
     ) {
       layout.fee = null;
       for (const movement of moved) movement.fee = 0;

@@ -4,14 +4,14 @@ import { mapSliced, type Sliced } from '@/utils/slices';
 
 import { LIMITS } from '../limits';
 import type { Money } from '../money';
-import { currenciesOf } from './amounts';
+import { amountIn, currenciesOf } from './amounts';
 import { isNamed } from './columns';
 import { daysOf } from './dates';
 import { HEADINGS } from './heading-words';
 import type { Survey } from './layout';
 import { cellOf, type Line } from './lines';
 import { currenciesNamedBy } from './money-columns';
-import { type Movement, within } from './movements';
+import { type Movement, cutTo } from './movements';
 import { type LaterFields, laterFieldsIn } from './own-export';
 import { judgeOf, type Kind } from './verdicts';
 import { type Payee, payeeOf } from '../payees/payee';
@@ -81,14 +81,18 @@ export function* readRows(
   const isForeignCell = memoize((cell: string) => isForeign(currenciesOf(cell)));
   const foreignColumn = isForeign(currenciesNamedBy(columnAt(layout.amount)));
 
+  // An unquoted separator gives a row too many cells. That is harmless only if no number follows its sole amount.
+  const width = header?.cells.length ?? Infinity;
+  const isShifted = ({ cells }: Line): boolean =>
+    cells.length > width &&
+    cells.slice(width).some(Boolean) &&
+    (layout.credit !== null || cells.slice((layout.amount ?? 0) + 1).some(amountIn));
+
   const rows: ReadRow[] = [];
   const whyUnread = (line: Line, row: number): Reason | undefined => {
     const movement = movements[row];
     if (!days[row]) return /^\d/.test(cellOf(line, layout.date)) || dates[row] ? 'unreadable' : 'noDate';
-    // An unquoted separator has shifted the cells, and may have cut the amount in two.
-    const width = header?.cells.length ?? Infinity;
-    if (!movement || (line.cells.length > width && line.cells.slice(width).some(Boolean)))
-      return 'unreadable';
+    if (!movement || isShifted(line)) return 'unreadable';
     if (movement.amount === 0 && movement.fee === 0) return 'noAmount';
     if (movement.amount + movement.fee > LIMITS.amount) return 'unreadable';
     const foreign =
@@ -107,7 +111,7 @@ export function* readRows(
     const { amount, fee, returned } = movement;
     const { kind, reason } = judge(movement);
     const incoming = kind !== 'expense';
-    const paidBy = incoming && within(LIMITS.memo, cellOf(line, payer));
+    const paidBy = incoming && cutTo(LIMITS.memo, cellOf(line, payer));
     const written = cellOf(line, layout.date);
     const time = written.includes(':') ? (/\d:\d\d/.exec(written)?.[0] ?? '') : '';
     const feeApart = amount === 0 || reason === 'notSpending' || (incoming && fee >= amount);
@@ -119,7 +123,7 @@ export function* readRows(
       incoming,
       note: paidBy || movement.note,
       payee: paidBy ? payeeOf(paidBy) : movement.payee,
-      category: within(LIMITS.name, cellOf(line, layout.category)),
+      category: cutTo(LIMITS.name, cellOf(line, layout.category)),
       pending: !!movement.marks.pending,
       reference:
         references.length > 0 ? time + references.map((column) => cellOf(line, column)).join('') : time,
@@ -129,12 +133,13 @@ export function* readRows(
     if (amount > 0) rows.push({ line, expense, reason });
     if (reason === 'cancelled') return;
 
-    const addPart = (part: Kind, size: Money): number => {
+    const addPart = (part: Kind, size: Money, why?: Reason): number => {
       const own = { kind: part, incoming: part !== 'expense', context: `${expense.context} ${part}` };
-      return rows.push({ line, expense: { ...expense, ...own, amount: size, stated: size } });
+      return rows.push({ line, expense: { ...expense, ...own, amount: size, stated: size }, reason: why });
     };
     if (fee > 0 && feeApart) addPart('expense', fee);
-    if (returned > 0) addPart(layout.credit === null || creditsRefund ? 'refund' : 'income', returned);
+    if (returned > 0)
+      addPart(layout.credit === null || creditsRefund ? 'refund' : 'income', returned, reason);
   });
   return rows;
 }

@@ -3,7 +3,7 @@ import { sumOf } from '@/utils/collections';
 import { isNamed } from './columns';
 import { HEADINGS } from './heading-words';
 import type { Spending, Survey } from './layout';
-import { balanceColumnOf, isMoneyOut } from './money-columns';
+import { balanceColumnOf, isBothWays, isMoneyOut } from './money-columns';
 import type { Movement } from './movements';
 
 type Sign = 'negative' | 'positive';
@@ -12,9 +12,6 @@ type Sign = 'negative' | 'positive';
 const ENOUGH = 2;
 const LEAD = 3;
 const ROWS_WEIGHED = 300;
-
-const ACCOUNT_HEADINGS =
-  /iban|\bbic\b|sort code|wertstellung|valuta|verwendungszweck|date de valeur|fecha valor/;
 
 const BARE_PAYMENT =
   /^(\S+ )?(payment|pymt|zahlung|paiement|pago|入金|입금)( \S+)?$|^(online|internet|mobile|received)$/;
@@ -72,12 +69,13 @@ function weighedSign(movements: Movement[], isAccount: boolean): Sign | null {
 
 /** For amounts of one sign: a list of expenses, unless its words or its balance say otherwise. */
 function soleSign(movements: Movement[], sign: Sign, isAccount: boolean): Spending | null {
-  const other = sign === 'negative' ? 'positive' : 'negative';
   const incoming = movements.filter((each) => soundsIncoming(each) || each.payee.income);
   if (sign === 'positive' && movements.some(({ step }) => (step ?? 0) < 0)) return 'balance';
-  if (incoming.length === movements.length && movements.some(soundsEarned) && sign === 'positive')
-    return other;
   const spent = movements.filter(soundsSpent).length;
+  const allCameIn =
+    incoming.length === movements.length &&
+    (movements.some(soundsEarned) || (spent === 0 && payeesAmong(movements) > 1));
+  if (sign === 'positive' && allCameIn) return 'negative';
   if (incoming.length * 2 >= movements.length && spent === 0) return null;
   return sign === 'positive' && isAccount && spent * 2 <= movements.length ? null : sign;
 }
@@ -112,7 +110,7 @@ export function spendingOf(all: Movement[], table: Survey): Spending | null {
     return negatives > 0 ? 'negative' : 'positive';
   }
 
-  const isAccount = named(ACCOUNT_HEADINGS) || named(HEADINGS.bothWays) || !!balanceColumnOf(columns);
+  const isAccount = named(HEADINGS.ofAccount) || columns.some(isBothWays) || !!balanceColumnOf(columns);
   if (negatives > 0 && negatives < movements.length) return weighedSign(weighed, isAccount);
   return soleSign(weighed, negatives > 0 ? 'negative' : 'positive', isAccount);
 }

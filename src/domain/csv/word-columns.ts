@@ -40,7 +40,7 @@ export const categoryColumnOf = (columns: Column[]): Column | undefined =>
 
 /** Words for a kind of payment, which say nothing of who was paid. */
 const KIND_OF_PAYMENT =
-  /^((pos|card|visa|debit|credit|direct|purchase|payment|withdrawal|lastschrift|kartenzahlung|支払い?|체크카드)[ _]?)+$/i;
+  /^((pos|card|visa|debit|credit|direct|purchase|payment|withdrawal|transfer|lastschrift|kartenzahlung|überweisung|dauerauftrag|paiement|carte|prélèvement|virement|pago|con|tarjeta|recibo|transferencia|支払い?|체크카드)[ _]?)+$/i;
 
 const isKindOfPayment = (cell: string): boolean => !!directionOf(cell) || KIND_OF_PAYMENT.test(cell);
 
@@ -54,7 +54,7 @@ export function noteColumnsOf(columns: Column[]): Column[] {
   const isSameThroughout = (column: Column): boolean =>
     column.sample.length > 1 &&
     variety(column) === 1 &&
-    (rankOf(column) !== 0 || isNamed(column, /^(name|名前)$/));
+    (rankOf(column) !== 0 || isNamed(column, /^(name|nom|nombre|名前)$/));
 
   const scores: ((column: Column) => number | boolean)[] = [
     isWorded,

@@ -10,7 +10,7 @@ const STATEMENT = `Date,Description,Category,Amount
 01/06/2027,Pharmacy,Health,-9.00
 pending,Bakery,,-3.00`;
 
-tour('CSV import and export', async ({ app, look }) => {
+tour('Import and export', async ({ app, look }) => {
   await app.open('/settings/import');
   await app.sql(`INSERT INTO expenses (id, amount, refund, category_id, date, source, search_text, created_at)
     VALUES ('typed', 900, 0, 'health', '2027-01-05', 'manual', '', 0)`);
