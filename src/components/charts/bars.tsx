@@ -4,17 +4,20 @@ import { G, Rect, Text } from 'react-native-svg';
 
 import { FONT, SPACE, TYPE } from '@/constants/theme';
 import type { Money } from '@/domain/money';
+import type { Months } from '@/domain/months';
 import type { MonthTotal } from '@/domain/stats/totals';
 import { useFormat } from '@/hooks/use-settings';
 import { useTheme } from '@/hooks/use-theme';
 import { compactAmount } from '@/i18n/compact-amount';
+import { shortMonthName } from '@/i18n/month-text';
 import type { Month } from '@/utils/days';
 
 /** The height of a month with nothing in it. */
 const STUB = 2;
 
 interface Props {
-  months: MonthTotal[];
+  totals: MonthTotal[];
+  months: Months;
   accented: Month;
   /** The amounts at the bottom and top edges. */
   domain: [Money, Money];
@@ -23,12 +26,12 @@ interface Props {
 }
 
 /** The drawing alone: bars with their values above and their months below. */
-export function Bars({ months, accented, domain, width, height }: Props): ReactElement {
+export function Bars({ totals, months, accented, domain, width, height }: Props): ReactElement {
   const format = useFormat();
   const theme = useTheme();
   return (
     <BarChart
-      data={months.map(({ month, total }) => ({ month, total }))}
+      data={totals.map(({ month, total }) => ({ month, total }))}
       xKey="month"
       yKey="total"
       yDomain={domain}
@@ -44,6 +47,7 @@ export function Bars({ months, accented, domain, width, height }: Props): ReactE
       renderBar={({ bar, radius }) => {
         const month = String(bar.xValue);
         const chosen = month === accented;
+        const lines = shortMonthName(format, months, month).replace('–', '–\n').split('\n');
         const top = bar.value < 0 ? bar.y : Math.min(bar.y, bar.baselineY - STUB);
         const words = {
           x: bar.x + bar.width / 2,
@@ -65,9 +69,11 @@ export function Bars({ months, accented, domain, width, height }: Props): ReactE
               rx={radius}
               fill={chosen ? theme.accent : theme.muted}
             />
-            <Text {...words} y={height - SPACE.lg}>
-              {format.monthName(month, 'short')}
-            </Text>
+            {lines.map((line, index) => (
+              <Text key={line} {...words} y={height - SPACE.lg + index * SPACE.md}>
+                {line}
+              </Text>
+            ))}
           </G>
         );
       }}

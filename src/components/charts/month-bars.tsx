@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/theme';
 import type { Money } from '@/domain/money';
+import type { Months } from '@/domain/months';
 import { TREND_LENGTH } from '@/domain/stats/period';
 import type { MonthTotal } from '@/domain/stats/totals';
 import { useFormat } from '@/hooks/use-settings';
+import { monthTitle } from '@/i18n/month-text';
 import { range } from '@/utils/collections';
 import type { Month } from '@/utils/days';
 
@@ -17,26 +19,25 @@ const ROW_HEIGHT = 140;
 interface Props {
   /** Names the chart for screen readers, which then read each month with its exact amount. */
   label: string;
-  months: MonthTotal[];
+  totals: MonthTotal[];
+  months: Months;
   accented: Month;
-  /** A month's spoken name, if they are not the calendar's. */
-  titleOf?: (month: Month) => string;
   onPress?: (month: Month) => void;
 }
 
 /** Months as bars, six to a row on one scale. They are drawn once measured, so the figures around show first. */
-export function MonthBars({ label, months, accented, titleOf, onPress }: Props): ReactElement {
+export function MonthBars({ label, totals, months, accented, onPress }: Props): ReactElement {
   const format = useFormat();
   const [width, setWidth] = useState(0);
-  const totals = months.map(({ total }) => total);
+  const amounts = totals.map(({ total }) => total);
   // The top is at least 1, because a domain of no height would divide by zero.
-  const domain: [Money, Money] = [Math.min(0, ...totals), Math.max(1, ...totals)];
-  const rows = range(months.length / TREND_LENGTH).map((row) =>
-    months.slice(row * TREND_LENGTH, (row + 1) * TREND_LENGTH),
+  const domain: [Money, Money] = [Math.min(0, ...amounts), Math.max(1, ...amounts)];
+  const rows = range(totals.length / TREND_LENGTH).map((row) =>
+    totals.slice(row * TREND_LENGTH, (row + 1) * TREND_LENGTH),
   );
 
   const renderColumn = ({ month, total }: MonthTotal): ReactElement => {
-    const words = `${(titleOf ?? format.month)(month)} ${format.money(total)}`;
+    const words = `${monthTitle(format, months, month)} ${format.money(total)}`;
     if (!onPress) return <View key={month} accessible role="img" aria-label={words} style={styles.column} />;
     return (
       <Touchable key={month} label={words} onPress={() => onPress(month)} style={styles.column}>
@@ -56,7 +57,14 @@ export function MonthBars({ label, months, accented, titleOf, onPress }: Props):
         <View key={index} style={styles.row}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
             {width > 0 && (
-              <Bars months={row} accented={accented} domain={domain} width={width} height={ROW_HEIGHT} />
+              <Bars
+                totals={row}
+                months={months}
+                accented={accented}
+                domain={domain}
+                width={width}
+                height={ROW_HEIGHT}
+              />
             )}
           </View>
           {row.map(renderColumn)}
