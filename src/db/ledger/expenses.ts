@@ -27,11 +27,11 @@ export async function saveExpenses(writer: Writer, saved: readonly Recorded[]): 
 }
 
 export const saveExpense = (writer: Writer, expense: Expense): Promise<void> =>
-  limitingRefunds(writer, [expense], () => saveExpenses(writer, [expense]));
+  limitingRefunds(writer, [expense.id, expense.refundOf], () => saveExpenses(writer, [expense]));
 
 /** Gives the id back, for Undo. */
 export async function addExpense(writer: Writer, expense: Expense): Promise<string> {
-  await saveExpense(writer, expense);
+  await limitingRefunds(writer, [expense.refundOf], () => saveExpenses(writer, [expense]));
   return expense.id;
 }
 

@@ -22,18 +22,19 @@ async function sumExcess({ db }: Reader, ids: readonly string[]): Promise<Money>
   const [excess] = await db.get<[Money]>(sql`
     SELECT total(max(0, (
       SELECT sum(refund.amount) FROM ${expenses} AS refund
-      WHERE refund.refund_of = ${expenses.id} AND refund.deleted_on IS NULL) - ${expenses.amount}))
+      WHERE refund.refund_of = ${expenses.id} AND refund.deleted_on IS NULL)
+      - iif(${expenses.income} OR ${expenses.refund}, 0, ${expenses.amount})))
     FROM ${expenses} WHERE ${among(expenses.id, ids)}`);
   return excess;
 }
 
-/** Runs a change to some entries, and refuses it if they then pay back more than was spent. */
+/** Runs a change to some expenses or their refunds, and refuses it if more is then paid back than was spent. */
 export async function limitingRefunds(
   reader: Reader,
-  changed: readonly { refundOf?: string | null }[],
+  expenseIds: readonly (string | null | undefined)[],
   change: () => Promise<unknown>,
 ): Promise<void> {
-  const ids = changed.flatMap(({ refundOf }) => refundOf ?? []);
+  const ids = expenseIds.flatMap((id) => id ?? []);
   if (ids.length === 0) return void (await change());
   const before = await sumExcess(reader, ids);
   await change();

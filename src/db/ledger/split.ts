@@ -6,6 +6,7 @@ import { found } from '@/domain/rule-error';
 import { among } from '../conditions';
 import type { Writer } from '../database';
 import { saveExpenses } from './expenses';
+import { limitingRefunds } from './refunds';
 import { isLive } from './sums';
 import { followExpenses } from '../linked-expenses/follow';
 import { expenses } from '../schema/expenses';
@@ -24,14 +25,8 @@ export async function splitExpense(writer: Writer, parts: readonly SplitPart[]):
   const isWhole = and(eq(expenses.id, id), isLive);
   const whole = found(await db.select().from(expenses).where(isWhole).get());
   const splitId = whole.splitId ?? id;
-  await saveExpenses(
-    writer,
-    splitInto(whole, parts).map((part) => ({
-      ...part,
-      splitId,
-      createdAt: whole.createdAt,
-    })),
-  );
+  const entries = splitInto(whole, parts).map((part) => ({ ...part, splitId, createdAt: whole.createdAt }));
+  await limitingRefunds(writer, [id], () => saveExpenses(writer, entries));
   await db.update(expenses).set({ splitId }).where(isWhole);
   await followExpenses(writer, [id]);
   return { whole, addedIds };

@@ -48,7 +48,8 @@ export async function restoreExpenses(writer: Writer, ids: readonly string[]): P
   const named = among(expenses.id, ids);
   const restored = await db.select({ refundOf: expenses.refundOf }).from(expenses).where(named);
   found(restored[0]);
-  await limitingRefunds(writer, restored, () => db.update(expenses).set({ deletedOn: null }).where(named));
+  const refunded = restored.map(({ refundOf }) => refundOf);
+  await limitingRefunds(writer, refunded, () => db.update(expenses).set({ deletedOn: null }).where(named));
   await followExpenses(writer, ids);
 }
 

@@ -1,15 +1,12 @@
 import { dayIn, daysFrom, monthNumber, refuseIf, sum } from './basics';
 
 /** By how much the refunds of an expense exceed it. */
-const excessOf = ({ expenses }, note) =>
-  expenses[note]
-    ? Math.max(
-        0,
-        -sum(
-          Object.values(expenses).map((one) => (one.refundOf === note && !one.deletedOn ? one.amount : 0)),
-        ) - Math.abs(expenses[note].amount),
-      )
-    : 0;
+function excessOf({ expenses }, note) {
+  if (!expenses[note]) return 0;
+  const refunds = Object.values(expenses).filter((one) => one.refundOf === note && !one.deletedOn);
+  const spent = expenses[note].income ? 0 : Math.max(0, expenses[note].amount);
+  return Math.max(0, -sum(refunds.map(({ amount }) => amount)) - spent);
+}
 
 function limitingRefunds(ref, refunded, change) {
   const excess = () => sum([...new Set(refunded)].map((note) => excessOf(ref, note)));
@@ -22,7 +19,7 @@ export function spend(
   ref,
   { note, amount, categoryId, date, refund = false, income = false, tags = [], refunded = null },
 ) {
-  limitingRefunds(ref, [refunded], () => {
+  limitingRefunds(ref, [refunded, note], () => {
     ref.expenses[note] = {
       amount: refund ? -amount : amount,
       categoryId,
@@ -89,6 +86,7 @@ export const tag = (ref, { entries, added }) =>
 
 export function split(ref, { entry: { note }, parts }) {
   const whole = ref.expenses[note];
+  limitingRefunds(ref, [note], () => {
   for (const { key, categoryId, amount } of parts) {
     ref.expenses[key] = {
       ...whole,
@@ -97,6 +95,7 @@ export function split(ref, { entry: { note }, parts }) {
       splitOf: whole.splitOf ?? note,
     };
   }
+  });
   return () => {
     for (const { key } of parts.slice(1)) delete ref.expenses[key];
     ref.expenses[note] = whole;
