@@ -7,8 +7,8 @@ import { i18n } from '@/i18n/i18n';
 import { builtInNames, categoryName, unfiledName } from '@/i18n/names';
 import { foldKey } from '@/utils/text';
 
-import { bequeathBudget } from './budgets/budgets';
-import { type BudgetChange, getRule, undoBudgetChange } from './budgets/rules';
+import { mergeBudget, type MergedBudget, undoMergeBudget } from './budgets/merge';
+import { getRule } from './budgets/rules';
 import type { Reader, Writer } from './database';
 import { pointBack, referencesTo, repoint, type Repointed } from './references';
 import { type Removed, removeRows, restoreRows } from './removal';
@@ -90,7 +90,7 @@ export interface DeletedCategory {
   id: string;
   removed: Removed;
   moved: Repointed;
-  heirsBudget: BudgetChange | null;
+  heirsBudget: MergedBudget | null;
 }
 
 /** Moves all that is filed under a category to its heir, or with null to none. Null if it was gone already. */
@@ -106,7 +106,7 @@ export async function deleteCategory(
 
   const heir = heirId ?? FALLBACK_CATEGORIES[scope];
   const heirsBudget =
-    scope === 'expense' && heir ? await bequeathBudget(writer, id, heir, movesBudget) : null;
+    scope === 'expense' && heir ? await mergeBudget(writer, id, heir, movesBudget) : null;
   const filed = referencesTo(categories).filter(({ table }) => table !== budgets);
   const moved = await repoint(writer, filed, id, heir);
   const removed = await removeRows(
@@ -122,7 +122,7 @@ export async function restoreCategory(
   writer: Writer,
   { id, removed, moved, heirsBudget }: DeletedCategory,
 ): Promise<void> {
-  if (heirsBudget) await undoBudgetChange(writer, heirsBudget);
+  if (heirsBudget) await undoMergeBudget(writer, heirsBudget);
   await restoreRows(writer, removed);
   await pointBack(writer, moved, id);
 }

@@ -1,8 +1,7 @@
 import { type AnyBudget, type Budget, budgetStateOf } from '@/domain/budgets/budget';
 import type { Category } from '@/domain/category';
-import { LIMITS } from '@/domain/limits';
 import type { Money } from '@/domain/money';
-import { range, sumOf } from '@/utils/collections';
+import { range } from '@/utils/collections';
 import { addMonths, type Month, monthsBetween } from '@/utils/days';
 
 import type { Reader, Writer } from '../database';
@@ -63,36 +62,4 @@ export async function deleteBudget(
 ): Promise<BudgetChange | null> {
   const change = await replaceRule(writer, category?.id ?? null, null);
   return change.endedId ? change : null;
-}
-
-/**
- * Before a category's entries go to its heir: adds its budget to the heir's if asked to, and settles what
- * the heir has carried so far, which those old entries would otherwise use up.
- */
-export async function bequeathBudget(
-  writer: Writer,
-  categoryId: string,
-  heirId: string,
-  moves: boolean,
-): Promise<BudgetChange | null> {
-  const all = await readHistories(writer);
-  const standings = await readStandings(writer, all, all.months.of(writer.today));
-  const own = moves ? standings.filter(({ category }) => category?.id === categoryId) : [];
-  const joined = [...own, ...standings.filter(({ category }) => category?.id === heirId)];
-  const carryOver = joined.some((budget) => budget.carryOver);
-  if (own.length === 0 && !carryOver) return null;
-
-  const together = (figure: 'monthlyLimit' | 'carried'): Money =>
-    Math.max(
-      -LIMITS.amount,
-      Math.min(
-        LIMITS.amount,
-        sumOf(joined, (budget) => budget[figure]),
-      ),
-    );
-  return replaceRule(writer, heirId, {
-    monthlyLimit: together('monthlyLimit'),
-    carriedSince: carryOver ? writer.today : null,
-    opening: together('carried'),
-  });
 }

@@ -104,6 +104,20 @@ describe('carry-over', () => {
   );
 });
 
+test('a budget that moves with its category takes its past along, so no earlier month turns overspent', async () => {
+  await home.write(saveBudget, 'groceries', 400);
+  home.clock.set('2027-02-10');
+  await home.write(saveBudget, 'eating_out', 100);
+  home.clock.set('2027-03-10');
+  await home.write(saveBudget, 'groceries', 450);
+  home.clock.set('2027-05-10');
+  const before = await dump(home);
+  const deleted = await home.write(deleteCategory, { id: 'eating_out', scope: 'expense' }, 'groceries', true);
+  expect(await limitsIn(1, 2, 3, 4, 5)).toEqual([400, 500, 550, 550, 550]);
+  await home.write(restoreCategory, deleted);
+  expect(await dump(home)).toEqual(before);
+});
+
 test('50,000 entries and ten years of carry-over take Home and Budgets no more statements than 500', async () => {
   async function statementsWith(entries, days) {
     const { sql, read, ...rest } = await openHousehold();
