@@ -7,7 +7,9 @@ import { StatColumns } from '@/components/ui/stat-columns';
 import { suggestedLimit } from '@/domain/budgets/suggested-limit';
 import type { Money } from '@/domain/money';
 import { useRecentTotals } from '@/hooks/budgets/use-budgets';
+import { useMonths } from '@/hooks/use-months';
 import { useFormat } from '@/hooks/use-settings';
+import { shortMonthName } from '@/i18n/month-text';
 
 interface Props {
   /** Null for the total budget. */
@@ -19,9 +21,10 @@ interface Props {
 export function LimitSuggestion({ categoryId, onTake }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const months = useRecentTotals(categoryId) ?? [];
+  const months = useMonths();
+  const totals = useRecentTotals(categoryId) ?? [];
   const limit = suggestedLimit(
-    months.map(({ total }) => total),
+    totals.map(({ total }) => total),
     format.decimals,
   );
   if (limit === null) return null;
@@ -35,8 +38,8 @@ export function LimitSuggestion({ categoryId, onTake }: Props): ReactElement | n
         />
       </ChipRow>
       <StatColumns
-        stats={months.map(({ month, total }) => ({
-          label: format.monthName(month, 'short'),
+        stats={totals.map(({ month, total }) => ({
+          label: shortMonthName(format, months, month),
           figure: format.roundMoney(total),
           tone: 'secondary',
         }))}

@@ -8,7 +8,7 @@ import { Card, Divider } from '@/components/ui/card';
 import { Stack } from '@/components/ui/layout';
 import { NEST_EGG_ID } from '@/domain/savings/jar';
 import { useJars, useResisted, useResistedTrend } from '@/hooks/savings/use-savings';
-import { useMonthTitle, useThisMonth } from '@/hooks/use-months';
+import { useMonths, useThisMonth } from '@/hooks/use-months';
 import { openSheet } from '@/store/sheets.store';
 
 import { JarRow } from './jar-row';
@@ -17,7 +17,7 @@ import { ResistedFigures } from './resisted-figures';
 export function NestEggCard(): ReactElement | null {
   const { t } = useTranslation();
   const thisMonth = useThisMonth();
-  const titleOf = useMonthTitle();
+  const months = useMonths();
   const nestEgg = useJars()?.find(({ id }) => id === NEST_EGG_ID);
   const resisted = useResisted();
   const trend = useResistedTrend();
@@ -39,9 +39,9 @@ export function NestEggCard(): ReactElement | null {
       {resisted.count > 0 && (
         <MonthBars
           label={t('savings.resistedByMonth')}
-          months={trend}
+          totals={trend}
+          months={months}
           accented={thisMonth}
-          titleOf={titleOf}
         />
       )}
     </Card>

@@ -11,7 +11,7 @@ import { Inline, Stack } from '@/components/ui/layout';
 import { StatColumns } from '@/components/ui/stat-columns';
 import { SPACE } from '@/constants/theme';
 import type { Stats } from '@/domain/stats/stats';
-import { useMonthTitle } from '@/hooks/use-months';
+import { useMonths } from '@/hooks/use-months';
 import { useFormat } from '@/hooks/use-settings';
 import { averageText } from '@/i18n/stats-text';
 import { setView } from '@/store/segments.store';
@@ -24,7 +24,7 @@ import { PeriodPager } from './period-pager';
 export function SummaryCard({ stats }: { stats: Stats }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const monthTitle = useMonthTitle();
+  const months = useMonths();
   const { unit, month } = stats.period;
   return (
     <Card>
@@ -55,9 +55,9 @@ export function SummaryCard({ stats }: { stats: Stats }): ReactElement {
       </View>
       <MonthBars
         label={t('stats.byMonth')}
-        months={stats.trend}
+        totals={stats.trend}
+        months={months}
         accented={month}
-        titleOf={monthTitle}
         onPress={(pressed) => setView('stats', { unit: 'month', month: pressed })}
       />
       {/* Under the bars, so that they hold still when it comes and goes. */}
