@@ -27,13 +27,16 @@ export const entryTitle = (t: TFunction, { note, category }: Entry): string =>
 export const sourceName = (t: TFunction, { source, income }: Expense): string | null =>
   source === 'manual' ? null : t(`ledger.sources.${income && source === 'bill' ? 'recurring' : source}`);
 
+export const signedMoney = (format: Format, amount: Money): string =>
+  (amount > 0 ? '+' : '') + format.money(amount);
+
 /** Income has a plus, and a refund a minus. */
 export const amountText = (format: Format, entry: Expense): string =>
-  (entry.income ? '+' : '') + format.money(signedAmountOf(entry));
+  entry.income ? signedMoney(format, entry.amount) : format.money(signedAmountOf(entry));
 
 /** What was spent, after any income: `+€2,400.00 · €35.20`. */
 export const sumsText = (format: Format, { total, income }: Sums): string =>
-  [income > 0 && `+${format.money(income)}`, (total !== 0 || income === 0) && format.money(total)]
+  [income > 0 && signedMoney(format, income), (total !== 0 || income === 0) && format.money(total)]
     .filter(Boolean)
     .join(' · ');
 
@@ -46,4 +49,4 @@ export const budgetName = (t: TFunction, category: Pick<Category, 'id' | 'name'>
   category ? categoryName(t, category) : t('budgets.total');
 
 export const carriedText = (t: TFunction, format: Format, carried: Money): string =>
-  t('budgets.carry.carried', { amount: (carried > 0 ? '+' : '') + format.money(carried) });
+  t('budgets.carry.carried', { amount: signedMoney(format, carried) });

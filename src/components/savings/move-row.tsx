@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/row';
 import { isRewardSpent, type Jar, type Move } from '@/domain/savings/jar';
 import { useDayName } from '@/hooks/use-day-name';
 import { useFormat, useToday } from '@/hooks/use-settings';
+import { signedMoney } from '@/i18n/ledger-text';
 import { jarName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
@@ -44,7 +45,7 @@ export function MoveRow({ jar, move }: { jar: Jar; move: Move }): ReactElement {
         recorded !== null && recorded !== -amount && format.money(recorded),
       ]}
       icon={<IconDisc name={icon} tone={direction === 'in' ? 'positive' : 'secondary'} />}
-      figure={(amount > 0 ? '+' : '') + format.money(amount)}
+      figure={signedMoney(format, amount)}
       figureTone={amount > 0 ? 'positive' : 'text'}
       onPress={() =>
         openSheet(

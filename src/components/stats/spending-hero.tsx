@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HomeBudgetCard } from '@/components/budgets/home-budget-card';
-import { StillToCome } from '@/components/budgets/still-to-come';
+import { IncomeExpected, StillToCome } from '@/components/budgets/still-to-come';
 import { ExpenseSheet } from '@/components/ledger/expense-sheet';
 import { Card, Divider } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -37,6 +37,7 @@ export function SpendingHero(): ReactElement | null {
           <HeroFigure label={t('stats.spentThisMonth')}>{format.money(total)}</HeroFigure>
         </Touchable>
         <StillToCome bills={overview.bills} />
+        <IncomeExpected amount={overview.incomeToCome} />
         <Divider />
         {hasIncome && <IncomeColumns sums={spending} onPress={() => openSegment('stats')} />}
         {(!empty || resisted > 0) && (

@@ -1,7 +1,8 @@
+import { totalDue } from '@/domain/bills/overview';
 import type { BudgetOverview } from '@/domain/budgets/pace';
 import type { Month } from '@/utils/days';
 
-import { listBillsDue } from '../bills/due';
+import { listDues } from '../bills/due';
 import type { Reader } from '../database';
 import { type BudgetHistories, readHistories, readStandings } from './standing';
 
@@ -11,14 +12,16 @@ export async function overviewOf(
   month: Month,
 ): Promise<BudgetOverview> {
   const span = all.months.span(month);
-  const [budgets, due] = await Promise.all([
+  const [budgets, dues] = await Promise.all([
     readStandings(reader, all, month),
-    span.to < reader.today ? [] : listBillsDue(reader, span.to),
+    span.to < reader.today ? [] : listDues(reader, span.to),
   ]);
   const firstMonth = all.histories
     .flatMap(({ terms }) => terms)
     .reduce((earliest, { first, end }) => (first < end && first < earliest ? first : earliest), month);
-  return { month, span, budgets, bills: due.filter(({ dueDate }) => dueDate >= span.from), firstMonth };
+  const open = dues.filter(({ dueDate }) => dueDate >= span.from);
+  const bills = open.filter(({ income }) => !income);
+  return { month, span, budgets, bills, incomeToCome: totalDue(open) - totalDue(bills), firstMonth };
 }
 
 /** Of an earlier month, or else of the present one. */

@@ -16,6 +16,8 @@ export interface BudgetOverview {
   budgets: AnyBudget[];
   /** The present month's unconfirmed bills. An older one is left out, since its expense falls in its own month. */
   bills: ComingBill[];
+  /** The present month's recurring income that is not confirmed yet. */
+  incomeToCome: Money;
   /** The first month that had a budget. */
   firstMonth: Month;
 }

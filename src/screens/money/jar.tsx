@@ -17,6 +17,7 @@ import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
 import { useMoves } from '@/hooks/savings/use-savings';
 import { useFormat } from '@/hooks/use-settings';
+import { signedMoney } from '@/i18n/ledger-text';
 import { jarName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
@@ -46,7 +47,7 @@ export function JarScreen({ route }: ScreenProps<'Jar'>): ReactElement {
             {jar.planned !== 0 && (
               <FigureLine
                 label={t('savings.notYet')}
-                figure={(jar.planned > 0 ? '+' : '') + format.money(jar.planned)}
+                figure={signedMoney(format, jar.planned)}
               />
             )}
             <MoveButtons jar={jar}>

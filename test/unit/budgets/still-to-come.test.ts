@@ -8,6 +8,7 @@ import { paceOf } from '@/domain/budgets/pace';
 
 import { openHousehold } from '../../support/household';
 import { spend } from '../../support/spending';
+import { openBilledHousehold } from '../bills/billing';
 
 const addBill = (home, id, amount, categoryId, dayOfMonth, firstMonth = '2027-01') =>
   home.write(saveBill, {
@@ -68,4 +69,12 @@ test('a bill beyond the whole budget leaves nothing per day, and never less', as
   const home = await budgetedHousehold();
   await addBill(home, 'Heating oil', 240000, 'utilities', 28);
   expect(await pace(home)).toMatchObject({ leftPerDay: 0 });
+});
+
+test('a salary is expected until it is confirmed, and is never a bill', async () => {
+  const home = await openBilledHousehold();
+  await home.saveRent({ income: true, categoryId: 'salary', amount: 280000 });
+  expect(await home.read(getBudgetOverview)).toMatchObject({ bills: [], incomeToCome: 280000 });
+  await home.confirm(await home.waiting());
+  expect(await home.read(getBudgetOverview)).toMatchObject({ incomeToCome: 0 });
 });
