@@ -4,9 +4,7 @@ import { confirmBills, reopenBills, skipBills, undoConfirm } from '@/db/bills/se
 import { restoreExpenses } from '@/db/ledger/trash';
 import type { BillInstance, BillWithPast, DueBill } from '@/domain/bills/bill';
 import type { BillsOverview } from '@/domain/bills/overview';
-import type { Category } from '@/domain/category';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
-import { useCategories } from '@/hooks/use-categories';
 import { type Paged, usePagedRead, useRead } from '@/hooks/use-read';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
@@ -16,12 +14,6 @@ export const useBillsOverview = (): BillsOverview | undefined => useRead(getBill
 export const useBill = (id: string | undefined): BillWithPast | null | undefined => useRead(getBill, id);
 
 export const useBillHistory = (id: string): Paged<BillInstance> => usePagedRead(listBillHistory, id);
-
-/** The categories of expenses and of income. */
-export function useMoneyCategories(): Category[] | undefined {
-  const [ofExpenses, ofIncome] = [useCategories('expense'), useCategories('income')];
-  return ofExpenses && ofIncome && [...ofExpenses, ...ofIncome];
-}
 
 export const useSaveBill = (): ActionOf<typeof saveBill> => useWrite(saveBill);
 

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { BillForm } from '@/components/bills/bill-form';
 import { AbsentRecord } from '@/components/ui/absent-record';
 import type { ScreenProps } from '@/constants/routes';
-import { useBill, useMoneyCategories } from '@/hooks/bills/use-bills';
+import { useBill } from '@/hooks/bills/use-bills';
+import { useMoneyCategories } from '@/hooks/use-categories';
 
 export function BillEditorScreen({ route }: ScreenProps<'BillEditor'>): ReactElement {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import type { ScreenProps } from '@/constants/routes';
 import { ALL_ENTRIES, entryFilterOf } from '@/domain/ledger/entry-filter';
 import { dayWithin } from '@/domain/months';
 import { useEntries } from '@/hooks/ledger/use-ledger';
-import { useCategories } from '@/hooks/use-categories';
+import { useMoneyCategories } from '@/hooks/use-categories';
 import { useMonths } from '@/hooks/use-months';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { monthTitle } from '@/i18n/month-text';
@@ -32,11 +32,10 @@ export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactElement {
   const asked = entryFilterOf(months, route.params);
   const filter = allTime ? { ...asked, ...ALL_ENTRIES } : asked;
   const { categoryId, tag } = filter;
-  const [ofExpenses, ofIncome] = [useCategories('expense'), useCategories('income')];
+  const categories = useMoneyCategories();
   const { rows, summary: sum, loadMore } = useEntries(filter);
 
-  const category =
-    ofExpenses && ofIncome && ([...ofExpenses, ...ofIncome].find(({ id }) => id === categoryId) ?? null);
+  const category = categories && (categories.find(({ id }) => id === categoryId) ?? null);
   if (categoryId && !category) return <AbsentRecord title={t('ledger.entries.title')} record={category} />;
 
   const span = {
