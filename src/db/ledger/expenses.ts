@@ -1,12 +1,12 @@
 import { eq } from 'drizzle-orm';
 
-import { type Expense, PAID_AT_HOME } from '@/domain/ledger/expense';
+import { type Expense, PAID_AT_HOME, refundAfterEdit } from '@/domain/ledger/expense';
 import { found } from '@/domain/rule-error';
 
 import { insertMany } from '../insert-many';
 import { expenseColumns } from './entries';
 import { limitingRefunds } from './refunds';
-import type { Writer } from '../database';
+import type { Reader, Writer } from '../database';
 import { followExpenses } from '../linked-expenses/follow';
 import { withOddCents } from '../people/odd-cents';
 import { expenses } from '../schema/expenses';
@@ -14,6 +14,9 @@ import { searchTextFor } from '../schema/traits';
 
 /** An expense, and what only the one that adds it can say. */
 type Recorded = Expense & Partial<Pick<typeof expenses.$inferInsert, 'splitId' | 'createdAt'>>;
+
+const getExpense = async ({ db }: Reader, id: string): Promise<Expense> =>
+  found(await db.select(expenseColumns).from(expenses).where(eq(expenses.id, id)).get());
 
 /** The one writer of expenses. It adds each, or replaces the one with its id, which keeps its source. */
 export async function saveExpenses(writer: Writer, saved: readonly Recorded[]): Promise<void> {
@@ -35,9 +38,21 @@ export async function addExpense(writer: Writer, expense: Expense): Promise<stri
   return expense.id;
 }
 
-/** An edit in the ledger, which any record that made the expense then follows. */
+/** An edit in the ledger, which its refunds and any record that made the expense then follow. */
 export async function editExpense(writer: Writer, expense: Expense): Promise<void> {
+  const refunds = await writer.db
+    .select(expenseColumns)
+    .from(expenses)
+    .where(eq(expenses.refundOf, expense.id));
+  const before = refunds.length > 0 && !expense.income && (await getExpense(writer, expense.id));
   await saveExpense(writer, expense);
+  if (before) {
+    const after = await getExpense(writer, expense.id);
+    await saveExpenses(
+      writer,
+      refunds.map((refund) => refundAfterEdit(refund, before, after)),
+    );
+  }
   await followExpenses(writer, [expense.id]);
 }
 
@@ -47,9 +62,7 @@ export async function amendExpense(
   id: string,
   changes: Partial<Pick<Expense, 'amount' | 'date' | 'note' | 'categoryId'>>,
 ): Promise<void> {
-  const stored = found(
-    await writer.db.select(expenseColumns).from(expenses).where(eq(expenses.id, id)).get(),
-  );
+  const stored = await getExpense(writer, id);
   const amended = { ...stored, ...changes };
   await saveExpense(writer, amended.amount === stored.amount ? amended : { ...amended, ...PAID_AT_HOME });
 }

@@ -74,6 +74,16 @@ export const refundFor = (expense: Expense, refunded: Money): ExpenseDraft => ({
   refundOf: expense.id,
 });
 
+/** A refund keeps to its expense's category, payer and split, except where it was given its own. */
+export function refundAfterEdit(refund: Expense, before: Expense, after: Expense): Expense {
+  const sourceOf = (valueOf: (entry: Expense) => unknown): Expense =>
+    valueOf(refund) === valueOf(before) ? after : refund;
+  const { categoryId } = sourceOf((entry) => entry.categoryId);
+  const { division } = sourceOf((entry) => entry.division?.weights.join());
+  const { paidBy } = sourceOf((entry) => entry.paidBy);
+  return { ...refund, categoryId, division, paidBy: division ? (paidBy ?? refund.paidBy) : null };
+}
+
 export const sumsOf = (entries: readonly Expense[]): Sums => ({
   total: sumOf(entries, (entry) => (entry.income ? 0 : signedAmountOf(entry))),
   income: sumOf(entries, (entry) => (entry.income ? entry.amount : 0)),

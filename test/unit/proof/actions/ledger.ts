@@ -94,7 +94,7 @@ export const LEDGER = [
       return { ...(await expenseForm(user, note)), id, typedNote };
     },
     args: ({ typedNote, ...expense }) => [{ ...expense, note: typedNote }],
-    effect: ledger.spend,
+    effect: ledger.edit,
   },
   {
     write: trashExpense,

@@ -34,6 +34,14 @@ export function spend(
   return () => void delete ref.expenses[note];
 }
 
+export function edit(ref, expense) {
+  const { categoryId } = ref.expenses[expense.note];
+  spend(ref, expense);
+  for (const refund of Object.values(ref.expenses).filter(({ refundOf }) => refundOf === expense.note)) {
+    if (!expense.income && refund.categoryId === categoryId) refund.categoryId = expense.categoryId;
+  }
+}
+
 export function spendAll(ref, expenses) {
   const undos = expenses.map((expense) => spend(ref, expense));
   return () => undos.forEach((undo) => undo());
@@ -87,14 +95,14 @@ export const tag = (ref, { entries, added }) =>
 export function split(ref, { entry: { note }, parts }) {
   const whole = ref.expenses[note];
   limitingRefunds(ref, [note], () => {
-  for (const { key, categoryId, amount } of parts) {
-    ref.expenses[key] = {
-      ...whole,
-      categoryId,
-      amount: Math.sign(whole.amount) * amount,
-      splitOf: whole.splitOf ?? note,
-    };
-  }
+    for (const { key, categoryId, amount } of parts) {
+      ref.expenses[key] = {
+        ...whole,
+        categoryId,
+        amount: Math.sign(whole.amount) * amount,
+        splitOf: whole.splitOf ?? note,
+      };
+    }
   });
   return () => {
     for (const { key } of parts.slice(1)) delete ref.expenses[key];
