@@ -1,9 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { KeypadSheet } from '@/components/keypad/keypad-sheet';
 import { SharingChips } from '@/components/people/sharing-chips';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
 import { Caption } from '@/components/ui/text';
 import { type DueBill, typicalPayment } from '@/domain/bills/bill';
 import { keypadRules } from '@/domain/ledger/keypad';
@@ -12,12 +15,15 @@ import { checkExactAmounts, type Sharing } from '@/domain/people/sharing';
 import { useConfirmBills } from '@/hooks/bills/use-bills';
 import { useBillSharing, usePayers, useShareBill } from '@/hooks/people/use-sharing';
 import { useForm } from '@/hooks/use-form';
+import { useMonths, useMonthTitle } from '@/hooks/use-months';
 import { useFormat, useToday } from '@/hooks/use-settings';
 
 /** Confirms one turn of a bill, at the amount and on the day that it was really paid. */
 export function PaySheet({ due }: { due: DueBill }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const months = useMonths();
+  const monthTitle = useMonthTitle();
   const confirm = useConfirmBills();
   const shareBill = useShareBill();
   const people = usePayers() ?? [];
@@ -32,6 +38,7 @@ export function PaySheet({ due }: { due: DueBill }): ReactElement {
       await confirm.attempt([{ ...paid, due, sharing }]);
     },
   });
+  const countsIn = months.of(useWatch({ control: form.control, name: 'date' }) ?? date);
 
   const share = async (chosen: Sharing, remembers?: boolean): Promise<void> => {
     if (remembers) await shareBill.attempt(due.billId, chosen);
@@ -43,6 +50,19 @@ export function PaySheet({ due }: { due: DueBill }): ReactElement {
   return (
     <KeypadSheet title={due.name} form={form} changed={!!sharing} pinned={chips}>
       <Caption>{t('bills.payHint', { date: format.day(due.dueDate) })}</Caption>
+      {countsIn !== months.of(due.dueDate) && (
+        <Notice
+          tone="secondary"
+          icon="calendar"
+          message={t('bills.countsIn', { month: monthTitle(countsIn) })}
+        >
+          <Button
+            variant="secondary"
+            label={t('bills.useDueDay')}
+            onPress={() => form.set('date', due.dueDate)}
+          />
+        </Notice>
+      )}
     </KeypadSheet>
   );
 }

@@ -10,6 +10,7 @@ import { PickerRow, SelectRow } from '@/components/ui/form/rows';
 import { type BillWithPast, type Interval, MONTH_INTERVALS, WEEK_INTERVALS } from '@/domain/bills/bill';
 import {
   endOfPast,
+  firstMonthIn,
   firstTurnOf,
   isSameInterval,
   nextTurn,
@@ -17,6 +18,7 @@ import {
 } from '@/domain/bills/schedule';
 import type { TypedBill } from '@/hooks/bills/use-bill-form';
 import { type Form, useFieldRules } from '@/hooks/use-form';
+import { useMonths, useThisMonth } from '@/hooks/use-months';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 import { type Day, dayOfMonth, monthOf } from '@/utils/days';
@@ -39,11 +41,13 @@ export function ScheduleFields({
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const [intervalWeeks, intervalMonths, firstMonth, typedDay] = useWatch({
+  const thisMonth = useMonths().span(useThisMonth());
+  const [intervalWeeks, intervalMonths, chosenMonth, typedDay] = useWatch({
     control: form.control,
     name: ['intervalWeeks', 'intervalMonths', 'firstMonth', 'dayOfMonth'],
   });
   const day = useFieldRules().wholeNumber(1, 31).safeParse(typedDay).data ?? dayOfMonth(today);
+  const firstMonth = chosenMonth ?? firstMonthIn(thisMonth, day);
   const schedule = { intervalWeeks, intervalMonths, firstMonth, dayOfMonth: day };
   const firstTurn = firstTurnOf(schedule);
   const caughtUpTo = endOfPast(schedule, today);
@@ -52,7 +56,7 @@ export function ScheduleFields({
     const start = saved?.lastDue ? startAfterNewInterval(saved, interval, today) : schedule;
     form.set('intervalWeeks', interval.intervalWeeks);
     form.set('intervalMonths', interval.intervalMonths);
-    form.set('firstMonth', start.firstMonth);
+    if (saved) form.set('firstMonth', start.firstMonth);
     if (intervalWeeks || interval.intervalWeeks) form.set('dayOfMonth', String(start.dayOfMonth));
   };
 

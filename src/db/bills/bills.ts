@@ -2,7 +2,7 @@ import { and, eq, gt, isNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Bill, BillDraft } from '@/domain/bills/bill';
 import { CLOCK_LEEWAY } from '@/domain/bills/catch-up';
-import { endOfPast, firstTurnOf, isSameInterval, movedDays } from '@/domain/bills/schedule';
+import { endOfPast, firstTurnOf, isSameInterval, movedDays, waitingEarly } from '@/domain/bills/schedule';
 import { found } from '@/domain/rule-error';
 import { addDays } from '@/utils/days';
 
@@ -70,7 +70,11 @@ export async function saveBill(writer: Writer, draft: BillDraft, alsoWaiting = f
     .onConflictDoUpdate({ target: bills.id, set: fields });
 
   if (saved && alsoWaiting) await changeWaiting(writer, saved, edited);
-  if (saved && (!keepsTurns || saved.amount !== edited.amount)) await startAfresh(writer, edited);
+  if (
+    saved &&
+    (!keepsTurns || [saved, ...waitingEarly(saved, today)].some(({ amount }) => amount !== edited.amount))
+  )
+    await startAfresh(writer, edited);
   await addDueInstances(writer);
 }
 
@@ -79,9 +83,7 @@ export async function pauseBill(writer: Writer, id: string): Promise<string | nu
   const bill = await getBill(writer, id);
   if (!bill?.active) return null;
   await writer.db.update(bills).set({ active: false }).where(eq(bills.id, id));
-  if (bill.recent.some(({ status, dueDate }) => status === 'pending' && dueDate > writer.today)) {
-    await startAfresh(writer, bill);
-  }
+  if (waitingEarly(bill, writer.today).length > 0) await startAfresh(writer, bill);
   return id;
 }
 

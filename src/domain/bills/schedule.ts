@@ -1,6 +1,17 @@
 import { groupBy } from '@/utils/collections';
-import { addDays, clampedDay, compareDays, type Day, dayOfMonth, firstDayOf, monthOf } from '@/utils/days';
+import {
+  addDays,
+  addMonths,
+  clampedDay,
+  compareDays,
+  type Day,
+  dayOfMonth,
+  firstDayOf,
+  type Month,
+  monthOf,
+} from '@/utils/days';
 
+import type { Span } from '../months';
 import { nextOccurrence, occurrencesBetween, type Recurrence } from '../recurrence';
 import type { Bill, BillWithPast, DueBill, Interval, Schedule, TrackedBill } from './bill';
 
@@ -90,15 +101,24 @@ export function nextTurn(bill: TrackedBill, from = firstOpenDay(bill)): Day {
   return isTaken(bill, turn) ? nextTurn(bill, addDays(turn, 1)) : turn;
 }
 
+/** Instances before their day: paid early and reopened, or left by a clock that was ahead. */
+export const waitingEarly = ({ recent }: TrackedBill, today: Day): TrackedBill['recent'] =>
+  recent.filter(({ status, dueDate }) => status === 'pending' && dueDate > today).sort(byDueDate);
+
 /** The first time after today that the bill falls due and is not settled yet. */
 export function nextDue(bill: TrackedBill, today: Day): DueBill {
   const turn = nextTurn(
     bill,
     addDays(bill.caughtUpTo && bill.caughtUpTo > today ? bill.caughtUpTo : today, 1),
   );
-  // One that was paid early and reopened has its instance before its day.
-  const [early] = bill.recent
-    .filter(({ status, dueDate }) => status === 'pending' && dueDate > today && dueDate < turn)
-    .sort(byDueDate);
-  return early ? dueOn({ ...bill, amount: early.amount }, early.dueDate) : dueOn(bill, turn);
+  const [early] = waitingEarly(bill, today);
+  return early && early.dueDate < turn
+    ? dueOn({ ...bill, amount: early.amount }, early.dueDate)
+    : dueOn(bill, turn);
+}
+
+/** The calendar month in which a day of the month falls within this one of the household's, so where a new bill starts. */
+export function firstMonthIn({ from }: Span, day: number): Month {
+  const month = monthOf(from);
+  return clampedDay(month, day) < from ? addMonths(month, 1) : month;
 }

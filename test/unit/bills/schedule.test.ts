@@ -96,5 +96,5 @@ test('no screen of bills scans the instances or the expenses', async () => {
     await home.read(listBillHistory, { limit: 40, offset: 0 }, 'rent');
     await home.confirm(await home.read(listBillsDue, '2027-03-01'));
   });
-  expect(scanned.filter((table) => table !== 'settings')).toEqual(['bills']);
+  expect(scanned.filter((table) => table !== 'settings')).toEqual(['bills', 'people']);
 });

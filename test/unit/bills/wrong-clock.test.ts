@@ -77,6 +77,14 @@ test.each([
   expect(await home.waitingAmounts()).toEqual([1000, 1200, 1200]);
 });
 
+test('an amount that was changed under a clock a month ahead reaches the next turn once it is saved again', async () => {
+  await home.saveRent({ amount: 1000 });
+  await whilePhoneSays('2027-02-05', () => home.saveRent({ amount: 1200 }));
+  await home.saveRent({ amount: 1200 });
+  await home.openOn('2027-03-10');
+  expect(await home.waitingAmounts()).toEqual([1000, 1200, 1200]);
+});
+
 test('a bill paused a year ahead is paused from now', async () => {
   await home.saveRent();
   await whilePhoneSays(YEAR_AHEAD, () => home.write(pauseBill, 'rent'));

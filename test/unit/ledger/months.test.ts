@@ -4,11 +4,12 @@ import { listOverBudgets, saveBudget } from '@/db/budgets/budgets';
 import { sumEntries } from '@/db/ledger/entries';
 import { updateSettings } from '@/db/settings';
 import { getHomeSpending, getStats } from '@/db/stats/stats';
+import { firstMonthIn } from '@/domain/bills/schedule';
 import { paceOf } from '@/domain/budgets/pace';
 import { entryFilterOf } from '@/domain/ledger/entry-filter';
 import { monthsStartingOn } from '@/domain/months';
 import { formatFor } from '@/i18n/format';
-import { monthTitle } from '@/i18n/month-text';
+import { monthTitle, shortMonthName } from '@/i18n/month-text';
 import { addDays, addMonths } from '@/utils/days';
 
 import { dump, openHousehold } from '../../support/household';
@@ -25,11 +26,24 @@ test('with 25, 3 January belongs to "25 Dec – 24 Jan"', () => {
   expect(monthTitle(format, months, months.of('2027-01-03'))).toBe('25 Dec – 24 Jan');
   expect(monthTitle(format, months, '2026-10')).toBe('25 Oct – 24 Nov 2026');
   expect(monthTitle(format, monthsStartingOn(1), '2027-01')).toBe('January 2027');
+  expect(shortMonthName(format, months, '2026-12')).toBe('Dec–Jan');
+  expect(shortMonthName(format, monthsStartingOn(1), '2026-12')).toBe('Dec');
 });
 
 test('with 31, 2027’s begin on 31 January, 28 February and 31 March', () => {
   const starts = ['2027-01', '2027-02', '2027-03'].map((month) => monthsStartingOn(31).span(month).from);
   expect(starts).toEqual(['2027-01-31', '2027-02-28', '2027-03-31']);
+});
+
+test.each([
+  [25, '2027-01-26', 1, '2027-02'],
+  [25, '2027-01-26', 25, '2027-01'],
+  [25, '2027-01-08', 25, '2026-12'],
+  [31, '2027-03-01', 30, '2027-02'],
+  [1, '2027-01-26', 1, '2027-01'],
+])('with %i, a bill made on %s for day %i starts in %s', (start, today, day, first) => {
+  const months = monthsStartingOn(start);
+  expect(firstMonthIn(months.span(months.of(today)), day)).toBe(first);
 });
 
 test('whatever the starting day, every day is in exactly one month', () => {

@@ -96,6 +96,11 @@ function changeWaiting({ today }, bill, saved) {
     dropPending(bill, (day) => day < startOf(bill));
 }
 
+const earlyDuesOf = (ref, { dues, backOn }) =>
+  Object.entries(dues).flatMap(([day, due]) =>
+    due.status === 'pending' && day > ref.today && day <= (backOn ?? day) ? due : [],
+  );
+
 export function save(ref, { id, alsoWaiting, income, amount, categoryId, ...schedule }) {
   addDue(ref);
   const saved = ref.bills[id] && asIfRight(ref.bills[id]);
@@ -105,7 +110,8 @@ export function save(ref, { id, alsoWaiting, income, amount, categoryId, ...sche
   const keepsTurns = saved && hasRhythmOf(bill, saved) && bill.first === saved.first && day === saved.day;
   if (!keepsTurns) bill.setOn = ref.today;
   if (saved && alsoWaiting) changeWaiting(ref, bill, saved);
-  if (saved && (!keepsTurns || amount !== saved.amount)) closePast(ref, bill);
+  if (saved && (!keepsTurns || [saved, ...earlyDuesOf(ref, saved)].some((one) => one.amount !== amount)))
+    closePast(ref, bill);
   addDue(ref);
 }
 
@@ -116,10 +122,8 @@ function activate(ref, id) {
 
 export function pause(ref, { id }) {
   const bill = ref.bills[id];
-  const isEarly = ([day, { status }]) =>
-    status === 'pending' && day > ref.today && day <= (bill.backOn ?? day);
   bill.active = false;
-  if (Object.entries(bill.dues).some(isEarly)) closePast(ref, bill);
+  if (earlyDuesOf(ref, bill).length > 0) closePast(ref, bill);
   return () => activate(ref, id);
 }
 
