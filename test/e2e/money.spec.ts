@@ -42,6 +42,21 @@ test('someone paid on the 25th sees what is left over, and carries a budget into
   await figure(app, 'Left this month $130.00');
   await app.press('Previous month');
   await expect(row(app, 'Groceries')).toContainText('$70.00 of $100.00');
+
+  await app.goTo('Bills');
+  await app.press('Add');
+  await app.choose('Rent');
+  await app.fill({ 'Typical amount': '1000', 'Day of month': '1' });
+  await app.press('Save');
+  await figure(app, 'Left to pay this month $1,000.00');
+  await app.press('Pay now Rent, Feb 1');
+  await app.press('Save');
+  await app.press('Pay now Rent, Mar 1');
+  await expect(app.sheet).toContainText('it counts in Jan 25 – Feb 24');
+  await app.press('Use the due day');
+  await app.press('Save');
+  await expect(app.button('Pay now Rent, Apr 1')).toBeVisible();
+  await figure(app, 'Paid this month $1,000.00');
 });
 
 test('an amount abroad keeps its rate for the next, and entries are split, tagged and deleted together', async ({
@@ -49,6 +64,9 @@ test('an amount abroad keeps its rate for the next, and entries are split, tagge
 }) => {
   await app.open('/money/ledger');
   await app.press('Add');
+  await expect(app.role('checkbox', 'Refund')).toBeVisible();
+  await expect(app.button('Tags')).toBeHidden();
+  await app.press('More');
   await app.press('Currency: USD');
   await app.press('Japanese yen JPY');
   await app.fill({ Rate: '0.007' });

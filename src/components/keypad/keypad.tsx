@@ -28,7 +28,7 @@ export interface KeypadProps {
   form: Form<KeypadFields>;
   /** Set while the amount is typed in a foreign currency. */
   exchange?: Exchange | null;
-  /** They follow the date, in a row that scrolls. */
+  /** They follow the date. */
   chips?: ReactNode;
   /** Above the note. */
   suggestions?: ReactNode;
@@ -92,7 +92,7 @@ export function Keypad({ form, exchange = null, chips, suggestions, save }: Keyp
       )}
       <FieldError message={note.error ?? date.error} />
       <FieldError message={amount.error} style={styles.amountError} />
-      <ChipRow scrolls>
+      <ChipRow>
         <DateChip {...date} />
         {chips}
       </ChipRow>

@@ -14,6 +14,8 @@ import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
 const PICTURE_SIZE = 34;
+/** From this width, five cells are as wide as four on the smallest phone. */
+const FIVE_ACROSS = 390;
 
 interface Props extends Pick<CategoryChoice, 'kind' | 'categories'> {
   value: string | null;
@@ -24,7 +26,12 @@ interface Props extends Pick<CategoryChoice, 'kind' | 'categories'> {
 export function CategoryGrid({ kind, categories, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const cell = [styles.cell, useWindowDimensions().fontScale > 1.2 && styles.wide];
+  const { width, fontScale } = useWindowDimensions();
+  const cell = [
+    styles.cell,
+    width / fontScale >= FIVE_ACROSS && styles.narrow,
+    fontScale > 1.2 && styles.wide,
+  ];
   return (
     <View role="radiogroup" aria-label={t('fields.category')} style={styles.grid}>
       {categories.map((category) => {
@@ -62,7 +69,7 @@ export function CategoryGrid({ kind, categories, value, onChange }: Props): Reac
 
 const useStyles = themedStyles((theme) => ({
   // It reaches into the sheet's margins, so that a long name fits its cell on a small phone.
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.md },
   cell: {
     width: '25%',
     alignItems: 'center',
@@ -70,6 +77,7 @@ const useStyles = themedStyles((theme) => ({
     paddingVertical: 6,
     borderRadius: RADIUS.button,
   },
+  narrow: { width: '20%' },
   wide: { width: '50%' },
   chosen: { backgroundColor: wash(theme.accent, 'chosen') },
   name: { alignSelf: 'stretch', letterSpacing: -0.2 },

@@ -46,7 +46,7 @@ export function ExpenseForm({
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { kind, categories, lastUsedId } = choice;
+  const { kind, categories, lastUsedId, usedMore } = choice;
   const income = kind === 'income';
   const [exchange, setExchange] = useState(exchangeOf(draft));
   const [chosenSharing, setSharing] = useState<Sharing | null>(null);
@@ -85,7 +85,8 @@ export function ExpenseForm({
     save: async ({ amount, refund, ...values }) => {
       const paid = keepingAmount(amount, draft);
       // A refund, like an entry that is left as it was, keeps the proportions of exact amounts.
-      if (chosenSharing || (mayShare && paid.amount !== draft.amount && !draft.refundOf))
+      const isRepriced = paid.amount !== draft.amount && !draft.refundOf;
+      if (mayShare && (isRepriced || sharing.division !== draft.division))
         checkExactAmounts(sharing, paid.amount);
       return save({
         ...values,
@@ -97,9 +98,14 @@ export function ExpenseForm({
       });
     },
   });
-  const [note, tags, refund] = useWatch({ control: form.control, name: ['note', 'tags', 'refund'] });
+  const [note, tags, photos, refund] = useWatch({
+    control: form.control,
+    name: ['note', 'tags', 'photos', 'refund'],
+  });
+  const [showsMore, setShowsMore] = useState(
+    usedMore || exchange !== null || tags.length + photos.length > 0,
+  );
   const suggestions = useNoteSuggestions(note === (draft.note ?? '') ? '' : note, kind) ?? [];
-  const photos = useWatch({ control: form.control, name: 'photos' });
   const likelyId = typedInFull(suggestions, note)?.categoryId ?? null;
   if (likelyId !== guessedId) setGuessedId(likelyId);
 
@@ -138,11 +144,17 @@ export function ExpenseForm({
       }
       chips={
         <>
-          <TagsChip tags={tags} onChange={(changed) => form.set('tags', changed)} />
-          <PhotosChip names={photos} onChange={(changed) => form.set('photos', changed)} />
-          <ExchangeChips value={exchange} onChange={setExchange} />
           {refundable && !income && (
             <Chip label={t('ledger.refund')} selected={refund} onPress={() => form.set('refund', !refund)} />
+          )}
+          {showsMore ? (
+            <>
+              <TagsChip tags={tags} onChange={(changed) => form.set('tags', changed)} />
+              <PhotosChip names={photos} onChange={(changed) => form.set('photos', changed)} />
+              <ExchangeChips value={exchange} onChange={setExchange} />
+            </>
+          ) : (
+            <Chip label={t('actions.more')} onPress={() => setShowsMore(true)} />
           )}
         </>
       }

@@ -1,8 +1,10 @@
 import { type ReactElement, use, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ResistedSheet } from '@/components/cravings/resisted-sheet';
 import { LineSheet } from '@/components/shopping/line-sheet';
+import type { IconName } from '@/components/ui/icon';
 import { UnsavedInput } from '@/components/ui/overlay/sheet';
 import { Segments } from '@/components/ui/segments';
 import { mayDiscard } from '@/hooks/use-leave-guard';
@@ -11,6 +13,10 @@ import { ExpenseSheet } from './expense-sheet';
 
 const KINDS = ['expense', 'income', 'line', 'resisted'] as const;
 type Kind = (typeof KINDS)[number];
+
+/** A narrower phone has no room for four words. */
+const ROOM_FOR_WORDS = 360;
+const ICONS: Partial<Record<Kind, IconName>> = { line: 'cart-outline', resisted: 'hand-left-outline' };
 
 /** These two share one form, which keeps what was typed. */
 const isEntry = (kind: Kind): boolean => kind === 'expense' || kind === 'income';
@@ -27,10 +33,12 @@ export function QuickAddSheet(): ReactElement {
 function KindSwitch({ value, onChange }: { value: Kind; onChange(kind: Kind): void }): ReactElement {
   const { t } = useTranslation();
   const unsaved = use(UnsavedInput);
+  const { width, fontScale } = useWindowDimensions();
+  const icons = width / fontScale < ROOM_FOR_WORDS ? ICONS : {};
   return (
     <Segments
       label={t('ledger.quickAdd.label')}
-      options={KINDS.map((kind) => ({ value: kind, label: t(`ledger.quickAdd.${kind}`) }))}
+      options={KINDS.map((kind) => ({ value: kind, label: t(`ledger.quickAdd.${kind}`), icon: icons[kind] }))}
       value={value}
       onChange={async (kind) => {
         if (kind !== value && (await mayDiscard(unsaved && !(isEntry(kind) && isEntry(value)))))

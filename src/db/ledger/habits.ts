@@ -12,17 +12,26 @@ import {
 import { listCategories } from '../categories';
 import { matching } from '../conditions';
 import type { Reader } from '../database';
-import { isLive } from './sums';
+import { isLive, isTagged } from './sums';
 import { expenses } from '../schema/expenses';
 
 /** Habits are judged from the entries recorded last, so that ten years cost no more than one. */
 const ENTRIES_JUDGED = 5000;
 const MATCHES_JUDGED = 200;
 
+type PastEntry = PastNote & Pick<CategoryChoice, 'usedMore'>;
+
+/** A part that a split added was not typed in. */
+const wasTyped = sql`${expenses.source} = 'manual' AND ifnull(${expenses.splitId} = ${expenses.id}, TRUE)`;
+
 /** In the table's own order: going by the index of dates would fetch a page for each row. */
-const lastRecorded = ({ db }: Reader, kind: EntryKind, condition: SQL, limit: number): Promise<PastNote[]> =>
+const lastRecorded = ({ db }: Reader, kind: EntryKind, condition: SQL, limit: number): Promise<PastEntry[]> =>
   db
-    .select({ note: sql<string>`coalesce(${expenses.note}, '')`, categoryId: expenses.categoryId })
+    .select({
+      note: sql<string>`coalesce(${expenses.note}, '')`,
+      categoryId: expenses.categoryId,
+      usedMore: sql`${isTagged} OR ${isNotNull(expenses.rate)}`.mapWith(Boolean),
+    })
     .from(expenses)
     .where(
       and(
@@ -38,9 +47,9 @@ const lastRecorded = ({ db }: Reader, kind: EntryKind, condition: SQL, limit: nu
 export async function getCategoryChoice(reader: Reader, kind: EntryKind): Promise<CategoryChoice> {
   const [categories, [last]] = await Promise.all([
     listCategories(reader, kind),
-    lastRecorded(reader, kind, eq(expenses.source, 'manual'), 1),
+    lastRecorded(reader, kind, wasTyped, 1),
   ]);
-  return { kind, categories, lastUsedId: last?.categoryId ?? null };
+  return { kind, categories, lastUsedId: last?.categoryId ?? null, usedMore: last?.usedMore ?? false };
 }
 
 export async function listNoteSuggestions(

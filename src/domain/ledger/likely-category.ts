@@ -16,6 +16,8 @@ export interface CategoryChoice {
   categories: Category[];
   /** That of the entry which was last typed in, or null before the first. */
   lastUsedId: string | null;
+  /** Whether that entry had a tag or a foreign currency, as the next on a holiday will. */
+  usedMore: boolean;
 }
 
 /** The first of these ids that is among the categories, or else the first category. */

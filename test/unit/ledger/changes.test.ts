@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { listEntries, sumEntries } from '@/db/ledger/entries';
 import { addExpense, amendExpense, editExpense } from '@/db/ledger/expenses';
 import { refileEntries, restoreTags, tagEntries } from '@/db/ledger/filing';
-import { listNoteSuggestions } from '@/db/ledger/habits';
+import { getCategoryChoice, listNoteSuggestions } from '@/db/ledger/habits';
 import { sumRefunds } from '@/db/ledger/refunds';
 import { splitExpense, undoSplit } from '@/db/ledger/split';
 import { restoreExpense, restoreExpenses, trashExpense, trashExpenses } from '@/db/ledger/trash';
@@ -132,6 +132,12 @@ describe('a split', () => {
     expect(await dump(home)).toEqual(before);
   });
 
+  test('leaves the keypad on the category that was typed last', async () => {
+    const [whole] = await spend(home, { amount: 10000 }, { categoryId: 'transport' });
+    await home.write(splitExpense, partsOf(whole, 3333));
+    expect(await home.read(getCategoryChoice, 'expense')).toMatchObject({ lastUsedId: 'transport' });
+  });
+
   test('is refused unless its parts make up the entry', async () => {
     const [whole] = await spend(home, { amount: 100 });
     for (const parts of [partsOf(whole, 100), partsOf(whole, 60, 60), partsOf({ ...whole, amount: 99 }, 1)]) {
@@ -172,6 +178,21 @@ describe('refunds', () => {
       'ledger.refundTooLarge',
     );
     expect((await stats()).total).toBe(0);
+  });
+
+  test('keep their expense from shrinking below them, by an edit or a split', async () => {
+    const [boots] = await spend(home, { amount: 3000 });
+    await refund(boots, { amount: 2000 });
+    const splitOff = (amount) =>
+      home.write(splitExpense, partsWithRest(boots, [{ id: 'part', categoryId: 'gifts', amount }]));
+    for (const changes of [{ amount: 1999 }, { refund: true }, { income: true, categoryId: 'salary' }]) {
+      await expect(home.write(editExpense, { ...boots, ...changes })).rejects.toThrow(
+        'ledger.refundTooLarge',
+      );
+    }
+    await expect(splitOff(1001)).rejects.toThrow('ledger.refundTooLarge');
+    await splitOff(1000);
+    expect((await stats()).total).toBe(1000);
   });
 
   test('cannot be doubled by way of the trash', async () => {
