@@ -105,8 +105,7 @@ export async function deleteCategory(
     return null;
 
   const heir = heirId ?? FALLBACK_CATEGORIES[scope];
-  const heirsBudget =
-    scope === 'expense' && heir ? await mergeBudget(writer, id, heir, movesBudget) : null;
+  const heirsBudget = scope === 'expense' && heir ? await mergeBudget(writer, id, heir, movesBudget) : null;
   const filed = referencesTo(categories).filter(({ table }) => table !== budgets);
   const moved = await repoint(writer, filed, id, heir);
   const removed = await removeRows(

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { Category } from '@/domain/category';
 import type { Exchange } from '@/domain/ledger/exchange';
-import { type Entry, type Expense, signedAmountOf } from '@/domain/ledger/expense';
+import type { Entry, Expense } from '@/domain/ledger/expense';
 import type { Money } from '@/domain/money';
 import type { Sums } from '@/domain/stats/totals';
 
@@ -31,8 +31,10 @@ export const signedMoney = (format: Format, amount: Money): string =>
   (amount > 0 ? '+' : '') + format.money(amount);
 
 /** Income has a plus, and a refund a minus. */
-export const amountText = (format: Format, entry: Expense): string =>
-  entry.income ? signedMoney(format, entry.amount) : format.money(signedAmountOf(entry));
+export const amountText = (
+  format: Format,
+  { amount, income, refund }: { amount: Money; income?: boolean; refund?: boolean },
+): string => (income ? signedMoney(format, amount) : format.money(refund ? -amount : amount));
 
 /** What was spent, after any income: `+€2,400.00 · €35.20`. */
 export const sumsText = (format: Format, { total, income }: Sums): string =>

@@ -23,9 +23,6 @@ export function standingText(t: TFunction, balance: Money): string {
   return t(balance > 0 ? 'balances.isOwed' : 'balances.owes');
 }
 
-export const signedMoney = (format: Format, amount: Money): string =>
-  (amount > 0 ? '+' : '') + format.money(amount);
-
 /** For the messages that name both ends of a payment. */
 export const partiesOf = (
   people: readonly Person[],

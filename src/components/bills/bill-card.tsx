@@ -14,10 +14,11 @@ import type { Category } from '@/domain/category';
 import { usePauseBill, useResumeBill } from '@/hooks/bills/use-bills';
 import { useOneTap } from '@/hooks/use-one-tap';
 import { useFormat, useToday } from '@/hooks/use-settings';
+import { amountText } from '@/i18n/ledger-text';
 import { categoryName } from '@/i18n/names';
 
 import { type BillActions, BillButton } from './bill-actions';
-import { amountText, intervalName } from './bill-words';
+import { intervalName } from './bill-words';
 
 interface Props {
   bill: TrackedBill;
@@ -36,9 +37,7 @@ export function BillCard({ bill, category, actions }: Props): ReactElement {
   return (
     <Card>
       <Stack padded>
-        <HeroFigure label={t('bills.fields.amount')}>
-          {amountText(format, bill.amount, bill.income)}
-        </HeroFigure>
+        <HeroFigure label={t('bills.fields.amount')}>{amountText(format, bill)}</HeroFigure>
         <Inline>
           <Badge icon="repeat" label={intervalName(t, bill)} />
           <Badge picture={pictureOf(category)} label={categoryName(t, category)} />

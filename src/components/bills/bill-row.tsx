@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/row';
 import type { OverviewRow } from '@/domain/bills/overview';
 import { useFormat } from '@/hooks/use-settings';
+import { amountText } from '@/i18n/ledger-text';
 
 import { type BillActions, BillButton } from './bill-actions';
 import { BillIcon } from './bill-icon';
-import { amountText, intervalName } from './bill-words';
+import { intervalName } from './bill-words';
 import { InstanceRow } from './instance-row';
 
 interface Props {
@@ -21,13 +22,13 @@ export function BillRow({ row, actions, onOpen }: Props): ReactElement {
   const format = useFormat();
 
   if (row.group === 'paused') {
-    const { id, kind, name, income, amount } = row.bill;
+    const { id, kind, name, income } = row.bill;
     return (
       <Row
         icon={<BillIcon kind={kind} income={income} />}
         title={name}
         caption={intervalName(t, row.bill)}
-        figure={amountText(format, amount, income)}
+        figure={amountText(format, row.bill)}
         figureTone="secondary"
         onPress={() => onOpen(id)}
       />
@@ -39,7 +40,7 @@ export function BillRow({ row, actions, onOpen }: Props): ReactElement {
       <Row
         icon={<BillIcon kind={due.kind} income={due.income} />}
         title={due.name}
-        caption={[format.day(due.dueDate), amountText(format, due.amount, due.income)]}
+        caption={[format.day(due.dueDate), amountText(format, due)]}
         onPress={() => onOpen(due.billId)}
         trailing={<BillButton variant="plain" action="payNow" due={due} onPress={actions.pay} />}
       />

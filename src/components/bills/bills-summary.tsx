@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { IncomeExpected } from '@/components/budgets/still-to-come';
 import { Card, Divider } from '@/components/ui/card';
 import { HeroFigure } from '@/components/ui/figure';
-import { FigureLine } from '@/components/ui/figure-line';
 import { Stack } from '@/components/ui/layout';
 import { StatColumns } from '@/components/ui/stat-columns';
 import type { BillsOverview } from '@/domain/bills/overview';
 import { useFormat } from '@/hooks/use-settings';
 
-import { amountText } from './bill-words';
 import { WaitingFooter } from './waiting-footer';
 
 export function BillsSummary(overview: BillsOverview): ReactElement {
@@ -29,12 +28,7 @@ export function BillsSummary(overview: BillsOverview): ReactElement {
             { label: t('bills.perMonth'), figure: format.money(perMonth) },
           ]}
         />
-        {incomeToCome > 0 && (
-          <>
-            <Divider />
-            <FigureLine label={t('bills.income.expected')} figure={amountText(format, incomeToCome, true)} />
-          </>
-        )}
+        <IncomeExpected amount={incomeToCome} />
       </Stack>
       {waiting.length > 1 && <WaitingFooter waiting={waiting} />}
     </Card>

@@ -6,10 +6,10 @@ import { RowActions } from '@/components/ui/row-actions';
 import type { BillInstance } from '@/domain/bills/bill';
 import { stateOf } from '@/domain/bills/instance';
 import { useFormat } from '@/hooks/use-settings';
+import { amountText } from '@/i18n/ledger-text';
 
 import { type BillActions, BillButton, ReopenButton } from './bill-actions';
 import { BillIcon } from './bill-icon';
-import { amountText } from './bill-words';
 
 interface Props {
   title: string;
@@ -37,7 +37,7 @@ export function InstanceRow({ title, instance, actions, onPress }: Props): React
         caption={t(wording, {
           date: format.day(instance.status === 'confirmed' && expense ? expense.date : instance.dueDate),
         })}
-        figure={amount === null ? undefined : amountText(format, amount, income)}
+        figure={amount === null ? undefined : amountText(format, { amount, income })}
         figureTone={income ? 'positive' : 'text'}
         onPress={onPress}
         trailing={state !== 'pending' && <ReopenButton due={instance} onPress={actions.reopen} />}

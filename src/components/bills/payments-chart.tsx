@@ -15,7 +15,12 @@ export function PaymentsChart({ history }: { history: readonly BillInstance[] })
   return (
     <Card>
       <CardHeader title={t('bills.trend')} />
-      <MonthBars label={t('bills.trend')} totals={totals} months={monthsStartingOn(1)} accented={latest.month} />
+      <MonthBars
+        label={t('bills.trend')}
+        totals={totals}
+        months={monthsStartingOn(1)}
+        accented={latest.month}
+      />
     </Card>
   );
 }

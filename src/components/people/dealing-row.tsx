@@ -9,8 +9,8 @@ import { signedAmountOf } from '@/domain/ledger/expense';
 import { type Account, type Dealing, effectOf, isRepayment } from '@/domain/people/balances';
 import { nameOf } from '@/domain/people/person';
 import { useFormat } from '@/hooks/use-settings';
-import { categoryName } from '@/i18n/names';
-import { partiesOf, signedMoney } from '@/i18n/people-text';
+import { entryTitle, shortNote, signedMoney } from '@/i18n/ledger-text';
+import { partiesOf } from '@/i18n/people-text';
 import { openSheet } from '@/store/sheets.store';
 
 import { RepaymentSheet } from './repayment-sheet';
@@ -38,7 +38,7 @@ export function DealingRow({ dealing, personId, accounts }: Props): ReactElement
         {...figure}
         icon={<IconDisc name="arrow-forward" />}
         title={t('balances.paid', partiesOf(accounts, dealing))}
-        caption={[day, dealing.note ?? t('balances.repayment')]}
+        caption={[day, shortNote(dealing.note ?? t('balances.repayment'))]}
         onPress={() => openSheet(<RepaymentSheet accounts={accounts} draft={dealing} />)}
       />
     );
@@ -48,7 +48,7 @@ export function DealingRow({ dealing, personId, accounts }: Props): ReactElement
     <Row
       {...figure}
       icon={<CategoryIcon category={dealing.category} />}
-      title={dealing.note ?? categoryName(t, dealing.category)}
+      title={entryTitle(t, dealing)}
       caption={[
         day,
         format.money(signedAmountOf(dealing)),

@@ -37,12 +37,7 @@ export function NestEggCard(): ReactElement | null {
         )}
       </Stack>
       {resisted.count > 0 && (
-        <MonthBars
-          label={t('savings.resistedByMonth')}
-          totals={trend}
-          months={months}
-          accented={thisMonth}
-        />
+        <MonthBars label={t('savings.resistedByMonth')} totals={trend} months={months} accented={thisMonth} />
       )}
     </Card>
   );

@@ -46,7 +46,11 @@ async function mergePast(writer: Writer, both: BudgetHistories, heirId: string):
     const joined = await readStandings(writer, both, month);
     if (joined.length === 0) continue;
     const next = changes[index + 1];
-    const rule = { ...jointRule(joined, startOf(month)), categoryId: heirId, until: next ? startOf(next) : today };
+    const rule = {
+      ...jointRule(joined, startOf(month)),
+      categoryId: heirId,
+      until: next ? startOf(next) : today,
+    };
     added.push(...(await db.insert(budgets).values(rule).returning()));
   }
   return added.map(({ id }) => id);
@@ -64,7 +68,10 @@ export async function mergeBudget(
 ): Promise<MergedBudget | null> {
   const { months, histories } = await readHistories(writer);
   const ids = moves ? [categoryId, heirId] : [heirId];
-  const both = { months, histories: histories.filter(({ category }) => category && ids.includes(category.id)) };
+  const both = {
+    months,
+    histories: histories.filter(({ category }) => category && ids.includes(category.id)),
+  };
   const joined = await readStandings(writer, both, months.of(writer.today));
   const hasOwn = joined.some((budget) => categoryIdOf(budget) === categoryId);
   if (!hasOwn && !joined.some((budget) => budget.carryOver)) return null;

@@ -13,7 +13,8 @@ import { ScrollBody } from '@/components/ui/scroll-body';
 import { useBalances } from '@/hooks/people/use-balances';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat, useSettings } from '@/hooks/use-settings';
-import { signedMoney, standingText } from '@/i18n/people-text';
+import { signedMoney } from '@/i18n/ledger-text';
+import { standingText } from '@/i18n/people-text';
 import { openSheet } from '@/store/sheets.store';
 
 /** By the sign of a balance, from −1. */

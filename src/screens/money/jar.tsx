@@ -45,10 +45,7 @@ export function JarScreen({ route }: ScreenProps<'Jar'>): ReactElement {
             <HeroFigure label={t('savings.balance')}>{format.money(jar.balance)}</HeroFigure>
             <GoalProgress jar={jar} />
             {jar.planned !== 0 && (
-              <FigureLine
-                label={t('savings.notYet')}
-                figure={signedMoney(format, jar.planned)}
-              />
+              <FigureLine label={t('savings.notYet')} figure={signedMoney(format, jar.planned)} />
             )}
             <MoveButtons jar={jar}>
               <Button

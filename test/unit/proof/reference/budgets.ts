@@ -16,7 +16,11 @@ function change(ref, id, { day = ref.today, limit, restart = null, opening = 0 }
 export function saveBudget(ref, { id, limit, carryOver }) {
   const rule = ruleOf(ref, id);
   if (rule?.limit === limit && !!rule.restart === carryOver) return;
-  change(ref, id, carryOver ? { opening: rule?.opening, limit, restart: rule?.restart ?? ref.today } : { limit });
+  change(
+    ref,
+    id,
+    carryOver ? { opening: rule?.opening, limit, restart: rule?.restart ?? ref.today } : { limit },
+  );
 }
 
 export const deleteBudget = (ref, id) => change(ref, id, { limit: null });
