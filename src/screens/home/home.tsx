@@ -12,15 +12,18 @@ import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { useMonths, useMonthTitle, useThisMonth } from '@/hooks/use-months';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useFormat, useSettings } from '@/hooks/use-settings';
+import { useFormat, useSettings, useToday } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
-import { yearOf } from '@/utils/days';
+import { daysBetween, yearOf } from '@/utils/days';
+
+const WELCOME_DAYS = 7;
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const format = useFormat();
-  const { showsWelcome } = useSettings();
+  const { showsWelcome, startedOn } = useSettings();
+  const isNew = daysBetween(startedOn, useToday()) < WELCOME_DAYS;
   const { calendar } = useMonths();
   const month = useThisMonth();
   const monthTitle = useMonthTitle();
@@ -51,7 +54,7 @@ export function HomeScreen(): ReactElement {
     >
       <ScrollBody>
         <SafetyCards>
-          {showsWelcome && <WelcomeCard />}
+          {showsWelcome && isNew && <WelcomeCard />}
           <AttentionRow />
           <HomeCards />
           <ReminderOffer />
