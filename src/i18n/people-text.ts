@@ -23,6 +23,9 @@ export function standingText(t: TFunction, balance: Money): string {
   return t(balance > 0 ? 'balances.isOwed' : 'balances.owes');
 }
 
+export const payerText = (t: TFunction, name: string, refund: boolean): string =>
+  t(refund ? 'sharing.refundedToNamed' : 'sharing.paidByNamed', { name });
+
 /** For the messages that name both ends of a payment. */
 export const partiesOf = (
   people: readonly Person[],
@@ -56,9 +59,7 @@ export function statementText(t: TFunction, format: Format, statement: Statement
     const shares = [...(division ? sharesOf(amount, division) : [])].map(
       ([id, share]) => `${nameOf(accounts, id)} ${format.money(refund ? -share : share)}`,
     );
-    const payer = t(refund ? 'sharing.refundedToNamed' : 'sharing.paidByNamed', {
-      name: nameOf(accounts, paidBy ?? ''),
-    });
+    const payer = payerText(t, nameOf(accounts, paidBy ?? ''), refund);
     const heading = [day, note ?? categoryName(t, category), format.money(signedAmountOf(dealing)), payer];
     return `${heading.join(' · ')}\n  ${shares.join(' · ')}`;
   };

@@ -57,6 +57,9 @@ test('someone paid on the 25th sees what is left over, and carries a budget into
   await app.press('Save');
   await expect(app.button('Pay now Rent, Apr 1')).toBeVisible();
   await figure(app, 'Paid this month $1,000.00');
+  await app.goTo('Home');
+  await expect(app.button('Spent this month $1,000.00')).toBeVisible();
+  await expect(app.screen).not.toContainText('Welcome');
 });
 
 test('an amount abroad keeps its rate for the next, and entries are split, tagged and deleted together', async ({
@@ -116,4 +119,21 @@ test('a note’s suggestion leaves a category that was picked by hand', async ({
   await app.press('Coffee · usually Eating out');
   await app.press('Save');
   await expect(app.button('Coffee Gifts $9.00')).toBeVisible();
+});
+
+test('part of an expense with exact amounts is refunded to someone else, and the rows say who', async ({
+  app,
+}) => {
+  await app.open('/money/ledger');
+  await app.sql(`INSERT INTO people (id, name, colour, me, archived, usual_share, search_text, created_at)
+    VALUES ('ana', 'Ana', 'blue', 1, 0, 1, '', 0), ('ben', 'Ben', 'pink', 0, 0, 1, '', 1)`);
+  await app.sql(`INSERT INTO expenses (id, amount, refund, category_id, date, source, search_text, created_at, paid_by, division)
+    VALUES ('pizza', 4500, 0, 'eating_out', '2027-01-08', 'manual', '', 0, 'ana', '{"weights":[["ana",1500],["ben",3000]],"exact":true,"first":0}')`);
+  await app.press('Eating out $45.00');
+  await app.press('Refund');
+  await app.fill({ Amount: '9' });
+  await app.choose('Ben');
+  await app.press('Save');
+  await expect(row(app, 'Refunded to Ben')).toContainText('-$9.00');
+  await expect(app.button('Balances You are owed $33.00')).toBeVisible();
 });

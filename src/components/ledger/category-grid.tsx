@@ -59,7 +59,7 @@ export function CategoryGrid({ kind, categories, value, onChange }: Props): Reac
         style={cell}
       >
         <IconDisc name="add" size={PICTURE_SIZE} />
-        <Text variant="tick" tone="secondary" align="center" style={styles.name}>
+        <Text variant="tick" tone="secondary" align="center" style={[styles.name, styles.last]}>
           {t('categories.new.category')}
         </Text>
       </Touchable>
@@ -80,5 +80,6 @@ const useStyles = themedStyles((theme) => ({
   narrow: { width: '20%' },
   wide: { width: '50%' },
   chosen: { backgroundColor: wash(theme.accent, 'chosen') },
+  last: { paddingHorizontal: SPACE.xs },
   name: { alignSelf: 'stretch', letterSpacing: -0.2 },
 }));

@@ -5,9 +5,11 @@ import { CategoryIcon } from '@/components/categories/category-icon';
 import { Row, type RowProps } from '@/components/ui/row';
 import type { Entry } from '@/domain/ledger/expense';
 import { useMoneyIn } from '@/hooks/use-currency';
+import { usePayers } from '@/hooks/people/use-sharing';
 import { useFormat } from '@/hooks/use-settings';
 import { amountText, entryTitle, shortNote, sourceName } from '@/i18n/ledger-text';
 import { categoryName } from '@/i18n/names';
+import { payerText } from '@/i18n/people-text';
 
 export interface EntryRowProps extends Pick<RowProps, 'onPress' | 'children' | 'leading'> {
   entry: Entry;
@@ -17,22 +19,30 @@ export interface EntryRowProps extends Pick<RowProps, 'onPress' | 'children' | '
 
 /** How an entry reads, in the ledger or in the trash. A `leading` control takes its picture's place. */
 export function EntryRow(props: EntryRowProps): ReactElement {
-  const { originalAmount, originalCurrency } = props.entry;
-  if (!originalAmount || !originalCurrency) return <PlainRow {...props} />;
-  return <ForeignRow {...props} amount={originalAmount} currency={originalCurrency} />;
+  const { originalCurrency, paidBy } = props.entry;
+  return originalCurrency || paidBy ? <DetailedRow {...props} /> : <PlainRow {...props} />;
 }
 
-/** Apart, so that only these rows ask the phone for its locale. */
-function ForeignRow({
-  amount,
-  currency,
+/** Adds a foreign amount, and a payer other than me. Apart, so that only these rows read the locale and the people. */
+function DetailedRow(props: EntryRowProps): ReactElement {
+  const { originalAmount, originalCurrency, paidBy, refund } = props.entry;
+  const { t } = useTranslation();
+  const { currency } = useFormat();
+  const money = useMoneyIn(originalCurrency ?? currency);
+  const payer = usePayers()?.find(({ id, me }) => id === paidBy && !me);
+  const details = [
+    originalAmount ? money(originalAmount) : null,
+    payer ? payerText(t, payer.name, refund) : null,
+  ];
+  return <PlainRow {...props} details={details} />;
+}
+
+function PlainRow({
+  entry,
+  dated,
+  details = [],
   ...row
-}: EntryRowProps & { amount: number; currency: string }): ReactElement {
-  const money = useMoneyIn(currency);
-  return <PlainRow {...row} original={money(amount)} />;
-}
-
-function PlainRow({ entry, dated, original, ...row }: EntryRowProps & { original?: string }): ReactElement {
+}: EntryRowProps & { details?: (string | null)[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { income, refund, tags = [] } = entry;
@@ -46,7 +56,7 @@ function PlainRow({ entry, dated, original, ...row }: EntryRowProps & { original
         entry.note && categoryName(t, entry.category),
         refund && t('ledger.refund'),
         sourceName(t, entry),
-        original,
+        ...details,
         !!entry.photos?.length && t('photos.count', { count: entry.photos.length }),
         shortNote(tags.map((tag) => `#${tag}`).join(' ')),
       ]}

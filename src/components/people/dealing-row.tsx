@@ -10,7 +10,7 @@ import { type Account, type Dealing, effectOf, isRepayment } from '@/domain/peop
 import { nameOf } from '@/domain/people/person';
 import { useFormat } from '@/hooks/use-settings';
 import { entryTitle, shortNote, signedMoney } from '@/i18n/ledger-text';
-import { partiesOf } from '@/i18n/people-text';
+import { partiesOf, payerText } from '@/i18n/people-text';
 import { openSheet } from '@/store/sheets.store';
 
 import { RepaymentSheet } from './repayment-sheet';
@@ -49,11 +49,7 @@ export function DealingRow({ dealing, personId, accounts }: Props): ReactElement
       {...figure}
       icon={<CategoryIcon category={dealing.category} />}
       title={entryTitle(t, dealing)}
-      caption={[
-        day,
-        format.money(signedAmountOf(dealing)),
-        t(dealing.refund ? 'sharing.refundedToNamed' : 'sharing.paidByNamed', { name }),
-      ]}
+      caption={[day, format.money(signedAmountOf(dealing)), payerText(t, name, dealing.refund)]}
       onPress={() => openSheet(<ExpenseDetailSheet entry={dealing} />)}
     />
   );

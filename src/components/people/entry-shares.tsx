@@ -9,6 +9,7 @@ import { sharesOf } from '@/domain/people/division';
 import { nameOf } from '@/domain/people/person';
 import { usePayers } from '@/hooks/people/use-sharing';
 import { useFormat } from '@/hooks/use-settings';
+import { payerText } from '@/i18n/people-text';
 
 import { Avatar } from './avatar';
 
@@ -26,11 +27,7 @@ export function EntryShares({
   const shares = sharesOf(amount, division);
   return (
     <FormGroup>
-      <CardHeader
-        title={t(refund ? 'sharing.refundedToNamed' : 'sharing.paidByNamed', {
-          name: nameOf(people, paidBy),
-        })}
-      />
+      <CardHeader title={payerText(t, nameOf(people, paidBy), refund)} />
       {people
         .filter(({ id }) => shares.has(id))
         .map((person) => (
