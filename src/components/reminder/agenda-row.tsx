@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillIcon } from '@/components/bills/bill-icon';
-import { amountText } from '@/components/bills/bill-words';
 import { DayLeaf } from '@/components/dates/day-leaf';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import type { AgendaEntry } from '@/domain/reminder/agenda';
 import { useNavigator, useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat, useToday } from '@/hooks/use-settings';
+import { amountText } from '@/i18n/ledger-text';
 
 export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +44,7 @@ export function AgendaRow({ entry }: { entry: AgendaEntry }): ReactElement {
               ? t('reminder.upcoming.wasDue', { day: format.day(day) })
               : t(entry.bill.income ? 'bills.kinds.income' : 'reminder.upcoming.bill')
           }
-          figure={amountText(format, entry.bill.amount, entry.bill.income)}
+          figure={amountText(format, entry.bill)}
           onPress={() => (day <= today ? openSegment('bills') : navigator.navigate('Bill', { id }))}
         />
       );

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { BillIcon } from '@/components/bills/bill-icon';
-import { amountText } from '@/components/bills/bill-words';
 import { cycleWords } from '@/components/chores/cycle-words';
 import { CravingSheet } from '@/components/cravings/craving-sheet';
 import { DayLeaf } from '@/components/dates/day-leaf';
@@ -15,6 +14,7 @@ import { SIZE } from '@/constants/theme';
 import type { Hit } from '@/domain/search';
 import { useNavigator, useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
+import { amountText } from '@/i18n/ledger-text';
 import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
@@ -96,7 +96,7 @@ export function HitRow({ hit: { group, record }, typed }: { hit: Hit; typed: str
         <Row
           icon={<BillIcon {...record} />}
           title={record.name}
-          figure={amountText(format, record.amount, record.income)}
+          figure={amountText(format, record)}
           onPress={() => navigator.navigate('Bill', { id })}
         />
       );
