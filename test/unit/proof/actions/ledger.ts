@@ -90,8 +90,8 @@ export const LEDGER = [
   {
     write: editExpense,
     async choose(user) {
-      const { id, note, typedNote } = await anEntry(user);
-      return { ...(await expenseForm(user, note)), id, typedNote };
+      const { id, note, typedNote, source } = await anEntry(user);
+      return { ...(await expenseForm(user, note)), id, typedNote, source };
     },
     args: ({ typedNote, ...expense }) => [{ ...expense, note: typedNote }],
     effect: ledger.edit,

@@ -36,6 +36,7 @@ export function spend(
 
 export function edit(ref, expense) {
   const { categoryId } = ref.expenses[expense.note];
+  refuseIf((expense.income || expense.refund) && !['manual', 'import', 'bill'].includes(expense.source));
   spend(ref, expense);
   for (const refund of Object.values(ref.expenses).filter(({ refundOf }) => refundOf === expense.note)) {
     if (!expense.income && refund.categoryId === categoryId) refund.categoryId = expense.categoryId;
