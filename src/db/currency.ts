@@ -6,6 +6,7 @@ import { decimalsOf, type Money } from '@/domain/money';
 
 import type { Reader, Writer } from './database';
 import { insertMany } from './insert-many';
+import { keepingSettled } from './people/repayments';
 import { MONEY_COLUMNS } from './schema/all';
 import { jarMoves } from './schema/savings';
 import { settings } from './schema/settings';
@@ -70,11 +71,13 @@ export async function rescaleTo(writer: Writer, to: string): Promise<void> {
 
   const scale = scaleBetween(from, to);
   const shortfalls = (await balancesAfter(writer, scale)).filter(([, balance]) => balance < 0);
-  for (const column of MONEY_COLUMNS) {
-    await db.run(
-      sql`UPDATE ${column.table} SET ${sql.identifier(column.name)} = ${scale.apply(column)} WHERE ${column} <> 0`,
-    );
-  }
+  await keepingSettled(writer, async () => {
+    for (const column of MONEY_COLUMNS) {
+      await db.run(
+        sql`UPDATE ${column.table} SET ${sql.identifier(column.name)} = ${scale.apply(column)} WHERE ${column} <> 0`,
+      );
+    }
+  });
   await insertMany(
     writer,
     jarMoves,

@@ -1,10 +1,14 @@
 import { eq } from 'drizzle-orm';
 
 import { balancesOf, type Repayment } from '@/domain/people/balances';
-import { planAfter } from '@/domain/people/settle';
+import { addTo } from '@/domain/people/division';
+import { fewestPayments, planAfter } from '@/domain/people/settle';
 import { RuleError } from '@/domain/rule-error';
+import { i18n } from '@/i18n/i18n';
+import { bestOf, sumOf } from '@/utils/collections';
 
 import type { Writer } from '../database';
+import { insertMany } from '../insert-many';
 import { type Removed, removeRows } from '../removal';
 import { getBalances } from './balances';
 import { repayments } from '../schema/people';
@@ -28,3 +32,23 @@ export async function saveRepayment(writer: Writer, repayment: Repayment): Promi
 
 export const deleteRepayment = (writer: Writer, id: string): Promise<Removed | null> =>
   removeRows(writer, [repayments, eq(repayments.id, id)]);
+
+/** Runs a change that rounds every amount anew, and adds the repayments that leave whoever was settled so. */
+export async function keepingSettled(writer: Writer, change: () => Promise<void>): Promise<void> {
+  const { today, now, newId } = writer;
+  const before = balancesOf((await getBalances(writer)).accounts);
+  await change();
+  const { accounts } = await getBalances(writer);
+  const wereSettled = accounts.filter(({ id }) => before.get(id) === 0);
+  const slips = balancesOf(wereSettled);
+  // What these do not make up among themselves goes to the largest open balance.
+  const [largest] = bestOf(accounts, ({ id }) => Math.abs(before.get(id) ?? 0));
+  if (largest) addTo(slips, largest.id, -sumOf(wereSettled, ({ balance }) => balance));
+
+  const fields = { date: today, note: i18n.t('savings.moves.correction'), plan: [], createdAt: now };
+  await insertMany(
+    writer,
+    repayments,
+    fewestPayments(slips).map((payment) => ({ ...payment, ...fields, id: newId() })),
+  );
+}

@@ -45,6 +45,21 @@ test('balances follow the trash, a change of currency and a refund', async () =>
   expect(await balancesIn(home)).toEqual([0, 0, 0]);
 });
 
+test.each([
+  ['JPY', 2, [0, 0, 0]],
+  ['KWD', 2, [0, 0, 0]],
+  ['KWD', 1, [expect.any(Number), 0, expect.any(Number)]],
+])('after a change to %s, those whom %i payments had settled stay so', async (currency, made, balances) => {
+  const home = await openFlat();
+  await spend(
+    home,
+    ...[1040, 1040, 1040, 1040].map((amount) => ({ amount, ...paidBy('ana', { ana: 1, ben: 4, cleo: 2 }) })),
+  );
+  for (const payment of (await planIn(home)).slice(0, made)) await repay(home, payment.fromId, payment);
+  await home.write(rescaleTo, currency);
+  expect(await balancesIn(home)).toEqual(balances);
+});
+
 test('a repayment, whole or part, leaves the other payments and is no spending', async () => {
   const home = await openFlat(['Ana', 'Ben', 'Cleo', 'Dan', 'Eve']);
   await spend(

@@ -36,7 +36,8 @@ export async function aSharing(user) {
 const someone = async (user, archived) =>
   user.pick((await user.home.read(listPeople)).filter((person) => person.archived === archived));
 
-const aRepayment = async (user) => user.pick(await user.home.sql('SELECT id FROM repayments'))[0];
+const aRepayment = async (user) =>
+  user.pick(await user.home.sql('SELECT id FROM repayments WHERE note IS NULL'))[0];
 
 export const PEOPLE = [
   {
