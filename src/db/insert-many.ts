@@ -14,8 +14,12 @@ export async function insertMany<Table extends SQLiteTable>(
   overwritten: readonly SQLiteColumn[] = [],
 ): Promise<void> {
   if (rows.length === 0) return;
-  const columns = Object.entries(getTableColumns(table as SQLiteTable));
-  const values = (rows as readonly Record<string, unknown>[]).map((row) =>
+  const records = rows as readonly Record<string, unknown>[];
+  // Taking each cell out of the JSON is much of the work, so a column that no row has is left to its default.
+  const columns = Object.entries(getTableColumns(table as SQLiteTable)).filter(([key]) =>
+    records.some((row) => row[key] !== undefined),
+  );
+  const values = records.map((row) =>
     columns.map(([key, column]) => {
       const value = row[key] ?? column.default ?? null;
       return value === null ? null : column.mapToDriverValue(value);
