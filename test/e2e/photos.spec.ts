@@ -60,6 +60,7 @@ test('an expense takes rotated, huge and transparent pictures, and says why it c
   await app.open('/money/ledger');
   await app.press('Add');
   await app.fill({ Amount: '499' });
+  await app.press('More');
   await app.press('Photo');
 
   await page.evaluate(() => window.controls.allowCamera(false));
