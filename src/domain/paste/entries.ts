@@ -17,6 +17,9 @@ const BOX = /^(?:\[ ?\]|[☐□▢◻⬜]|(\[[x✓✔]\]|[☑☒✅✓✔]))\ufe
 const WRAPPED = /(?<![^ ,;])(\*\*|")(.*?)\1(?![^ ,;:])/g;
 /** A recipe site's "2 Zwiebel(n)" and "1 Dose/n". */
 const EITHER_NUMBER = /(?<=[a-z]{2})(?:\((?:e?[nrs]|e|x)\)|\/(?:e?n|e|s)(?= |$))/gi;
+/** The "buy" of 买点鸡蛋 and 买两斤排骨. */
+const BUY = /^[买買][点點些]?(?=[\d\u4e00-\u9fff]{2})/;
+const CJK = /[\u2e80-\ud7af]/;
 const CODE_FENCE = /^```\w*$/;
 const TABLE_ROW = /^\|.*\|$/;
 /** The rule under a table's column titles. */
@@ -34,7 +37,10 @@ export function withoutMarkers(source: string): { phrase: string; ticked: boolea
   );
   const box = BOX.exec(narrowed(boxed));
   const phrase = (box ? after(BULLET, after(BOX, boxed)) : boxed).replace(/ ?[,;，；、。]+$/, '');
-  return { phrase: phrase.replace(EITHER_NUMBER, '').normalize('NFC') || source, ticked: !!box?.[1] };
+  return {
+    phrase: phrase.replace(EITHER_NUMBER, '').replace(BUY, '').normalize('NFC') || source,
+    ticked: !!box?.[1],
+  };
 }
 
 function areTwoThings(first: string, second: string, language: Language): boolean {
@@ -47,12 +53,22 @@ function areTwoThings(first: string, second: string, language: Language): boolea
   return [one.name, other.name, undefined].includes(findGood(`${second} ${first}`, language)?.name);
 }
 
+/** 牛奶 鸡蛋 面包 is three things. Two words may be a brand and its good, or 딸기 우유, strawberry milk. */
+function spacedEntriesIn(line: string, language: Language): string[] {
+  const words = line.split(' ');
+  if (words.length < 2 || line.length > LONGEST_PHRASE || !words.every((word) => CJK.test(word)))
+    return [line];
+  const isList = words.length > 2 || words.every((word) => splitPhrase(word, language));
+  return isList && words.every((word) => findGood(word, language)) ? words : [line];
+}
+
 /** "milk, eggs" is two things. "1 onion, peeled, diced" and "Milk, 2, L" are one. */
 function entriesIn(line: string, language: Language): string[] {
   if (BULLET.test(narrowed(line)) || BOX.test(line) || TABLE_ROW.test(line)) return [line];
   const parts = line.split(COMMA).map(tidy).filter(Boolean);
   const [first = '', second, ...others] = parts;
-  if (second === undefined || isRemark(second) || parts.some(isAmountAlone)) return [line];
+  if (second === undefined) return spacedEntriesIn(line, language);
+  if (isRemark(second) || parts.some(isAmountAlone)) return [line];
 
   if (/[、，]/.test(line) || line.length > LONGEST_PHRASE) return parts;
   if (others.length === 0) return areTwoThings(first, second, language) ? parts : [line];

@@ -36,7 +36,10 @@ export function splitRemarks(phrase: string): Remarked {
 
 const REMARK = new RegExp(`^${anyOf(wordsFor('remarks'))}(?: |(?<![a-z]))`, 'i');
 
-export const isRemark = (text: string): boolean => REMARK.test(text);
+/** "70% cocoa" and "3,5 %" say what kind, where "2% milk" is a thing of its own. */
+const SHARE = new RegExp(`^[\\d.,]+ ?%(?: (?:de )?${anyOf(wordsFor('contents'))}(?![a-z])|$)`, 'i');
+
+export const isRemark = (text: string): boolean => REMARK.test(text) || SHARE.test(text);
 
 /** What follows a comma is a note if it reads like one, or if the amount has been given by then. */
 export function splitAtComma(phrase: string, language: Language): Remarked {

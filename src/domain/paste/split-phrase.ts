@@ -49,9 +49,11 @@ const shapesFor = memoize((language: Language): RegExp[] => {
   const trailing = (back: string): string[] => [`${NAME_FIRST}${back}`, `${NAME_FIRST}\\(${back}\\)`];
   const joined = (front: string): string => `${front}${AND_A_HALF}(?!子) ?${link}${NAME_LAST}`;
   const multipack = `(?<packs>[1-9]\\d?) ?[x×*] ?${amount(measure)}`;
+  const sized = (units: string): string => `(?<size>${figure}[ -]?${measure}\\.?)\\)? (?<unit>${units})\\.?`;
 
   return [
-    leading(`${count}(?: ?\\(| ?[x×] ?| )(?<size>${figure}[ -]?${measure}\\.?)\\)? (?<unit>${counter})\\.?`),
+    leading(`(?<numeral>${figure}|${NUMBER_WORD})(?: ?\\(| ?[x×] ?| )${sized(counter)}`),
+    leading(sized(anyOf(wordsFor('containers')))),
     leading(multipack),
     ...trailing(multipack),
     `${count} ?(?:x |[×*] ?|x(?=${CJK}))${NAME_LAST}`,
@@ -64,7 +66,7 @@ const shapesFor = memoize((language: Language): RegExp[] => {
     leading(amount(measure)),
     joined(`${count}(?<unit>${unspaced})`),
     joined(`${count} (?<unit>${chinese})`),
-    ...trailing(amount(measure)),
+    ...trailing(amount(measure) + AND_A_HALF),
     `(?<before>.+?)${PAUSE}?(?<numeral>${HAN_NUMERAL})(?<unit>${unspaced})${AND_A_HALF}`,
     // In Japanese a numeral and a counter begin a name: 八丁味噌, 九条ねぎ.
     ...(language === 'ja' ? [] : [joined(`(?<numeral>${HAN_NUMERAL})(?<unit>${chinese})`)]),
@@ -73,6 +75,7 @@ const shapesFor = memoize((language: Language): RegExp[] => {
     `(?<numeral>${NUMBER_WORD}) (?<after>\\S+)`,
     ...trailing(`(?<!(?:^| )${anyOf(wordsFor('labels'))}\\.? ?)${count}`),
     `${NAME_FIRST}${count} ?(?<unit>${unitsOf(LANGUAGES)})${PAUSE}${NAME_LAST}`,
+    `(?<unit>${counter})(?<!s) of ${NAME_LAST}`,
   ].map((shape) => new RegExp(`^${shape}$`, 'i'));
 });
 
@@ -85,16 +88,9 @@ export const hasWords = (text: string): boolean => /[^ -@]/.test(narrowed(text))
 function matchShapes(phrase: string, language: Language): PhraseParts | null {
   const plain = narrowed(phrase);
   for (const shape of shapesFor(language)) {
-    const {
-      before = '',
-      after = '',
-      numeral,
-      half = '',
-      unit,
-      packs,
-      size,
-    } = shape.exec(plain)?.groups ?? {};
-    if (!numeral) continue;
+    const groups = shape.exec(plain)?.groups;
+    if (!groups) continue;
+    const { before = '', after = '', numeral = '1', half = '', unit, packs, size } = groups;
     const [name = '', remark] = [phrase.slice(0, before.length), phrase.slice(phrase.length - after.length)]
       .map(tidy)
       .filter(Boolean);
@@ -138,8 +134,17 @@ function matchRoughly(phrase: string, language: Language): PhraseParts | null {
     : null;
 }
 
+const WEIGHT = `(?:${END}|\\d+[¼½¾]) ?${anyOf(wordsFor('measures'))}`;
+/** The ounces of "200g/7oz flour", and the lesser of "two or three lemons" and 两三个苹果. */
+const SECOND_AMOUNT = new RegExp(
+  `(?<=${WEIGHT}) ?/ ?${WEIGHT}(?: ${WEIGHT})?(?![a-z])|^${NUMBER_WORD}${RANGE}(?=${NUMBER_WORD} )|` +
+    `(?:一(?=[两兩])|[两兩](?=三)|三(?=四)|四(?=五)|五(?=六))(?=.${unitsOf(['zh-Hans', 'zh-Hant'])})`,
+  'i',
+);
+
 /** Finds the amount in a phrase as people write it. A second one in closing brackets is a size, and stays with the name. */
-export function splitPhrase(phrase: string, language: Language): PhraseParts | null {
+export function splitPhrase(typed: string, language: Language): PhraseParts | null {
+  const phrase = typed.replace(SECOND_AMOUNT, '');
   const match = (text: string): PhraseParts | null =>
     matchRoughly(text, language) ?? matchShapes(text, language);
   const size = / ?[(（][^()（）]*[)）]$/.exec(phrase);

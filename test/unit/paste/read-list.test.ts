@@ -65,6 +65,14 @@ const SPLIT = {
     'pesto, the green one': 'pesto|1|(the green one)',
     'pesto (green, not red, please)': 'pesto|1|(green, not red, please)',
     'pesto (the green one) x2': 'pesto|2|(the green one)',
+    '400g tin of tomatoes': 'tomatoes (400g)|1|tin',
+    'two 400 g cans chickpeas': 'chickpeas (400 g)|2|cans',
+    '200g/7oz flour': 'flour|200|g',
+    '1kg/2lb 4oz potatoes': 'potatoes|1|kg',
+    'two or three lemons': 'lemons|3',
+    '100 g chocolate, 70% cocoa': 'chocolate|100|g|(70% cocoa)',
+    '500 g bottle gourd': 'bottle gourd|500|g',
+    'loaf of bread': 'bread|1|loaf',
     '3 x 400g tins of tomatoes': 'tomatoes (400g)|3|tins',
     'Tomatoes 2 cans (400 g)': 'Tomatoes (400 g)|2|cans',
     '1 onion, sliced into 8 wedges': 'onion|1|(sliced into 8 wedges)',
@@ -280,4 +288,16 @@ test('an amount typed in a name counts only with a unit, and while the other fie
     { name: 'Cola 2 L', unit: 'bottle' },
   ])
     expect(saved(typed)).toMatchObject(typed);
+});
+
+test.each([
+  ['zh-Hans', '牛奶 鸡蛋 面包', ['牛奶|1', '鸡蛋|1', '面包|1']],
+  ['zh-Hans', '牛奶2盒 鸡蛋10个', ['牛奶|2|盒', '鸡蛋|10|个']],
+  ['zh-Hans', '蒙牛 酸奶 2盒', ['蒙牛 酸奶|2|盒']],
+  ['zh-Hans', '买两三个苹果，猪肉1斤半', ['苹果|3|个', '猪肉|1.5|斤']],
+  ['ja', '牛乳 卵 パン', ['牛乳|1', '卵|1', 'パン|1']],
+  ['ja', '買い物袋', ['買い物袋|1']],
+  ['ko', '딸기 우유', ['딸기 우유|1']],
+])('in %s, a message such as %s is read', (language, text, lines) => {
+  expect(read(text, language)).toEqual(lines);
 });
