@@ -1,12 +1,15 @@
 import { desc, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
+import type { Facts } from '@/domain/goods/good';
 import { findGood, sameGoodKey } from '@/domain/goods/match';
 import { type Language, LANGUAGES } from '@/domain/language';
 import { LIMITS } from '@/domain/limits';
 import type { Quantity } from '@/domain/quantity';
 import type { Knowledge } from '@/domain/shopping/resolve';
 import type { KnownItem } from '@/domain/shopping/resolved';
+import type { Named } from '@/domain/stock/item';
+import { factsOf } from '@/domain/stock/keeping';
 import { i18n } from '@/i18n/i18n';
 import { categoryIdFor } from '@/i18n/names';
 import { groupBy } from '@/utils/collections';
@@ -21,6 +24,7 @@ import { filings, lines } from '../schema/shopping';
 import { items } from '../schema/stock';
 
 const MOST_UNSPELLED = 500;
+const LONGEST_NAME = 2 * LIMITS.name;
 const FIRST_CJK = '\u2e80';
 
 export const languageInUse = (): Language => LANGUAGES.find((language) => language === i18n.language) ?? 'en';
@@ -94,7 +98,7 @@ export async function lookUp(
   language: Language,
 ): Promise<Knowledge> {
   const { db } = reader;
-  const keyOf = (name: string): string => (name.length > 2 * LIMITS.name ? name : goodKeyOf(name, language));
+  const keyOf = (name: string): string => (name.length > LONGEST_NAME ? name : goodKeyOf(name, language));
   const { id, name, unit, quantity, categoryId, shop } = lines;
   const [stocked, open, chosen, aisles] = await Promise.all([
     db.select({ id: items.id, name: items.name }).from(items).where(mayBeNamed(items.searchText, names)),
@@ -111,28 +115,33 @@ export async function lookUp(
     stocked.filter((item) => keys.has(keyOf(item.name))).map((item) => item.id),
   );
 
+  const factsFor = (typed: string, packaging = ''): Facts | null =>
+    typed.length > LONGEST_NAME ? null : factsOf(typed, packaging, language);
   const choices = new Map(chosen.map((filing) => [filing.name, filing]));
-  const precedents = groupBy([...chosen, ...known.filter((item) => item.categoryId)], (filed) =>
-    keyOf(filed.name),
-  );
-  const categoryOf = (typed: string, packaging = ''): string | null => {
-    const choice = choices.get(foldSearch(typed)) ?? precedents.get(keyOf(typed))?.[0];
-    if (choice) return choice.categoryId;
+  const choicesByKey = groupBy(chosen, (filing) => keyOf(filing.name));
+  const namesakes = groupBy(known, (item) => keyOf(item.name));
+
+  const categoryOf = (typed: string, packaging?: string): string | null => {
+    const aisle = factsFor(typed, packaging)?.aisle;
     // Tomatoes in cans are not with the fresh ones.
-    const good =
-      typed.length > 2 * LIMITS.name
-        ? null
-        : findGood(packaging ? `${typed}, ${packaging}` : typed, language);
-    return good && categoryIdFor(good.aisle, aisles);
+    const isAlike = (item: KnownItem): boolean => factsFor(item.name, item.unit)?.aisle === aisle;
+    const precedent =
+      choices.get(foldSearch(typed)) ??
+      choicesByKey.get(keyOf(typed))?.[0] ??
+      namesakes.get(keyOf(typed))?.find((item) => item.categoryId && isAlike(item));
+    if (precedent) return precedent.categoryId;
+    return aisle ? categoryIdFor(aisle, aisles) : null;
   };
-  return { items: known, open, keyOf, categoryOf };
+  const isSoldLoose = (typed: string): boolean => {
+    const good = factsFor(typed);
+    return good?.aisle === 'produce' || good?.aisle === 'meat_fish' || good?.picture === 'egg';
+  };
+  return { items: known, open, keyOf, categoryOf, isSoldLoose };
 }
 
-/** Where each name belongs: by the household's choice, or else with its namesakes, or else by the catalogue. */
-export async function fileNames(
-  reader: Reader,
-  names: readonly string[],
-): Promise<Map<string, string | null>> {
+/** Where each belongs: by the household's choice, or else with its namesakes, or else by the catalogue. */
+export async function likelyCategories(reader: Reader, things: readonly Named[]): Promise<(string | null)[]> {
+  const names = things.map(({ name }) => name);
   const { categoryOf } = await lookUp(reader, names, languageInUse());
-  return new Map(names.map((name) => [name, categoryOf(name)]));
+  return things.map(({ name, unit }) => categoryOf(name, unit));
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNull, max, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNull, max, type SQL, sql } from 'drizzle-orm';
 
 import { completeGoods } from '@/domain/goods/complete';
 import { sameGoodKey } from '@/domain/goods/match';
@@ -18,6 +18,12 @@ import { itemColumns } from '../stock/items';
 const MOST_SUGGESTIONS = 6;
 const RECENT_PURCHASES = 40;
 
+/** For "mil": milk, then whole milk, then oat milk chocolate, then camomile. */
+function likeliestFirst(typed: string): SQL[] {
+  const wordAt = sql`instr(' ' || ${items.searchText}, ${` ${typed}`})`;
+  return [sql`${wordAt} <> 1`, sql`${wordAt} = 0`, sql`instr(substr(${items.nameKey}, ${wordAt}), ' ') > 0`];
+}
+
 async function fromStock({ db }: Reader, typed: string): Promise<Suggestion[]> {
   const recent = db
     .select({ id: stockChanges.itemId })
@@ -29,7 +35,7 @@ async function fromStock({ db }: Reader, typed: string): Promise<Suggestion[]> {
     .select({ ...itemColumns, ...packColumns })
     .from(items)
     .where(matching(items.searchText, typed) ?? and(inArray(items.id, recent), itemIsUnlisted))
-    .orderBy(sql`instr(${items.searchText}, ${foldSearch(typed)}) <> 1`, items.nameKey)
+    .orderBy(...likeliestFirst(foldSearch(typed)), items.nameKey)
     .limit(MOST_SUGGESTIONS);
   return rows.map(({ quantity, packs, ...item }) => ({ ...item, atHome: { quantity, packs } }));
 }

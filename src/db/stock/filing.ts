@@ -10,7 +10,7 @@ import { among } from '../conditions';
 import type { Reader, Writer } from '../database';
 import { findItems } from './items';
 import { items } from '../schema/stock';
-import { fileNames } from '../shopping/filing';
+import { likelyCategories } from '../shopping/filing';
 import { type Snapshot, takeSnapshot } from '../snapshot';
 import { updateMany } from '../update-many';
 
@@ -29,10 +29,10 @@ export async function listFilingOffer(reader: Reader, language: Language): Promi
     .limit(MOST_OFFERED);
   if (unfiled.length === 0) return [];
 
-  const names = unfiled.map(({ name }) => name);
-  const [categoryIds, places] = [await fileNames(reader, names), await listCategories(reader, 'place')];
-  return unfiled.flatMap((item) => {
-    const categoryId = categoryIds.get(item.name);
+  const categoryIds = await likelyCategories(reader, unfiled);
+  const places = await listCategories(reader, 'place');
+  return unfiled.flatMap((item, index) => {
+    const categoryId = categoryIds[index];
     if (!categoryId) return [];
     const place = factsOf(item.name, item.unit, language)?.place;
     return { ...item, categoryId, placeId: item.placeId ?? (place ? categoryIdFor(place, places) : null) };

@@ -18,6 +18,7 @@ import { items, stockChanges } from '../schema/stock';
 import { searchTextFor } from '../schema/traits';
 import { renameOpenLine } from '../shopping/add-lines';
 import { rememberFiling } from '../shopping/choices';
+import { likelyCategories } from '../shopping/filing';
 import { isOpenFor } from '../shopping/lines';
 import { type Snapshot, takeSnapshot } from '../snapshot';
 
@@ -48,6 +49,9 @@ export async function saveItem(writer: Writer, draft: ItemDraft): Promise<StockI
 
   const saved = await findItem(writer, draft.id);
   const before = saved ?? blankItem(draft.id, draft);
+  // A guess that the form filled in is no choice of the user's.
+  const [usualCategoryId] =
+    saved || !draft.categoryId ? [before.categoryId] : await likelyCategories(writer, [draft]);
   if (saved) {
     await editHolding(writer, saved, draft);
   } else {
@@ -56,7 +60,7 @@ export async function saveItem(writer: Writer, draft: ItemDraft): Promise<StockI
   }
   const unfiles = (!!before.categoryId && !draft.categoryId) || (!!before.placeId && !draft.placeId);
   await writeFields(writer, { ...draft, leftUnfiled: before.leftUnfiled || unfiles });
-  if (draft.categoryId !== before.categoryId) await rememberFiling(writer, draft.name, draft.categoryId);
+  if (draft.categoryId !== usualCategoryId) await rememberFiling(writer, draft.name, draft.categoryId);
   if (saved) await renameOpenLine(writer, saved, draft, converterFor(saved.unit, draft.unit));
   return null;
 }

@@ -16,6 +16,8 @@ export interface Knowledge {
   open: OpenLine[];
   /** Equal for two ways of writing a name. */
   keyOf(name: string): string;
+  /** Whether it is bought by the piece as well as by weight or packet, as apples and eggs are. */
+  isSoldLoose(name: string): boolean;
   /** Where a name goes that has no filed item or line. */
   categoryOf(name: string, unit?: string): string | null;
 }
@@ -30,6 +32,9 @@ interface Thing extends Named {
 
 /** Fewer grams or millilitres than this are more likely pieces: "500 g tomatoes" and "6 tomatoes" are two lines. */
 const FEWEST_GRAMS = 20 * ONE;
+
+const PIECES = ['', 'pc'];
+const WEIGHTS = ['kg', 'lb', 'pfund', 'livre', '斤', '근'];
 
 function thingsIn({ items, open }: Knowledge): Thing[] {
   const things = new Map<string, Thing>();
@@ -57,6 +62,13 @@ function withWholeName<Wanted extends NewLine>(line: Wanted, names: Set<string>)
   return phrase && note && names.has(foldKey(`${name} (${note})`))
     ? { ...line, name: `${name} (${note})`, note: null }
     : line;
+}
+
+/** "3 apples" are not 3 kg, nor "6 eggs" six boxes. "Apples 3" may well be, and "2 spinach" are two bags. */
+function countsPieces({ name, quantity, omits, phrase }: NewLine, unit: string): boolean {
+  const key = unitKeyOf(unit);
+  if (omits !== 'unit' || !phrase || phrase.startsWith(name) || PIECES.includes(key)) return false;
+  return WEIGHTS.includes(key) || quantity > 2 * ONE || /s\b/.test(name);
 }
 
 /** Which of the things of its name a line means. */
@@ -137,7 +149,10 @@ export function resolve<Wanted extends NewLine>(
   const meant = lines.map((line) => {
     const key = keyOf(line);
     const namesakes = byKey.get(key) ?? [];
-    let thing = thingMeant(line, namesakes, keepBlank.has(key));
+    const candidates = namesakes.filter(
+      ({ unit }) => !(countsPieces(line, unit) && knowledge.isSoldLoose(line.name)),
+    );
+    let thing = thingMeant(line, candidates, keepBlank.has(key));
     if (!thing) {
       thing = { name: line.name, unit: line.unit, item: null, listed: null, quantity: 0 };
       byKey.set(key, [...namesakes, thing]);

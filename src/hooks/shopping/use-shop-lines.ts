@@ -6,12 +6,11 @@ import type { Line, ListCounts, ListFilter, ShopCount } from '@/domain/shopping/
 import { type SummarisedPages, useSummarisedRead } from '@/hooks/use-read';
 import { sumOf } from '@/utils/collections';
 
-const linesWithCounts = withSummary<[ListFilter], Line, ListCounts & { shops: ShopCount[] }>(
-  pageOfLines,
-  summariseList,
-);
+type Summary = ListCounts & { shops: ShopCount[] };
 
-interface ShopLines extends SummarisedPages<Line, ListCounts & { shops: ShopCount[] }>, ListFilter {
+const linesWithCounts = withSummary<[ListFilter], Line, Summary>(pageOfLines, summariseList);
+
+interface ShopLines extends SummarisedPages<Line, Summary>, ListFilter {
   showShop(shop: ListFilter['shop']): void;
 }
 

@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { fileNames } from '@/db/shopping/filing';
+import { likelyCategories } from '@/db/shopping/filing';
 import type { Quantity } from '@/domain/quantity';
 import type { Item } from '@/domain/stock/item';
 import { converted, converts, ratioBetween } from '@/domain/stock/units';
@@ -29,13 +29,13 @@ function useFollowing(form: Form<TypedItem>, name: Follower, value: string | nul
 export function useFiledByName(form: Form<TypedItem>, isNew: boolean): void {
   const name = useWatch({ control: form.control, name: 'name' }).trim();
   const unit = useWatch({ control: form.control, name: 'unit' });
-  const names = isNew && name ? [name] : [];
+  const typed = isNew && name ? [{ name, unit }] : [];
   const goods = useGoods();
-  useFollowing(form, 'categoryId', useRead(fileNames, names)?.get(name));
+  useFollowing(form, 'categoryId', useRead(likelyCategories, typed)?.[0]);
   useFollowing(
     form,
     'placeId',
-    names.length > 0 ? goods?.placeId(goods.find({ name, unit })?.place) : undefined,
+    typed.length > 0 ? goods?.placeId(goods.find({ name, unit })?.place) : undefined,
   );
 }
 

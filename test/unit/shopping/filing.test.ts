@@ -2,8 +2,11 @@ import { deleteCategory } from '@/db/categories';
 import { addTypedLine } from '@/db/paste/paste';
 import { addLines, undoListChange } from '@/db/shopping/add-lines';
 import { editLine, removeOpenLines } from '@/db/shopping/edit-lines';
+import { likelyCategories } from '@/db/shopping/filing';
 import { listLines, pageOfLines, summariseList } from '@/db/shopping/list';
 import { tickLine } from '@/db/shopping/ticks';
+import { saveItem } from '@/db/stock/save-item';
+import { blankItem } from '@/domain/stock/item';
 
 import { dump } from '../../support/household';
 import { goods, openShopper, priced } from '../../support/shopper';
@@ -44,6 +47,20 @@ describe('a category', () => {
     await home.count('Milk', 1, 'L');
     await home.sql(`UPDATE items SET category_id = 'drinks'`);
     expect(await type('1 bottle milk')).toMatchObject({ categoryId: 'drinks' });
+  });
+
+  test('tells tins from fresh, whichever was bought first and however it is added', async () => {
+    await home.write(tickLine, (await type('500 g tomatoes')).id);
+    await home.finish();
+    const [tins, fresh] = [goods('tomatoes', 2, 'cans'), goods('tomatoes', 1, 'kg')];
+    expect(await home.read(likelyCategories, [tins, fresh])).toEqual(['staples', 'produce']);
+    expect(await type('2 cans tomatoes')).toMatchObject({ categoryId: 'staples' });
+  });
+
+  test("that an item's form guessed is not remembered as a choice", async () => {
+    const tins = { ...blankItem('tins', goods('tomatoes', 2, 'cans')), expiryDate: null };
+    await home.write(saveItem, { ...tins, categoryId: 'staples' });
+    expect(await type('500 g tomatoes')).toMatchObject({ categoryId: 'produce' });
   });
 
   test('that was deleted is never guessed', async () => {

@@ -109,6 +109,29 @@ test.each([
   expect(await home.list()).toEqual(['- Eggs 12']);
 });
 
+test.each([
+  [['Apples', 1, 'kg'], '3 apples', '- apples 3'],
+  [['Onions', 2, 'kg'], '1 onion', '- onion 1'],
+  [['Tomatoes', 500, 'g'], '6 tomatoes', '- tomatoes 6'],
+  [['Chicken thighs', 800, 'g'], '2 chicken thighs', '- chicken thighs 2'],
+  [['Eggs', 1, 'box'], '12 eggs', '- eggs 12'],
+  [['Apples', 1, 'kg'], 'apples 3', '- Apples 3 kg'],
+  [['Apples', 4, 'pcs'], '3 apples', '- Apples 3 pcs'],
+  [['Spinach', 1, 'bag'], '2 spinach', '- Spinach 2 bag'],
+  [['Mince', 500, 'g'], '2 mince', '- Mince 1000 g'],
+  [['Baked beans', 2, 'cans'], '4 baked beans', '- Baked beans 4 cans'],
+])('only a count of loose goods is pieces: after %j, %s is %s', async (earlier, typed, listed) => {
+  await bought(...earlier);
+  await type(typed);
+  expect(await home.list()).toEqual([listed]);
+});
+
+test('a suggestion that is the typed thing comes before one that only has its letters', async () => {
+  const names = ['Milk', 'Whole milk', 'Oat milk chocolate', 'Camomile'];
+  for (const name of names) await home.count(name, 1);
+  expect((await home.read(suggestGoods, 'mil')).slice(0, 4).map(({ name }) => name)).toEqual(names);
+});
+
 test('a pasted name with no amount leaves the listed one', async () => {
   await home.add('Eggs', 6);
   await home.write(pasteToList, writtenIn('en', 'eggs'));
