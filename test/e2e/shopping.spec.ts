@@ -245,7 +245,8 @@ test('history offers what is due, the last shelf life and a mark on a high price
   await app.press('Add 2 due');
   await expect(app.screen).toContainText('2 to buy');
   await app.press('Undo');
-  await app.button('Mozzarella 2 packs Bought every 7 days').click({ delay: 900 });
+  await app.press('Something is not due yet');
+  await app.choose('Mozzarella');
   await expect(app.button('Mozzarella 2 packs')).toBeEnabled();
   await app.press('Bananas 6 Bought every 7 days');
   await expect(app.button('Bananas: 6')).toBeVisible();

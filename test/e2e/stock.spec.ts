@@ -177,3 +177,18 @@ test('grams become kilograms in the form, and Finished folds an item away and ca
   await app.press('Finished items (1)');
   await expect(text(app, '0.5 kg on the list')).toBeVisible();
 });
+
+test('on a small phone the stepper is beside the name, and an offer that arrives moves no row', async ({
+  app,
+}) => {
+  await app.page.setViewportSize({ width: 320, height: 640 });
+  await app.open('/items/stock');
+  await addItem(app, { Name: 'Cucumber' });
+  await expect(text(app, 'Fridge')).toBeVisible();
+  const name = await row(app, 'Cucumber').boundingBox();
+  expect((await app.button('Increase Cucumber').boundingBox()).y).toBeLessThan(name.y + name.height / 2);
+
+  await app.sql('UPDATE items SET category_id = NULL');
+  await expect(app.button(/^File 1 item/)).toBeVisible();
+  expect(await row(app, 'Cucumber').boundingBox()).toEqual(name);
+});

@@ -2,14 +2,18 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useTiles } from '@/components/stock/use-tiles';
 import { Button } from '@/components/ui/button';
 import { Card, CardHeader } from '@/components/ui/card';
 import { Inline } from '@/components/ui/layout';
+import { OptionSheet } from '@/components/ui/overlay/option-sheet';
 import { Caption } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
+import { found } from '@/domain/rule-error';
 import type { Offer } from '@/domain/shopping/bought-before';
 import { useAddMissingLines, useRepeatLastTrip } from '@/hooks/shopping/use-shopping';
 import { useBoughtBefore, useDismissOffer } from '@/hooks/shopping/use-shopping-hints';
+import { openSheet } from '@/store/sheets.store';
 
 import { OfferTile } from './offer-tile';
 
@@ -43,12 +47,15 @@ interface Props {
 export function BoughtBefore({ offersRepeat, onPick }: Props): ReactElement | null {
   const { t } = useTranslation();
   const history = useBoughtBefore();
-  const [add, repeat, dismiss] = [useAddMissingLines(), useRepeatLastTrip(), useDismissOffer()];
+  const add = useAddMissingLines();
+  const repeat = useRepeatLastTrip();
   const [shown, setShown] = useState(FIRST_SHOWN);
   const [picks, setPicks] = useState<Picks>({ places: [], itemIds: [] });
+  const tiles = inPlaces(history?.offers ?? [], picks);
+  const names = tiles.slice(0, shown).map(({ name }) => name);
+  const { columns, typeOf } = useTiles(names, 'bare');
   if (!history) return null;
 
-  const tiles = inPlaces(history.offers, picks);
   const due = history.offers.filter(({ dueEvery }) => dueEvery);
   const canRepeat = offersRepeat && history.toRepeat > 0;
   const list = (offers: Offer[]): void =>
@@ -92,8 +99,9 @@ export function BoughtBefore({ offersRepeat, onPick }: Props): ReactElement | nu
             key={offer.itemId}
             offer={offer}
             listed={!!offer.listed}
+            columns={columns}
+            nameType={typeOf(offer.name)}
             onPick={pick}
-            onDismiss={dismiss.run}
           />
         ))}
       </View>
@@ -105,7 +113,24 @@ export function BoughtBefore({ offersRepeat, onPick }: Props): ReactElement | nu
           onPress={() => setShown(shown + MORE_SHOWN)}
         />
       )}
+      {due.length > 0 && <NotDueButton due={due} />}
     </Card>
+  );
+}
+
+function NotDueButton({ due }: { due: Offer[] }): ReactElement {
+  const { t } = useTranslation();
+  const dismiss = useDismissOffer();
+  const label = t('shopping.again.dismiss');
+  const options = due.map((offer, index) => ({ value: index, label: offer.name }));
+  const pick = (index: number): void => dismiss.run(found(due[index]));
+  return (
+    <Button
+      variant="plain"
+      icon="time-outline"
+      label={label}
+      onPress={() => openSheet(<OptionSheet title={label} options={options} value={-1} onPick={pick} />)}
+    />
   );
 }
 

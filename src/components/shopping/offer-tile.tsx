@@ -1,37 +1,34 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { GoodPicture } from '@/components/pictures/good-picture';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { roomFor } from '@/components/ui/whole-words';
-import { RADIUS, SPACE, wash } from '@/constants/theme';
+import { RADIUS, SPACE, TYPE, type TypeStyle, wash } from '@/constants/theme';
+import { ONE } from '@/domain/quantity';
 import type { Offer } from '@/domain/shopping/bought-before';
 import { useFormat } from '@/hooks/use-settings';
 import { themedStyles } from '@/hooks/use-theme';
 
 const DISC = 56;
-const LEAST_WIDTH = 92;
 
 interface Props {
   offer: Offer;
   listed: boolean;
+  columns: number;
+  nameType: TypeStyle;
   onPick(offer: Offer): void;
-  /** Says that it is not due after all. */
-  onDismiss(offer: Offer): void;
 }
 
-export function OfferTile({ offer, listed, onPick, onDismiss }: Props): ReactElement {
-  const { name, picture, categoryId, dueEvery } = offer;
+export function OfferTile({ offer, listed, columns, nameType, onPick }: Props): ReactElement {
+  const { name, quantity, unit, picture, categoryId, dueEvery } = offer;
   const { t } = useTranslation();
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const columns = Math.max(2, Math.min(4, Math.floor(width / fontScale / LEAST_WIDTH)));
-  const fits = roomFor(name, 'caption') <= width / columns - SPACE.sm;
-  const amount = useFormat().quantity(offer.quantity, offer.unit);
+  const amount = useFormat().quantity(quantity, unit);
   const isDue = dueEvery !== null && !listed;
+  const caption = [(quantity !== ONE || unit !== '') && amount, isDue && t('shopping.again.due')];
   return (
     <Touchable
       label={[name, amount, isDue && t('shopping.again.every', { count: dueEvery })]
@@ -39,11 +36,6 @@ export function OfferTile({ offer, listed, onPick, onDismiss }: Props): ReactEle
         .join(' ')}
       disabled={listed}
       onPress={() => onPick(offer)}
-      {...(isDue && {
-        onLongPress: () => onDismiss(offer),
-        accessibilityActions: [{ name: 'longpress', label: t('shopping.again.dismiss') }],
-        onAccessibilityAction: () => onDismiss(offer),
-      })}
       style={[styles.tile, { width: `${100 / columns}%` }]}
     >
       <View style={[styles.disc, isDue && styles.due]}>
@@ -58,7 +50,7 @@ export function OfferTile({ offer, listed, onPick, onDismiss }: Props): ReactEle
           </View>
         )}
       </View>
-      <Text variant={fits ? 'caption' : 'tick'} align="center" style={styles.words}>
+      <Text variant={nameType} align="center" style={styles.words}>
         {name}
       </Text>
       <Text
@@ -66,9 +58,9 @@ export function OfferTile({ offer, listed, onPick, onDismiss }: Props): ReactEle
         variant="tick"
         tone={isDue ? 'accentText' : 'secondary'}
         align="center"
-        style={styles.words}
+        style={[styles.words, styles.caption]}
       >
-        {isDue ? `${amount} · ${t('shopping.again.due')}` : amount}
+        {caption.filter(Boolean).join(' · ')}
       </Text>
     </Touchable>
   );
@@ -94,4 +86,5 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.card,
   },
   words: { alignSelf: 'stretch' },
+  caption: { minHeight: TYPE.tick.lineHeight },
 }));

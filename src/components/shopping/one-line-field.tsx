@@ -29,7 +29,8 @@ export function OneLineField(): ReactElement {
   const [lineId, setLineId] = useState(newId);
   const wholeList = unflattened(text);
   const typed = useListText(wholeList ?? text);
-  const [addTyped, addPicked] = [useAddTypedLine(), useAddLines()];
+  const addTyped = useAddTypedLine();
+  const addPicked = useAddLines();
   const blank = text.trim() === '';
 
   // The field empties at once, so that the first letters of the next line are not wiped with it.

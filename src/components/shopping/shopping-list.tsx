@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Band } from '@/components/ui/band';
 import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Inline } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
@@ -75,7 +76,9 @@ export function ShoppingList(): ReactElement | null {
         />
       )}
       header={
-        !isEmpty && (
+        isEmpty ? (
+          <EmptyList />
+        ) : (
           <>
             <ListSummary {...summary} />
             <ShopChips shops={summary.shops} value={shop} onChange={showShop} />
@@ -88,7 +91,6 @@ export function ShoppingList(): ReactElement | null {
           <BoughtBefore key={today} offersRepeat={!isEmpty} onPick={hold} />
         </>
       }
-      empty={isEmpty && <EmptyList />}
     />
   );
 }
@@ -100,20 +102,22 @@ function EmptyList(): ReactElement | null {
   const repeat = useRepeatLastTrip();
   if (count === undefined) return null;
   return (
-    <EmptyState
-      icon="cart-outline"
-      message={count > 0 ? t('shopping.emptyAgain', { count }) : t('shopping.empty')}
-      action={
-        count > 0
-          ? { variant: 'primary', icon: 'repeat', label: t('shopping.again.repeat'), onPress: repeat.run }
-          : { label: t('shopping.addFirst'), onPress: () => openSheet(<LineSheet />) }
-      }
-      alternative={{
-        icon: 'clipboard-outline',
-        label: t('shopping.pasteWhole'),
-        onPress: () => navigator.navigate('PasteList'),
-      }}
-    />
+    <Card padded>
+      <EmptyState
+        icon="cart-outline"
+        message={count > 0 ? t('shopping.emptyAgain', { count }) : t('shopping.empty')}
+        action={
+          count > 0
+            ? { variant: 'primary', icon: 'repeat', label: t('shopping.again.repeat'), onPress: repeat.run }
+            : { label: t('shopping.addFirst'), onPress: () => openSheet(<LineSheet />) }
+        }
+        alternative={{
+          icon: 'clipboard-outline',
+          label: t('shopping.pasteWhole'),
+          onPress: () => navigator.navigate('PasteList'),
+        }}
+      />
+    </Card>
   );
 }
 

@@ -14,7 +14,8 @@ import { useOneTap } from '@/hooks/use-one-tap';
 import { showFailure } from '@/hooks/use-write';
 import { toggled } from '@/utils/collections';
 
-import { GoneTile, useTileColumns } from './gone-tile';
+import { GoneTile } from './gone-tile';
+import { useTiles } from './use-tiles';
 
 interface Props {
   title: string;
@@ -25,7 +26,7 @@ interface Props {
 /** A screen that asks which of these are gone. The rest are confirmed. */
 export function CheckGrid({ title, note, doubts }: Props): ReactElement {
   const { t } = useTranslation();
-  const columns = useTileColumns();
+  const { columns, typeOf } = useTiles(doubts?.map(({ item }) => item.name) ?? [], 'boxed');
   const saveAnswers = useSaveAnswers();
   const [goneIds, setGoneIds] = useState<string[]>([]);
   const finish = useLeaveGuard(goneIds.length > 0);
@@ -48,7 +49,12 @@ export function CheckGrid({ title, note, doubts }: Props): ReactElement {
         columns={columns}
         header={asks && <Caption align="center">{t('stock.check.hint')}</Caption>}
         renderRow={(doubt) => (
-          <GoneTile doubt={doubt} gone={goneIds.includes(doubt.item.id)} onChange={toggle} />
+          <GoneTile
+            doubt={doubt}
+            gone={goneIds.includes(doubt.item.id)}
+            nameType={typeOf(doubt.item.name)}
+            onChange={toggle}
+          />
         )}
         empty={<EmptyState icon="checkmark-circle-outline" message={t('stock.check.empty')} />}
       />

@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { useCategoryOptions } from '@/components/categories/category-options';
 import { GoodPicture } from '@/components/pictures/good-picture';
-import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
 import { IconDisc } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/layout';
 import { OptionSheet } from '@/components/ui/overlay/option-sheet';
-import { Row } from '@/components/ui/row';
 import { DURATION } from '@/constants/theme';
 import { useQuickCheckLater } from '@/hooks/stock/use-stock-check';
 import { useNavigator } from '@/hooks/use-navigator';
 import { openSheet } from '@/store/sheets.store';
+
+import { OfferBar } from './offer-bar';
 
 const MOST_PICTURES = 3;
 
@@ -23,7 +23,7 @@ export function CheckOffer(): ReactElement | null {
   const doubts = useQuickCheckLater() ?? [];
   const any = doubts.length > 0;
 
-  // A step can settle the last doubt, and the rows must not move from under the next tap.
+  // A step can settle the last doubt, and a list at its end must not move from under the next tap.
   const [lingers, setLingers] = useState(false);
   if (any && !lingers) setLingers(true);
   useEffect(() => {
@@ -35,31 +35,26 @@ export function CheckOffer(): ReactElement | null {
   if (!lingers) return null;
   if (!any) {
     return (
-      <Card>
-        <Row
-          icon={<IconDisc name="checkmark" tone="positive" />}
-          title={t('stock.check.title')}
-          caption={t('stock.check.empty')}
-        />
-      </Card>
+      <OfferBar
+        icon={<IconDisc name="checkmark" tone="positive" />}
+        title={t('stock.check.title')}
+        caption={t('stock.check.empty')}
+      />
     );
   }
   return (
-    <Card>
-      <Row
-        chevron
-        icon={
-          <Inline nowrap gap="xxs">
-            {doubts.slice(0, MOST_PICTURES).map(({ item: { id, name, picture, categoryId } }) => (
-              <GoodPicture key={id} name={name} picture={picture} categoryId={categoryId} size={26} />
-            ))}
-          </Inline>
-        }
-        title={t('stock.check.title')}
-        caption={t('stock.check.offer', { count: doubts.length })}
-        onPress={() => navigator.navigate('StockCheck')}
-      />
-    </Card>
+    <OfferBar
+      icon={
+        <Inline nowrap gap="xxs">
+          {doubts.slice(0, MOST_PICTURES).map(({ item: { id, name, picture, categoryId } }) => (
+            <GoodPicture key={id} name={name} picture={picture} categoryId={categoryId} size={26} />
+          ))}
+        </Inline>
+      }
+      title={t('stock.check.title')}
+      caption={t('stock.check.offer', { count: doubts.length })}
+      onPress={() => navigator.navigate('StockCheck')}
+    />
   );
 }
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { CategoryIcon } from '@/components/categories/category-icon';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { IconDisc } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/layout';
@@ -17,6 +16,8 @@ import { useSheet } from '@/hooks/use-sheet';
 import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
 
+import { OfferBar } from './offer-bar';
+
 /** Offers to file the items that have no category. Either answer ends it for them. */
 export function FilingOffer(): ReactElement | null {
   const { t } = useTranslation();
@@ -24,15 +25,12 @@ export function FilingOffer(): ReactElement | null {
   if (!offer?.length) return null;
   const title = t('stock.filing.offer', { count: offer.length });
   return (
-    <Card>
-      <Row
-        chevron
-        icon={<IconDisc name="pricetags" />}
-        title={title}
-        caption={t('stock.filing.preview')}
-        onPress={() => openSheet(<FilingSheet title={title} offer={offer} />)}
-      />
-    </Card>
+    <OfferBar
+      icon={<IconDisc name="pricetags" />}
+      title={title}
+      caption={t('stock.filing.preview')}
+      onPress={() => openSheet(<FilingSheet title={title} offer={offer} />)}
+    />
   );
 }
 

@@ -1,37 +1,33 @@
 import { type ReactElement, use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 
 import { GoodPicture } from '@/components/pictures/good-picture';
 import { Surface } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, SPACE } from '@/constants/theme';
+import { RADIUS, SPACE, type TypeStyle } from '@/constants/theme';
 import type { Doubt } from '@/domain/stock/check';
 import { totalOf } from '@/domain/stock/holding';
 import { useServices } from '@/hooks/use-app';
 import { useFormat } from '@/hooks/use-settings';
 import { themedStyles } from '@/hooks/use-theme';
 
-const TILE_WIDTH = 104;
-
-/** How many tiles fit across, at the phone's text size. */
-export function useTileColumns(): number {
-  const { width } = useSafeAreaFrame();
-  const { fontScale } = useWindowDimensions();
-  return Math.max(2, Math.floor(width / (TILE_WIDTH * fontScale)));
-}
-
 interface Props {
   doubt: Doubt;
   gone: boolean;
+  nameType: TypeStyle;
   onChange(itemId: string, gone: boolean): void;
 }
 
-/** Some stock as a picture. A tap ticks it off as gone. */
-export function GoneTile({ doubt: { item, portions, whole }, gone, onChange }: Props): ReactElement {
+/** Some stock as a picture. A tap ticks it off as gone, and says so, since a tick alone could mean "still here". */
+export function GoneTile({
+  doubt: { item, portions, whole },
+  gone,
+  nameType,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const styles = useStyles();
@@ -57,11 +53,20 @@ export function GoneTile({ doubt: { item, portions, whole }, gone, onChange }: P
       onPress={toggle}
       style={[styles.tile, styles[surface]]}
     >
-      <View style={gone && styles.faded}>
-        <GoodPicture name={name} picture={item.picture} categoryId={item.categoryId} />
+      <View style={styles.picture}>
+        <View style={gone && styles.faded}>
+          <GoodPicture name={name} picture={item.picture} categoryId={item.categoryId} />
+        </View>
+        {gone && (
+          <View style={styles.stamp}>
+            <Text variant="tick" tone="onAccent">
+              {t('stock.check.stamp')}
+            </Text>
+          </View>
+        )}
       </View>
       <Text
-        variant="caption"
+        variant={nameType}
         tone={gone ? 'secondary' : 'text'}
         align="center"
         style={[styles.words, gone && styles.struck]}
@@ -90,6 +95,13 @@ const useStyles = themedStyles((theme) => ({
   page: { backgroundColor: theme.card },
   card: { backgroundColor: theme.page },
   words: { alignSelf: 'stretch' },
+  picture: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'flex-end' },
+  stamp: {
+    position: 'absolute',
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: theme.accent,
+  },
   faded: { opacity: 0.45 },
   struck: { textDecorationLine: 'line-through' },
   mark: { position: 'absolute', top: SPACE.xs, right: SPACE.xs },

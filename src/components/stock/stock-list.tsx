@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useCategoryOptions } from '@/components/categories/category-options';
 import { Band } from '@/components/ui/band';
@@ -13,6 +14,8 @@ import { useOneTap } from '@/hooks/use-one-tap';
 
 import { StockRow, type StockRowActions } from './stock-row';
 
+const ROOMY_WIDTH = 375;
+
 interface Props extends StockRows {
   header: ReactNode;
   empty: ReactNode;
@@ -22,6 +25,7 @@ export function StockList({ hold, finished, empty, ...list }: Props): ReactEleme
   const { t } = useTranslation();
   const navigator = useNavigator();
   const places = useCategoryOptions('place');
+  const narrow = useWindowDimensions().width < ROOMY_WIDTH;
   const step = useStepItem();
   const setQuantity = useSetItemQuantity();
   const finish = useOneTap(useFinishItem().run);
@@ -37,6 +41,7 @@ export function StockList({ hold, finished, empty, ...list }: Props): ReactEleme
   return (
     <List
       {...list}
+      inset={narrow ? 'edge' : 'icon'}
       keyOf={({ id }) => id}
       groupOf={({ folded }) => (folded ? 'finished' : null)}
       renderBand={({ folded }) => folded && <Band title={t('stock.finished.button')} />}
@@ -44,6 +49,7 @@ export function StockList({ hold, finished, empty, ...list }: Props): ReactEleme
         <StockRow
           item={item}
           places={places.flatMap(({ value, label }) => (placesOf(item).includes(value) ? label : []))}
+          narrow={narrow}
           actions={actions}
         />
       )}

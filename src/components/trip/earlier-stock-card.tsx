@@ -3,7 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { GoneTile, useTileColumns } from '@/components/stock/gone-tile';
+import { GoneTile } from '@/components/stock/gone-tile';
+import { useTiles } from '@/components/stock/use-tiles';
 import { Button } from '@/components/ui/button';
 import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { Checkbox } from '@/components/ui/checkbox';
@@ -29,13 +30,14 @@ const namesOf = (doubts: readonly Doubt[]): string => doubts.map(({ item }) => i
 export function EarlierStockCard({ form, lines, overdue }: Props): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
-  const columns = useTileColumns();
   const [unfolded, setUnfolded] = useState(false);
   const { control } = form;
   const [answers, clearsOverdue, date] = useWatch({ control, name: ['gone', 'clearsOverdue', 'date'] });
   const leftOutIds = useWatch({ control, name: 'edits', compute: leftOutIdsOf });
 
   const found = earlierStockIn(lines, leftOutIds, date ?? today);
+  const names = found.map(({ item }) => item.name);
+  const { columns, typeOf } = useTiles(names, 'boxed');
   if (found.length === 0 && overdue.length === 0) return null;
 
   const stocks = [...found.filter((one) => one.likelyGone), ...found.filter((one) => !one.likelyGone)];
@@ -59,6 +61,7 @@ export function EarlierStockCard({ form, lines, overdue }: Props): ReactElement 
                   <GoneTile
                     doubt={stock}
                     gone={isGone(stock)}
+                    nameType={typeOf(stock.item.name)}
                     onChange={(id, gone) => form.set('gone', { ...answers, [id]: gone })}
                   />
                 </View>

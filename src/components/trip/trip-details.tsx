@@ -37,7 +37,6 @@ export function TripDetails({ form, lines, shops }: Props): ReactElement {
       <FormGroup>
         <TripTotal form={form} lines={lines} />
         <AmountField optional form={form} name="receipt" label={t('trip.receipt')} />
-        {recordsExpense && <PhotosField form={form} name="photos" label={t('photos.receipt')} />}
         <DayField form={form} name="date" label={t('fields.date')} />
         <View>
           <TextField form={form} name="shop" label={t('trip.shop')} placeholder={t('fields.optional')} />
@@ -54,6 +53,7 @@ export function TripDetails({ form, lines, shops }: Props): ReactElement {
           )}
         </View>
         {recordsExpense && <CategoryField form={form} name="categoryId" scope="expense" />}
+        {recordsExpense && <PhotosField form={form} name="photos" label={t('photos.receipt')} />}
       </FormGroup>
       {recordsExpense && <TripSharing form={form} lines={lines} />}
       <MoreFields form={form} names={['note']} open={!recordsExpense || note !== ''}>

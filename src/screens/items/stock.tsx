@@ -54,8 +54,6 @@ function Body(): ReactElement {
               />
               {!!stock.rows?.length && <StocktakeChip placeId={search.placeId} />}
             </ChipRow>
-            {(filter === 'all' || filter === 'expired') && !view.narrowed && <CheckOffer />}
-            {filter === 'all' && !view.narrowed && <FilingOffer />}
             {filter === 'low' && !!stock.rows?.length && (
               <Button
                 icon="cart-outline"
@@ -67,6 +65,9 @@ function Body(): ReactElement {
         }
         empty={<EmptyStock view={view} />}
       />
+      {/* These arrive after the rows, so above them they would move the list under the finger. */}
+      {filter === 'all' && !view.narrowed && <FilingOffer />}
+      {(filter === 'all' || filter === 'expired') && !view.narrowed && <CheckOffer />}
     </>
   );
 }

@@ -78,6 +78,24 @@ tour('stock with long names and large figures', async ({ app, look }) => {
   await look('item-long');
 });
 
+tour('picture grids with long words', async ({ app, look }) => {
+  const text = 'Mehrkornbrötchen\nHähnchenbrustfilet\nSpülmaschinentabs\nMilk\nLettuce';
+  await app.open(`/paste?text=${encodeURIComponent(text)}`);
+  await app.press(/^Add to list/);
+  await app.goTo('Items');
+  await app.page.evaluate(() => window.controls.tickWholeList());
+  await app.press('Finish trip');
+  await app.press('Save');
+  await centre(app.button('Spülmaschinentabs 1'));
+  await look('bought-before-long');
+  await app.sql(`UPDATE items SET place_id = 'fridge'`);
+  await app.goTo('Stock');
+  await app.press('Stocktake');
+  await app.choose('Fridge');
+  await app.role('checkbox', /^Milk/).click();
+  await look('stocktake-long');
+});
+
 tour('categories', async ({ app, look }) => {
   await app.open('/categories/expense');
   await app.loadSample();
