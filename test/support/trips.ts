@@ -26,7 +26,7 @@ export async function openTripper() {
     }));
     const read = tripSchema(rules).parse({
       ...{ date: tripDayOf(lines), shop: '', receipt: '', note: '', categoryId: 'groceries' },
-      ...{ recordsExpense: true, clearsOverdue: true, ...typed },
+      ...{ recordsExpense: true, clearsOverdue: true, photos: [], ...typed },
       edits: Object.fromEntries(lines.map(({ id, name }) => [id, edits[name]])),
       gone: Object.fromEntries(lines.map(({ itemId, name }) => [itemId, gone[name]])),
     });
