@@ -42,14 +42,16 @@ const moveToNewPhone = (): Promise<void> =>
     for (const key of ['phoneState', 'notifications']) localStorage.removeItem(key);
   });
 
+const putInPlace = (database: File): Promise<unknown> =>
+  services.backups.receive(pickedFileOf(database), LIVE_FILE);
+
 /** Zeroes the last 4 KB of the database's page that holds this text, as a failing disk might. */
 const damagePageWith = (text: string): Promise<void> =>
   whileClosed(async () => {
     const bytes = await bytesOf(await contentOf(LIVE_FILE));
     const pageSize = new DataView(bytes.buffer).getUint16(16);
     const end = Math.ceil(new TextDecoder('latin1').decode(bytes).indexOf(text) / pageSize) * pageSize;
-    const damaged = new File([blobOf(bytes.fill(0, end - 4096, end))], LIVE_FILE);
-    await services.backups.receive(pickedFileOf(damaged), LIVE_FILE);
+    await putInPlace(new File([blobOf(bytes.fill(0, end - 4096, end))], LIVE_FILE));
   });
 
 /** What the panel can do. Browser tests and scripts reach it as `window.controls`. */
@@ -60,6 +62,8 @@ export const controls = {
   allowCamera,
   moveToNewPhone,
   damagePageWith,
+  /** As after an update, when the database is an earlier release's. */
+  startOn: (database: File): Promise<void> => whileClosed(() => putInPlace(database)),
   resume,
   loadSample: (): Promise<void> => fill(addSampleHousehold),
   tickWholeList: (): Promise<void> =>
@@ -70,6 +74,7 @@ export const controls = {
     setClock(instant);
     resume();
   },
+  listSafetyCopies: services.backups.list,
   listPhotos: services.photos.list,
   /** With the thumbnail that a photo has once a list has shown it. */
   async writePhoto(name: string, bytes: Uint8Array): Promise<void> {
