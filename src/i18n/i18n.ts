@@ -2,15 +2,9 @@ import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
 import type { Language } from '@/domain/language';
+import { memoize } from '@/utils/memoize';
 
-import de from './catalogues/de';
-import en from './catalogues/en';
-import es from './catalogues/es';
-import fr from './catalogues/fr';
-import ja from './catalogues/ja';
-import ko from './catalogues/ko';
-import zhHans from './catalogues/zh-Hans';
-import zhHant from './catalogues/zh-Hant';
+import type en from './catalogues/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -18,16 +12,18 @@ declare module 'i18next' {
   }
 }
 
-/** Each is a function, so that a catalogue is evaluated only when it is needed. */
+/** A catalogue is evaluated only when it is needed. Metro does not put off a default import. */
 export const CATALOGUES: Record<Language, () => Pick<typeof en, 'builtIn'>> = {
-  en: () => en,
-  'zh-Hans': () => zhHans,
-  'zh-Hant': () => zhHant,
-  ja: () => ja,
-  ko: () => ko,
-  es: () => es,
-  fr: () => fr,
-  de: () => de,
+  /* eslint-disable @typescript-eslint/no-require-imports */
+  en: () => require('./catalogues/en').default,
+  'zh-Hans': () => require('./catalogues/zh-Hans').default,
+  'zh-Hant': () => require('./catalogues/zh-Hant').default,
+  ja: () => require('./catalogues/ja').default,
+  ko: () => require('./catalogues/ko').default,
+  es: () => require('./catalogues/es').default,
+  fr: () => require('./catalogues/fr').default,
+  de: () => require('./catalogues/de').default,
+  /* eslint-enable @typescript-eslint/no-require-imports */
 };
 
 /** Components use `useTranslation`; code outside React uses `i18n.t`. */
@@ -37,8 +33,13 @@ void i18n.use(initReactI18next).init({
   resources: {},
   initAsync: false,
   fallbackLng: false,
+  nsSeparator: false,
   interpolation: { escapeValue: false },
 });
+
+// i18next's own `number` builds a formatter for each new count.
+const numberFormatIn = memoize((language: string) => new Intl.NumberFormat(language));
+i18n.services.formatter?.add('number', (value, language = 'en') => numberFormatIn(language).format(value));
 
 export function switchLanguage(language: Language): void {
   if (i18n.language === language) return;

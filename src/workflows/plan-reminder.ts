@@ -1,4 +1,5 @@
 import { Mutex } from 'async-mutex';
+import type { ParseKeys, TFunction } from 'i18next';
 
 import { tabOf } from '@/constants/routes';
 import type { Reader } from '@/db/database';
@@ -17,6 +18,7 @@ import type { Services } from '@/services/services';
 import { addDays } from '@/utils/days';
 import { instantOf } from '@/utils/instant';
 import { localTimeAt } from '@/utils/local-time';
+import { memoize } from '@/utils/memoize';
 
 import type { AppContext } from './context';
 
@@ -46,13 +48,21 @@ async function settledSettings({ database, services: { clock } }: AppContext): P
   return database.read(getSettings);
 }
 
+const translate = memoize((lng: string, key: ParseKeys, values: string): string =>
+  i18n.t(key, { ...(JSON.parse(values) as { count?: number }), lng }),
+);
+
+/** Translating would be half of a plan's work, and its phrases recur from day to day and from plan to plan. */
+const rememberingT = ((key: ParseKeys, values: object = {}) =>
+  translate(i18n.language, key, JSON.stringify(values))) as TFunction;
+
 function reminderFor({ clock, shell }: Services, settings: Settings, summary: DaySummary): DatedReminder {
   const { day } = summary;
   const { section, filter } = targetOf(summary, settings.expiryWindow);
   return {
     day,
     at: instantOf({ day, time: settings.reminderTime }, clock.timeZone()),
-    ...reminderText(i18n.t, summary),
+    ...reminderText(rememberingT, summary),
     link: shell.linkTo(`/${tabOf(section).toLowerCase()}/${section}${filter ? `?filter=${filter}` : ''}`),
   };
 }

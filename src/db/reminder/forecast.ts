@@ -51,10 +51,9 @@ export async function readForecast(
   subjects: readonly ReminderSubject[],
   horizon: Horizon,
 ): Promise<Forecast> {
-  const forecast = quietForecast(reader.today, horizon);
   const last = addDays(reader.today, horizon.length - 1);
-  for (const subject of subjects) Object.assign(forecast, await PARTS[subject](reader, { ...horizon, last }));
-  return forecast;
+  const parts = await Promise.all(subjects.map((subject) => PARTS[subject](reader, { ...horizon, last })));
+  return Object.assign(quietForecast(reader.today, horizon), ...parts);
 }
 
 export const readTodaysSummary = async (

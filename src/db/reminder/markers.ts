@@ -6,7 +6,7 @@ import type { Day } from '@/utils/days';
 import type { Writer } from '../database';
 import { cravings } from '../schema/savings';
 import { namedCravings } from '../schema/settings';
-import { updateSettings } from '../settings';
+import { getSettings, updateSettings } from '../settings';
 
 // No code of ours runs when a reminder fires. So what the next one says is noted when it is planned,
 // and counts as said once its time has passed.
@@ -19,7 +19,8 @@ export async function noteNextReminder(
   const named = leads
     .filter(({ topic }) => topic === 'cravings')
     .map(({ id, count }) => ({ cravingId: id, thoughtCount: count }));
-  await updateSettings(writer, { nextReminderAt: at });
+  // Most queries read the settings, and would all be read again.
+  if ((await getSettings(writer)).nextReminderAt !== at) await updateSettings(writer, { nextReminderAt: at });
   await writer.db.delete(namedCravings);
   if (named.length > 0) await writer.db.insert(namedCravings).values(named);
 }
