@@ -9,6 +9,7 @@ import {
   type Resolver,
   useForm as useHookForm,
 } from 'react-hook-form';
+import useLatestCallback from 'use-latest-callback';
 import type { z } from 'zod';
 
 import { type FieldRules, fieldRules } from '@/domain/field-rules';
@@ -82,15 +83,18 @@ export function useForm<Typed extends FieldValues, Values>({
         .catch(reject);
     });
 
+  // It stays the same from render to render, and so does the form, so its fields are not drawn again.
+  const submit = useLatestCallback(async () => {
+    if (saving.current) return false;
+    saving.current = true;
+    return checkAndSave().finally(() => {
+      saving.current = false;
+    });
+  });
+
   return {
     control: form.control as unknown as Control<Typed>,
-    submit: async () => {
-      if (saving.current) return false;
-      saving.current = true;
-      return checkAndSave().finally(() => {
-        saving.current = false;
-      });
-    },
+    submit,
     set: (name, value) =>
       form.setValue(name, value, { shouldDirty: true, shouldValidate: form.getFieldState(name).invalid }),
     reset: (values) => form.reset(values, { keepFieldsRef: true }),

@@ -2,7 +2,6 @@ import {
   keepPreviousData,
   type QueryKey,
   type QueryState,
-  useInfiniteQuery,
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
@@ -91,23 +90,37 @@ export interface Paged<Row> {
   loadMore(): void;
 }
 
+interface Pages<Result> {
+  pages: Result[];
+  /** How many rows they asked for. With fewer, the list has ended. */
+  asked: number;
+}
+
 function usePages<Args extends unknown[], Result, Row>(
   query: Query<[Page, ...Args], Result>,
   args: Args,
   rowsOf: (page: Result) => Row[],
 ): [Paged<Row>, first: Result | undefined] {
   const { database } = useApp();
-  const { data, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const { data, refetch } = useQuery<Pages<Result>>({
     ...useReadOptions('now', query, args),
-    queryFn: ({ pageParam }) => database.read(query, { limit: PAGE_SIZE, offset: pageParam }, ...args),
-    initialPageParam: 0,
-    getNextPageParam: (page, _, offset) => (rowsOf(page).length < PAGE_SIZE ? undefined : offset + PAGE_SIZE),
+    // It adds the next page. After a change it reads all its rows as one, where `useInfiniteQuery` would go page by page.
+    queryFn: async ({ client, queryKey }) => {
+      const state = client.getQueryState<Pages<Result>>(queryKey);
+      const { pages, asked } = state?.data ?? { pages: [], asked: 0 };
+      if (asked > 0 && state?.isInvalidated)
+        return { pages: [await database.read(query, { offset: 0, limit: asked }, ...args)], asked };
+      const next = await database.read(query, { offset: asked, limit: PAGE_SIZE }, ...args);
+      return { pages: [...pages, next], asked: asked + PAGE_SIZE };
+    },
   });
-  const pages = useKeptWhileClosing(data)?.pages;
+  const shown = useKeptWhileClosing(data);
+  const rows = shown?.pages.flatMap(rowsOf);
+  const hasMore = rows !== undefined && shown !== undefined && rows.length >= shown.asked;
   const loadMore = (): void => {
-    if (hasNextPage) void fetchNextPage({ cancelRefetch: false });
+    if (hasMore) void refetch({ cancelRefetch: false });
   };
-  return [{ rows: pages?.flatMap(rowsOf), loadMore }, pages?.[0]];
+  return [{ rows, loadMore }, shown?.pages[0]];
 }
 
 /** Like `useRead`, for a list too long to read at once. */
