@@ -89,6 +89,21 @@ const sumByMonthAndCategory = (
     FROM json_each(${JSON.stringify(shown.map((month) => months.span(month)))}) AS span CROSS JOIN ${expenses}
     WHERE ${isLive} AND ${expenses.date} BETWEEN span.value ->> 'from' AND span.value ->> 'to' GROUP BY 1, 2`);
 
+const spentOn = (category: Category | null, spending: readonly Spending[], monthIndex: number): Money =>
+  sumOf(spending, ([index, id, total]) =>
+    index === monthIndex && (!category || category.id === id) ? total : 0,
+  );
+
+/** Tells what a category cost in a month, or with null what all did. */
+export async function readSpending(
+  reader: Reader,
+  months: Months,
+  month: Month,
+): Promise<(category: Category | null) => Money> {
+  const spending = await sumByMonthAndCategory(reader, months, [month]);
+  return (category) => spentOn(category, spending, 0);
+}
+
 /** The budgets of a month, and then of each of the `following` ones if their limits stay as they are. */
 export async function readStandings(
   reader: Reader,
@@ -110,9 +125,7 @@ export async function readStandings(
   return shown.flatMap((shownMonth, monthIndex) =>
     inForce.map((budget) => {
       const { category, term } = budget;
-      const spent = sumOf(spending, ([index, id, total]) =>
-        index === monthIndex && (!category || category.id === id) ? total : 0,
-      );
+      const spent = spentOn(category, spending, monthIndex);
       const [carryOver, carried] = [carries.has(budget), carries.get(budget) ?? 0];
       const limit = term.monthlyLimit + carried;
       if (carryOver) carries.set(budget, limit - spent);

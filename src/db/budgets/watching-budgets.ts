@@ -1,17 +1,25 @@
 import { type AnyBudget, crossedBudget } from '@/domain/budgets/budget';
 
 import type { Write, Writer } from '../database';
-import { readHistories, readStandings } from './standing';
+import { readHistories, readSpending, readStandings } from './standing';
 
-/** Runs a write, and tells which of this month's budgets it took past a threshold. */
+/** Runs a write, and tells which budget it took past a threshold by adding to this month's spending. */
 export async function watchingBudgets<Args extends unknown[], Result>(
   writer: Writer,
   write: Write<Args, Result>,
   ...args: Args
 ): Promise<{ result: Result; crossed: AnyBudget | null }> {
-  const all = await readHistories(writer);
-  const month = all.months.of(writer.today);
-  const before = await readStandings(writer, all, month);
+  const { months, histories } = await readHistories(writer);
+  if (histories.length === 0) return { result: await write(writer, ...args), crossed: null };
+
+  const month = months.of(writer.today);
+  const spentBefore = await readSpending(writer, months, month);
   const result = await write(writer, ...args);
-  return { result, crossed: crossedBudget(before, await readStandings(writer, all, month)) };
+  const spentAfter = await readSpending(writer, months, month);
+
+  // Carry-over sums years of entries, so it is read once, and only for the budgets that the write touched.
+  const touched = histories.filter(({ category }) => spentAfter(category) > spentBefore(category));
+  const after = await readStandings(writer, { months, histories: touched }, month);
+  const before = after.map((budget) => ({ ...budget, spent: spentBefore(budget.category) }));
+  return { result, crossed: crossedBudget(before, after) };
 }
