@@ -50,11 +50,12 @@ export const isDay = (column: SQLiteColumn): CheckBuilder => rule(column, 'is_da
 export const isMonth = (column: SQLiteColumn): CheckBuilder =>
   rule(column, 'is_month', realDay(sql`(${column} || '-01')`));
 
+/** Most are empty, and are spared the parsing. */
 export const isList = (column: SQLiteColumn, max: number = LIMITS.tags): CheckBuilder =>
   rule(
     column,
     'is_list',
-    sql`json_valid(${column}) AND json_type(${column}) = 'array' AND json_array_length(${column}) <= ${literal(max)}`,
+    sql`${column} = '[]' OR json_valid(${column}) AND json_type(${column}) = 'array' AND json_array_length(${column}) <= ${literal(max)}`,
   );
 
 export const isPriced = (table: { price: SQLiteColumn; priceQuantity: SQLiteColumn }): CheckBuilder[] => [
