@@ -19,6 +19,8 @@ DROP INDEX `bill_instances_by_status`;
 DROP INDEX `bill_instances_expense_id_unique`;
 DROP INDEX `chore_tasks_by_date`;
 DROP INDEX `chore_tasks_open`;
+DROP INDEX `cravings_by_decision`;
+DROP INDEX `cravings_expense_id_unique`;
 DROP INDEX `expenses_in_trash`;
 DROP INDEX `expenses_live_by_date`;
 DROP INDEX `items_by_category`;
@@ -166,7 +168,7 @@ CREATE TABLE `new_chores` (
 	CONSTRAINT `title_length` CHECK(length(`title`) BETWEEN 1 AND 80),
 	CONSTRAINT `cycle_known` CHECK(`cycle` = 'once' OR `cycle` = 'daily' OR `cycle` = 'weekly' OR `cycle` = 'monthly' OR `cycle` = 'after_done'),
 	CONSTRAINT `every_in_range` CHECK(`every` BETWEEN 1 AND 999),
-	CONSTRAINT `weekdays_is_list` CHECK(json_valid(`weekdays`) AND json_type(`weekdays`) = 'array' AND json_array_length(`weekdays`) <= 7),
+	CONSTRAINT `weekdays_is_list` CHECK(`weekdays` = '[]' OR json_valid(`weekdays`) AND json_type(`weekdays`) = 'array' AND json_array_length(`weekdays`) <= 7),
 	CONSTRAINT `weekdays_known` CHECK(ltrim(`weekdays`, '[], 0123456') = '' AND `weekdays` NOT GLOB '*[0-6][0-6]*'),
 	CONSTRAINT `weekly_has_weekday` CHECK(`cycle` <> 'weekly' OR json_array_length(`weekdays`) > 0),
 	CONSTRAINT `month_day_in_range` CHECK(`month_day` BETWEEN 1 AND 31),
@@ -174,12 +176,40 @@ CREATE TABLE `new_chores` (
 	CONSTRAINT `week_start_in_range` CHECK(`week_start` BETWEEN 0 AND 6),
 	CONSTRAINT `starts_on_is_day` CHECK(`starts_on` IS date(`starts_on`, '+0 days') AND `starts_on` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `due_on_is_day` CHECK(`due_on` IS date(`due_on`, '+0 days') AND `due_on` BETWEEN '1900-01-01' AND '2199-12-31'),
-	CONSTRAINT `rota_is_list` CHECK(json_valid(`rota`) AND json_type(`rota`) = 'array' AND json_array_length(`rota`) <= 20),
+	CONSTRAINT `rota_is_list` CHECK(`rota` = '[]' OR json_valid(`rota`) AND json_type(`rota`) = 'array' AND json_array_length(`rota`) <= 20),
 	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
 ) STRICT;
 INSERT INTO `new_chores` (`id`, `title`, `cycle`, `every`, `weekdays`, `month_day`, `starts_on`, `search_text`, `created_at`) SELECT `id`, `title`, `cycle`, `every`, `weekdays`, `month_day`, `starts_on`, `search_text`, `created_at` FROM `chores` ORDER BY rowid;
 DROP TABLE `chores`;
 ALTER TABLE `new_chores` RENAME TO `chores`;
+CREATE TABLE `new_cravings` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`price` integer,
+	`thought_count` integer DEFAULT 0 NOT NULL,
+	`threshold` integer NOT NULL,
+	`tags` text NOT NULL,
+	`status` text NOT NULL,
+	`decided_on` text,
+	`expense_id` text,
+	`last_reminded_count` integer DEFAULT 0 NOT NULL,
+	`search_text` text NOT NULL,
+	`created_at` integer NOT NULL,
+	FOREIGN KEY (`expense_id`) REFERENCES `expenses`(`id`) ON UPDATE no action ON DELETE set null,
+	CONSTRAINT `name_length` CHECK(length(`name`) BETWEEN 1 AND 80),
+	CONSTRAINT `price_in_range` CHECK(`price` BETWEEN 1 AND 100000000000),
+	CONSTRAINT `thought_count_in_range` CHECK(`thought_count` BETWEEN 0 AND 100000000000000),
+	CONSTRAINT `threshold_in_range` CHECK(`threshold` BETWEEN 1 AND 999),
+	CONSTRAINT `tags_is_list` CHECK(`tags` = '[]' OR json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 4),
+	CONSTRAINT `status_known` CHECK(`status` = 'active' OR `status` = 'resisted' OR `status` = 'bought'),
+	CONSTRAINT `decided_on_is_day` CHECK(`decided_on` IS date(`decided_on`, '+0 days') AND `decided_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `decided_has_day` CHECK((`status` = 'active') = (`decided_on` IS NULL)),
+	CONSTRAINT `last_reminded_count_in_range` CHECK(`last_reminded_count` BETWEEN 0 AND 100000000000000),
+	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
+) STRICT;
+INSERT INTO `new_cravings` (`id`, `name`, `price`, `thought_count`, `threshold`, `tags`, `status`, `decided_on`, `expense_id`, `last_reminded_count`, `search_text`, `created_at`) SELECT `id`, `name`, `price`, `thought_count`, `threshold`, `tags`, `status`, `decided_on`, `expense_id`, `last_reminded_count`, `search_text`, `created_at` FROM `cravings` ORDER BY rowid;
+DROP TABLE `cravings`;
+ALTER TABLE `new_cravings` RENAME TO `cravings`;
 CREATE TABLE `new_date_events` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
@@ -201,7 +231,7 @@ CREATE TABLE `new_date_events` (
 	CONSTRAINT `yearly_in_range` CHECK(`yearly` BETWEEN 0 AND 1),
 	CONSTRAINT `pinned_in_range` CHECK(`pinned` BETWEEN 0 AND 1),
 	CONSTRAINT `warn_days_known` CHECK(`warn_days` = 0 OR `warn_days` = 1 OR `warn_days` = 3 OR `warn_days` = 7 OR `warn_days` = 14 OR `warn_days` = 30 OR `warn_days` = 90),
-	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `tags_is_list` CHECK(`tags` = '[]' OR json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
 	CONSTRAINT `lunar_is_day` CHECK(`lunar` IS NULL OR (json_valid(`lunar`) AND `lunar` ->> 'calendar' IN ('chinese', 'korean')
           AND json_type(`lunar`, '$.month') = 'integer' AND `lunar` ->> 'month' BETWEEN 1 AND 12
           AND json_type(`lunar`, '$.day') = 'integer' AND `lunar` ->> 'day' BETWEEN 1 AND 30
@@ -245,8 +275,8 @@ CREATE TABLE `new_expenses` (
 	CONSTRAINT `income_is_no_refund` CHECK(NOT (`income` AND `refund`)),
 	CONSTRAINT `date_is_day` CHECK(`date` IS date(`date`, '+0 days') AND `date` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `note_length` CHECK(length(`note`) BETWEEN 1 AND 500),
-	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
-	CONSTRAINT `photos_is_list` CHECK(json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
+	CONSTRAINT `tags_is_list` CHECK(`tags` = '[]' OR json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `photos_is_list` CHECK(`photos` = '[]' OR json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
 	CONSTRAINT `photos_is_bare_name` CHECK(instr(`photos`, '/') = 0),
 	CONSTRAINT `original_amount_in_range` CHECK(`original_amount` BETWEEN 1 AND 100000000000),
 	CONSTRAINT `original_currency_is_code` CHECK(`original_currency` GLOB '[A-Z][A-Z][A-Z]'),
@@ -331,10 +361,10 @@ CREATE TABLE `new_items` (
 	CONSTRAINT `price_has_quantity` CHECK((`price` IS NULL) = (`price_quantity` IS NULL)),
 	CONSTRAINT `usage_count_in_range` CHECK(`usage_count` BETWEEN 0 AND 100000000000000),
 	CONSTRAINT `favourite_in_range` CHECK(`favourite` BETWEEN 0 AND 1),
-	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `tags_is_list` CHECK(`tags` = '[]' OR json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
 	CONSTRAINT `note_length` CHECK(length(`note`) BETWEEN 1 AND 500),
 	CONSTRAINT `warranty_until_is_day` CHECK(`warranty_until` IS date(`warranty_until`, '+0 days') AND `warranty_until` BETWEEN '1900-01-01' AND '2199-12-31'),
-	CONSTRAINT `photos_is_list` CHECK(json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
+	CONSTRAINT `photos_is_list` CHECK(`photos` = '[]' OR json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
 	CONSTRAINT `photos_is_bare_name` CHECK(instr(`photos`, '/') = 0),
 	CONSTRAINT `keeps_opened_in_range` CHECK(`keeps_opened` BETWEEN 1 AND 2190),
 	CONSTRAINT `checked_on_is_day` CHECK(`checked_on` IS date(`checked_on`, '+0 days') AND `checked_on` BETWEEN '1900-01-01' AND '2199-12-31'),
@@ -426,8 +456,8 @@ CREATE TABLE `new_notes` (
 	CONSTRAINT `date_is_day` CHECK(`date` IS date(`date`, '+0 days') AND `date` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `happened_on_is_day` CHECK(`happened_on` IS date(`happened_on`, '+0 days') AND `happened_on` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `updated_at_in_range` CHECK(`updated_at` BETWEEN 0 AND 100000000000000),
-	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
-	CONSTRAINT `photos_is_list` CHECK(json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
+	CONSTRAINT `tags_is_list` CHECK(`tags` = '[]' OR json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `photos_is_list` CHECK(`photos` = '[]' OR json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
 	CONSTRAINT `photos_is_bare_name` CHECK(instr(`photos`, '/') = 0),
 	CONSTRAINT `preview_length` CHECK(length(`preview`) BETWEEN 0 AND 160),
 	CONSTRAINT `body_length` CHECK(length(`body`) BETWEEN 0 AND 20000)
@@ -502,7 +532,7 @@ CREATE TABLE `new_pieces` (
 	CONSTRAINT `price_in_range` CHECK(`price` BETWEEN 1 AND 100000000000),
 	CONSTRAINT `photo_length` CHECK(length(`photo`) BETWEEN 1 AND 80),
 	CONSTRAINT `photo_is_bare_name` CHECK((`photo` GLOB '[0-9a-z]*.jpg' OR `photo` GLOB '[0-9a-z]*.webp') AND `photo` NOT GLOB '*[^0-9a-z.-]*'),
-	CONSTRAINT `tags_is_list` CHECK(json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
+	CONSTRAINT `tags_is_list` CHECK(`tags` = '[]' OR json_valid(`tags`) AND json_type(`tags`) = 'array' AND json_array_length(`tags`) <= 20),
 	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
 ) STRICT;
 INSERT INTO `new_pieces` (`id`, `name`, `type`, `brand`, `colour`, `photo`, `tags`, `search_text`, `created_at`) SELECT `id`, `name`, `type`, `brand`, `colour`, `photo`, `tags`, `search_text`, `created_at` FROM `pieces` ORDER BY rowid;
@@ -533,7 +563,7 @@ CREATE TABLE `new_repairs` (
 	CONSTRAINT `closed_on_is_day` CHECK(`closed_on` IS date(`closed_on`, '+0 days') AND `closed_on` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `done_has_closing_day` CHECK((`status` = 'done') = (`closed_on` IS NOT NULL)),
 	CONSTRAINT `closed_after_opened` CHECK(`closed_on` >= `opened_on`),
-	CONSTRAINT `photos_is_list` CHECK(json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
+	CONSTRAINT `photos_is_list` CHECK(`photos` = '[]' OR json_valid(`photos`) AND json_type(`photos`) = 'array' AND json_array_length(`photos`) <= 6),
 	CONSTRAINT `photos_is_bare_name` CHECK(instr(`photos`, '/') = 0),
 	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
 ) STRICT;
@@ -555,7 +585,7 @@ CREATE TABLE `repayments` (
 	CONSTRAINT `amount_in_range` CHECK(`amount` BETWEEN 1 AND 100000000000),
 	CONSTRAINT `date_is_day` CHECK(`date` IS date(`date`, '+0 days') AND `date` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `note_length` CHECK(length(`note`) BETWEEN 1 AND 500),
-	CONSTRAINT `plan_is_list` CHECK(json_valid(`plan`) AND json_type(`plan`) = 'array' AND json_array_length(`plan`) <= 1000),
+	CONSTRAINT `plan_is_list` CHECK(`plan` = '[]' OR json_valid(`plan`) AND json_type(`plan`) = 'array' AND json_array_length(`plan`) <= 1000),
 	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
 ) STRICT;
 CREATE TABLE `new_settings` (
@@ -584,7 +614,7 @@ CREATE TABLE `new_settings` (
 	CONSTRAINT `id_known` CHECK(`id` = 1),
 	CONSTRAINT `reminder_on_in_range` CHECK(`reminder_on` BETWEEN 0 AND 1),
 	CONSTRAINT `reminder_time_is_time` CHECK(`reminder_time` GLOB '[0-2][0-9]:[0-5][0-9]' AND `reminder_time` < '24:00'),
-	CONSTRAINT `muted_subjects_is_list` CHECK(json_valid(`muted_subjects`) AND json_type(`muted_subjects`) = 'array' AND json_array_length(`muted_subjects`) <= 8),
+	CONSTRAINT `muted_subjects_is_list` CHECK(`muted_subjects` = '[]' OR json_valid(`muted_subjects`) AND json_type(`muted_subjects`) = 'array' AND json_array_length(`muted_subjects`) <= 8),
 	CONSTRAINT `reminder_offered_in_range` CHECK(`reminder_offered` BETWEEN 0 AND 1),
 	CONSTRAINT `next_reminder_at_in_range` CHECK(`next_reminder_at` BETWEEN 0 AND 100000000000000),
 	CONSTRAINT `reminded_on_is_day` CHECK(`reminded_on` IS date(`reminded_on`, '+0 days') AND `reminded_on` BETWEEN '1900-01-01' AND '2199-12-31'),
@@ -597,8 +627,8 @@ CREATE TABLE `new_settings` (
 	CONSTRAINT `month_start_in_range` CHECK(`month_start` BETWEEN 1 AND 31),
 	CONSTRAINT `locale_known` CHECK(`locale` = 'en' OR `locale` = 'zh-Hans' OR `locale` = 'zh-Hant' OR `locale` = 'ja' OR `locale` = 'ko' OR `locale` = 'es' OR `locale` = 'fr' OR `locale` = 'de'),
 	CONSTRAINT `theme_known` CHECK(`theme` = 'system' OR `theme` = 'light' OR `theme` = 'dark'),
-	CONSTRAINT `card_order_is_list` CHECK(json_valid(`card_order`) AND json_type(`card_order`) = 'array' AND json_array_length(`card_order`) <= 6),
-	CONSTRAINT `hidden_cards_is_list` CHECK(json_valid(`hidden_cards`) AND json_type(`hidden_cards`) = 'array' AND json_array_length(`hidden_cards`) <= 6),
+	CONSTRAINT `card_order_is_list` CHECK(`card_order` = '[]' OR json_valid(`card_order`) AND json_type(`card_order`) = 'array' AND json_array_length(`card_order`) <= 6),
+	CONSTRAINT `hidden_cards_is_list` CHECK(`hidden_cards` = '[]' OR json_valid(`hidden_cards`) AND json_type(`hidden_cards`) = 'array' AND json_array_length(`hidden_cards`) <= 6),
 	CONSTRAINT `shows_welcome_in_range` CHECK(`shows_welcome` BETWEEN 0 AND 1),
 	CONSTRAINT `started_on_is_day` CHECK(`started_on` IS date(`started_on`, '+0 days') AND `started_on` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `exported_on_is_day` CHECK(`exported_on` IS date(`exported_on`, '+0 days') AND `exported_on` BETWEEN '1900-01-01' AND '2199-12-31'),
@@ -661,6 +691,8 @@ CREATE UNIQUE INDEX `budgets_total_in_force` ON `budgets` (category_id IS NULL) 
 CREATE INDEX `chore_tasks_by_date` ON `chore_tasks` (`date`);
 CREATE INDEX `chore_tasks_early` ON `chore_tasks` (`chore_id`,`status`,`stands_for`) WHERE stands_for IS NOT NULL;
 CREATE INDEX `chore_tasks_open` ON `chore_tasks` (`date`) WHERE status = 'open';
+CREATE INDEX `cravings_by_decision` ON `cravings` (`decided_on`,`created_at`);
+CREATE UNIQUE INDEX `cravings_expense_id_unique` ON `cravings` (`expense_id`);
 CREATE INDEX `expenses_abroad` ON `expenses` (`original_currency`,`created_at`,`rate`) WHERE original_currency IS NOT NULL;
 CREATE INDEX `expenses_by_division` ON `expenses` (`division`,`refund`,`amount`,`deleted_on`) WHERE division IS NOT NULL;
 CREATE INDEX `expenses_by_payer` ON `expenses` (`paid_by`,`amount`,`refund`,`deleted_on`) WHERE paid_by IS NOT NULL;
