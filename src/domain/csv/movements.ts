@@ -4,7 +4,6 @@ import { truncate } from '@/utils/text';
 
 import { LIMITS } from '../limits';
 import type { Money } from '../money';
-import { type Payee, payeeOf, withoutNumbers } from '../payees/payee';
 import { moneyOf, withoutRemark, type WrittenAmount, writtenAmountOf } from './amounts';
 import { type Direction, directionOf } from './cell-words';
 import { isBlank } from './columns';
@@ -12,6 +11,7 @@ import type { Survey } from './layout';
 import { cellOf, type Line } from './lines';
 import { markReader, type Marks, marksInRemark } from './marks';
 import { balanceColumnOf, holdsMoney } from './money-columns';
+import { type Payee, payeeOf, withoutNumbers } from '../payees/payee';
 
 /** All that one row says about its money, before it is known which rows are spending. */
 export interface Movement {

@@ -1,12 +1,12 @@
 import { groupBy } from '@/utils/collections';
 
-import type { Treatment } from '../payees/rule';
 import { isNamed } from './columns';
 import { flowReader, isCardOrList } from './flows';
 import { HEADINGS } from './heading-words';
 import type { Spending, Survey } from './layout';
 import type { Movement } from './movements';
 import { isOutgoing, soundsEarned } from './spending';
+import type { Treatment } from '../payees/rule';
 
 export type Kind = Exclude<Treatment, 'skip'>;
 
