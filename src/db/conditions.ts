@@ -30,7 +30,9 @@ export function hasWord(text: Text, word: string): SQL | undefined {
   // The marks in a number are part of it.
   if (!/\p{L}/u.test(word) || /\d[.']\d/.test(word)) return holds(text, word);
   const joined = [...word].filter((letter) => !JOINERS.latin.includes(letter)).join('');
-  return or(holds(text, joined), holdsJoined(text, joined, JOINERS.latin));
+  // One test spares most rows the several after it.
+  const hasFirstLetters = sql`${text} GLOB ${`*${[...joined].slice(0, 6).map(literally).join('*')}*`}`;
+  return and(hasFirstLetters, or(holds(text, joined), holdsJoined(text, joined, JOINERS.latin)));
 }
 
 /** Whether one of a row's tags is, or begins with, the whole word. */

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import useLatestCallback from 'use-latest-callback';
 
 import { Button } from '@/components/ui/button';
 import { DaySheet } from '@/components/ui/calendar/day-sheet';
@@ -55,11 +56,13 @@ export function Keypad({ form, exchange = null, chips, suggestions, save }: Keyp
     setUntouched(false);
     amount.onChange(typed);
   };
-  const press = (key: Key): void => {
+  // It stays the same, so the keys are not drawn again at each digit.
+  const press = useLatestCallback((key: Key): void => {
     // As on a calculator, the first digit replaces an amount that was filled in.
     const replaces = untouched && (typeof key === 'number' || key === 'mark');
     setAmount(afterKey(replaces ? '' : amount.value, key, marks.decimal, decimals));
-  };
+  });
+  const clear = useLatestCallback(() => setAmount(''));
 
   return (
     <View>
@@ -99,7 +102,7 @@ export function Keypad({ form, exchange = null, chips, suggestions, save }: Keyp
       {givesWay ? (
         <Button label={save.label} onPress={save.onPress} />
       ) : (
-        <Keys decimals={decimals} save={save} onKey={press} onClear={() => setAmount('')} />
+        <Keys decimals={decimals} save={save} onKey={press} onClear={clear} />
       )}
     </View>
   );

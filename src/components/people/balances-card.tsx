@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { membersOf } from '@/domain/people/person';
-import { useBalances } from '@/hooks/people/use-balances';
+import { useBalancesLater } from '@/hooks/people/use-balances';
 import { usePayers } from '@/hooks/people/use-sharing';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
@@ -19,7 +19,7 @@ function Standing(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const navigator = useNavigator();
-  const balances = useBalances();
+  const balances = useBalancesLater();
   if (balances?.plan.length === 0 && membersOf(balances.accounts).length === 0) return null;
 
   const mine = balances?.accounts.find(({ me }) => me)?.balance ?? 0;

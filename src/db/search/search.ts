@@ -24,6 +24,8 @@ import { outfits, pieces } from '../schema/wardrobe';
 
 /** How many of a group show beside other groups, and when it is the only one. */
 const GLIMPSE = { shared: 3, alone: 12 };
+/** So few are fetched by their ids, since finding them again would read the whole table. */
+const FEW_MATCHES = 200;
 
 type Finder<Record> = (reader: Reader, page: Page, condition: SQL | undefined) => Promise<Record[]>;
 
@@ -86,7 +88,7 @@ export const listHits = async (
   typed: string,
 ): Promise<Hit[]> => hitsOf(group, reader, page, (await conditionsFor(reader, typed))(group));
 
-type Tally = [group: SearchGroup, matches: number, total: Money, incomeCount: number];
+type Tally = [group: SearchGroup, matches: number, total: Money, incomeCount: number, rowIds: string | null];
 
 function tally({ db }: Reader, conditionOf: Conditions): Promise<Tally[]> {
   const tallies = (Object.keys(FINDERS) as SearchGroup[]).map((group) => {
@@ -94,8 +96,8 @@ function tally({ db }: Reader, conditionOf: Conditions): Promise<Tally[]> {
       group === 'ledger' ? [sql`${netTotal}, total(${expenses.income})`, isLive] : [sql`0, 0`];
     // Every row is read, and a partial index would only add a seek for each.
     return sql`
-      SELECT ${group}, ${count()}, ${sums} FROM ${SEARCHED[group]} NOT INDEXED
-      WHERE ${and(conditionOf(group), kept)}`;
+      SELECT ${group}, ${count()}, ${sums}, iif(count(*) <= ${FEW_MATCHES}, json_group_array(rowid), NULL)
+      FROM ${SEARCHED[group]} NOT INDEXED WHERE ${and(conditionOf(group), kept)}`;
   });
   return db.values<Tally>(sql.join(tallies, sql` UNION ALL `));
 }
@@ -107,12 +109,15 @@ export async function searchHousehold(reader: Reader, typed: string): Promise<Se
   const matched = (await tally(reader, conditionOf)).filter(([, matches]) => matches > 0);
 
   const groups: SearchResults['groups'] = [];
-  for (const [group, matches] of matched) {
+  for (const [group, matches, , , rowIds] of matched) {
+    const isMatch = rowIds
+      ? sql`${SEARCHED[group]}.rowid IN (SELECT value FROM json_each(${rowIds}))`
+      : conditionOf(group);
     const limit = Math.min(matches, matched.length === 1 ? GLIMPSE.alone : GLIMPSE.shared);
     groups.push({
       group,
       count: matches,
-      hits: await hitsOf(group, reader, { limit, offset: 0 }, conditionOf(group)),
+      hits: await hitsOf(group, reader, { limit, offset: 0 }, isMatch),
     });
   }
   const [, , total = 0, incomeCount = 0] = matched.find(([group]) => group === 'ledger') ?? [];

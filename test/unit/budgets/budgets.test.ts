@@ -51,7 +51,7 @@ test('a total budget is set against all spending, and then stands for the others
   await expect(home.sql('INSERT INTO budgets (monthly_limit) VALUES (1)')).rejects.toThrow('UNIQUE');
 });
 
-test('a write tells of a threshold only as it is crossed', async () => {
+test('a write tells of a threshold only as it is crossed, allowing for what was carried over', async () => {
   const home = await openHousehold();
   await home.write(saveBudget, 'groceries', 10000);
   const crossingOf = async (amount, categoryId?, date?) => {
@@ -70,6 +70,11 @@ test('a write tells of a threshold only as it is crossed', async () => {
   expect(await crossingOf(2000)).toBeNull();
   expect(await crossingOf(1)).toBe('over');
   expect(await crossingOf(-1)).toBeNull();
+
+  await home.write(saveBudget, 'gifts', 10000, true);
+  home.clock.set('2027-02-10');
+  expect(await crossingOf(15999, 'gifts', '2027-02-10')).toBeNull();
+  expect(await crossingOf(1, 'gifts', '2027-02-10')).toBe('warning');
 });
 
 test('a budget is over only in the month that overspent', async () => {
