@@ -85,7 +85,7 @@ export const rotaText = (t: TFunction, format: Format, turns: readonly ComingTur
     ...[...groupBy(turns, ({ day }) => day)].flatMap(([day, due]) =>
       section(
         format.dayWithWeekday(day),
-        due.map(({ chore, turn }) => `${chore.title}: ${turn?.name ?? t('turns.modes.anyone')}`),
+        due.map(({ chore, turn }) => (turn ? `${chore.title}: ${turn.name}` : chore.title)),
       ),
     ),
   ].join('\n\n');
