@@ -10,7 +10,7 @@ async function sent(app) {
 
 async function paste(app, text) {
   await app.goTo('Items');
-  await app.press(/^Paste/);
+  await app.press('Paste list');
   await app.screen.getByRole('textbox').fill(text);
 }
 

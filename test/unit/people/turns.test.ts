@@ -1,10 +1,14 @@
 import { archivePerson } from '@/db/people/people';
 import { tallyChores } from '@/db/people/turns';
 import { createTodaysTasks, listTodaysTasks, skipChores, tickTask } from '@/db/records/chore-tasks';
-import { getChore, saveChore } from '@/db/records/chores';
+import { getChore, listChores, saveChore } from '@/db/records/chores';
 import { readAgenda } from '@/db/reminder/agenda';
 import { readTodaysSummary } from '@/db/reminder/forecast';
+import { comingTurns } from '@/domain/people/turns';
+import { choresDueByDay } from '@/domain/records/chore-forecast';
+import { formatFor } from '@/i18n/format';
 import { i18n, switchLanguage } from '@/i18n/i18n';
+import { rotaText } from '@/i18n/people-text';
 import { reminderText } from '@/i18n/reminder-text';
 
 import { openFlat } from './flat';
@@ -47,4 +51,22 @@ test('Upcoming goes round those who live here, and the reminder names whose turn
   expect(entries.map(({ turn }) => turn.name)).toEqual(['Ben', 'Ana', 'Ben', 'Ana', 'Ben']);
   const { body } = reminderText(i18n.t, await home.read(readTodaysSummary, ['chores'], 3));
   expect(body).toBe('Bathroom: to do today · Ben’s turn');
+});
+
+test('the shared rota goes round, and names nobody for a chore that is anyone’s', async () => {
+  switchLanguage('en');
+  const today = '2027-01-08';
+  const daily = { cycle: 'daily', every: 1, weekdays: [], monthDay: null, startsOn: today };
+  await home.write(saveChore, { ...daily, id: 'bath', title: 'Bathroom', rota: ['ben', 'ana'] });
+  await home.write(saveChore, { ...daily, id: 'cat', title: 'Cat' });
+  const turns = comingTurns(choresDueByDay(await home.read(listChores), today, 2), today);
+  const format = formatFor(
+    { locale: null, currency: 'USD' },
+    { tags: ['en-US'], currency: 'USD', firstWeekday: 0 },
+    today,
+  );
+  expect(rotaText(i18n.t, format, turns).split('\n\n').slice(1)).toEqual([
+    'Fri, Jan 8\n- Bathroom: Ben\n- Cat',
+    'Sat, Jan 9\n- Bathroom: Ana\n- Cat',
+  ]);
 });
