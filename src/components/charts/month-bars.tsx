@@ -51,7 +51,7 @@ export function MonthBars({ label, totals, months, accented, onPress }: Props): 
       role="group"
       aria-label={label}
       onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-      style={styles.chart}
+      style={[styles.chart, !months.calendar && styles.twoLines]}
     >
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>
@@ -77,6 +77,7 @@ export function MonthBars({ label, totals, months, accented, onPress }: Props): 
 const styles = StyleSheet.create({
   // The drawing has more room at its right than at its left.
   chart: { marginLeft: SPACE.xs },
+  twoLines: { marginBottom: SPACE.sm },
   row: { flexDirection: 'row', height: ROW_HEIGHT, paddingHorizontal: SPACE.md },
   column: { flex: 1 },
 });
