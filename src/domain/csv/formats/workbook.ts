@@ -11,18 +11,19 @@ import { currenciesOf } from '../amounts';
 import { asDecimal, cleanCell, type Line, type Page } from '../lines';
 import { MOST_LINES, tooManyRows } from '../table';
 
-const formats = SSF as {
+/** The type of `SSF`. Given a constant of its own, Metro would bundle the library a second time. */
+interface Formats {
   is_date(format: string): boolean;
   parse_date_code(
     serial: number,
     options: { date1904: boolean },
   ): Record<'y' | 'm' | 'd' | 'H' | 'M', number> | null;
-};
+}
 
 /** Spells a workbook's cells as a CSV file would have them. A date never passes through a time zone. */
 function spellerFor(book: WorkBook): (cell: CellObject | undefined) => string {
   const date1904 = Boolean(book.Workbook?.WBProps?.date1904);
-  const isDate = memoize(formats.is_date);
+  const isDate = memoize((SSF as Formats).is_date);
   // A plain `$` or `€` is often only the spreadsheet's default, but a code was chosen.
   const currencyIn = memoize((format: string) => /\b[A-Z]{3}\b/.exec(format)?.flatMap(currenciesOf)[0] ?? '');
   return (cell) => {
@@ -30,7 +31,7 @@ function spellerFor(book: WorkBook): (cell: CellObject | undefined) => string {
     if (typeof cell?.v !== 'number') return cleanCell(String(cell?.v ?? ''));
     const format = String(cell.z ?? '');
     const dated = format ? isDate(format) : /^\d+\/\d+\/\d+$/.test(cell.w ?? '');
-    const moment = dated ? formats.parse_date_code(cell.v, { date1904 }) : null;
+    const moment = dated ? (SSF as Formats).parse_date_code(cell.v, { date1904 }) : null;
     if (!moment) return asDecimal(String(Number(cell.v.toFixed(8)))) + currencyIn(format);
     const [day, time] = [
       [moment.y, moment.m, moment.d].map(twoDigits).join('-'),
