@@ -12,7 +12,7 @@ import { categoriesIn, type Preview } from '@/domain/csv/preview';
 import { isEntryRow } from '@/domain/csv/twins';
 import { RULE_SUBJECTS, type RuleSubject } from '@/domain/payees/rule';
 import type { CsvDraft } from '@/hooks/csv/use-csv-draft';
-import { useCategories } from '@/hooks/use-categories';
+import { useMoneyCategories } from '@/hooks/use-categories';
 import { useFormat } from '@/hooks/use-settings';
 import { toggled } from '@/utils/collections';
 
@@ -28,18 +28,17 @@ interface Props {
 }
 
 /** Every row of the file: those in doubt, those to import, and those left out, under the reason why. */
-export function PreviewList({ preview, header, onDecide }: Props): ReactElement {
+export function PreviewList({ preview, header, onDecide }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { rows, known, rules, own } = preview;
   const [chosen, setChosen] = useState<Section | null>(null);
   const [subject, setSubject] = useState<RuleSubject>(own ? 'category' : 'payee');
   const [unfolded, setUnfolded] = useState<string[]>([]);
-  const categories = [
-    ...(useCategories('expense') ?? []),
-    ...(useCategories('income') ?? []),
-    ...preview.newCategories,
-  ];
+  const saved = useMoneyCategories();
+  if (!saved) return null;
+
+  const categories = [...saved, ...preview.newCategories];
   const categoryOf = categoriesIn(preview);
   const sections = sectionsOf(rows, subject, { known, rules, own });
   const only = sections.find(({ section }) => section === chosen);
