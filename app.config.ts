@@ -3,7 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 
 import { version } from './package.json';
 
-const CATALOGUES = `${__dirname}/src/i18n/catalogues/backup`;
+const CATALOGUES = `${__dirname}/src/i18n/catalogues`;
 const ACCENT = '#F5A95C';
 
 const languages = readdirSync(CATALOGUES).map((file) => file.replace('.json', ''));

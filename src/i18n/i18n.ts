@@ -4,7 +4,7 @@ import { initReactI18next } from 'react-i18next';
 import type { Language } from '@/domain/language';
 import { memoize } from '@/utils/memoize';
 
-import type en from './catalogues/en';
+import type en from './catalogues/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -15,14 +15,14 @@ declare module 'i18next' {
 /** A catalogue is evaluated only when it is needed. Metro does not put off a default import. */
 export const CATALOGUES: Record<Language, () => Pick<typeof en, 'builtIn'>> = {
   /* eslint-disable @typescript-eslint/no-require-imports */
-  en: () => require('./catalogues/en').default,
-  'zh-Hans': () => require('./catalogues/zh-Hans').default,
-  'zh-Hant': () => require('./catalogues/zh-Hant').default,
-  ja: () => require('./catalogues/ja').default,
-  ko: () => require('./catalogues/ko').default,
-  es: () => require('./catalogues/es').default,
-  fr: () => require('./catalogues/fr').default,
-  de: () => require('./catalogues/de').default,
+  en: () => require('./catalogues/en.json'),
+  'zh-Hans': () => require('./catalogues/zh-Hans.json'),
+  'zh-Hant': () => require('./catalogues/zh-Hant.json'),
+  ja: () => require('./catalogues/ja.json'),
+  ko: () => require('./catalogues/ko.json'),
+  es: () => require('./catalogues/es.json'),
+  fr: () => require('./catalogues/fr.json'),
+  de: () => require('./catalogues/de.json'),
   /* eslint-enable @typescript-eslint/no-require-imports */
 };
 

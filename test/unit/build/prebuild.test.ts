@@ -12,7 +12,7 @@ const project = mkdtempSync(join(tmpdir(), 'cubbybook-'));
 const generated = (path) => readFileSync(join(project, path), 'utf8');
 
 beforeAll(() => {
-  for (const path of ['package.json', 'app.config.ts', 'plugins', 'assets', 'src/i18n/catalogues/backup']) {
+  for (const path of ['package.json', 'app.config.ts', 'plugins', 'assets', 'src/i18n/catalogues']) {
     cpSync(path, join(project, path), { recursive: true });
   }
   symlinkSync(resolve('node_modules'), join(project, 'node_modules'), 'junction');
