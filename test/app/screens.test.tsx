@@ -36,6 +36,7 @@ const placesWith = (idOf) => [
   [`edit/piece/${idOf.piece}`, 'winter'],
   ['edit/outfit', 'Rain jacket'],
   ['edit/date', 'school'],
+  ['dates/files', 'Choose file'],
   ['edit/chore', 'Every day'],
   ['edit/note', 'school'],
   ['edit/repair', 'In progress'],

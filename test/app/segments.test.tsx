@@ -4,7 +4,7 @@ import { fakeServices } from '../fakes/services';
 test('a segment reads nothing before its first visit, and after a write only once it is in view', async () => {
   const services = await fakeServices();
   const query = jest.spyOn(await services.database.open(), 'query');
-  const readsOfStats = () => query.mock.calls.filter(([sql]) => sql.includes('"spending" inner join'));
+  const readsOfStats = () => query.mock.calls.filter(([sql]) => sql.includes('json_each("expenses"."tags")'));
   await startApp(services);
   await goTo('Money');
   expect(readsOfStats()).toEqual([]);
