@@ -86,8 +86,9 @@ describe('after an update with a migration', () => {
 
   test('an older backup is migrated on its way in', async () => {
     const backup = await exported(await openFullHousehold());
+    const home = await openHousehold();
     await afterUpdate(async () => {
-      const home = await openHousehold();
+      await startUp(home.services);
       await importInto(home, backup);
       expect(await seasons(home)).toEqual([['any']]);
     });

@@ -109,6 +109,7 @@ async function countsOnOpening(home, day, lookAheadDays) {
     ),
     cravings: await count('cravings WHERE thought_count >= threshold'),
     repairs: await count(`repairs WHERE status <> 'done'`),
+    warranties: await count('items WHERE warranty_until = ?', addDays(day, 30)),
   };
 }
 
