@@ -6,6 +6,8 @@ import { Inline } from '@/components/ui/layout';
 import { Notice } from '@/components/ui/notice';
 import type { PhotoPicking } from '@/hooks/photos/use-pick-photo';
 
+import { PhotoWait } from './photo-wait';
+
 interface Props extends PhotoPicking {
   /** The new photo takes the place of one that is there. */
   replaces?: boolean;
@@ -16,6 +18,7 @@ export function PhotoButtons({ pick, busy, problem, replaces }: Props): ReactEle
   const { t } = useTranslation();
   return (
     <>
+      {busy && <PhotoWait />}
       {problem ? <Notice tone="negative" message={problem} /> : null}
       <Inline>
         <Button

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/button';
 import { FormRow } from '@/components/ui/form/form-row';
@@ -9,14 +9,13 @@ import { type FieldProps, useField } from '@/components/ui/form/use-field';
 import { Inline } from '@/components/ui/layout';
 import { SPACE } from '@/constants/theme';
 import { usePhotoList } from '@/hooks/photos/use-photo-list';
-import { useTheme } from '@/hooks/use-theme';
 
 import { PhotoStrip } from './photo-strip';
+import { PhotoWait } from './photo-wait';
 
 /** A form's photos. It is one row until there are any. */
 export function PhotosField<Typed extends FieldValues>(props: FieldProps<Typed, string[]>): ReactElement {
   const { t } = useTranslation();
-  const theme = useTheme();
   const [{ value, onChange, label, hint }] = useField<Typed, string[]>(props);
   const { pick, remove, busy, isFull, problem } = usePhotoList(value, onChange);
   const look = { tone: 'accentIcon', disabled: busy || isFull } as const;
@@ -24,7 +23,7 @@ export function PhotosField<Typed extends FieldValues>(props: FieldProps<Typed, 
     <View>
       <FormRow label={label} hint={isFull ? t('photos.full', { limit: value.length }) : hint} error={problem}>
         <Inline nowrap gap="xs">
-          {busy && <ActivityIndicator aria-label={t('photos.saving')} color={theme.accentIcon} />}
+          {busy && <PhotoWait />}
           <IconButton
             {...look}
             icon="camera-outline"
