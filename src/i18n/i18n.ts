@@ -14,7 +14,6 @@ declare module 'i18next' {
 
 /** A catalogue is evaluated only when it is needed. Metro does not put off a default import. */
 export const CATALOGUES: Record<Language, () => Pick<typeof en, 'builtIn'>> = {
-  /* eslint-disable @typescript-eslint/no-require-imports */
   en: () => require('./catalogues/en.json'),
   'zh-Hans': () => require('./catalogues/zh-Hans.json'),
   'zh-Hant': () => require('./catalogues/zh-Hant.json'),
@@ -23,7 +22,6 @@ export const CATALOGUES: Record<Language, () => Pick<typeof en, 'builtIn'>> = {
   es: () => require('./catalogues/es.json'),
   fr: () => require('./catalogues/fr.json'),
   de: () => require('./catalogues/de.json'),
-  /* eslint-enable @typescript-eslint/no-require-imports */
 };
 
 /** Components use `useTranslation`; code outside React uses `i18n.t`. */

@@ -2,6 +2,7 @@ import { type ReactElement, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ExpenseSheet } from '@/components/ledger/expense-sheet';
+import { SharesCard } from '@/components/people/shares-card';
 import { CalendarCard } from '@/components/stats/calendar-card';
 import { CategoryCard } from '@/components/stats/category-card';
 import { IncomeCard } from '@/components/stats/income-card';
@@ -21,7 +22,6 @@ import { periodName } from '@/i18n/stats-text';
 import { openSheet } from '@/store/sheets.store';
 
 import type { Segment } from '../segment';
-import { SharesCard } from '@/components/people/shares-card';
 
 const add = (): void => openSheet(<ExpenseSheet />);
 

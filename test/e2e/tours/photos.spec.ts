@@ -6,7 +6,10 @@ tour('photos and warranties', async ({ app, page, look }) => {
   await app.open('/items/stock');
   await app.loadSample();
   await app.role('searchbox', 'Search stock').fill('VC-4471');
-  await app.button(/^Vacuum cleaner/).first().click();
+  await app
+    .button(/^Vacuum cleaner/)
+    .first()
+    .click();
   await app.press('Edit');
   await givePhoto(app, 'Take photo', await drawPicture(page, { width: 600, height: 1500 }));
   await givePhoto(app, 'Add photo', await drawPicture(page, { width: 90, height: 60, cutOut: true }));

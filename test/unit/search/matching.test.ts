@@ -93,7 +93,12 @@ test('typing "#red #blue" makes two tags', () => {
 });
 
 test('every table of records that the user would miss is searched, or found through one that is', () => {
-  const FOUND_THROUGH = { budgets: 'budgets', jar_moves: 'savings', repayments: 'people', stock_changes: 'stock' };
+  const FOUND_THROUGH = {
+    budgets: 'budgets',
+    jar_moves: 'savings',
+    repayments: 'people',
+    stock_changes: 'stock',
+  };
   const leftOut = TABLES.filter((table) => table[TRAITS].records && !Object.values(SEARCHED).includes(table));
   expect(leftOut.map(getTableName).filter((name) => !SEARCHED[FOUND_THROUGH[name]])).toEqual([]);
 });
