@@ -5,6 +5,7 @@ import type { Quantity } from '@/domain/quantity';
 import { found } from '@/domain/rule-error';
 import { editedLine, type NewLine } from '@/domain/shopping/line';
 import { ownFiling } from '@/domain/shopping/resolved';
+import { itemKey } from '@/domain/stock/item';
 import { foldKey } from '@/utils/text';
 
 import type { Writer } from '../database';
@@ -21,7 +22,10 @@ export async function editLine(writer: Writer, id: string, changes: Partial<NewL
     .where(and(eq(lines.id, id), isOpen))
     .returning();
   const line = found(deleted);
-  const edited = found((await resolveLines(writer, [editedLine(line, changes)]))[0]);
+  const typed = editedLine(line, changes);
+  const edited = found((await resolveLines(writer, [typed]))[0]);
+  // The spelling just typed wins over that of a line that it joins.
+  const { name, unit } = !edited.item && itemKey(typed) === itemKey(edited) ? typed : edited;
   await rememberChoices(writer, [edited]);
   const filing = ownFiling(edited);
   const refiled = changes.categoryId !== undefined || foldKey(edited.name) !== line.nameKey;
@@ -30,8 +34,8 @@ export async function editLine(writer: Writer, id: string, changes: Partial<NewL
     {
       ...line,
       ...changes,
-      name: edited.name,
-      unit: edited.unit,
+      name,
+      unit,
       quantity: edited.quantity,
       categoryId: refiled ? filing.categoryId : line.categoryId,
       shop: changes.shop === undefined ? line.shop : filing.shop,
