@@ -7,8 +7,8 @@ import { openFullHousehold, PHOTOS } from '../../support/full-household';
 import { dump } from '../../support/household';
 
 test.each([
-  ['an import', (home, preview) => restoreBackup(home, preview), [[1]]],
-  ['a change of currency', (home) => changeCurrency(home, 'JPY'), [[600]]],
+  ['an import', (home, preview) => restoreBackup(home, preview), [[1], [1]]],
+  ['a change of currency', (home) => changeCurrency(home, 'JPY'), [[600], [2500]]],
   ['Erase all', (home) => eraseAll(home), []],
 ])(
   '%s that fails at any statement up to its commit changes nothing, and a retry works',

@@ -1,4 +1,4 @@
-import { MOST_MONEY, refuseIf, serial, sum } from './basics';
+import { dayIn, MOST_MONEY, refuseIf, serial, sum } from './basics';
 import { monthOf, totalsOf } from './ledger';
 
 // A budget is the list of all that was done to it, under its category's id or under this.
