@@ -24,8 +24,8 @@ export async function editLine(writer: Writer, id: string, changes: Partial<NewL
   const line = found(deleted);
   const typed = editedLine(line, changes);
   const edited = found((await resolveLines(writer, [typed]))[0]);
-  // The spelling just typed wins over that of a line that it joins.
-  const { name, unit } = !edited.item && itemKey(typed) === itemKey(edited) ? typed : edited;
+  // The spelling just typed wins over its item's.
+  const { name, unit } = itemKey(typed) === itemKey(edited) ? typed : edited;
   await rememberChoices(writer, [edited]);
   const filing = ownFiling(edited);
   const refiled = changes.categoryId !== undefined || foldKey(edited.name) !== line.nameKey;
