@@ -10,7 +10,7 @@ import { find, follow, PATIENCE, press, startApp } from './support/phone';
 
 /** Each link with words that show once it has its data, and any button that opens a sheet there. */
 const placesWith = (idOf) => [
-  ['', 'Feed the cat', 'Add'],
+  ['', 'Left per day', 'Add'],
   ['items/shopping', 'Carrots', 'Add'],
   ['items/stock', 'Cheddar'],
   ['items/wardrobe', 'Rain jacket'],
@@ -76,8 +76,9 @@ test('every segment and screen draws the sample household as a phone needs it', 
     }
     expect({ path, faults: phoneFaults() }).toEqual({ path, faults: [] });
 
-    const wayOut = opener ? 'Close' : 'Back';
-    if (screen.queryByLabelText(wayOut)) await press(wayOut);
-    await waitFor(() => expect(screen.queryByLabelText(wayOut)).toBeNull(), PATIENCE);
+    for (const wayOut of opener ? ['Close', 'Back'] : ['Back']) {
+      if (screen.queryByLabelText(wayOut)) await press(wayOut);
+      await waitFor(() => expect(screen.queryByLabelText(wayOut)).toBeNull(), PATIENCE);
+    }
   }
 });

@@ -73,6 +73,8 @@ export async function sceneFor(job, suits = async (_) => true) {
       after: await dataOf(home),
     }));
     if (scene?.done && scene.before !== scene.after && (await suits(scene))) return scene;
+    // An old household may have no way back to it, as when every person has a history.
+    if (seed === MOST_TRIES / 2) life = await beginLife(runs(1).seed);
     life.screen = Object.values(PARTS).find((part) => part.includes(job.action));
     await act(life);
   }
