@@ -19,6 +19,8 @@ test('pictures for the README', async ({ page }) => {
     window.controls.moveClockTo(Date.parse('2027-01-21T10:00'));
     return window.controls.loadSample();
   });
+  await page.getByRole('button', { name: 'Keep it off' }).click();
+  await expect(page.getByText('Back up your records?')).toBeHidden();
   for (const { name, path, colorScheme, ready } of PICTURES) {
     await page.emulateMedia({ colorScheme });
     await page.goto(path, { waitUntil: 'networkidle' });
