@@ -1,5 +1,6 @@
 import type { Day } from '@/utils/days';
 
+import { Answers } from './answers';
 import migrations from './migrations/bundle.json';
 
 /** Whether a query may now answer differently. */
@@ -16,6 +17,7 @@ function onlyTableOf(statement: string): string | undefined {
 
 /** Learns from the SQL itself what each query reads and what the writes change. In doubt, it says "changed". */
 export class Changes {
+  readonly answers = new Answers();
   private readonly wordsRead = new WeakMap<object, Set<string>>();
   private tables: Set<string> | 'any' = 'any';
   private day?: Day;
@@ -27,10 +29,11 @@ export class Changes {
   }
 
   noteWrite(statement: string): void {
-    if (this.tables === 'any' || SELECTS.test(statement)) return;
+    if (SELECTS.test(statement)) return;
     const table = onlyTableOf(statement);
-    if (table) this.tables.add(table);
-    else this.noteAnything();
+    if (!table) return this.noteAnything();
+    this.answers.forgetTable(table);
+    if (this.tables !== 'any') this.tables.add(table);
   }
 
   /** Every query is told the day, so any may depend on it. */
@@ -40,6 +43,7 @@ export class Changes {
   }
 
   noteAnything(): void {
+    this.answers.forgetAll();
     this.tables = 'any';
   }
 

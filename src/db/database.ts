@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import type { Day } from '@/utils/days';
 import { localTimeAt } from '@/utils/local-time';
 
+import type { Note } from './answers';
 import { Changes, type MayDiffer } from './changes';
 import { isDamage } from './damage';
 import { inTransaction } from './transaction';
@@ -15,6 +16,8 @@ import { inTransaction } from './transaction';
 export interface Reader {
   db: SqliteRemoteDatabase;
   today: Day;
+  /** For `remembered`. */
+  recall<Args extends unknown[], Result>(query: Query<Args, Result>, today: Day, args: Args): Promise<Result>;
 }
 
 /** What a write gets. Pass it down to other writes and queries: taking the queue twice deadlocks. */
@@ -63,6 +66,8 @@ function createDatabase(connection: Connection, { clock, newId }: Surroundings):
   /** Drizzle wraps SQLite's reason in a copy of the statement and its values. */
   function throwCause(error: unknown): never {
     const cause = error instanceof DrizzleQueryError ? error.cause : error;
+    // A write that was rolled back may have read its own changes.
+    changes.answers.forgetAll();
     if (isDamage(cause)) damageListeners.forEach((listener) => listener(cause));
     throw cause;
   }
@@ -74,14 +79,24 @@ function createDatabase(connection: Connection, { clock, newId }: Surroundings):
     return { now, today };
   }
 
-  function inQueue<Result>(slots: number, job: Job<Result>, note?: (sql: string) => void): Promise<Result> {
-    const db = drizzle(async (sql, params, method) => {
+  /** A job whose statements nobody notes may change anything, so nothing is remembered for it. */
+  const accessFor = (note?: Note): Omit<Reader, 'today'> => ({
+    db: drizzle(async (sql, params, method) => {
       note?.(sql);
       const rows = await connection.query(sql, params.map(bindable));
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
-    });
-    return queue.runExclusive(() => job(connection, { db, newId, ...readClock() }).catch(throwCause), slots);
-  }
+    }),
+    recall(query, today, args) {
+      const read = (own?: Note): ReturnType<typeof query> => query({ ...accessFor(own), today }, ...args);
+      return note ? changes.answers.recall(query, JSON.stringify([today, args]), read, note) : read();
+    },
+  });
+
+  const inQueue = <Result>(slots: number, job: Job<Result>, note?: Note): Promise<Result> =>
+    queue.runExclusive(
+      () => job(connection, { ...accessFor(note), newId, ...readClock() }).catch(throwCause),
+      slots,
+    );
 
   return {
     read: (query, ...args) =>
@@ -96,7 +111,8 @@ function createDatabase(connection: Connection, { clock, newId }: Surroundings):
         (_, writer) => inTransaction(connection, () => write(writer, ...args)),
         (sql) => changes.noteWrite(sql),
       ),
-    exclusive: (job) => inQueue(QUEUE_SLOTS, job).finally(() => changes.noteAnything()),
+    exclusive: (job) =>
+      inQueue(QUEUE_SLOTS, (...given) => job(...given).finally(() => changes.noteAnything())),
     readExclusive: (job) => inQueue(QUEUE_SLOTS, job),
     takeChanges() {
       readClock();
@@ -117,6 +133,16 @@ export function databaseOn(connection: Connection, surroundings: Surroundings): 
   databases.set(connection, database);
   return database;
 }
+
+/**
+ * Makes a query give its last answer again, with no statement, until the day or a table that it read changes.
+ * For what many others ask, or what sums years. Its arguments must be plain JSON, and its answer is shared, so
+ * must not be changed.
+ */
+export const remembered =
+  <Args extends unknown[], Result>(query: Query<Args, Result>): Query<Args, Result> =>
+  (reader, ...args) =>
+    reader.recall(query, reader.today, args);
 
 /** A slice of a long list. */
 export interface Page {

@@ -26,6 +26,8 @@ beforeAll(async () => {
 });
 
 async function expectNoGrowth(job) {
+  // Work on the bare connection leaves nothing remembered.
+  for (const home of homes) await home.sql('SELECT 1');
   const [few, many] = [
     await statementsOf(homes[0], () => job(homes[0], ROWS[0])),
     await statementsOf(homes[1], () => job(homes[1], ROWS[1])),
