@@ -34,7 +34,7 @@ const SUMMARY = {
   preview: notes.preview,
   list: sql<
     string | null
-  >`iif(${notes.kind} = 'wishlist' OR instr(${notes.body}, ']') OR instr(${notes.body}, '］'), ${notes.body}, NULL)`,
+  >`iif(${notes.kind} = 'wishlist' OR instr(${notes.body}, ']') OR instr(${notes.body}, ${'］'}), ${notes.body}, NULL)`,
 };
 
 const ofKind = (kind: NoteKind | null): SQL | undefined => (kind ? eq(notes.kind, kind) : undefined);
