@@ -10,11 +10,15 @@ import '@formatjs/intl-pluralrules/locale-data/zh.js';
 
 import { memoize } from '@/utils/memoize';
 
-/** The polyfill does decimal arithmetic for every answer, and the app asks about the same few counts. */
+/** In all eight languages, a whole count from two to below a million takes the same form. */
+const alike = (count: number): number => (Number.isInteger(count) && count > 2 && count < 1e6 ? 2 : count);
+
+/** The polyfill does decimal arithmetic for every answer, so it is asked about only a few counts, once each. */
 class RememberingRules extends Intl.PluralRules {
   constructor(...args: ConstructorParameters<typeof Intl.PluralRules>) {
     super(...args);
-    this.select = memoize(this.select.bind(this));
+    const select = memoize(this.select.bind(this));
+    this.select = args[1]?.type === 'ordinal' ? select : (count) => select(alike(count));
   }
 }
 

@@ -14,9 +14,11 @@ const LEAD_MS = 2000;
 /** Android's alarms are inexact, and may go off up to an hour after their time. */
 const MOST_LATE_MS = 3_600_000;
 
-type Request = Notifications.NotificationRequestInput;
+type Request = Notifications.NotificationRequestInput & { identifier: string };
 
 const idOf = (name: string): string => `reminder-${name}`;
+
+const identifierOf = ({ identifier }: { identifier: string }): string => identifier;
 
 const requestFor = (
   name: string,
@@ -89,6 +91,9 @@ const showInForeground = (): void =>
     }),
   });
 
+/** What this run of the app last scheduled. A start knows of none, since Android drops a stopped app's alarms. */
+let scheduled = new Set<string>();
+
 export const deviceReminders: ReminderScheduler = {
   async schedule(time, summary) {
     showInForeground();
@@ -96,21 +101,23 @@ export const deviceReminders: ReminderScheduler = {
     const pending = await Notifications.getAllScheduledNotificationsAsync();
     const wanted = requestsFor(time, summary);
     const late = lateAmong(pending, wanted);
+    const [pendingIds, wantedIds] = [pending.map(identifierOf), wanted.map(identifierOf)];
+    const stands = (request: Request): boolean =>
+      pendingIds.includes(request.identifier) && scheduled.has(JSON.stringify(request));
     const requests = wanted.filter(({ identifier }) => identifier !== late);
-    const stale = pending
-      .map(({ identifier }) => identifier)
-      .filter(
-        (identifier) => identifier !== late && !wanted.some((request) => request.identifier === identifier),
-      );
+    const changed = requests.filter((request) => !stands(request));
+    const stale = pendingIds.filter((identifier) => identifier !== late && !wantedIds.includes(identifier));
+    scheduled = new Set();
 
     // Cancelling first would leave nothing if the app were killed, and cancelling last could pass
     // the 64 that iOS keeps. So one stale reminder goes after each new one.
-    for (const request of requests) {
+    for (const request of changed) {
       await Notifications.scheduleNotificationAsync(request);
       const replaced = stale.pop();
       if (replaced) await Notifications.cancelScheduledNotificationAsync(replaced);
     }
     for (const identifier of stale) await Notifications.cancelScheduledNotificationAsync(identifier);
+    scheduled = new Set(requests.map((request) => JSON.stringify(request)));
   },
 
   cancelAll: () => Notifications.cancelAllScheduledNotificationsAsync(),

@@ -2,14 +2,12 @@ import { Mutex } from 'async-mutex';
 import type { ParseKeys, TFunction } from 'i18next';
 
 import { tabOf } from '@/constants/routes';
-import type { Reader } from '@/db/database';
-import { readForecast } from '@/db/reminder/forecast';
 import { noteNextReminder, noteReminderGiven } from '@/db/reminder/markers';
 import { getSettings, updateSettings } from '@/db/settings';
-import { isFull, type Plan, planFor, YEAR_AHEAD } from '@/domain/reminder/plan';
+import { isSamePlan, type Plan } from '@/domain/reminder/plan';
 import type { DaySummary } from '@/domain/reminder/summary';
 import { targetOf } from '@/domain/reminder/target';
-import { REMINDER_SUBJECTS, type Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings';
 import { i18n } from '@/i18n/i18n';
 import { reminderText } from '@/i18n/reminder-text';
 import type { Clock } from '@/services/clock';
@@ -21,21 +19,11 @@ import { localTimeAt } from '@/utils/local-time';
 import { memoize } from '@/utils/memoize';
 
 import type { AppContext } from './context';
-
-/** A busy household fills its plan within this many days, and is spared reading the whole year. */
-const FIRST_LOOK = 75;
+import { type Pause, planReader } from './read-plan';
 
 const TURNED_OFF: Plan = { repeats: false, summaries: [] };
 
-async function readPlan(reader: Reader, clock: Clock, settings: Settings): Promise<Plan> {
-  const now = localTimeAt(clock.now(), clock.timeZone());
-  const { mutedSubjects, lookAheadDays } = settings;
-  const subjects = REMINDER_SUBJECTS.filter((subject) => !mutedSubjects.includes(subject));
-  const planOver = async (length: number): Promise<Plan> =>
-    planFor(await readForecast(reader, subjects, { length, lookAheadDays }), now, settings);
-  const plan = await planOver(FIRST_LOOK);
-  return isFull(plan) ? plan : planOver(YEAR_AHEAD);
-}
+const WORDED_AT_ONCE = 10;
 
 /** The settings, once a planned reminder whose time has passed is noted as given. */
 async function settledSettings({ database, services: { clock } }: AppContext): Promise<Settings> {
@@ -72,9 +60,14 @@ async function carryOut(
   { database, services }: AppContext,
   settings: Settings,
   plan: Plan,
+  pause?: Pause,
 ): Promise<number | null> {
   const { repeats, summaries } = plan;
-  const dated = summaries.map((summary) => reminderFor(services, settings, summary));
+  const dated: DatedReminder[] = [];
+  for (const summary of summaries) {
+    if (dated.length % WORDED_AT_ONCE === 0) await pause?.();
+    dated.push(reminderFor(services, settings, summary));
+  }
   const [next] = dated;
   // Even an empty plan is scheduled, as cancelling all would take a reminder that is only late.
   if (plan === TURNED_OFF) await services.reminders.cancelAll();
@@ -92,31 +85,25 @@ async function carryOut(
  * Gives the function that brings the system's notifications in line with the data. Its runs take
  * turns. The first always schedules, and later ones only when something has changed.
  */
-export function reminderPlanner(app: AppContext): () => Promise<void> {
+export function reminderPlanner(app: AppContext, pause?: Pause): () => Promise<void> {
   const { clock, reminders } = app.services;
   const turns = new Mutex();
-  let scheduled: { basis: string; nextAt: number | null } | undefined;
+  const readPlan = planReader(app, pause);
+  let scheduled: { plan: Plan; terms: string; nextAt: number | null } | undefined;
 
   async function replan(): Promise<void> {
     const settings = await settledSettings(app);
-    const plan =
-      settings.reminderOn && (await reminders.getPermission()) === 'granted'
-        ? await app.database.read(readPlan, clock, settings)
-        : TURNED_OFF;
+    const { reminderOn, reminderTime, expiryWindow, nextReminderAt } = settings;
+    const isOn = reminderOn && (await reminders.getPermission()) === 'granted';
+    const plan = isOn ? await readPlan(settings) : TURNED_OFF;
 
-    const basis = JSON.stringify([
-      plan,
-      settings.reminderOn,
-      settings.reminderTime,
-      settings.expiryWindow,
-      clock.timeZone(),
-      i18n.language,
-    ]);
-    if (basis === scheduled?.basis && settings.nextReminderAt === scheduled.nextAt) return;
+    const terms = [isOn, reminderTime, expiryWindow, clock.timeZone(), i18n.language].join();
+    if (scheduled?.terms === terms && scheduled.nextAt === nextReminderAt && isSamePlan(scheduled.plan, plan))
+      return;
 
     // If this fails halfway, the system holds neither the old plan nor the new.
     scheduled = undefined;
-    scheduled = { basis, nextAt: await carryOut(app, settings, plan) };
+    scheduled = { plan, terms, nextAt: await carryOut(app, settings, plan, pause) };
   }
 
   return () => turns.runExclusive(replan);

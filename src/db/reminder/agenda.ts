@@ -15,7 +15,8 @@ export async function readAgenda(reader: Reader): Promise<Agenda> {
   const last = addDays(today, AGENDA_LENGTH - 1);
   const forecast = await readForecast(reader, ['chores'], { length: AGENDA_LENGTH, lookAheadDays: 0 });
   return agendaOf(
-    { ...forecast, bills: await listDues(reader, last), expiries: await listComingExpiries(reader, last) },
+    { ...forecast, bills: await listDues(reader, last) },
+    await listComingExpiries(reader, last),
     datesBetween(await listDatesAhead(reader), today, last),
     await listEndingWarranties(reader, last),
   );

@@ -10,7 +10,7 @@ import { addDays, type Day } from '@/utils/days';
 
 import { listBillsDue } from '../bills/due';
 import { listOverBudgets } from '../budgets/budgets';
-import type { Query, Reader } from '../database';
+import { type Query, type Reader, remembered } from '../database';
 import { getMonths } from '../months';
 import { listChores } from '../records/chores';
 import { listDatesAhead } from '../records/dates';
@@ -37,7 +37,10 @@ const PARTS: Record<ReminderSubject, Query<[Horizon & { last: Day }], Partial<Fo
   }),
   bills: async (reader, { last }) => ({ bills: await listBillsDue(reader, last) }),
   expiring: async (reader, { last, lookAheadDays }) => ({
-    expiries: await listExpiries(reader, addDays(last, lookAheadDays)),
+    // Without the quantities, which change with every step of an item and are never told.
+    expiries: (await listExpiries(reader, addDays(last, lookAheadDays))).map(
+      ({ id, name, expiryDate, low }) => ({ id, name, expiryDate, low }),
+    ),
     warranties: groupBy(
       (await listEndingWarranties(reader, last)).filter((one) => noticeDayOf(one) >= reader.today),
       noticeDayOf,
@@ -45,14 +48,17 @@ const PARTS: Record<ReminderSubject, Query<[Horizon & { last: Day }], Partial<Fo
   }),
 };
 
+const readPart = remembered((reader, subject: ReminderSubject, horizon: Horizon) =>
+  PARTS[subject](reader, { ...horizon, last: addDays(reader.today, horizon.length - 1) }),
+);
+
 /** Only the given subjects are read. The others are quiet. */
 export async function readForecast(
   reader: Reader,
   subjects: readonly ReminderSubject[],
   horizon: Horizon,
 ): Promise<Forecast> {
-  const last = addDays(reader.today, horizon.length - 1);
-  const parts = await Promise.all(subjects.map((subject) => PARTS[subject](reader, { ...horizon, last })));
+  const parts = await Promise.all(subjects.map((subject) => readPart(reader, subject, horizon)));
   return Object.assign(quietForecast(reader.today, horizon), ...parts);
 }
 

@@ -8,16 +8,19 @@ import type { Person } from '../people/person';
 import { comingTurns } from '../people/turns';
 import type { Chore } from '../records/chore';
 import type { CountedDate } from '../records/date-event';
+import type { Goods } from '../stock/item';
 import { noticeDayOf, type Warranty } from '../warranty';
 
 /** Today and the 30 days after it. */
 export const AGENDA_LENGTH = 31;
 
+type Expiry = Goods & { id: string; expiryDate: Day };
+
 export type AgendaEntry = { id: string; day: Day } & (
   | { kind: 'date'; date: CountedDate }
   | { kind: 'bill'; bill: DueBill }
   | { kind: 'warranty'; warranty: Warranty }
-  | { kind: 'expiry'; item: Forecast['expiries'][number] }
+  | { kind: 'expiry'; item: Expiry }
   | { kind: 'chore'; chore: Chore; turn?: Person }
 );
 
@@ -29,7 +32,8 @@ export interface Agenda {
 }
 
 export function agendaOf(
-  { today, bills, expiries, chores }: Forecast,
+  { today, bills, chores }: Forecast,
+  expiries: readonly Expiry[],
   dates: readonly CountedDate[],
   warranties: readonly Warranty[],
 ): Agenda {
@@ -46,9 +50,7 @@ export function agendaOf(
     entries: [
       ...dates.map((date): AgendaEntry => ({ kind: 'date', id: date.id, day: date.day, date })),
       ...bills.map((bill): AgendaEntry => ({ kind: 'bill', id: bill.billId, day: bill.dueDate, bill })),
-      ...expiries
-        .filter(({ expiryDate }) => expiryDate >= today)
-        .map((item): AgendaEntry => ({ kind: 'expiry', id: item.id, day: item.expiryDate, item })),
+      ...expiries.map((item): AgendaEntry => ({ kind: 'expiry', id: item.id, day: item.expiryDate, item })),
       // Once the day of its notice has passed, a warranty stands on its last day.
       ...warranties.map((warranty): AgendaEntry => {
         const notice = noticeDayOf(warranty);

@@ -5,7 +5,6 @@ import type { Span } from '../months';
 import type { DueChore } from '../records/chore-forecast';
 import type { CountedDate } from '../records/date-event';
 import type { Craving } from '../savings/craving';
-import type { Goods } from '../stock/item';
 import type { Warranty } from '../warranty';
 
 /** What the coming days will bring if nobody touches the app. */
@@ -15,7 +14,7 @@ export interface Forecast {
   length: number;
   lookAheadDays: number;
   /** Each item by its earliest pack, soonest first, the expired included. */
-  expiries: (Goods & { id: string; expiryDate: Day; low: boolean })[];
+  expiries: { id: string; name: string; expiryDate: Day; low: boolean }[];
   /** By the one day on which each is mentioned. */
   warranties: Map<Day, Warranty[]>;
   lowItems: number;
@@ -34,9 +33,7 @@ export interface Forecast {
 
 export type Horizon = Pick<Forecast, 'length' | 'lookAheadDays'>;
 
-export const quietForecast = (today: Day, horizon: Horizon): Forecast => ({
-  today,
-  ...horizon,
+const NOTHING: Omit<Forecast, 'today' | keyof Horizon> = {
   expiries: [],
   warranties: new Map(),
   lowItems: 0,
@@ -46,7 +43,16 @@ export const quietForecast = (today: Day, horizon: Horizon): Forecast => ({
   overBudgets: [],
   cravings: [],
   openRepairs: 0,
-});
+};
+
+export const quietForecast = (today: Day, horizon: Horizon): Forecast => ({ today, ...horizon, ...NOTHING });
+
+const outlineOf = ({ dates, chores, warranties, ...rest }: Forecast): string =>
+  JSON.stringify([rest, ...warranties]);
+
+/** The days of dates and chores are too long to compare, so they differ whenever they were read again. */
+export const isSameForecast = (a: Forecast, b: Forecast): boolean =>
+  a.dates === b.dates && a.chores === b.chores && outlineOf(a) === outlineOf(b);
 
 export const isQuiet = (forecast: Forecast): boolean =>
   forecast.lowItems + forecast.openRepairs + forecast.warranties.size === 0 &&

@@ -20,6 +20,8 @@ export interface Plan {
 
 export const isFull = (plan: Plan): boolean => plan.summaries.length === MOST_REMINDERS;
 
+export const isSamePlan = (a: Plan, b: Plan): boolean => a === b || JSON.stringify(a) === JSON.stringify(b);
+
 const wordingOf = ({ leads, counts }: DaySummary): string => JSON.stringify([leads, counts]);
 
 /** Tells whether something is first mentioned on a day, or reaches its date then. */

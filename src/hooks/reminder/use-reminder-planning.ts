@@ -18,12 +18,26 @@ function reportFailure(): void {
   if (!useToastStore.getState().toast) showToast({ message: i18n.t('reminder.failed'), failed: true });
 }
 
+/** Android stops timers while the app is left, so leaving ends the wait, and there is none until it is back. */
+function letScreenAnswer(): Promise<void> {
+  if (AppState.currentState !== 'active') return Promise.resolve();
+  return new Promise((resolve) => {
+    const carryOn = (): void => {
+      clearTimeout(timer);
+      leaving.remove();
+      resolve();
+    };
+    const timer = setTimeout(carryOn);
+    const leaving = AppState.addEventListener('change', carryOn);
+  });
+}
+
 /** Replans at the start, after writes and catch-ups, and at once on leaving. While it is off, cancels once. */
 export function useReminderPlanning(): void {
   const app = useApp();
   const client = useQueryClient();
   const { reminderOn } = useSettings();
-  const [replan] = useState(() => reminderPlanner(app));
+  const [replan] = useState(() => reminderPlanner(app, letScreenAnswer));
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -33,14 +47,12 @@ export function useReminderPlanning(): void {
         .then(() => refresh(app, client))
         .catch(reportFailure);
     };
-    if (!reminderOn) return now();
-
     const soon = (): void => {
       clearTimeout(timer);
       timer = setTimeout(now, PAUSE_MS);
     };
     soon();
-    const stopListening = onDataChange(soon);
+    const stopListening = onDataChange(() => reminderOn && soon());
     const subscription = AppState.addEventListener('change', (state) =>
       state === 'active' ? soon() : now(),
     );

@@ -114,6 +114,19 @@ describe('opened while the alarm is late', () => {
   });
 });
 
+test('only the days that read differently, or that the system lost, are handed to it again', async () => {
+  const plan = dated('2027-01-09', 60);
+  await deviceReminders.schedule('09:00', plan);
+  jest.clearAllMocks();
+  plan.dated[1].body = '2 open repairs';
+  mockPending.delete('reminder-2027-01-20');
+  await deviceReminders.schedule('09:00', plan);
+  expect(Notifications.scheduleNotificationAsync.mock.calls.map(([{ identifier }]) => identifier)).toEqual([
+    'reminder-2027-01-10',
+    'reminder-2027-01-20',
+  ]);
+});
+
 test('replacing a whole plan never leaves none pending, nor more than iOS keeps', async () => {
   await deviceReminders.schedule('09:00', dated('2027-01-09', 60));
   mockSizes.length = 0;

@@ -199,6 +199,7 @@ test('replanning reads no history from end to end, and more records take no more
   await grow(40, 2);
   expect((await statementsOf(home, home.replan)).length).toBeLessThanOrEqual(few.length);
 
+  await home.sql('SELECT 1');
   const scanned = await tablesScannedBy(home, home.replan);
   for (const table of ['items', 'packs', 'expenses', 'bill_instances', 'chore_tasks']) {
     expect(scanned).not.toContain(table);
