@@ -4,11 +4,11 @@ import type { AnyBudget } from '@/domain/budgets/budget';
 import { limitsBetween, type Term, termIn, termsOf } from '@/domain/budgets/history';
 import type { Category } from '@/domain/category';
 import type { Money } from '@/domain/money';
-import type { Months } from '@/domain/months';
+import type { Months, Span } from '@/domain/months';
 import { groupBy, sumOf } from '@/utils/collections';
-import { addDays, type Month } from '@/utils/days';
+import { addDays, type Day, type Month } from '@/utils/days';
 
-import type { Reader } from '../database';
+import { type Reader, remembered } from '../database';
 import { isLive, liveBetween, netTotal, netTotalWhere } from '../ledger/sums';
 import { getMonths } from '../months';
 import { budgets } from '../schema/budgets';
@@ -29,7 +29,7 @@ export interface BudgetHistories {
   histories: History[];
 }
 
-export async function readHistories(reader: Reader): Promise<BudgetHistories> {
+export const readHistories = remembered(async (reader): Promise<BudgetHistories> => {
   const [months, rows] = await Promise.all([
     getMonths(reader),
     reader.db
@@ -47,13 +47,25 @@ export async function readHistories(reader: Reader): Promise<BudgetHistories> {
     ),
   }));
   return { months, histories };
-}
+});
 
 type InForce = History & { term: Term };
 
-/** What each budget carries into a month. One pass over the index serves them all, however many years it covers. */
+/** What each category, or with null all, cost from its own day on. One pass over the index serves them all. */
+const sumSince = remembered(({ db }, starts: [categoryId: string | null, from: Day][], to: Day) => {
+  const [first = to] = starts.map(([, from]) => from).sort();
+  const sums = starts.map(([categoryId, from]) => {
+    const isOwn = categoryId ? eq(expenses.categoryId, categoryId) : sql`TRUE`;
+    return netTotalWhere(from === first ? isOwn : sql`${isOwn} AND ${expenses.date} >= ${from}`);
+  });
+  return db.get<Money[]>(
+    sql`SELECT ${sql.join(sums, sql`, `)} FROM ${expenses} WHERE ${liveBetween(first, to)}`,
+  );
+});
+
+/** What each budget carries into a month. */
 async function sumCarried(
-  { db }: Reader,
+  reader: Reader,
   months: Months,
   inForce: InForce[],
   month: Month,
@@ -64,30 +76,24 @@ async function sumCarried(
     const allowed = opening + limitsBetween(budget.terms, carriedFrom, month);
     return { budget, allowed, from: months.span(carriedFrom).from };
   });
-  const [first] = carrying.map(({ from }) => from).sort();
-  if (!first) return new Map();
+  if (carrying.length === 0) return new Map();
 
-  const sums = carrying.map(({ budget: { category }, from }) => {
-    const isOwn = category ? eq(expenses.categoryId, category.id) : sql`TRUE`;
-    return netTotalWhere(sql`${isOwn} AND ${expenses.date} >= ${from}`);
-  });
-  const spent = await db.get<Money[]>(sql`
-    SELECT ${sql.join(sums, sql`, `)} FROM ${expenses}
-    WHERE ${liveBetween(first, addDays(months.span(month).from, -1))}`);
+  const spent = await sumSince(
+    reader,
+    carrying.map(({ budget, from }) => [budget.category?.id ?? null, from]),
+    addDays(months.span(month).from, -1),
+  );
   return new Map(carrying.map(({ budget, allowed }, index) => [budget, allowed - (spent[index] ?? 0)]));
 }
 
 type Spending = [monthIndex: number, categoryId: string, total: Money];
 
-const sumByMonthAndCategory = (
-  { db }: Reader,
-  months: Months,
-  shown: readonly Month[],
-): Promise<Spending[]> =>
-  db.values(sql`
+const sumByMonthAndCategory = remembered(({ db }, spans: Span[]) =>
+  db.values<Spending>(sql`
     SELECT span.key, ${expenses.categoryId}, ${netTotal}
-    FROM json_each(${JSON.stringify(shown.map((month) => months.span(month)))}) AS span CROSS JOIN ${expenses}
-    WHERE ${isLive} AND ${expenses.date} BETWEEN span.value ->> 'from' AND span.value ->> 'to' GROUP BY 1, 2`);
+    FROM json_each(${JSON.stringify(spans)}) AS span CROSS JOIN ${expenses}
+    WHERE ${isLive} AND ${expenses.date} BETWEEN span.value ->> 'from' AND span.value ->> 'to' GROUP BY 1, 2`),
+);
 
 const spentOn = (category: Category | null, spending: readonly Spending[], monthIndex: number): Money =>
   sumOf(spending, ([index, id, total]) =>
@@ -100,7 +106,7 @@ export async function readSpending(
   months: Months,
   month: Month,
 ): Promise<(category: Category | null) => Money> {
-  const spending = await sumByMonthAndCategory(reader, months, [month]);
+  const spending = await sumByMonthAndCategory(reader, [months.span(month)]);
   return (category) => spentOn(category, spending, 0);
 }
 
@@ -120,7 +126,10 @@ export async function readStandings(
   const shown = [month, ...following];
   const [carries, spending] = await Promise.all([
     sumCarried(reader, months, inForce, month),
-    sumByMonthAndCategory(reader, months, shown),
+    sumByMonthAndCategory(
+      reader,
+      shown.map((each) => months.span(each)),
+    ),
   ]);
   return shown.flatMap((shownMonth, monthIndex) =>
     inForce.map((budget) => {

@@ -1,4 +1,5 @@
 import { type AnyBudget, crossedBudget } from '@/domain/budgets/budget';
+import { termIn } from '@/domain/budgets/history';
 
 import type { Write, Writer } from '../database';
 import { readHistories, readSpending, readStandings } from './standing';
@@ -10,15 +11,17 @@ export async function watchingBudgets<Args extends unknown[], Result>(
   ...args: Args
 ): Promise<{ result: Result; crossed: AnyBudget | null }> {
   const { months, histories } = await readHistories(writer);
-  if (histories.length === 0) return { result: await write(writer, ...args), crossed: null };
-
   const month = months.of(writer.today);
+  const inForce = histories.filter(({ terms }) => termIn(terms, month));
+  if (inForce.length === 0) return { result: await write(writer, ...args), crossed: null };
+
+  // The first is mostly remembered, from a screen or from the write before.
   const spentBefore = await readSpending(writer, months, month);
   const result = await write(writer, ...args);
   const spentAfter = await readSpending(writer, months, month);
 
   // Carry-over sums years of entries, so it is read once, and only for the budgets that the write touched.
-  const touched = histories.filter(({ category }) => spentAfter(category) > spentBefore(category));
+  const touched = inForce.filter(({ category }) => spentAfter(category) > spentBefore(category));
   const after = await readStandings(writer, { months, histories: touched }, month);
   const before = after.map((budget) => ({ ...budget, spent: spentBefore(budget.category) }));
   return { result, crossed: crossedBudget(before, after) };

@@ -7,7 +7,7 @@ import { addTo, type Shares, sumShares } from '@/domain/people/division';
 import { fewestPayments, settles } from '@/domain/people/settle';
 import { groupBy, sumOf } from '@/utils/collections';
 
-import type { Reader } from '../database';
+import { type Reader, remembered } from '../database';
 import { listPeople } from './people';
 import { entryColumns } from '../ledger/entries';
 import { liveBetween } from '../ledger/sums';
@@ -31,18 +31,29 @@ function sharesIn(groups: readonly Alike[]): Shares {
   return shares;
 }
 
-/** What each has paid and repaid, less their shares and what they were paid back. */
-export async function getBalances(reader: Reader): Promise<Balances> {
-  const { db } = reader;
-  const [people, groups, payments, latest] = await Promise.all([
-    listPeople(reader),
+/** What each has paid, less their shares. It sums every shared entry, and a repayment leaves it as it is. */
+const sumSharedEntries = remembered(async ({ db }): Promise<ReadonlyMap<string, Money>> => {
+  const [groups, payments] = await Promise.all([
     db.values<Alike>(sql`
       SELECT division, refund, json_group_array(amount) FROM ${expenses} INDEXED BY expenses_by_division
       WHERE division IS NOT NULL AND deleted_on IS NULL GROUP BY division, refund`),
     db.values<[string, Money]>(sql`
       SELECT paid_by, sum(iif(refund, -amount, amount)) FROM ${expenses} INDEXED BY expenses_by_payer
-      WHERE paid_by IS NOT NULL AND deleted_on IS NULL GROUP BY paid_by
-      UNION ALL SELECT from_id, sum(amount) FROM ${repayments} GROUP BY from_id
+      WHERE paid_by IS NOT NULL AND deleted_on IS NULL GROUP BY paid_by`),
+  ]);
+  const balances: Shares = new Map(payments);
+  sharesIn(groups).forEach((share, id) => addTo(balances, id, -share));
+  return balances;
+});
+
+/** What each has paid and repaid, less their shares and what they were paid back. */
+export const getBalances = remembered(async (reader): Promise<Balances> => {
+  const { db } = reader;
+  const [people, ofEntries, repaid, latest] = await Promise.all([
+    listPeople(reader),
+    sumSharedEntries(reader),
+    db.values<[string, Money]>(sql`
+      SELECT from_id, sum(amount) FROM ${repayments} GROUP BY from_id
       UNION ALL SELECT to_id, -sum(amount) FROM ${repayments} GROUP BY to_id`),
     db
       .select({ plan: repayments.plan })
@@ -50,14 +61,13 @@ export async function getBalances(reader: Reader): Promise<Balances> {
       .orderBy(desc(sql`rowid`))
       .limit(PLANS_TRIED),
   ]);
-  const balances: Shares = new Map(people.map(({ id }) => [id, 0]));
-  for (const [id, paid] of payments) addTo(balances, id, paid);
-  sharesIn(groups).forEach((share, id) => addTo(balances, id, -share));
+  const balances: Shares = new Map(people.map(({ id }) => [id, ofEntries.get(id) ?? 0]));
+  for (const [id, amount] of repaid) addTo(balances, id, amount);
   return {
     accounts: people.map((person) => ({ ...person, balance: balances.get(person.id) ?? 0 })),
     plan: latest.find(({ plan }) => settles(plan, balances))?.plan ?? fewestPayments(balances),
   };
-}
+});
 
 /** Each person's part of what was spent in a span, by category. Those with none are left out. */
 export async function listPersonsShares(reader: Reader, { from, to }: Span): Promise<PersonsShare[]> {

@@ -6,17 +6,19 @@ import { withOddCent } from '@/domain/people/division';
 
 import type { Reader } from '../database';
 import { expenses } from '../schema/expenses';
+import { people } from '../schema/people';
 
 type Priced = Pick<Expense, 'id' | 'amount' | 'refund'>;
 
 /** How many other shared entries have the amount of each of these, by that amount with its sign. */
 async function countAlike({ db }: Reader, entries: readonly Priced[]): Promise<Map<Money, number>> {
   const listed = sql`json_each(${JSON.stringify(entries.map(({ id, amount }) => [id, amount]))})`;
+  // Naming the payers lets SQLite seek each amount in their index, where it would read all of it.
   return new Map(
     await db.values<[Money, number]>(sql`
       SELECT iif(refund, -amount, amount), count(*) FROM ${expenses} INDEXED BY expenses_by_payer
-      WHERE paid_by IS NOT NULL AND deleted_on IS NULL AND amount IN (SELECT value ->> 1 FROM ${listed})
-        AND ${expenses.id} NOT IN (SELECT value ->> 0 FROM ${listed})
+      WHERE paid_by IN (SELECT id FROM ${people}) AND amount IN (SELECT value ->> 1 FROM ${listed})
+        AND paid_by IS NOT NULL AND deleted_on IS NULL AND ${expenses.id} NOT IN (SELECT value ->> 0 FROM ${listed})
       GROUP BY 1`),
   );
 }

@@ -18,7 +18,8 @@ export async function saveRepayment(writer: Writer, repayment: Repayment): Promi
   const { db, now } = writer;
   const { id, fromId, toId } = repayment;
   if (fromId === toId) throw new RuleError('balances.twoPeople');
-  const [earlier] = await db.delete(repayments).where(eq(repayments.id, id)).returning();
+  const earlier = await db.select().from(repayments).where(eq(repayments.id, id)).get();
+  if (earlier) await db.delete(repayments).where(eq(repayments.id, id));
   const { accounts, plan } = await getBalances(writer);
   const balances = balancesOf(accounts);
   if (!balances.has(fromId) || !balances.has(toId)) throw new RuleError('errors.gone');

@@ -18,6 +18,7 @@ import { NOT_SHARED, usualSharingOf } from '@/domain/people/sharing';
 import { switchLanguage } from '@/i18n/i18n';
 
 import { balancesIn, openFlat, paidBy } from './flat';
+import { planOf, statementsOf } from '../../support/query-plans';
 import { spend } from '../ledger/spend';
 
 const PAGE = { limit: 40, offset: 0 };
@@ -141,4 +142,22 @@ test.each([
   await spend(home, paidBy('ana'));
   await home.sql('UPDATE expenses SET division = ?', [division]);
   expect(await home.read(findViolations)).toEqual([{ table: 'expenses', rule: 'division_is_sound' }]);
+});
+
+test('recording a repayment and showing the new balances reads no entry', async () => {
+  const home = await openFlat();
+  await spend(home, { amount: 9000, ...paidBy('ana') });
+  const [payment] = await planIn(home);
+  const statements = await statementsOf(home, async () => {
+    await repay(home, 'repaid', payment);
+    expect(await planIn(home)).toHaveLength(1);
+  });
+  expect(statements.filter(([sql]) => sql.includes('expenses'))).toEqual([]);
+});
+
+test('a shared entry’s odd cent is settled from the entries of its amount alone', async () => {
+  const home = await openFlat();
+  expect(await planOf(home, () => spend(home, { amount: 10_000, ...paidBy('ana') }))).toContain(
+    'SEARCH expenses USING INDEX expenses_by_payer (paid_by=? AND amount=?)',
+  );
 });
