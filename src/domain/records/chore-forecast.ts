@@ -39,15 +39,17 @@ export function choresDueByDay(chores: readonly TrackedChore[], today: Day, leng
     const missed = missedOn({ ...chore, tasks: {} }, today);
     let waiting: DueChore | null = missed ? { ...chore, missedOn: missed } : null;
 
-    days.forEach((day, offset) => {
-      const letOff = day === doneFor && turns.has(offset);
+    for (let offset = 0; offset < length; offset++) {
+      const day = days[offset] as Day;
+      const isTurn = turns.has(offset);
+      const letOff = (isTurn && day === doneFor) || (settled.length > 0 && settled.includes(day));
       const takenOn = offset === 0 && chore.tasks[day] === 'open';
-      const due = turns.has(offset) && !letOff && !settled.includes(day);
-      if (letOff || settled.includes(day)) waiting = null;
+      const due = isTurn && !letOff;
+      if (letOff) waiting = null;
       const shown = due || takenOn ? chore : waiting;
       if (shown) byDay[offset]?.push(shown);
       if (due && !lapses) waiting = { ...chore, missedOn: day };
-    });
+    }
   }
   return byDay;
 }
