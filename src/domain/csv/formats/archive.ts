@@ -18,8 +18,8 @@ function sizeCounter(): (size: number) => false {
   };
 }
 
-/** The XML in a workbook's archive, by path. What it says of its size is checked at once, and as it may lie, again. */
-export function* unpack(bytes: Uint8Array): Sliced<Map<string, string>> {
+/** The wanted texts in an archive, by path. What it says of its size is checked at once, and as it may lie, again. */
+export function* unpack(bytes: Uint8Array, wanted = /\.(xml|rels)$/i): Sliced<Map<string, string>> {
   const [stated, unpacked] = [sizeCounter(), sizeCounter()];
   unzipSync(bytes, { filter: ({ originalSize }) => stated(originalSize) });
 
@@ -30,7 +30,7 @@ export function* unpack(bytes: Uint8Array): Sliced<Map<string, string>> {
     part.ondata = (error, piece, isLast) => {
       if (error) throw error;
       unpacked(piece.length);
-      if (!/\.(xml|rels)$/i.test(part.name)) return;
+      if (!wanted.test(part.name)) return;
       texts.push(decoder.decode(piece, { stream: !isLast }));
       if (isLast) parts.set(part.name, texts.join(''));
     };
