@@ -11,6 +11,7 @@ import { choreSchema, typedChoreOf } from '@/domain/records/chore-fields';
 import { useDeleteChore, useSaveChore } from '@/hooks/records/use-chores';
 import { useForm, useRecordId } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
+import { addDays } from '@/utils/days';
 
 import { CyclePreview } from './cycle-preview';
 import { WeekdaysField } from './weekdays-field';
@@ -28,6 +29,11 @@ export function ChoreForm({ chore }: { chore?: TrackedChore }): ReactElement {
     save: (values) => save.attempt({ ...values, id, weekStart: firstWeekday }),
   });
   const cycle = useWatch({ control: form.control, name: 'cycle' });
+  const soon = [
+    { label: t('days.today'), value: today },
+    { label: t('days.tomorrow'), value: addDays(today, 1) },
+    { label: t('calendar.oneWeek'), value: addDays(today, 7) },
+  ];
 
   return (
     <FormScreen
@@ -72,10 +78,10 @@ export function ChoreForm({ chore }: { chore?: TrackedChore }): ReactElement {
           />
         )}
         {cycle === 'once' && (
-          <DayField optional form={form} name="dueOn" label={t('fields.date')} shortcuts="ahead" />
+          <DayField optional form={form} name="dueOn" label={t('fields.date')} shortcuts={soon} />
         )}
         {cycle !== 'once' && (
-          <DayField form={form} name="startsOn" label={t('chores.startsOn')} shortcuts="ahead" />
+          <DayField form={form} name="startsOn" label={t('chores.startsOn')} shortcuts={soon} />
         )}
       </FormGroup>
       <CyclePreview form={form} chore={chore} />

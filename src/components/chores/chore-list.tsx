@@ -16,7 +16,6 @@ import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { ChoreRow } from './chore-row';
 import { ChoresHero } from './chores-hero';
-import { MissedRow } from './missed-row';
 import { TaskRow } from './task-row';
 
 /** From this many missed chores on, as after a holiday, they can be skipped at once. */
@@ -28,6 +27,7 @@ export function ChoreList({ chores }: { chores: TrackedChore[] }): ReactElement 
   const format = useFormat();
   const today = useToday();
   const tick = useTickTask();
+  const makeUp = useOneTap(tick.run);
   const doToday = useOneTap(useDoChoreToday().run);
   const skip = useOneTap(useSkipChores().run);
   const tally = useChoreTally() ?? [];
@@ -59,25 +59,15 @@ export function ChoreList({ chores }: { chores: TrackedChore[] }): ReactElement 
     const { chore } = entry;
     const edit = (): void => navigator.navigate('ChoreEditor', { id: chore.id });
     if (entry.group === 'all') return <ChoreRow chore={chore} onPress={edit} />;
-    if (entry.group !== 'missed') {
-      const onSkip = entry.group === 'today' ? () => skip([chore]) : undefined;
-      return (
-        <TaskRow
-          task={entry.task}
-          asksWho={tally.length > 0}
-          onTick={tick.run}
-          onPress={edit}
-          onSkip={onSkip}
-        />
-      );
-    }
+    const isMissed = entry.group === 'missed';
     return (
-      <MissedRow
-        title={chore.title}
-        due={entry.due}
-        turn={chore.takers?.[0]}
-        onDoToday={() => doToday(chore)}
-        onSkip={() => skip([chore])}
+      <TaskRow
+        task={entry.task}
+        asksWho={tally.length > 0}
+        onTick={isMissed ? makeUp : tick.run}
+        onPress={edit}
+        onDoToday={isMissed ? () => doToday(chore) : undefined}
+        onSkip={entry.task.anyTime ? undefined : () => skip([chore])}
       />
     );
   };

@@ -40,12 +40,9 @@ export function ChoreRow({ chore, onPress }: { chore: TrackedChore; onPress(): v
             label={next === today ? t('chores.dueToday') : t('chores.nextDueOn', { day: format.day(next) })}
           />
         )}
-        {lastDone === today ? (
-          <Badge tone="positive" label={t('chores.doneToday')} />
-        ) : (
-          <Badge
-            label={lastDone ? t('chores.lastDoneOn', { day: format.day(lastDone) }) : t('chores.neverDone')}
-          />
+        {lastDone === today && <Badge tone="positive" label={t('chores.doneToday')} />}
+        {lastDone && lastDone < today && (
+          <Badge label={t('chores.lastDoneOn', { day: format.day(lastDone) })} />
         )}
       </Inline>
     </Row>

@@ -9,7 +9,6 @@ import { Row } from '@/components/ui/row';
 import { type Task, tasksForHome } from '@/domain/records/chore-agenda';
 import { useTickTask, useTodaysTasks } from '@/hooks/records/use-chores';
 import { useOpenSegment } from '@/hooks/use-navigator';
-import { useFormat } from '@/hooks/use-settings';
 
 import { NoChores } from './no-chores';
 import { TaskRow } from './task-row';
@@ -35,7 +34,6 @@ export function TodaysChoresCard(): ReactElement {
 
 function ShortList({ tasks, onOpen }: { tasks: Task[]; onOpen(): void }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const tick = useTickTask();
   const [justTicked, setJustTicked] = useState<string[]>([]);
   const onTick = (task: Task, done: boolean): void => {
@@ -47,16 +45,18 @@ function ShortList({ tasks, onOpen }: { tasks: Task[]; onOpen(): void }): ReactE
   if (tasks.length === 0)
     return <Row icon={<IconDisc name="cafe" tone="secondary" />} title={t('chores.nothingDue')} />;
 
-  const captionOf = ({ missedOn, anyTime }: Task): string | undefined => {
-    if (missedOn) return t('chores.wasDue', { day: format.day(missedOn) });
-    return anyTime ? t('chores.anyTime') : undefined;
-  };
   const shown = tasksForHome(tasks, justTicked);
   const more = tasks.filter((task) => !task.done && !shown.includes(task)).length;
   return (
     <Divided inset="control">
       {shown.map((task) => (
-        <TaskRow key={task.choreId} task={task} onTick={onTick} onPress={onOpen} caption={captionOf(task)} />
+        <TaskRow
+          key={task.choreId}
+          task={task}
+          onTick={onTick}
+          onPress={onOpen}
+          caption={task.anyTime ? t('chores.anyTime') : undefined}
+        />
       ))}
       {more > 0 && <Button variant="plain" label={t('chores.more', { count: more })} onPress={onOpen} />}
     </Divided>

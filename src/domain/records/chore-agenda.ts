@@ -19,50 +19,43 @@ export interface Task {
 }
 
 export type AgendaEntry = { chore: TrackedChore } & (
-  { group: 'today' | 'anyTime'; task: Task } | { group: 'missed'; due: Day } | { group: 'all' }
+  { group: 'today' | 'missed' | 'anyTime'; task: Task } | { group: 'all' }
 );
 
-const hasTask = ({ tasks }: TrackedChore, today: Day): boolean => (tasks[today] ?? 'skipped') !== 'skipped';
+/** What can be ticked of a chore today, which may be a missed turn. */
+function taskOf(chore: TrackedChore, today: Day): Task | null {
+  const [status, missed] = [chore.tasks[today], missedOn(chore, today)];
+  if (!missed && status !== 'open' && status !== 'done') return null;
+  return {
+    choreId: chore.id,
+    title: chore.title,
+    date: today,
+    done: status === 'done',
+    anyTime: isAnyTime(chore),
+    missedOn: missed ?? undefined,
+    person: status === 'done' ? chore.doneBy : chore.takers?.[0],
+  };
+}
 
-const taskOf = (chore: TrackedChore, today: Day): Task => ({
-  choreId: chore.id,
-  title: chore.title,
-  date: today,
-  done: chore.tasks[today] === 'done',
-  anyTime: isAnyTime(chore),
-  person: chore.tasks[today] === 'done' ? chore.doneBy : chore.takers?.[0],
-});
-
-/** Today's tasks, the missed chores, those for any time, then every chore by its kind of cycle. A tick moves no row. */
+/** Today's tasks, the missed ones, those for any time, then every chore by its kind of cycle. */
 export function agendaOf(chores: readonly TrackedChore[], today: Day): AgendaEntry[] {
-  const tasksIn = (group: 'today' | 'anyTime'): AgendaEntry[] =>
-    chores
-      .filter((chore) => hasTask(chore, today) && isAnyTime(chore) === (group === 'anyTime'))
-      .map((chore) => ({ group, chore, task: taskOf(chore, today) }));
-  const missed = chores.flatMap((chore): AgendaEntry[] => {
-    const due = missedOn(chore, today);
-    return due === null ? [] : [{ group: 'missed', chore, due }];
+  const tasks = chores.flatMap((chore): AgendaEntry[] => {
+    const task = taskOf(chore, today);
+    if (!task) return [];
+    return [{ group: task.anyTime ? 'anyTime' : task.missedOn ? 'missed' : 'today', chore, task }];
   });
   const all = CHORE_CYCLES.flatMap((cycle) =>
     chores.filter((chore) => chore.cycle === cycle && !isAnyTime(chore)),
   );
   return [
-    ...tasksIn('today'),
-    ...missed,
-    ...tasksIn('anyTime'),
+    ...['today', 'missed', 'anyTime'].flatMap((wanted) => tasks.filter(({ group }) => group === wanted)),
     ...all.map((chore): AgendaEntry => ({ group: 'all', chore })),
   ];
 }
 
 /** Everything that can be ticked today, the missed turns included. */
 export const tasksOf = (chores: readonly TrackedChore[], today: Day): Task[] =>
-  [...chores]
-    .sort((a, b) => Number(isAnyTime(a)) - Number(isAnyTime(b)))
-    .flatMap((chore) => {
-      const missed = missedOn(chore, today);
-      if (missed) return { ...taskOf(chore, today), missedOn: missed };
-      return hasTask(chore, today) ? taskOf(chore, today) : [];
-    });
+  chores.flatMap((chore) => taskOf(chore, today) ?? []).sort((a, b) => Number(a.anyTime) - Number(b.anyTime));
 
 /** The few tasks that Home has room for, open ones by preference. Those just ticked there keep their place. */
 export function tasksForHome(tasks: readonly Task[], justTicked: readonly string[]): Task[] {
