@@ -11,7 +11,7 @@ import { Inline } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { SPACE } from '@/constants/theme';
-import { checklistOf, excerptOf, type NoteSummary } from '@/domain/records/note';
+import { checklistOf, excerptOf, isEchoOf, type NoteSummary } from '@/domain/records/note';
 import { useDayName } from '@/hooks/use-day-name';
 import { themedStyles } from '@/hooks/use-theme';
 
@@ -23,6 +23,8 @@ export function NoteCard({ note, onPress }: { note: NoteSummary; onPress(): void
   const dayName = useDayName();
   const styles = useStyles();
   const lines = checklistOf(note);
+  const kind = t(`notes.kinds.${note.kind}`);
+  const isUntitled = isEchoOf(note.title, lines[0]?.text ?? excerptOf(note)[0]);
   return (
     <Card>
       <Touchable label={null} onPress={onPress} style={[styles.card, lines.length > 0 && styles.overList]}>
@@ -30,8 +32,8 @@ export function NoteCard({ note, onPress }: { note: NoteSummary; onPress(): void
           {note.kind === 'moment' ? <DayLeaf day={note.date} /> : <NoteIcon kind={note.kind} />}
           <Inline fill spread gap="xs">
             <View style={styles.words}>
-              <Text variant="row">{note.title}</Text>
-              <Caption>{`${t(`notes.kinds.${note.kind}`)} · ${dayName(note.date)}`}</Caption>
+              <Text variant="row">{isUntitled ? kind : note.title}</Text>
+              <Caption>{isUntitled ? dayName(note.date) : `${kind} · ${dayName(note.date)}`}</Caption>
             </View>
             {note.pinned && <Badge tone="accentText" icon="bookmark" label={t('notes.pinned')} />}
           </Inline>

@@ -7,7 +7,7 @@ import { FormGroup } from '@/components/ui/form/form-group';
 import { useField } from '@/components/ui/form/use-field';
 import { Input, type InputProps } from '@/components/ui/input';
 import { SPACE, TYPE } from '@/constants/theme';
-import { withBoxes } from '@/domain/records/checklist';
+import { afterEnter, type Edit, withBoxes } from '@/domain/records/checklist';
 import type { NoteKind } from '@/domain/records/note';
 import type { TypedNote } from '@/hooks/records/use-note-form';
 import type { Form } from '@/hooks/use-form';
@@ -24,16 +24,23 @@ interface Props {
 export function NotePaper({ form, kind, autoFocus }: Props): ReactElement {
   const { t } = useTranslation();
   const selection = useRef<{ start: number; end: number }>(undefined);
+  // Platforms report a key's text and its new selection in either order, and the key before both.
+  const caretAtKey = useRef(0);
   // Where the caret is put after a box is made. It is held there only until the user moves on.
   const [caret, setCaret] = useState<{ start: number; end: number }>();
   const { focus } = form;
   useEffect(() => caret && focus('body'), [caret, focus]);
 
-  const makeBoxes = (typed: string): void => {
-    const made = withBoxes(typed, selection.current ?? { start: typed.length, end: typed.length });
-    selection.current = { start: made.caret, end: made.caret };
-    form.set('body', made.body);
+  const apply = (edit: Edit): void => {
+    selection.current = { start: edit.caret, end: edit.caret };
+    form.set('body', edit.body);
     setCaret(selection.current);
+  };
+  const makeBoxes = (typed: string): void =>
+    apply(withBoxes(typed, selection.current ?? { start: typed.length, end: typed.length }));
+  const continueList = (body: string, typed: string): void => {
+    const edit = afterEnter({ body, caret: caretAtKey.current }, typed);
+    if (edit) apply(edit);
   };
 
   return (
@@ -56,7 +63,11 @@ export function NotePaper({ form, kind, autoFocus }: Props): ReactElement {
         placeholder={t(`notes.prompt.${kind}`)}
         autoFocus={autoFocus}
         selection={caret}
-        onKeyPress={() => setCaret(undefined)}
+        onTyped={continueList}
+        onKeyPress={() => {
+          caretAtKey.current = selection.current?.start ?? 0;
+          setCaret(undefined);
+        }}
         onSelectionChange={({ nativeEvent }) => {
           selection.current = nativeEvent.selection;
           setCaret(undefined);
@@ -69,9 +80,10 @@ export function NotePaper({ form, kind, autoFocus }: Props): ReactElement {
 interface WritingProps extends Omit<InputProps, 'value' | 'onChangeText'> {
   form: Form<TypedNote>;
   name: 'title' | 'body';
+  onTyped?: (before: string, typed: string) => void;
 }
 
-function Writing({ form, name, ...input }: WritingProps): ReactElement {
+function Writing({ form, name, onTyped, ...input }: WritingProps): ReactElement {
   const [{ value, onChange, error }, focusTarget] = useField<TypedNote, string>({
     form,
     name,
@@ -86,7 +98,10 @@ function Writing({ form, name, ...input }: WritingProps): ReactElement {
         style={[styles.field, styles[name]]}
         ref={focusTarget}
         value={value}
-        onChangeText={onChange}
+        onChangeText={(typed) => {
+          onChange(typed);
+          onTyped?.(value, typed);
+        }}
       />
       <FieldError message={error} />
     </View>

@@ -10,7 +10,6 @@ import { tickedLinesOf, withTicks } from '@/domain/records/checklist';
 import type { TypedNote } from '@/hooks/records/use-note-form';
 import type { Form } from '@/hooks/use-form';
 import { openSheet } from '@/store/sheets.store';
-import { showToast } from '@/store/toast.store';
 
 interface Props {
   form: Form<TypedNote>;
@@ -29,15 +28,13 @@ export function NoteTools({ form, onMakeBoxes }: Props): ReactElement {
         {kind !== 'wishlist' && (
           <Chip icon="checkbox-outline" label={t('notes.checklist')} onPress={() => onMakeBoxes(body)} />
         )}
-        <Chip
-          icon="share-outline"
-          label={t('notes.share')}
-          onPress={() =>
-            text
-              ? openSheet(<ShareSheet title={t('notes.share')} text={text} fileName="note.txt" />)
-              : showToast({ message: t('notes.blank') })
-          }
-        />
+        {text !== '' && (
+          <Chip
+            icon="share-outline"
+            label={t('notes.share')}
+            onPress={() => openSheet(<ShareSheet title={t('notes.share')} text={text} fileName="note.txt" />)}
+          />
+        )}
         {ticked.length > 0 && (
           <Chip
             icon="refresh"

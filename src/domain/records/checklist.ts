@@ -47,14 +47,16 @@ export function withTicks(
 export const tickedLinesOf = (body: string): NoteLine[] =>
   noteLinesOf(body, false).filter(({ ticked }) => ticked);
 
+export interface Edit {
+  body: string;
+  caret: number;
+}
+
 /**
  * Gives a box to each selected line or, with nothing selected, to the lines around the caret, as far as a blank
  * line or a heading with a colon. If they all have one, a new line with a box follows.
  */
-export function withBoxes(
-  body: string,
-  { start, end }: { start: number; end: number },
-): { body: string; caret: number } {
+export function withBoxes(body: string, { start, end }: { start: number; end: number }): Edit {
   const lines = body.split('\n');
   const lineAt = (place: number): number => body.slice(0, place).split('\n').length - 1;
   const isItem = (index: number): boolean => /[^\s:：]\s*$/.test(lines[index] ?? '');
@@ -71,4 +73,14 @@ export function withBoxes(
   if (changed.join() === chosen.join()) changed.push(EMPTY_BOX);
   const head = [...lines.slice(0, first), ...changed].join('\n');
   return { body: [head, ...lines.slice(last + 1)].join('\n'), caret: head.length };
+}
+
+/** What Enter does in a checklist: the new line gets a box, and on an empty box the list ends. Null for any other typing. */
+export function afterEnter({ body, caret }: Edit, typed: string): Edit | null {
+  const [head, tail] = [body.slice(0, caret), body.slice(caret)];
+  const line = head.slice(head.lastIndexOf('\n') + 1);
+  if (!BOX.test(line) || typed !== `${head}\n${tail}`) return null;
+  const isEmpty = wordsIn(line + tail.split('\n', 1)[0]) === '';
+  const start = isEmpty ? head.slice(0, -line.length) : `${head}\n${EMPTY_BOX}`;
+  return { body: start + tail, caret: start.length };
 }

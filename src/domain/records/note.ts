@@ -65,12 +65,13 @@ export function typedTitleOf({ title, titled, body }: SavedNote): string {
 export const excerptOf = ({ title, preview }: Pick<NoteSummary, 'title' | 'preview'>): string[] =>
   linesOf(preview).filter((line, index) => index > 0 || withoutBullet(line) !== title);
 
-export const firstWordsOf = (note: NoteSummary): string =>
-  shortened(excerptOf(note)[0] ?? '', FIRST_WORDS_LENGTH);
-
 /** All the lines of a note that has boxes, but one that only repeats the title. None for any other. */
 export function checklistOf({ kind, title, list }: NoteSummary): NoteLine[] {
   const lines = noteLinesOf(list ?? '', kind === 'wishlist');
   if (lines.every(({ ticked }) => ticked === null)) return [];
   return lines.filter(({ text, ticked }, place) => place > 0 || ticked !== null || text !== title);
 }
+
+/** Whether a title is only the start of the line that shows beneath it, and so is better left out. */
+export const isEchoOf = (title: string, line: string | undefined): boolean =>
+  title === titleOf({ title: '', body: line ?? '' });

@@ -2,8 +2,8 @@ import fc from 'fast-check';
 
 import { discardDraft, finishDraft, keepDraft } from '@/db/records/note-drafts';
 import { getNote, listHomeNotes, saveNote, tickNoteLines, untickNote } from '@/db/records/notes';
-import { noteLinesOf, withBoxes } from '@/domain/records/checklist';
-import { checklistOf, typedTitleOf } from '@/domain/records/note';
+import { afterEnter, noteLinesOf, withBoxes } from '@/domain/records/checklist';
+import { checklistOf, excerptOf, isEchoOf, typedTitleOf } from '@/domain/records/note';
 
 import { dump, openHousehold } from '../../support/household';
 import { runs } from '../../support/property';
@@ -131,4 +131,30 @@ test.each([
     body: result.replace('|', ''),
     caret: result.indexOf('|'),
   });
+});
+
+test.each([
+  ['- [x] towel|', '- [x] towel\n- [ ] |'],
+  ['- [ ] towel|\n- [ ] cap', '- [ ] towel\n- [ ] |\n- [ ] cap'],
+  ['- [ ] sun|hat', '- [ ] sun\n- [ ] |hat'],
+  ['- [ ] towel\n- [ ] |', '- [ ] towel\n|'],
+  ['- [ ] towel\n|', null],
+  ['- [ ] towel\n|Later', null],
+  ['towel|', null],
+])('Enter in %j gives %j', (text, expected) => {
+  const before = { body: text.replace('|', ''), caret: text.indexOf('|') };
+  const edit = afterEnter(before, text.replace('|', '\n'));
+  expect(edit && `${edit.body.slice(0, edit.caret)}|${edit.body.slice(edit.caret)}`).toBe(expected);
+  expect(afterEnter(before, text.replace('|', 's'))).toBeNull();
+});
+
+test.each([
+  ['', 'The password for the guest network upstairs is marmalade42', true],
+  ['', '- [ ] passports\n- [ ] tickets', true],
+  ['', 'Door code\n9876', false],
+  ['Trip', '- [ ] passports', false],
+])('whether the title %j only echoes %j', async (title, body, echoes) => {
+  const { home } = await withNote({ title, body });
+  const [note] = await home.read(listHomeNotes);
+  expect(isEchoOf(note.title, excerptOf(note)[0])).toBe(echoes);
 });
