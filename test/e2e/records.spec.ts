@@ -62,6 +62,9 @@ test('a chore shows at once, is ticked on Home, and when missed can be skipped o
   await expect(app.screen).not.toContainText('was due');
   await app.press('Undo');
   await app.press('Do today: Bins');
+  await expect(app.screen).not.toContainText('was due');
+  await app.press('Undo');
+  await expect(app.screen).toContainText('was due Jan 22');
   await task.click();
   await expect(row(app, 'Every 2 weeks')).toContainText('Done today');
   await expect(row(app, 'Every 2 weeks')).toContainText('Next due Feb 5');
@@ -141,15 +144,17 @@ test('a checklist is made with its button, and ticked on its card and on Home', 
     await app.press('Checklist');
     await expect(app.field('Text')).toHaveValue(new RegExp(`(\\n- \\[ ] \\w*){${count}}$`));
   }
-  await page.keyboard.type('socks');
-  await expect(app.field('Text')).toHaveValue('Pack:\n- [ ] passports\n- [ ] hat\n- [ ] socks');
+  await page.keyboard.type('socks\ncap\n\nThat is all');
+  await expect(app.field('Text')).toHaveValue(
+    'Pack:\n- [ ] passports\n- [ ] hat\n- [ ] socks\n- [ ] cap\nThat is all',
+  );
   await app.press('Save');
   await app.role('checkbox', 'passports').click();
   await app.goTo('Home');
   await app.role('checkbox', 'hat').click();
-  await expect(app.screen).toContainText('2 of 3 done');
+  await expect(app.screen).toContainText('2 of 4 done');
   await app.press('Untick all');
-  await expect(app.screen).toContainText('0 of 3 done');
+  await expect(app.screen).toContainText('0 of 4 done');
 });
 
 test('common chores are added by a tap each, and a double tap does not reach the editor', async ({
@@ -195,6 +200,19 @@ test('a lunar birthday is entered by its lunar day, and joined by dates from a f
   await expect(app.sheet).toBeHidden();
   await app.press('Save');
   await expect(row(app, 'Grandma')).toContainText(/Sep 3 · Lunar month 8, day 3.*77 years/);
+
+  await app.press('Add');
+  await app.fill({ Title: 'New Year' });
+  await app.role('switch', 'Repeat yearly').check();
+  await app.press('More');
+  await app.choose('Chinese lunar');
+  await app.press('Lunar date: None');
+  await app.fill({ Month: '1', Day: '1' });
+  await app.press('Save');
+  await app.choose('Korean lunar');
+  await expect(app.button('Date: Feb 7')).toBeVisible();
+  await expect(app.role('switch', 'Count the years')).not.toBeChecked();
+  for (const name of ['Back', 'Discard']) await app.press(name);
 
   await app.press('Import and export');
   await chooseFile(app, 'Choose file', 'a.csv', 'date,amount');

@@ -28,15 +28,12 @@ export function DateRow({ date, detailed, onPress }: Props): ReactElement {
     <Row
       icon={<DayLeaf day={date.day} faded={past} />}
       title={date.title}
-      caption={[
-        format.dayWithWeekday(date.day),
-        date.time && format.time(date.time),
-        date.lunar && lunarWords(t, date.lunar),
-      ]}
+      caption={[format.dayWithWeekday(date.day), date.time && format.time(date.time)]}
       figure={countWords(t, date)}
       figureTone={past ? 'secondary' : 'accentText'}
       onPress={onPress}
     >
+      {date.lunar && <Caption>{lunarWords(t, date.lunar)}</Caption>}
       {detailed && date.note && <Caption>{shortened(tidy(date.note), NOTE_GLIMPSE)}</Caption>}
       {detailed && date.tags.length > 0 && <TagList tags={date.tags} />}
     </Row>

@@ -79,3 +79,9 @@ export function lunarDayFor(date: Day, calendar: LunarCalendar, entered: LunarDa
   if (!found) return null;
   return entered?.calendar === calendar && solarOf(entered, found.year) === date ? entered : found.lunar;
 }
+
+/** Where a lunar day next falls, from a solar day on. */
+export function nextSolarOf(lunar: LunarDay, from: Day): Day | null {
+  const falls = [-1, 0, 1].map((years) => solarOf(lunar, yearOf(from) + years));
+  return falls.find((day) => day !== null && day >= from) ?? null;
+}

@@ -1,6 +1,6 @@
 import { countOf } from '@/domain/records/date-event';
 import { enteredDate, typedDateOf } from '@/domain/records/date-fields';
-import { lunarDayFor, lunarOf, solarOf } from '@/domain/records/lunar';
+import { lunarDayFor, lunarOf, nextSolarOf, solarOf } from '@/domain/records/lunar';
 import { addDays } from '@/utils/days';
 
 const lunar = (month, day, more?) => ({ calendar: 'chinese', month, day, leap: false, ...more });
@@ -46,4 +46,13 @@ test('a day that the calendar does not know is refused', () => {
   expect(() => enteredDate({ ...typedDateOf(), calendar: 'korean', date: '2060-01-01' })).toThrow(
     'dates.lunar.range',
   );
+});
+
+test.each([
+  ['2027-01-18', 1, 1, '2027-02-06'],
+  ['2027-01-18', 12, 23, '2027-01-30'],
+  ['2027-02-06', 1, 1, '2027-02-06'],
+  ['2027-02-07', 1, 1, '2028-01-26'],
+])('on %s, month %i, day %i with no year is %s', (today, month, day, solar) => {
+  expect(nextSolarOf({ calendar: 'chinese', month, leap: false, day }, today)).toBe(solar);
 });
