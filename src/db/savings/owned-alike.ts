@@ -1,6 +1,7 @@
 import { and, desc, gt, isNull, or, type SQL, sql } from 'drizzle-orm';
 
-import { areAlike, type Owned, tellingWordsOf } from '@/domain/savings/craving-context';
+import { isLikeCraving, type Owned, tellingWordsOf } from '@/domain/savings/craving-context';
+import { withoutColours } from '@/domain/wardrobe/likeness';
 
 import { matching } from '../conditions';
 import type { Reader } from '../database';
@@ -12,9 +13,9 @@ import { timesWorn } from '../wardrobe/pieces';
 /** Each craving lengthens the search, so the list looks this far and a craving's sheet does the rest. */
 const MOST_CRAVINGS = 12;
 
-/** What is in stock or in the wardrobe and has something in common with a text. `areAlike` then decides. */
+/** What is in stock or in the wardrobe and has something in common with a text. `isLikeCraving` then decides. */
 async function listCandidates({ db }: Reader, text: string): Promise<Owned[]> {
-  const words = tellingWordsOf(text);
+  const words = [...new Set([text, withoutColours(text)].flatMap(tellingWordsOf))];
   if (words.length === 0) return [];
 
   const mayBeAlike = (table: typeof items | typeof pieces): SQL | undefined =>
@@ -36,7 +37,7 @@ async function listCandidates({ db }: Reader, text: string): Promise<Owned[]> {
 
 /** The things already owned that are like a craving's. */
 export const listOwnedAlike = async (reader: Reader, name: string): Promise<Owned[]> =>
-  (await listCandidates(reader, name)).filter((owned) => areAlike(owned.name, name));
+  (await listCandidates(reader, name)).filter((owned) => isLikeCraving(owned, name));
 
 /** The same for the newest undecided cravings at once, by their ids. */
 export async function getOwnedByCraving(reader: Reader): Promise<Record<string, Owned[]>> {
@@ -48,6 +49,6 @@ export async function getOwnedByCraving(reader: Reader): Promise<Record<string, 
     .limit(MOST_CRAVINGS);
   const candidates = await listCandidates(reader, undecided.map(({ name }) => name).join(' '));
   return Object.fromEntries(
-    undecided.map(({ id, name }) => [id, candidates.filter((owned) => areAlike(owned.name, name))]),
+    undecided.map(({ id, name }) => [id, candidates.filter((owned) => isLikeCraving(owned, name))]),
   );
 }

@@ -2,6 +2,7 @@ import { foldSearch } from '@/utils/text';
 
 import type { Money } from '../money';
 import { type Jar, lackOf } from './jar';
+import { withoutColours } from '../wardrobe/likeness';
 
 const SMALLEST_SHARE = 0.01;
 /** From this length a word is also known at the end of a compound, as "Jacke" is in "Winterjacke". */
@@ -51,3 +52,7 @@ export interface Owned {
   name: string;
   wears: number | null;
 }
+
+/** A garment in another colour is still the same garment. */
+export const isLikeCraving = ({ name, wears }: Owned, craving: string): boolean =>
+  areAlike(name, craving) || (wears !== null && areAlike(withoutColours(name), withoutColours(craving)));

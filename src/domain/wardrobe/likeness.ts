@@ -58,6 +58,14 @@ export function colourOf(words: string | null): Colour | undefined {
   return COLOURS.findLast((colour) => COLOUR_WORDS[colour].test(folded));
 }
 
+const ANY_COLOUR = new RegExp(
+  `(?<![a-z])(?:${COLOURS.map((colour) => COLOUR_WORDS[colour].source.replaceAll('\\b', '')).join('|')})(?:h?[aeo])?[mnrs]?(?![a-z])[色的いの색]*`,
+  'g',
+);
+
+/** A garment's name, folded and without its colours. */
+export const withoutColours = (name: string): string => foldSearch(name).replace(ANY_COLOUR, ' ');
+
 export interface Likeness {
   shape: Shape;
   colour: Colour | undefined;

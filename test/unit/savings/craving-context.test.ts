@@ -54,6 +54,30 @@ describe('what is already owned', () => {
     expect(areAlike(one, other)).toBe(false);
   });
 
+  test('includes a garment in another colour', async () => {
+    const home = await openHousehold();
+    const owned = {
+      'Green raincoat': 'Yellow raincoat',
+      'Rote Jacke': 'Schwarze Jacke',
+      'Robe blanche': 'Robe noire',
+      白色羽绒服: '黑色羽绒服',
+      白いシャツ: '青のシャツ',
+    };
+    for (const name of Object.values(owned))
+      await home.write(savePiece, {
+        id: name,
+        name,
+        type: 'tops',
+        brand: null,
+        colour: null,
+        photo: null,
+        tags: [],
+      });
+    for (const [craving, name] of Object.entries(owned))
+      expect(await home.read(listOwnedAlike, craving)).toEqual([{ name, wears: 0 }]);
+    expect(await home.read(listOwnedAlike, 'Yellow sandals')).toEqual([]);
+  });
+
   test('is looked for in the wardrobe and in what is still in stock', async () => {
     const home = await openHousehold();
     expect(await home.read(listOwnedAlike, 'Boots')).toEqual([]);
