@@ -2,12 +2,12 @@ import { markKnownDates } from '@/db/records/date-import';
 import { listDateEvents } from '@/db/records/dates';
 import { getSettings } from '@/db/settings';
 import { readDateFile } from '@/domain/date-files/read-file';
-import { DATE_FILE_LIMITS, type Reading } from '@/domain/date-files/reading';
+import { checkDateFileSize, type Reading } from '@/domain/date-files/reading';
 import { writeCalendar } from '@/domain/date-files/write-calendar';
-import { RuleError } from '@/domain/rule-error';
 import { formatFor } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
 import { localTimeAt } from '@/utils/local-time';
+import { runnerOf } from '@/utils/slices';
 
 import type { AppContext } from './context';
 
@@ -15,19 +15,17 @@ import type { AppContext } from './context';
 export async function chooseDateFile({ database, services }: AppContext): Promise<Reading[] | null> {
   const picked = await services.files.pick();
   if (!picked) return null;
-  if (picked.size > DATE_FILE_LIMITS.megabytes * 2 ** 20) {
-    throw new RuleError('dateFiles.refusals.tooLarge', { values: { limit: DATE_FILE_LIMITS.megabytes } });
-  }
+  checkDateFileSize(picked.size);
   const timeZone = services.clock.timeZone();
   const today = localTimeAt(services.clock.now(), timeZone).day;
   const format = formatFor(await database.read(getSettings), services.locale(), today);
-  const readings = readDateFile(await picked.bytes(), {
+  const reading = readDateFile(await picked.bytes(), {
     today,
     timeZone,
     birthdayOf: (name) => i18n.t('dateFiles.birthdayOf', { name }),
     lastsUntil: (day) => i18n.t('dateFiles.lastsUntil', { day: format.fullDay(day) }),
   });
-  return database.read(markKnownDates, readings);
+  return database.read(markKnownDates, await runnerOf()(reading));
 }
 
 export async function exportDates({ database, services }: AppContext): Promise<void> {

@@ -3,9 +3,17 @@ import { lengthOf, shortened, tidy } from '@/utils/text';
 
 import { LIMITS } from '../limits';
 import { type DateEvent, PLAIN_DATE } from '../records/date-event';
+import { RuleError } from '../rule-error';
 
 /** Contacts come with their photos, so a file may be large. */
 export const DATE_FILE_LIMITS = { megabytes: 20, entries: 10_000 } as const;
+
+export const tooLarge = (): RuleError =>
+  new RuleError('dateFiles.refusals.tooLarge', { values: { limit: DATE_FILE_LIMITS.megabytes } });
+
+export function checkDateFileSize(size: number): void {
+  if (size > DATE_FILE_LIMITS.megabytes * 2 ** 20) throw tooLarge();
+}
 
 /** A birthday's import key is this and the person's name. */
 export const BIRTHDAY_KEY = 'birthday:';

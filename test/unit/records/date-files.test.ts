@@ -1,3 +1,5 @@
+import { zipSync } from 'fflate';
+
 import { importDates, markKnownDates } from '@/db/records/date-import';
 import { listDateEvents, saveDateEvent } from '@/db/records/dates';
 import { readDateFile } from '@/domain/date-files/read-file';
@@ -5,15 +7,18 @@ import { writeCalendar } from '@/domain/date-files/write-calendar';
 import { PLAIN_DATE } from '@/domain/records/date-event';
 
 import { openHousehold } from '../../support/household';
+import { finish } from '../csv/read';
 
 const today = '2027-01-08';
 const read = (text, encoding = 'utf8') =>
-  readDateFile(new Uint8Array(Buffer.from(text, encoding)), {
-    today,
-    timeZone: 'Europe/Berlin',
-    birthdayOf: (name) => `${name}’s birthday`,
-    lastsUntil: (day) => `Until ${day}`,
-  });
+  finish(
+    readDateFile(new Uint8Array(Buffer.from(text, encoding)), {
+      today,
+      timeZone: 'Europe/Berlin',
+      birthdayOf: (name) => `${name}’s birthday`,
+      lastsUntil: (day) => `Until ${day}`,
+    }),
+  );
 const block = (kind, lines) => `BEGIN:${kind}|${lines}|END:${kind}|`.replaceAll('|', '\r\n');
 const event = (lines, title = 'Trip') => block('VEVENT', `SUMMARY:${title}|${lines}`);
 const MAY = 'DTSTART;VALUE=DATE:20270509';
@@ -79,8 +84,35 @@ test.each([
   expect(read(block('VCARD', 'FN:No birthday') + block('VCARD', lines), 'latin1')).toMatchObject([reading]);
 });
 
+const zipOf = (files) =>
+  zipSync(
+    Object.fromEntries(
+      Object.entries(files).map(([name, text]) => [name, new Uint8Array(Buffer.from(text))]),
+    ),
+  );
+
+test('a zip gives the dates of all its calendars and contacts', () => {
+  const zip = zipOf({
+    'home.ics': event(MAY, '春游'),
+    'read me.html': event(MAY),
+    'Contacts/All.VCF': block('VCARD', 'FN:Mia|BDAY:20190114'),
+  });
+  expect(read(zip).map(({ title }) => title)).toEqual(['春游', 'Mia’s birthday']);
+});
+
+test.each([
+  ['UTF-16', Buffer.from(`\ufeff${event(MAY, '上€ Müll')}`, 'utf16le'), '上€ Müll'],
+    ['UTF-16 with no mark', Buffer.from(event(MAY, 'Müll'), 'utf16le').swap16(), 'Müll'],
+  ['Latin-1', Buffer.from(event(MAY, 'Restmüll und Grünschnitt'), 'latin1'), 'Restmüll und Grünschnitt'],
+  ['GBK', Buffer.from(event(MAY, '\xc2\xe8\xc2\xe8\xb5\xc4\xc9\xfa\xc8\xd5'), 'latin1'), '妈妈的生日'],
+])('a calendar saved as %s', (_, bytes, title) => {
+  expect(read(bytes)).toMatchObject([{ title, date: '2027-05-09', yearly: false }]);
+});
+
 test('a file of another kind, with nothing to take, or with too much, is refused', () => {
   expect(() => read('date,amount')).toThrow('refusals.unknown');
+  for (const other of ['', zipOf({ 'a.txt': 'Hello' }), zipOf({ 'a.ics': event(MAY) }).slice(0, 40)])
+    expect(() => read(other)).toThrow('dateFiles.refusals.unknown');
   expect(() => read(block('VCARD', 'FN:Mia'))).toThrow('refusals.empty');
   expect(() => read(event(MAY).repeat(10_001))).toThrow('refusals.tooMany');
 });
