@@ -47,4 +47,4 @@ export function PhotosField<Typed extends FieldValues>(props: FieldProps<Typed, 
   );
 }
 
-const styles = StyleSheet.create({ strip: { paddingHorizontal: SPACE.lg } });
+const styles = StyleSheet.create({ strip: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg } });

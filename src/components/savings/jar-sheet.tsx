@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -33,6 +34,11 @@ export function JarSheet({ jar }: { jar?: Jar }): ReactElement {
     save: (values) => save.attempt({ id, ...values }),
   });
 
+  const hasAim = useWatch({
+    control: form.control,
+    compute: ({ goal, targetDate }) => goal !== '' || targetDate !== null,
+  });
+
   const deleteOrAsk = async (saved: Jar): Promise<void> => {
     const deleteFor = (heirId: string | null): Promise<void> =>
       remove.attempt(saved, heirId).then(() => openSegment('savings'));
@@ -55,7 +61,15 @@ export function JarSheet({ jar }: { jar?: Jar }): ReactElement {
           autoFocus={!jar}
         />
         <AmountField optional form={form} name="goal" label={t('savings.goal')} />
-        <DayField optional form={form} name="targetDate" label={t('savings.targetDate')} shortcuts="ahead" />
+        {hasAim && (
+          <DayField
+            optional
+            form={form}
+            name="targetDate"
+            label={t('savings.targetDate')}
+            shortcuts="ahead"
+          />
+        )}
       </FormGroup>
     </FormSheet>
   );

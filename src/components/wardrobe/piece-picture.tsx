@@ -4,7 +4,7 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import { PhotoImage } from '@/components/photos/photo-image';
 import { RADIUS, wash } from '@/constants/theme';
-import { type Likeness, likenessOf } from '@/domain/wardrobe/likeness';
+import { likenessOf } from '@/domain/wardrobe/likeness';
 import type { Piece } from '@/domain/wardrobe/piece';
 import { usePhoto } from '@/hooks/photos/use-photo';
 import { useTheme } from '@/hooks/use-theme';
@@ -21,19 +21,23 @@ export interface PictureProps {
 
 /** A piece's photo or, when it has none that can be shown, a drawing of it. Always decoration. */
 export function PiecePicture({ piece, size, whole }: PictureProps): ReactElement {
-  const { uri, reportUnreadable } = usePhoto(piece.photo, whole ? 'full' : 'thumbnail');
   return (
     <View aria-hidden style={[styles.square, size !== undefined && [styles.rounded, { width: size }]]}>
-      {uri === null && <Drawing {...likenessOf(piece)} />}
-      {uri ? (
-        <PhotoImage uri={uri} contentFit={whole ? 'contain' : 'cover'} onError={reportUnreadable} />
-      ) : null}
+      {piece.photo === null ? <Drawing piece={piece} /> : <Photo piece={piece} whole={whole} />}
     </View>
   );
 }
 
-function Drawing({ shape, colour }: Likeness): ReactElement {
+function Photo({ piece, whole }: PictureProps): ReactElement | null {
+  const { uri, reportUnreadable } = usePhoto(piece.photo, whole ? 'full' : 'thumbnail');
+  if (uri === undefined) return null;
+  if (uri === null) return <Drawing piece={piece} />;
+  return <PhotoImage uri={uri} contentFit={whole ? 'contain' : 'cover'} onError={reportUnreadable} />;
+}
+
+function Drawing({ piece }: PictureProps): ReactElement {
   const theme = useTheme();
+  const { shape, colour } = likenessOf(piece);
   const cloth = colour
     ? CLOTHS[colour]
     : { fill: theme.thumb, seam: theme.accentIcon, backdrop: theme.accent };

@@ -7,19 +7,12 @@ import { GeneralSettings } from '@/components/settings/general-settings';
 import { ReminderSettings } from '@/components/settings/reminder-settings';
 import { SettingsSection } from '@/components/settings/settings-section';
 import { Card, Divided } from '@/components/ui/card';
-import { IconDisc, type IconName } from '@/components/ui/icon';
+import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
-import { CATEGORY_SCOPES, type CategoryScope } from '@/domain/category';
 import { useNavigator } from '@/hooks/use-navigator';
 
-const SCOPE_ICONS: Record<CategoryScope, IconName> = {
-  item: 'basket',
-  expense: 'wallet',
-  income: 'cash',
-  place: 'file-tray-stacked',
-};
 const PAGE_ICONS = { Backup: 'archive', Import: 'swap-vertical', About: 'information-circle' } as const;
 
 export function SettingsScreen(): ReactElement {
@@ -43,27 +36,21 @@ export function SettingsScreen(): ReactElement {
         <GeneralSettings />
         <SettingsSection title={t('people.household')}>
           <Card>
-            <Row
-              chevron
-              icon={<IconDisc name="people" />}
-              title={t('people.title')}
-              caption={t('people.hint')}
-              onPress={() => navigator.navigate('People')}
-            />
-          </Card>
-        </SettingsSection>
-        <SettingsSection title={t('settings.headings.categories')}>
-          <Card>
             <Divided>
-              {CATEGORY_SCOPES.map((scope) => (
-                <Row
-                  chevron
-                  key={scope}
-                  icon={<IconDisc name={SCOPE_ICONS[scope]} />}
-                  title={t(`settings.scopes.${scope}`)}
-                  onPress={() => navigator.navigate('Categories', { scope })}
-                />
-              ))}
+              <Row
+                chevron
+                icon={<IconDisc name="people" />}
+                title={t('people.title')}
+                caption={t('people.hint')}
+                onPress={() => navigator.navigate('People')}
+              />
+              <Row
+                chevron
+                icon={<IconDisc name="pricetags" />}
+                title={t('settings.pages.Categories')}
+                caption={t('settings.pageHints.Categories')}
+                onPress={() => navigator.navigate('Categories', { scope: 'item' })}
+              />
             </Divided>
           </Card>
         </SettingsSection>
