@@ -104,6 +104,6 @@ test('every sum reads only a range of an index', async () => {
     Promise.all([month(home), home.read(getHomeSpending), home.read(listBudgets, '2027-01')]),
   );
   const steps = plan.filter((step) => / expenses /.test(`${step} `) && !step.includes('expenses_earned'));
-  expect(steps).toHaveLength(8);
+  expect(steps).toHaveLength(6);
   for (const step of steps) expect(step).toMatch(/^SEARCH .* COVERING INDEX .*date>\? AND date<\?/);
 });
