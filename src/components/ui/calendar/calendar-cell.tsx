@@ -6,24 +6,30 @@ import { themedStyles } from '@/hooks/use-theme';
 import { Text } from '../text';
 import { Touchable } from '../touchable';
 
-interface Props {
-  label: string;
-  spokenLabel?: string;
+export interface CellBehaviour {
+  /** A radio unless several can be chosen. */
+  role?: 'radio' | 'checkbox';
   selected: boolean;
-  /** Whether today falls in it. */
-  current?: boolean;
+  disabled?: boolean;
   onPress(): void;
 }
 
+interface Props extends CellBehaviour {
+  label: string;
+  spokenLabel?: string;
+  /** Whether today falls in it. */
+  current?: boolean;
+}
+
 /** A day, month or year to pick. */
-export function CalendarCell({ label, spokenLabel, selected, current, onPress }: Props): ReactElement {
+export function CalendarCell({ label, spokenLabel, selected, current, ...target }: Props): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
       role="radio"
       label={spokenLabel ?? label}
       aria-checked={selected}
-      onPress={onPress}
+      {...target}
       style={[styles.cell, current && styles.current, selected && styles.selected]}
     >
       <Text
