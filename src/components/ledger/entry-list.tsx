@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Band } from '@/components/ui/band';
 import { Checkbox } from '@/components/ui/checkbox';
 import { List } from '@/components/ui/list';
-import { SwipeToDelete } from '@/components/ui/swipe-to-delete';
+import { SwipeRow, SwipeToDelete } from '@/components/ui/swipe-to-delete';
 import type { Entry, ListedEntry } from '@/domain/ledger/expense';
 import { useTrashExpense } from '@/hooks/ledger/use-ledger';
 import { useDayName } from '@/hooks/use-day-name';
@@ -31,7 +31,7 @@ export function EntryList({ name, header, ...list }: Props): ReactElement {
   const trash = useTrashExpense();
   const remove = (id: string): Promise<boolean> => trash.attempt(id).catch(showFailure).then(Boolean);
   return (
-    <>
+    <SwipeToDelete onDelete={remove}>
       {selecting && <SelectionBar list={name} />}
       <List
         {...list}
@@ -44,13 +44,13 @@ export function EntryList({ name, header, ...list }: Props): ReactElement {
           selecting ? (
             <SelectableRow list={name} entry={entry} />
           ) : (
-            <SwipeToDelete id={entry.id} onDelete={remove}>
+            <SwipeRow id={entry.id}>
               <ExpenseRow entry={entry} />
-            </SwipeToDelete>
+            </SwipeRow>
           )
         }
       />
-    </>
+    </SwipeToDelete>
   );
 }
 

@@ -1,56 +1,144 @@
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  use,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  type AnimatedStyle,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
-import { SPACE, wash } from '@/constants/theme';
+import { DURATION, SPACE, wash } from '@/constants/theme';
 import { themedStyles } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
 
+/** How far a finger moves before it counts as swiping or as scrolling. */
+const SLOP = 10;
 /** How far to the left a row must be let go to be deleted. */
 const THRESHOLD = 96;
+const TIMING = { duration: DURATION.thumb };
+
+interface Swipe {
+  swipedId: string | null;
+  sliding: AnimatedStyle<ViewStyle>;
+  /** Tells which row the finger has landed on. It takes no touch. */
+  noteTouch(id: string | null): false;
+  forget(id: string): void;
+}
+
+const SwipeContext = createContext<Swipe | null>(null);
 
 interface Props {
-  /** Of the record. A list reuses this component for another, which must not arrive swiped. */
-  id: string;
   /** Resolves to false when the record is still there. */
   onDelete(id: string): Promise<boolean>;
   children: ReactNode;
 }
 
-/** A row that is deleted by a swipe to the left. */
-export function SwipeToDelete({ id, onDelete, children }: Props): ReactElement {
+/**
+ * Goes round a list whose `SwipeRow`s are deleted by a swipe to the left. One gesture serves them all,
+ * because a `ReanimatedSwipeable` takes as long to mount as the row inside it.
+ */
+export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
   const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
+  const { width } = useWindowDimensions();
   const [swipedId, setSwipedId] = useState<string | null>(null);
-  if (swipedId !== null && swipedId !== id) setSwipedId(null);
+  const touchedId = useRef<string | null>(null);
+  const shift = useSharedValue(0);
+  const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
 
-  useEffect(() => (swipedId === null ? undefined : swipeable.current?.reset), [swipedId]);
-
-  const remove = async (): Promise<void> => {
-    if (!(await onDelete(id))) swipeable.current?.close();
+  const noteTouch = (id: string | null): false => {
+    touchedId.current = id;
+    return false;
   };
+  const begin = useLatestCallback(() => setSwipedId(touchedId.current));
+  const forget = useLatestCallback((id: string) => setSwipedId((swiped) => (swiped === id ? null : swiped)));
+
+  const letGo = useLatestCallback(async (isFar: boolean) => {
+    if (swipedId === null) return;
+    if (isFar) {
+      shift.set(withTiming(-width, TIMING));
+      if (await onDelete(swipedId)) return;
+    }
+    shift.set(
+      withTiming(0, TIMING, (finished) => {
+        'worklet';
+        if (finished) scheduleOnRN(forget, swipedId);
+      }),
+    );
+  });
+
+  const swipe = Gesture.Pan()
+    .activeOffsetX(-SLOP)
+    .failOffsetY([-SLOP, SLOP])
+    .onStart(() => {
+      'worklet';
+      scheduleOnRN(begin);
+    })
+    .onUpdate(({ translationX }) => {
+      'worklet';
+      shift.set(Math.min(0, translationX));
+    })
+    .onEnd(({ translationX }, lifted) => {
+      'worklet';
+      scheduleOnRN(letGo, lifted && translationX < -THRESHOLD);
+    });
 
   return (
-    <Swipeable
-      ref={swipeable}
-      rightThreshold={THRESHOLD}
-      renderRightActions={() => (
-        <View style={styles.behind}>{swipedId && <Icon name="trash" size={22} tone="negative" />}</View>
+    <GestureDetector gesture={swipe} touchAction="pan-y">
+      <View collapsable={false} style={styles.list} onStartShouldSetResponderCapture={() => noteTouch(null)}>
+        <SwipeContext value={{ swipedId, sliding, noteTouch, forget }}>{children}</SwipeContext>
+      </View>
+    </GestureDetector>
+  );
+}
+
+export function SwipeRow({ id, children }: { id: string; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const swipe = use(SwipeContext);
+  if (!swipe) throw new Error('Put the list in a SwipeToDelete');
+  const { swipedId, sliding, noteTouch, forget } = swipe;
+  const swiped = id === swipedId;
+  const [swipes, setSwipes] = useState(0);
+
+  // A view stays where it was slid to, and the list reuses it for other records. So each swipe ends with a new one.
+  useLayoutEffect(() => {
+    if (!swiped) return;
+    return () => {
+      setSwipes((count) => count + 1);
+      forget(id);
+    };
+  }, [swiped, id, forget]);
+
+  return (
+    <View onStartShouldSetResponderCapture={() => noteTouch(id)}>
+      {swiped && (
+        <View style={styles.behind}>
+          <Icon name="trash" size={22} tone="negative" />
+        </View>
       )}
-      onSwipeableOpenStartDrag={() => setSwipedId(id)}
-      onSwipeableWillOpen={() => void remove()}
-      onSwipeableClose={() => setSwipedId(null)}
-    >
-      <View style={styles.row}>{children}</View>
-    </Swipeable>
+      <Animated.View key={swipes} style={[styles.row, swiped && sliding]}>
+        {children}
+      </Animated.View>
+    </View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
-  row: { backgroundColor: theme.card, userSelect: 'none' },
+  list: { flex: 1 },
+  row: { backgroundColor: theme.card },
   behind: {
-    flex: 1,
+    ...StyleSheet.absoluteFill,
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: SPACE.xl,
