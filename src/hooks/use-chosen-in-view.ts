@@ -23,8 +23,11 @@ export function useChosenInView(chosen: number): [RefObject<ScrollView | null>, 
   // Widths rather than places, because a browser does not report a cell that only moves.
   const [widths, setWidths] = useState<Record<number, number>>({});
   const left = sumOf(range(chosen), (index) => widths[index] ?? 0);
+  const scrolledFor = useRef(0);
 
   useEffect(() => {
+    if (left === scrolledFor.current) return;
+    scrolledFor.current = left;
     scroller.current?.scrollTo({ x: Math.max(0, left - LEAD), animated: !still });
   }, [left, still]);
 

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/ui/touchable';
@@ -8,6 +8,7 @@ import type { Months } from '@/domain/months';
 import { TREND_LENGTH } from '@/domain/stats/period';
 import type { MonthTotal } from '@/domain/stats/totals';
 import { useFormat } from '@/hooks/use-settings';
+import { useWidth } from '@/hooks/use-width';
 import { monthTitle } from '@/i18n/month-text';
 import { range } from '@/utils/collections';
 import type { Month } from '@/utils/days';
@@ -28,7 +29,7 @@ interface Props {
 /** Months as bars, six to a row on one scale. They are drawn once measured, so the figures around show first. */
 export function MonthBars({ label, totals, months, accented, onPress }: Props): ReactElement {
   const format = useFormat();
-  const [width, setWidth] = useState(0);
+  const [width, onLayout] = useWidth();
   const amounts = totals.map(({ total }) => total);
   // The top is at least 1, because a domain of no height would divide by zero.
   const domain: [Money, Money] = [Math.min(0, ...amounts), Math.max(1, ...amounts)];
@@ -50,13 +51,13 @@ export function MonthBars({ label, totals, months, accented, onPress }: Props): 
     <View
       role="group"
       aria-label={label}
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      onLayout={onLayout}
       style={[styles.chart, !months.calendar && styles.twoLines]}
     >
       {rows.map((row, index) => (
         <View key={index} style={styles.row}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
-            {width > 0 && (
+            {width !== undefined && (
               <Bars
                 totals={row}
                 months={months}

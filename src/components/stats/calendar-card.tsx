@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { MonthGrid } from '@/components/ui/calendar/month-grid';
 import { Card, CardHeader } from '@/components/ui/card';
-import { Figure } from '@/components/ui/figure';
+import { fittedSize } from '@/components/ui/figure';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SIZE, SPACE, wash } from '@/constants/theme';
@@ -12,8 +12,12 @@ import { shadeDays, type Stats } from '@/domain/stats/stats';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useFormat, useToday } from '@/hooks/use-settings';
 import { themedStyles } from '@/hooks/use-theme';
+import { useWidth } from '@/hooks/use-width';
 import { compactAmount } from '@/i18n/compact-amount';
 import { type Day, dayOfMonth } from '@/utils/days';
+
+const MARGIN = 1;
+const BORDER = 1;
 
 /** The month's days, shaded by what each cost. A day opens its entries. */
 export function CalendarCard({ stats }: { stats: Stats }): ReactElement {
@@ -22,11 +26,16 @@ export function CalendarCard({ stats }: { stats: Stats }): ReactElement {
   const format = useFormat();
   const today = useToday();
   const navigator = useNavigator();
+  const { fontScale } = useWindowDimensions();
+  // One measurement serves all the days.
+  const [width = Infinity, onLayout] = useWidth();
+  const room = width / 7 - 2 * (MARGIN + BORDER);
   const shaded = shadeDays(stats.days);
 
   const renderDay = (day: Day): ReactElement => {
     const { total = 0, shade = 'none' } = shaded.get(day) ?? {};
     const tone = shade === 'heavy' ? 'onAccent' : 'text';
+    const amount = total === 0 ? '\u00a0' : compactAmount(format, total);
     return (
       <Touchable
         label={`${format.fullDay(day)} ${format.money(total)}`}
@@ -36,9 +45,15 @@ export function CalendarCard({ stats }: { stats: Stats }): ReactElement {
         <Text variant={total === 0 ? 'chip' : 'chipActive'} tone={total === 0 ? 'secondary' : tone}>
           {dayOfMonth(day)}
         </Text>
-        <Figure variant="tick" align="center" tone={total < 0 ? 'positive' : tone}>
-          {total === 0 ? '\u00a0' : compactAmount(format, total)}
-        </Figure>
+        <Text
+          tabular
+          variant="tick"
+          align="center"
+          tone={total < 0 ? 'positive' : tone}
+          style={{ fontSize: fittedSize(amount, 'tick', room, fontScale) }}
+        >
+          {amount}
+        </Text>
       </Touchable>
     );
   };
@@ -46,7 +61,7 @@ export function CalendarCard({ stats }: { stats: Stats }): ReactElement {
   return (
     <Card>
       <CardHeader title={t('stats.byDay')} />
-      <View style={styles.grid}>
+      <View style={styles.grid} onLayout={onLayout}>
         <MonthGrid month={stats.period.month} span={stats.span} renderDay={renderDay} />
       </View>
     </Card>
@@ -54,15 +69,15 @@ export function CalendarCard({ stats }: { stats: Stats }): ReactElement {
 }
 
 const useStyles = themedStyles((theme) => ({
-  grid: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.sm },
+  grid: { marginHorizontal: SPACE.xs, paddingBottom: SPACE.sm },
   day: {
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: 0,
     minHeight: SIZE.header,
-    margin: 1,
+    margin: MARGIN,
     borderRadius: RADIUS.field,
-    borderWidth: 1,
+    borderWidth: BORDER,
     borderColor: theme.card,
   },
   none: {},

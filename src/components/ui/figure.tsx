@@ -1,7 +1,8 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { type LayoutChangeEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type Tone, TYPE, type TypeStyle } from '@/constants/theme';
+import { useWidth } from '@/hooks/use-width';
 import { sumOf } from '@/utils/collections';
 
 import { Caption, Text } from './text';
@@ -16,18 +17,19 @@ function widthOf(character: string): number {
   return /[\s.,]/.test(character) ? 0.36 : 1;
 }
 
-/** A style's font size, or the smaller one at which a text fits its column. */
+/** A style's font size, or the smaller one at which a text fits a width. */
+export function fittedSize(text: string, variant: TypeStyle, width: number, fontScale: number): number {
+  const fontSize = Math.floor(width / (sumOf([...text], widthOf) * Math.min(fontScale, 2)));
+  return Math.min(fontSize, TYPE[variant].fontSize);
+}
+
 function useFittedSize(
   text: string,
   variant: TypeStyle,
 ): [fontSize: number, onLayout: (event: LayoutChangeEvent) => void] {
   const { fontScale } = useWindowDimensions();
-  const [width, setWidth] = useState(Infinity);
-  const fontSize = Math.floor(width / (sumOf([...text], widthOf) * Math.min(fontScale, 2)));
-  return [
-    Math.min(fontSize, TYPE[variant].fontSize),
-    ({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width),
-  ];
+  const [width = Infinity, onLayout] = useWidth();
+  return [fittedSize(text, variant, width, fontScale), onLayout];
 }
 
 interface Props {

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useDeferredValue } from 'react';
 import { Keyboard, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -7,6 +7,9 @@ import { SPACE } from '@/constants/theme';
 
 import { Card, type Inset } from './card';
 import { Cell } from './list-cell';
+
+/** How far past the screen's edge rows are kept ready. */
+const DRAW_DISTANCE = 120;
 
 interface Props<Row> {
   /** Undefined while loading. */
@@ -51,6 +54,8 @@ export function List<Row>({ ref, ...props }: Props<Row>): ReactElement {
     footer,
     empty,
   } = props;
+  // The rows in view show first, and those past the edge follow.
+  const drawDistance = useDeferredValue(rows ? DRAW_DISTANCE : 0, 0);
   if (!rows) return <View style={styles.loading} />;
 
   const apart = (row: Row, other: Row | undefined): boolean =>
@@ -84,7 +89,7 @@ export function List<Row>({ ref, ...props }: Props<Row>): ReactElement {
         ) : null
       }
       renderScrollComponent={props.hasFields ? FieldScroller : undefined}
-      drawDistance={120}
+      drawDistance={drawDistance}
       onEndReached={props.loadMore}
       onEndReachedThreshold={1}
       // Otherwise a row added at the top would arrive above the screen's edge.

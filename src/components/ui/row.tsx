@@ -31,7 +31,13 @@ export function Row(props: RowProps): ReactElement {
   const { title, icon, figure, figureTone, done, chevron, onPress, leading, trailing, children } = props;
   const caption = [props.caption].flat().filter(Boolean).join(' · ');
   const words = `${title} ${caption}`;
-  const style = [styles.body, !!leading && styles.afterLeading, !!trailing && styles.beforeTrailing];
+  const hasControls = !!(leading || trailing);
+  const style = [
+    styles.body,
+    hasControls && styles.fill,
+    !!leading && styles.afterLeading,
+    !!trailing && styles.beforeTrailing,
+  ];
   const content = (
     <>
       {icon ? <View style={styles.icon}>{icon}</View> : null}
@@ -52,6 +58,15 @@ export function Row(props: RowProps): ReactElement {
       {chevron && <Icon name="chevron-forward" size={16} />}
     </>
   );
+  const body = onPress ? (
+    <Touchable label={null} onPress={onPress} style={style}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  if (!hasControls) return body;
+
   return (
     <View style={styles.row}>
       <View
@@ -61,13 +76,7 @@ export function Row(props: RowProps): ReactElement {
         ]}
       >
         {leading ? <View style={styles.leading}>{leading}</View> : null}
-        {onPress ? (
-          <Touchable label={null} onPress={onPress} style={style}>
-            {content}
-          </Touchable>
-        ) : (
-          <View style={style}>{content}</View>
-        )}
+        {body}
       </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </View>
@@ -77,8 +86,8 @@ export function Row(props: RowProps): ReactElement {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   start: { flexGrow: 1, flexShrink: 1, flexBasis: '100%', flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   body: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
