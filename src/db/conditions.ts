@@ -15,9 +15,15 @@ const holds = (text: Text, word: string): SQL => sql`instr(${text}, ${word}) > 0
 
 const literally = (letter: string): string => (/[*?[]/.test(letter) ? `[${letter}]` : letter);
 
+const replacing = (text: Text, pairs: [from: string, to: string][]): SQL =>
+  pairs.reduce((rest, [from, to]) => sql`replace(${rest}, ${from}, ${to})`, sql`${text}`);
+
 /** Whether a text holds a word once both are rid of their joiners. Only a text that has one is rewritten. */
 function holdsJoined(text: Text, word: string, joiners: string[]): SQL | undefined {
-  const joined = joiners.reduce((rest, joiner) => sql`replace(${rest}, ${joiner}, '')`, sql`${text}`);
+  const joined = replacing(
+    text,
+    joiners.map((joiner) => [joiner, '']),
+  );
   return and(or(...joiners.map((joiner) => holds(text, joiner))), holds(joined, word));
 }
 
@@ -42,8 +48,8 @@ function hasTag(tags: SQLiteColumn, word: string): SQL {
     if (/[a-z\d]/.test(letter)) return `[${letter}${letter.toUpperCase()}À-ɏḀ-ỿ０-ｚ]`;
     return /\p{L}/u.test(letter) ? `[${letter}${letter.toUpperCase()}]` : '?';
   });
-  const tag = sql`replace(replace(replace(tag.value, 'ß', 'ss'), 'œ', 'oe'), 'Œ', 'oe') || ' '`;
-  return sql`EXISTS (SELECT 1 FROM json_each(${tags}) AS tag WHERE ${tag} GLOB ${`${pattern.join('')} *`})`;
+  const tag = replacing(sql`tag.value`, Object.entries({ ß: 'ss', œ: 'oe', Œ: 'oe' }));
+  return sql`EXISTS (SELECT 1 FROM json_each(${tags}) AS tag WHERE ${tag} || ' ' GLOB ${`${pattern.join('')} *`})`;
 }
 
 /** Whether a row's `search_text` has a term. A `#word` must be one of its tags, or be written so in its text. */

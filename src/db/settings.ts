@@ -1,12 +1,12 @@
 import { found } from '@/domain/rule-error';
 import type { Settings } from '@/domain/settings';
 
-import type { Reader, Writer } from './database';
+import { remembered, type Writer } from './database';
 import { settings } from './schema/settings';
 
-export async function getSettings({ db }: Reader): Promise<Settings> {
-  return found(await db.select().from(settings).get());
-}
+export const getSettings = remembered(async ({ db }): Promise<Settings> =>
+  found(await db.select().from(settings).get()),
+);
 
 /** The currency is left out, because changing it rescales every amount. */
 export async function updateSettings(

@@ -8,7 +8,7 @@ import { memoize } from '@/utils/memoize';
 import { foldSearch } from '@/utils/text';
 
 import { hasWord } from '../conditions';
-import type { Reader } from '../database';
+import { type Reader, remembered } from '../database';
 import { bills } from '../schema/bills';
 import { categories } from '../schema/categories';
 import { jarMoves, jars } from '../schema/savings';
@@ -26,14 +26,22 @@ const textOf = ([kind, id, name]: Label<string | null>): string =>
   name ??
   (kind === 'jar' ? jarName(i18n.t, { kind: id as 'reward', name }) : categoryName(i18n.t, { id, name }));
 
-async function listLabels({ db }: Reader): Promise<Label<string>[]> {
-  const stored = await db.values<Label<string | null>>(sql`
+const listStoredLabels = remembered(({ db }) =>
+  db
+    .values<Label<string | null>>(
+      sql`
     SELECT iif(${categories.scope} = 'place', 'place', 'category'), ${categories.id}, ${categories.name} FROM ${categories}
     UNION ALL SELECT 'bill', ${bills.id}, ${bills.name} FROM ${bills}
     UNION ALL SELECT 'outfit', ${outfits.id}, ${outfits.name} FROM ${outfits}
     UNION ALL SELECT 'jar', ${jars.id}, ${jars.name} FROM ${jars}
     UNION ALL SELECT DISTINCT 'jar', ${jarMoves.jarId}, ${jarMoves.note} FROM ${jarMoves}
-      WHERE ${and(isNotNull(jarMoves.note), isNull(jarMoves.cravingId))}`);
+      WHERE ${and(isNotNull(jarMoves.note), isNull(jarMoves.cravingId))}`,
+    )
+    .execute(),
+);
+
+async function listLabels(reader: Reader): Promise<Label<string>[]> {
+  const stored = await listStoredLabels(reader);
   const tags = CRAVING_TAGS.map((tag): Label<string> => ['cravingTag', tag, i18n.t(`cravings.tags.${tag}`)]);
   return [...stored, ...tags].map((label) => [label[0], label[1], folded(textOf(label))]);
 }

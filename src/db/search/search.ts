@@ -108,18 +108,13 @@ export async function searchHousehold(reader: Reader, typed: string): Promise<Se
   const conditionOf = await conditionsFor(reader, typed);
   const matched = (await tally(reader, conditionOf)).filter(([, matches]) => matches > 0);
 
-  const groups: SearchResults['groups'] = [];
-  for (const [group, matches, , , rowIds] of matched) {
+  const glimpses = matched.map(async ([group, matches, , , rowIds]) => {
     const isMatch = rowIds
       ? sql`${SEARCHED[group]}.rowid IN (SELECT value FROM json_each(${rowIds}))`
       : conditionOf(group);
     const limit = Math.min(matches, matched.length === 1 ? GLIMPSE.alone : GLIMPSE.shared);
-    groups.push({
-      group,
-      count: matches,
-      hits: await hitsOf(group, reader, { limit, offset: 0 }, isMatch),
-    });
-  }
+    return { group, count: matches, hits: await hitsOf(group, reader, { limit, offset: 0 }, isMatch) };
+  });
   const [, , total = 0, incomeCount = 0] = matched.find(([group]) => group === 'ledger') ?? [];
-  return { typed, groups, total, incomeCount };
+  return { typed, groups: await Promise.all(glimpses), total, incomeCount };
 }
