@@ -1,4 +1,4 @@
-import { type Query, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
+import { notifyManager, type Query, QueryClient, replaceEqualDeep } from '@tanstack/react-query';
 
 import type { Reader } from '@/db/database';
 import { getSettings } from '@/db/settings';
@@ -54,6 +54,12 @@ export async function refresh(app: AppContext, client: QueryClient): Promise<voi
   // A list that is being read page by page may hold a page from before the change.
   void client.cancelQueries({ predicate });
   await Promise.all([client.invalidateQueries({ predicate }), mayDiffer(readSettings) && loadSettings(app)]);
+}
+
+/** Ends when the reads that the screens are waiting for have answered, and the screens have been told. */
+export async function screensRead(client: QueryClient): Promise<void> {
+  await client.refetchQueries({ queryKey: ['now'], fetchStatus: 'fetching' }, { cancelRefetch: false });
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
 }
 
 /** Reads again what was marked and has since come into view. */

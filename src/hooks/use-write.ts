@@ -7,7 +7,7 @@ import { noteChange } from '@/store/changes.store';
 import { hideToast, showToast, type Toast, useToastStore } from '@/store/toast.store';
 import type { Workflow } from '@/workflows/context';
 
-import { refresh } from './refresh';
+import { refresh, screensRead } from './refresh';
 import { useApp } from './use-app';
 
 export interface Action<Args extends unknown[], Result> {
@@ -29,6 +29,8 @@ interface Feedback<Args extends unknown[], Result> {
   undo?: Write<[NonNullable<Result>], unknown>;
   /** For an Undo that puts rows back as they were, which is right only until something else is written. */
   untilNextWrite?: boolean;
+  /** Holds back the toast and the caller until the screens have read the change, so that all change together. */
+  withScreens?: boolean;
   /** A second button for the toast. */
   action?(result: Exclude<Result, null>, ...args: Args): Toast['action'];
 }
@@ -66,6 +68,7 @@ export function useWrite<Args extends unknown[], Result>(
   write: Write<Args, Result>,
   feedback?: NoInfer<Feedback<Args, Result>>,
 ): Action<Args, Result> {
+  const client = useQueryClient();
   const writing = useWorkflow(({ database }, ...args: Args) => database.write(write, ...args));
   const reversal = useWorkflow(({ database }, revert: Write<[], unknown>) => database.write(revert));
 
@@ -88,6 +91,7 @@ export function useWrite<Args extends unknown[], Result>(
     const result = await writing.attempt(...args);
     // A second tap finds nothing to do, and must leave the first one's Undo on offer.
     if (result === null || !feedback) return result;
+    if (feedback.withScreens) await screensRead(client);
     const done = result as Exclude<Result, null>;
     const message = feedback.message(done, ...args);
     const action = feedback.action?.(done, ...args);

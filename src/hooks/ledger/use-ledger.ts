@@ -59,6 +59,7 @@ export function useAddExpense(): ActionOf<typeof addExpense> {
         amount: format.money(entry.amount),
       }),
     undo: eraseExpense,
+    withScreens: true,
   });
 }
 
