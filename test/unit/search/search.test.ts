@@ -154,7 +154,9 @@ test('all matching expenses are counted, totalled less refunds, and can be paged
 test('a group with no match costs no statement of its own', async () => {
   const home = await gardeners();
   expect(await statementsOf(home, () => home.read(searchHousehold, 'nowhere'))).toHaveLength(3);
-  expect(await statementsOf(home, () => home.read(searchHousehold, 'twine'))).toHaveLength(4);
+  // The labels are not read a second time.
+  expect(await statementsOf(home, () => home.read(searchHousehold, 'nothing'))).toHaveLength(2);
+  expect(await statementsOf(home, () => home.read(searchHousehold, 'twine'))).toHaveLength(3);
 });
 
 test('a note is shown by the words around its match', () => {
