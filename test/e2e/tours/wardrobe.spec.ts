@@ -33,7 +33,7 @@ tour('the wardrobe', async ({ app, look }) => {
   await look('piece-long');
 
   await app.press('Days worn');
-  await expect(app.role('radio', 'January 3, 2027')).toBeChecked();
+  await expect(app.role('checkbox', 'January 3, 2027')).toBeChecked();
   await look('days-worn');
   await app.press('Close');
 
