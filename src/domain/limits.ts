@@ -14,4 +14,11 @@ export const LIMITS = {
 } as const;
 
 /** For a file to import. A workbook is a packed file, and has a second limit for what it unpacks to. */
-export const CSV_LIMITS = { megabytes: 50, unpackedMegabytes: 50, rows: 200_000, columns: 100 } as const;
+export const CSV_LIMITS = {
+  megabytes: 50,
+  unpackedMegabytes: 50,
+  /** For a file that a library has to go through in one step. */
+  wholeMegabytes: 10,
+  rows: 200_000,
+  columns: 100,
+} as const;
