@@ -21,6 +21,7 @@ export function useSpendingWrite<Args extends unknown[], Result>(
     });
 
   const watched = useWrite((writer, ...args: Args) => watchingBudgets(writer, write, ...args), {
+    ...feedback,
     message: ({ result, crossed }, ...args) =>
       [
         result !== null && feedback?.message(result as Exclude<Result, null>, ...args),
@@ -30,7 +31,6 @@ export function useSpendingWrite<Args extends unknown[], Result>(
         .join('\n'),
     action: ({ result }, ...args) =>
       result === null ? undefined : feedback?.action?.(result as Exclude<Result, null>, ...args),
-    untilNextWrite: feedback?.untilNextWrite,
     undo:
       undo && (async (writer, { result }) => result !== null && result !== undefined && undo(writer, result)),
   });
