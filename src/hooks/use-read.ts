@@ -88,6 +88,8 @@ export function useReadLater<Args extends unknown[], Result>(
 export interface Paged<Row> {
   rows: Row[] | undefined;
   loadMore(): void;
+  /** For a list that is back at its top: lets the later pages go, so that no write has to read them again. */
+  shorten?(): void;
 }
 
 interface Pages<Result> {
@@ -102,10 +104,13 @@ function usePages<Args extends unknown[], Result, Row>(
   rowsOf: (page: Result) => Row[],
 ): [Paged<Row>, first: Result | undefined] {
   const { database } = useApp();
+  const client = useQueryClient();
+  const { queryKey, ...options } = useReadOptions('now', query, args);
   const { data, refetch } = useQuery<Pages<Result>>({
-    ...useReadOptions('now', query, args),
+    ...options,
+    queryKey,
     // It adds the next page. After a change it reads all its rows as one, where `useInfiniteQuery` would go page by page.
-    queryFn: async ({ client, queryKey }) => {
+    queryFn: async () => {
       const state = client.getQueryState<Pages<Result>>(queryKey);
       const { pages, asked } = state?.data ?? { pages: [], asked: 0 };
       if (asked > 0 && state?.isInvalidated)
@@ -120,7 +125,13 @@ function usePages<Args extends unknown[], Result, Row>(
   const loadMore = (): void => {
     if (hasMore) void refetch({ cancelRefetch: false });
   };
-  return [{ rows, loadMore }, shown?.pages[0]];
+  const shorten = (): void => {
+    const held = client.getQueryData<Pages<Result>>(queryKey);
+    if (!held || held.asked <= PAGE_SIZE) return;
+    client.setQueryData(queryKey, { ...held, asked: PAGE_SIZE });
+    void client.invalidateQueries({ queryKey, exact: true });
+  };
+  return [{ rows, loadMore, shorten }, shown?.pages[0]];
 }
 
 /** Like `useRead`, for a list too long to read at once. */

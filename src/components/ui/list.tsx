@@ -29,6 +29,7 @@ interface Props<Row> {
   /** An `EmptyState`. */
   empty?: ReactNode;
   loadMore?: () => void;
+  shorten?: () => void;
   ref?: Ref<FlashListRef<Row>>;
   /** Gets the size of all that scrolls. */
   onResize?: ScrollViewProps['onContentSizeChange'];
@@ -90,6 +91,7 @@ export function List<Row>({ ref, ...props }: Props<Row>): ReactElement {
       }
       renderScrollComponent={props.hasFields ? FieldScroller : undefined}
       drawDistance={drawDistance}
+      onStartReached={props.shorten}
       onEndReached={props.loadMore}
       onEndReachedThreshold={1}
       // Otherwise a row added at the top would arrive above the screen's edge.

@@ -33,7 +33,7 @@ export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactElement {
   const filter = allTime ? { ...asked, ...ALL_ENTRIES } : asked;
   const { categoryId, tag } = filter;
   const categories = useMoneyCategories();
-  const { rows, summary: sum, loadMore } = useEntries(filter);
+  const { summary: sum, ...entries } = useEntries(filter);
 
   const category = categories && (categories.find(({ id }) => id === categoryId) ?? null);
   if (categoryId && !category) return <AbsentRecord title={t('ledger.entries.title')} record={category} />;
@@ -67,8 +67,7 @@ export function EntriesScreen({ route }: ScreenProps<'Entries'>): ReactElement {
     >
       <EntryList
         name="entries"
-        rows={rows}
-        loadMore={loadMore}
+        {...entries}
         header={
           sum && (
             <TotalCard label={span} sum={sum} ofIncome={income}>

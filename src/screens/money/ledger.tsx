@@ -20,15 +20,14 @@ const add = (): void => openSheet(<ExpenseSheet />);
 function Body(): ReactElement {
   const { t } = useTranslation();
   const label = useMonthTitle()(useThisMonth());
-  const { rows, summary: sum, loadMore } = useLedger();
+  const { summary: sum, ...entries } = useLedger();
   return (
     <EntryList
       name="ledger"
-      rows={rows}
-      loadMore={loadMore}
+      {...entries}
       header={
         <>
-          {sum && rows?.length !== 0 && <TotalCard label={label} sum={sum} />}
+          {sum && entries.rows?.length !== 0 && <TotalCard label={label} sum={sum} />}
           <BalancesCard />
         </>
       }
