@@ -101,6 +101,36 @@ test('acceptance check 8: a deleted expense is gone from the trash 31 days later
   await expect(app.screen).toContainText('The Trash is empty');
 });
 
+test.describe('with a finger', () => {
+  test.use({ hasTouch: true });
+
+  test('a swipe deletes the row that it began on, and leaves the others in place', async ({ app, page }) => {
+    await app.open('/money/ledger');
+    await app.sql(`INSERT INTO expenses (id, amount, refund, category_id, date, source, search_text, created_at)
+      SELECT 'entry-' || value, value * 100, 0, 'groceries', '2027-01-08', 'manual', '', value FROM json_each('[1, 2, 3]')`);
+    const devtools = await page.context().newCDPSession(page);
+    const swipe = async (target) => {
+      const { y } = await target.boundingBox();
+      const touch = (type, ...places) =>
+        devtools.send('Input.dispatchTouchEvent', {
+          type,
+          touchPoints: places.map((x) => ({ x, y: y + 20 })),
+        });
+      await touch('touchStart', 300);
+      for (const x of [280, 240, 180, 100]) await touch('touchMove', x);
+      await touch('touchEnd');
+    };
+
+    await swipe(app.button('Groceries $3.00'));
+    await swipe(app.role('group', 'January 2027 $3.00'));
+    await swipe(app.button('Groceries $1.00'));
+    await expect(app.role('group', 'January 2027 $2.00')).toBeVisible();
+    await app.press('Undo');
+    for (const name of ['Groceries $2.00', 'Groceries $1.00'])
+      await expect(app.button(name)).toBeInViewport({ ratio: 1 });
+  });
+});
+
 test('the ledger leads to its categories, and to the trash, which restores and purges', async ({ app }) => {
   await app.open('/money/ledger');
   await app.loadSample();

@@ -54,26 +54,31 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
   const { width } = useWindowDimensions();
   const [swipedId, setSwipedId] = useState<string | null>(null);
   const touchedId = useRef<string | null>(null);
+  const heldId = useRef<string | null>(null);
   const shift = useSharedValue(0);
   const sliding = useAnimatedStyle(() => ({ transform: [{ translateX: shift.get() }] }));
 
-  const noteTouch = (id: string | null): false => {
+  const noteTouch = useLatestCallback((id: string | null): false => {
     touchedId.current = id;
     return false;
-  };
-  const begin = useLatestCallback(() => setSwipedId(touchedId.current));
+  });
   const forget = useLatestCallback((id: string) => setSwipedId((swiped) => (swiped === id ? null : swiped)));
 
+  const takeHold = useLatestCallback(() => {
+    heldId.current = touchedId.current;
+    setSwipedId(heldId.current);
+  });
   const letGo = useLatestCallback(async (isFar: boolean) => {
-    if (swipedId === null) return;
+    const id = heldId.current;
+    if (id === null) return;
     if (isFar) {
       shift.set(withTiming(-width, TIMING));
-      if (await onDelete(swipedId)) return;
+      if (await onDelete(id)) return;
     }
     shift.set(
       withTiming(0, TIMING, (finished) => {
         'worklet';
-        if (finished) scheduleOnRN(forget, swipedId);
+        if (finished) scheduleOnRN(forget, id);
       }),
     );
   });
@@ -83,7 +88,7 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
     .failOffsetY([-SLOP, SLOP])
     .onStart(() => {
       'worklet';
-      scheduleOnRN(begin);
+      scheduleOnRN(takeHold);
     })
     .onUpdate(({ translationX }) => {
       'worklet';
@@ -92,6 +97,10 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
     .onEnd(({ translationX }, lifted) => {
       'worklet';
       scheduleOnRN(letGo, lifted && translationX < -THRESHOLD);
+    })
+    .onFinalize(() => {
+      'worklet';
+      scheduleOnRN(noteTouch, null);
     });
 
   return (
