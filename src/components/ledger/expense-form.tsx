@@ -105,7 +105,7 @@ export function ExpenseForm({
   const [showsMore, setShowsMore] = useState(
     usedMore || exchange !== null || tags.length + photos.length > 0,
   );
-  const suggestions = useNoteSuggestions(note === (draft.note ?? '') ? '' : note, kind) ?? [];
+  const suggestions = useNoteSuggestions(note === (draft.note ?? '') ? '' : note, kind);
   const likelyId = typedInFull(suggestions, note)?.categoryId ?? null;
   if (likelyId !== guessedId) setGuessedId(likelyId);
 

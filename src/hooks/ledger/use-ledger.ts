@@ -46,8 +46,13 @@ export const useExchanges = (): Exchange[] | undefined => useRead(listExchanges)
 
 export const useRefunded = (id: string): Money | undefined => useRead(sumRefunds, id);
 
-export const useNoteSuggestions = (typed: string, kind: EntryKind): NoteSuggestion[] | undefined =>
-  useReadLater(listPayeeSuggestions, typed, kind);
+const NO_SUGGESTIONS: NoteSuggestion[] = [];
+
+/** None are always the same list, so that the keypad is not drawn again for them. */
+export function useNoteSuggestions(typed: string, kind: EntryKind): NoteSuggestion[] {
+  const suggestions = useReadLater(listPayeeSuggestions, typed, kind);
+  return suggestions?.length ? suggestions : NO_SUGGESTIONS;
+}
 
 export const useTrash = (): Paged<TrashedEntry> => usePagedRead(listTrash);
 
