@@ -1,16 +1,27 @@
-import { eq, gte } from 'drizzle-orm';
+import { and, eq, gte } from 'drizzle-orm';
 
+import { splitAtAnd } from '@/domain/paste/pairs';
 import { type PastedLine, withArrived } from '@/domain/paste/pasted-line';
-import { type Destination, type ListText, MOST_LINES, problemOf, readList } from '@/domain/paste/read-list';
+import {
+  type Destination,
+  type ListText,
+  MOST_LINES,
+  problemOf,
+  type ReadLine,
+  readList,
+  type Writing,
+} from '@/domain/paste/read-list';
 import { spanOf } from '@/domain/paste/stamp';
 import { RuleError } from '@/domain/rule-error';
 import { totalQuantity } from '@/domain/shopping/line';
-import { truncate } from '@/utils/text';
+import { foldKey, truncate } from '@/utils/text';
 
+import { among } from '../conditions';
 import type { Reader, Writer } from '../database';
-import { arrivals } from '../schema/shopping';
-import { stockChanges } from '../schema/stock';
+import { arrivals, lines } from '../schema/shopping';
+import { items, stockChanges } from '../schema/stock';
 import { type ListChange, putOnList } from '../shopping/add-lines';
+import { isOpen } from '../shopping/lines';
 import { resolveLines } from '../shopping/resolve';
 import { type Stocktake, takeStock } from '../stock/stocktake';
 
@@ -18,10 +29,31 @@ const QUOTED_LENGTH = 30;
 
 // The writes take the text and read it themselves, so they never save a preview that has fallen behind.
 
+/** Takes "milk and eggs" apart, unless the household has something of that very name. */
+async function withPairsSplit({ db }: Reader, read: ReadLine[], writing: Writing): Promise<ReadLine[]> {
+  const split = read.map((line) => ({ line, parts: splitAtAnd(line, writing) }));
+  const keys = split.flatMap(({ line, parts }) => (parts.length > 1 ? foldKey(line.name) : []));
+  if (keys.length === 0) return read;
+  const own = await db
+    .select({ key: items.nameKey })
+    .from(items)
+    .where(among(items.nameKey, keys))
+    .union(
+      db
+        .select({ key: lines.nameKey })
+        .from(lines)
+        .where(and(isOpen, among(lines.nameKey, keys))),
+    );
+  return split.flatMap(({ line, parts }) =>
+    own.some(({ key }) => key === foldKey(line.name)) ? line : parts,
+  );
+}
+
 /** What a text means to this household. Null for one past the limit. */
 export async function readAgainstStock(reader: Reader, typed: ListText): Promise<PastedLine[] | null> {
-  const read = readList(typed);
-  if (!read) return null;
+  const entries = readList(typed);
+  const read = entries && (await withPairsSplit(reader, entries, typed));
+  if (!read || read.length > MOST_LINES) return null;
   const resolved = await resolveLines(reader, read, {
     language: typed.language,
     groupOf: ({ problem, quantity, source, ticked, stamp }) =>

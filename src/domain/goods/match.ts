@@ -1,4 +1,4 @@
-import { foldKey, foldSearch } from '@/utils/text';
+import { foldKey, foldSearch, truncate } from '@/utils/text';
 
 import type { Language } from '../language';
 import type { Facts, Good } from './good';
@@ -73,6 +73,16 @@ function usualForm(text: string, language: Language): string | null {
   ];
   const candidates = [terms, terms.filter(({ spelling }) => foldSearch(spelling) === folded)].map(namesOf);
   return candidates.find((names) => names.length === 1)?.[0] ?? null;
+}
+
+/** Whether all of a text is one name of the catalogue: "orange juice" is, and "vinegar crisps" is not. */
+export const isKnownName = (text: string, language: Language): boolean =>
+  usualForm(foldKey(text), language) !== null;
+
+/** Bounds the search for a name's other forms: "veg" may be vegetables, and is no vegan sausage roll. */
+export function formsOf(name: string): { start: string; longest: number } {
+  const folded = foldSearch(name);
+  return { start: truncate(folded, folded.length > 4 ? 3 : 2), longest: 4 * folded.length };
 }
 
 /**

@@ -1,6 +1,6 @@
 import { tidy } from '@/utils/text';
 
-import { findGood } from '../goods/match';
+import { findGood, isKnownName } from '../goods/match';
 import type { Language } from '../language';
 import { isRemark } from './remarks';
 import { isAmountAlone, LONGEST_PHRASE, narrowed, splitPhrase } from './split-phrase';
@@ -58,7 +58,13 @@ function spacedEntriesIn(line: string, language: Language): string[] {
   const words = line.split(' ');
   if (words.length < 2 || line.length > LONGEST_PHRASE || !words.every((word) => CJK.test(word)))
     return [line];
-  const isList = words.length > 2 || words.every((word) => splitPhrase(word, language));
+  const [first = '', second = ''] = words;
+  // Chinese writes no space within a name.
+  const isPair =
+    language.startsWith('zh') &&
+    words.every((word) => isKnownName(word, language)) &&
+    areTwoThings(first, second, language);
+  const isList = words.length > 2 || isPair || words.every((word) => splitPhrase(word, language));
   return isList && words.every((word) => findGood(word, language)) ? words : [line];
 }
 

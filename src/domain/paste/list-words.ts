@@ -23,6 +23,10 @@ interface ListWords {
   remarks: string;
   /** What a percentage is of, as in "chocolate, 70% cocoa". */
   contents: string;
+  /** What joins two things, the usual word first. */
+  ands: string;
+  /** What may stand beside a thing and says nothing of it, as in "buy some milk". */
+  fillers: string;
   numbers: Record<number, string>;
 }
 
@@ -41,7 +45,9 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     hedges: 'about|approx|around|roughly|at least',
     remarks: 'the|not|no|if|for|only|any|or|but|with|without|plus|to|at|cut|finely|roughly|thinly|preferably|ideally',
     contents: 'cocoa|fat|lean|alcohol|abv',
-    numbers: { 0.5: 'half|half a', 1: 'a|an|one', 2: 'two', 3: 'three', 4: 'four', 5: 'five', 6: 'six', 7: 'seven', 8: 'eight', 9: 'nine', 10: 'ten', 12: 'twelve' },
+    ands: 'and|&|+',
+    fillers: 'and|also|some|more|a few|a bit of|a little|buy|get|need|we need|i need|please',
+    numbers: { 0.5: 'half|half a', 1: 'a|an|one', 2: 'two|a couple of', 3: 'three', 4: 'four', 5: 'five', 6: 'six', 7: 'seven', 8: 'eight', 9: 'nine', 10: 'ten', 12: 'twelve' },
   },
   de: {
     measures: 'g=gramm|kg=kilogramm|pfund/pfd',
@@ -53,6 +59,8 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     hedges: 'ca|circa|etwa|ungefähr|mindestens',
     remarks: 'der|die|das|den|nicht|kein|keine|wenn|falls|für|nur|oder|aber|mit|ohne|zum|in|fein|grob',
     contents: 'kakao|kakaoanteil|fett|vol',
+    ands: 'und|&|+',
+    fillers: 'und|etwas|noch|einige|ein bisschen|bitte|kaufen',
     numbers: { 0.5: 'halbes|halber|ein halbes|ein halber|eine halbe', 1: 'ein|eine|einen', 2: 'zwei', 3: 'drei', 4: 'vier', 5: 'fünf', 6: 'sechs', 7: 'sieben', 8: 'acht', 9: 'neun', 10: 'zehn', 12: 'zwölf' },
   },
   fr: {
@@ -65,6 +73,8 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     hedges: 'environ|env|au moins',
     remarks: 'celui|celle|ceux|pas|si|pour|ou|mais|avec|sans|en|finement',
     contents: 'cacao|mg|matière grasse|matières grasses',
+    ands: 'et|&|+',
+    fillers: "et|du|des|de la|de l'|de l’|quelques|un peu de|un peu d'|un peu d’|acheter|svp|stp",
     numbers: { 0.5: 'demi|un demi|une demi', 1: 'un|une', 2: 'deux', 3: 'trois', 4: 'quatre', 5: 'cinq', 6: 'six', 7: 'sept', 8: 'huit', 9: 'neuf', 10: 'dix', 12: 'douze' },
   },
   es: {
@@ -77,6 +87,8 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     hedges: 'unos|unas|aprox|al menos',
     remarks: 'que|no|si|para|solo|o|pero|con|sin|en|al',
     contents: 'cacao|grasa',
+    ands: 'y|e|&|+',
+    fillers: 'y|unos|unas|algo de|un poco de|más|comprar|por favor',
     numbers: { 0.5: 'medio|media', 1: 'un|una', 2: 'dos', 3: 'tres', 4: 'cuatro', 5: 'cinco', 6: 'seis', 7: 'siete', 8: 'ocho', 9: 'nueve', 10: 'diez', 12: 'doce' },
   },
   'zh-Hans': {
@@ -89,6 +101,8 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     hedges: '约|大约|大概',
     remarks: '不要|要|如果',
     contents: '',
+    ands: '和|跟|与|还有|+',
+    fillers: '一些|一点|几个|还有|要买|再买|再买点|记得买',
     numbers: { 0.5: '半', ...HAN_NUMBERS },
   },
   'zh-Hant': {
@@ -101,6 +115,8 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     hedges: '約|大約|大概',
     remarks: '不要|要|如果',
     contents: '',
+    ands: '和|跟|與|還有|+',
+    fillers: '一些|一點|幾個|還有|要買|再買|再買點|記得買',
     numbers: { 0.5: '半', ...HAN_NUMBERS },
   },
   ja: {
@@ -113,6 +129,8 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     hedges: '約',
     remarks: 'あれば|なければ|できれば|いつもの',
     contents: '',
+    ands: 'と|+',
+    fillers: 'あと',
     numbers: { 0.5: '半', ...HAN_NUMBERS, 1: '一|ひと', 2: '二|ふた', 3: '三|みっ', 4: '四|よっ' },
   },
   ko: {
@@ -125,6 +143,8 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     hedges: '약',
     remarks: '있으면|없으면|가능하면',
     contents: '',
+    ands: '와|과|랑|이랑|하고|+',
+    fillers: '그리고',
     numbers: { 0.5: '반', 1: '한', 2: '두', 3: '세', 4: '네', 5: '다섯', 6: '여섯', 7: '일곱', 8: '여덟', 9: '아홉', 10: '열', 12: '열두' },
   },
 };

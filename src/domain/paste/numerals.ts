@@ -16,7 +16,7 @@ export const anyOf = (words: readonly string[]): string =>
     .filter(Boolean)
     .sort((a, b) => b.length - a.length)
     .join('|')
-    .replaceAll('.', '\\.')})`;
+    .replace(/[.+]/g, '\\$&')})`;
 
 const isHan = (word: string): boolean => /[\u3400-\u9fff]/.test(word);
 const HAN_DIGIT = anyOf([...VALUES.keys()].filter(isHan));

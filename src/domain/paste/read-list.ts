@@ -11,6 +11,7 @@ import { joinedNotes, type NewLine } from '../shopping/line';
 import type { Goods } from '../stock/item';
 import { type NumberMarks, parseQuantity } from '../typed-number';
 import { entriesOf, withoutMarkers } from './entries';
+import { withoutFillers } from './fillers';
 import { quantityOf } from './numerals';
 import { splitAtComma, splitRemarks, withoutShop } from './remarks';
 import { type SharedLine, splitShared } from './shared-text';
@@ -20,7 +21,7 @@ import { isStamp } from './stamp';
 export const MOST_LINES = 1000;
 
 /** How the user writes. */
-interface Writing {
+export interface Writing {
   language: Language;
   marks: NumberMarks;
 }
@@ -62,7 +63,7 @@ function readOwnForm(source: string): Reading | null {
 function readFreeForm(source: string, { language, marks }: Writing): Reading {
   const { phrase, ticked } = withoutMarkers(source);
   const remarked = splitRemarks(phrase);
-  const { goods, note } = splitAtComma(remarked.goods, language);
+  const { goods, note } = splitAtComma(withoutFillers(remarked.goods, language), language);
   const said = {
     ticked,
     phrase,

@@ -1,6 +1,7 @@
 import { memoize } from '@/utils/memoize';
 import { tidy } from '@/utils/text';
 
+import { isKnownName } from '../goods/match';
 import { type Language, LANGUAGES } from '../language';
 import { wordsFor } from './list-words';
 import { anyOf, figurePattern, HAN_NUMERAL, NUMBER_WORD } from './numerals';
@@ -14,7 +15,7 @@ interface PhraseParts {
   numeral: string;
   unit?: string;
   packs?: string;
-  /** What follows an amount that stands after the name. */
+  /** How it is packed, or what follows an amount that stands after the name. */
   remark?: string;
 }
 
@@ -25,6 +26,9 @@ const CJK = '[\\u3040-\\u30ff\\u3400-\\u9fff\\uac00-\\ud7af\\uff66-\\uff9f]';
 const PAUSE = '(?: ?[,;:=|] ?| [-–—] | )';
 /** 一斤半 is one and a half. */
 const AND_A_HALF = '(?<half>(?<=斤)半)?';
+/** One pack of six. "6 packs" are six, and so few as "2 pack" most likely two. */
+const SIX_PACK =
+  '(?<packing>(?:\\d+(?:-|er[ -]?)|(?:[4-9]|\\d\\d|four|six|eight|ten|twelve)[ -]?)(?<unit>pack|pk))';
 const NAME_LAST = '(?<after>[^%].*)';
 /** Chinese, Japanese and Korean need no space before a figure. */
 const NAME_FIRST = `(?<before>.+?)(?:(?!(?<=\\d)[,:]\\d)${PAUSE}|(?<=${CJK}|\\))(?=[\\d(]))`;
@@ -54,6 +58,9 @@ const shapesFor = memoize((language: Language): RegExp[] => {
   return [
     leading(`(?<numeral>${figure}|${NUMBER_WORD})(?: ?\\(| ?[x×] ?| )${sized(counter)}`),
     leading(sized(anyOf(wordsFor('containers')))),
+    leading(`(?:(?<numeral>${figure}|${NUMBER_WORD})(?: ?[x×] ?| ))${SIX_PACK}s?`),
+    leading(SIX_PACK),
+    `(?:(?<numeral>${figure}|${NUMBER_WORD}) )?(?<packing>(?<unit>${counter}) (?:of|de) \\d+) (?!${measure}\\b|x )${NAME_LAST}`,
     leading(multipack),
     ...trailing(multipack),
     `${count} ?(?:x |[×*] ?|x(?=${CJK}))${NAME_LAST}`,
@@ -85,12 +92,15 @@ export const narrowed = (text: string): string => text.replace(/[！-～]/g, (wi
 /** Whether there is more to it than figures and punctuation. */
 export const hasWords = (text: string): boolean => /[^ -@]/.test(narrowed(text));
 
+/** "Two red peppers" and "an orange juice", but not "four cheese pizza". */
+const COUNTED_IN_WORDS = new RegExp(`^(?=(?:an?|un[ae]?|eine?n?) |.*s$)(${NUMBER_WORD}) (.+)$`, 'i');
+
 function matchShapes(phrase: string, language: Language): PhraseParts | null {
   const plain = narrowed(phrase);
   for (const shape of shapesFor(language)) {
     const groups = shape.exec(plain)?.groups;
     if (!groups) continue;
-    const { before = '', after = '', numeral = '1', half = '', unit, packs, size } = groups;
+    const { before = '', after = '', numeral = '1', half = '', unit, packs, size, packing } = groups;
     const [name = '', remark] = [phrase.slice(0, before.length), phrase.slice(phrase.length - after.length)]
       .map(tidy)
       .filter(Boolean);
@@ -100,10 +110,11 @@ function matchShapes(phrase: string, language: Language): PhraseParts | null {
       numeral: numeral + half,
       unit: unit?.normalize('NFKC'),
       packs,
-      remark,
+      remark: packing ?? remark,
     };
   }
-  return null;
+  const [, numeral, name = ''] = COUNTED_IN_WORDS.exec(phrase) ?? [];
+  return numeral && isKnownName(name, language) ? { name, numeral } : null;
 }
 
 const HEDGE = `(?:${anyOf(wordsFor('hedges'))}\\.?|~) ?`;
@@ -142,8 +153,12 @@ const SECOND_AMOUNT = new RegExp(
   'i',
 );
 
+/** Most lines are a name alone, and are spared the search. */
+const ANY_AMOUNT = new RegExp(`[\\d¼-¾⅓-⅛]|(?<![a-z])${NUMBER_WORD}|${HAN_NUMERAL}| of `, 'i');
+
 /** Finds the amount in a phrase as people write it. A second one in closing brackets is a size, and stays with the name. */
 export function splitPhrase(typed: string, language: Language): PhraseParts | null {
+  if (!ANY_AMOUNT.test(narrowed(typed))) return null;
   const phrase = typed.replace(SECOND_AMOUNT, '');
   const match = (text: string): PhraseParts | null =>
     matchRoughly(text, language) ?? matchShapes(text, language);

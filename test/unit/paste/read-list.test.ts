@@ -12,6 +12,20 @@ const read = (text, language = 'en') =>
 
 const SPLIT = {
   en: {
+    'some milk': 'milk|1',
+    'we need more milk, please!': 'milk|1',
+    'get 2 kg rice': 'rice|2|kg',
+    'get well card': 'get well card|1',
+    'Some By Mi toner': 'Some By Mi toner|1',
+    'a couple of lemons': 'lemons|2',
+    'two red peppers': 'red peppers|2',
+    'an orange juice': 'orange juice|1',
+    '6 pack of beer': 'beer|1|pack|(6 pack)',
+    'a six pack of beer': 'beer|1|pack|(six pack)',
+    '2 6-packs of beer': 'beer|2|pack|(6-pack)',
+    '2 boxes of 12 eggs': 'eggs|2|boxes|(boxes of 12)',
+    '6 packs of crisps': 'crisps|6|packs',
+    '2 pack of butter': 'butter|2|pack',
     '3 kg onions': 'onions|3|kg',
     'onions 3KG': 'onions|3|KG',
     '250g of brown sugar': 'brown sugar|250|g',
@@ -104,6 +118,9 @@ const SPLIT = {
     '0.250 kg Hefe': 'Hefe|0.25|kg',
   },
   fr: {
+    'du lait': 'lait|1',
+    'de l’huile': 'huile|1',
+    'Des Lys': 'Des Lys|1',
     '3 boîtes de thon': 'thon|3|boîtes',
     "une douzaine d'œufs": 'œufs|1|douzaine',
     '200 g dés de jambon': 'dés de jambon|200|g',

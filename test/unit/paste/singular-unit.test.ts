@@ -3,6 +3,8 @@ import { singularUnit } from '@/domain/paste/singular-unit';
 test.each(
   Object.entries({
     boxes: 'box',
+    loaves: 'loaf',
+    pints: 'pint',
     tubes: 'tube',
     Packungen: 'Packung',
     Tuben: 'Tube',
