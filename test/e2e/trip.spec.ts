@@ -11,7 +11,8 @@ test('typed prices outlast the Undo of a tick and of the trip, and the expense s
   await app.fill({ 'Price of Milk': '2.38' });
   await app.press('Undo');
   await expect(app.role('group', 'Bread')).toBeHidden();
-  await app.choose('Line totals');
+  await app.press('More');
+  await app.role('switch', 'Line totals').click();
   await expect(app.role('group', 'Total $2.38')).toBeVisible();
   await app.fill({ Shop: 'Aldi' });
   await app.press('Save');

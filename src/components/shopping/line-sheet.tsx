@@ -38,6 +38,7 @@ export function LineSheet({ line, heading }: Props): ReactElement {
     if (await form.submit()) onSaved();
   };
   const optional = { form, placeholder: t('fields.optional'), onSubmitEditing: onEnter };
+  const price = <PriceField form={form} unit={unit} quantity={typed.quantity} />;
 
   return (
     <FormSheet
@@ -81,9 +82,14 @@ export function LineSheet({ line, heading }: Props): ReactElement {
           scope="item"
           automatic={(outcome?.usual ?? line)?.categoryId}
         />
-        <PriceField form={form} unit={unit} quantity={typed.quantity} />
+        {line && price}
       </FormGroup>
-      <MoreFields form={form} names={['note', 'shop']} open={!!line}>
+      <MoreFields
+        form={form}
+        names={['price', 'priceQuantity', 'note', 'shop']}
+        open={!!(line?.note ?? line?.shop)}
+      >
+        {!line && price}
         <TextField {...optional} name="note" label={t('fields.note')} />
         <TextField {...optional} name="shop" label={t('shopping.shops.field')} />
       </MoreFields>

@@ -35,6 +35,7 @@ export function ItemForm({ item, isNew = false }: { item: ListedItem; isNew?: bo
   useFiledByName(form, isNew);
   useQuantitiesInUnit(form, item);
   const hasRareFields =
+    !!item.picture ||
     !!item.shop ||
     !!item.purchaseDate ||
     item.usageCount > 0 ||
@@ -83,17 +84,17 @@ export function ItemForm({ item, isNew = false }: { item: ListedItem; isNew?: bo
       <FormGroup>
         <CategoryField form={form} name="categoryId" scope="item" />
         <CategoryField form={form} name="placeId" scope="place" />
-        <PictureField
-          form={form}
-          name="picture"
-          automatic={<GoodPicture name={name} categoryId={categoryId} />}
-        />
       </FormGroup>
       <MoreFields
         form={form}
         names={['shop', 'purchaseDate', 'warrantyUntil', 'note', 'usageCount', 'favourite', 'tags']}
         open={hasRareFields}
       >
+        <PictureField
+          form={form}
+          name="picture"
+          automatic={<GoodPicture name={name} categoryId={categoryId} />}
+        />
         <TextField form={form} name="shop" label={t('trip.shop')} placeholder={t('fields.optional')} />
         <DayField optional form={form} name="purchaseDate" label={t('stock.fields.purchaseDate')} />
         <WarrantyField form={form} itemId={item.id} />

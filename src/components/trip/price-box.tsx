@@ -27,7 +27,7 @@ interface Props {
   ref: Ref<{ focus(): void }>;
 }
 
-/** A price, with the quantity that it is for beside it. A tap on that quantity changes it. */
+/** A price, with the quantity that it is for beside it. A tap on that changes it, unless just one was bought. */
 export function PriceBox({
   line,
   price,
@@ -74,11 +74,17 @@ export function PriceBox({
         enterKeyHint={onNext ? 'next' : 'done'}
         onSubmitEditing={onNext}
         trailing={
-          <Touchable label={null} onPress={askQuantity} style={styles.per}>
-            <Caption tone="accentText" align="right">
-              {per}
-            </Caption>
-          </Touchable>
+          quantity === ONE && priceQuantity === ONE ? (
+            <View style={styles.per}>
+              <Caption align="right">{per}</Caption>
+            </View>
+          ) : (
+            <Touchable label={null} onPress={askQuantity} style={styles.per}>
+              <Caption tone="accentText" align="right">
+                {per}
+              </Caption>
+            </Touchable>
+          )
         }
       />
     </View>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,7 +14,9 @@ import { SPACE } from '@/constants/theme';
 import type { TripLine } from '@/domain/shopping/trip';
 import type { TypedTrip } from '@/domain/shopping/trip-form';
 import type { Form } from '@/hooks/use-form';
+import { useSettings } from '@/hooks/use-settings';
 
+import { LineTotals, UsualDates } from './trip-options';
 import { TripTotal } from './trip-total';
 
 const MOST_SHOPS = 6;
@@ -28,10 +30,12 @@ interface Props {
 /** All that most trips need: the total, the day, the shop and the category. */
 export function TripDetails({ form, lines, shops }: Props): ReactElement {
   const { t } = useTranslation();
-  const [shop, recordsExpense, note] = useWatch({
+  const [shop, recordsExpense, note, photos] = useWatch({
     control: form.control,
-    name: ['shop', 'recordsExpense', 'note'],
+    name: ['shop', 'recordsExpense', 'note', 'photos'],
   });
+  // A switch that was left on stays in sight, and does not move when it is pressed.
+  const [{ usualDates, lineTotals }] = useState(useSettings());
   return (
     <>
       <FormGroup>
@@ -53,14 +57,18 @@ export function TripDetails({ form, lines, shops }: Props): ReactElement {
           )}
         </View>
         {recordsExpense && <CategoryField form={form} name="categoryId" scope="expense" />}
-        {recordsExpense && <PhotosField form={form} name="photos" label={t('photos.receipt')} />}
+        {usualDates && <UsualDates />}
+        {lineTotals && <LineTotals />}
       </FormGroup>
       {recordsExpense && <TripSharing form={form} lines={lines} />}
-      <MoreFields form={form} names={['note']} open={!recordsExpense || note !== ''}>
+      <MoreFields form={form} names={['note']} open={!recordsExpense || note !== '' || photos.length > 0}>
+        {!usualDates && <UsualDates />}
+        {!lineTotals && <LineTotals />}
         <SwitchField form={form} name="recordsExpense" label={t('trip.recordExpense')} />
         {recordsExpense && (
           <TextField form={form} name="note" label={t('fields.note')} placeholder={t('fields.optional')} />
         )}
+        {recordsExpense && <PhotosField form={form} name="photos" label={t('photos.receipt')} />}
       </MoreFields>
     </>
   );

@@ -10,7 +10,6 @@ import { useTripForm } from '@/hooks/shopping/use-trip-form';
 
 import { EarlierStockCard } from './earlier-stock-card';
 import { TripDetails } from './trip-details';
-import { PriceBasis, UsualDates } from './trip-options';
 import { type PriceFields, TripRow } from './trip-row';
 
 interface Props {
@@ -42,10 +41,8 @@ export function TripForm({ lines, overdue, shops, expenseCategories }: Props): R
           <>
             <TripDetails form={form} lines={lines} shops={shops} />
             <EarlierStockCard form={form} lines={lines} overdue={overdue} />
-            <UsualDates />
           </>
         }
-        renderBand={() => <PriceBasis />}
         renderRow={(line) => (
           // A field that is reused for another line would keep the focus.
           <TripRow

@@ -110,10 +110,7 @@ export function useLineForm(line: Line | undefined): LineForm {
       form.set('name', suggestion.name);
       if (!suggestion.atHome) return;
       form.set('unit', suggestion.unit);
-      if (line) return;
-      form.set('price', format.typedMoney(suggestion.price));
-      form.set('priceQuantity', format.quantity(suggestion.priceQuantity));
-      if (typed.quantity !== initial.quantity) return;
+      if (line || typed.quantity !== initial.quantity) return;
       form.set('quantity', format.quantity(quantityMeant({ quantity: ONE, omits: 'amount' }, suggestion)));
     },
     startNext: () => {
