@@ -63,8 +63,9 @@ async function addWeeklyTrip(writer: Writer, days: number): Promise<void> {
   await buy(then, WEEKLY);
   await finishTrip(then, {
     date: then.today,
+    shop: 'Corner shop',
     lines: (await listLines(then, 'bought')).map((bought) => ({ ...bought, expiryDate })),
-    expense: { categoryId: GROCERIES, note: 'Corner shop', receipt: null },
+    expense: { categoryId: GROCERIES, note: null, receipt: null },
   });
   for (const item of (await findItemsByKey(writer, WEEKLY)).values()) {
     await changeHolding(daysAgo(writer, days - 5), item, undated(0), { id: writer.newId(), reason: 'used' });

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 
 import { useTiles } from '@/components/stock/use-tiles';
 import { Button } from '@/components/ui/button';
@@ -54,18 +55,17 @@ export function BoughtBefore({ offersRepeat, onPick }: Props): ReactElement | nu
   const tiles = inPlaces(history?.offers ?? [], picks);
   const names = tiles.slice(0, shown).map(({ name }) => name);
   const { columns, typeOf } = useTiles(names, 'bare');
+  const list = (offers: Offer[]): void =>
+    add.run(offers.map(({ name, unit, quantity }) => ({ name, unit, quantity, exact: true })));
+  const pick = useLatestCallback((itemId: string) => {
+    onPick();
+    setPicks({ places: tiles, itemIds: [...picks.itemIds, itemId] });
+    list(tiles.filter((offer) => offer.itemId === itemId));
+  });
   if (!history) return null;
 
   const due = history.offers.filter(({ dueEvery }) => dueEvery);
   const canRepeat = offersRepeat && history.toRepeat > 0;
-  const list = (offers: Offer[]): void =>
-    add.run(offers.map(({ name, unit, quantity }) => ({ name, unit, quantity })));
-  const pick = (offer: Offer): void => {
-    onPick();
-    setPicks({ places: tiles, itemIds: [...picks.itemIds, offer.itemId] });
-    list([offer]);
-  };
-
   return (
     <Card>
       <CardHeader title={t('shopping.again.title')} />
@@ -97,7 +97,7 @@ export function BoughtBefore({ offersRepeat, onPick }: Props): ReactElement | nu
         {tiles.slice(0, shown).map((offer) => (
           <OfferTile
             key={offer.itemId}
-            offer={offer}
+            {...offer}
             listed={!!offer.listed}
             columns={columns}
             nameType={typeOf(offer.name)}

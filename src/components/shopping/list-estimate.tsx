@@ -3,24 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Caption } from '@/components/ui/text';
-import { SPACE, TYPE } from '@/constants/theme';
-import type { Budget } from '@/domain/budgets/budget';
+import { SPACE } from '@/constants/theme';
 import type { Money } from '@/domain/money';
 import { fitOf } from '@/domain/shopping/estimate';
-import { useListEstimate } from '@/hooks/shopping/use-shopping-hints';
+import { useGroceryBudget } from '@/hooks/shopping/use-shopping-hints';
 import { useFormat } from '@/hooks/use-settings';
 import { categoryName } from '@/i18n/names';
 
 const TONES = { fits: 'secondary', short: 'warning', over: 'negative' } as const;
 
-/** "About €74, 3 unpriced" beside "€58 left in Groceries". Its line is there before its figures are. */
-export function ListEstimate(): ReactElement {
+/** "About €74, 3 unpriced" beside "€58 left in Groceries". */
+export function ListEstimate({ total, unpriced }: { total: Money; unpriced: number }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const estimate = useListEstimate();
-  if (!estimate) return <View style={styles.estimate} />;
-
-  const { total, unpriced, budget } = estimate;
   const amount = format.roundMoney(total);
   return (
     <View style={styles.estimate}>
@@ -29,14 +24,16 @@ export function ListEstimate(): ReactElement {
           ? t('shopping.estimate.partly', { amount, count: unpriced })
           : t('shopping.estimate.about', { amount })}
       </Caption>
-      {budget && <BudgetLeft budget={budget} total={total} />}
+      <BudgetLeft total={total} />
     </View>
   );
 }
 
-function BudgetLeft({ budget, total }: { budget: Budget; total: Money }): ReactElement {
+function BudgetLeft({ total }: { total: Money }): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const budget = useGroceryBudget();
+  if (!budget) return null;
   const fit = fitOf(total, budget);
   const gap = Math.abs(budget.limit - budget.spent);
   return (
@@ -50,11 +47,5 @@ function BudgetLeft({ budget, total }: { budget: Budget; total: Money }): ReactE
 }
 
 const styles = StyleSheet.create({
-  estimate: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: SPACE.sm,
-    minHeight: TYPE.caption.lineHeight,
-  },
+  estimate: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
 });

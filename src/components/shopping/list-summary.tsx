@@ -7,13 +7,13 @@ import { Figure } from '@/components/ui/figure';
 import { Inline, Stack } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { canEstimate } from '@/domain/shopping/estimate';
-import type { ListCounts } from '@/domain/shopping/line';
+import type { ListFigures } from '@/domain/shopping/line';
 import { useNavigator } from '@/hooks/use-navigator';
 
 import { ListEstimate } from './list-estimate';
 
 /** How far the shopping has come. A tick never changes its height, so the rows under it stay put. */
-export function ListSummary({ open, bought, priced }: ListCounts): ReactElement {
+export function ListSummary({ open, bought, priced, estimate }: ListFigures): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   return (
@@ -34,7 +34,7 @@ export function ListSummary({ open, bought, priced }: ListCounts): ReactElement 
       </Inline>
       {canEstimate(priced, open + bought) && (
         <CardFooter>
-          <ListEstimate />
+          <ListEstimate total={estimate} unpriced={open + bought - priced} />
         </CardFooter>
       )}
     </Card>

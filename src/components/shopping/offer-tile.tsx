@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,16 +14,15 @@ import { themedStyles } from '@/hooks/use-theme';
 
 const DISC = 56;
 
-interface Props {
-  offer: Offer;
+interface Props extends Offer {
   listed: boolean;
   columns: number;
   nameType: TypeStyle;
-  onPick(offer: Offer): void;
+  onPick(itemId: string): void;
 }
 
-export function OfferTile({ offer, listed, columns, nameType, onPick }: Props): ReactElement {
-  const { name, quantity, unit, picture, categoryId, dueEvery } = offer;
+function Tile({ listed, columns, nameType, onPick, ...offer }: Props): ReactElement {
+  const { itemId, name, quantity, unit, picture, categoryId, dueEvery } = offer;
   const { t } = useTranslation();
   const styles = useStyles();
   const amount = useFormat().quantity(quantity, unit);
@@ -35,7 +34,7 @@ export function OfferTile({ offer, listed, columns, nameType, onPick }: Props): 
         .filter(Boolean)
         .join(' ')}
       disabled={listed}
-      onPress={() => onPick(offer)}
+      onPress={() => onPick(itemId)}
       style={[styles.tile, { width: `${100 / columns}%` }]}
     >
       <View style={[styles.disc, isDue && styles.due]}>
@@ -65,6 +64,9 @@ export function OfferTile({ offer, listed, columns, nameType, onPick }: Props): 
     </Touchable>
   );
 }
+
+/** A tap on one tile leaves the others as they are. */
+export const OfferTile = memo(Tile);
 
 const useStyles = themedStyles((theme) => ({
   tile: { alignItems: 'center', gap: SPACE.xxs, paddingHorizontal: SPACE.xxs, paddingVertical: SPACE.sm },

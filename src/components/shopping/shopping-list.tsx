@@ -36,7 +36,7 @@ export function ShoppingList(): ReactElement | null {
   const { t } = useTranslation();
   const today = useToday();
   const categories = useCategories('item');
-  const { summary, shop, showShop, ...lines } = useShopLines();
+  const { summary, shop, showShop, reachedEnd, ...lines } = useShopLines();
   const { rows, toggle } = useTicking(lines.rows);
   const [steppingId, setSteppingId] = useState<string | null>(null);
   const [scroller, { onResize, hold }] = useHeldEnd<ShownLine>();
@@ -88,7 +88,7 @@ export function ShoppingList(): ReactElement | null {
       footer={
         <>
           {summary.open > 1 && shop === undefined && <ListTools />}
-          <BoughtBefore key={today} offersRepeat={!isEmpty} onPick={hold} />
+          {reachedEnd && <BoughtBefore key={today} offersRepeat={!isEmpty} onPick={hold} />}
         </>
       }
     />

@@ -1,14 +1,12 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useCategoryOptions } from '@/components/categories/category-options';
 import { GoodPicture } from '@/components/pictures/good-picture';
 import { Chip } from '@/components/ui/chip';
-import { IconDisc } from '@/components/ui/icon';
 import { Inline } from '@/components/ui/layout';
 import { OptionSheet } from '@/components/ui/overlay/option-sheet';
-import { DURATION } from '@/constants/theme';
-import { useQuickCheckLater } from '@/hooks/stock/use-stock-check';
+import { useQuickCheckHint } from '@/hooks/stock/use-stock-check';
 import { useNavigator } from '@/hooks/use-navigator';
 import { openSheet } from '@/store/sheets.store';
 
@@ -17,31 +15,11 @@ import { OfferBar } from './offer-bar';
 const MOST_PICTURES = 3;
 
 /** The way to the quick check, while anything is probably gone. */
-export function CheckOffer(): ReactElement | null {
+export function CheckOffer({ paused }: { paused: boolean }): ReactElement | null {
   const { t } = useTranslation();
   const navigator = useNavigator();
-  const doubts = useQuickCheckLater() ?? [];
-  const any = doubts.length > 0;
-
-  // A step can settle the last doubt, and a list at its end must not move from under the next tap.
-  const [lingers, setLingers] = useState(false);
-  if (any && !lingers) setLingers(true);
-  useEffect(() => {
-    if (any || !lingers) return;
-    const timer = setTimeout(() => setLingers(false), DURATION.toast);
-    return () => clearTimeout(timer);
-  }, [any, lingers]);
-
-  if (!lingers) return null;
-  if (!any) {
-    return (
-      <OfferBar
-        icon={<IconDisc name="checkmark" tone="positive" />}
-        title={t('stock.check.title')}
-        caption={t('stock.check.empty')}
-      />
-    );
-  }
+  const doubts = useQuickCheckHint(paused);
+  if (!doubts?.length) return null;
   return (
     <OfferBar
       icon={

@@ -19,9 +19,9 @@ import { openSheet } from '@/store/sheets.store';
 import { OfferBar } from './offer-bar';
 
 /** Offers to file the items that have no category. Either answer ends it for them. */
-export function FilingOffer(): ReactElement | null {
+export function FilingOffer({ paused }: { paused: boolean }): ReactElement | null {
   const { t } = useTranslation();
-  const offer = useFilingOffer();
+  const offer = useFilingOffer(paused);
   if (!offer?.length) return null;
   const title = t('stock.filing.offer', { count: offer.length });
   return (

@@ -19,9 +19,10 @@ const ROOMY_WIDTH = 375;
 interface Props extends StockRows {
   header: ReactNode;
   empty: ReactNode;
+  onStep(): void;
 }
 
-export function StockList({ hold, finished, empty, ...list }: Props): ReactElement {
+export function StockList({ hold, finished, empty, onStep, ...list }: Props): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const places = useCategoryOptions('place');
@@ -33,6 +34,7 @@ export function StockList({ hold, finished, empty, ...list }: Props): ReactEleme
     open: ({ id }) => navigator.navigate('Item', { id }),
     step: (item, direction) => {
       hold(item);
+      onStep();
       step.run(item.id, direction);
     },
     finish,

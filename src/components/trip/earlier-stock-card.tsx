@@ -24,7 +24,12 @@ interface Props {
   overdue: Doubt[];
 }
 
-const namesOf = (doubts: readonly Doubt[]): string => doubts.map(({ item }) => item.name).join(' · ');
+const MOST_NAMED = 40;
+
+function namesOf(doubts: readonly Doubt[]): string {
+  const names = doubts.slice(0, MOST_NAMED).map(({ item }) => item.name);
+  return (doubts.length > MOST_NAMED ? [...names, `+${doubts.length - MOST_NAMED}`] : names).join(' · ');
+}
 
 /** The stock that Save will record as used up. A long one folds to a row of tiles, and names the rest. */
 export function EarlierStockCard({ form, lines, overdue }: Props): ReactElement | null {

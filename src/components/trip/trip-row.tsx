@@ -12,11 +12,12 @@ import { Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
 import { roomFor } from '@/components/ui/whole-words';
 import { SIZE, SPACE } from '@/constants/theme';
-import { costOf } from '@/domain/price';
+import { costOf, type Priced } from '@/domain/price';
 import type { LineEdit, TripLine } from '@/domain/shopping/trip';
 import type { TypedTrip } from '@/domain/shopping/trip-form';
 import { isOldPrice, priceOf, priceQuantityOf } from '@/domain/shopping/trip-prices';
 import { isWellAbove } from '@/domain/stock/prices';
+import { useUsualPrice } from '@/hooks/shopping/use-trip';
 import { usePriceWords } from '@/hooks/stock/use-price-words';
 import { type Form, useFieldRules } from '@/hooks/use-form';
 import { useFormat, useSettings } from '@/hooks/use-settings';
@@ -39,11 +40,10 @@ interface Props {
 
 /** One bought line: whether it belongs to this trip, what it cost and until when it keeps. */
 export function TripRow({ form, line, priceFields, onNext }: Props): ReactElement {
-  const { id, name, unit, quantity, usualPrice } = line;
+  const { id, name, unit, quantity, itemId } = line;
   const { control } = form;
   const { t } = useTranslation();
   const format = useFormat();
-  const priceWords = usePriceWords();
   const { lineTotals } = useSettings();
   const { isSubmitted } = useFormState({ control });
   const date = useWatch({ control, name: 'date' });
@@ -104,15 +104,29 @@ export function TripRow({ form, line, priceFields, onNext }: Props): ReactElemen
             )}
           </ChipRow>
         )}
-        {included && usualPrice && isWellAbove(priced, usualPrice) && (
-          <Badge
-            tone="warning"
-            icon="trending-up"
-            label={t('trip.aboveUsual', { price: priceWords(usualPrice, unit) })}
-          />
+        {included && itemId && priced.price !== null && (
+          <AboveUsual {...priced} itemId={itemId} unit={unit} />
         )}
       </View>
     </View>
+  );
+}
+
+function AboveUsual({
+  itemId,
+  unit,
+  ...priced
+}: Priced & { itemId: string; unit: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const priceWords = usePriceWords();
+  const usual = useUsualPrice(itemId);
+  if (!usual || !isWellAbove(priced, usual)) return null;
+  return (
+    <Badge
+      tone="warning"
+      icon="trending-up"
+      label={t('trip.aboveUsual', { price: priceWords(usual, unit) })}
+    />
   );
 }
 

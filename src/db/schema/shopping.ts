@@ -21,7 +21,7 @@ export const trips = withTraits(
         .unique()
         .references(() => expenses.id, { onDelete: 'set null' }),
     },
-    (t) => [isDay(t.date), hasLength(t.shop, 1, LIMITS.name)],
+    (t) => [index('trips_by_date').on(t.date), isDay(t.date), hasLength(t.shop, 1, LIMITS.name)],
   ),
   { numbers: {}, photos: [], tags: [], search: null, records: null },
 );

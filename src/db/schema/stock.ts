@@ -165,6 +165,9 @@ export const stockChanges = withTraits(
     (t) => [
       index('stock_changes_by_item').on(t.itemId, t.day, t.createdAt),
       index('stock_changes_by_reason').on(t.reason, t.day),
+      index('stock_changes_by_hand')
+        .on(t.itemId, t.createdAt)
+        .where(sql`reason <> 'bought' AND NOT guessed`),
       index('stock_changes_dated')
         .on(t.itemId, t.day, t.createdAt)
         .where(sql`expiry_date IS NOT NULL`),

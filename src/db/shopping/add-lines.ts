@@ -65,10 +65,8 @@ export async function putOnList(
   if (ids.length > 0 && (await db.$count(lines, among(lines.id, ids))) > 0) return change;
 
   const wanted = resolved.filter(({ listed }) => !listed || joining !== 'skip');
-  const open = await db
-    .select()
-    .from(lines)
-    .where(isAmong(wanted.flatMap(({ listed }) => listed ?? [])));
+  const joined = wanted.flatMap(({ listed }) => listed ?? []);
+  const open = joined.length > 0 ? await db.select().from(lines).where(isAmong(joined)) : [];
   const openById = new Map(open.map((line) => [line.id, line]));
   for (const line of wanted) {
     const listed = openById.get(line.listed?.id ?? '');
@@ -79,7 +77,7 @@ export async function putOnList(
     change.made.push(row);
     if (listed) change.replaced.push({ ...listed, successorId: row.id });
   }
-  await db.delete(lines).where(isAmong(change.replaced));
+  if (change.replaced.length > 0) await db.delete(lines).where(isAmong(change.replaced));
   await insertMany(writer, lines, change.made);
   const overruled = await rememberChoices(writer, wanted);
   return overruled ? { ...change, overruled } : change;

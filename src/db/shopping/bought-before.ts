@@ -1,20 +1,20 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, or, sql } from 'drizzle-orm';
 
 import { FEWEST_PURCHASES, HISTORY_DAYS, type Offer, offersFor } from '@/domain/shopping/bought-before';
 import { addDays } from '@/utils/days';
 
-import type { Reader, Writer } from '../database';
-import { itemIsUnlisted } from './lines';
+import { type Reader, remembered, type Writer } from '../database';
+import { isOpen } from './lines';
 import { countToRepeat } from './repeat';
-import { dismissedOffers } from '../schema/shopping';
+import { dismissedOffers, lines } from '../schema/shopping';
 
 const MOST_OFFERS = 400;
 
 type Text = string | null;
 type HabitRow = [string, string, string, number, number | null, Text, Text, string, number, number];
 
-/** What was bought within the last year and is not on the list. */
-export async function listOffers({ db, today }: Reader): Promise<Offer[]> {
+/** What was bought within the last year. It knows nothing of the list, and so outlasts changes to it. */
+const listHabits = remembered(async ({ db, today }): Promise<Offer[]> => {
   const rows = await db.values<HabitRow>(sql`
     WITH days AS (
       SELECT item_id, day, sum(amount) AS amount, max(created_at) AS created_at
@@ -35,7 +35,6 @@ export async function listOffers({ db, today }: Reader): Promise<Offer[]> {
       SELECT 1 FROM dismissed_offers WHERE item_id = items.id AND last_bought_on >= last_day
     )
     FROM habits CROSS JOIN items ON items.id = habits.item_id
-    WHERE ${itemIsUnlisted}
     ORDER BY times < ${FEWEST_PURCHASES}, last_day DESC, last_at LIMIT ${MOST_OFFERS}`);
   const habits = rows.map(
     ([id, name, unit, quantity, minStock, categoryId, picture, purchases, lowered, dismissed]) => ({
@@ -52,6 +51,25 @@ export async function listOffers({ db, today }: Reader): Promise<Offer[]> {
     }),
   );
   return offersFor(habits);
+});
+
+/** The items that have an open line, or were ticked today in a trip that is still going on. */
+async function findListed({ db, today }: Reader): Promise<Set<string>> {
+  const itemId = sql`coalesce(item_id, (
+    SELECT id FROM items WHERE items.name_key = list_lines.name_key AND items.unit_key = list_lines.unit_key
+  ))`;
+  const listed = await db
+    .select({ ids: sql<string>`json_group_array(${itemId})` })
+    .from(lines)
+    .where(and(isNull(lines.tripId), or(isOpen, eq(lines.boughtOn, today))))
+    .get();
+  return new Set(JSON.parse(listed?.ids ?? '[]'));
+}
+
+/** What was bought within the last year and is not on the list. */
+export async function listOffers(reader: Reader): Promise<Offer[]> {
+  const [habits, listed] = await Promise.all([listHabits(reader), findListed(reader)]);
+  return habits.filter(({ itemId }) => !listed.has(itemId));
 }
 
 export interface BoughtBefore {

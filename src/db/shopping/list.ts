@@ -2,7 +2,7 @@ import { and, between, count, desc, eq, isNull, type SQL, sql } from 'drizzle-or
 
 import type { Money } from '@/domain/money';
 import type { Quantity } from '@/domain/quantity';
-import type { Line, ListCounts, ListFilter, ShopCount } from '@/domain/shopping/line';
+import type { Line, ListFigures, ListFilter } from '@/domain/shopping/line';
 import { sumOf } from '@/utils/collections';
 import { addDays } from '@/utils/days';
 
@@ -13,9 +13,11 @@ import { lines, trips } from '../schema/shopping';
 import { items } from '../schema/stock';
 
 /** A bought line keeps the item that it went to. An open one finds its item by name and unit. */
-const isItsItem = sql`${items.id} = coalesce(${lines.itemId}, (
-  SELECT id FROM items AS named WHERE named.name_key = ${lines.nameKey} AND named.unit_key = ${lines.unitKey}
-))`;
+const isItsItem = sql`items.rowid = iif(
+  ${lines.itemId} IS NULL,
+  (SELECT rowid FROM items AS named WHERE named.name_key = ${lines.nameKey} AND named.unit_key = ${lines.unitKey}),
+  (SELECT rowid FROM items AS kept WHERE kept.id = ${lines.itemId})
+)`;
 
 const lineColumns = {
   id: lines.id,
@@ -32,6 +34,7 @@ const lineColumns = {
   shop: sql<string | null>`coalesce(${items.shop}, ${lines.shop})`,
   price: sql<Money | null>`coalesce(${lines.price}, ${items.price})`,
   priceQuantity: sql<Quantity | null>`coalesce(${lines.priceQuantity}, ${items.priceQuantity})`,
+  ownPrice: sql`${lines.price} IS NOT NULL`.mapWith(Boolean),
 };
 
 /** Open lines by category in the user's order, then the bought ones, the last tick first. */
@@ -78,14 +81,15 @@ export async function listLinesToShare(reader: Reader): Promise<Line[]> {
   return [...listed, ...(await selectLines(reader, eq(lines.tripId, recentTrip)))];
 }
 
-/** The figures above the list: its counts, and those of each shop. */
-export async function summariseList({ db }: Reader): Promise<ListCounts & { shops: ShopCount[] }> {
+/** The figures above the list: its counts, its estimate, and the counts of each shop. */
+export async function summariseList({ db }: Reader): Promise<ListFigures> {
   const rows = await db
     .select({
       shop: lineColumns.shop,
       all: count(),
       bought: count(lines.boughtOn),
       priced: count(lineColumns.price),
+      cost: sql<number>`total(1.0 * ${lines.quantity} * ${lineColumns.price} / ${lineColumns.priceQuantity})`,
     })
     .from(lines)
     .leftJoin(items, isItsItem)
@@ -97,11 +101,7 @@ export async function summariseList({ db }: Reader): Promise<ListCounts & { shop
     open: sumOf(shops, ({ open }) => open),
     bought: sumOf(shops, ({ bought }) => bought),
     priced: sumOf(rows, ({ priced }) => priced),
+    estimate: Math.round(sumOf(rows, ({ cost }) => cost)),
     shops,
   };
-}
-
-export async function countLines(reader: Reader): Promise<ListCounts> {
-  const { shops, ...counts } = await summariseList(reader);
-  return counts;
 }

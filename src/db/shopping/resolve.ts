@@ -47,10 +47,11 @@ export async function resolveLines<Wanted extends NewLine>(
   { language = languageInUse(), groupOf }: Options<Wanted> = {},
 ): Promise<Resolved<Wanted>[]> {
   if (wanted.length === 0) return [];
-  const names = wanted.flatMap(({ name, note, phrase }) =>
-    phrase ? [name, phrase, ...(note ? [`${name} (${note})`] : [])] : name,
-  );
-  const knowledge = await lookUp(reader, names, language);
+  const sought = wanted.flatMap(({ name, note, phrase, exact }) => {
+    const names = phrase ? [name, phrase, ...(note ? [`${name} (${note})`] : [])] : [name];
+    return names.map((form) => ({ name: form, exact }));
+  });
+  const knowledge = await lookUp(reader, sought, language);
   // A line that is being edited does not meet itself.
   const ownIds = new Set(wanted.map(({ lineId }) => lineId));
   const open = knowledge.open.filter(({ id }) => !ownIds.has(id));

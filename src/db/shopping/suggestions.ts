@@ -31,12 +31,23 @@ async function fromStock({ db }: Reader, typed: string): Promise<Suggestion[]> {
     .where(eq(stockChanges.reason, 'bought'))
     .orderBy(desc(stockChanges.day))
     .limit(RECENT_PURCHASES);
+  const matches = matching(items.searchText, typed);
+  // The index holds the search texts alone, so it is far less to read than the items.
+  const isOffered = matches
+    ? sql`rowid IN (SELECT rowid FROM items INDEXED BY items_in_order WHERE ${matches})`
+    : and(inArray(items.id, recent), itemIsUnlisted);
+  const order = [...likeliestFirst(foldSearch(typed)), items.nameKey];
+  const best = db
+    .select({ id: items.id })
+    .from(items)
+    .where(isOffered)
+    .orderBy(...order)
+    .limit(MOST_SUGGESTIONS);
   const rows = await db
     .select({ ...itemColumns, ...packColumns })
     .from(items)
-    .where(matching(items.searchText, typed) ?? and(inArray(items.id, recent), itemIsUnlisted))
-    .orderBy(...likeliestFirst(foldSearch(typed)), items.nameKey)
-    .limit(MOST_SUGGESTIONS);
+    .where(inArray(items.id, best))
+    .orderBy(...order);
   return rows.map(({ quantity, packs, ...item }) => ({ ...item, atHome: { quantity, packs } }));
 }
 

@@ -1,4 +1,4 @@
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 import type { Expense } from '@/domain/ledger/expense';
 import { LIMITS } from '@/domain/limits';
@@ -11,7 +11,6 @@ import { foldKey, lengthOf } from '@/utils/text';
 
 import { among } from '../conditions';
 import type { Reader, Writer } from '../database';
-import { isAmong } from './lines';
 import { listLines } from './list';
 import { listShops } from './trip-records';
 import { saveExpense } from '../ledger/expenses';
@@ -22,33 +21,19 @@ import { items, stockChanges } from '../schema/stock';
 import { restoreSnapshot, type Snapshot, takeSnapshot } from '../snapshot';
 import { saveAnswers } from '../stock/check';
 import { rowsOfItems } from '../stock/holdings';
-import { listWithPast } from '../stock/past';
-import { listUsualPrices } from '../stock/prices';
+import { isSettled, listWithPast } from '../stock/past';
 import { settlePurchases } from '../stock/settle';
 import { updateMany } from '../update-many';
 
 /** The bought lines that have no trip yet, in the order of their ticks. */
 export async function listTripLines(reader: Reader): Promise<WaitingLine[]> {
-  const bought = (await listLines(reader, 'bought')).reverse();
-  if (bought.length === 0) return [];
-  const itemIds = bought.flatMap(({ itemId }) => itemId ?? []);
-  const lineIds = bought.map(({ id }) => id);
-  const [usualPrices, stock, priced] = await Promise.all([
-    listUsualPrices(reader, itemIds, lineIds),
-    listWithPast(reader, among(items.id, itemIds), lineIds),
-    reader.db
-      .select({ id: lines.id })
-      .from(lines)
-      .where(and(isAmong(bought), isNotNull(lines.price))),
+  const isBought = sql`${items.id} IN (SELECT item_id FROM list_lines WHERE trip_id IS NULL)`;
+  const [bought, stock] = await Promise.all([
+    listLines(reader, 'bought'),
+    listWithPast(reader, isBought, isSettled),
   ]);
   const byId = new Map(stock.map((item) => [item.id, item]));
-  const pricedIds = new Set(priced.map(({ id }) => id));
-  return bought.map((line) => ({
-    ...line,
-    ownPrice: pricedIds.has(line.id),
-    usualPrice: usualPrices[line.itemId ?? ''] ?? null,
-    item: byId.get(line.itemId ?? '') ?? null,
-  }));
+  return bought.reverse().map((line) => ({ ...line, item: byId.get(line.itemId ?? '') ?? null }));
 }
 
 async function recordExpense(writer: Writer, trip: Trip, sum: Money): Promise<Expense | null> {

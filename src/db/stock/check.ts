@@ -7,7 +7,7 @@ import type { ItemWithPast } from '@/domain/stock/probably-gone';
 import { addDays, type Day } from '@/utils/days';
 
 import { among } from '../conditions';
-import type { Reader, Writer } from '../database';
+import { type Reader, remembered, type Writer } from '../database';
 import { recordChanges, rowsOfItems, storeHoldings } from './holdings';
 import { findItems, itemColumns } from './items';
 import { isKeptIn } from './listing';
@@ -27,7 +27,7 @@ export const listOverdueItems = (reader: Reader): Promise<ItemWithPast[]> =>
   listWithPast(reader, sql`${items.id} IN (${overdueIds(reader.today)})`);
 
 /** The items in stock that could be gone: those bought most lately, and any past an estimated date. */
-export const listItemsInDoubt = (reader: Reader): Promise<ItemWithPast[]> =>
+export const listItemsInDoubt = remembered(async (reader): Promise<ItemWithPast[]> =>
   listWithPast(
     reader,
     sql`${items.id} IN (
@@ -39,7 +39,8 @@ export const listItemsInDoubt = (reader: Reader): Promise<ItemWithPast[]> =>
       )
       UNION ALL ${overdueIds(reader.today)}
     )`,
-  );
+  ),
+);
 
 /** All that there is in a place, by name. */
 export const listItemsIn = ({ db }: Reader, placeId: string): Promise<StockItem[]> =>

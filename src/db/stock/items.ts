@@ -18,7 +18,7 @@ const packs = sql`(
     'expiryDate', expiry_date, 'quantity', packs.quantity, 'placeId', packs.place_id, 'openedOn', opened_on,
     'estimated', json(iif(estimated, 'true', 'false'))
   )) FROM packs WHERE packs.item_id = items.id
-)`.mapWith((json: string) => tidyPacks(JSON.parse(json)));
+)`.mapWith((json: string) => (json === '[]' ? [] : tidyPacks(JSON.parse(json))));
 
 /** Selects a `StockItem`. */
 export const itemColumns = { ...ownColumns, packs };

@@ -2,14 +2,14 @@ import { eq } from 'drizzle-orm';
 
 import { holdingAfterEdit, type ItemDraft, mergedItem } from '@/domain/stock/draft';
 import { combine, type Holding, undated } from '@/domain/stock/holding';
-import { blankItem, type Item, keyColumnsOf, type StockItem } from '@/domain/stock/item';
+import { blankItem, type Item, itemKey, keyColumnsOf, type StockItem } from '@/domain/stock/item';
 
 import { among } from '../conditions';
 import type { Writer } from '../database';
 import { adjustQuantity } from './adjust';
 import { converterFor, convertUnit } from './convert';
 import { recordChanges, rowsOfItems, storeHoldings } from './holdings';
-import { findItem, findNamesake, insertItems, updateItem } from './items';
+import { findItem, findNamesake, insertItems, requireItem, updateItem } from './items';
 import { learnShelfLife } from './packs';
 import { isRecorded } from './quantities';
 import { repairs } from '../schema/repairs';
@@ -18,7 +18,7 @@ import { items, stockChanges } from '../schema/stock';
 import { searchTextFor } from '../schema/traits';
 import { renameOpenLine } from '../shopping/add-lines';
 import { rememberFiling } from '../shopping/choices';
-import { likelyCategories } from '../shopping/filing';
+import { findSameThing, likelyCategories } from '../shopping/filing';
 import { isOpenFor } from '../shopping/lines';
 import { type Snapshot, takeSnapshot } from '../snapshot';
 
@@ -42,12 +42,15 @@ async function arrive(writer: Writer, itemId: string, draft: ItemDraft): Promise
   return holdingAfterEdit(undated(0), undated(quantity), draft);
 }
 
-/** Adds or changes an item. If another has its name and unit, it changes nothing and returns that one. */
+/** Adds or changes an item. If a new name and unit mean another one, it changes nothing and returns that. */
 export async function saveItem(writer: Writer, draft: ItemDraft): Promise<StockItem | null> {
   const namesake = await findNamesake(writer, draft);
   if (namesake) return namesake;
 
   const saved = await findItem(writer, draft.id);
+  const sameThingId = saved && itemKey(saved) === itemKey(draft) ? null : await findSameThing(writer, draft);
+  if (sameThingId) return requireItem(writer, sameThingId);
+
   const before = saved ?? blankItem(draft.id, draft);
   // A guess that the form filled in is no choice of the user's.
   const [usualCategoryId] =

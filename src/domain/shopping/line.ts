@@ -2,6 +2,7 @@ import { sumOf } from '@/utils/collections';
 import type { Day } from '@/utils/days';
 
 import { LIMITS } from '../limits';
+import type { Money } from '../money';
 import type { Priced } from '../price';
 import { ONE, type Quantity } from '../quantity';
 import { RuleError } from '../rule-error';
@@ -16,6 +17,8 @@ export interface Line extends Goods, Priced {
   categoryId: string | null;
   shop: string | null;
   note: string | null;
+  /** Its price was typed for this line, and is not just its item's last one. */
+  ownPrice: boolean;
   /** The one that was chosen for its item. */
   picture: string | null;
   status: (typeof LINE_STATUSES)[number];
@@ -23,11 +26,14 @@ export interface Line extends Goods, Priced {
   boughtOn: Day | null;
 }
 
-/** How many lines there are that no trip has closed. */
-export interface ListCounts {
+/** The lines that no trip has closed, in figures. */
+export interface ListFigures {
   open: number;
   bought: number;
   priced: number;
+  /** About what the priced ones cost. Ticked lines count, since the ledger does not have them yet. */
+  estimate: Money;
+  shops: ShopCount[];
 }
 
 /** How many lines a shop has. Null is no shop. */

@@ -9,14 +9,10 @@ import type { Quantity } from '../quantity';
 import type { Line } from './line';
 import type { Answer } from '../stock/check';
 import type { Keeping } from '../stock/keeping';
-import type { Price } from '../stock/prices';
 import type { ItemWithPast } from '../stock/probably-gone';
 
 /** A bought line that waits for its trip to be finished. */
 export interface WaitingLine extends Line {
-  /** Its price was typed for this line, and is not just its item's last one. */
-  ownPrice: boolean;
-  usualPrice: Price | null;
   /** Its past leaves out the lines that wait. Null if it was deleted. */
   item: ItemWithPast | null;
 }

@@ -2,11 +2,13 @@ import type { Day } from '@/utils/days';
 
 import type { Quantity } from '../quantity';
 import { combine, type Holding, type Portion, takePortions, undated } from './holding';
-import type { StockItem } from './item';
+import type { Goods, Item } from './item';
+
+export type Doubted = Goods & Pick<Item, 'id' | 'categoryId' | 'picture'>;
 
 /** Some of an item's stock, of which the user is asked whether it is still there. */
 export interface Doubt {
-  item: StockItem;
+  item: Doubted;
   portions: Portion[];
   /** The quantity of which they are a part. */
   whole: Quantity;

@@ -1,11 +1,11 @@
-import { addDays, type Day, daysBetween } from '@/utils/days';
+import { addDays, type Day } from '@/utils/days';
 import { memoize } from '@/utils/memoize';
 
 import type { Facts } from '../goods/good';
 import { findGood } from '../goods/match';
 import type { Language } from '../language';
 import { isSmallUnit, ONE, type Quantity } from '../quantity';
-import { LONGEST_KEEPING, type Pack, type Portion } from './holding';
+import type { Pack, Portion } from './holding';
 
 /** What keeps no longer than this is a fresh good. */
 const FRESH_DAYS = 90;
@@ -18,12 +18,6 @@ export const factsOf = memoize((name: string, unit: string, language: Language):
 );
 
 export const isFresh = (days: number | null): days is number => days !== null && days <= FRESH_DAYS;
-
-/** How many days an item kept when it was last bought with a believable date. Give the latest first. */
-export const lastShelfLife = (purchases: readonly { day: Day; expiryDate: Day }[]): number | null =>
-  purchases
-    .map(({ day, expiryDate }) => daysBetween(day, expiryDate))
-    .find((days) => days > 0 && days <= LONGEST_KEEPING) ?? null;
 
 export const daysFrozen = (good: Facts | null): number => good?.keeps.frozen ?? FROZEN_DAYS;
 

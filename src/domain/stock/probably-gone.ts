@@ -2,6 +2,7 @@ import { sumOf } from '@/utils/collections';
 import { type Day, daysBetween } from '@/utils/days';
 
 import type { Quantity } from '../quantity';
+import type { Doubted } from './check';
 import { type Holding, type Portion, portionsOf, totalOf } from './holding';
 import type { StockItem } from './item';
 import { isFresh, type Keeping } from './keeping';
@@ -10,7 +11,7 @@ import { rhythmOf } from '../shopping/bought-before';
 /** What an item's history says of how it is bought and used. */
 export interface Past {
   /** The latest first. */
-  purchases: { day: Day; amount: Quantity }[];
+  purchases: [day: Day, amount: Quantity][];
   /** The user has lowered or counted it since it was last bought. */
   countedSinceBought: boolean;
   /** How much there was when the user last changed or counted it. */
@@ -19,7 +20,7 @@ export interface Past {
   shelfLife: number | null;
 }
 
-export type ItemWithPast = StockItem & Past;
+export type ItemWithPast = Doubted & Holding & Past & Pick<StockItem, 'placeId' | 'checkedOn'>;
 
 type Evidence = Holding & Omit<Past, 'shelfLife'> & Pick<StockItem, 'checkedOn'>;
 
@@ -45,19 +46,23 @@ function daysToUseUp(ages: number[], fresh: boolean, replaced: boolean): number 
  * on that day, which the evidence leaves out.
  */
 export function probablyGone(stock: Evidence, keeping: Keeping, day: Day, replaced: boolean): Portion[] {
-  const { purchases, checkedOn } = stock;
+  const { checkedOn } = stock;
+  const purchases = stock.purchases.map(([boughtOn, amount]) => ({
+    age: daysBetween(boughtOn, day),
+    amount,
+  }));
   const [last] = purchases;
   if (!last || keeping.durable || stock.countedSinceBought) return [];
 
   const fresh = isFresh(keeping.days);
-  const ageOf = (purchase: { day: Day }): number => daysBetween(purchase.day, day);
+  const ages = purchases.map(({ age }) => age);
   // On its last day it is still good, unless its successor has come.
   const spoilsIn = (keeping.days ?? Infinity) + (replaced ? 0 : 1);
-  const lasts = Math.min(spoilsIn, daysToUseUp(purchases.map(ageOf), fresh, replaced));
+  const lasts = Math.min(spoilsIn, daysToUseUp(ages, fresh, replaced));
 
   const quiet = Math.max(QUIET_DAYS.fewest, Math.min(lasts, QUIET_DAYS.most));
-  const confirmed = checkedOn !== null && daysBetween(checkedOn, day) < quiet;
-  if (confirmed && (!replaced || checkedOn > last.day)) return [];
+  const sinceCheck = checkedOn === null ? Infinity : daysBetween(checkedOn, day);
+  if (sinceCheck < quiet && (!replaced || sinceCheck < last.age)) return [];
 
   const portions = portionsOf(stock);
   const passed = stock.packs.filter(({ expiryDate }) => expiryDate < day);
@@ -65,9 +70,9 @@ export function probablyGone(stock: Evidence, keeping: Keeping, day: Day, replac
     ...portions.filter(({ expiryDate }) => expiryDate === null),
     ...stock.packs.filter(({ expiryDate, estimated }) => estimated && expiryDate >= day),
   ];
-  const recent = purchases.filter((purchase) => ageOf(purchase) < lasts);
+  const recent = purchases.filter(({ age }) => age < lasts);
   // Someone who counted five bags of rice and buys one a week still has five.
-  const reserve = fresh || ageOf(last) >= spoilsIn ? 0 : stock.counted;
+  const reserve = fresh || last.age >= spoilsIn ? 0 : stock.counted;
   let surplus = totalOf(unsure) - sumOf(recent, ({ amount }) => amount) - reserve;
 
   const gone: Portion[] = passed;

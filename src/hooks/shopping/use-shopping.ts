@@ -1,10 +1,10 @@
 import type { Write } from '@/db/database';
 import { addLines, addMissingLines, type ListChange, undoListChange } from '@/db/shopping/add-lines';
 import { editLine, removeLine, removeOpenLines, stepLine } from '@/db/shopping/edit-lines';
-import { countLines, listLinesToShare } from '@/db/shopping/list';
+import { listLinesToShare } from '@/db/shopping/list';
 import { countToRepeat, repeatLastTrip } from '@/db/shopping/repeat';
 import { suggestGoods } from '@/db/shopping/suggestions';
-import type { Line, ListCounts } from '@/domain/shopping/line';
+import type { Line } from '@/domain/shopping/line';
 import type { Suggestion } from '@/domain/shopping/suggestion';
 import { useRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
@@ -14,8 +14,6 @@ import { i18n } from '@/i18n/i18n';
 export const useCountToRepeat = (): number | undefined => useRead(countToRepeat);
 
 export const useLinesToShare = (): Line[] | undefined => useRead(listLinesToShare);
-
-export const useListCounts = (): ListCounts | undefined => useRead(countLines);
 
 export const useSuggestions = (typed: string): Suggestion[] | undefined => useRead(suggestGoods, typed);
 

@@ -1,6 +1,8 @@
 import { listPurchases, listShops } from '@/db/shopping/trip-records';
 import { finishTrip, listTripLines, undoTrip } from '@/db/shopping/trips';
+import { getUsualPrice } from '@/db/stock/prices';
 import type { Purchase, TripLine } from '@/domain/shopping/trip';
+import type { Price } from '@/domain/stock/prices';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
 import { useGoods } from '@/hooks/stock/use-goods';
 import { useRead } from '@/hooks/use-read';
@@ -18,6 +20,8 @@ export function useTripLines(): TripLine[] | undefined {
     usualPlaceId: goods.placeId(goods.find(line.item ?? line)?.place),
   }));
 }
+
+export const useUsualPrice = (itemId: string): Price | null | undefined => useRead(getUsualPrice, itemId);
 
 export const useShops = (): string[] | undefined => useRead(listShops);
 

@@ -51,7 +51,7 @@ export function useItemForm(item: ListedItem, isNew: boolean): Form<TypedItem> {
       confirmLabel: i18n.t('stock.merge.confirm'),
     });
     if (!agreed) throw new RuleError('stock.errors.nameTaken', { field: 'name' });
-    await merge.attempt({ ...draft, name: namesake.name }, isNew);
+    await merge.attempt({ ...draft, name: namesake.name, unit: namesake.unit }, isNew);
     // The screen under this one showed the item that is now part of the other.
     const under = navigator.getState().routes.at(-2);
     if (under?.name === 'Item') {

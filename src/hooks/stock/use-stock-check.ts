@@ -1,17 +1,18 @@
 import { restoreSnapshot } from '@/db/snapshot';
 import { listItemsIn, listItemsInDoubt, listOverdueItems, saveAnswers } from '@/db/stock/check';
-import { type Doubt, passedEstimates } from '@/domain/stock/check';
+import { type Doubt, type Doubted, passedEstimates } from '@/domain/stock/check';
 import { type Portion, portionsOf } from '@/domain/stock/holding';
-import { placeOf, type StockItem } from '@/domain/stock/item';
+import { placeOf } from '@/domain/stock/item';
 import { type ItemWithPast, probablyGone } from '@/domain/stock/probably-gone';
-import { useRead, useReadLater } from '@/hooks/use-read';
+import { useRead } from '@/hooks/use-read';
 import { useToday } from '@/hooks/use-settings';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
 import { useGoods } from './use-goods';
+import { pausable, usePausingHint } from './use-pausing-hint';
 
-const doubtAbout = (item: StockItem, portions: Portion[]): Doubt[] =>
+const doubtAbout = (item: Doubted, portions: Portion[]): Doubt[] =>
   portions.length > 0 ? [{ item, portions, whole: item.quantity }] : [];
 
 function useProbablyGone(items: ItemWithPast[] | undefined): Doubt[] | undefined {
@@ -24,8 +25,10 @@ function useProbablyGone(items: ItemWithPast[] | undefined): Doubt[] | undefined
 
 export const useQuickCheck = (): Doubt[] | undefined => useProbablyGone(useRead(listItemsInDoubt));
 
-/** The same as a hint, which waits for the list and for each tap on it. */
-export const useQuickCheckLater = (): Doubt[] | undefined => useProbablyGone(useReadLater(listItemsInDoubt));
+const hintAtDoubts = pausable(listItemsInDoubt);
+
+export const useQuickCheckHint = (paused: boolean): Doubt[] | undefined =>
+  useProbablyGone(usePausingHint(hintAtDoubts, paused));
 
 /** What is probably gone and also past its estimated date. */
 export function useOverdue(): Doubt[] | undefined {

@@ -11,6 +11,7 @@ import { ChipRow, ChoiceChips } from '@/components/ui/chip';
 import { SearchBox } from '@/components/ui/input-box';
 import { Toolbar } from '@/components/ui/screen';
 import { STOCK_FILTERS } from '@/domain/stock/item';
+import { useRunOfTaps } from '@/hooks/stock/use-pausing-hint';
 import { useAddAllLow } from '@/hooks/stock/use-stock';
 import { useStockRows } from '@/hooks/stock/use-stock-rows';
 import { useStockView } from '@/hooks/stock/use-stock-view';
@@ -23,6 +24,7 @@ function Body(): ReactElement {
   const view = useStockView();
   const { filter, search, narrow } = view;
   const stock = useStockRows(filter, search);
+  const [stepping, noteStep] = useRunOfTaps();
   const addAllLow = useAddAllLow();
   return (
     <>
@@ -39,6 +41,7 @@ function Body(): ReactElement {
       <StockList
         {...stock}
         key={filter}
+        onStep={noteStep}
         header={
           <>
             <ChipRow scrolls>
@@ -66,8 +69,8 @@ function Body(): ReactElement {
         empty={<EmptyStock view={view} />}
       />
       {/* These arrive after the rows, so above them they would move the list under the finger. */}
-      {filter === 'all' && !view.narrowed && <FilingOffer />}
-      {(filter === 'all' || filter === 'expired') && !view.narrowed && <CheckOffer />}
+      {filter === 'all' && !view.narrowed && <FilingOffer paused={stepping} />}
+      {(filter === 'all' || filter === 'expired') && !view.narrowed && <CheckOffer paused={stepping} />}
     </>
   );
 }

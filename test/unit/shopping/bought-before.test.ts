@@ -27,6 +27,16 @@ test('all that was bought is offered at its last quantity, and what is due comes
   ]);
 });
 
+test('what is in the trolley is offered once its trip is finished, or from the next day', async () => {
+  await home.buy('Tea');
+  expect(await home.read(listOffers)).toEqual([]);
+  await home.finish();
+  await home.buy('Jam');
+  expect(await home.read(listOffers)).toMatchObject([{ name: 'Tea' }]);
+  home.clock.set('2027-01-09');
+  expect(await home.read(listOffers)).toHaveLength(2);
+});
+
 test('Repeat last trip lists what is missing of it, once, and can be undone', async () => {
   await shopOn('01-02', ['Tea']);
   await shopOn('01-09', ['Milk', 2, 'L'], ['Eggs', 12, '', { note: 'large' }]);

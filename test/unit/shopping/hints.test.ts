@@ -1,8 +1,10 @@
 import { saveBudget } from '@/db/budgets/budgets';
 import { dismissOffer, listOffers, restoreOffer } from '@/db/shopping/bought-before';
-import { getListEstimate } from '@/db/shopping/estimate';
+import { getGroceryBudget } from '@/db/shopping/estimate';
+import { summariseList } from '@/db/shopping/list';
 import { listTripLines } from '@/db/shopping/trips';
-import { fitOf } from '@/domain/shopping/estimate';
+import { getUsualPrice } from '@/db/stock/prices';
+import { canEstimate, fitOf } from '@/domain/shopping/estimate';
 import { isWellAbove } from '@/domain/stock/prices';
 
 import { tablesScannedBy } from '../../support/query-plans';
@@ -112,24 +114,20 @@ describe('the list against the budget', () => {
     await home.buy('Wine', 1, '', priced(2000));
     for (const name of ['Basil', 'Mint', 'Dill']) await home.add(name);
 
-    const estimate = await home.read(getListEstimate);
-    expect(estimate).toMatchObject({ total: 7400, unpriced: 3, budget: { limit: 10_000, spent: 4200 } });
-    expect(fitOf(estimate.total, estimate.budget)).toBe('short');
+    const budget = await home.read(getGroceryBudget);
+    expect(await home.read(summariseList)).toMatchObject({ estimate: 7400, open: 5, bought: 1, priced: 3 });
+    expect(budget).toMatchObject({ limit: 10_000, spent: 4200 });
+    expect(fitOf(7400, budget)).toBe('short');
   });
 
   test('is silent until half of the lines have a price, and needs no budget', async () => {
-    expect(await home.read(getListEstimate)).toBeNull();
-    await home.add('Basil');
-    await home.add('Mint');
-    await home.add('Wine', 1, '', priced(2000));
-    expect(await home.read(getListEstimate)).toBeNull();
-    await home.add('Jam', 1, '', priced(300));
-    expect(await home.read(getListEstimate)).toEqual({ total: 2300, unpriced: 2, budget: null });
+    expect([canEstimate(0, 0), canEstimate(1, 3), canEstimate(2, 4)]).toEqual([false, false, true]);
+    expect(await home.read(getGroceryBudget)).toBeNull();
   });
 
   test('a large count of grams does not swell it', async () => {
     await home.add('Flour', 5000, 'g', priced(129, 500));
-    expect(await home.read(getListEstimate)).toMatchObject({ total: 1290 });
+    expect(await home.read(summariseList)).toMatchObject({ estimate: 1290 });
   });
 
   test.each([
@@ -177,13 +175,13 @@ describe('in Finish trip', () => {
       ['01-15', 115],
     ])
       await buyMilkOn(day, 2, priced(price));
-    const { usualPrice } = await nextMilk();
+    const usualPrice = await home.read(getUsualPrice, (await nextMilk()).itemId);
     expect([129, 179].map((price) => isWellAbove(priced(price), usualPrice))).toEqual([false, true]);
   });
 
   test('two earlier prices make no usual one, even with this trip', async () => {
     for (const day of ['01-01', '01-08']) await buyMilkOn(day, 2, priced(119));
     await home.buy('Milk', 2, 'L', priced(119));
-    expect(await home.read(listTripLines)).toMatchObject([{ usualPrice: null }]);
+    expect(await home.read(getUsualPrice, (await home.item('Milk', 'L')).id)).toBeNull();
   });
 });

@@ -1,6 +1,6 @@
 import { addLines, addMissingLines, renameOpenLine, undoListChange } from '@/db/shopping/add-lines';
 import { editLine, removeLine, removeOpenLines, stepLine } from '@/db/shopping/edit-lines';
-import { countLines, listLines, pageOfLines } from '@/db/shopping/list';
+import { listLines, pageOfLines, summariseList } from '@/db/shopping/list';
 import { suggestGoods } from '@/db/shopping/suggestions';
 import { tickLine } from '@/db/shopping/ticks';
 
@@ -76,7 +76,7 @@ describe('the list', () => {
       '- [x] Jam 1',
       '- [x] Tea 1',
     ]);
-    expect(await home.read(countLines)).toEqual({ open: 4, bought: 2, priced: 0 });
+    expect(await home.read(summariseList)).toMatchObject({ open: 4, bought: 2, priced: 0 });
 
     await home.sql(`UPDATE categories SET sort_order = 0 WHERE id = 'dairy'`);
     expect((await home.list())[0]).toBe('- Milk 1 L');
@@ -96,7 +96,7 @@ describe('the list', () => {
     const job = async () => {
       await home.write(stepLine, await home.add('Milk'), 1000);
       await home.read(pageOfLines, { limit: 40, offset: 0 });
-      await home.read(countLines);
+      await home.read(summariseList);
       await home.read(suggestGoods, '');
     };
     expect(await tablesScannedBy(home, job)).toEqual(['categories']);

@@ -19,12 +19,21 @@ describe('identity', () => {
   test.each([
     ['Äpfel', 'kg', ' äpfel ', 'KG'],
     ['Milk', 'Ｌ', 'milk', 'ℓ'],
+    ['Bananas', '', 'banana', ''],
+    ['Milk', 'L', 'Milk', 'litres'],
+    ['玉ねぎ', '個', 'タマネギ', 'コ'],
     ['ミルク', '', 'ﾐﾙｸ', ''],
   ])('%s %s is %s %s, and saving it changes nothing', async (name, unit, otherName, otherUnit) => {
     await home.add(name, unit, 1000);
     const before = await dump(home);
-    expect(await home.add(otherName, otherUnit, 2000)).toMatchObject({ name });
+    expect(await home.add(otherName, otherUnit, 2000, { id: 'other' })).toMatchObject({ name });
     expect(await dump(home)).toEqual(before);
+  });
+
+  test('two spellings that are two items already can each still be edited', async () => {
+    await home.add('Bananas', '', 1000);
+    await home.buy('tick', 'banana', '', 1000);
+    expect(await home.edit('Bananas', { minStock: 2000 })).toBeNull();
   });
 
   test('another unit, even a blank one, is another item', async () => {

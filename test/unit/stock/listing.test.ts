@@ -5,7 +5,7 @@ import { getStockCounts, listExpiries } from '@/db/stock/alerts';
 import { listItemsInDoubt, listOverdueItems } from '@/db/stock/check';
 import { listFinished } from '@/db/stock/listing';
 import { addPack } from '@/db/stock/packs';
-import { getPriceHistory, listUsualPrices } from '@/db/stock/prices';
+import { getPriceHistory, getUsualPrice } from '@/db/stock/prices';
 import { takeBackPurchases } from '@/db/stock/purchases';
 import { finishItem, stepItem, undoTaking } from '@/db/stock/quantities';
 import { addAllLow } from '@/db/stock/restock';
@@ -156,7 +156,7 @@ describe('query plans', () => {
       await home.read(getStockCounts);
       await home.read(listExpiries, '2027-02-01');
       await home.read(getPriceHistory, 'Milk');
-      await home.read(listUsualPrices, ['Milk']);
+      await home.read(getUsualPrice, 'Milk');
       await home.read(getWaste, '2027-01');
     };
     expect((await tablesScannedBy(home, job)).filter((table) => table !== 'settings')).toEqual([]);

@@ -1,7 +1,7 @@
 import { updateSettings } from '@/db/settings';
 import { deleteItem, restoreItem } from '@/db/stock/delete-item';
 import { amendChange } from '@/db/stock/history';
-import { getPriceHistory, listUsualPrices } from '@/db/stock/prices';
+import { getPriceHistory, getUsualPrice } from '@/db/stock/prices';
 import { throwOut } from '@/db/stock/quantities';
 import { getWaste } from '@/db/stock/waste';
 import { costPerUse, isWellAbove, pricedFor, usualPrice } from '@/domain/stock/prices';
@@ -34,7 +34,7 @@ describe('prices', () => {
     expect(isWellAbove(paid, null)).toBe(false);
   });
 
-  test('the usual price follows the last seven purchases, less those being priced', async () => {
+  test('the usual price follows the last seven purchases', async () => {
     const home = await openPantry();
     await home.add('Milk', 'L', 0);
     await home.add('Rice', 'kg', 0);
@@ -42,8 +42,8 @@ describe('prices', () => {
     for (const [n, price] of [80, 80, 80, 80, 80, 80, 120, 120, 120, 120].entries())
       await home.buy(`milk ${n}`, 'Milk', 'L', 2000, at(price));
 
-    expect(await home.read(listUsualPrices, ['Milk', 'Rice', 'Milk'])).toEqual({ Milk: at(120) });
-    expect(await home.read(listUsualPrices, ['Milk'], ['milk 9'])).toEqual({ Milk: at(80) });
+    expect(await home.read(getUsualPrice, 'Milk')).toEqual(at(120));
+    expect(await home.read(getUsualPrice, 'Rice')).toBeNull();
     const { latest, bought } = await home.read(getPriceHistory, 'Milk');
     expect(latest.map(({ price }) => price)).toEqual([120, 120, 120, 120, 80, 80, 80]);
     expect(costPerUse({ usageCount: 40 }, bought)).toEqual({ total: 1920, each: 48 });
