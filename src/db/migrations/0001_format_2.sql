@@ -733,9 +733,11 @@ CREATE INDEX `repairs_by_status` ON `repairs` (`status`,`closed_on`,`opened_on`)
 CREATE UNIQUE INDEX `repairs_expense_id_unique` ON `repairs` (`expense_id`);
 CREATE INDEX `repairs_with_photos` ON `repairs` (`photos`) WHERE photos <> '[]';
 CREATE INDEX `repayments_by_date` ON `repayments` (`date`,`created_at`);
+CREATE INDEX `stock_changes_by_hand` ON `stock_changes` (`item_id`,`created_at`) WHERE reason <> 'bought' AND NOT guessed;
 CREATE INDEX `stock_changes_by_item` ON `stock_changes` (`item_id`,`day`,`created_at`);
 CREATE INDEX `stock_changes_by_reason` ON `stock_changes` (`reason`,`day`);
 CREATE INDEX `stock_changes_dated` ON `stock_changes` (`item_id`,`day`,`created_at`) WHERE expiry_date IS NOT NULL;
+CREATE INDEX `trips_by_date` ON `trips` (`date`);
 CREATE UNIQUE INDEX `trips_expense_id_unique` ON `trips` (`expense_id`);
 
 -- A built-in category that still has its first symbol takes its own picture. Any other symbol takes its
