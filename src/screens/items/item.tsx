@@ -37,7 +37,7 @@ export function ItemScreen({ route }: ScreenProps<'Item'>): ReactElement {
               <ItemSummary item={item} />
               {hasPapers(item) && <PapersCard item={item} />}
               {repairs.length > 0 && <ItemRepairsCard repairs={repairs} price={item.price} />}
-              <PacksCard item={item} />
+              {(item.packs.length > 0 || !item.warrantyUntil) && <PacksCard item={item} />}
               <UsageCard item={item} prices={prices} />
               <PricesCard item={item} prices={prices} />
             </>

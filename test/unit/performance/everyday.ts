@@ -19,8 +19,8 @@ import { listJars } from '@/db/savings/jars';
 import { getResistedTrend, sumResisted } from '@/db/savings/resisted';
 import { listOffers } from '@/db/shopping/bought-before';
 import { stepLine } from '@/db/shopping/edit-lines';
-import { getListEstimate } from '@/db/shopping/estimate';
-import { countLines, pageOfLines } from '@/db/shopping/list';
+import { getGroceryBudget } from '@/db/shopping/estimate';
+import { pageOfLines, summariseList } from '@/db/shopping/list';
 import { tickLine, untickLine } from '@/db/shopping/ticks';
 import { finishTrip, listTripLines } from '@/db/shopping/trips';
 import { getHomeSpending, getStats } from '@/db/stats/stats';
@@ -65,7 +65,7 @@ export function everydayJobs({ today, expenses, items: [item], lines, chores: [c
       ].map((job) => [job]),
     ],
     Upcoming: [[readAgenda]],
-    Shopping: [[pageOfLines, page], [countLines], [getListEstimate], [listOffers]],
+    Shopping: [[pageOfLines, page], [summariseList], [getGroceryBudget], [listOffers]],
     Stock: STOCK_FILTERS.map((filter) => [listStock, page, filter, { text: '' }]),
     'the quick check': [[listItemsInDoubt]],
     'an item': [
