@@ -4,8 +4,13 @@
  */
 export type Sliced<Result> = Generator<number, Result, void>;
 
+/** Yielded before a library's call that cannot stop, so that the screen is drawn first. */
+export const LONG_STEP_AHEAD = -1;
+
 const ITEMS_PER_SLICE = 200;
 const MS_PER_TURN = 30;
+/** Two frames. */
+const MS_TO_DRAW = 34;
 
 export function* mapSliced<Item, Result>(
   items: readonly Item[],
@@ -13,9 +18,13 @@ export function* mapSliced<Item, Result>(
   size = ITEMS_PER_SLICE,
 ): Sliced<Result[]> {
   const results: Result[] = [];
-  const add = (item: Item): number => results.push(change(item, results.length));
+  // A generator's own loop is slow on a phone.
+  const addSlice = (start: number): void => {
+    const end = Math.min(start + size, items.length);
+    for (let index = start; index < end; index++) results[index] = change(items[index] as Item, index);
+  };
   while (results.length < items.length) {
-    items.slice(results.length, results.length + size).forEach(add);
+    addSlice(results.length);
     if (items.length > size) yield results.length / items.length;
   }
   return results;
@@ -41,10 +50,12 @@ export function runnerOf(onPause?: (passes: number) => void): Runner {
   return async (work) => {
     for (let step = work.next(); ; step = work.next()) {
       if (step.done) return step.value;
-      passes = step.value === 0 ? passes : Math.floor(passes) + step.value;
-      if (performance.now() - began < MS_PER_TURN) continue;
+      if (step.value > 0) passes = Math.floor(passes) + step.value;
+      const mustDraw = step.value === LONG_STEP_AHEAD;
+      if (!mustDraw && performance.now() - began < MS_PER_TURN) continue;
       onPause?.(passes);
-      await new Promise((resolve) => setTimeout(resolve));
+      await new Promise((resolve) => setTimeout(resolve, mustDraw ? MS_TO_DRAW : 0));
+      if (mustDraw) onPause?.(passes);
       began = performance.now();
     }
   };

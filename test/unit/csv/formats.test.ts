@@ -1,8 +1,9 @@
 import { utils, write } from '@e965/xlsx';
-import { zipSync } from 'fflate';
+import { strToU8, zipSync } from 'fflate';
 
 import { unpack } from '@/domain/csv/formats/archive';
-import { smallWorkbooksOf } from '@/domain/csv/formats/xlsx-pieces';
+import { piecesOfArchive, piecesOfText } from '@/domain/csv/formats/workbook-pieces';
+import { CSV_LIMITS } from '@/domain/limits';
 
 import { finish, read, readingOf, workbookOf } from './read';
 
@@ -45,18 +46,52 @@ test.each(['xlsx', 'xls'])('an %s file may count its days from 1904', (type) => 
   expect(read(book)).toEqual(['2026-12-14 300 Tea']);
 });
 
-test.each([true, false])('a long xlsx file is opened in pieces, with shared texts: %s', (bookSST) => {
-  const notes = Array.from({ length: 1200 }, (_, index) => `B&Q <店> ${index % 700}`);
-  const rows = notes.map((note, index) => [day(44908), note, index + 1, '']);
-  const book = { ...utils.book_new(), Workbook: { WBProps: { date1904: true } } };
-  utils.book_append_sheet(book, utils.aoa_to_sheet([HEADER, ...rows.slice(0, 1100)]), 'Bank');
-  utils.book_append_sheet(book, utils.aoa_to_sheet([HEADER, ...rows.slice(1100)]), 'Card');
-  const bytes = write(book, { type: 'buffer', bookSST, compression: true });
+describe('a long workbook is opened in pieces', () => {
+  const notes = Array.from({ length: 700 }, (_, index) => `B&Q <店> ${index % 400}`);
+  const expected = notes.map((note, index) => `2026-12-14 ${(index + 1) * 100} ${note}`);
+  const saved = (options, date = '2026-12-14' as unknown, WBProps = {}) => {
+    const rows = notes.map((note, index) => [date, note, index + 1, '']);
+    const book = { ...utils.book_new(), Workbook: { WBProps } };
+    utils.book_append_sheet(book, utils.aoa_to_sheet([HEADER, ...rows.slice(0, 600)]), 'Bank');
+    utils.book_append_sheet(book, utils.aoa_to_sheet([]), 'Empty');
+    utils.book_append_sheet(book, utils.aoa_to_sheet([HEADER, ...rows.slice(600)]), 'Card');
+    return write(book, { type: 'buffer', compression: true, ...options });
+  };
 
-  expect(finish(smallWorkbooksOf(finish(unpack(bytes)))).length).toBeGreaterThan(2);
-  expect(read(bytes)).toEqual(notes.map((note, index) => `2026-12-14 ${(index + 1) * 100} ${note}`));
-  expect(readingOf(bytes).rows[1099].line).toMatchObject({ number: 1101, sheet: 'Bank' });
+  /** As .NET writes it, with a prefix on every element. */
+  const prefixed = (bytes) =>
+    zipSync(
+      Object.fromEntries(
+        [...finish(unpack(bytes))].map(([path, xml]) => [
+          path,
+          strToU8(/sheet\d|shared/.test(path) ? xml.replace(/<\/?(?=\w)/g, '$&x:') : xml),
+        ]),
+      ),
+    );
+
+  test.each([
+    ['xlsx', () => saved({ bookSST: false })],
+    ['xlsx from 1904, with shared texts', () => saved({ bookSST: true }, day(44908), { date1904: true })],
+    ['xlsx with prefixes', () => prefixed(saved({ bookSST: true }))],
+    ['ods', () => saved({ bookType: 'ods' })],
+    ['xlml', () => saved({ bookType: 'xlml' })],
+  ])('as %s', (name, make) => {
+    const bytes = make();
+    const pieces =
+      name === 'xlml' ? piecesOfText(String(bytes)) : finish(piecesOfArchive(finish(unpack(bytes))));
+    expect(pieces.length).toBeGreaterThan(2);
+    expect(read(bytes)).toEqual(expected);
+    expect(readingOf(bytes).rows[599].line).toMatchObject({ number: 601, sheet: 'Bank' });
+  });
 });
+
+test.each(['\xd0\xcf\x11\xe0', 'Date'])(
+  'a large file that could only be read in one step is refused',
+  (start) => {
+    const bytes = Buffer.alloc(CSV_LIMITS.wholeMegabytes * 2 ** 20 + 1, start, 'latin1');
+    expect(() => read(bytes)).toThrow('csv.refusals.tooLargeForKind');
+  },
+);
 
 test('a workbook that unpacks past the limit is refused, even if it says that it is small', () => {
   const bomb = Buffer.from(
@@ -129,6 +164,7 @@ test('QIF keeps thousands, splits and categories, and leaves transfers and lists
 
 test.each([
   ['UTF-8', Buffer.from(`Date,Note,Amount\n${'2026-12-14,Tea,1\n'.repeat(20_000)}2026-12-14,Café,1`), 'Café'],
+  ['UTF-16BE', Buffer.from('\ufeffDate,Note,Amount\n2026-12-14,Café,1', 'utf16le').swap16(), 'Café'],
   ['Big5', Buffer.from('a4e9b4c12cb6b5a5d82caaf7c3420a323032362f31322f31342cb971b64f2c31', 'hex'), '電費'],
   [
     'Shift_JIS',

@@ -47,6 +47,18 @@ test('reading pauses with growing progress, and can be ended at a pause', async 
   expect(cancel).toHaveBeenCalledTimes(1);
 });
 
+test('the screen is drawn before a step that cannot stop, and Cancel then prevents it', async () => {
+  jest.spyOn(performance, 'now').mockReturnValue(0);
+  let cancelled = false;
+  const onProgress = () => {
+    if (cancelled) throw new Error('cancelled');
+    setTimeout(() => (cancelled = true), 16);
+  };
+  const damagedXls = Buffer.from('d0cf11e0a1b11ae1', 'hex');
+  await expect(preview(home, damagedXls, { onProgress })).rejects.toThrow('cancelled');
+  await expect(preview(home, damagedXls)).rejects.toThrow('csv.refusals.workbook');
+});
+
 test('a file past the limit is refused unread', async () => {
   const file = { name: 'big.csv', size: CSV_LIMITS.megabytes * 2 ** 20 + 1, bytes: jest.fn() };
   await expect(openCsv(home, file)).rejects.toThrow('csv.refusals.tooLarge');

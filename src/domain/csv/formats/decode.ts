@@ -1,14 +1,15 @@
-import { TextDecoder } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
 import { chardet } from 'jschardet/dist/jschardet.esm.min.js';
 
 import { inPieces, type Sliced } from '@/utils/slices';
 
+import { inOneStep } from './whole';
 import { RuleError } from '../../rule-error';
 
 /** What banks in our languages' countries use: each decoder's name, with what jschardet calls it. */
 const DETECTED_AS = {
-  'UTF-8': ['utf-8', 'utf-8-sig', 'ascii'],
-  'UTF-16LE': ['utf-16', 'utf-16-le'],
+  'UTF-8': ['utf-8', 'ascii'],
+  'UTF-16LE': ['utf-16-le'],
   'UTF-16BE': ['utf-16-be'],
   'windows-1252': ['windows-1252'],
   GB18030: ['gb18030'],
@@ -33,7 +34,8 @@ function encodingOf(bytes: Uint8Array): string | undefined {
 /** A file's text, and the encoding in which it was read. Refuses what is not text. */
 export function* decode(bytes: Uint8Array, chosen?: string): Sliced<{ text: string; encoding: string }> {
   if (bytes.length === 0) throw new RuleError('csv.refusals.empty');
-  const encoding = chosen ?? encodingOf(bytes);
+  // A file that states its encoding by a mark, as our own export does, needs no guess.
+  const encoding = chosen ?? getBOMEncoding(bytes)?.toUpperCase() ?? (yield* inOneStep(bytes, encodingOf));
   if (!encoding) throw new RuleError('csv.refusals.notText');
 
   const decoder = new TextDecoder(encoding);

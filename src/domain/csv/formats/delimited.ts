@@ -4,7 +4,7 @@ import { bestOf } from '@/utils/collections';
 import type { Sliced } from '@/utils/slices';
 
 import { writtenAmountOf } from '../amounts';
-import { cleanCell, type Line } from '../lines';
+import { cleanCell, cleanerFor, type Line } from '../lines';
 import { isEntry, MOST_LINES, namesDateAndAmount, OPENING_LINES } from '../table';
 
 /** The comma is last, since it also stands inside amounts and so wins no tie. */
@@ -36,7 +36,7 @@ function* linesOf(text: string, delimiter: string, limit: number): Sliced<Line[]
   const lines: Line[] = [];
   let [number, done] = [1, 0];
 
-  const readPiece = (piece: string): number => {
+  const readRowByRow = (piece: string): number => {
     let cursor = 0;
     Papa.parse<string[]>(piece, {
       delimiter,
@@ -56,6 +56,20 @@ function* linesOf(text: string, delimiter: string, limit: number): Sliced<Line[]
       },
     });
     return cursor;
+  };
+
+  /** Gives the length that it has read. Nearly always each line is a row, and all are taken at once. */
+  const readPiece = (piece: string): number => {
+    const { data, errors } = Papa.parse<string[]>(piece, { delimiter, newline: '\n' });
+    if (errors.length > 0 || (piece.includes('"') && data.length !== piece.split('\n').length))
+      return readRowByRow(piece);
+    const clean = cleanerFor(piece);
+    for (const row of data.slice(0, -1)) {
+      const cells = row.map(clean);
+      if ((cells[0] || cells.some(Boolean)) && lines.push({ number, cells }) === limit) break;
+      number++;
+    }
+    return piece.length;
   };
 
   while (done < text.length && lines.length < limit) {

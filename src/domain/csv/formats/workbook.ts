@@ -5,7 +5,8 @@ import { mapSliced, type Sliced } from '@/utils/slices';
 import { twoDigits } from '@/utils/text';
 
 import { unpack } from './archive';
-import { smallWorkbooksOf } from './xlsx-pieces';
+import { inOneStep } from './whole';
+import { type Piece, piecesOfArchive, piecesOfText } from './workbook-pieces';
 import { RuleError } from '../../rule-error';
 import { currenciesOf } from '../amounts';
 import { asDecimal, cleanCell, type Line, type Page } from '../lines';
@@ -78,12 +79,18 @@ function* addLines(book: WorkBook, sheets: Map<string, Line[]>): Sliced<void> {
   }
 }
 
+/** None for an xls file, which has no XML to cut. */
+function* piecesOf(content: Uint8Array | string): Sliced<Piece[]> {
+  if (typeof content === 'string') return piecesOfText(content);
+  return content[0] === 'P'.charCodeAt(0) ? yield* piecesOfArchive(yield* unpack(content)) : [];
+}
+
 /** The visible sheets of an xlsx, xls or ods file, or of Excel's XML as text. */
 export function* readWorkbook(content: Uint8Array | string): Sliced<Page[]> {
   const sheets = new Map<string, Line[]>();
   try {
-    const isArchive = typeof content !== 'string' && content[0] === 'P'.charCodeAt(0);
-    const pieces = (isArchive && (yield* smallWorkbooksOf(yield* unpack(content)))) || [() => content];
+    const pieces = yield* piecesOf(content);
+    if (pieces.length === 0) yield* addLines(yield* inOneStep(content, open), sheets);
     for (const [done, piece] of pieces.entries()) {
       for (const share of addLines(open(piece()), sheets)) yield (done + share) / (pieces.length + 1);
       yield (done + 1) / (pieces.length + 1);
