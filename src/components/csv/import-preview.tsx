@@ -41,6 +41,7 @@ export function ImportPreview({ draft, preview, importing, onImport }: Props): R
             ) : (
               <SummaryCard preview={preview} tally={tally} onAddCategories={draft.addCategories} />
             )}
+            {tally.unsure > 0 && <Notice message={t('csv.unsure', { count: tally.unsure })} />}
             <ChoicesCard preview={preview} draft={draft} />
           </>
         }

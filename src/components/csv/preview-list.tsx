@@ -7,7 +7,7 @@ import { ChoiceChips } from '@/components/ui/chip';
 import { List } from '@/components/ui/list';
 import { Row } from '@/components/ui/row';
 import { Segments } from '@/components/ui/segments';
-import { type Section, sectionsOf } from '@/domain/csv/groups';
+import { type ListedSection, type Section, sectionsOf } from '@/domain/csv/groups';
 import { categoriesIn, type Preview } from '@/domain/csv/preview';
 import { isEntryRow } from '@/domain/csv/twins';
 import { RULE_SUBJECTS, type RuleSubject } from '@/domain/payees/rule';
@@ -27,20 +27,38 @@ interface Props {
   onDecide: CsvDraft['decide'];
 }
 
+/** In a hook of its own, so that the rows are not grouped anew at each tap. */
+function useSections({ rows, known, rules, own }: Preview): {
+  sections: ListedSection[];
+  subject: RuleSubject;
+  setSubject(subject: RuleSubject): void;
+} {
+  const [subject, setSubject] = useState<RuleSubject>(own ? 'category' : 'payee');
+  return { sections: sectionsOf(rows, subject, { known, rules, own }), subject, setSubject };
+}
+
+/** What a section's band says can be done with its rows. */
+function hintOf({
+  section,
+  rows: [first],
+}: ListedSection): 'mayBeOther' | 'tickToInclude' | 'notImported' | null {
+  if (section === 'doubtful') return 'mayBeOther';
+  if (section === 'similar' || !first?.reason) return null;
+  return first.expense ? 'tickToInclude' : 'notImported';
+}
+
 /** Every row of the file: those in doubt, those to import, and those left out, under the reason why. */
 export function PreviewList({ preview, header, onDecide }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
-  const { rows, known, rules, own } = preview;
+  const { sections, subject, setSubject } = useSections(preview);
   const [chosen, setChosen] = useState<Section | null>(null);
-  const [subject, setSubject] = useState<RuleSubject>(own ? 'category' : 'payee');
   const [unfolded, setUnfolded] = useState<string[]>([]);
   const saved = useMoneyCategories();
   if (!saved) return null;
 
   const categories = [...saved, ...preview.newCategories];
   const categoryOf = categoriesIn(preview);
-  const sections = sectionsOf(rows, subject, { known, rules, own });
   const only = sections.find(({ section }) => section === chosen);
 
   const renderRow = ({ key, listed, group, inner = false, row, button }: Item): ReactNode => {
@@ -81,22 +99,21 @@ export function PreviewList({ preview, header, onDecide }: Props): ReactElement 
       keyOf={({ key }) => key}
       groupOf={({ listed }) => listed.section}
       inset="text"
-      renderBand={({ listed: { section, rows: members } }) => (
-        <Band
-          title={t(`csv.groups.${section}`)}
-          note={
-            section === 'similar'
-              ? undefined
-              : members[0]?.reason && t(members[0].expense ? 'csv.tickToInclude' : 'csv.notImported')
-          }
-          figure={format.number(members.length)}
-        />
-      )}
+      renderBand={({ listed }) => {
+        const hint = hintOf(listed);
+        return (
+          <Band
+            title={t(`csv.groups.${listed.section}`)}
+            note={hint ? t(`csv.${hint}`) : undefined}
+            figure={format.number(listed.rows.length)}
+          />
+        );
+      }}
       renderRow={renderRow}
       header={
         <>
           {header}
-          {rows.some(({ expense }) => expense?.category) && (
+          {preview.rows.some(({ expense }) => expense?.category) && (
             <Segments<RuleSubject>
               label={t('csv.groupBy.label')}
               options={RULE_SUBJECTS.map((value) => ({ value, label: t(`csv.groupBy.${value}`) }))}

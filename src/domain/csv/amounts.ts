@@ -12,9 +12,10 @@ export interface WrittenAmount {
   /** Marked "CR" or with a plus, which is money coming in whatever the column's signs mean. */
   credit: boolean;
   /** What the sign or code beside it can mean. Empty when it has none. */
-  currencies: string[];
+  currencies: readonly string[];
 }
 
+const NO_CURRENCY: readonly string[] = [];
 const LONGEST_AMOUNT = 40;
 const PLAIN = /^-?\d+([.,]\d+)?$/;
 const SCIENTIFIC = /^-?\d(\.\d+)?e[-+]0?\d$/i;
@@ -32,7 +33,7 @@ export function writtenAmountOf(cell: string): WrittenAmount | null {
   if (cell === '' || cell.length > LONGEST_AMOUNT) return null;
   if (PLAIN.test(cell)) {
     const negative = cell[0] === '-';
-    return { digits: negative ? cell.slice(1) : cell, negative, credit: false, currencies: [] };
+    return { digits: negative ? cell.slice(1) : cell, negative, credit: false, currencies: NO_CURRENCY };
   }
   if (!/[\d０-９]/.test(cell)) return null;
   if (SCIENTIFIC.test(cell)) return writtenAmountOf(Number(cell).toFixed(4));
@@ -51,8 +52,9 @@ export function writtenAmountOf(cell: string): WrittenAmount | null {
 
 /** Splits `150.00 (40.00 refunded)` into the amount and the remark, which is blank if it has none. */
 export function withoutRemark(cell: string): [amount: string, remark: string] {
-  const bracketed = cell.length <= 2 * LONGEST_AMOUNT && (cell.endsWith(')') || cell.endsWith('）'));
-  const [, amount, remark] = (bracketed && /^(\D*\d[^(（]*)[(（](.+).$/.exec(cell)) || [];
+  const last = cell[cell.length - 1];
+  if ((last !== ')' && last !== '）') || cell.length > 2 * LONGEST_AMOUNT) return [cell, ''];
+  const [, amount, remark] = /^(\D*\d[^(（]*)[(（](.+).$/.exec(cell) ?? [];
   if (amount === undefined || remark === undefined) return [cell, ''];
   return writtenAmountOf(amount + remark) && /^\D+$/.test(remark)
     ? [amount + remark, '']
@@ -90,7 +92,14 @@ export function decimalMarkOf(
 
 /** Rounded half up, as a formula's result must be. Null when the digits do not fit the mark or the limit. */
 export function moneyOf({ digits }: WrittenAmount, mark: DecimalMark, decimals: number): Money | null {
-  const parts = SPELLED[mark].exec(digits);
+  // Most amounts have just the currency's decimals and no other mark, and need no pattern.
+  const at = digits.length - decimals - 1;
+  const units = digits[at] === mark && at < 4 ? Number(digits.slice(0, at) + digits.slice(at + 1)) : NaN;
+  if (units >= 0 && (mark === ',' ? !digits.includes('.') : digits.indexOf('.') === at)) return units;
+
+  // A sheet that two people keep may have both marks, and one or two decimals leave no doubt.
+  const other = /[.,]\d\d?$/.test(digits) ? SPELLED[mark === '.' ? ',' : '.'] : undefined;
+  const parts = SPELLED[mark].exec(digits) ?? other?.exec(digits);
   if (!parts) return null;
   const whole = parts[1] ?? '';
   const fraction = (parts[2] ?? '').padEnd(decimals, '0');

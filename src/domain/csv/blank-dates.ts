@@ -37,6 +37,6 @@ export function* withDatesRepeated(
 
     const cells = [...row.cells];
     cells[column] = cellOf(above, column);
-    return { ...row, cells: Array.from(cells, (other = '') => other) };
+    return { ...row, undated: true, cells: Array.from(cells, (other = '') => other) };
   });
 }

@@ -20,7 +20,7 @@ const CELLS_PER_SLICE = 20_000;
 
 /** Empty, or a dash or slash that stands for empty. */
 export const isBlank = (cell: string): boolean =>
-  cell === '' || ('-–—/'.includes(cell.slice(-1)) && /^[-–—/]+$/.test(cell));
+  cell === '' || (cell[0] === cell[cell.length - 1] && /^[-–—/]+$/.test(cell));
 
 /** The first cells that pass a test, enough to judge a column by. */
 export function sampleOf(cells: string[], test: (cell: string) => boolean): string[] {
@@ -50,6 +50,11 @@ export const isNamed = ({ heading }: Column, ...words: RegExp[]): boolean =>
 
 export const mostly = ({ sample }: Column, test: (cell: string) => unknown): boolean =>
   sample.length > 0 && sample.filter(test).length >= sample.length / 2;
+
+export function isMostlyFilled({ cells }: Column): boolean {
+  const first = cells.slice(0, SAMPLE_SIZE);
+  return first.filter(isBlank).length < first.length / 2;
+}
 
 export function dateColumnOf(columns: Column[]): Column | undefined {
   const counts = columns.map(

@@ -81,9 +81,9 @@ function spell(date: WrittenDate, order: DateOrder, missingYear: number): string
   return `${year < 100 ? century + year : year}-${twoDigits(month)}-${twoDigits(day)}`;
 }
 
-const A_LEAP_YEAR = 2024;
+export const A_LEAP_YEAR = 2024;
 
-const varietyOf = (dates: readonly WrittenDate[], place: number): number =>
+export const varietyOf = (dates: readonly WrittenDate[], place: number): number =>
   new Set(dates.flatMap(({ numbers }) => numbers[place] ?? [])).size;
 
 /** The order that a column's dates allow, or null when they allow two that differ, or contradict each other. */
@@ -102,13 +102,6 @@ export function dateOrderOf(dates: readonly WrittenDate[]): DateOrder | null {
   return dayFirst || open.every(({ dotted, numbers }) => dotted || numbers[0] === numbers[1]) ? 'dmy' : null;
 }
 
-/** The order in which three days or more all fall in one month. */
-export function orderWithinMonth(dates: readonly WrittenDate[]): DateOrder | null {
-  const [first = 0, second = 0, years = 0] = [0, 1, 2].map((place) => varietyOf(dates, place));
-  if (years > 1 || Math.min(first, second) > 1 || Math.max(first, second) < 3) return null;
-  return first > second ? 'dmy' : 'mdy';
-}
-
 export const lacksYear = (date: WrittenDate): boolean => date.numbers.length < 3;
 
 /**
@@ -123,7 +116,7 @@ export function daysOf(
   const years: number[] = [];
   let [year, latest] = [0, 0];
   let previous: number | undefined;
-  for (const date of dates) {
+  for (const date of dates.some((each) => each && lacksYear(each)) ? dates : []) {
     if (date && lacksYear(date) && partsOf(date, order).month <= 12) {
       const { month } = partsOf(date, order);
       year += Math.trunc(((previous ?? month) - month) / 10);
@@ -135,9 +128,11 @@ export function daysOf(
   const checked = memoize((day: string) => (isDay(day) ? day : null));
   const full = new Map<WrittenDate, Day | null>();
   return mapSliced(dates, (date, row) => {
-    if (!date) return null;
+    const known = date && full.get(date);
+    if (!date || known !== undefined) return known ?? null;
     if (lacksYear(date)) return checked(spell(date, order, lastYear - latest + (years[row] ?? 0)));
-    if (!full.has(date)) full.set(date, checked(spell(date, order, lastYear)));
-    return full.get(date) ?? null;
+    const day = checked(spell(date, order, lastYear));
+    full.set(date, day);
+    return day;
   });
 }

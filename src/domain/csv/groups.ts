@@ -16,10 +16,19 @@ import { categoriesIn, type Decision, type Filing, type Preview } from './previe
 import { type ReadRow, REASONS } from './rows';
 import { type EntryRow, isEntryRow, type PreviewRow } from './twins';
 
-const [SIMILAR, UNCLEAR, ...LEFT_OUT] = REASONS;
+const [SIMILAR, UNCLEAR, UNREADABLE, ...LEFT_OUT] = REASONS;
 
-/** What needs an answer, then what is imported, then what is left out. */
-const SECTIONS = [SIMILAR, UNCLEAR, 'expenses', 'refunds', 'income', ...LEFT_OUT] as const;
+/** What needs an answer or a look, then what is imported, then what is left out. */
+const SECTIONS = [
+  SIMILAR,
+  UNCLEAR,
+  'doubtful',
+  UNREADABLE,
+  'expenses',
+  'refunds',
+  'income',
+  ...LEFT_OUT,
+] as const;
 export type Section = (typeof SECTIONS)[number];
 
 const SECTION_OF_KIND = { expense: 'expenses', refund: 'refunds', income: 'income' } as const;
@@ -32,8 +41,8 @@ export interface Group {
 }
 
 /** A row stays where it was read, whatever is decided, so that nothing jumps away under a finger. */
-const sectionOf = ({ reason, expense }: PreviewRow): Section =>
-  reason ?? SECTION_OF_KIND[expense?.kind ?? 'expense'];
+const sectionOf = ({ reason, doubtful, expense }: PreviewRow): Section =>
+  reason ?? (doubtful ? 'doubtful' : SECTION_OF_KIND[expense?.kind ?? 'expense']);
 
 function targetOf({ expense }: EntryRow, wanted: RuleSubject): RuleTarget | undefined {
   const subject = (wanted === 'payee' ? expense.payee.key : !expense.category) ? 'payee' : 'category';
@@ -84,13 +93,13 @@ export const nameOf = ({ rows, target }: Group): string =>
 
 /** What of a decision on a group holds for the next file too. */
 function ruleChangeOf(group: Group, { included, kind, categories }: Decision): RuleChange[] {
-  const { reason, expense, ruled } = found(group.rows[0]);
+  const { reason, expense, ruled, doubtful } = found(group.rows[0]);
   const categoryId = categories?.expense ?? categories?.income;
   const choice: Partial<FilingRule> = categoryId ? { categoryId } : {};
-  const isAboutPayee = reason === 'unclear' || reason === 'notSpending' || (ruled && !reason);
+  const isAboutPayee = reason === 'unclear' || reason === 'notSpending' || ((ruled || doubtful) && !reason);
   // One purchase that is left out, or one that was not cancelled after all, says nothing of the shop's others.
   if (included === false && (isAboutPayee || (!reason && group.rows.length > 1))) choice.treatment = 'skip';
-  if (included)
+  if (included ?? (doubtful && !reason))
     choice.treatment = isAboutPayee || (kind && kind !== expense.kind) ? (kind ?? expense.kind) : null;
   if (!group.target || Object.keys(choice).length === 0) return [];
   return [{ ...group.target, name: truncate(nameOf(group), LIMITS.name), ...choice }];

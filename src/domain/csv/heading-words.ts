@@ -21,6 +21,8 @@ export const HEADINGS = {
     /^date$|trans|purchase|started|buchung|umsatztag|beleg|opera[tc]i/,
     /利用|取引|交易|消[费費]|이용|거래|승인/,
   ),
+  /** Languages none of whose countries put the month first. */
+  dayFirst: /fecha|importe|montant|libelle|datum|betrag|buchung/,
   /** A day on which the bank did something about it. */
   laterDate: anyOf(
     /valu|valeur|valor|wertstellung|post|complet|settle|clear|due|updated/,
@@ -43,7 +45,7 @@ export const HEADINGS = {
   moneyOut: anyOf(
     /debit|withdraw|\bout\b|outflow|outgoing|spen[dt]|expense/,
     /soll|ausg(abe|ang)|belastung|depense|sortie|cargo|gasto|retiro|\bdebe\b/,
-    /支出|出金|引き?出|利用金?額|消[费費]金|实付|提款|借方|출금|지출|(이용|승인|사용) ?금액|찾으신/,
+    /支出|出金|引き?出|利用金?額|消[费費]金|实付|提[款出]|借方|출금|지출|(이용|승인|사용) ?금액|찾으신/,
   ),
   moneyIn: anyOf(
     /credit(?! ?card)|deposit|\bin( ?\(|$)|inflow|incom|received|refund/,
@@ -69,9 +71,16 @@ export const HEADINGS = {
   ),
   /** Digits that are not money. */
   counter: anyOf(
-    /\b(id|no|nr|qty|rate|year|month)\b|#|num[bme]|ref(?!erence$|und)|iban|account|card|code|quantit|point|konto|menge|anzahl|kurs/,
+    /\b(id|no|nr|bic|qty|rate|year|month)\b|#|num[bme]|ref(?!erence$|und)|iban|account|card|code|quantit|point|konto|menge|anzahl|kurs/,
     /[号號]|数量|回数|ポイント|レート|번호|수량|포인트|할부/,
   ),
+  /** Which of the household's accounts a row belongs to. */
+  account:
+    /^(account|wallet|konto|compte|cuenta|口座|[账帳][户戶]|계좌|자산|결제수단|保有金融機関)( ?(name|label|number|名称?|1))?$/,
+  fromAccount:
+    /^(from|source) account|^account from|transfer out\)|cuenta (de )?origen|支払元|出金元|[转轉]出(\)|[账帳][户戶])|출금 ?계좌/,
+  toAccount:
+    /^(to|target|destination) account|^account to|transfer in\)|cuenta (de )?destino|入金先|[转轉]入(\)|[账帳][户戶])|입금 ?계좌/,
   /** Only a bank's own file has these. */
   ofAccount: /iban|\bbic\b|sort code|wertstellung|valuta|verwendungszweck|date de valeur|fecha valor/,
   currency: /currency|\bccy\b|wahrung|devise|monnaie|divisa|moneda|通貨|[币幣]|통화/,
@@ -80,27 +89,31 @@ export const HEADINGS = {
   notes: [
     anyOf(
       /payee|merchant( name)?$|vendor|(counter|other) ?party( name)?$|partner ?name|^(name|shop|store)\b|^nom(bre)?$/,
-      /empfa?e?nger|begue?nstigter|zahlungsbeteiligter|handler|geschaft$|^laden|beneficia|commercant|^tiers|magasin|comercio|tienda|establecimiento/,
-      /店名|店舗|^名前|(利用|取引|支払い?)(先|箇所|場所)|お店|交易[对對]方|[对對]方账?户名|对手(名称|信息)|商[户戶家店](名|$)|賣方名|가맹점명?$|사용처|이용처|거래처|받는 ?분/,
+      /empfa?e?nger|begue?nstigter|zahlungsbeteiligter|handler|geschaft$|^laden|beneficia|commercant|^tiers|^(nom de la )?contrepartie$|^naam\b|magasin|comercio|tienda|establecimiento/,
+      /店[名舗铺鋪]|^名前|(利用|取引|支払い?)(先|箇所|場所)|お店|交易[对對]方|[对對]方[账帳]?[户戶]名|对手(名称|信息|$)|商[户戶家店](名|$)|賣方名|가맹점명?$|사용처|이용처|거래처|받는 ?분/,
     ),
     anyOf(
-      /descri|\bdesc\b|detail|narrative|particulars|^(item|title|what|expense)\b/,
+      /descri|\bdesc\b|detail|narrative|particulars|^(item|title|label|what|expense)\b/,
       /verwendungszweck|beschreibung|bezeichnung|libelle|intitule|concepto|detalle|omschrijving/,
-      /内容|內容|摘要|商品|品名|[说說]明|[项項]目|내용|내역|적요/,
+      /内容|內容|詳細|摘要|商品|品名|[说說]明|[项項]目|내용|내역|적요/,
     ),
     /note|memo|^(payment )?reference$|comment|remark|purpose|text|notiz|bemerkung|nota|observaci|メモ|備[考註]|备注|메모|비고/,
-  ],
+  ] as const,
   /** Who paid, where a file has that beside who was paid. */
   payer: /^(payer|sender|zahlungspflichtige|auftraggeber$|absender|ordenante|emetteur)/,
   /** What tells a transaction from another like it: the bank's number for it, its card or its time. */
   reference:
     /^(transaction |trans )?(id|time)$|^(account|card) (no|number|#)|^reference (no|number)|uhrzeit|transaktions(code|-id)|交易(订?单)?号|取引番号|승인 ?번호/,
+  /** A card's number for a purchase, which its cancellation repeats. */
+  approval: /^(approval|authori[sz]ation) (code|no|number)|autori[sz]aci|承認番号|授[权權][码碼]|승인 ?번호/,
   status:
     /stat(us|e|ut)\b|result|zustand|etat|estado|estatus|situaci|^info$|ステータス|[状狀][态態況]|상태|구분|여부/,
+  /** A tracker's switch for leaving a row out of its sums. */
+  excluded: /exclu[dir]|ignor|^hid(e|den)|ausgeschlossen|計算対象|集計|不[计計]入?|제외/,
   category: /[ck]ategor|rubrique|rubro|カテゴリ|大項目|費目|分[类類]|[类類][别別]|카테고리|분류|업종/,
   /** Here "Credit" and "Debit" are cards, not directions. */
   method:
-    /method|paid|pay(ment)? ?(by|mode|type|$)|card|account|zahl(ungs)?(art|mittel)|paiement|pago|方[式法]|수단/,
+    /method|paid|pay(ment)? ?(by|mode|type|$)|card|account|zahl(ungs)?(art|mittel)|paiement|pago|方[式法]|支払い?区分|수단/,
   direction:
     /typ|kind|direction|^[cdsh]r? ?\/ ?[cdsh]r?$|art$|sens|tipo|タイプ|[类類]型|交易名称|収支|收\/?支|種別|種類|区分|구분|유형|종류/,
 };

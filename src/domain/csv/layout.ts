@@ -1,14 +1,13 @@
 import { memoize } from '@/utils/memoize';
-import type { Sliced } from '@/utils/slices';
+import { mapSliced, type Sliced } from '@/utils/slices';
 
-import { payeeOf } from '../payees/payee';
 import type { DecimalMark } from '../typed-number';
 import { amountIn, decimalMarkOf } from './amounts';
 import { withDatesRepeated } from './blank-dates';
-import { type Column, columnsOf, dateColumnOf, isNamed, sampleOf } from './columns';
-import { type DateOrder, dateOrderOf, orderWithinMonth, type WrittenDate, writtenDateOf } from './dates';
-import { HEADINGS } from './heading-words';
-import { cellOf, type Line } from './lines';
+import { type Column, columnsOf, dateColumnOf, sampleOf } from './columns';
+import { evidentOrder } from './date-evidence';
+import { type DateOrder, dateOrderOf, type WrittenDate, writtenDateOf } from './dates';
+import { cellReader, type Line } from './lines';
 import {
   amountColumnsOf,
   type AmountUnit,
@@ -66,16 +65,6 @@ const ROWS_FOR_DATE = 100;
 /** Only an amount that does not end in a group of three can show which mark is which. */
 const showsMark = (cell: string): boolean => cell !== '' && /[.,](\d\d?|\d{4,})\D*$/.test(cell);
 
-/** A bank's statement with ever new payees cannot be one of the same day in each month, as a list of rents can. */
-function isDailySpending(columns: Column[], notes: Column[]): boolean {
-  const varies = ({ sample }: Column): boolean =>
-    new Set(sample.map((note) => payeeOf(note).key.split(' ')[0])).size > Math.max(2, sample.length / 2);
-  return (
-    columns.some((column) => isNamed(column, HEADINGS.balance, HEADINGS.ofAccount, /^post(ed|ing)? date/)) &&
-    notes.some(varies)
-  );
-}
-
 /** Proposes a layout. What follows from a correction, such as another column's date order, is proposed afresh. */
 export function* survey(table: Table, conventions: Conventions, corrected: Partial<Layout>): Sliced<Survey> {
   const own = isOwnHeader(table.header);
@@ -86,12 +75,18 @@ export function* survey(table: Table, conventions: Conventions, corrected: Parti
   const opening = yield* columnsOf(table.header, table.rows.slice(0, ROWS_FOR_DATE));
   const date = settle('date', () => dateColumnOf(opening));
   const dateIn = memoize(writtenDateOf);
-  const rows: Line[] =
-    date === null || table.account ? table.rows : yield* withDatesRepeated(table.rows, date, dateIn);
-  const dates = rows.map((row) => dateIn(cellOf(row, date)));
+  const dateCell = cellReader(date);
+  const datesOf = (lines: Line[]): Sliced<Survey['dates']> =>
+    mapSliced(lines, (line) => dateIn(dateCell(line)));
+  let { rows } = table;
+  let dates = yield* datesOf(rows);
+  if (date !== null && !table.account && dates.includes(null)) {
+    rows = yield* withDatesRepeated(rows, date, dateIn);
+    dates = yield* datesOf(rows);
+  }
 
   // Totals and footnotes have no date, and no say in what the columns are.
-  const datedRows = rows.filter((_, row) => dates[row]);
+  const datedRows = dates.includes(null) ? rows.filter((_, row) => dates[row]) : rows;
   const all = datedRows.length > 0 ? yield* columnsOf(table.header, datedRows) : opening;
   const columns = table.header ? all : withProvenHeadings(all, date);
   const besides = (...taken: (number | null)[]): Column[] =>
@@ -117,11 +112,12 @@ export function* survey(table: Table, conventions: Conventions, corrected: Parti
     .flatMap(({ cells, sample }) => [...new Set([...sample, ...sampleOf(cells, showsMark)])])
     .flatMap((cell) => amountIn(cell) ?? []);
   const days = [...new Set(dates)].filter((each) => each !== null);
+  const decimalMark = decimalMarkOf(written, conventions.decimals, conventions.usualMark);
   const layout: Layout = {
     ...{ date, amount, credit, fee, note, category, direction, currency },
-    dateOrder: dateOrderOf(days) ?? (isDailySpending(columns, notes) ? orderWithinMonth(days) : null),
+    dateOrder: dateOrderOf(days) ?? evidentOrder(days, { columns, notes, date, decimalMark }),
     year: null,
-    decimalMark: decimalMarkOf(written, conventions.decimals, conventions.usualMark),
+    decimalMark,
     unit: amounts && conventions.decimals === 2 ? unitOf(amounts, columns) : 'whole',
     spending: null,
     ...given,

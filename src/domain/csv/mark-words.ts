@@ -1,32 +1,49 @@
+import { CHARGE, OWN_MONEY } from './doubt-words';
 import { anyOf, HEADINGS } from './heading-words';
 
 /**
  * What a row's words say of it.
  *
  * - `purchase`: paid by card or at a till, and so to a shop.
+ * - `charge`: a fee, a tax or cash, which is spending though no shop was paid.
  * - `paidBack`: filed under refunds, as is also what a friend pays back.
  * - `refunded`: a purchase that has been paid back in full.
  * - `moved`: between the household's own accounts, to its card, or to settle up.
+ * - `settlement`: the same, unless it left an account.
  * - `funding`: the same, if the money came in. Going out, a top-up or an autopay is spending.
  * - `repayment`: the same, if it came in to a card.
  * - `transfer`: perhaps the same, and perhaps a payment to someone else.
+ * - `ownMoney`: only a hint of the same, such as a broker's name.
+ * - `card`: a card is named, which may have paid or been repaid.
+ * - `equalsSum`: its amount is that of the rows above it together.
  */
 export type Mark =
   | 'cancelled'
   | 'pending'
   | 'purchase'
+  | 'charge'
   | 'refund'
   | 'paidBack'
   | 'refunded'
   | 'moved'
+  | 'settlement'
   | 'funding'
   | 'repayment'
   | 'transfer'
+  | 'ownMoney'
+  | 'card'
+  | 'equalsSum'
   | 'sum';
-export type Patterns = Partial<Record<Mark, RegExp>>;
+export type Patterns = Partial<Record<Mark, RegExp | undefined>>;
 
 const CARD =
   '(credit ?ca?rd|\\bcc|amex|american express|barclaycard|mbna|applecard|apple card|discover|capital one)';
+
+/** A line of a statement that only gives its balance. */
+export const BALANCE_LINE = anyOf(
+  /^((opening|closing|beginning|ending|starting|previous) balance|balance (brought|carried|b\/f|c\/f))/,
+  /^((anfangs|end)saldo|(alter|neuer) kontostand|saldo (anterior|inicial|final)|(ancien|nouveau) solde)/,
+);
 
 /** In any words. Each pattern is in lower case and without accents. */
 export const ANYWHERE = {
@@ -38,6 +55,9 @@ export const ANYWHERE = {
   ),
   purchase:
     /^(sale|pos|kauf|achat|vente|compra)\b|purchase|card.payment|kartenzahlung|paiement (par )?c(b|arte)|消[费費]|購入|구매|체크카드/,
+  charge: CHARGE,
+  ownMoney: OWN_MONEY,
+  card: /\bvisa\b|card\b|\b[ck]arte\b|tarjeta|カード|信用卡|카드/,
   pending: /^pending\b|vorgemerkt/,
   refund: anyOf(
     /refund|reversal|chargeback|^return(ed)?\b(?! (ticket|flight|fare|trip|train))|\breturn$/,
@@ -57,6 +77,7 @@ export const ANYWHERE = {
     /kreditkarten-?(abr|ausgleich)|(visa|karten)-?abrechnung|releve (de )?carte|^remboursement (de )?(la )?carte( de credit)?$|(pago|liquidacion) (de )?(la )?(tarjeta (de )?credito|tdc)/,
     /信用卡.{0,2}([还還]款|[缴繳]款|卡?費)|(花呗|白条|月付|掌上生活).{0,4}还款|カード(引き?落|代金)|카드 ?대금/,
     /settle[d -]+(up|all)|立替.?[精清]算/,
+    BALANCE_LINE,
   ),
   funding: anyOf(
     /top.?up|auto ?pay|automatic payment|(bank|card) deposit to|general card deposit|add(ed)? (money|funds)|charge from .*card|^payment received$/,
@@ -69,12 +90,12 @@ export const ANYWHERE = {
     /^((online|internet|mobile|funds?) )?(banking )?(transfer(red)?|tfr|xfer)\b(?! fee)/,
     /^(自[动動]|主动)?[还還]款$|^振替( |$)|預金$|積立|적금/,
     // A card's issuer, as a bank names it.
+    /american express(?! (travel|global))|barclaycard/,
     /..(?<!デビット|ギフト|図書)カ[ー-](ド|ト ?\u3099)(サ[ー-]|\W?カ?\W?$)|(신한|삼성|현대|국민|롯데|우리|하나|비씨|농협)카드$/,
   ),
   sum: anyOf(
     /^((sub|grand|monthly|daily) ?)?total\W*( (for|spent|expenses?|balance)\b.*)?$|^(sum(me|a)?|(gesamt|zwischen)(summe)?|sous-total)\W*$/,
-    /^((opening|closing|beginning|ending|starting|previous|new) balance|balance (brought|carried|b\/f|c\/f)|(average|balance)$)/,
-    /^((anfangs|end)saldo|(alter|neuer) kontostand|saldo (anterior|inicial|final)|(ancien|nouveau) solde)/,
+    /^(average|(new )?balance)$/,
     /^.{0,3}([合小总總][计計]|[합소총]계)\W?$|^(前月)?繰越/,
   ),
 };
@@ -90,6 +111,7 @@ export const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
   [/^(is )?(transfer|振替)$/, { moved: /^(1|y|yes|true)$/ }],
   [/^(is )?(void(ed)?|cancell?ed|취소 ?여부)$/, { cancelled: anyOf(/^(1|x|y|yes|true)$/, CANCELLED) }],
   [/^(is )?pending$/, { pending: /^(1|y|yes|true)$/ }],
+  [/^(shares|symbol|ticker|isin|wkn)$/, { transfer: /[a-z1-9]/ }],
   [/balance impact|auswirkung/, { cancelled: /^memo$/ }],
   [
     HEADINGS.status,
@@ -105,13 +127,17 @@ export const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
   [
     HEADINGS.category,
     {
+      charge: CHARGE,
+      ownMoney: OWN_MONEY,
+      settlement:
+        /^(payment|settlement|zahlung|ausgleich|paiement|reglement|pago|liquidacion|付款|[精清结結]算|정산)$/,
       paidBack: /^(refunds?|returns?|erstattung|remboursements?|reembolsos?|devolucion|返金|退款|환불)$/,
       transfer: anyOf(
         /^(virement|transferencia|ubertrag|reimbursement|repayment|(ruck|ausgleichs)zahlung|[还還]款)$|(account|bank|internal) transfers?$|.이체$/,
         /^(savings?|sparen|epargne|ahorros?|[储儲]蓄|貯金|貯蓄|資金移動|저축)$/,
       ),
       moved: anyOf(
-        /^(transfers?|transferts?|振替|[转轉][账帳]|이체|payment|settlement|zahlung|ausgleich|paiement|reglement|pago|liquidacion|付款|[精清结結]算|정산)$/,
+        /^(transfers?|transferts?|振替|[转轉][账帳]|이체)$/,
         /^(credit card|card) (re)?payments?$|^transfers?\W+(in|out|savings)|^(to|from) '.+'$/,
         ANYWHERE.moved,
       ),
@@ -122,6 +148,9 @@ export const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
     HEADINGS.direction,
     {
       ...ANYWHERE,
+      // As types, "Card" and "Credit transfer" are only how something was paid.
+      card: undefined,
+      ownMoney: new RegExp(`^(?!.*(transfer|card|karte|visa|tarjeta)).*(${OWN_MONEY.source})`),
       transfer:
         /^(instant )?(transfers?|transfert|tfr|xfer|top.?up|(オート)?チャージ|充值|儲值)([ -](in|out))?$|移行/,
     },

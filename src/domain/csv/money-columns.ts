@@ -70,6 +70,12 @@ export function amountColumnsOf(columns: Column[]): Column[] {
   ];
   const best = ranks.reduce(bestOf, possible);
   const whole = best.find((column) => best.every((other) => other === column || repeats(other, column)));
+  // A price that never changes may be that of one unit, with the amount under another heading.
+  if (whole && isConstant(whole) && !isNamed(whole, plainAmount)) {
+    const varies = (column: Column): boolean =>
+      !isNamed(column, balance, extra, date) && mostly(column, amountIn) && new Set(column.sample).size > 1;
+    return [whole, ...columns.filter((column) => column.name !== '' && varies(column))];
+  }
   return whole ? [whole] : best;
 }
 
@@ -116,13 +122,14 @@ export function feeColumnOf(columns: Column[], amount: Column): Column | undefin
   );
 }
 
-/** The nearest column of currencies, unless it belongs to an amount paid abroad. */
+/** The nearest column of currencies, unless it belongs to an amount paid abroad, as one with gaps mostly does. */
 export function currencyColumnOf(columns: Column[], amount: Column): Column | undefined {
   const distance = (column: Column, other: Column): number => Math.abs(column.index - other.index);
   const abroad = columns.filter((column) => isNamed(column, HEADINGS.foreign));
   const possible = columns.filter(
     (column) =>
       (column.name === '' || isNamed(column, HEADINGS.currency)) &&
+      !(column.cells.includes('') && (column.name === '' || currenciesNamedBy(amount).length > 0)) &&
       mostly(column, (cell) => currenciesOf(cell).length) &&
       !abroad.some((other) => distance(column, other) < Math.min(2, distance(column, amount))),
   );

@@ -1,3 +1,4 @@
+import type { Day } from '@/utils/days';
 import { memoize } from '@/utils/memoize';
 import { mapSliced, type Sliced } from '@/utils/slices';
 import { truncate } from '@/utils/text';
@@ -7,15 +8,18 @@ import type { Money } from '../money';
 import { moneyOf, withoutRemark, type WrittenAmount, writtenAmountOf } from './amounts';
 import { type Direction, directionOf } from './cell-words';
 import { isBlank } from './columns';
+import { A_LEAP_YEAR, daysOf } from './dates';
 import type { Survey } from './layout';
-import { cellOf, type Line } from './lines';
+import { cellReader, type Line } from './lines';
 import { markReader, type Marks, marksInRemark } from './marks';
 import { balanceColumnOf, holdsMoney } from './money-columns';
-import { type Payee, payeeOf, withoutNumbers } from '../payees/payee';
+import { namesAnyone, type Payee, payeeOf, withoutNumbers } from '../payees/payee';
 
 /** All that one row says about its money, before it is known which rows are spending. */
 export interface Movement {
   line: Line;
+  /** Null where its date is no day of the calendar. */
+  day: Day | null;
   written: WrittenAmount;
   amount: Money;
   /** It stands in the column of money coming in. */
@@ -37,34 +41,52 @@ export const cutTo = (limit: number, cell: string): string =>
   cell.length > limit ? truncate(cell, limit).trim() : cell;
 
 /** One for each row, or null where it has no date or its amount cannot be read. */
-export function movementsOf(table: Survey, decimals: number): Sliced<(Movement | null)[]> {
+export function* movementsOf(table: Survey, decimals: number): Sliced<(Movement | null)[]> {
   const { layout, columns, dates, own } = table;
   const mark = layout.decimalMark ?? '.';
-  const balance = balanceColumnOf(columns)?.index ?? null;
-  const notes = layout.note === null ? [] : [layout.note, ...table.notes];
+  const days = yield* daysOf(dates, layout.dateOrder ?? 'dmy', layout.year ?? A_LEAP_YEAR);
+  const notes = layout.note === null ? [] : [...new Set([layout.note, ...(own ? [] : table.notes)])];
+  const debitOf = cellReader(layout.amount);
+  const creditOf = cellReader(layout.credit);
+  const feeOf = cellReader(layout.fee);
+  const balanceOf = cellReader(balanceColumnOf(columns)?.index ?? null);
+  const wordOf = cellReader(layout.direction);
   const directionIn = memoize(directionOf);
-  const payeeIn = memoize(payeeOf);
-  const shapeOf = memoize(withoutNumbers);
-  const marksOf = markReader(own ? [] : columns, table.notes, shapeOf);
+  const payeeIn = memoize((shape: string) => payeeOf(cutTo(LIMITS.memo, shape)));
+  const isTelling = memoize(namesAnyone);
+  const marksOf = markReader(own ? [] : columns, table.notes);
 
   const signedIn = (cell: string): Money | null => {
-    const written = writtenAmountOf(cell);
+    const written = cell ? writtenAmountOf(cell) : null;
     const amount = written && moneyOf(written, mark, decimals);
     return amount && written.negative ? -amount : amount;
   };
   const sizeOf = (cell: string): Money => (cell ? Math.abs(signedIn(cell) ?? 0) : 0);
 
-  return mapSliced(table.rows, (line, row): Movement | null => {
+  return yield* mapSliced(table.rows, (line, row): Movement | null => {
     if (!dates[row]) return null;
-    const debit = cellOf(line, layout.amount);
-    const credit = cellOf(line, layout.credit);
-    const credited = holdsMoney(credit) && !holdsMoney(debit);
+    const debit = debitOf(line);
+    const credit = creditOf(line);
+    const credited = credit !== '' && holdsMoney(credit) && !holdsMoney(debit);
     const parts = withoutRemark(credited ? credit : debit);
     const written = writtenAmountOf(isBlank(parts[0]) ? '0' : parts[0]);
     const amount = written && moneyOf(written, mark, decimals);
     if (!written || amount === null) return null;
 
-    let marks = marksOf(line);
+    // Notes that differ only by their numbers are read once.
+    const shapes = line.cells.slice();
+    let note = '';
+    let shape = '';
+    for (const column of notes) {
+      const cell = shapes[column] ?? '';
+      shapes[column] = withoutNumbers(cell);
+      if (isBlank(cell) && !own) continue;
+      if (note !== '' && (isTelling(shape) || !isTelling(shapes[column]))) continue;
+      note = cell;
+      shape = shapes[column];
+    }
+
+    let marks = marksOf(shapes);
     let returned = credited ? 0 : sizeOf(credit);
     if (parts[1]) {
       const { refund, ...others } = marksInRemark(parts[1]);
@@ -73,22 +95,21 @@ export function movementsOf(table: Survey, decimals: number): Sliced<(Movement |
       else marks = { ...marks, ...others };
     }
 
-    const noted = own ? layout.note : (notes.find((column) => !isBlank(cellOf(line, column))) ?? null);
-    const note = cutTo(LIMITS.memo, cellOf(line, noted));
-    const word = cellOf(line, layout.direction);
+    const word = wordOf(line);
     return {
       line,
+      day: days[row] ?? null,
       written,
       amount,
       credited,
-      fee: sizeOf(cellOf(line, layout.fee)),
+      fee: sizeOf(feeOf(line)),
       returned,
-      balance: balance === null ? null : signedIn(cellOf(line, balance)),
+      balance: signedIn(balanceOf(line)),
       step: null,
       word,
       direction: word ? directionIn(word) : undefined,
-      note: note || null,
-      payee: payeeIn(shapeOf(note)),
+      note: cutTo(LIMITS.memo, note) || null,
+      payee: payeeIn(shape),
       marks,
     };
   });

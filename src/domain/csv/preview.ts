@@ -87,8 +87,13 @@ export interface Tally {
   leftOut: number;
   /** Similar rows that the user has yet to call the same or different. */
   unanswered: number;
+  /** Rows that the file left in doubt and the user has not touched, and those that could not be read. */
+  unsure: number;
   noted: number;
 }
+
+const isUnsure = ({ reason, doubtful }: PreviewRow): boolean =>
+  reason ? reason === 'unclear' || reason === 'unreadable' : !!doubtful;
 
 export function tallyOf(preview: Pick<Preview, 'rows' | 'decisions'>): Tally {
   const tally: Tally = {
@@ -99,11 +104,13 @@ export function tallyOf(preview: Pick<Preview, 'rows' | 'decisions'>): Tally {
     span: null,
     leftOut: 0,
     unanswered: 0,
+    unsure: 0,
     noted: 0,
   };
   preview.rows.forEach((row) => {
     if (row.reason === 'similar' && preview.decisions.get(row)?.included === undefined)
       return tally.unanswered++;
+    if (isUnsure(row) && !preview.decisions.has(row)) tally.unsure++;
     if (!isIncluded(preview, row)) {
       tally.noted += Number(isNoted(preview, row));
       return tally.leftOut++;

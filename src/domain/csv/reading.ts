@@ -2,7 +2,7 @@ import { bestOf } from '@/utils/collections';
 import { mapSliced, type Sliced } from '@/utils/slices';
 
 import { decimalsOf } from '../money';
-import { dropRepeatedRefunds, feesAreIncluded, followBalance } from './cross-checks';
+import { crossCheck } from './cross-checks';
 import { lacksYear } from './dates';
 import type { Source } from './formats/source';
 import { type Conventions, type Layout, type Survey, survey } from './layout';
@@ -102,20 +102,10 @@ export function* readTables(
 
     const { layout, columns, likelyAmounts, header } = table;
     const shift = layout.unit === 'cents' ? 0 : decimals;
+    layout.dateOrder ??= dateOrder ?? null;
     const movements = yield* movementsOf(table, shift);
     const moved = movements.filter((movement) => movement !== null);
-    followBalance(moved);
-    dropRepeatedRefunds(moved);
-    if (
-      layout.fee !== null &&
-      corrections[place]?.fee === undefined &&
-      feesAreIncluded(moved, layout.decimalMark ?? '.', shift)
-    ) {
-      layout.fee = null;
-      for (const movement of moved) movement.fee = 0;
-    }
-    yield 0;
-    layout.dateOrder ??= dateOrder ?? null;
+    yield* crossCheck(moved, table, shift, corrections[place]?.fee !== undefined);
     layout.spending ??= spendingOf(moved, table);
 
     const question = questionOf(table);

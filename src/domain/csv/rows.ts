@@ -6,12 +6,12 @@ import { LIMITS } from '../limits';
 import type { Money } from '../money';
 import { amountIn, currenciesOf } from './amounts';
 import { isNamed } from './columns';
-import { daysOf } from './dates';
 import { HEADINGS } from './heading-words';
 import type { Survey } from './layout';
-import { cellOf, type Line } from './lines';
+import { cellOf, cellReader, type Line } from './lines';
 import { currenciesNamedBy } from './money-columns';
 import { type Movement, cutTo } from './movements';
+import { overviewOf } from './overview';
 import { type LaterFields, laterFieldsIn } from './own-export';
 import { judgeOf, type Kind } from './verdicts';
 import { type Payee, payeeOf } from '../payees/payee';
@@ -20,10 +20,10 @@ import { type Payee, payeeOf } from '../payees/payee';
 export const REASONS = [
   'similar',
   'unclear',
+  'unreadable',
   'recorded',
   'dismissed',
   'repeated',
-  'unreadable',
   'currency',
   'notSpending',
   'cancelled',
@@ -57,6 +57,8 @@ export interface ReadRow {
   line: Line;
   expense?: ReadExpense;
   reason?: Reason;
+  /** It is imported, but the file leaves room for doubt about what it is. */
+  doubtful?: boolean;
 }
 
 /** A row for each line under the header, and a second where a line also holds a refund or a transfer's fee. */
@@ -66,9 +68,8 @@ export function* readRows(
   currency: string,
 ): Sliced<ReadRow[]> {
   const { layout, columns, header, dates } = table;
-  const days = yield* daysOf(dates, layout.dateOrder ?? 'ymd', layout.year ?? 0);
   const moved = movements.filter((movement): movement is Movement => !!movement?.amount);
-  const judge = judgeOf(moved, table, layout.spending ?? 'all');
+  const judge = judgeOf(yield* overviewOf(moved, table));
   yield 0;
 
   const columnAt = (place: number | null) => columns.find(({ index }) => index === place);
@@ -77,7 +78,7 @@ export function* readRows(
   const references = placesOf(HEADINGS.reference);
   const [payer = null] = layout.note === table.notes[0] ? placesOf(HEADINGS.payer) : [];
   const creditsRefund = placesOf(HEADINGS.refunded).includes(layout.credit ?? -1);
-  const isForeign = (codes: string[]): boolean => codes.length > 0 && !codes.includes(currency);
+  const isForeign = (codes: readonly string[]): boolean => codes.length > 0 && !codes.includes(currency);
   const isForeignCell = memoize((cell: string) => isForeign(currenciesOf(cell)));
   const foreignColumn = isForeign(currenciesNamedBy(columnAt(layout.amount)));
 
@@ -88,11 +89,13 @@ export function* readRows(
     cells.slice(width).some(Boolean) &&
     (layout.credit !== null || cells.slice((layout.amount ?? 0) + 1).some(amountIn));
 
+  const dateOf = cellReader(layout.date);
+  const categoryOf = cellReader(layout.category);
   const rows: ReadRow[] = [];
   const whyUnread = (line: Line, row: number): Reason | undefined => {
     const movement = movements[row];
-    if (!days[row]) return /^\d/.test(cellOf(line, layout.date)) || dates[row] ? 'unreadable' : 'noDate';
-    if (!movement || isShifted(line)) return 'unreadable';
+    if (!dates[row]) return /^\d/.test(dateOf(line)) ? 'unreadable' : 'noDate';
+    if (!movement?.day || isShifted(line)) return 'unreadable';
     if (movement.amount === 0 && movement.fee === 0) return 'noAmount';
     if (movement.amount + movement.fee > LIMITS.amount) return 'unreadable';
     const foreign =
@@ -103,16 +106,17 @@ export function* readRows(
   };
 
   yield* mapSliced(table.rows, (line, row) => {
-    const date = days[row];
     const movement = movements[row];
+    const date = movement?.day;
     const unread = whyUnread(line, row);
-    if (unread || !date || !movement) return rows.push({ line, reason: unread });
+    if (unread || !date) return rows.push({ line, reason: unread });
 
     const { amount, fee, returned } = movement;
-    const { kind, reason } = judge(movement);
+    const { kind, reason, doubtful } = judge(movement);
     const incoming = kind !== 'expense';
     const paidBy = incoming && cutTo(LIMITS.memo, cellOf(line, payer));
-    const written = cellOf(line, layout.date);
+    const written = dateOf(line);
+    const category = categoryOf(line);
     const time = written.includes(':') ? (/\d:\d\d/.exec(written)?.[0] ?? '') : '';
     const feeApart = amount === 0 || reason === 'notSpending' || (incoming && fee >= amount);
     const expense: ReadExpense = {
@@ -123,15 +127,15 @@ export function* readRows(
       incoming,
       note: paidBy || movement.note,
       payee: paidBy ? payeeOf(paidBy) : movement.payee,
-      category: cutTo(LIMITS.name, cellOf(line, layout.category)),
+      category: category && cutTo(LIMITS.name, category),
       pending: !!movement.marks.pending,
       reference:
         references.length > 0 ? time + references.map((column) => cellOf(line, column)).join('') : time,
       context: layout.year === null ? '' : date,
       later: table.own ? laterFieldsIn(line) : undefined,
     };
-    if (amount > 0) rows.push({ line, expense, reason });
-    if (reason === 'cancelled') return;
+    if (amount > 0) rows.push({ line, expense, reason, doubtful });
+    if (reason === 'cancelled' || fee + returned === 0) return;
 
     const addPart = (part: Kind, size: Money, why?: Reason): number => {
       const own = { kind: part, incoming: part !== 'expense', context: `${expense.context} ${part}` };

@@ -1,10 +1,8 @@
-import { groupBy } from '@/utils/collections';
-
-import { isNamed } from './columns';
-import { flowReader, isCardOrList } from './flows';
-import { HEADINGS } from './heading-words';
-import type { Spending, Survey } from './layout';
+import { doubtsOf, isRound } from './doubts';
+import { isSum } from './marks';
 import type { Movement } from './movements';
+import type { Overview } from './overview';
+import { reversalsIn } from './reversals';
 import { isOutgoing, soundsEarned } from './spending';
 import type { Treatment } from '../payees/rule';
 
@@ -14,70 +12,53 @@ export type Kind = Exclude<Treatment, 'skip'>;
 export interface Verdict {
   kind: Kind;
   reason?: 'cancelled' | 'notSpending' | 'unclear';
+  /** It counts as its kind, which is only the likeliest one. */
+  doubtful?: boolean;
 }
 
-const EXPENSE = /^(exp(ense|\b)|ausgabe|d[eé]pense|gasto|支出|지출)/i;
 /** A transfer to such a payee pays a bill. */
 const BILLED = ['housing', 'utilities', 'education', 'children', 'health'];
-/** The same amount back from the same payee, within so many lines, reverses the payment. */
-const NEAR_LINES = 30;
-const NO_PURCHASE =
-  /tax|steuer|finanzamt|impot|hacienda|\birs\b|hmrc|cash ?back|reward|還付|退[税稅]|奖励|返现|回饋|キャッシュバック|캐시백/i;
+const COMPANY = /\b(ltd|inc|llc|plc|gmbh|sarl|s\.l)\b|株式会社|有限公司|\(주\)/i;
 
 /** Judges each of a table's rows, by its own words and by the rows around it. */
-export function judgeOf(
-  movements: Movement[],
-  table: Survey,
-  spending: Spending,
-): (row: Movement) => Verdict {
-  const flowOf = flowReader(movements, spending);
-  const flows = movements.map(flowOf);
-  const spent = movements.filter((_, row) => flows[row] === 'out');
-  const others = movements.filter((_, row) => flows[row] !== 'out');
-  const cameBack = new Set(others.map(({ amount }) => amount));
-  const spentAs = groupBy(
-    spent.filter(({ amount }) => cameBack.has(amount)),
-    ({ amount }) => amount,
-  );
-  const dearest = new Map(others.map(({ payee }) => [payee.key, 0]));
-  spent.forEach(
-    ({ payee, amount }) => amount > (dearest.get(payee.key) ?? amount) && dearest.set(payee.key, amount),
-  );
-
-  const boughtFrom = new Set(spent.filter(({ marks }) => marks.purchase).map(({ payee }) => payee.key));
-
-  const credits = table.columns.find(({ index }) => index === table.layout.credit);
-  const onlySpends = others.length > 0 && isCardOrList(movements, others, table, spending);
-  const unsigned = spending === 'positive' && spent.length === movements.length && !credits;
+export function judgeOf(overview: Overview): (row: Movement) => Verdict {
+  const { table, flowOf, spent, others, largest, isAccount, onlySpends, unsigned, namesExpenses } = overview;
+  const doubts = doubtsOf(overview);
+  const reversals = reversalsIn(overview);
   // In a tracker's three types, "Transfer" is between accounts. Among a bank's many it may be the rent.
-  const plainTypes = movements.every(({ direction }) => direction) && spent.some(isOutgoing);
-  const hasTypes = table.columns.some(
-    (column) => column.index === table.layout.direction && !isNamed(column, HEADINGS.category),
-  );
-  const namesExpenses = hasTypes && EXPENSE.test(spent.find(isOutgoing)?.word ?? '');
+  const plainTypes =
+    [spent, others].every((rows) => rows.every(({ direction }) => direction)) && spent.some(isOutgoing);
 
-  const purchasesLike = ({ amount, payee }: Movement): Movement[] =>
-    spentAs
-      .get(amount)
-      ?.slice(0, 100)
-      .filter((other) => other.payee.key === payee.key && payee.key) ?? [];
+  /** Whether the file says that the money stayed in the household, or that the row is only a total. */
+  const isNotSpending = (row: Movement, incoming: boolean, undirected: boolean): boolean => {
+    const { marks, payee, direction, written, note } = row;
+    if (marks.moved || (direction === 'neither' && (plainTypes || undirected))) return true;
+    if (incoming && (marks.funding ?? (onlySpends && marks.repayment && !payee.chain))) return true;
+    // In an account's statement, "Payment" is only how a shop was paid.
+    if (marks.settlement && (incoming || !written.negative)) return true;
+    return !!marks.sum && !direction && (note === null || isSum(note));
+  };
 
-  const isTypedRefund = ({ direction }: Movement): boolean => direction === 'refund' && hasTypes;
+  /** For a row whose words hint that it is not the expense or the income that its sign makes it. */
+  const byHints = (row: Movement, kind: Kind): Verdict | undefined => {
+    const { marks, payee, direction, note } = row;
+    const incoming = kind !== 'expense';
+    const isTransfer = marks.transfer ?? direction === 'neither';
+    if (isTransfer && !(incoming ? payee.income : BILLED.includes(payee.expense ?? ''))) {
+      if (COMPANY.test(note ?? '')) return { kind, doubtful: true };
+      return { kind, reason: incoming ? 'notSpending' : 'unclear' };
+    }
+    if (marks.ownMoney && isAccount && !incoming && isRound(row) && !payee.expense && !marks.charge)
+      return { kind, reason: 'unclear' };
+    if (!unsigned) return undefined;
+    if (marks.refund) return { kind: 'refund', doubtful: true };
+    if (marks.paidBack) return { kind: 'refund', reason: 'unclear' };
+    return soundsEarned(row) && !payee.expense ? { kind: 'income', reason: 'unclear' } : undefined;
+  };
 
-  /** Whether money that came in is a refund. Undefined if it well may be. */
-  const isRefund = (row: Movement): boolean | undefined => {
-    const { marks, direction, payee, note, amount, line } = row;
-    if (isTypedRefund(row) || (row.credited && credits && isNamed(credits, HEADINGS.refunded))) return true;
-    if (table.own || payee.income || NO_PURCHASE.test(note ?? '')) return false;
-    if (marks.refund || direction === 'out') return true;
-    if (purchasesLike(row).some((purchase) => Math.abs(purchase.line.number - line.number) <= NEAR_LINES))
-      return true;
-    const isShop =
-      (!!payee.expense && payee.expense !== 'gifts') || (!!payee.key && boughtFrom.has(payee.key));
-    const wasPaid = (dearest.get(payee.key) ?? 0) >= amount;
-    if (onlySpends && marks.paidBack) return true;
-    if (onlySpends || marks.paidBack || direction === 'refund') return isShop || wasPaid || undefined;
-    return (isShop && wasPaid) || (payee.chain && spending !== 'direction' ? undefined : false);
+  const isDoubtful = (row: Movement, kind: Kind): boolean => {
+    if (kind === 'refund') return !row.payee.expense && !row.marks.purchase;
+    return doubts[kind](row) || (kind === 'expense' && !!reversals.repeatsOf(row)?.length);
   };
 
   return (row) => {
@@ -85,34 +66,23 @@ export function judgeOf(
     const flow = flowOf(row);
     const undirected = flow === undefined || flow === 'neither';
     const incoming = undirected ? !!marks.refund : flow !== 'out';
-    const refund = incoming && isRefund(row);
+    const refund = incoming && reversals.isRefund(row);
     const kind = !incoming ? 'expense' : refund === false ? 'income' : 'refund';
     if (table.own && !undirected) return { kind };
 
-    // A cancellation is either a mark on the purchase or a row that takes it back, and some files have both.
-    if (incoming && (marks.cancelled || kind === 'refund')) {
-      const purchases = purchasesLike(row);
-      const cancelled = purchases.filter((purchase) => purchase.marks.cancelled).length;
-      if (cancelled > 0)
-        return { kind, reason: marks.cancelled || cancelled === purchases.length ? 'cancelled' : 'unclear' };
-      if (purchases.length > 0 && !marks.moved && !marks.funding) return { kind: 'refund' };
+    const reversal = reversals.verdictOn(row, kind);
+    if (reversal) return reversal;
+    if (isNotSpending(row, incoming, undirected)) {
+      const namesShop = !!payee.expense && !incoming && direction !== 'neither';
+      return { kind, reason: namesShop ? 'unclear' : 'notSpending' };
     }
-    if (marks.cancelled || (marks.refunded && !incoming && !cameBack.has(row.amount)))
-      return { kind, reason: 'cancelled' };
-    if (kind === 'refund' && (marks.refund || isTypedRefund(row))) return { kind };
-
-    const repays = incoming && (marks.funding ?? (onlySpends && marks.repayment && !payee.chain));
-    const typedSo = direction === 'neither' && (plainTypes || undirected);
-    if (marks.moved || repays || typedSo || (marks.sum && !direction)) return { kind, reason: 'notSpending' };
     const otherType = namesExpenses && row.word !== '' && !direction;
-    if (undirected || otherType || refund === undefined) return { kind, reason: 'unclear' };
-    if (
-      (marks.transfer || direction === 'neither') &&
-      !(incoming ? payee.income : BILLED.includes(payee.expense ?? ''))
-    )
-      return { kind, reason: incoming ? 'notSpending' : 'unclear' };
-    if (unsigned && (marks.refund ?? marks.paidBack)) return { kind: 'refund', reason: 'unclear' };
-    if (unsigned && soundsEarned(row) && !payee.expense) return { kind: 'income', reason: 'unclear' };
-    return { kind };
+    if (undirected || otherType) return { kind, reason: 'unclear' };
+    if (refund === undefined) {
+      // A repayment is a round amount, or covers many purchases.
+      const isLikely = payee.chain || (!!payee.key && !isRound(row) && row.amount <= largest);
+      return isLikely ? { kind, doubtful: true } : { kind, reason: 'unclear' };
+    }
+    return byHints(row, kind) ?? { kind, doubtful: isDoubtful(row, kind) };
   };
 }

@@ -2,7 +2,7 @@ import { bestOf } from '@/utils/collections';
 
 import { writtenAmountOf } from './amounts';
 import { directionOf } from './cell-words';
-import { type Column, isNamed, mostly } from './columns';
+import { type Column, isMostlyFilled, isNamed, mostly } from './columns';
 import { looksLikeDate } from './dates';
 import { HEADINGS } from './heading-words';
 
@@ -40,7 +40,7 @@ export const categoryColumnOf = (columns: Column[]): Column | undefined =>
 
 /** Words for a kind of payment, which say nothing of who was paid. */
 const KIND_OF_PAYMENT =
-  /^((pos|card|visa|debit|credit|direct|purchase|payment|withdrawal|transfer|lastschrift|kartenzahlung|überweisung|dauerauftrag|paiement|carte|prélèvement|virement|pago|con|tarjeta|recibo|transferencia|支払い?|체크카드)[ _]?)+$/i;
+  /^((pos|card|visa|debit|credit|direct|purchase|payment|withdrawal|transfer|lastschrift|kartenzahlung|überweisung|dauerauftrag|paiement|carte|prélèvement|virement|pago|con|tarjeta|recibo|transferencia|支払い?|振込|引落|デビット|체크카드)[ _]?)+$/i;
 
 const isKindOfPayment = (cell: string): boolean => !!directionOf(cell) || KIND_OF_PAYMENT.test(cell);
 
@@ -56,12 +56,22 @@ export function noteColumnsOf(columns: Column[]): Column[] {
     variety(column) === 1 &&
     (rankOf(column) !== 0 || isNamed(column, /^(name|nom|nombre|名前)$/));
 
+  // Of two descriptions, one may only be the kind of payment, in words that we do not know.
+  const payeesIn = ({ sample }: Column): number =>
+    new Set(sample.map((cell) => cell.replace(/\d/g, ''))).size;
+  const isRepetitive = (column: Column): boolean =>
+    rankOf(column) === 1 &&
+    columns.some(
+      (other) => other !== column && rankOf(other) === 1 && payeesIn(other) > 2 * payeesIn(column),
+    );
+
   const scores: ((column: Column) => number | boolean)[] = [
     isWorded,
     ({ sample }) => sample.filter(isKindOfPayment).length <= sample.length / 2,
     (column) => rankOf(column) >= 0 || !isNamed(column, status, method),
     (column) => !isSameThroughout(column),
     (column) => (rankOf(column) < 0 ? -notes.length : -rankOf(column)),
+    (column) => !isRepetitive(column),
     (column) =>
       rankOf(column) < 0
         ? [...new Set(column.sample)].join('').replace(/[\d ]/g, '').length
@@ -73,7 +83,13 @@ export function noteColumnsOf(columns: Column[]): Column[] {
   );
   for (let [best] = scores.reduce(bestOf, rest); best; [best] = scores.reduce(bestOf, rest)) {
     ranked.push(best);
-    rest = rest.filter((column) => !ranked.includes(column) && (rankOf(column) >= 0 || column.name === ''));
+    // A column under a heading that we do not know serves only while most rows would have no note.
+    const isServed = ranked.some(isMostlyFilled);
+    const mayServe = (column: Column): boolean =>
+      rankOf(column) >= 0 ||
+      column.name === '' ||
+      (!isServed && variety(column) > Math.max(1, column.sample.length / 2));
+    rest = rest.filter((column) => !ranked.includes(column) && mayServe(column));
   }
   return ranked;
 }

@@ -107,8 +107,14 @@ export function payeeOf(note: string): Payee {
   };
 }
 
-/** A bank's notes differ mostly by long numbers. Without them, what is worked out for one serves many. */
-export const withoutNumbers = (note: string): string => note.replace(/\d{3,}/g, '0');
+/** Whether a note has a word beyond numbers and what banks put around a name, as "CB****9630" has not. */
+export const namesAnyone = (note: string): boolean =>
+  foldSearch(note)
+    .match(WORD)
+    ?.some((word) => /\D/.test(word) && !FILLERS.has(word)) ?? false;
+
+/** A bank's notes differ mostly by dates and long numbers. Without them, what is worked out for one serves many. */
+export const withoutNumbers = (note: string): string => note.replace(/\d[\d./:]+\d/g, '0');
 
 function mentions(note: string, { key }: Payee): boolean {
   const words = ` ${foldSearch(note).match(WORD)?.join(' ')} `;

@@ -64,7 +64,13 @@ test('the decimal mark is decided for the whole column', () => {
   expect(partsOf(read(amounts('1.250', '3.5')), 1)).toEqual(['125', '350']);
   expect(partsOf(read(amounts('1,250', '3'), 'KWD'), 1)).toEqual(['1250', '3000']);
   expect(partsOf(read(amounts('1.250', '3'), 'EUR', { decimalMark: '.' }), 1)).toEqual(['125', '300']);
-  expect(partsOf(read(amounts('1,50', '2,50', '3.50')), 1)).toEqual(['150', '250', 'unreadable']);
+  expect(partsOf(read(amounts('1,50', '2,50', '4,5', '3.50', '0.125')), 1)).toEqual([
+    '150',
+    '250',
+    '450',
+    '350',
+    'unreadable',
+  ]);
 });
 
 test('an amount is rounded half up, and never guessed at', () => {
