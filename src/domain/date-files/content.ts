@@ -1,13 +1,15 @@
-import { legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
+import { getBOMEncoding, legacyHookDecode, normalizeEncoding } from '@exodus/bytes/encoding.js';
 import { latin1fromString, latin1toString } from '@exodus/bytes/single-byte.js';
 
-import type { Sliced } from '@/utils/slices';
+import { mapSliced, type Sliced } from '@/utils/slices';
 
 import { checkDateFileSize } from './reading';
 import { unpack } from '../csv/formats/archive';
 import { decode } from '../csv/formats/decode';
 
-const FOLD_IN_A_LETTER = /([\x80-\xff])\r?\n[ \t](?=[\x80-\xbf])/g;
+/** The lines that can tell a file's encoding. Contacts' photos, which are most of a large file, cannot. */
+const TELLING_LINE = /^(?=.{1,500}$)(?![^:]*CHARSET=).*[\x80-\xff]/i;
+const MOST_TELLING_LINES = 200;
 
 /** Given a line in which each character stands for a byte. */
 function textOf(line: string, encoding: string): string {
@@ -24,23 +26,30 @@ function textOf(line: string, encoding: string): string {
 }
 
 /** Lines are joined before they are decoded, since one may be folded anywhere and name an encoding of its own. */
-const unfolded = (bytes: Uint8Array, encoding = 'utf-8'): string =>
+const unfoldedLines = (bytes: Uint8Array): string[] =>
   latin1toString(bytes)
     .replace(/^\xef\xbb\xbf/gm, '')
     .replace(/\r+\n?/g, '\n')
     .replace(/^[^:\n]*QUOTED-PRINTABLE(?:.*=\n(?!END:))+/gim, (line) => line.replaceAll('=\n', ''))
     .replace(/\n[ \t]/g, '')
-    .replace(/.+/g, (line) => textOf(line, encoding));
+    .split('\n');
+
+/** What is zipped or in UTF-16 has no lines to find until it is UTF-8. */
+function* inPlainBytes(bytes: Uint8Array): Sliced<Uint8Array> {
+  if (getBOMEncoding(bytes)?.startsWith('utf-16')) return new TextEncoder().encode(legacyHookDecode(bytes));
+  if (latin1toString(bytes.subarray(0, 4)) !== 'PK\x03\x04') return bytes;
+  const text = [...(yield* unpack(bytes, /\.(ics|vcf)$/i)).values()].join('\n');
+  checkDateFileSize(text.length);
+  return new TextEncoder().encode(text);
+}
 
 /** The text of a file, or of the calendars and contacts in a zip, with each line in one piece. */
 export function* contentOf(bytes: Uint8Array): Sliced<string> {
-  if (latin1toString(bytes.subarray(0, 4)) === 'PK\x03\x04') {
-    const text = [...(yield* unpack(bytes, /\.(ics|vcf)$/i)).values()].join('\n');
-    checkDateFileSize(text.length);
-    return unfolded(new TextEncoder().encode(text));
-  }
-  const { text, encoding } = yield* decode(
-    latin1fromString(latin1toString(bytes).replace(FOLD_IN_A_LETTER, '$1')),
-  );
-  return encoding.startsWith('UTF-16') ? unfolded(new TextEncoder().encode(text)) : unfolded(bytes, encoding);
+  const lines = unfoldedLines(yield* inPlainBytes(bytes));
+  const sample = lines
+    .filter((line) => TELLING_LINE.test(line))
+    .slice(0, MOST_TELLING_LINES)
+    .join('\n');
+  const encoding = sample ? (yield* decode(latin1fromString(`${sample}\n`))).encoding : 'utf-8';
+  return (yield* mapSliced(lines, (line) => textOf(line, encoding))).join('\n');
 }

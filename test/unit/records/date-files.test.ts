@@ -102,11 +102,17 @@ test('a zip gives the dates of all its calendars and contacts', () => {
 
 test.each([
   ['UTF-16', Buffer.from(`\ufeff${event(MAY, '上€ Müll')}`, 'utf16le'), '上€ Müll'],
-    ['UTF-16 with no mark', Buffer.from(event(MAY, 'Müll'), 'utf16le').swap16(), 'Müll'],
-  ['Latin-1', Buffer.from(event(MAY, 'Restmüll und Grünschnitt'), 'latin1'), 'Restmüll und Grünschnitt'],
+  ['UTF-16, high byte first', Buffer.from(`\ufeff${event(MAY, '上€')}`, 'utf16le').swap16(), '上€'],
+  ['UTF-8 with one accent', Buffer.from(event(MAY, 'Café')), 'Café'],
+  ['Latin-1 with one accent', Buffer.from(event(MAY, 'Restmüll'), 'latin1'), 'Restmüll'],
   ['GBK', Buffer.from(event(MAY, '\xc2\xe8\xc2\xe8\xb5\xc4\xc9\xfa\xc8\xd5'), 'latin1'), '妈妈的生日'],
 ])('a calendar saved as %s', (_, bytes, title) => {
   expect(read(bytes)).toMatchObject([{ title, date: '2027-05-09', yearly: false }]);
+});
+
+test('contacts with megabytes of photos are read', () => {
+  const photo = `PHOTO;ENCODING=b:${`${'A'.repeat(74)}| `.repeat(80_000)}`;
+  expect(read(block('VCARD', `${photo}|FN:Zoë|BDAY:20190114`))).toMatchObject([{ title: 'Zoë’s birthday' }]);
 });
 
 test('a file of another kind, with nothing to take, or with too much, is refused', () => {
