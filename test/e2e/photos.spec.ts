@@ -20,6 +20,7 @@ test('a receipt is photographed, restored on another phone, and found from the r
   await app.goTo('Records', 'Repairs');
   await app.press('Add');
   await app.fill({ Title: 'Will not spin' });
+  await app.press('More');
   await app.press('Item: None');
   await app.press('Washing machine');
   await app.press('Save');
@@ -102,4 +103,31 @@ test('an expense takes rotated, huge and transparent pictures, and says why it c
   expect((await downloadBy(app, 'Share photo')).toString('latin1')).not.toMatch(/Exif|Elm Street/);
   await app.open('/settings');
   await expect(app.screen).toContainText(/2 photos on this phone0\.\d MB/);
+});
+
+test('a trip’s receipt stays with its expense, and a note’s photo shows on its card', async ({
+  app,
+  page,
+}) => {
+  await app.open('/items/shopping');
+  const picture = await drawPicture(page, { width: 60, height: 90 });
+  await app.fill({ 'One line': 'Milk' });
+  await app.press('Add to list');
+  await app.role('checkbox', 'Milk').click();
+  await app.press('Finish trip');
+  await app.press('More');
+  await givePhoto(app, 'Take photo', picture);
+  await app.fill({ 'Receipt total': '2.40' });
+  await app.press('Save');
+  await app.goTo('Home');
+  await app.press(/1 photo/);
+  await expect(app.button('Photo 1 of 1')).toBeVisible();
+  await app.press('Close');
+
+  await app.press('Add first note');
+  await app.fill({ Title: 'Fuse box' });
+  await givePhoto(app, 'Add photo', picture);
+  await app.press('Save');
+  await app.goTo('Records', 'Notes');
+  await expect.poll(() => sizeOf(app.button(/^Fuse box/).locator('img'))).toEqual([60, 90]);
 });

@@ -7,6 +7,7 @@ import { PhotosField } from '@/components/photos/photos-field';
 import { AmountField, ChoiceField, DayField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormScreen } from '@/components/ui/form/form-screen';
+import { MoreFields } from '@/components/ui/form/more-fields';
 import { type ShownRepair, REPAIR_STATUSES } from '@/domain/records/repair';
 import { useDeleteRepair, useSaveRepair } from '@/hooks/records/use-repairs';
 import { useForm, useRecordId } from '@/hooks/use-form';
@@ -90,13 +91,7 @@ export function RepairForm({ repair, itemId: firstItemId }: Props): ReactElement
           />
         ))}
         <AmountField optional form={form} name="cost" label={t('repairs.cost')} />
-        <PhotosField form={form} name="photos" label={t('photos.label')} />
       </FormGroup>
-      <RepairItem
-        itemId={itemId}
-        openedOn={openedOn ?? today}
-        onChange={(picked) => form.set('itemId', picked)}
-      />
       <FormGroup>
         <ChoiceField
           form={form}
@@ -107,6 +102,14 @@ export function RepairForm({ repair, itemId: firstItemId }: Props): ReactElement
         <DayField form={form} name="openedOn" label={t('repairs.openedOn')} />
         {status === 'done' && <DayField form={form} name="closedOn" label={t('repairs.closedOn')} />}
       </FormGroup>
+      <MoreFields form={form} names={['photos']} open={initial.itemId !== null || initial.photos.length > 0}>
+        <RepairItem
+          itemId={itemId}
+          openedOn={openedOn ?? today}
+          onChange={(picked) => form.set('itemId', picked)}
+        />
+        <PhotosField form={form} name="photos" label={t('photos.label')} />
+      </MoreFields>
       {repair && <RepairExpense repair={repair} edited={isDirty} />}
     </FormScreen>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { Button } from '@/components/ui/button';
-import { FormGroup } from '@/components/ui/form/form-group';
+import { Divided } from '@/components/ui/card';
 import { PickerRow } from '@/components/ui/form/rows';
 import { Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -27,7 +27,7 @@ export function RepairItem({ itemId, openedOn, onChange }: Props): ReactElement 
   const { t } = useTranslation();
   const papers = usePapers(itemId);
   return (
-    <FormGroup>
+    <Divided inset="text">
       <PickerRow
         label={t('warranty.item')}
         shown={papers?.name ?? null}
@@ -48,6 +48,6 @@ export function RepairItem({ itemId, openedOn, onChange }: Props): ReactElement 
           )}
         </Stack>
       )}
-    </FormGroup>
+    </Divided>
   );
 }
