@@ -23,7 +23,7 @@ test('a birthday decades back counts its years, says when it warns, and can be d
   await expect(app.screen).toContainText('Included in the reminder from Sat, Mar 13');
   await app.press('Save');
 
-  await row(app, 'in 7 days, 40 years').click();
+  await row(app, '40 years in 7 days').click();
   await row(app, '#family').click();
   await app.press('Delete');
   await expect(app.button('Add first date')).toBeVisible();
@@ -199,7 +199,7 @@ test('a lunar birthday is entered by its lunar day, and joined by dates from a f
   await app.press('Save');
   await expect(app.sheet).toBeHidden();
   await app.press('Save');
-  await expect(row(app, 'Grandma')).toContainText(/Sep 3 · Lunar month 8, day 3.*77 years/);
+  await expect(row(app, 'Grandma')).toContainText(/Sep 3 · 77 years.*Lunar month 8, day 3/);
 
   await app.press('Add');
   await app.fill({ Title: 'New Year' });

@@ -8,7 +8,7 @@ import type { CountedDate } from '@/domain/records/date-event';
 import { useFormat } from '@/hooks/use-settings';
 import { shortened, tidy } from '@/utils/text';
 
-import { countWords, lunarWords } from './count-words';
+import { distanceWords, lunarWords } from './count-words';
 import { DayLeaf } from './day-leaf';
 
 const NOTE_GLIMPSE = 80;
@@ -28,8 +28,12 @@ export function DateRow({ date, detailed, onPress }: Props): ReactElement {
     <Row
       icon={<DayLeaf day={date.day} faded={past} />}
       title={date.title}
-      caption={[format.dayWithWeekday(date.day), date.time && format.time(date.time)]}
-      figure={countWords(t, date)}
+      caption={[
+        format.dayWithWeekday(date.day),
+        date.time && format.time(date.time),
+        date.years > 0 && t('dates.years', { count: date.years }),
+      ]}
+      figure={distanceWords(t, date.days)}
       figureTone={past ? 'secondary' : 'accentText'}
       onPress={onPress}
     >
