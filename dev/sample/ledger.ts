@@ -51,7 +51,7 @@ const ONE_OFFS: Spent[] = [
   ['School trip', 'education', 8500, 96],
   ['Cottage by the lake', 'travel', 68000, 151],
   ['Bike service', 'transport', 7200, 240],
-  ['Vacuum cleaner', 'household', 21900, 310],
+  ['Bookshelf', 'household', 21900, 310],
 ];
 
 const EARNED: Spent[] = [
