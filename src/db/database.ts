@@ -87,7 +87,9 @@ function createDatabase(connection: Connection, { clock, newId }: Surroundings):
       return { rows: method === 'get' ? (rows[0] as SqlValue[]) : rows };
     }),
     recall(query, today, args) {
-      const read = (own?: Note): ReturnType<typeof query> => query({ ...accessFor(own), today }, ...args);
+      // One of Drizzle's builders would run again each time that it is awaited.
+      const read = (own?: Note): ReturnType<typeof query> =>
+        Promise.resolve(query({ ...accessFor(own), today }, ...args));
       return note ? changes.answers.recall(query, JSON.stringify([today, args]), read, note) : read();
     },
   });

@@ -27,17 +27,15 @@ const textOf = ([kind, id, name]: Label<string | null>): string =>
   (kind === 'jar' ? jarName(i18n.t, { kind: id as 'reward', name }) : categoryName(i18n.t, { id, name }));
 
 const listStoredLabels = remembered(({ db }) =>
-  db
-    .values<Label<string | null>>(
-      sql`
+  db.values<Label<string | null>>(
+    sql`
     SELECT iif(${categories.scope} = 'place', 'place', 'category'), ${categories.id}, ${categories.name} FROM ${categories}
     UNION ALL SELECT 'bill', ${bills.id}, ${bills.name} FROM ${bills}
     UNION ALL SELECT 'outfit', ${outfits.id}, ${outfits.name} FROM ${outfits}
     UNION ALL SELECT 'jar', ${jars.id}, ${jars.name} FROM ${jars}
     UNION ALL SELECT DISTINCT 'jar', ${jarMoves.jarId}, ${jarMoves.note} FROM ${jarMoves}
       WHERE ${and(isNotNull(jarMoves.note), isNull(jarMoves.cravingId))}`,
-    )
-    .execute(),
+  ),
 );
 
 async function listLabels(reader: Reader): Promise<Label<string>[]> {
