@@ -1,4 +1,4 @@
-import { and } from 'drizzle-orm';
+import { and, sql } from 'drizzle-orm';
 
 import { readTags } from '@/domain/field-rules';
 import { type Expense, kindOf } from '@/domain/ledger/expense';
@@ -39,6 +39,15 @@ export async function refileEntries(writer: Writer, wanted: Refiled): Promise<Re
     moves.map(({ entry, categoryId }) => ({ ...entry, categoryId })),
   );
   return moves.length > 0 ? moves.map(({ entry: { id, categoryId } }) => ({ id, categoryId })) : null;
+}
+
+/** The same, and a refund goes along with its expense unless it was given a category of its own. */
+export async function refileWithRefunds(writer: Writer, wanted: Refiled): Promise<Refiled | null> {
+  const refunds = await writer.db.values<[id: string, categoryId: string]>(sql`
+    SELECT refund.id, wanted.value ->> 'categoryId' FROM json_each(${JSON.stringify(wanted)}) AS wanted
+    JOIN ${expenses} ON ${expenses.id} = wanted.value ->> 'id'
+    JOIN ${expenses} AS refund ON refund.refund_of = ${expenses.id} AND refund.category_id = ${expenses.categoryId}`);
+  return refileEntries(writer, [...refunds.map(([id, categoryId]) => ({ id, categoryId })), ...wanted]);
 }
 
 /** Adds tags to those that each entry has. */

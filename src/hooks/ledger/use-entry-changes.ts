@@ -1,12 +1,12 @@
-import { refileEntries, restoreTags, tagEntries } from '@/db/ledger/filing';
+import { refileEntries, refileWithRefunds, restoreTags, tagEntries } from '@/db/ledger/filing';
 import { splitExpense, undoSplit } from '@/db/ledger/split';
 import { restoreExpenses, trashExpenses } from '@/db/ledger/trash';
 import { useSpendingWrite } from '@/hooks/budgets/use-spending-write';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
 import { i18n } from '@/i18n/i18n';
 
-export const useRefileEntries = (): ActionOf<typeof refileEntries> =>
-  useSpendingWrite(refileEntries, {
+export const useRefileEntries = (): ActionOf<typeof refileWithRefunds> =>
+  useSpendingWrite(refileWithRefunds, {
     message: ({ length }) => i18n.t('ledger.selection.refiled', { count: length }),
     undo: refileEntries,
   });

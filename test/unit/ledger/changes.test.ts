@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { listEntries, sumEntries } from '@/db/ledger/entries';
 import { addExpense, amendExpense, editExpense } from '@/db/ledger/expenses';
-import { refileEntries, restoreTags, tagEntries } from '@/db/ledger/filing';
+import { refileEntries, refileWithRefunds, restoreTags, tagEntries } from '@/db/ledger/filing';
 import { getCategoryChoice, listNoteSuggestions } from '@/db/ledger/habits';
 import { sumRefunds } from '@/db/ledger/refunds';
 import { splitExpense, undoSplit } from '@/db/ledger/split';
@@ -69,7 +69,7 @@ describe('several entries', () => {
   test.each([
     [
       'change category',
-      refileEntries,
+      refileWithRefunds,
       refile,
       refileEntries,
       [{ categoryId: 'salary' }, { categoryId: 'gifts' }, { categoryId: 'gifts' }],
@@ -96,6 +96,23 @@ describe('several entries', () => {
     expect(await home.write(write, ...args)).toBeNull();
     expect(await entries()).toMatchObject([other, ...expected]);
     await home.write(undo, result);
+    expect(await dump(home)).toEqual(before);
+  });
+
+  test('take their refunds along to a new category, but for one that has its own', async () => {
+    const [{ id, categoryId }] = await spend(home, { amount: 900 });
+    const refund = { amount: 100, refund: true, refundOf: id };
+    await spend(
+      home,
+      { ...refund, categoryId },
+      { ...refund, categoryId: 'health' },
+      { ...refund, categoryId: 'gifts' },
+    );
+    const before = await dump(home);
+
+    const result = await home.write(refileWithRefunds, ...refile([id]));
+    expect((await entries()).map((entry) => entry.categoryId)).toEqual(['gifts', 'health', 'gifts', 'gifts']);
+    await home.write(refileEntries, result);
     expect(await dump(home)).toEqual(before);
   });
 

@@ -2,7 +2,7 @@ import { listCategories } from '@/db/categories';
 import { importExpenses, undoImport } from '@/db/csv/import';
 import { listEntries } from '@/db/ledger/entries';
 import { addExpense, editExpense, eraseExpense } from '@/db/ledger/expenses';
-import { refileEntries, restoreTags, tagEntries } from '@/db/ledger/filing';
+import { refileEntries, refileWithRefunds, restoreTags, tagEntries } from '@/db/ledger/filing';
 import { splitExpense, undoSplit } from '@/db/ledger/split';
 import {
   emptyTrash,
@@ -122,7 +122,7 @@ export const LEDGER = [
     effect: ledger.trash,
   },
   {
-    write: refileEntries,
+    write: refileWithRefunds,
     undo: refileEntries,
     odds: 0.4,
     choose: async (user) => ({
@@ -130,7 +130,7 @@ export const LEDGER = [
       category: await user.oneOf(listCategories, user.pick(['expense', 'expense', 'income'])),
     }),
     args: ({ entries, category }) => [entries.map(({ id }) => ({ id, categoryId: category.id }))],
-    effect: ledger.refile,
+    effect: ledger.refileWithRefunds,
   },
   {
     write: refileAlike,

@@ -88,6 +88,19 @@ export const refile = (ref, { entries, category: { id, scope } }) =>
     (now, before) => now.income === before.income && !ref.deletedCategories.includes(before.categoryId),
   );
 
+export function refileWithRefunds(ref, { entries, category }) {
+  const notes = entries.map(({ note }) => note);
+  const refunds = Object.entries(ref.expenses).flatMap(([note, { refundOf, categoryId, deletedOn }]) =>
+    notes.includes(refundOf) &&
+    !notes.includes(note) &&
+    !deletedOn &&
+    categoryId === ref.expenses[refundOf].categoryId
+      ? { note }
+      : [],
+  );
+  return refile(ref, { entries: [...entries, ...refunds], category });
+}
+
 export const tag = (ref, { entries, added }) =>
   amend(ref, entries, 'tags', ({ tags }) =>
     tags.some((own) => own.toLowerCase() === added.toLowerCase()) ? tags : [...tags, added],
