@@ -21,7 +21,13 @@ async function listOf(stored) {
   const { result } = renderHook(() => usePagedRead(query), { wrapper });
   const shows = (rows) => waitFor(() => expect(result.current.rows).toEqual(rows));
   await shows(stored.slice(0, 40));
-  return { query, shows, loadMore: () => result.current.loadMore(), refresh: () => refresh(app, client) };
+  return {
+    query,
+    shows,
+    loadMore: () => result.current.loadMore(),
+    shorten: () => result.current.shorten(),
+    refresh: () => refresh(app, client),
+  };
 }
 
 test('after a change a list reads all its pages as one, and goes on from there', async () => {
@@ -40,6 +46,19 @@ test('after a change a list reads all its pages as one, and goes on from there',
   await list.shows(range(101));
   await act(async () => list.loadMore());
   expect(list.query).toHaveBeenCalledTimes(2);
+});
+
+test('a list that is back at its top reads one page after a change, and can grow again', async () => {
+  const list = await listOf(range(100));
+  await act(async () => list.loadMore());
+  await list.shows(range(80));
+  await act(async () => list.shorten());
+  await list.shows(range(40));
+
+  await act(list.refresh);
+  expect(list.query).toHaveBeenLastCalledWith(null, { offset: 0, limit: 40 });
+  await act(async () => list.loadMore());
+  await list.shows(range(80));
 });
 
 test('a page that is on its way during a change is not joined to the rows from before it', async () => {
