@@ -30,7 +30,10 @@ test('twelve weekly shops with no eating logged leave stock true', async ({ app 
     await app.page.evaluate(() => window.controls.tickWholeList());
     await app.press('Finish trip');
     // The only tap that is spent on stock in all these weeks.
-    if (week === 0) await app.role('switch', 'Usual dates').click();
+    if (week === 0) {
+      await app.press('More');
+      await app.role('switch', 'Usual dates').click();
+    }
     if (week === 0) await expect(app.screen).toContainText('Until about');
     if (week === 2) await expect(app.role('group', 'The old one is gone')).toContainText('Eggs');
     await app.press('Save');

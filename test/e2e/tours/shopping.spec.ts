@@ -9,6 +9,7 @@ tour('shopping, empty and at its limits', async ({ app, look }) => {
   await look('shopping-empty');
 
   await app.press('Add first line');
+  await app.press('More');
   await app.fill({
     Name: LONG_NAME,
     Quantity: '999999.999',

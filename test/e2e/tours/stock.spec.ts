@@ -112,6 +112,7 @@ tour('a trip that replaces earlier stock', async ({ app, look }) => {
   await app.loadSample();
   await app.page.evaluate(() => window.controls.tickWholeList());
   await app.press('Finish trip');
+  await app.press('More');
   await app.role('switch', 'Usual dates').click();
   await centre(app.role('switch', 'Usual dates'));
   await look('trip-earlier-stock');
