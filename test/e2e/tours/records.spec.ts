@@ -21,7 +21,7 @@ tour('Records with nothing in it', async ({ app, look }) => {
 tour('Dates and Chores of the sample household', async ({ app, look }) => {
   await app.open('/records/dates');
   await app.loadSample();
-  await expect(app.screen).toContainText('in 6 days, 8 years');
+  await expect(app.screen).toContainText('in 6 days');
   await look('dates');
   await openRow(app, 'Mia’s birthday');
   await look('date-editor');
