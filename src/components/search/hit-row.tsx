@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { BillIcon } from '@/components/bills/bill-icon';
 import { cycleWords } from '@/components/chores/cycle-words';
 import { CravingSheet } from '@/components/cravings/craving-sheet';
-import { DayLeaf } from '@/components/dates/day-leaf';
+import { DateRow } from '@/components/dates/date-row';
 import { ExpenseRow } from '@/components/ledger/expense-row';
 import { GoodPicture } from '@/components/pictures/good-picture';
 import { IconDisc } from '@/components/ui/icon';
 import { Row } from '@/components/ui/row';
 import { PiecePicture } from '@/components/wardrobe/piece-picture';
 import { SIZE } from '@/constants/theme';
+import { countOf } from '@/domain/records/date-event';
 import type { Hit } from '@/domain/search';
 import { useNavigator, useOpenSegment } from '@/hooks/use-navigator';
-import { useFormat } from '@/hooks/use-settings';
+import { useFormat, useToday } from '@/hooks/use-settings';
 import { amountText } from '@/i18n/ledger-text';
 import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
@@ -25,6 +26,7 @@ import { LineHit } from './line-hit';
 export function HitRow({ hit: { group, record }, typed }: { hit: Hit; typed: string }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const navigator = useNavigator();
   const openSegment = useOpenSegment();
   const { id } = record;
@@ -63,10 +65,9 @@ export function HitRow({ hit: { group, record }, typed }: { hit: Hit; typed: str
       );
     case 'dates':
       return (
-        <Row
-          icon={<DayLeaf day={record.date} />}
-          title={record.title}
-          caption={[format.fullDay(record.date), hashed(record.tags)]}
+        <DateRow
+          detailed
+          date={{ ...record, ...countOf(record, today) }}
           onPress={() => navigator.navigate('DateEditor', { id })}
         />
       );
