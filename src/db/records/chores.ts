@@ -5,7 +5,7 @@ import { dropsTodaysTask, lacksWeekday, rescheduled } from '@/domain/records/cho
 import { found, RuleError } from '@/domain/rule-error';
 import type { Day } from '@/utils/days';
 
-import type { Reader, Writer } from '../database';
+import { type Reader, remembered, type Writer } from '../database';
 import { withTakers } from '../people/turns';
 import { type Removed, removeRows } from '../removal';
 import { chores, choreTasks } from '../schema/chores';
@@ -41,11 +41,12 @@ async function selectChores(reader: Reader, where: SQL): Promise<TrackedChore[]>
 }
 
 /** All but those that happened once and are over, which only Search still finds. */
-export const listChores = (reader: Reader): Promise<TrackedChore[]> =>
+export const listChores = remembered((reader) =>
   selectChores(
     reader,
     sql`${chores.cycle} <> 'once' OR coalesce(${lastSettled(reader.today)}, '') < ${chores.startsOn}`,
-  );
+  ),
+);
 
 export async function getChore(reader: Reader, id: string): Promise<TrackedChore | null> {
   return (await selectChores(reader, eq(chores.id, id)))[0] ?? null;

@@ -8,7 +8,7 @@ import {
   soonestOf,
 } from '@/domain/records/date-event';
 
-import type { Reader, Writer } from '../database';
+import { type Reader, remembered, type Writer } from '../database';
 import { type Removed, removeRows } from '../removal';
 import { dateEvents } from '../schema/dates';
 import { searchTextFor } from '../schema/traits';
@@ -17,12 +17,13 @@ export const listDateEvents = ({ db }: Reader): Promise<DateEvent[]> =>
   db.select().from(dateEvents).orderBy(dateEvents.createdAt);
 
 /** Those that can still fall, which spares Home and the reminder years of past ones. */
-export const listDatesAhead = ({ db, today }: Reader): Promise<DateEvent[]> =>
+export const listDatesAhead = remembered(({ db, today }): Promise<DateEvent[]> =>
   db
     .select()
     .from(dateEvents)
     .where(or(eq(dateEvents.yearly, true), gte(dateEvents.date, today)))
-    .orderBy(dateEvents.createdAt);
+    .orderBy(dateEvents.createdAt),
+);
 
 /** The dates of the next day that has any. Null while the household has no dates at all. */
 export async function listNextDates(reader: Reader): Promise<CountedDate[] | null> {

@@ -190,6 +190,8 @@ test('no query reads through the history, and catching up is three statements fo
   home.clock.set('2027-01-09');
   expect(await statementsOf(home, () => home.write(createTodaysTasks))).toHaveLength(3);
   expect(await home.read(listTodaysTasks)).toHaveLength(200);
+  expect(await statementsOf(home, () => home.read(listChores))).toEqual([]);
+  await home.sql('SELECT 1');
   expect(await tablesScannedBy(home, () => Promise.all([home.read(listTodaysTasks), tick()]))).toEqual([
     'chores',
   ]);
