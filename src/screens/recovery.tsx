@@ -11,7 +11,6 @@ import { Card } from '@/components/ui/card';
 import { Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/theme';
-import { RuleError } from '@/domain/rule-error';
 import { describeFailure, useRebuild, useShareRawFile } from '@/hooks/backup/use-recovery';
 import { useBack } from '@/hooks/use-back';
 import { themedStyles } from '@/hooks/use-theme';
@@ -32,7 +31,7 @@ export function RecoveryScreen({ services, error, retry }: Props): ReactElement 
   const flow = useRebuild(services, retry);
   useBack(flow.preview !== null, flow.cancel);
 
-  const explained = error instanceof RuleError;
+  const { message, detail } = describeFailure(error);
   return (
     <View role="main" style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
       <Text role="heading" aria-level={1} variant="sheetTitle" style={styles.title}>
@@ -43,10 +42,15 @@ export function RecoveryScreen({ services, error, retry }: Props): ReactElement 
       ) : (
         <ScrollView contentContainerStyle={styles.content}>
           <Card padded>
-            <Text variant="prose">{describeFailure(error)}</Text>
-            {!explained && <Caption selectable>{String(error)}</Caption>}
+            <Text variant="prose">{message}</Text>
+            {detail ? <Caption selectable>{detail}</Caption> : null}
             <Stack>
-              <Button icon="refresh" label={t('backup.recovery.retry')} onPress={retry} />
+              <Button
+                variant={detail ? 'primary' : 'secondary'}
+                icon="refresh"
+                label={t('backup.recovery.retry')}
+                onPress={retry}
+              />
               <Button
                 variant="secondary"
                 icon="share-outline"

@@ -8,9 +8,11 @@ import { rebuildFromBackup, shareRawFile } from '@/workflows/backup/recover';
 import { type JobState, useJob } from './use-job';
 import { type RestoreFlow, useRestoreFlow } from './use-restore';
 
-export function describeFailure(error: unknown): string {
-  if (error instanceof RuleError) return describeError(error);
-  return i18n.t(isDamage(error) ? 'backup.recovery.damaged' : 'backup.recovery.explanation');
+/** Only a failure with no known cause has a `detail`, which is the error's own text. */
+export function describeFailure(error: unknown): { message: string; detail?: string } {
+  if (error instanceof RuleError) return { message: describeError(error) };
+  if (isDamage(error)) return { message: i18n.t('backup.recovery.damaged') };
+  return { message: i18n.t('backup.recovery.explanation'), detail: String(error) };
 }
 
 export function useShareRawFile(services: Services): [state: JobState, run: () => void] {
