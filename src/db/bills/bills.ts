@@ -2,11 +2,11 @@ import { and, eq, gt, isNull, lt, lte, or, type SQL, sql } from 'drizzle-orm';
 
 import type { Bill, BillDraft } from '@/domain/bills/bill';
 import { CLOCK_LEEWAY } from '@/domain/bills/catch-up';
-import { endOfPast, firstTurnOf, isSameInterval, movedDays, waitingEarly } from '@/domain/bills/schedule';
+import { endOfPast, firstTurnOf, isSameInterval, movedDays } from '@/domain/bills/schedule';
 import { found } from '@/domain/rule-error';
 import { addDays } from '@/utils/days';
 
-import type { Writer } from '../database';
+import type { Reader, Writer } from '../database';
 import { restoreRecords } from '../linked-expenses/record';
 import { type Removed, removeRows } from '../removal';
 import { getBill } from './due';
@@ -17,6 +17,13 @@ type Edited = Omit<Bill, 'active'>;
 
 const waitsFor = (id: string, condition: SQL): SQL | undefined =>
   and(eq(billInstances.billId, id), isPending, condition);
+
+/** The amounts of what waits before its day, even if the screens hide that as a wrong clock's work. */
+const earlyAmountsOf = ({ db, today }: Reader, id: string): Promise<Pick<Bill, 'amount'>[]> =>
+  db
+    .select({ amount: billInstances.amount })
+    .from(billInstances)
+    .where(waitsFor(id, gt(billInstances.dueDate, today)));
 
 /** Closes the bill's past, and lets its template decide all that comes. Not so under a clock that is far behind. */
 async function startAfresh({ db, today }: Writer, bill: Edited): Promise<void> {
@@ -70,10 +77,8 @@ export async function saveBill(writer: Writer, draft: BillDraft, alsoWaiting = f
     .onConflictDoUpdate({ target: bills.id, set: fields });
 
   if (saved && alsoWaiting) await changeWaiting(writer, saved, edited);
-  if (
-    saved &&
-    (!keepsTurns || [saved, ...waitingEarly(saved, today)].some(({ amount }) => amount !== edited.amount))
-  )
+  const priced = saved ? [saved, ...(await earlyAmountsOf(writer, saved.id))] : [];
+  if (priced.some(({ amount }) => amount !== edited.amount) || (saved && !keepsTurns))
     await startAfresh(writer, edited);
   await addDueInstances(writer);
 }
@@ -83,7 +88,7 @@ export async function pauseBill(writer: Writer, id: string): Promise<string | nu
   const bill = await getBill(writer, id);
   if (!bill?.active) return null;
   await writer.db.update(bills).set({ active: false }).where(eq(bills.id, id));
-  if (waitingEarly(bill, writer.today).length > 0) await startAfresh(writer, bill);
+  if ((await earlyAmountsOf(writer, id)).length > 0) await startAfresh(writer, bill);
   return id;
 }
 

@@ -46,7 +46,7 @@ export interface TrackedBill extends Bill {
   caughtUpTo: Day | null;
   /** The day, by the phone's clock, on which it was made, resumed or given new turns. */
   scheduledOn: Day | null;
-  /** The day on which the clock was found far behind those two. */
+  /** The day on which the clock was found behind those two, by far or across a change of amount. */
   clockBackOn: Day | null;
   /** Its instances from the month that it has reached on. */
   recent: Pick<BillInstance, 'dueDate' | 'status' | 'amount'>[];

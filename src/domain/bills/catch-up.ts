@@ -12,13 +12,13 @@ import {
 
 import type { Span } from '../months';
 import type { Schedule, TrackedBill } from './bill';
-import { endOfPast, firstTurnOf, isTaken, type Start, startFrom, turnsUntil } from './schedule';
+import { endOfPast, firstTurnOf, isTaken, type Start, startFrom, turnsUntil, waitingEarly } from './schedule';
 
 // A clock that is behind a bill's own dates is wrong now, or was wrong before, and one look cannot tell
 // which. So the first such day changes no instance. If the app is opened on a later day that is still
 // behind, the household lives there, and what the other date did is taken back.
 
-/** By how many days the clock may go back with what has fallen due left standing, as after a flight. */
+/** By how many days the clock may go back with what has fallen due left standing, as after a flight, if its amount holds. */
 export const CLOCK_LEEWAY = 31;
 
 /** A schedule that was set this many days before the household began was set by a wrong clock. */
@@ -83,7 +83,8 @@ function corrected(bill: TrackedBill, today: Day, startedOn: Day): Corrected {
   if (clockBackOn !== null && clockBackOn < today) {
     return { bill: byTheClock(bill), mistaken: { from: addDays(clockBackOn, 1), to: LAST_DAY } };
   }
-  return noting(daysBetween(today, reached) > CLOCK_LEEWAY ? today : null);
+  const holdsOldAmount = waitingEarly(bill, today).some(({ amount }) => amount !== bill.amount);
+  return noting(holdsOldAmount || daysBetween(today, reached) > CLOCK_LEEWAY ? today : null);
 }
 
 export interface CaughtUp extends Corrected {

@@ -85,6 +85,22 @@ test('an amount that was changed under a clock a month ahead reaches the next tu
   expect(await home.waitingAmounts()).toEqual([1000, 1200, 1200]);
 });
 
+test('an amount that was changed under a clock a month ahead shows at once, and holds from the second day', async () => {
+  await home.saveRent({ amount: 1000 });
+  await whilePhoneSays('2027-02-05', () => home.saveRent({ amount: 1200 }));
+  expect(await home.nextRent()).toMatchObject({ dueDate: '2027-02-01', amount: 1200 });
+  await home.openOn('2027-01-09');
+  await home.openOn('2027-03-10');
+  expect(await home.waitingAmounts()).toEqual([1000, 1200, 1200]);
+});
+
+test('a flight back over the day on which a bill fell due and was repriced leaves what it fell due at', async () => {
+  await home.saveRent({ amount: 1000 });
+  await whilePhoneSays('2027-02-01', () => home.saveRent({ amount: 1200 }), '2027-01-31');
+  await home.openOn('2027-02-01');
+  expect(await home.waitingAmounts()).toEqual([1000, 1000]);
+});
+
 test('a bill paused a year ahead is paused from now', async () => {
   await home.saveRent();
   await whilePhoneSays(YEAR_AHEAD, () => home.write(pauseBill, 'rent'));

@@ -22,6 +22,7 @@ function takeBackWrongDates({ today, began }, bill) {
   const { backOn, setOn } = bill;
   const reached = bill.upTo > setOn ? bill.upTo : setOn;
   bill.backOn = null;
+  const isRepriced = earlyDuesOf({ today }, bill).some(({ amount }) => amount !== bill.amount);
   if (today < began) return;
   if (daysFrom(setOn, began) > 183) {
     while (turnOf(bill, 0) <= eveOf(bill, today)) startOn(bill, turnOf(bill, 1));
@@ -30,7 +31,7 @@ function takeBackWrongDates({ today, began }, bill) {
   } else if (backOn && backOn < today && today < reached) {
     Object.assign(bill, asIfRight(bill, backOn), { upTo: eveOf(bill, backOn) });
     dropPending(bill, (day) => day > backOn);
-  } else if (daysFrom(today, reached) > 31) bill.backOn = today;
+  } else if (daysFrom(today, reached) > (isRepriced ? 0 : 31)) bill.backOn = today;
 }
 
 function asIfRight(stored, backOn = stored.backOn) {
@@ -96,10 +97,8 @@ function changeWaiting({ today }, bill, saved) {
     dropPending(bill, (day) => day < startOf(bill));
 }
 
-const earlyDuesOf = (ref, { dues, backOn }) =>
-  Object.entries(dues).flatMap(([day, due]) =>
-    due.status === 'pending' && day > ref.today && day <= (backOn ?? day) ? due : [],
-  );
+const earlyDuesOf = (ref, { dues }) =>
+  Object.entries(dues).flatMap(([day, due]) => (due.status === 'pending' && day > ref.today ? due : []));
 
 export function save(ref, { id, alsoWaiting, income, amount, categoryId, ...schedule }) {
   addDue(ref);
