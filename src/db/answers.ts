@@ -19,11 +19,7 @@ export class Answers {
   ): Promise<Result> {
     const answers = this.byQuery.get(query) ?? new Map<string, Answer>();
     const statements: string[] = [];
-    // Drizzle's statements are no true promises, and run again each time that they are awaited.
-    const answer = answers.get(question) ?? {
-      statements,
-      result: Promise.resolve(read((sql) => statements.push(sql))),
-    };
+    const answer = answers.get(question) ?? { statements, result: read((sql) => statements.push(sql)) };
     this.byQuery.set(query, answers.set(question, answer));
     try {
       return (await answer.result) as Result;

@@ -8,7 +8,7 @@ import type { Span } from '@/domain/months';
 import { found } from '@/domain/rule-error';
 import type { Day } from '@/utils/days';
 
-import type { Page, Reader } from '../database';
+import { type Page, type Reader, remembered } from '../database';
 import { isPending, listStoredBills } from './instances';
 import { liveBetween, netTotal } from '../ledger/sums';
 import { ledgerTotalOf } from '../linked-expenses/parts';
@@ -33,11 +33,13 @@ const itsBill = eq(bills.id, billId);
 /** A pending instance does not count before its day. */
 const isDueOrSettled = (today: Day): SQL | undefined => or(not(isPending), lte(dueDate, today));
 
-export const listTrackedBills = async (reader: Reader, condition?: SQL): Promise<TrackedBill[]> =>
+const trackedWhere = async (reader: Reader, condition?: SQL): Promise<TrackedBill[]> =>
   (await listStoredBills(reader, condition)).map(byTheClock);
 
+export const listTrackedBills = remembered((reader) => trackedWhere(reader));
+
 export async function getBill(reader: Reader, id: string | undefined): Promise<BillWithPast | null> {
-  const [bill] = id === undefined ? [] : await listTrackedBills(reader, eq(bills.id, id));
+  const [bill] = id === undefined ? [] : await trackedWhere(reader, eq(bills.id, id));
   if (!bill) return null;
   const past = await reader.db
     .select({
@@ -62,10 +64,10 @@ const withComing = (pending: DueBill[], tracked: TrackedBill[], until: Day): Due
   [...pending, ...tracked.flatMap((bill) => (bill.active ? comingUntil(bill, until) : []))].sort(byDueDate);
 
 /** All bills and income that are neither confirmed nor skipped and are due by a day, the earliest first. */
-export async function listDues(reader: Reader, until: Day): Promise<DueBill[]> {
+export const listDues = remembered(async (reader, until: Day): Promise<DueBill[]> => {
   const pending = await listPending(reader, until);
   return until <= reader.today ? pending : withComing(pending, await listTrackedBills(reader), until);
-}
+});
 
 /** Those of `listDues` that are to be paid. */
 export const listBillsDue = async (reader: Reader, until: Day): Promise<DueBill[]> =>

@@ -35,7 +35,7 @@ test.each([
   }
 });
 
-test('Home’s cards and Budgets sum what is carried over once between them', async () => {
+test('Home’s cards and Budgets read the entries and the bills once between them', async () => {
   const home = await openHousehold();
   await home.write(saveBudget, 'groceries', 9000, true);
   await home.read(getHomeSpending);
@@ -43,5 +43,5 @@ test('Home’s cards and Budgets sum what is carried over once between them', as
     await home.read(readTodaysSummary, ['budgets'], 3);
     await home.read(getBudgetOverview);
   });
-  expect(statements.filter(([sql]) => sql.includes('expenses'))).toEqual([]);
+  expect(statements).toEqual([]);
 });
