@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { sharingNotes } from '@/components/people/sharing-words';
 import { Row } from '@/components/ui/row';
 import { RowActions } from '@/components/ui/row-actions';
 import type { BillInstance } from '@/domain/bills/bill';
 import { stateOf } from '@/domain/bills/instance';
+import { useDueSharing } from '@/hooks/people/use-sharing';
 import { useFormat } from '@/hooks/use-settings';
 import { amountText } from '@/i18n/ledger-text';
 
@@ -22,9 +24,11 @@ interface Props {
 export function InstanceRow({ title, instance, actions, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { people, sharing } = useDueSharing(instance);
   const state = stateOf(instance);
   const { expense, income } = instance;
   const amount = state === 'pending' ? instance.amount : instance.paid;
+  const day = instance.status === 'confirmed' && expense ? expense.date : instance.dueDate;
   const wording =
     income && state !== 'skipped'
       ? (`bills.income.states.${state}` as const)
@@ -34,9 +38,10 @@ export function InstanceRow({ title, instance, actions, onPress }: Props): React
       <Row
         icon={<BillIcon kind={instance.kind} income={income} />}
         title={title}
-        caption={t(wording, {
-          date: format.day(instance.status === 'confirmed' && expense ? expense.date : instance.dueDate),
-        })}
+        caption={[
+          t(wording, { date: format.day(day) }),
+          ...(state === 'pending' ? sharingNotes(t, people, sharing) : []),
+        ]}
         figure={amount === null ? undefined : amountText(format, { amount, income })}
         figureTone={income ? 'positive' : 'text'}
         onPress={onPress}

@@ -10,10 +10,10 @@ import { Notice } from '@/components/ui/notice';
 import { Caption } from '@/components/ui/text';
 import { type DueBill, typicalPayment } from '@/domain/bills/bill';
 import { keypadRules } from '@/domain/ledger/keypad';
-import { membersOf } from '@/domain/people/person';
+import { livedHereOn, membersOf } from '@/domain/people/person';
 import { checkExactAmounts, type Sharing } from '@/domain/people/sharing';
 import { useConfirmBills } from '@/hooks/bills/use-bills';
-import { useBillSharing, usePayers, useShareBill } from '@/hooks/people/use-sharing';
+import { useDueSharing, useShareBill } from '@/hooks/people/use-sharing';
 import { useForm } from '@/hooks/use-form';
 import { useMonths, useMonthTitle } from '@/hooks/use-months';
 import { useFormat, useToday } from '@/hooks/use-settings';
@@ -26,15 +26,16 @@ export function PaySheet({ due }: { due: DueBill }): ReactElement {
   const monthTitle = useMonthTitle();
   const confirm = useConfirmBills();
   const shareBill = useShareBill();
-  const people = usePayers() ?? [];
-  const own = useBillSharing(due.billId);
+  const { sharing: own, people: everybody } = useDueSharing(due);
+  const people = everybody.map((one) => (livedHereOn(one, due.dueDate) ? { ...one, archived: false } : one));
   const [sharing, setSharing] = useState<Sharing>();
+  const isRedivided = JSON.stringify(sharing?.division) !== JSON.stringify(own?.division);
   const { amount, date, note } = typicalPayment(due, useToday());
   const form = useForm({
     schema: (rules) => z.object(keypadRules(rules)),
     initial: { amount: format.typedMoney(amount), date, note: note ?? '' },
     async save(paid) {
-      if (sharing && sharing.division !== own?.division) checkExactAmounts(sharing, paid.amount);
+      if (sharing && isRedivided) checkExactAmounts(sharing, paid.amount);
       await confirm.attempt([{ ...paid, due, sharing }]);
     },
   });

@@ -12,7 +12,7 @@ import { themedStyles } from '@/hooks/use-theme';
 
 import { Avatar } from './avatar';
 
-export function ColourField({ form }: { form: Form<Omit<PersonDraft, 'id'>> }): ReactElement {
+export function ColourField({ form }: { form: Form<Required<Omit<PersonDraft, 'id'>>> }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [name, chosen] = useWatch({ control: form.control, name: ['name', 'colour'] });

@@ -10,12 +10,12 @@ import { Caption } from '@/components/ui/text';
 import type { Money } from '@/domain/money';
 import { type Division, totalWeightOf } from '@/domain/people/division';
 import { divisionSchema, SPLIT_MODES, type SplitMode, typedDivisionOf } from '@/domain/people/division-form';
-import type { Person } from '@/domain/people/person';
+import { leftLately, type Person } from '@/domain/people/person';
 import { usualSharingOf } from '@/domain/people/sharing';
 import { RuleError } from '@/domain/rule-error';
 import { useSetUsualSplit } from '@/hooks/people/use-sharing';
 import { useForm } from '@/hooks/use-form';
-import { useFormat } from '@/hooks/use-settings';
+import { useFormat, useToday } from '@/hooks/use-settings';
 
 import { DivisionRows } from './division-rows';
 
@@ -38,10 +38,14 @@ export function DivisionSheet(props: DivisionSheetProps): ReactElement {
   const { title, value, amount, modes = SPLIT_MODES, keeps, children, onSave } = props;
   const { t } = useTranslation();
   const format = useFormat();
+  const today = useToday();
   const setUsual = useSetUsualSplit();
   const start = value ?? usualSharingOf(props.people).division ?? { weights: [] };
   const people = props.people.filter(
-    ({ id, archived }) => !archived || start.weights.some(([named]) => named === id),
+    (one) =>
+      !one.archived ||
+      start.weights.some(([id]) => id === one.id) ||
+      (keeps === 'bill' && leftLately(one, today)),
   );
 
   const form = useForm({

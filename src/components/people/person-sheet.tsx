@@ -4,27 +4,26 @@ import { z } from 'zod';
 
 import { Button } from '@/components/ui/button';
 import { DeleteButton } from '@/components/ui/form/delete-button';
-import { SwitchField, TextField } from '@/components/ui/form/fields';
+import { DayField, SwitchField, TextField } from '@/components/ui/form/fields';
 import { FormGroup } from '@/components/ui/form/form-group';
 import { FormSheet } from '@/components/ui/form/form-sheet';
 import { Caption } from '@/components/ui/text';
-import { type Person, PERSON_COLOURS } from '@/domain/people/person';
+import { type Person, PERSON_COLOURS, PERSON_ID_LENGTH } from '@/domain/people/person';
 import {
   useArchivePerson,
   useBringPersonBack,
   useDeletePerson,
+  useEverybodysChores,
   useHasHistory,
   useSavePerson,
 } from '@/hooks/people/use-people';
 import { useForm, useRecordId } from '@/hooks/use-form';
+import { useSettings } from '@/hooks/use-settings';
 import { useSheet } from '@/hooks/use-sheet';
 import { showFailure } from '@/hooks/use-write';
 import { bestOf } from '@/utils/collections';
 
 import { ColourField } from './colour-field';
-
-/** Every shared entry repeats the ids of its people, so these are short. */
-const ID_LENGTH = 8;
 
 interface Props {
   people: readonly Person[];
@@ -35,16 +34,33 @@ interface Props {
 
 export function PersonSheet({ people, person, name = '' }: Props): ReactElement {
   const { t } = useTranslation();
-  const freshId = useRecordId(undefined).slice(-ID_LENGTH);
+  const freshId = useRecordId(undefined).slice(-PERSON_ID_LENGTH);
   const save = useSavePerson();
+  const { splitsCosts } = useSettings();
+  const choreCount = useEverybodysChores();
   const isMe = !people.some(({ id, me }) => me && id !== person?.id);
   const [rarest = 'blue'] = bestOf(
     PERSON_COLOURS,
     (one) => -people.filter(({ colour }) => colour === one).length,
   );
   const form = useForm({
-    schema: (rules) => z.object({ name: rules.name, colour: z.enum(PERSON_COLOURS), me: z.boolean() }),
-    initial: { name: person?.name ?? name, colour: person?.colour ?? rarest, me: person?.me ?? false },
+    schema: (rules) =>
+      z.object({
+        name: rules.name,
+        colour: z.enum(PERSON_COLOURS),
+        me: z.boolean(),
+        joinedOn: z.string().nullable(),
+        leftOn: z.string().nullable(),
+        joinsTurns: z.boolean(),
+      }),
+    initial: {
+      name: person?.name ?? name,
+      colour: person?.colour ?? rarest,
+      me: person?.me ?? false,
+      joinedOn: person?.joinedOn ?? null,
+      leftOn: person?.leftOn ?? null,
+      joinsTurns: !person,
+    },
     save: (values) => save.attempt({ ...values, id: person?.id ?? freshId }),
   });
   return (
@@ -61,6 +77,15 @@ export function PersonSheet({ people, person, name = '' }: Props): ReactElement 
         />
         <ColourField form={form} />
         {!isMe && !person?.archived && <SwitchField form={form} name="me" label={t('people.isMe')} />}
+        {!person && !!choreCount && (
+          <SwitchField form={form} name="joinsTurns" label={t('turns.joins', { count: choreCount })} />
+        )}
+        {splitsCosts && person?.joinedOn && (
+          <DayField form={form} name="joinedOn" label={t('people.movedIn')} hint={t('people.movedInHint')} />
+        )}
+        {splitsCosts && person?.archived && (
+          <DayField form={form} name="leftOn" label={t('people.movedOut')} hint={t('people.movedOutHint')} />
+        )}
       </FormGroup>
       {person && <Leaving person={person} />}
     </FormSheet>

@@ -9,7 +9,7 @@ import { ChoiceRow } from '@/components/ui/form/rows';
 import { membersOf } from '@/domain/people/person';
 import { takersOf } from '@/domain/people/turns';
 import type { TypedChore } from '@/domain/records/chore-fields';
-import { usePeople } from '@/hooks/people/use-people';
+import { usePeople, useSuggestedRota } from '@/hooks/people/use-people';
 import type { Form } from '@/hooks/use-form';
 import { toggled } from '@/utils/collections';
 
@@ -24,6 +24,7 @@ export function RotaFields({ form }: { form: Form<TypedChore> }): ReactElement |
   const { t } = useTranslation();
   const members = membersOf(usePeople() ?? []);
   const rota = takersOf(useWatch({ control: form.control, name: 'rota' }), members).map(({ id }) => id);
+  const suggested = useSuggestedRota() ?? members.map(({ id }) => id);
   const [chosenMode, setMode] = useState<Mode>();
   if (members.length === 0) return null;
 
@@ -33,7 +34,7 @@ export function RotaFields({ form }: { form: Form<TypedChore> }): ReactElement |
     form.set('rota', order);
   };
   const switchTo = (to: Mode): void => {
-    const everybody = [...new Set([...rota, ...members.map(({ id }) => id)])];
+    const everybody = [...new Set([...rota, ...suggested])];
     if (to !== mode) change(to, to === 'turns' ? everybody : everybody.slice(0, MODES.indexOf(to)));
   };
 

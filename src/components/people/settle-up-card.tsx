@@ -15,7 +15,6 @@ import { RepaymentSheet } from './repayment-sheet';
 
 export function SettleUpCard({ accounts, plan }: Balances): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const settled = plan.length === 0;
   return (
     <Card>
@@ -26,18 +25,7 @@ export function SettleUpCard({ accounts, plan }: Balances): ReactElement {
       {settled && (
         <Row icon={<IconDisc name="checkmark" tone="positive" />} title={t('balances.allSettled')} />
       )}
-      <Divided>
-        {plan.map((payment) => (
-          <Row
-            chevron
-            key={`${payment.fromId} ${payment.toId}`}
-            icon={<IconDisc name="arrow-forward" />}
-            title={t('balances.pays', partiesOf(accounts, payment))}
-            figure={format.money(payment.amount)}
-            onPress={() => openSheet(<RepaymentSheet accounts={accounts} draft={payment} />)}
-          />
-        ))}
-      </Divided>
+      <PaymentRows accounts={accounts} plan={plan} />
       <CardFooter>
         {!settled && <Caption>{t('balances.settleHint')}</Caption>}
         <Button
@@ -48,5 +36,25 @@ export function SettleUpCard({ accounts, plan }: Balances): ReactElement {
         />
       </CardFooter>
     </Card>
+  );
+}
+
+/** Each opens the repayment that records it. */
+export function PaymentRows({ accounts, plan }: Balances): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Divided>
+      {plan.map((payment) => (
+        <Row
+          chevron
+          key={`${payment.fromId} ${payment.toId}`}
+          icon={<IconDisc name="arrow-forward" />}
+          title={t('balances.pays', partiesOf(accounts, payment))}
+          figure={format.money(payment.amount)}
+          onPress={() => openSheet(<RepaymentSheet accounts={accounts} draft={payment} />)}
+        />
+      ))}
+    </Divided>
   );
 }

@@ -1,6 +1,7 @@
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 
 import { type DueBill, instanceId, type InstanceKey, type Payment } from '@/domain/bills/bill';
+import { sharingOfDue } from '@/domain/people/sharing';
 import { RuleError } from '@/domain/rule-error';
 
 import { among } from '../conditions';
@@ -10,7 +11,7 @@ import { addDueInstances, isAmong, isPending } from './instances';
 import { saveExpenses } from '../ledger/expenses';
 import type { Part } from '../linked-expenses/parts';
 import { eraseLinked, trashLinked } from '../linked-expenses/record';
-import { sharingsOfBills } from '../people/sharing';
+import { getBillTerms } from '../people/sharing';
 import { reinsert } from '../reinsert';
 import { billInstances, bills } from '../schema/bills';
 import { expenses } from '../schema/expenses';
@@ -49,15 +50,12 @@ export async function confirmBills(writer: Writer, payments: readonly Payment[])
     writer,
     open.flatMap(({ earlierId }) => earlierId ?? []),
   );
-  const sharings = await sharingsOfBills(
-    writer,
-    open.map(({ due }) => due.billId),
-  );
-  const entries = open.map(({ due: { billId, categoryId, income }, sharing, ...payment }) => ({
+  const terms = await getBillTerms(writer);
+  const entries = open.map(({ due, sharing, ...payment }) => ({
     ...payment,
-    ...(sharing ?? sharings.get(billId)),
-    categoryId,
-    income,
+    ...(sharing ?? sharingOfDue(terms, due)),
+    categoryId: due.categoryId,
+    income: due.income,
     refund: false,
     source: 'bill' as const,
   }));

@@ -1,9 +1,10 @@
-import { and, eq, ne, type SQL, sql } from 'drizzle-orm';
+import { and, eq, ne, not, type SQL, sql } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import { MOST_PEOPLE, type Person, type PersonDraft, personNamed } from '@/domain/people/person';
 import { found, RuleError } from '@/domain/rule-error';
 import { median } from '@/utils/collections';
+import { A_DAY_MS } from '@/utils/days';
 
 import type { Reader, Writer } from '../database';
 import { referencesTo } from '../references';
@@ -14,10 +15,13 @@ import { expenses } from '../schema/expenses';
 import { people } from '../schema/people';
 import { searchTextFor } from '../schema/traits';
 
+/** Whoever is added within this time of the first person has always lived here. Later ones move in. */
+const SETTING_UP_MS = 7 * A_DAY_MS;
+
 type Named = Pick<Person, 'id' | 'name'>;
 
 /** In the order in which they were added, the archived last. */
-export const listPeople = ({ db }: Reader, condition?: SQL): Promise<Person[]> =>
+export const listPeople = ({ db }: Reader, condition?: SQL): Promise<(Person & { createdAt: number })[]> =>
   db
     .select()
     .from(people)
@@ -47,30 +51,47 @@ function checkRoom(others: readonly Person[]): void {
     throw new RuleError('people.tooMany', { values: { limit: MOST_PEOPLE } });
 }
 
+/** A chore that all who live here do by turns, and that has room for another. */
+const isEverybodys = sql`json_array_length(${chores.rota}) BETWEEN 2 AND ${MOST_PEOPLE - 1} AND NOT EXISTS (
+  SELECT 1 FROM ${people} WHERE NOT ${people.archived} AND ${people.id} NOT IN (SELECT value FROM json_each(${chores.rota})))`;
+
+export const countEverybodysChores = async ({ db }: Reader): Promise<number> =>
+  db.$count(chores, isEverybodys);
+
 /** The first person is me, until another is said to be. */
-export async function savePerson(writer: Writer, draft: PersonDraft): Promise<void> {
-  const { db, now } = writer;
+export async function savePerson(writer: Writer, { joinsTurns, ...draft }: PersonDraft): Promise<void> {
+  const { db, now, today } = writer;
   const all = await listPeople(writer);
   const archived = all.some((person) => person.id === draft.id && person.archived);
   const others = all.filter(({ id }) => id !== draft.id);
   if (personNamed(others, draft.name)) throw new RuleError('people.nameTaken', { field: 'name' });
+  if (draft.joinedOn && draft.leftOn && draft.leftOn < draft.joinedOn)
+    throw new RuleError('people.leftFirst', { field: 'leftOn' });
   if (!archived) checkRoom(others);
 
   const me = !archived && (draft.me || !others.some((other) => other.me));
   if (me) await db.update(people).set({ me: false }).where(ne(people.id, draft.id));
   const fields = { ...draft, me, searchText: searchTextFor(people, draft) };
   const usualShare = median(others.flatMap((other) => (other.archived ? [] : other.usualShare))) || 1;
+  const joinedOn =
+    draft.joinedOn ?? (others.some(({ createdAt }) => createdAt < now - SETTING_UP_MS) ? today : null);
+  if (joinsTurns) {
+    await db
+      .update(chores)
+      .set({ rota: sql`json_insert(${chores.rota}, '$[#]', ${draft.id})` })
+      .where(and(isEverybodys, not(mentions(chores.rota, draft.id))));
+  }
   await db
     .insert(people)
-    .values({ ...fields, archived, usualShare, createdAt: now })
+    .values({ ...fields, archived, joinedOn, usualShare, createdAt: now })
     .onConflictDoUpdate({ target: people.id, set: fields });
 }
 
 /** Gives the id back for Undo, or null if they were archived already. */
-export async function archivePerson({ db }: Writer, { id }: Named): Promise<string | null> {
+export async function archivePerson({ db, today }: Writer, { id }: Named): Promise<string | null> {
   const [person] = await db
     .update(people)
-    .set({ archived: true })
+    .set({ archived: true, leftOn: today })
     .where(and(eq(people.id, id), eq(people.archived, false)))
     .returning();
   if (person?.me) throw new RuleError('people.meStays');
@@ -83,7 +104,7 @@ export async function bringPersonBack(writer: Writer, id: string): Promise<void>
   checkRoom(all);
   await writer.db
     .update(people)
-    .set({ archived: false, me: !all.some(({ me }) => me) })
+    .set({ archived: false, leftOn: null, me: !all.some(({ me }) => me) })
     .where(eq(people.id, id));
 }
 

@@ -1,11 +1,14 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
+import { type Expense, refundAfterEdit } from '@/domain/ledger/expense';
 import type { Division } from '@/domain/people/division';
 import type { Person } from '@/domain/people/person';
-import { asBillsOwn, NOT_SHARED, type Sharing, sharingToday } from '@/domain/people/sharing';
+import { asBillsOwn, type BillTerms, type Sharing } from '@/domain/people/sharing';
+import { found } from '@/domain/rule-error';
 
 import { among } from '../conditions';
 import type { Reader, Writer } from '../database';
+import { withOddCents } from './odd-cents';
 import { listPeople } from './people';
 import { expenseColumns } from '../ledger/entries';
 import { saveExpenses } from '../ledger/expenses';
@@ -26,19 +29,15 @@ export async function setUsualSplit({ db }: Writer, { weights }: Division): Prom
     .where(eq(people.archived, false));
 }
 
-/** How a payment of each bill is shared unless the user says otherwise. Income is never shared. */
-export async function sharingsOfBills(reader: Reader, ids: readonly string[]): Promise<Map<string, Sharing>> {
+export async function getBillTerms(reader: Reader): Promise<BillTerms> {
   const payers = await listPayers(reader);
-  if (payers.length === 0) return new Map();
-  const own = await reader.db
+  if (payers.length === 0) return { people: [], own: {} };
+  const stored = await reader.db
     .select({ id: bills.id, paidBy: bills.paidBy, division: bills.division })
     .from(bills)
-    .where(and(among(bills.id, ids), eq(bills.income, false)));
-  return new Map(own.map((bill) => [bill.id, sharingToday(bill, payers)]));
+    .where(eq(bills.income, false));
+  return { people: payers, own: Object.fromEntries(stored.map(({ id, ...sharing }) => [id, sharing])) };
 }
-
-export const getBillSharing = async (reader: Reader, id: string): Promise<Sharing> =>
-  (await sharingsOfBills(reader, [id])).get(id) ?? NOT_SHARED;
 
 export async function shareBill({ db }: Writer, id: string, sharing: Sharing): Promise<void> {
   await db.update(bills).set(asBillsOwn(sharing)).where(eq(bills.id, id));
@@ -46,19 +45,37 @@ export async function shareBill({ db }: Writer, id: string, sharing: Sharing): P
 
 export type Reshared = (Sharing & { id: string })[];
 
-const termsOf = ({ paidBy, division }: Sharing): string => JSON.stringify([paidBy, division?.weights]);
+const termsOf = ({ paidBy, division }: Partial<Sharing>): string =>
+  JSON.stringify([paidBy, division?.weights]);
 
-/** Shares each expense as told, and passes over income. Gives what that replaced, so it is its own Undo. */
+/**
+ * Shares each expense as told, with its refunds, and passes over income. Gives what that replaced, so it is
+ * its own Undo.
+ */
 export async function shareEntries(writer: Writer, wanted: Reshared): Promise<Reshared | null> {
   const sharingOf = new Map(wanted.map((sharing) => [sharing.id, sharing]));
-  const stored = await writer.db
-    .select(expenseColumns)
-    .from(expenses)
-    .where(and(among(expenses.id, [...sharingOf.keys()]), eq(expenses.income, false)));
+  const expensesWhere = (condition: SQL): Promise<Expense[]> =>
+    writer.db
+      .select(expenseColumns)
+      .from(expenses)
+      .where(and(condition, eq(expenses.income, false)));
+
+  const stored = await expensesWhere(among(expenses.id, [...sharingOf.keys()]));
   const entries = stored.filter((entry) => termsOf(entry) !== termsOf(sharingOf.get(entry.id) ?? entry));
-  await saveExpenses(
+  if (entries.length === 0) return null;
+  const shared = await withOddCents(
     writer,
     entries.map((entry) => ({ ...entry, ...sharingOf.get(entry.id) })),
   );
-  return entries.length > 0 ? entries.map(({ id, paidBy, division }) => ({ id, paidBy, division })) : null;
+
+  const ids = entries.map(({ id }) => id);
+  const refunds = (await expensesWhere(among(expenses.refundOf, ids))).filter(({ id }) => !sharingOf.has(id));
+  const following = refunds.flatMap((refund) => {
+    const place = ids.indexOf(found(refund.refundOf));
+    const followed = refundAfterEdit(refund, found(entries[place]), found(shared[place]));
+    return termsOf(followed) === termsOf(refund) ? [] : followed;
+  });
+  await saveExpenses(writer, [...shared, ...following]);
+  // Those that stay are named too, or a refund among them could follow the Undo.
+  return [...stored, ...refunds].map(({ id, paidBy = null, division = null }) => ({ id, paidBy, division }));
 }

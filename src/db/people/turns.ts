@@ -1,8 +1,9 @@
-import { and, between, count, eq, isNotNull } from 'drizzle-orm';
+import { and, between, count, eq, isNotNull, ne } from 'drizzle-orm';
 
 import { membersOf, type Person } from '@/domain/people/person';
 import { rotaFrom, takersOf, TALLY_DAYS } from '@/domain/people/turns';
 import type { TrackedChore } from '@/domain/records/chore';
+import { bestOf } from '@/utils/collections';
 import { addDays, type Day } from '@/utils/days';
 
 import type { Reader, Writer } from '../database';
@@ -57,6 +58,20 @@ export async function followTask(
     .update(chores)
     .set({ rota: turnOf && doneBy === turnOf ? rotaFrom(before, turnOf, 1) : before })
     .where(eq(chores.id, choreId));
+}
+
+/** The members' round from the one who is next in the fewest chores, so that new chores do not all fall on one. */
+export async function suggestRota(reader: Reader): Promise<string[]> {
+  const members = membersOf(await listPeople(reader));
+  if (members.length === 0) return [];
+  const rotas = await reader.db.select({ rota: chores.rota }).from(chores).where(ne(chores.cycle, 'once'));
+  const next = rotas.map(({ rota }) => takersOf(rota, members)[0]);
+  const [idlest] = bestOf(members, (member) => -next.filter((taker) => taker === member).length);
+  return rotaFrom(
+    members.map(({ id }) => id),
+    idlest?.id ?? '',
+    0,
+  );
 }
 
 export type Tally = (Person & { done: number })[];

@@ -1,10 +1,11 @@
 import { foldKey } from '@/utils/text';
 
+import type { InstanceKey } from '../bills/bill';
 import type { ExpenseDraft } from '../ledger/expense';
 import type { Money } from '../money';
 import { RuleError } from '../rule-error';
 import { type Division, totalWeightOf } from './division';
-import { membersOf, type Person } from './person';
+import { livedHereOn, membersOf, type Person } from './person';
 
 /** On an entry, both are set or neither is. On a bill, one that is null follows the household's usual. */
 export interface Sharing {
@@ -50,6 +51,19 @@ export function sharingToday({ paidBy, division }: Partial<Sharing>, people: rea
     paidBy: paidBy && ids.includes(paidBy) ? paidBy : usual.paidBy,
     division: weights.length > 0 ? { weights, exact: division?.exact } : usual.division,
   };
+}
+
+/** All that decides how bills are shared. */
+export interface BillTerms {
+  people: Person[];
+  /** By bill. Income is never shared, and is not here. */
+  own: Record<string, Sharing>;
+}
+
+/** How a payment is shared unless the user says otherwise: among those who lived here when it fell due. */
+export function sharingOfDue({ people, own }: BillTerms, { billId, dueDate }: InstanceKey): Sharing {
+  const then = people.map((person) => ({ ...person, archived: !person.me && !livedHereOn(person, dueDate) }));
+  return own[billId] ? sharingToday(own[billId], then) : NOT_SHARED;
 }
 
 /** As a bill keeps it. One that is not shared is for nobody. */

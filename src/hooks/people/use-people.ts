@@ -1,12 +1,13 @@
 import {
   archivePerson,
   bringPersonBack,
+  countEverybodysChores,
   deletePerson,
   hasHistory,
   listPeople,
   savePerson,
 } from '@/db/people/people';
-import { type Tally, tallyChores } from '@/db/people/turns';
+import { suggestRota, type Tally, tallyChores } from '@/db/people/turns';
 import { restoreRows } from '@/db/removal';
 import type { Person } from '@/domain/people/person';
 import { useRead } from '@/hooks/use-read';
@@ -16,6 +17,8 @@ import { i18n } from '@/i18n/i18n';
 export const usePeople = (): Person[] | undefined => useRead(listPeople);
 
 export const useHasHistory = (id: string): boolean | undefined => useRead(hasHistory, id);
+
+export const useEverybodysChores = (): number | undefined => useRead(countEverybodysChores);
 
 export const useSavePerson = (): ActionOf<typeof savePerson> => useWrite(savePerson);
 
@@ -33,5 +36,7 @@ export const useDeletePerson = (): ActionOf<typeof deletePerson> =>
     undo: restoreRows,
     untilNextWrite: true,
   });
+
+export const useSuggestedRota = (): string[] | undefined => useRead(suggestRota);
 
 export const useChoreTally = (): Tally | undefined => useRead(tallyChores);

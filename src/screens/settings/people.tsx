@@ -18,15 +18,21 @@ import { membersOf, MOST_PEOPLE, type Person } from '@/domain/people/person';
 import { usualSharingOf } from '@/domain/people/sharing';
 import { usePeople } from '@/hooks/people/use-people';
 import { useSetUsualSplit } from '@/hooks/people/use-sharing';
-import { useSettings, useUpdateSettings } from '@/hooks/use-settings';
+import { useFormat, useSettings, useUpdateSettings } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
 
 export function PeopleScreen(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
+  const { splitsCosts } = useSettings();
   const people = usePeople();
   if (!people) return <Screen title={t('people.title')} />;
 
   const count = membersOf(people).length;
+  const lastMoveOf = ({ joinedOn, leftOn }: Person): string | undefined => {
+    if (leftOn) return t('people.movedOutOn', { day: format.day(leftOn) });
+    return joinedOn ? t('people.movedInOn', { day: format.day(joinedOn) }) : undefined;
+  };
   return (
     <Screen title={t('people.title')}>
       <ScrollBody>
@@ -38,7 +44,11 @@ export function PeopleScreen(): ReactElement {
                 key={person.id}
                 icon={<Avatar person={person} />}
                 title={person.name}
-                caption={[person.me && t('people.me'), person.archived && t('people.archived')]}
+                caption={[
+                  person.me && t('people.me'),
+                  person.archived && t('people.archived'),
+                  splitsCosts && lastMoveOf(person),
+                ]}
                 onPress={() => openSheet(<PersonSheet people={people} person={person} />)}
               />
             ))}

@@ -47,6 +47,7 @@ export const PEOPLE = [
       name: user.pick(NAMES),
       colour: user.pick(PERSON_COLOURS),
       me: user.chance(0.2),
+      joinsTurns: true,
     }),
     effect: people.savePerson,
   },

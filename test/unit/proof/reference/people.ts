@@ -8,6 +8,11 @@ export function savePerson(ref, { id, name, me }) {
   refuseIf(others.some((other) => other.name.toLowerCase() === name.toLowerCase()));
   const isMe = !archived && (me || others.every((other) => !other.me));
   if (isMe) for (const other of others) other.me = false;
+  for (const chore of Object.values(ref.chores)) {
+    const { rota = [] } = chore;
+    const isEverybodys = rota.length > 1 && present(ref).every((one) => rota.includes(one));
+    if (isEverybodys && !rota.includes(id)) chore.rota = [...rota, id];
+  }
   ref.people[id] = { name, me: isMe, archived };
 }
 
