@@ -504,6 +504,8 @@ CREATE TABLE `people` (
 	`colour` text NOT NULL,
 	`me` integer NOT NULL,
 	`archived` integer NOT NULL,
+	`joined_on` text,
+	`left_on` text,
 	`usual_share` integer NOT NULL,
 	`search_text` text NOT NULL,
 	`created_at` integer NOT NULL,
@@ -511,6 +513,8 @@ CREATE TABLE `people` (
 	CONSTRAINT `colour_known` CHECK(`colour` = 'blue' OR `colour` = 'orange' OR `colour` = 'green' OR `colour` = 'pink' OR `colour` = 'purple' OR `colour` = 'teal' OR `colour` = 'grey'),
 	CONSTRAINT `me_in_range` CHECK(`me` BETWEEN 0 AND 1),
 	CONSTRAINT `archived_in_range` CHECK(`archived` BETWEEN 0 AND 1),
+	CONSTRAINT `joined_on_is_day` CHECK(`joined_on` IS date(`joined_on`, '+0 days') AND `joined_on` BETWEEN '1900-01-01' AND '2199-12-31'),
+	CONSTRAINT `left_on_is_day` CHECK(`left_on` IS date(`left_on`, '+0 days') AND `left_on` BETWEEN '1900-01-01' AND '2199-12-31'),
 	CONSTRAINT `usual_share_in_range` CHECK(`usual_share` BETWEEN 0 AND 999),
 	CONSTRAINT `created_at_in_range` CHECK(`created_at` BETWEEN 0 AND 100000000000000)
 ) STRICT;
