@@ -33,14 +33,14 @@ export default defineConfig({
     timezoneId: 'Europe/Berlin',
     actionTimeout: 15_000,
     // Without a GPU, each frame of a sliding sheet is drawn by the CPU.
-    contextOptions: { reducedMotion: process.env.LONG ? 'no-preference' : 'reduce' },
+    reducedMotion: process.env.LONG ? 'no-preference' : 'reduce',
     launchOptions: {
       ...launchOptions,
       args: [...launchOptions.args, `--disable-features=${UNUSED_FEATURES}`],
     },
   },
   webServer: {
-    command: `sirv dist/web --single --quiet --host 127.0.0.1 --port ${port}`,
+    command: `sirv dist/web --single --quiet --maxage 3600 --host 127.0.0.1 --port ${port}`,
     cwd: __dirname,
     port,
   },

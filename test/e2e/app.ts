@@ -1,5 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
+import { keptTab } from './kept-tab';
+
 export { expect };
 
 /** The running app, found by role and name as a person finds it. A string must match whole. */
@@ -10,10 +12,11 @@ export class App {
 
   /** Loads a path. The first load sets the clock, to a local time: Friday 8 January 2027 unless given. */
   async open(path = '/', now = '2027-01-08T10:00') {
-    await this.page.addInitScript((start) => {
+    const setClock = await this.page.addInitScript((start) => {
       if (location.protocol === 'http:') localStorage.clockOffset ??= new Date(start).getTime() - Date.now();
     }, now);
     await this.page.goto(path);
+    await setClock.dispose();
     await expect(this.screen).toBeVisible({ timeout: 60_000 });
   }
 
@@ -96,10 +99,13 @@ export function watchForFaults(context) {
   return faults;
 }
 
-export const test = base.extend({
+/** A test with a context of its own, for one that changes the browser's timers, network or tabs. */
+export const isolatedTest = base.extend({
   app: async ({ page, context }, use) => {
     const faults = watchForFaults(context);
     await use(new App(page));
     expect(faults).toEqual([]);
   },
 });
+
+export const test = isolatedTest.extend(keptTab);

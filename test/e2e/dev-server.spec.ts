@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 
-import { expect, test } from './app';
+import { expect, isolatedTest as test } from './app';
 
 test.use({ viewport: { width: 1200, height: 900 } });
 

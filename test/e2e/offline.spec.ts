@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { add } from './add';
-import { expect, test } from './app';
+import { expect, isolatedTest as test } from './app';
 import { chooseFile } from './choose-file';
 
 async function download(app, button) {

@@ -1,7 +1,7 @@
 import { add } from '../add';
 import { expect, test } from '../app';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use({ reducedMotion: 'reduce' });
 
 async function listMilk(app) {
   await app.fill({ 'One line': 'Milk 2 L' });

@@ -1,7 +1,7 @@
 import { expect, test } from '../app';
 
 // Only the rows in view exist, so the screen is tall enough to count them.
-test.use({ viewport: { width: 390, height: 1600 }, contextOptions: { reducedMotion: 'reduce' } });
+test.use({ viewport: { width: 390, height: 1600 }, reducedMotion: 'reduce' });
 
 test('with the sample household, each figure on Home is the one in its section', async ({ app }) => {
   const nameOf = (role, start) => app.role(role, new RegExp(`^${start} `)).getAttribute('aria-label');

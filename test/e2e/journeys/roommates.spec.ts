@@ -1,6 +1,6 @@
 import { App, expect, test, watchForFaults } from '../app';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use({ reducedMotion: 'reduce' });
 
 async function sent(app) {
   await app.press(/message/i);

@@ -2,7 +2,7 @@ import { addDays } from '@/utils/days';
 
 import { expect, test } from '../app';
 
-test.use({ contextOptions: { reducedMotion: 'reduce' } });
+test.use({ reducedMotion: 'reduce' });
 
 // prettier-ignore
 const FRESH = ['Milk 4 pints', 'Bread', 'Eggs 12', 'Bananas 6', 'Apples 1 kg', 'Chicken 800 g', 'Minced beef 500 g',

@@ -1,7 +1,7 @@
 import { addingWith } from '../add';
 import { expect, test } from '../app';
 
-test.use({ locale: 'zh-CN', timezoneId: 'Asia/Shanghai', contextOptions: { reducedMotion: 'reduce' } });
+test.use({ locale: 'zh-CN', timezoneId: 'Asia/Shanghai', reducedMotion: 'reduce' });
 
 const add = addingWith('添加', '保存');
 

@@ -4,7 +4,7 @@ import { expect, test } from '../app';
 test.use({
   locale: 'de-DE',
   viewport: { width: 390, height: 3400 },
-  contextOptions: { reducedMotion: 'reduce' },
+  reducedMotion: 'reduce',
 });
 
 /** The family's list as it stands in their chat, each line with the name that it should get. */

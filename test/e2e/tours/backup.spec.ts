@@ -1,5 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { LANGUAGES } from '@/domain/language';
 
 import { expect } from '../app';
@@ -12,7 +10,7 @@ import {
   setFolders,
 } from '../backup-page';
 import { findBadText, stillness } from './in-page';
-import { tour } from './tour';
+import { accessFaultsOn, tour } from './tour';
 
 tour('backup and currency', async ({ app, look }) => {
   await app.open('/settings');
@@ -78,7 +76,7 @@ tour('recovery', async ({ app, page }) => {
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme });
     await page.evaluate(stillness);
-    expect((await new AxeBuilder({ page }).setLegacyMode().analyze()).violations).toEqual([]);
+    expect(await accessFaultsOn(page)).toEqual([]);
   }
   for (const language of LANGUAGES) {
     await page.evaluate(

@@ -49,6 +49,14 @@ export function findBadText({ enlarged, wholeWords = !enlarged }) {
   return faults;
 }
 
+/** The first few elements that break each of axe's rules. */
+export async function findAccessFaults() {
+  const { violations } = await window.axe.run({ resultTypes: ['violations'] });
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.slice(0, 3).map((node) => `${id}: ${node.html} ${node.failureSummary}`),
+  );
+}
+
 /** Enlarges every font size and line height, as a phone's text size setting does. Returns the way back. */
 export function enlargeText({ growth, pageTitle }) {
   const originals = [];

@@ -1,10 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { GROWTH, TYPE } from '@/constants/theme';
 import { LANGUAGES } from '@/domain/language';
 
 import { expect, test } from '../app';
-import { enlargeText, findBadText, stillness } from './in-page';
+import { enlargeText, findAccessFaults, findBadText, stillness } from './in-page';
 
 // German is the longest, and the light theme has the least contrast to spare.
 const [TOURED_LANGUAGES, TOURED_THEMES] = process.env.LONG
@@ -26,6 +24,14 @@ async function show(app, locale, theme) {
   await app.page.evaluate(stillness);
 }
 
+/** What axe finds. It is loaded once into each page. */
+export async function accessFaultsOn(page) {
+  if (await page.evaluate(() => !window.axe)) {
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
+  }
+  return page.evaluate(findAccessFaults);
+}
+
 async function inspect(app, name) {
   const { page } = app;
   const picture = (variant) =>
@@ -41,14 +47,7 @@ async function inspect(app, name) {
   await page.setViewportSize({ width: 390, height: 844 });
   for (const theme of TOURED_THEMES) {
     await show(app, 'en', theme);
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'] })
-      .analyze();
-    const found = violations.flatMap(({ id, nodes }) =>
-      nodes.slice(0, 3).map((node) => `${id}: ${node.html} ${node.failureSummary}`),
-    );
-    expect.soft(found, `${name} in the ${theme} theme`).toEqual([]);
+    expect.soft(await accessFaultsOn(page), `${name} in the ${theme} theme`).toEqual([]);
     await picture(theme);
   }
 
