@@ -26,7 +26,7 @@ const phone = (platform) => ({
   transform: {
     '\\.[jt]sx?$': [
       'babel-jest',
-      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes', supportsReactCompiler: true } },
     ],
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
@@ -36,20 +36,20 @@ const phone = (platform) => ({
   ),
 });
 
+/** Tests that need only Node. As under Metro, a package loads when it is first used. */
+const node = (folder) => ({
+  displayName: folder,
+  testEnvironment: 'node',
+  roots: [`<rootDir>/test/${folder}`],
+  // A global is slow to reach in Jest's sandbox, and Drizzle reaches for these at every step.
+  sandboxInjectedGlobals: ['Object', 'Array', 'Math', 'Number', 'JSON', 'String'],
+  moduleNameMapper: alias,
+  transform: { '\\.[jt]sx?$': ['@swc/jest', { jsc: { target: 'es2022' }, module: { lazy: true } }] },
+  transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED}))`],
+});
+
 module.exports = {
   maxWorkers: '100%',
   testTimeout: 300_000,
-  projects: [
-    {
-      displayName: 'unit',
-      testEnvironment: 'node',
-      roots: ['<rootDir>/test/unit'],
-      // A global is slow to reach in Jest's sandbox, and Drizzle reaches for these at every step.
-      sandboxInjectedGlobals: ['Object', 'Array', 'Math', 'Number', 'JSON'],
-      moduleNameMapper: alias,
-      transformIgnorePatterns: [`/node_modules/(?!(${UNCOMPILED}))`],
-    },
-    phone('ios'),
-    phone('android'),
-  ],
+  projects: [node('unit'), node('build'), phone('ios'), phone('android')],
 };

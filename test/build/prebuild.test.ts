@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 
 import { DATABASE_FOLDER, PHOTO_FOLDER } from '@/constants/files';
 
-import { version } from '../../../package.json';
+import { version } from '../../package.json';
 
 // The native projects are generated, which needs no SDK, in a copy: prebuild also rewrites package.json.
 const project = mkdtempSync(join(tmpdir(), 'cubbybook-'));
