@@ -2,18 +2,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DealingRow } from '@/components/people/dealing-row';
+import { PaymentRows } from '@/components/people/settle-up-card';
 import { AbsentRecord } from '@/components/ui/absent-record';
 import { Band } from '@/components/ui/band';
 import { Card } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { HeroFigure } from '@/components/ui/figure';
-import { FigureLine } from '@/components/ui/figure-line';
+import { Stack } from '@/components/ui/layout';
 import { List } from '@/components/ui/list';
 import { Screen } from '@/components/ui/screen';
 import type { ScreenProps } from '@/constants/routes';
 import { useDealingsOf } from '@/hooks/people/use-balances';
 import { useFormat } from '@/hooks/use-settings';
-import { partiesOf, standingText } from '@/i18n/people-text';
+import { standingText } from '@/i18n/people-text';
 
 /** One person's balance, and all that it comes from. */
 export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
@@ -31,19 +32,16 @@ export function PersonScreen({ route }: ScreenProps<'Person'>): ReactElement {
         {...dealings}
         keyOf={(dealing) => dealing.id}
         header={
-          <Card padded>
-            <HeroFigure label={standingText(t, account.balance)}>
-              {format.money(Math.abs(account.balance))}
-            </HeroFigure>
-            {plan
-              .filter(({ fromId, toId }) => fromId === id || toId === id)
-              .map((payment) => (
-                <FigureLine
-                  key={`${payment.fromId} ${payment.toId}`}
-                  label={t('balances.pays', partiesOf(accounts, payment))}
-                  figure={format.money(payment.amount)}
-                />
-              ))}
+          <Card>
+            <Stack padded>
+              <HeroFigure label={standingText(t, account.balance)}>
+                {format.money(Math.abs(account.balance))}
+              </HeroFigure>
+            </Stack>
+            <PaymentRows
+              accounts={accounts}
+              plan={plan.filter(({ fromId, toId }) => fromId === id || toId === id)}
+            />
           </Card>
         }
         renderBand={() => <Band title={t('balances.history')} />}
