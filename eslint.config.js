@@ -57,10 +57,15 @@ const slowMembers = ['localeCompare', 'toLocaleString', 'toLocaleDateString', 't
   (property) => ({ property, message: 'This builds a formatter at each call. Use src/i18n/format.ts.' }),
 );
 
+/** A forgotten `screen`, `name` or `open` would pass for the browser's. */
+const noBrowserGlobals = Object.fromEntries(Object.keys(globals.browser).map((name) => [name, 'off']));
+
 module.exports = defineConfig([
   { ignores: ['dist', '**/.expo', 'test-results'] },
   expo,
   {
+    // The search for cycles would parse every imported package.
+    settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones: borders }],
       'import/order': [
@@ -73,9 +78,8 @@ module.exports = defineConfig([
           'newlines-between': 'always',
         },
       ],
-      // tsc checks these, and they parse every imported package.
+      // tsc checks these.
       'import/namespace': 'off',
-      'import/default': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
@@ -119,8 +123,14 @@ module.exports = defineConfig([
       ],
     },
   },
+  {
+    files: ['test/**'],
+    ignores: ['test/e2e/**'],
+    languageOptions: { globals: { ...noBrowserGlobals, ...globals.jest } },
+  },
   { files: ['*.js', 'dev/**/*.js', 'plugins/**', 'test/**'], languageOptions: { globals: globals.node } },
-  { files: ['test/**'], languageOptions: { globals: globals.jest } },
+  // tsc does not see the tests.
+  { files: ['test/**'], rules: { 'no-undef': 'error', 'import/named': 'error' } },
   // Playwright names a fixture's callback `use`, which is not React's.
   { files: ['test/e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
 ]);
