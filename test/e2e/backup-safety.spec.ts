@@ -1,4 +1,4 @@
-import { App, expect, test } from './app';
+import { App, expect, isolatedTest as test } from './app';
 import {
   addExpenses,
   chooseBackup,

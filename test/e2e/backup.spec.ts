@@ -1,6 +1,6 @@
 import { DURATION } from '@/constants/theme';
 
-import { App, expect, test } from './app';
+import { App, expect, isolatedTest, test } from './app';
 import {
   addExpenses,
   chooseBackup,
@@ -118,34 +118,35 @@ test('a change of currency withdraws an Undo that holds amounts of the old one',
   await expect(app.button('Undo')).toBeHidden();
 });
 
-test('after 30 days Home suggests a backup until one has surely arrived, and a weekly copy is kept', async ({
-  app,
-}) => {
-  await app.page.clock.install();
-  await app.open();
-  await addExpenses(app, 1, 1250);
-  await app.moveClockTo('2027-02-07T10:00');
-  await app.press('In a week');
-  await expect(app.button('Back up now')).toBeHidden();
-  await app.moveClockTo('2027-02-14T10:00');
-  await app.page.clock.fastForward('00:10');
-  await app.press('Back up now');
-  await expect(app.screen).toContainText('Weekly');
-  await downloadBy(app, 'Export backup');
-  await app.press('No');
-  await setFolders(app, { fault: 'garbled' });
-  await app.press('Save to folder');
-  await expect(app.page.getByRole('alert')).toContainText('did not read back the same');
-  await expect(app.screen).toContainText('1 record not backed up');
-  await app.press('Back');
-  await app.press('Back up now');
-  await setFolders(app, { fault: 'none' });
-  await app.press('Save to folder');
-  await expect(app.screen).toContainText('Last backup: Feb 14');
-  await app.press('Back');
-  await expect(app.role('heading', 'February')).toBeVisible();
-  await expect(app.button('Back up now')).toBeHidden();
-});
+isolatedTest(
+  'after 30 days Home suggests a backup until one has surely arrived, and a weekly copy is kept',
+  async ({ app }) => {
+    await app.page.clock.install();
+    await app.open();
+    await addExpenses(app, 1, 1250);
+    await app.moveClockTo('2027-02-07T10:00');
+    await app.press('In a week');
+    await expect(app.button('Back up now')).toBeHidden();
+    await app.moveClockTo('2027-02-14T10:00');
+    await app.page.clock.fastForward('00:10');
+    await app.press('Back up now');
+    await expect(app.screen).toContainText('Weekly');
+    await downloadBy(app, 'Export backup');
+    await app.press('No');
+    await setFolders(app, { fault: 'garbled' });
+    await app.press('Save to folder');
+    await expect(app.page.getByRole('alert')).toContainText('did not read back the same');
+    await expect(app.screen).toContainText('1 record not backed up');
+    await app.press('Back');
+    await app.press('Back up now');
+    await setFolders(app, { fault: 'none' });
+    await app.press('Save to folder');
+    await expect(app.screen).toContainText('Last backup: Feb 14');
+    await app.press('Back');
+    await expect(app.role('heading', 'February')).toBeVisible();
+    await expect(app.button('Back up now')).toBeHidden();
+  },
+);
 
 test('a database that will not open gets the recovery screen, and a backup replaces it', async ({ app }) => {
   await app.open('/settings/backup');
