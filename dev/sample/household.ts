@@ -1,6 +1,7 @@
 import type { Writer } from '@/db/database';
 import { expenses } from '@/db/schema/expenses';
 import { items } from '@/db/schema/stock';
+import { updateSettings } from '@/db/settings';
 
 import { addSampleBills } from './bills';
 import { addSampleBudgets } from './budgets';
@@ -14,7 +15,7 @@ import { addSampleWardrobe } from './wardrobe';
 import { addSampleWarranty } from './warranty';
 
 /** A family of four, some months into using the app. Its dates count back from today. */
-export async function addSampleHousehold(writer: Writer): Promise<void> {
+export async function addSampleHousehold(writer: Writer, receipts: string[] = []): Promise<void> {
   if ((await writer.db.$count(items)) + (await writer.db.$count(expenses)) > 0) {
     throw new Error('The sample needs an empty household. Use Erase all in Settings first.');
   }
@@ -27,5 +28,6 @@ export async function addSampleHousehold(writer: Writer): Promise<void> {
   await addSampleSavings(writer);
   await addSampleRecords(writer);
   await addSamplePeople(writer);
-  await addSampleWarranty(writer);
+  await addSampleWarranty(writer, receipts);
+  await updateSettings(writer, { showsWelcome: false });
 }

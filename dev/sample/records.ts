@@ -6,7 +6,7 @@ import type { RepairStatus } from '@/domain/records/repair';
 import { addDays } from '@/utils/days';
 
 import { addSampleChores } from './chores';
-import { yearsBefore } from './history';
+import { daysAgo, yearsBefore } from './history';
 import { addSampleNotes } from './notes';
 
 async function addSampleDates(writer: Writer): Promise<void> {
@@ -39,6 +39,11 @@ async function addSampleDates(writer: Writer): Promise<void> {
     date: '2025-10-06',
     lunar: { calendar: 'chinese', month: 8, leap: false, day: 15 },
     countsYears: false,
+  });
+  await saveDateEvent(daysAgo(writer, 40), {
+    id: writer.newId(),
+    title: 'School play',
+    date: addDays(writer.today, -20),
   });
 }
 

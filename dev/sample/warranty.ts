@@ -7,7 +7,7 @@ import { yearsAfter } from '@/domain/warranty';
 import { daysAgo } from './history';
 
 /** A vacuum cleaner whose warranty is running out, and which was once mended under it. */
-export async function addSampleWarranty(writer: Writer): Promise<void> {
+export async function addSampleWarranty(writer: Writer, photos: string[]): Promise<void> {
   const [buyer, mender] = [daysAgo(writer, 685), daysAgo(writer, 200)];
   const itemId = writer.newId();
   await saveItem(buyer, {
@@ -18,6 +18,7 @@ export async function addSampleWarranty(writer: Writer): Promise<void> {
     purchaseDate: buyer.today,
     warrantyUntil: yearsAfter(buyer.today, 2),
     note: 'Serial VC-4471-0923. Bags: type G.',
+    photos,
   });
   await saveRepair(mender, {
     id: writer.newId(),
