@@ -79,9 +79,11 @@ test('wear counts from an outfit and from the calendar, and 1,000 outfits are no
   await app.choose('All pieces');
   await app.press('Wool coat');
   await app.press('Days worn');
-  for (const day of [2, 3, 4, 5]) await app.choose(`January ${day}, 2027`);
-  await expect(app.role('radio', 'January 3, 2027')).toBeChecked();
-  await app.choose('January 3, 2027');
+  const january = (day) => app.role('checkbox', `January ${day}, 2027`);
+  for (const day of [2, 3, 4, 5]) await january(day).click();
+  await expect(january(3)).toBeChecked();
+  await expect(january(9)).toBeDisabled();
+  await january(3).click();
   await app.press('Close');
   await expect(app.role('group', 'Cost per wear $22.50')).toBeVisible();
   await expect(outfit(app, 'Office')).toBeVisible();
