@@ -5,6 +5,7 @@ import { tickLine } from '@/db/shopping/ticks';
 import type { SqlValue } from '@/services/database';
 
 import { addSampleHousehold } from './sample/household';
+import { storeSampleReceipt } from './sample/receipt';
 import { services } from './services';
 import { contentOf } from './stand-ins/backups';
 import { blobOf, bytesOf } from './stand-ins/bytes';
@@ -65,7 +66,10 @@ export const controls = {
   /** As after an update, when the database is an earlier release's. */
   startOn: (database: File): Promise<void> => whileClosed(() => putInPlace(database)),
   resume,
-  loadSample: (): Promise<void> => fill(addSampleHousehold),
+  async loadSample(): Promise<void> {
+    const receipt = await storeSampleReceipt(services.photos);
+    await fill((writer) => addSampleHousehold(writer, [receipt]));
+  },
   tickWholeList: (): Promise<void> =>
     fill(async (writer) => {
       for (const { id } of await listLines(writer, 'open')) await tickLine(writer, id);
