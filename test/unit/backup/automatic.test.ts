@@ -1,5 +1,7 @@
 import { countRecords } from '@/db/backup/contents';
 import { fingerprintOf } from '@/db/backup/fingerprint';
+import { tickTask } from '@/db/records/chore-tasks';
+import { saveChore } from '@/db/records/chores';
 import { getSettings } from '@/db/settings';
 import { switchLanguage } from '@/i18n/i18n';
 import { addDays } from '@/utils/days';
@@ -19,6 +21,7 @@ import { reminderPlanner } from '@/workflows/plan-reminder';
 import { exported, importInto } from '../../support/backups';
 import { openFullHousehold } from '../../support/full-household';
 import { openHousehold } from '../../support/household';
+import { BINS } from '../records/with-chore';
 
 let home, folders;
 beforeEach(async () => {
@@ -55,6 +58,15 @@ test('it is off until chosen, and a cancelled picker is no answer', async () => 
   expect(await turnAutomaticBackupOn(home)).toBe(false);
   await onDay(8);
   expect([savedDays(), (await home.services.phoneState.read()).automatic]).toEqual([[], undefined]);
+});
+
+test('a chore that falls due is no change until it is ticked', async () => {
+  await home.write(saveChore, BINS);
+  await turnAutomaticBackupOn(home);
+  for (const day of [8, 9, 10]) await onDay(day);
+  await home.write(tickTask, { choreId: BINS.id, date: '2027-01-10' }, true);
+  await onDay(11);
+  expect(savedDays()).toEqual([8, 11]);
 });
 
 test('it runs at most daily and only after changes, and keeps the last three', async () => {
