@@ -28,7 +28,7 @@ export function currenciesOf(text: string): string[] {
   return CURRENCY_SIGNS.get(foldKey(text)) ?? (code.length === 3 && isCurrency(code) ? [code] : []);
 }
 
-/** Reads `-12.50`, `12,50 €`, `(12.50)`, `12.50-`, `12.50 DR` and `12,–`. Null for anything else. */
+/** Reads `-12.50`, `12,50 €`, `(12.50)`, `12.50-`, `12.50 DR`, `12.50 D` and `12,–`. Null for anything else. */
 export function writtenAmountOf(cell: string): WrittenAmount | null {
   if (cell === '' || cell.length > LONGEST_AMOUNT) return null;
   if (PLAIN.test(cell)) {
@@ -39,6 +39,7 @@ export function writtenAmountOf(cell: string): WrittenAmount | null {
   if (SCIENTIFIC.test(cell)) return writtenAmountOf(Number(cell).toFixed(4));
   const text = foldKey(cell)
     .replaceAll('’', "'")
+    .replace(/([.,]\d\d) ?([cd])$/, '$1 $2r')
     .replace(/(\d)[.,][-–]+|([a-z])\./g, '$1$2');
   const [, before = '', digits, after = ''] = WRITTEN.exec(text) ?? [];
   if (digits === undefined) return null;

@@ -22,14 +22,19 @@ function orderOfPairs(dates: (WrittenDate | null)[], later: (WrittenDate | null)
   return first === second ? null : first ? 'dmy' : 'mdy';
 }
 
-/** A bank's statement with ever new payees cannot be one of the same day in each month, as a list of rents can. */
-function isDailySpending(columns: Column[], notes: Column[]): boolean {
+/**
+ * A table with ever new payees cannot be one of the same day in each month, as a list of rents can. Only
+ * someone's own sheet may be, if it is very short or dates everything on the first.
+ */
+function isDailySpending(days: WrittenDate[], columns: Column[], notes: Column[]): boolean {
   const varies = ({ sample }: Column): boolean =>
     new Set(sample.map((note) => payeeOf(note).key.split(' ')[0])).size > Math.max(2, sample.length / 2);
-  return (
-    columns.some((column) => isNamed(column, HEADINGS.balance, HEADINGS.ofAccount, /^post(ed|ing)? date/)) &&
-    notes.some(varies)
+  const isStatement = columns.some((column) =>
+    isNamed(column, HEADINGS.balance, HEADINGS.ofAccount, /^post(ed|ing)? date/),
   );
+  const mayBeMonthly =
+    days.length < 4 || [0, 1].some((place) => days.every(({ numbers }) => numbers[place] === 1));
+  return (isStatement || !mayBeMonthly) && notes.some(varies);
 }
 
 interface Evidence {
@@ -55,7 +60,7 @@ export function evidentOrder(
   const isContinental = decimalMark === ',' && columns.some((column) => isNamed(column, HEADINGS.dayFirst));
   return (
     orderOfPairs(datesIn(columns.find(({ index }) => index === date)), datesIn(posted)) ??
-    (isDailySpending(columns, notes) ? orderWithinMonth(days) : null) ??
+    (isDailySpending(days, columns, notes) ? orderWithinMonth(days) : null) ??
     (isContinental ? 'dmy' : null)
   );
 }

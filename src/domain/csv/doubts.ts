@@ -2,7 +2,6 @@ import { median, sumOf } from '@/utils/collections';
 import { memoize } from '@/utils/memoize';
 import { foldSearch } from '@/utils/text';
 
-import { payeeOf } from '../payees/payee';
 import { matcherOf } from './accounts';
 import { isBlank, isMostlyFilled, isNamed } from './columns';
 import { NO_PURCHASE } from './doubt-words';
@@ -12,6 +11,7 @@ import type { Movement } from './movements';
 import { oddStatesIn, oddTypesIn } from './odd-words';
 import type { Overview } from './overview';
 import { soundsEarned } from './spending';
+import { payeeOf } from '../payees/payee';
 
 // No list has every bank's words for a transfer or a refund. So a row that has none of the known ones is
 // held against the rest of its table, and if it has the shape of one, the user is asked to look at it.
@@ -79,7 +79,7 @@ export function doubtsOf(overview: Overview): Record<'expense' | 'income', Doubt
       const { payee, marks, line } = row;
       if (marks.equalsSum ?? marks.sum) return true;
       if ((hasOddState(line) && !marks.pending) || (unsigned && hasOddType(line))) return true;
-      if (marks.charge) return false;
+      if (marks.charge && row.note !== null) return false;
       // A shop may have a card or a savings plan of its own.
       const hinted = marks.ownMoney ?? (isAccount && cardsAreRare && marks.card && !marks.purchase);
       if (hinted && (!payee.expense || isRound(row))) return true;

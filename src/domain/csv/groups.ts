@@ -91,14 +91,33 @@ export const nameOf = ({ rows, target }: Group): string =>
     ? found(rows[0]).expense.category
     : sharedName(rows.map(({ expense }) => expense.note ?? ''));
 
+const isInQuestion = ({ reason, doubtful }: PreviewRow): boolean =>
+  reason ? reason === 'unclear' || reason === 'notSpending' : !!doubtful;
+
+/** One purchase that is left out, or the repayment of a shop's own card, says nothing of that shop's other rows. */
+function leavesOutForGood({ rows, target }: Group, all: PreviewRow[]): boolean {
+  const first = found(rows[0]);
+  if (!isInQuestion(first)) return !first.reason && (!!first.ruled || rows.length > 1);
+  if (target?.subject !== 'payee' || target.incoming) return true;
+  const isPurchase = ({ expense, reason, doubtful }: PreviewRow): boolean =>
+    !reason && !doubtful && expense?.payee.key === target.key && !expense.incoming;
+  return !first.expense.payee.chain && !all.some(isPurchase);
+}
+
 /** What of a decision on a group holds for the next file too. */
-function ruleChangeOf(group: Group, { included, kind, categories }: Decision): RuleChange[] {
-  const { reason, expense, ruled, doubtful } = found(group.rows[0]);
+function ruleChangeOf(
+  group: Group,
+  { included, kind, categories }: Decision,
+  all: PreviewRow[],
+): RuleChange[] {
+  const first = found(group.rows[0]);
+  const { reason, expense, ruled, doubtful } = first;
   const categoryId = categories?.expense ?? categories?.income;
   const choice: Partial<FilingRule> = categoryId ? { categoryId } : {};
-  const isAboutPayee = reason === 'unclear' || reason === 'notSpending' || ((ruled || doubtful) && !reason);
-  // One purchase that is left out, or one that was not cancelled after all, says nothing of the shop's others.
-  if (included === false && (isAboutPayee || (!reason && group.rows.length > 1))) choice.treatment = 'skip';
+  // That a purchase was not cancelled after all says nothing of its payee.
+  const isAboutPayee = isInQuestion(first) || (ruled && !reason);
+  if (included === false && leavesOutForGood(group, all)) choice.treatment = 'skip';
+  // To file a doubtful group is to agree with its kind.
   if (included ?? (doubtful && !reason))
     choice.treatment = isAboutPayee || (kind && kind !== expense.kind) ? (kind ?? expense.kind) : null;
   if (!group.target || Object.keys(choice).length === 0) return [];
@@ -109,7 +128,11 @@ export function decide(preview: Preview, group: Group, decision: Decision): Prev
   const decisions = new Map(preview.decisions);
   for (const row of group.rows) decisions.set(row, { ...decisions.get(row), ...decision });
   const standing = { ...decision, kind: decisions.get(found(group.rows[0]))?.kind };
-  return { ...preview, decisions, ruleChanges: [...preview.ruleChanges, ...ruleChangeOf(group, standing)] };
+  return {
+    ...preview,
+    decisions,
+    ruleChanges: [...preview.ruleChanges, ...ruleChangeOf(group, standing, preview.rows)],
+  };
 }
 
 /** A row as the household's rules would have it. A cancelled one stays out. */

@@ -97,7 +97,7 @@ export const HEADINGS = {
       /verwendungszweck|beschreibung|bezeichnung|libelle|intitule|concepto|detalle|omschrijving/,
       /内容|內容|詳細|摘要|商品|品名|[说說]明|[项項]目|내용|내역|적요/,
     ),
-    /note|memo|^(payment )?reference$|comment|remark|purpose|text|notiz|bemerkung|nota|observaci|メモ|備[考註]|备注|메모|비고/,
+    /note|memo|^(payment )?reference$|comment|remark|purpose|text|notiz|bemerkung|nota|observaci|メモ|備[考註]|备注|附言|메모|비고/,
   ] as const,
   /** Who paid, where a file has that beside who was paid. */
   payer: /^(payer|sender|zahlungspflichtige|auftraggeber$|absender|ordenante|emetteur)/,

@@ -2,7 +2,6 @@ import { memoize } from '@/utils/memoize';
 import { foldSearch } from '@/utils/text';
 
 import { type Column, isNamed, mostly } from './columns';
-import type { Line } from './lines';
 import { ANYWHERE, BALANCE_LINE, IN_REMARKS, type Mark, type Patterns, UNDER_HEADINGS } from './mark-words';
 
 export type Marks = Partial<Record<Mark, true>>;

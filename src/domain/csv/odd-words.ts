@@ -1,13 +1,13 @@
 import { memoize } from '@/utils/memoize';
 import { foldSearch } from '@/utils/text';
 
-import { payeeOf } from '../payees/payee';
 import { directionOf } from './cell-words';
 import { type Column, isBlank, isNamed, mostly } from './columns';
 import { CHARGE, DONE, USUAL_TYPE } from './doubt-words';
 import { HEADINGS } from './heading-words';
 import { cellOf, type Line } from './lines';
 import { ANYWHERE } from './mark-words';
+import { payeeOf } from '../payees/payee';
 
 type Test = (line: Line) => boolean;
 

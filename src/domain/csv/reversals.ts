@@ -64,6 +64,7 @@ export function reversalsIn({ table, spent, others, dearest, onlySpends, hasType
     if (isTypedRefund(row) || (row.credited && credits && isNamed(credits, HEADINGS.refunded))) return true;
     if (table.own || payee.income || NO_PURCHASE.test(note ?? '')) return false;
     if (marks.refund || direction === 'out') return true;
+    if (direction === 'in' && !hasTypes) return false;
     if (purchasesLike(row).some((purchase) => Math.abs(purchase.line.number - line.number) <= NEAR_LINES))
       return true;
     const isShop =
@@ -85,6 +86,8 @@ export function reversalsIn({ table, spent, others, dearest, onlySpends, hasType
         return { kind, reason: marks.cancelled || cancelled === purchases.length ? 'cancelled' : 'unclear' };
       if (purchases.length > 0 && !marks.moved && !marks.funding && direction !== 'neither')
         return { kind: 'refund', doubtful: marks.ownMoney ?? marks.transfer };
+      // It may take back a purchase of the statement before.
+      if (marks.cancelled && kind === 'refund' && !marks.refund) return { kind, reason: 'unclear' };
     }
     if (marks.cancelled || (marks.refunded && !incoming && !cameBack.has(row.amount)))
       return { kind, reason: 'cancelled' };

@@ -118,7 +118,7 @@ export function* readRows(
     const written = dateOf(line);
     const category = categoryOf(line);
     const time = written.includes(':') ? (/\d:\d\d/.exec(written)?.[0] ?? '') : '';
-    const feeApart = amount === 0 || reason === 'notSpending' || (incoming && fee >= amount);
+    const feeApart = amount === 0 || (reason && reason !== 'cancelled') || (incoming && fee >= amount);
     const expense: ReadExpense = {
       date,
       amount: feeApart ? amount : incoming ? amount - fee : amount + fee,

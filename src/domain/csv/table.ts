@@ -69,7 +69,8 @@ function headerAmong(lines: Line[]): Line | null {
   const unnamed = above.findLast(
     (line) => firstEntry && isWords(line) && widthOf(line) >= widthOf(firstEntry),
   );
-  return bestOf(unnamed ? [...named, unnamed] : named, widthOf)[0] ?? null;
+  // A statement's summary has such words too, but beside its figures.
+  return bestOf(bestOf(unnamed ? [...named, unnamed] : named, isWords), widthOf)[0] ?? null;
 }
 
 /** Whether a line heads the next few, which have dates where it says so. */

@@ -57,7 +57,7 @@ export function judgeOf(overview: Overview): (row: Movement) => Verdict {
   };
 
   const isDoubtful = (row: Movement, kind: Kind): boolean => {
-    if (kind === 'refund') return !row.payee.expense && !row.marks.purchase;
+    if (kind === 'refund') return !row.payee.expense;
     return doubts[kind](row) || (kind === 'expense' && !!reversals.repeatsOf(row)?.length);
   };
 

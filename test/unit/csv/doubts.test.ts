@@ -98,6 +98,17 @@ test('a cancellation that repeats a purchase takes it back only by its approval 
   ).toEqual(['cancelled', 'cancelled', 'cancelled', 'expense?']);
 });
 
+test('leaving out a doubtful row does not leave out its shop’s later purchases', async () => {
+  const home = await openHousehold();
+  const first = await preview(
+    home,
+    [...BANK, '2026-12-09,Direct debit,Target Card Blip,,-150.00,'].join('\n'),
+  );
+  await commit(home, decided(first, { 'Target Card Blip': { included: false } }));
+  const next = await preview(home, `${BANK[0]}\n2027-01-05,Card,Target 12,,-8.20,`);
+  expect(tallyOf(next).total).toBe(820);
+});
+
 test('a payee that has been filed or left out is not in doubt the next month', async () => {
   const home = await openHousehold();
   const month = (number) =>
