@@ -7,6 +7,7 @@ const STATEMENT = `Date,Description,Category,Amount
 01/04/2027,Corner market 34,Groceries,-6.10
 01/03/2027,${'The long name of a very large purchase '.repeat(2)},Boats,-999999999.99
 01/05/2027,Salary,,2000.00
+01/06/2027,Ann Lee,,-50.00
 01/06/2027,Pharmacy,Health,-9.00
 pending,Bakery,,-3.00`;
 
