@@ -1,4 +1,5 @@
 import { expect, test } from './app';
+import { WEEKLY_SHOPS } from '../support/weekly-shops';
 
 const line = (app, name) => app.role('checkbox', name);
 
@@ -263,4 +264,14 @@ test('history offers what is due, the last shelf life and a mark on a high price
   await app.press('Save');
   await expect(app.toast).toContainText('$9.50 recorded');
   await expect(app.screen.getByRole('checkbox')).toHaveCount(1);
+});
+
+test('under a long list, Bought before is drawn when the end comes near', async ({ app }) => {
+  await app.open(`/paste?text=${encodeURIComponent(WEEKLY_SHOPS.en)}`);
+  await app.press(/^Add to list/);
+  await app.goTo('Items');
+  await app.screen.getByRole('checkbox').first().hover();
+  await expect(app.role('heading', 'Bought before')).toHaveCount(0);
+  await app.page.mouse.wheel(0, 5000);
+  await expect(app.role('heading', 'Bought before')).toBeVisible();
 });

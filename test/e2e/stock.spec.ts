@@ -192,3 +192,12 @@ test('on a small phone the stepper is beside the name, and an offer that arrives
   await expect(app.button(/^File 1 item/)).toBeVisible();
   expect(await row(app, 'Cucumber').boundingBox()).toEqual(name);
 });
+
+test('the offer of a check follows once a run of steps has ended', async ({ app }) => {
+  await app.open('/items/stock');
+  await app.loadSample();
+  await app.sql(`DELETE FROM items WHERE name NOT IN ('Lettuce', 'Strawberries')`);
+  await expect(app.screen).toContainText('2 items are probably gone');
+  await app.press('Decrease Strawberries');
+  await expect(app.screen).toContainText('1 item is probably gone');
+});

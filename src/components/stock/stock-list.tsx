@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useCategoryOptions } from '@/components/categories/category-options';
 import { Band } from '@/components/ui/band';
 import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
 import { List } from '@/components/ui/list';
 import { placesOf } from '@/domain/stock/item';
 import { useFinishItem, useSetItemQuantity, useStepItem } from '@/hooks/stock/use-stock-quantities';
@@ -55,7 +56,7 @@ export function StockList({ hold, finished, empty, onStep, ...list }: Props): Re
           actions={actions}
         />
       )}
-      empty={finished.count === 0 && empty}
+      empty={finished.count === 0 ? empty : <EmptyState icon="cube-outline" message={t('stock.empty.all')} />}
       footer={
         finished.count > 0 && (
           <Button

@@ -50,13 +50,11 @@ export function StockRow({ item, places, narrow, actions }: Props): ReactElement
   const low = isLow(item);
   const listed = item.onList !== null;
   const until = item.packs[0]?.estimated ? 'stock.untilAbout' : 'stock.until';
-  const caption = [
-    expiryDate && t(until, { date: format.day(expiryDate) }),
-    low && t('stock.minimum', { quantity: format.quantity(item.minStock, unit) }),
-    ...places,
-  ]
+  const facts = [low && t('stock.minimum', { quantity: format.quantity(item.minStock, unit) }), ...places];
+  // Beside the stepper a date fills a line, and the next word would be cut in two.
+  const caption = [expiryDate && t(until, { date: format.day(expiryDate) }), facts.filter(Boolean).join(' · ')]
     .filter(Boolean)
-    .join(' · ');
+    .join(narrow ? ' · ' : '\n');
 
   const { margin, picture, gap, type } = narrow ? NARROW : ROOMY;
   const indent = { paddingLeft: margin + picture + gap };

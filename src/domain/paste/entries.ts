@@ -17,8 +17,8 @@ const BOX = /^(?:\[ ?\]|[☐□▢◻⬜]|(\[[x✓✔]\]|[☑☒✅✓✔]))\ufe
 const WRAPPED = /(?<![^ ,;])(\*\*|")(.*?)\1(?![^ ,;:])/g;
 /** A recipe site's "2 Zwiebel(n)" and "1 Dose/n". */
 const EITHER_NUMBER = /(?<=[a-z]{2})(?:\((?:e?[nrs]|e|x)\)|\/(?:e?n|e|s)(?= |$))/gi;
-/** The "buy" of 买点鸡蛋 and 买两斤排骨. */
-const BUY = /^[买買][点點些]?(?=[\d\u4e00-\u9fff]{2})/;
+/** The "buy" of 买点鸡蛋 and 买两斤排骨. The 点 of 点心 is part of its name. */
+const BUY = /^[买買](?:[点點些](?=[^心])|(?=[\d\u4e00-\u9fff]{2}))/;
 const CJK = /[\u2e80-\ud7af]/;
 const CODE_FENCE = /^```\w*$/;
 const TABLE_ROW = /^\|.*\|$/;

@@ -46,7 +46,7 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     remarks: 'the|not|no|if|for|only|any|or|but|with|without|plus|to|at|cut|finely|roughly|thinly|preferably|ideally',
     contents: 'cocoa|fat|lean|alcohol|abv',
     ands: 'and|&|+',
-    fillers: 'and|also|some|more|a few|a bit of|a little|buy|get|need|we need|i need|please',
+    fillers: 'and|also|some|more|a few|a bit of|a little|a little bit of|buy|get|need|we need|i need|please',
     numbers: { 0.5: 'half|half a', 1: 'a|an|one', 2: 'two|a couple of', 3: 'three', 4: 'four', 5: 'five', 6: 'six', 7: 'seven', 8: 'eight', 9: 'nine', 10: 'ten', 12: 'twelve' },
   },
   de: {
@@ -102,7 +102,7 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     remarks: '不要|要|如果',
     contents: '',
     ands: '和|跟|与|还有|+',
-    fillers: '一些|一点|几个|还有|要买|再买|再买点|记得买',
+    fillers: '一些|一点|几个|还有|买|要买|再买|再买点|记得买',
     numbers: { 0.5: '半', ...HAN_NUMBERS },
   },
   'zh-Hant': {
@@ -116,7 +116,7 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     remarks: '不要|要|如果',
     contents: '',
     ands: '和|跟|與|還有|+',
-    fillers: '一些|一點|幾個|還有|要買|再買|再買點|記得買',
+    fillers: '一些|一點|幾個|還有|買|要買|再買|再買點|記得買',
     numbers: { 0.5: '半', ...HAN_NUMBERS },
   },
   ja: {

@@ -24,6 +24,7 @@ const SPLIT = {
     'a six pack of beer': 'beer|1|pack|(six pack)',
     '2 6-packs of beer': 'beer|2|pack|(6-pack)',
     '2 boxes of 12 eggs': 'eggs|2|boxes|(boxes of 12)',
+    '2 cans of 7 Up': '7 Up|2|cans',
     '6 packs of crisps': 'crisps|6|packs',
     '2 pack of butter': 'butter|2|pack',
     '3 kg onions': 'onions|3|kg',
@@ -130,6 +131,9 @@ const SPLIT = {
   },
   es: { '2 botellas de agua': 'agua|2|botellas', 'medio kilo de fresas': 'fresas|0.5|kilo' },
   'zh-Hans': {
+    买点葱: '葱|1',
+    买姜: '姜|1',
+    记得买酱油: '酱油|1',
     酸奶4杯: '酸奶|4|杯',
     一斤半猪肉: '猪肉|1.5|斤',
     '2斤半猪肉': '猪肉|2.5|斤',
