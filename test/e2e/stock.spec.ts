@@ -89,7 +89,7 @@ test('an item keeps several dates, and what is thrown out shows in Stats', async
   await app.press('Throw out');
   await expect(app.field('Quantity')).toHaveValue('1');
   await app.press('Throw out');
-  await expect(text(app, 'Until Jan 15 · Fridge')).toBeVisible();
+  await expect(text(app, 'Until Jan 15 Fridge')).toBeVisible();
   await expect(app.button('Milk: 2 L')).toBeVisible();
 
   await app.goTo('Money', 'Stats');

@@ -52,7 +52,10 @@ export function StockRow({ item, places, narrow, actions }: Props): ReactElement
   const until = item.packs[0]?.estimated ? 'stock.untilAbout' : 'stock.until';
   const facts = [low && t('stock.minimum', { quantity: format.quantity(item.minStock, unit) }), ...places];
   // Beside the stepper a date fills a line, and the next word would be cut in two.
-  const caption = [expiryDate && t(until, { date: format.day(expiryDate) }), facts.filter(Boolean).join(' · ')]
+  const caption = [
+    expiryDate && t(until, { date: format.day(expiryDate) }),
+    facts.filter(Boolean).join(' · '),
+  ]
     .filter(Boolean)
     .join(narrow ? ' · ' : '\n');
 

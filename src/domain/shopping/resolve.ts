@@ -157,8 +157,11 @@ export function resolve<Wanted extends NewLine>(
       thing = { name: line.name, unit: line.unit, item: null, listed: null, quantity: 0 };
       byKey.set(key, [...namesakes, thing]);
     }
-    // Until there is an item, "1 can" may still become "3 cans".
-    const isPlural = singularUnit(line.unit) !== line.unit && singularUnit(thing.unit) === thing.unit;
+    // Until there is an item, "1 can" may still become "3 cans". A symbol such as kg has no plural.
+    const isPlural =
+      thing.unit.length > 2 &&
+      singularUnit(line.unit) !== line.unit &&
+      singularUnit(thing.unit) === thing.unit;
     if (!thing.item && (thing.unit === '' || isPlural)) thing.unit = line.unit;
     thing.quantity += line.quantity;
     return { line, thing };
