@@ -13,9 +13,9 @@ import { reminderText } from '@/i18n/reminder-text';
 import type { Clock } from '@/services/clock';
 import type { DatedReminder, ReminderPermission } from '@/services/reminders';
 import type { Services } from '@/services/services';
-import { addDays } from '@/utils/days';
+import { addDays, type Day } from '@/utils/days';
 import { instantOf } from '@/utils/instant';
-import { localTimeAt } from '@/utils/local-time';
+import { localTimeAt, type Time } from '@/utils/local-time';
 import { memoize } from '@/utils/memoize';
 
 import type { AppContext } from './context';
@@ -44,12 +44,15 @@ const translate = memoize((lng: string, key: ParseKeys, values: string): string 
 const rememberingT = ((key: ParseKeys, values: object = {}) =>
   translate(i18n.language, key, JSON.stringify(values))) as TFunction;
 
+/** The same days recur from plan to plan too, and each asks the system's calendar twice. */
+const instantAt = memoize((day: Day, time: Time, timeZone: string) => instantOf({ day, time }, timeZone));
+
 function reminderFor({ clock, shell }: Services, settings: Settings, summary: DaySummary): DatedReminder {
   const { day } = summary;
   const { section, filter } = targetOf(summary, settings.expiryWindow);
   return {
     day,
-    at: instantOf({ day, time: settings.reminderTime }, clock.timeZone()),
+    at: instantAt(day, settings.reminderTime, clock.timeZone()),
     ...reminderText(rememberingT, summary),
     link: shell.linkTo(`/${tabOf(section).toLowerCase()}/${section}${filter ? `?filter=${filter}` : ''}`),
   };

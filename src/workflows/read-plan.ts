@@ -22,8 +22,10 @@ export function planReader(
   async function forecastOver(length: number, { mutedSubjects, lookAheadDays }: Settings): Promise<Forecast> {
     const subjects = REMINDER_SUBJECTS.filter((subject) => !mutedSubjects.includes(subject));
     // Each subject takes the queue by itself, so a write waits for one at most. The last read finds them remembered.
-    for (const subject of subjects) await database.read(readForecast, [subject], { length, lookAheadDays });
-    await pause?.();
+    for (const subject of subjects) {
+      await database.read(readForecast, [subject], { length, lookAheadDays });
+      await pause?.();
+    }
     return database.read(readForecast, subjects, { length, lookAheadDays });
   }
 

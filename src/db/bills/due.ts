@@ -65,8 +65,9 @@ const withComing = (pending: DueBill[], tracked: TrackedBill[], until: Day): Due
 
 /** All bills and income that are neither confirmed nor skipped and are due by a day, the earliest first. */
 export const listDues = remembered(async (reader, until: Day): Promise<DueBill[]> => {
-  const pending = await listPending(reader, until);
-  return until <= reader.today ? pending : withComing(pending, await listTrackedBills(reader), until);
+  if (until <= reader.today) return listPending(reader, until);
+  const [pending, tracked] = await Promise.all([listPending(reader, until), listTrackedBills(reader)]);
+  return withComing(pending, tracked, until);
 });
 
 /** Those of `listDues` that are to be paid. */

@@ -1,9 +1,10 @@
-import { and, eq, getTableColumns, gte, type SQL, sql } from 'drizzle-orm';
+import { and, eq, gte, type SQL, sql } from 'drizzle-orm';
 
 import type { InstanceKey, TrackedBill } from '@/domain/bills/bill';
 import { caughtUp } from '@/domain/bills/catch-up';
 import type { Day } from '@/utils/days';
 
+import { asObject } from '../as-object';
 import type { Reader, Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { billInstances, bills } from '../schema/bills';
@@ -18,23 +19,20 @@ export const isAmong = (keys: readonly InstanceKey[]): SQL =>
 type StoredBill = TrackedBill & typeof bills.$inferSelect & { startedOn: Day };
 
 /** Reads only each bill's last few instances, however long its history is. */
-export function listStoredBills({ db, today }: Reader, condition?: SQL): Promise<StoredBill[]> {
+export async function listStoredBills({ db, today }: Reader, condition?: SQL): Promise<StoredBill[]> {
   const reached = sql`min(${today}, ifnull(${bills.caughtUpTo}, ${bills.firstMonth}), ifnull(${bills.clockBackOn}, ${today}))`;
   const isRecent = and(
     eq(billInstances.billId, bills.id),
     gte(billInstances.dueDate, sql`substr(${reached}, 1, 7)`),
   );
-  return db
-    .select({
-      ...getTableColumns(bills),
-      recent: sql`(
-        SELECT json_group_array(json_object('dueDate', due_date, 'status', status, 'amount', amount))
-        FROM ${billInstances} WHERE ${isRecent})`.mapWith((json): TrackedBill['recent'] => JSON.parse(json)),
-      startedOn: sql<Day>`(SELECT ${settings.startedOn} FROM ${settings})`,
-    })
-    .from(bills)
-    .where(condition)
-    .orderBy(bills.createdAt);
+  const bill = asObject(bills, {
+    recent: sql<TrackedBill['recent']>`json((
+      SELECT json_group_array(json_object('dueDate', due_date, 'status', status, 'amount', amount))
+      FROM ${billInstances} WHERE ${isRecent}))`,
+    startedOn: sql<Day>`(SELECT ${settings.startedOn} FROM ${settings})`,
+  });
+  const rows = await db.select({ bill }).from(bills).where(condition).orderBy(bills.createdAt);
+  return rows.map((row) => row.bill);
 }
 
 /** Gives each active bill a pending instance, at its present amount, for every turn that has come. */

@@ -11,11 +11,11 @@ import { statementsOf, tablesScannedBy } from '../../support/query-plans';
 
 const daysFrom = (first, length) => range(length).map((index) => addDays(first, index));
 
-test('the reminder is off at first, and then only reads the settings', async () => {
+test('the reminder is off at first, and then reads nothing', async () => {
   const home = await openHousehold();
   await home.write(add.repair, 'Tap');
   expect((await home.read(getSettings)).reminderOn).toBe(false);
-  expect(await statementsOf(home, reminderPlanner(home))).toHaveLength(1);
+  expect(await statementsOf(home, reminderPlanner(home))).toEqual([]);
   expect(home.services.reminders.calls).toEqual(['cancelAll']);
 });
 
