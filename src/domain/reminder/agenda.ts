@@ -6,7 +6,7 @@ import type { Money } from '../money';
 import type { Forecast } from './forecast';
 import type { Person } from '../people/person';
 import { comingTurns } from '../people/turns';
-import type { Chore } from '../records/chore';
+import type { DueChore } from '../records/chore-forecast';
 import type { CountedDate } from '../records/date-event';
 import type { Goods } from '../stock/item';
 import { noticeDayOf, type Warranty } from '../warranty';
@@ -21,7 +21,7 @@ export type AgendaEntry = { id: string; day: Day } & (
   | { kind: 'bill'; bill: DueBill }
   | { kind: 'warranty'; warranty: Warranty }
   | { kind: 'expiry'; item: Expiry }
-  | { kind: 'chore'; chore: Chore; turn?: Person }
+  | { kind: 'chore'; chore: DueChore; turn?: Person }
 );
 
 export interface Agenda {
