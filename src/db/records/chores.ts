@@ -1,10 +1,11 @@
-import { eq, getTableColumns, type SQL, sql } from 'drizzle-orm';
+import { eq, type SQL, sql } from 'drizzle-orm';
 
 import { type Chore, isScheduled, type Progress, type TrackedChore } from '@/domain/records/chore';
 import { dropsTodaysTask, lacksWeekday, rescheduled } from '@/domain/records/chore-edit';
 import { found, RuleError } from '@/domain/rule-error';
 import type { Day } from '@/utils/days';
 
+import { asObject } from '../as-object';
 import { type Reader, remembered, type Writer } from '../database';
 import { withTakers } from '../people/turns';
 import { type Removed, removeRows } from '../removal';
@@ -23,21 +24,20 @@ const lastSettled = (today: Day): SQL<Day | null> =>
 async function selectChores(reader: Reader, where: SQL): Promise<TrackedChore[]> {
   const { db, today } = reader;
   const { date, status, standsFor, doneBy } = choreTasks;
-  const listed = await db
-    .select({
-      ...getTableColumns(chores),
-      lastDone: lastTaskDay(sql`${date} <= ${today} AND ${status} = 'done'`),
-      lastSettled: lastSettled(today),
-      doneFor: sql<Day | null>`(SELECT max(${standsFor}) ${ownTasks} AND ${status} = 'done' AND ${standsFor} IS NOT NULL)`,
-      doneById: sql<string | null>`(SELECT ${doneBy} ${ownTasks} AND ${date} = ${today})`,
-      tasks: sql`(SELECT json_group_object(${date}, ${status}) ${ownTasks} AND ${date} >= ${today})`.mapWith(
-        (json: string): Progress['tasks'] => JSON.parse(json),
-      ),
-    })
-    .from(chores)
-    .where(where)
-    .orderBy(chores.createdAt, chores.id);
-  return withTakers(reader, listed);
+  const chore = asObject(chores, {
+    lastDone: lastTaskDay(sql`${date} <= ${today} AND ${status} = 'done'`),
+    lastSettled: lastSettled(today),
+    doneFor: sql<Day | null>`(SELECT max(${standsFor}) ${ownTasks} AND ${status} = 'done' AND ${standsFor} IS NOT NULL)`,
+    doneById: sql<string | null>`(SELECT ${doneBy} ${ownTasks} AND ${date} = ${today})`,
+    tasks: sql<
+      Progress['tasks']
+    >`json((SELECT json_group_object(${date}, ${status}) ${ownTasks} AND ${date} >= ${today}))`,
+  });
+  const rows = await db.select({ chore }).from(chores).where(where).orderBy(chores.createdAt, chores.id);
+  return withTakers(
+    reader,
+    rows.map((row) => row.chore),
+  );
 }
 
 /** All but those that happened once and are over, which only Search still finds. */

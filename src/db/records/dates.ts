@@ -8,6 +8,7 @@ import {
   soonestOf,
 } from '@/domain/records/date-event';
 
+import { asObject } from '../as-object';
 import { type Reader, remembered, type Writer } from '../database';
 import { type Removed, removeRows } from '../removal';
 import { dateEvents } from '../schema/dates';
@@ -17,13 +18,14 @@ export const listDateEvents = ({ db }: Reader): Promise<DateEvent[]> =>
   db.select().from(dateEvents).orderBy(dateEvents.createdAt);
 
 /** Those that can still fall, which spares Home and the reminder years of past ones. */
-export const listDatesAhead = remembered(({ db, today }): Promise<DateEvent[]> =>
-  db
-    .select()
+export const listDatesAhead = remembered(async ({ db, today }): Promise<DateEvent[]> => {
+  const rows = await db
+    .select({ event: asObject(dateEvents) })
     .from(dateEvents)
     .where(or(eq(dateEvents.yearly, true), gte(dateEvents.date, today)))
-    .orderBy(dateEvents.createdAt),
-);
+    .orderBy(dateEvents.createdAt);
+  return rows.map(({ event }) => event);
+});
 
 /** The dates of the next day that has any. Null while the household has no dates at all. */
 export async function listNextDates(reader: Reader): Promise<CountedDate[] | null> {

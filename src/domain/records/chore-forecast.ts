@@ -1,17 +1,9 @@
 import { addDays, type Day, daysBetween } from '@/utils/days';
 
 import { occurrenceOffsets } from '../recurrence';
-import {
-  type Chore,
-  followsCalendar,
-  isAnyTime,
-  missedOn,
-  recurrenceOf,
-  type TrackedChore,
-  turnAfter,
-} from './chore';
+import { followsCalendar, isAnyTime, missedOn, recurrenceOf, type TrackedChore, turnAfter } from './chore';
 
-export interface DueChore extends Chore, Pick<TrackedChore, 'takers'> {
+export interface DueChore extends Pick<TrackedChore, 'id' | 'title' | 'cycle' | 'takers'> {
   /** The day of the turn that still waits, if that has passed. */
   missedOn?: Day;
 }
@@ -32,12 +24,13 @@ export function choresDueByDay(chores: readonly TrackedChore[], today: Day, leng
   const byDay = days.map((): DueChore[] => []);
 
   for (const chore of chores.filter((each) => !isAnyTime(each))) {
+    const { id, title, cycle, takers } = chore;
     const settled = Object.keys(chore.tasks).filter((day) => chore.tasks[day] !== 'open');
     const turns = new Set(turnsOf(chore, settled, today, days.at(-1) ?? today));
-    const lapses = chore.cycle === 'daily';
+    const lapses = cycle === 'daily';
     const doneFor = followsCalendar(chore) && !lapses ? chore.doneFor : null;
     const missed = missedOn({ ...chore, tasks: {} }, today);
-    let waiting: DueChore | null = missed ? { ...chore, missedOn: missed } : null;
+    let waiting: DueChore | null = missed ? { id, title, cycle, takers, missedOn: missed } : null;
 
     for (let offset = 0; offset < length; offset++) {
       const day = days[offset] as Day;
@@ -48,7 +41,7 @@ export function choresDueByDay(chores: readonly TrackedChore[], today: Day, leng
       if (letOff) waiting = null;
       const shown = due || takenOn ? chore : waiting;
       if (shown) byDay[offset]?.push(shown);
-      if (due && !lapses) waiting = { ...chore, missedOn: day };
+      if (due && !lapses) waiting = { id, title, cycle, takers, missedOn: day };
     }
   }
   return byDay;
