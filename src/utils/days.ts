@@ -49,8 +49,10 @@ export const clampedDay = (month: Month, day: number): Day =>
 
 export const lastDayOf = (month: Month): Day => clampedDay(month, 31);
 
-export const addMonths = (month: Month, count: number): Month =>
-  monthOf(toDay(new Date(Date.UTC(yearOf(month), Number(month.slice(5)) - 1 + count))));
+export function addMonths(month: Month, count: number): Month {
+  const index = yearOf(month) * 12 + Number(month.slice(5)) - 1 + count;
+  return `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`;
+}
 
 export const monthsBetween = (from: Month, to: Month): number =>
   (yearOf(to) - yearOf(from)) * 12 + Number(to.slice(5)) - Number(from.slice(5));
