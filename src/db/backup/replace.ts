@@ -17,6 +17,7 @@ const COMPLAINTS: [pattern: RegExp, suffix: string][] = [
   [/cannot store \w+ value in \w+ column \w+\.(\w+)/, '_type'],
   [/(datatype) mismatch/, ''],
   [/non-deterministic use of (date)/, '_is_day'],
+  [/(malformed) JSON/, '_json'],
 ];
 
 function refuseRowsOf(table: string, error: unknown): never {

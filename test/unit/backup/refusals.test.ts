@@ -84,6 +84,7 @@ test.each([
   ['pieces', 'photo_is_bare_name', `UPDATE pieces SET photo = 'a/../../' || photo`],
   ['pieces', 'photo_is_bare_name', `UPDATE pieces SET photo = photo || char(0) || '/..'`],
   ['pieces', 'tags_entries', `UPDATE pieces SET tags = tags || char(0) || 'x'`],
+  ['stock_changes', 'malformed_json', `UPDATE stock_changes SET taken_packs = 'milk'`],
   ['chores', 'weekdays_entries', `UPDATE chores SET weekdays = '[[1]]'`],
   ['cravings', 'tags_entries', `UPDATE cravings SET tags = '["shiny"]'`],
   ['cravings', 'resisted_has_its_move', `DELETE FROM jar_moves WHERE id = 'resisted'`],
