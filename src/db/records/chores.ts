@@ -40,11 +40,12 @@ async function selectChores(reader: Reader, where: SQL): Promise<TrackedChore[]>
   );
 }
 
-/** All but those that happened once and are over, which only Search still finds. */
+/** All but those that happened once and are over, which only Search still finds, and can put on today's list. */
 export const listChores = remembered((reader) =>
   selectChores(
     reader,
-    sql`${chores.cycle} <> 'once' OR coalesce(${lastSettled(reader.today)}, '') < ${chores.startsOn}`,
+    sql`${chores.cycle} <> 'once' OR coalesce(${lastSettled(reader.today)}, '') < ${chores.startsOn}
+      OR EXISTS (SELECT 1 ${ownTasks} AND ${choreTasks.date} = ${reader.today})`,
   ),
 );
 

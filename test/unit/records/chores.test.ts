@@ -138,6 +138,15 @@ test('Undo of a deletion brings the history back', async () => {
   expect(await dump(home)).toEqual(before);
 });
 
+test('one that happened once and is over can be put on today’s list again', async () => {
+  const { home, chore, openOn, tick } = await withChore({ cycle: 'once', dueOn: FRIDAY });
+  await tick();
+  await openOn('2027-01-09');
+  expect(await home.read(listChores)).toEqual([]);
+  await home.write(doChoreToday, chore);
+  expect(await home.read(listTodaysTasks)).toMatchObject([{ title: 'Bins', done: false }]);
+});
+
 test('the look-ahead gives what opening the app on each day gives, whatever the clock did before', async () => {
   const schedules = fc.record({
     cycle: fc.constantFrom(...CHORE_CYCLES),
