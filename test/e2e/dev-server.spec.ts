@@ -5,7 +5,8 @@ import { expect, isolatedTest as test } from './app';
 test.use({ viewport: { width: 1200, height: 900 } });
 
 test('the dev server runs the app beside its panel', async ({ app, page, request, baseURL }) => {
-  test.setTimeout(480_000);
+  // With an empty cache, Metro first transforms every module.
+  test.setTimeout(900_000);
   const port = Number(new URL(baseURL).port) + 1;
   const address = `http://localhost:${port}`;
   const server = spawn('npm', ['run', 'dev', '--', '--port', String(port)], {

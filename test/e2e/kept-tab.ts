@@ -2,10 +2,11 @@
 async function wipe(page, baseURL) {
   // A page of the same origin, since another would get a new process.
   await page.goto('/metadata.json');
+  await page.evaluate(() => localStorage.clear());
   const session = await page.context().newCDPSession(page);
   await session.send('Storage.clearDataForOrigin', {
     origin: baseURL,
-    storageTypes: 'file_systems,indexeddb,local_storage',
+    storageTypes: 'file_systems,indexeddb',
   });
   await session.send('Page.resetNavigationHistory');
   await session.detach();
