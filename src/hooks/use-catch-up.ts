@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { AppState } from 'react-native';
 
 import { resetViews } from '@/store/segments.store';
+import type { Day } from '@/utils/days';
 import { localTimeAt } from '@/utils/local-time';
 import { catchUp } from '@/workflows/catch-up';
 
@@ -18,9 +19,15 @@ export function useCatchUp(): void {
   // The screens move on to the new day even when a full disk refuses the write.
   const { run } = useWorkflow((app) => catchUp(app).catch(showFailure));
 
-  const onResume = useEffectEvent(run);
+  // Any write after midnight moves `today` on, so that does not say whether the day has had its catch-up.
+  const caughtUpTo = useRef(today);
+  const dayNow = (): Day => localTimeAt(clock.now(), clock.timeZone()).day;
+  const catchUpNow = useEffectEvent(() => {
+    caughtUpTo.current = dayNow();
+    run();
+  });
   const checkDay = useEffectEvent(() => {
-    if (localTimeAt(clock.now(), clock.timeZone()).day !== today) run();
+    if (dayNow() !== caughtUpTo.current) catchUpNow();
   });
 
   // A phone keeps the app alive for weeks, and yesterday's month or filter is long forgotten.
@@ -28,7 +35,7 @@ export function useCatchUp(): void {
 
   useEffect(() => {
     const timer = setInterval(() => checkDay(), DAY_CHECK_MS);
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && onResume());
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && catchUpNow());
     return () => {
       clearInterval(timer);
       subscription.remove();
