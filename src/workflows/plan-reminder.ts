@@ -10,7 +10,6 @@ import { targetOf } from '@/domain/reminder/target';
 import type { Settings } from '@/domain/settings';
 import { i18n } from '@/i18n/i18n';
 import { reminderText } from '@/i18n/reminder-text';
-import type { Clock } from '@/services/clock';
 import type { DatedReminder, ReminderPermission } from '@/services/reminders';
 import type { Services } from '@/services/services';
 import { addDays, type Day } from '@/utils/days';

@@ -154,3 +154,24 @@ test('Upcoming lists the coming days, and a row opens its record', async ({ app 
     .click();
   await expect(app.page).toHaveURL(/\/item\//);
 });
+
+test('leaving at once after a write plans the reminder, even with timers stopped as on Android', async ({
+  app,
+}) => {
+  await app.open('/settings');
+  await app.role('switch', 'Daily reminder').click();
+  await app.press('Back');
+  await app.goTo('Records', 'Repairs');
+  await app.press('Add');
+  await app.fill({ Title: 'Dripping tap' });
+  await app.page.evaluate('window.setTimeout = () => 0');
+  await app.press('Save');
+  await expect(app.button('Save')).toBeHidden();
+  expect(await planned(app)).toEqual([]);
+
+  await app.page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden' });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+  await nextReminder(app).toMatchObject({ body: '1 open repair' });
+});

@@ -2,7 +2,7 @@ import { LANGUAGES } from '@/domain/language';
 import { range } from '@/utils/collections';
 
 const NodesRules = Intl.PluralRules;
-require('@/device/plural-rules');
+jest.requireActual('@/device/plural-rules');
 afterAll(() => Object.defineProperty(Intl, 'PluralRules', { value: NodesRules }));
 
 const COUNTS = [...range(1200), 0.5, 1.5, 2.5, -1, 999_999, 1_000_000, 1_000_001, 3_000_000];

@@ -1,7 +1,7 @@
-import { items } from '@/db/schema/stock';
 import { jars } from '@/db/schema/savings';
-import { getHomeSpending } from '@/db/stats/stats';
+import { items } from '@/db/schema/stock';
 import { getSettings } from '@/db/settings';
+import { getHomeSpending } from '@/db/stats/stats';
 import { reminderPlanner } from '@/workflows/plan-reminder';
 import { planReader } from '@/workflows/read-plan';
 
