@@ -95,8 +95,9 @@ export function decimalMarkOf(
 export function moneyOf({ digits }: WrittenAmount, mark: DecimalMark, decimals: number): Money | null {
   // Most amounts have just the currency's decimals and no other mark, and need no pattern.
   const at = digits.length - decimals - 1;
-  const units = digits[at] === mark && at < 4 ? Number(digits.slice(0, at) + digits.slice(at + 1)) : NaN;
-  if (units >= 0 && (mark === ',' ? !digits.includes('.') : digits.indexOf('.') === at)) return units;
+  const units = digits[at] === mark ? Number(digits.slice(0, at) + digits.slice(at + 1)) : NaN;
+  if (units <= LIMITS.amount && (mark === ',' ? !digits.includes('.') : digits.indexOf('.') === at))
+    return units;
 
   // A sheet that two people keep may have both marks, and one or two decimals leave no doubt.
   const other = /[.,]\d\d?$/.test(digits) ? SPELLED[mark === '.' ? ',' : '.'] : undefined;

@@ -55,6 +55,8 @@ export function writtenDateOf(cell: string): WrittenDate | null {
   if (cell.length > LONGEST_DATE || !/[\d０-９]/.test(cell)) return null;
   if (/^\d{4}-\d\d-\d\d($| \d\d:\d\d)/.test(cell))
     return { numbers: cell.slice(0, 10).split('-').map(Number), order: 'ymd' };
+  const [, first, mark, second, year] = /^(\d\d?)([-/.])(\d\d?)\2(\d{4})$/.exec(cell) ?? [];
+  if (year) return { numbers: [first, second, year].map(Number), dotted: mark === '.' };
   const text = foldSearch(cell).replace(TIME, '').replace(WEEKDAY, '').trim();
   const spelled = /^[3-5]\d{4}([.,]\d+)?$/.test(text)
     ? addDays(SPREADSHEET_EPOCH, parseInt(text, 10))
@@ -86,13 +88,16 @@ export const A_LEAP_YEAR = 2024;
 export const varietyOf = (dates: readonly WrittenDate[], place: number): number =>
   new Set(dates.flatMap(({ numbers }) => numbers[place] ?? [])).size;
 
+const fits = (date: WrittenDate, order: DateOrder): boolean =>
+  partsOf(date, order).month <= 12 && isDay(spell(date, order, A_LEAP_YEAR));
+
 /** The order that a column's dates allow, or null when they allow two that differ, or contradict each other. */
 export function dateOrderOf(dates: readonly WrittenDate[]): DateOrder | null {
   const open = dates.filter((date) => !date.order);
   if (open.length === 0) return dates[0]?.order ?? 'ymd';
 
   const only = (order: DateOrder, other: DateOrder): boolean =>
-    open.some((date) => isDay(spell(date, order, A_LEAP_YEAR)) && !isDay(spell(date, other, A_LEAP_YEAR)));
+    open.some((date) => fits(date, order) && !fits(date, other));
   // A two-digit year comes last, but "years" that vary more than the days are not to be trusted.
   if (varietyOf(open, 2) > varietyOf(open, 0) && !only('dmy', 'ymd') && !only('mdy', 'ymd')) return null;
 

@@ -28,7 +28,8 @@ export const isRound = ({ amount }: Movement): boolean =>
 
 /** Tells which rows may be something else than the plain expense or income that they were taken for. */
 export function doubtsOf(overview: Overview): Record<'expense' | 'income', Doubt> {
-  const { table, spent, others, dearest, largest, isBank, isAccount, unsigned, namesExpenses } = overview;
+  const { table, spent, others, mirrored, dearest, largest, isBank, isAccount, unsigned, namesExpenses } =
+    overview;
   const { columns, layout } = table;
   const [hasOddType, hasOddState] = [oddTypesIn(columns), oddStatesIn(columns)];
 
@@ -70,7 +71,7 @@ export function doubtsOf(overview: Overview): Record<'expense' | 'income', Doubt
     (others.length > 0 &&
       ((row.payee.key !== '' && dearest.has(row.payee.key)) || cameInToo(row).length > 0));
 
-  const wasSpent = matcherOf(others.length > 0 ? spent : [], RETURN_DAYS);
+  const wasSpent = matcherOf(mirrored, RETURN_DAYS);
   const hasGoods = spent.slice(0, ROWS_WEIGHED).some(isForGoods);
   const mayBeCard = hasGoods && !isBank && !namesExpenses && !others.some(soundsEarned);
 

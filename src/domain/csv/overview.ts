@@ -16,6 +16,8 @@ export interface Overview {
   flowOf(row: Movement): Direction | undefined;
   spent: Movement[];
   others: Movement[];
+  /** Those of the spent rows whose amount also came in. */
+  mirrored: Movement[];
   /** The most that was paid to each payee from whom money also came. */
   dearest: Map<string, Money>;
   /** The most that went out at once. */
@@ -46,6 +48,7 @@ export function* overviewOf(movements: Movement[], table: Survey): Sliced<Overvi
   yield 0;
   if (!table.own) yield* markOwnTransfers(spent, others, columns);
 
+  const cameIn = new Set(others.map(({ amount }) => amount));
   const dearest = new Map(others.map(({ payee }) => [payee.key, 0]));
   for (const { payee, amount } of dearest.size > 0 ? spent : []) {
     if (amount > (dearest.get(payee.key) ?? amount)) dearest.set(payee.key, amount);
@@ -59,6 +62,7 @@ export function* overviewOf(movements: Movement[], table: Survey): Sliced<Overvi
     columns.some((column) => isNamed(column, HEADINGS.balance, HEADINGS.ofAccount));
   return {
     ...{ table, flowOf, spent, others, dearest, hasTypes, onlySpends, isBank },
+    mirrored: others.length > 0 ? spent.filter(({ amount }) => cameIn.has(amount)) : [],
     largest: spent.reduce((most, { amount }) => (amount > most ? amount : most), 0),
     isAccount: !onlySpends && table.account !== 'card' && (isBank || others.length > 0),
     unsigned:

@@ -22,15 +22,12 @@ const NEAR_LINES = 30;
 const MOST_COMPARED = 100;
 
 /** Finds a table's refunds and cancellations. */
-export function reversalsIn({ table, spent, others, dearest, onlySpends, hasTypes }: Overview): Reversals {
+export function reversalsIn(overview: Overview): Reversals {
+  const { table, spent, others, mirrored, dearest, onlySpends, hasTypes } = overview;
   const { spending } = table.layout;
-  const refundable = others.length > 0 ? spent : [];
   const cameBack = new Set(others.map(({ amount }) => amount));
-  const spentAs = groupBy(
-    refundable.filter(({ amount }) => cameBack.has(amount)),
-    ({ amount }) => amount,
-  );
-  const boughtFrom = new Set(refundable.filter(({ marks }) => marks.purchase).map(({ payee }) => payee.key));
+  const spentAs = groupBy(mirrored, ({ amount }) => amount);
+  const boughtFrom = new Set(spent.filter(({ marks }) => marks.purchase).map(({ payee }) => payee.key));
 
   const cancelledAs = groupBy(
     spent.filter(({ marks }) => marks.cancelled),
