@@ -37,7 +37,7 @@ test('someone sets up a home in Chinese, and catches up after two months away', 
 
   await app.goTo('首页');
   await app.press('已过期 1');
-  await expect(app.screen).toContainText(/牛奶.*已过期.*收藏/);
+  await expect(app.screen).toContainText(/牛奶.*已过期.*收藏/s);
   await app.press('丢弃');
   await app.sheet.getByRole('button', { name: '丢弃' }).click();
   await app.choose('不足');
