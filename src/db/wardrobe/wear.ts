@@ -18,8 +18,13 @@ const changed = (rows: { id: string }[], day: Day): Wear | null =>
   rows.length > 0 ? { pieceIds: rows.map(({ id }) => id), day } : null;
 
 /** Gives the pieces that did not have the day yet, for Undo, or null if all had. */
-export async function addWear({ db, today }: Writer, { pieceIds, day }: Wear): Promise<Wear | null> {
-  if (day > today) throw new RuleError('wear.future');
+export async function addWear(writer: Writer, wear: Wear): Promise<Wear | null> {
+  if (wear.day > writer.today) throw new RuleError('wear.future');
+  return restoreWear(writer, wear);
+}
+
+/** Takes any day, since one that was removed may date from when the clock was ahead. */
+export async function restoreWear({ db }: Writer, { pieceIds, day }: Wear): Promise<Wear | null> {
   const added = await db
     .insert(wears)
     .select(sql`SELECT ${pieces.id}, ${day} FROM ${pieces} WHERE ${among(pieces.id, pieceIds)}`)

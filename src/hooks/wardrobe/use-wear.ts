@@ -1,4 +1,4 @@
-import { addWear, listDaysWorn, removeWear } from '@/db/wardrobe/wear';
+import { addWear, listDaysWorn, removeWear, restoreWear } from '@/db/wardrobe/wear';
 import { useRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-settings';
 import { type ActionOf, useWrite } from '@/hooks/use-write';
@@ -20,6 +20,6 @@ export function useRemoveWear(name: string): ActionOf<typeof removeWear> {
   const format = useFormat();
   return useWrite(removeWear, {
     message: ({ day }) => i18n.t('wear.removed', { name, day: format.day(day) }),
-    undo: addWear,
+    undo: restoreWear,
   });
 }

@@ -1,6 +1,6 @@
 import { deleteOutfit, listOutfits, saveOutfit } from '@/db/wardrobe/outfits';
 import { deletePiece, listPieces, savePiece } from '@/db/wardrobe/pieces';
-import { addWear, removeWear } from '@/db/wardrobe/wear';
+import { addWear, removeWear, restoreWear } from '@/db/wardrobe/wear';
 
 import { plainRecord } from './records';
 import { refuseIf, remove, without } from '../reference/basics';
@@ -59,7 +59,7 @@ export const WARDROBE = [
   },
   {
     write: removeWear,
-    undo: addWear,
+    undo: restoreWear,
     odds: 0.4,
     choose: aDayWorn,
     effect: (ref, wear) => setWorn(ref, wear, false),
