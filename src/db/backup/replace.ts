@@ -30,8 +30,9 @@ function refuseRowsOf(table: string, error: unknown): never {
 
 async function copyRows(connection: Connection, writer: Writer, tables: Table[]): Promise<void> {
   // Building an index over all the rows is several times faster than keeping it up row by row.
+  // Partial ones stay, since each would read the whole table again for the few rows that it holds.
   const indexes = (await connection.query(
-    `SELECT name, tbl_name, sql FROM main.sqlite_schema WHERE type = 'index' AND sql IS NOT NULL`,
+    `SELECT name, tbl_name, sql FROM main.sqlite_schema WHERE type = 'index' AND sql NOT GLOB 'CREATE INDEX * WHERE *'`,
   )) as [name: string, table: string, definition: string][];
   await connection.exec(indexes.map(([name]) => `DROP INDEX main."${name}"`).join(';'));
 
