@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { refresh } from '@/hooks/refresh';
@@ -12,6 +12,8 @@ import { reminderPlanner } from '@/workflows/plan-reminder';
 
 /** Long enough for a run of taps to be over, and for the screen to have answered the last. */
 const PAUSE_MS = 700;
+/** A start's plan is the costliest, and would otherwise meet the first tap. The last one holds meanwhile. */
+const AFTER_START_MS = 2500;
 
 /** Gives way to another toast, which may hold an Undo. */
 function reportFailure(): void {
@@ -38,6 +40,7 @@ export function useReminderPlanning(): void {
   const client = useQueryClient();
   const { reminderOn } = useSettings();
   const [replan] = useState(() => reminderPlanner(app, letScreenAnswer));
+  const firstPause = useRef(AFTER_START_MS);
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
@@ -51,7 +54,8 @@ export function useReminderPlanning(): void {
       clearTimeout(timer);
       timer = setTimeout(now, PAUSE_MS);
     };
-    soon();
+    timer = setTimeout(now, firstPause.current);
+    firstPause.current = PAUSE_MS;
     const stopListening = onDataChange(() => reminderOn && soon());
     const subscription = AppState.addEventListener('change', (state) =>
       state === 'active' ? soon() : now(),
