@@ -27,13 +27,16 @@ function settled(item: StockItem, line: Settlement): StockItem {
   };
 }
 
-/** Gives purchases that are already in stock their day, price and date. Each price becomes its item's. */
+/** Gives purchases that are already in stock their day, price and date, in the order given. Each price becomes its item's. */
 export async function settlePurchases(writer: Writer, lines: readonly Settlement[], day: Day): Promise<void> {
-  const byId = new Map(lines.map((line) => [line.id, line]));
+  const byId = new Map(lines.map((line, place) => [line.id, { ...line, place }]));
   const changed = (await additionsByItem(writer, [...byId.keys()])).map(
     ([item, additions]): [StockItem, StockItem] => [
       item,
-      additions.map(({ id, amount }) => ({ ...found(byId.get(id)), quantity: amount })).reduce(settled, item),
+      additions
+        .map(({ id, amount }) => ({ ...found(byId.get(id)), quantity: amount }))
+        .sort((a, b) => a.place - b.place)
+        .reduce(settled, item),
     ],
   );
   await storeHoldings(writer, changed);
