@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, type Ref, useDeferredValue } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { Keyboard, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
@@ -55,8 +55,7 @@ export function List<Row>({ ref, ...props }: Props<Row>): ReactElement {
     footer,
     empty,
   } = props;
-  // The rows in view show first, and those past the edge follow.
-  const drawDistance = useDeferredValue(rows ? DRAW_DISTANCE : 0, 0);
+  const [shown, setShown] = useState(false);
   if (!rows) return <View style={styles.loading} />;
 
   const apart = (row: Row, other: Row | undefined): boolean =>
@@ -90,7 +89,9 @@ export function List<Row>({ ref, ...props }: Props<Row>): ReactElement {
         ) : null
       }
       renderScrollComponent={props.hasFields ? FieldScroller : undefined}
-      drawDistance={drawDistance}
+      // The rows in view show first, and those past the edge follow.
+      drawDistance={shown ? DRAW_DISTANCE : 0}
+      onLoad={() => setShown(true)}
       onStartReached={props.shorten}
       onEndReached={props.loadMore}
       onEndReachedThreshold={1}
