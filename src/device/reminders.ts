@@ -102,8 +102,11 @@ export const deviceReminders: ReminderScheduler = {
     const wanted = requestsFor(time, summary);
     const late = lateAmong(pending, wanted);
     const [pendingIds, wantedIds] = [pending.map(identifierOf), wanted.map(identifierOf)];
+    // Android fixes a repeating alarm's next instant by the time zone in which it was scheduled.
     const stands = (request: Request): boolean =>
-      pendingIds.includes(request.identifier) && scheduled.has(JSON.stringify(request));
+      request.identifier !== idOf('daily') &&
+      pendingIds.includes(request.identifier) &&
+      scheduled.has(JSON.stringify(request));
     const requests = wanted.filter(({ identifier }) => identifier !== late);
     const changed = requests.filter((request) => !stands(request));
     const stale = pendingIds.filter((identifier) => identifier !== late && !wantedIds.includes(identifier));

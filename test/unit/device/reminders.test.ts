@@ -114,6 +114,11 @@ describe('opened while the alarm is late', () => {
   });
 });
 
+test('the repeating one is handed over each time, so that it follows the time zone', async () => {
+  for (const _ of range(2)) await deviceReminders.schedule('08:05', { daily: TEXT });
+  expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
+});
+
 test('only the days that read differently, or that the system lost, are handed to it again', async () => {
   const plan = dated('2027-01-09', 60);
   await deviceReminders.schedule('09:00', plan);
