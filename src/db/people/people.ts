@@ -84,7 +84,7 @@ export async function savePerson(writer: Writer, { joinsTurns, ...draft }: Perso
   await db
     .insert(people)
     .values({ ...fields, archived, joinedOn, usualShare, createdAt: now })
-    .onConflictDoUpdate({ target: people.id, set: fields });
+    .onConflictDoUpdate({ target: people.id, set: { ...fields, joinedOn: draft.joinedOn ?? undefined } });
 }
 
 /** Gives the id back for Undo, or null if they were archived already. */

@@ -45,6 +45,13 @@ describe('when Dev takes the room of Cleo, who paid the internet', () => {
     expect(await balancesIn(home)).toEqual(AFTER_MARCH);
   });
 
+  test('saving a newcomer twice keeps the day on which they came', async () => {
+    await swapOn('2027-02-15');
+    const [, , dev] = await home.read(listPeople);
+    await home.write(savePerson, { ...dev, joinedOn: null });
+    expect((await home.read(listPeople))[2].joinedOn).toBe('2027-02-15');
+  });
+
   test('a move that was entered late can be given its true day', async () => {
     await swapOn('2027-03-04');
     const [, , dev, cleo] = await home.read(listPeople);
