@@ -19,6 +19,7 @@ import { payeeOf } from '../payees/payee';
 type Doubt = (row: Movement) => boolean;
 
 const RETURN_DAYS = 60;
+const PENDING_DAYS = 7;
 const ROWS_WEIGHED = 300;
 const TITLE_LINES = 30;
 
@@ -71,6 +72,14 @@ export function doubtsOf(overview: Overview): Record<'expense' | 'income', Doubt
     (others.length > 0 &&
       ((row.payee.key !== '' && dearest.has(row.payee.key)) || cameInToo(row).length > 0));
 
+  const pendingAmounts = new Set(spent.filter(({ marks }) => marks.pending).map(({ amount }) => amount));
+  const postedLike = matcherOf(
+    spent.filter(({ marks, amount }) => !marks.pending && pendingAmounts.has(amount)),
+    PENDING_DAYS,
+  );
+  const hasPosted: Doubt = (row) =>
+    postedLike(row).some(({ payee, day }) => payee.key === row.payee.key && (day ?? '') >= (row.day ?? ''));
+
   const wasSpent = matcherOf(mirrored, RETURN_DAYS);
   const hasGoods = spent.slice(0, ROWS_WEIGHED).some(isForGoods);
   const mayBeCard = hasGoods && !isBank && !namesExpenses && !others.some(soundsEarned);
@@ -79,6 +88,7 @@ export function doubtsOf(overview: Overview): Record<'expense' | 'income', Doubt
     expense(row) {
       const { payee, marks, line } = row;
       if (marks.equalsSum ?? marks.sum) return true;
+      if (marks.pending && hasPosted(row)) return true;
       if ((hasOddState(line) && !marks.pending) || (unsigned && hasOddType(line))) return true;
       if (marks.charge && row.note !== null) return false;
       // A shop may have a card or a savings plan of its own.

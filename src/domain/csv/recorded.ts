@@ -36,11 +36,16 @@ const twinKey = (twin: Twin): string => `${twinPlace(twin)} ${foldKey(twin.note)
 const hasSameReference: Fits = ({ expense }, { known }) =>
   !known?.reference || known.pending || !expense.reference || known.reference === referenceOf(expense);
 
+const cancelsPending: Fits = ({ reason }, { known }) => reason === 'cancelled' && !!known?.pending;
+
+/** A declined try may stand beside the charge that then posted, which has the first claim. */
+const mayBeSame: Fits = (row, twin) => hasSameReference(row, twin) && !cancelsPending(row, twin);
+
 /** Whichever column was taken for the note then, the row still has that cell. Format 1 took even a blank one. */
 const holdsNote: Fits = (row, twin) =>
   (twin.note !== '' || twin.known?.digest === null) &&
   row.line.cells.some((cell) => foldKey(cell) === twin.note) &&
-  hasSameReference(row, twin);
+  mayBeSame(row, twin);
 
 /** Finds the rows that an earlier file had. */
 function* matchKnown(matcher: Matcher, rows: EntryRow[], { digests }: File, twins: Twin[]): Sliced<void> {
@@ -50,7 +55,7 @@ function* matchKnown(matcher: Matcher, rows: EntryRow[], { digests }: File, twin
     const twin = byDigest.get(digests.get(row))?.pop();
     if (twin) matcher.take(row, twin, 'known');
   });
-  yield* matcher.match('known', rows, yield* matcher.waiting(twins, twinKey), rowKey, hasSameReference);
+  yield* matcher.match('known', rows, yield* matcher.waiting(twins, twinKey), rowKey, mayBeSame);
 
   const byPlace = yield* matcher.waiting(twins, twinPlace);
   yield* matcher.match('known', rows, byPlace, rowPlace, holdsNote);
@@ -65,7 +70,14 @@ function* matchKnown(matcher: Matcher, rows: EntryRow[], { digests }: File, twin
   );
 }
 
-function marked(row: PreviewRow, { twin, as }: Match): PreviewRow {
+function marked(row: EntryRow, { twin, as }: Match): PreviewRow {
+  // An import deletes nothing, so a charge that has since been cancelled is offered as a refund.
+  if (cancelsPending(row, twin) && twin.known?.live)
+    return {
+      ...row,
+      reason: 'unclear',
+      expense: { ...row.expense, kind: 'refund', incoming: true, pending: false },
+    };
   const reason = as === 'similar' ? as : twin.known?.live === false ? 'dismissed' : 'recorded';
   return { ...row, reason, twin, pairs: as === 'paired' };
 }
@@ -84,6 +96,9 @@ export function* markRecorded(file: File, { known, entries, decimals }: Househol
   const earlier = yield* knownTwins(known, decimals);
   if (earlier.length > 0) yield* matchKnown(matcher, rows, file, earlier);
   yield* matchSimilar(matcher, rows, earlier.concat(typedTwins(entries)).filter(matcher.isFree));
+  const cancelled = rows.filter(({ reason }) => reason === 'cancelled');
+  const pending = earlier.filter((twin) => twin.known?.pending);
+  yield* matcher.match('known', cancelled, yield* matcher.waiting(pending, twinKey), rowKey);
 
   return yield* mapSliced(file.rows, (row) => {
     const match = isEntryRow(row) && matcher.matches.get(row);

@@ -9,10 +9,12 @@ import { areOnePayee } from '../payees/payee';
 /** A bank books a purchase up to this many days from the day on which it was typed. */
 const TYPED_DAYS = 3;
 /** A pending charge posts within this many. */
-export const PAIRING_DAYS = 7;
+const POSTING_DAYS = 7;
+/** A hotel's may take this many. */
+export const PAIRING_DAYS = 14;
 
 /** Days from a row to its twin, the nearest first. */
-const SHIFTS = [0, ...range(PAIRING_DAYS, 1).flatMap((distance) => [-distance, distance])];
+const SHIFTS = [0, ...range(POSTING_DAYS, 1).flatMap((distance) => [-distance, distance])];
 
 type Test = (row: EntryRow, twin: Twin, shift: number) => boolean;
 
@@ -28,6 +30,15 @@ const isSure: Test = (row, twin, shift) => {
 /** A tip or a rate of exchange changes a pending charge by less than half. */
 const mayHaveChanged: Fits = (row, twin) =>
   Math.abs(signedOf(row.expense) - twin.signed) < Math.abs(twin.signed) / 2 && isAlike(row, twin);
+
+/** A pump or a hotel holds a token or a round amount, whatever it charges in the end. */
+const mayBeHold: Fits = (row, twin) =>
+  twin.signed > 0 &&
+  (twin.signed === 100 || twin.signed % 2500 === 0) &&
+  !row.expense.incoming &&
+  isAlike(row, twin);
+
+const isUnchanged: Fits = (row, twin) => signedOf(row.expense) === twin.signed && isAlike(row, twin);
 
 /** Finds the rows that have a twin of their amount on a near day, and those that a pending charge may have become. */
 export function* matchSimilar(matcher: Matcher, all: EntryRow[], twins: Twin[]): Sliced<void> {
@@ -66,16 +77,18 @@ export function* matchSimilar(matcher: Matcher, all: EntryRow[], twins: Twin[]):
     }
   }
 
-  const posted = rows.filter(({ expense }) => !expense.pending);
   const pending = twins.filter(({ known }) => known?.pending);
+  if (pending.length === 0) return;
+  const postingDays = new Set(pending.flatMap(({ date }) => range(PAIRING_DAYS + 1, dayOf(date))));
+  const posted = rows.filter(({ expense }) => !expense.pending && postingDays.has(dayOf(expense.date)));
   const byDay = yield* matcher.waiting(pending, ({ date }) => dayOf(date));
-  for (const days of range(PAIRING_DAYS + 1)) {
-    yield* matcher.match(
-      'similar',
-      posted,
-      byDay,
-      ({ expense }) => dayOf(expense.date) - days,
-      mayHaveChanged,
-    );
+  for (const [fits, within] of [
+    [mayHaveChanged, POSTING_DAYS],
+    [isUnchanged, PAIRING_DAYS],
+    [mayBeHold, POSTING_DAYS],
+  ] as const) {
+    for (const days of range(within + 1)) {
+      yield* matcher.match('similar', posted, byDay, ({ expense }) => dayOf(expense.date) - days, fits);
+    }
   }
 }

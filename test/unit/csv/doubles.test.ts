@@ -93,6 +93,44 @@ test('a pending charge that posts with a tip takes the new amount, until Undo', 
   expect(await dump(home)).toEqual(before);
 });
 
+test.each([
+  ['2027-01-01,Shell,-1.00', '2027-01-03,SHELL 5744,-52.10', 'similar'],
+  ['2027-01-01,Shell,-175.00', '2027-01-03,SHELL 5744,-52.10', 'similar'],
+  ['2027-01-01,Shell,-4.20', '2027-01-03,SHELL 5744,-52.10', 'new'],
+  ['2026-12-20,Hotel Lux,-277.70', '2026-12-31,Hotel Lux,-277.70', 'similar'],
+  ['2026-12-01,Gym,-27.70', '2027-01-01,Gym,-27.70', 'new'],
+])('after the pending %s, the posted %s is %s', async (pending, posted, reason) => {
+  await importText(home, statement(`${pending},Pending`));
+  expect(await reasons(statement(`${posted},Posted`))).toEqual([reason]);
+});
+
+test('a pending charge is in doubt if its own file has it posted later', async () => {
+  const charge = (day, status) => `2027-01-0${day},Aldi,-77.70,${status}`;
+  const { rows } = await preview(
+    home,
+    statement(charge(1, 'Pending'), charge(4, 'Posted'), charge(6, 'Pending')),
+  );
+  expect(rows.map(({ doubtful }) => !!doubtful)).toEqual([true, false, false]);
+});
+
+test('a pending charge that is cancelled is offered as a refund, once', async () => {
+  await importText(home, statement('2027-01-01,Aldi,-77.70,Pending'));
+  const cancelled = statement('2027-01-01,Aldi,-77.70,Reverted');
+  expect(await reasons(cancelled)).toEqual(['unclear']);
+  await commit(home, decided(await preview(home, cancelled), { Aldi: { included: true } }));
+  expect((await entriesOf(home)).map(({ refund }) => refund).sort()).toEqual([false, true]);
+  expect(await reasons(cancelled)).toEqual(['recorded']);
+});
+
+test('a declined try does not make a pending charge count twice', async () => {
+  const declined = '2027-01-01,Aldi,-77.70,Declined';
+  await importText(home, statement(declined, '2027-01-01,Aldi,-77.70,Pending'));
+  expect(await reasons(statement(declined, '2027-01-04,Aldi,-77.70,Posted'))).toEqual([
+    'cancelled',
+    'recorded',
+  ]);
+});
+
 test('a typed fare is paired with one bank row for good', async () => {
   await record(home, { note: 'Bus' });
   await importText(home, sheet('2027-01-03,2.80,CITY BUS 12,'));
