@@ -58,6 +58,8 @@ export const HEADINGS = {
   foreign:
     /foreign|original|target|local|exchange|fremd|ursprung|origine|現地|海外|外[币幣貨]|原[币幣]|해외|현지|외화/,
   fee: /\bfees?\b|(sur|service |bank |^)charges?$|commission|gebuhr|entgelt|frais|comision|手数料|手[续續][费費]|服[务務][费費]|수수료/,
+  /** A fee so named is for paying abroad, and is not itself in foreign money. */
+  feeAbroad: /foreign|exchange|fremd|海外|해외/,
   /** Says that a fee is a part of the amount, over either of the two. */
   feeIncluded: /incl|inkl|of which|davon|\bdont\b|shipping|versand|うち|内手|含|포함/,
   net: /\bnet/,

@@ -13,7 +13,7 @@ import {
   type AmountUnit,
   creditColumnOf,
   currencyColumnOf,
-  feeColumnOf,
+  feeColumnsOf,
   isDoubtful,
   unitOf,
 } from './money-columns';
@@ -49,6 +49,8 @@ export interface Survey extends Table {
   likelyAmounts: Column[];
   /** Every column that could be the note, the likeliest first. */
   notes: number[];
+  /** The columns of fees beside the layout's. */
+  otherFees: number[];
   /** One for each row. */
   dates: (WrittenDate | null)[];
 }
@@ -97,7 +99,8 @@ export function* survey(table: Table, conventions: Conventions, corrected: Parti
   const amount = settle('amount', () => (evident ? likelyAmounts[0] : undefined));
   const amounts = columns.find(({ index }) => index === amount);
   const others = besides(date, amount);
-  const fee = settle('fee', () => amounts && feeColumnOf(others, amounts));
+  const fees = amounts ? feeColumnsOf(others, amounts) : [];
+  const fee = settle('fee', () => fees[0]);
   const credit = settle('credit', () => amounts && creditColumnOf(others, amounts));
   yield 0;
   const currency = settle('currency', () => amounts && currencyColumnOf(others, amounts));
@@ -131,5 +134,6 @@ export function* survey(table: Table, conventions: Conventions, corrected: Parti
     likelyAmounts,
     dates,
     notes: notes.map(({ index }) => index),
+    otherFees: fee === fees[0]?.index ? fees.slice(1).map(({ index }) => index) : [],
   };
 }

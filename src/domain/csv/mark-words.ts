@@ -71,16 +71,20 @@ export const ANYWHERE = {
     /umbuchung|eigenes konto|(eigen|konto)ubertrag|tagesgeld|virement interne|vers livret|traspaso|cuenta propia/,
     /提现|[购结换]汇|換匯|両替|환전|[转轉][入出到]+(零钱通|余额宝)|(零钱通|余额宝)-?.{0,4}转[入出]|口座間|내 ?계좌/,
     new RegExp(
-      `${CARD} (bill |auto ?|e-?|re|ach |online )?(pay|pmt|pymt)(ment)?\\b(?! (to|at) )|(payment|transfer) to .*${CARD}`,
+      `${CARD} (des:|gsbank )?(bill |auto ?|e-?|re|ach |online |mobile )?(pay|pmt|pymt)(ment)?\\b(?! (to|at) )|(payment|transfer) to .*${CARD}`,
     ),
     /payment\W+(received\W+)?thank ?you|thank you for your payment|card (repayment|autopay|bill)|credit c\w{0,3} ?(auto|e)pay|payment to .*card ending/,
-    /kreditkarten-?(abr|ausgleich)|(visa|karten)-?abrechnung|releve (de )?carte|^remboursement (de )?(la )?carte( de credit)?$|(pago|liquidacion) (de )?(la )?(tarjeta (de )?credito|tdc)/,
+    /kreditkarten-?(abr|ausgleich)|ausgleich kreditkarte|(visa|karten|mastercard)-?abrechnung/,
+    /releve (de )?carte|^remboursement (de )?(la )?carte( de credit)?$|(pago|liquidacion) (de )?(la )?(tarjeta (de )?credito|tdc)/,
+    /(cr|store)ca?rd.?pmt|\bccpymt|\b(citi|chase)( card)? (auto|e)pay|citi card (online )?payment|cardmember serv/,
+    /(debit mensuel|releve differe) (de )?carte|(adeudo mensual|liquidacion) de (las? )?tarjeta/,
     /信用卡.{0,2}([还還]款|[缴繳]款|卡?費)|(花呗|白条|月付|掌上生活).{0,4}还款|カード(引き?落|代金)|카드 ?대금/,
     /settle[d -]+(up|all)|立替.?[精清]算/,
     BALANCE_LINE,
   ),
   funding: anyOf(
     /top.?up|auto ?pay|automatic payment|(bank|card) deposit to|general card deposit|add(ed)? (money|funds)|charge from .*card|^payment received$/,
+    /^directpay|^(direct debit payment|payment by direct debit)$/,
     /aufladung|auf paypal-konto|approvisionnement|recarga|(カード|銀行口座)(による|から).*入金/,
     /ausgleich|su pago|チャージ|充值|儲值|[还還]款|[缴繳]款|自動?扣繳|충전/,
   ),
@@ -90,8 +94,8 @@ export const ANYWHERE = {
     /^((online|internet|mobile|funds?) )?(banking )?(transfer(red)?|tfr|xfer)\b(?! fee)/,
     /^(自[动動]|主动)?[还還]款$|^振替( |$)|預金$|積立|적금/,
     // A card's issuer, as a bank names it.
-    /american express(?! (travel|global))|barclaycard/,
-    /..(?<!デビット|ギフト|図書)カ[ー-](ド|ト ?\u3099)(サ[ー-]|\W?カ?\W?$)|(신한|삼성|현대|국민|롯데|우리|하나|비씨|농협)카드$/,
+    /american express(?! (travel|global))|barclaycard|^recibo (de )?tarjeta|ジ[エェ][ー-]シ[ー-]ビ|クレデ[イィ]セゾン/,
+    /..(?<!デビット|ギフト|図書)カ[ー-](ド|ト ?\u3099)(サ[ー-]|\W{0,2}カ?\W?$)|(신한|삼성|현대|국민|롯데|우리|하나|비씨|농협)카드$/,
   ),
   sum: anyOf(
     /^((sub|grand|monthly|daily) ?)?total\W*( (for|spent|expenses?|balance)\b.*)?$|^(sum(me|a)?|(gesamt|zwischen)(summe)?|sous-total)\W*$/,
@@ -102,7 +106,7 @@ export const ANYWHERE = {
 
 const CANCELLED = anyOf(
   /(?<!(partially|partly|not|teilweise|nicht) )\b(revert|reversed|declin|denied|fail|cancel|void|reject|expired|removed|deleted|invalid|stornier|storno$|abgelehnt|abgebrochen|fehlgeschlagen|ungultig)/,
-  /\b(annul|refus|rejet|echou|anulad|rechazad|denegad|fallid)/,
+  /\b(annul|refus|rejet|renvoye|echou|anulad|rechazad|denegad|fallid)/,
   /关闭|待付款|關閉|失[败敗]|全[额額]退款|取り?消|作[废廢]|撤[销銷]|[注註][销銷]|[无無][效効]|キャンセル|(?<!부분 ?|미)취소|거절|실패|무효/,
 );
 
@@ -118,7 +122,7 @@ export const UNDER_HEADINGS: [heading: RegExp, Patterns][] = [
     {
       cancelled: CANCELLED,
       pending:
-        /pend|^authori|^processing|uncleared|hold|vorgemerkt|^offen|ausstehend|en attente|en cours|未確定|保留|[未待](入[账帳]|[处處]理|出[账帳]|結算|结算)|授[权權]中|[处處]理中|미매입|대기/,
+        /pend|^authori|^processing|uncleared|hold|vorgemerkt|reserviert|^offen|ausstehend|en attente|en cours|a venir|retenid|未確定|保留|[未待](入[账帳]|[处處]理|出[账帳]|結算|结算)|授[权權]中|[处處]理中|미매입|대기/,
       refunded:
         /^(refunded|returned|(zuruck)?erstattet|remboursee?|reembolsad[ao]|返金済み?|已退款|환불 ?완료)$/,
       refund: /^(refund|return|退款成功|返品|返金|환불|반품|부분 ?취소)$/,

@@ -93,17 +93,15 @@ export function unitOf(amount: Column, columns: Column[]): AmountUnit | null {
 }
 
 const isBeside = (column: Column): boolean =>
-  !isNamed(column, HEADINGS.balance, HEADINGS.foreign) &&
-  mostly(column, amountIn) &&
-  column.cells.some(holdsMoney);
+  !isNamed(column, HEADINGS.balance) && mostly(column, amountIn) && column.cells.some(holdsMoney);
 
 /** The column of money coming in: one so named, or else one that holds money only where the amount's holds none. */
 export function creditColumnOf(columns: Column[], amount: Column): Column | undefined {
-  const { extra, counter, refunded } = HEADINGS;
+  const { extra, foreign, counter, refunded } = HEADINGS;
   const overlaps = ({ cells }: Column): boolean =>
     cells.some((cell, row) => holdsMoney(cell) && holdsMoney(amount.cells[row] ?? ''));
   const possible = columns.filter((column) => {
-    if (!isBeside(column) || isNamed(column, extra)) return false;
+    if (!isBeside(column) || isNamed(column, extra, foreign)) return false;
     if (!isMoneyIn(column)) return !isNamed(column, counter) && !overlaps(column);
     return !overlaps(column) || (!isConstant(column) && (isMoneyOut(amount) || isNamed(column, refunded)));
   });
@@ -113,13 +111,19 @@ export function creditColumnOf(columns: Column[], amount: Column): Column | unde
 export const balanceColumnOf = (columns: Column[]): Column | undefined =>
   columns.find((column) => isNamed(column, HEADINGS.balance) && mostly(column, amountIn));
 
-/** A column of fees, unless a heading says that the amount includes them. */
-export function feeColumnOf(columns: Column[], amount: Column): Column | undefined {
-  const { fee, feeIncluded, net, total } = HEADINGS;
-  if (isNamed(amount, feeIncluded, net, total)) return undefined;
-  return columns.find(
-    (column) => isNamed(column, fee) && !isNamed(column, feeIncluded, /rate|%|率/) && isBeside(column),
-  );
+/** The columns whose fees add up, unless a heading says that the amount includes them. */
+export function feeColumnsOf(columns: Column[], amount: Column): Column[] {
+  const { fee, feeAbroad, feeIncluded, foreign, billed, currency, net, total } = HEADINGS;
+  if (isNamed(amount, feeIncluded, net, total)) return [];
+  const isOnTop = (column: Column): boolean =>
+    !isNamed(column, feeIncluded, /rate|%|率/) &&
+    (!isNamed(column, foreign) || (isNamed(column, feeAbroad) && !isNamed(amount, billed)));
+  const fees = columns.filter((column) => isNamed(column, fee) && isOnTop(column) && isBeside(column));
+  const sum = fees.find((column) => isNamed(column, total));
+  if (sum) return [sum];
+  // Headings that differ in their currency give one fee twice.
+  const currencies = new Set(fees.map((each) => isNamed(each, currency) || currenciesNamedBy(each).join()));
+  return currencies.size > 1 ? fees.slice(0, 1) : fees;
 }
 
 /** The nearest column of currencies, unless it belongs to an amount paid abroad, as one with gaps mostly does. */

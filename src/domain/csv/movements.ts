@@ -1,3 +1,4 @@
+import { sumOf } from '@/utils/collections';
 import type { Day } from '@/utils/days';
 import { memoize } from '@/utils/memoize';
 import { mapSliced, type Sliced } from '@/utils/slices';
@@ -48,7 +49,7 @@ export function* movementsOf(table: Survey, decimals: number): Sliced<(Movement 
   const notes = layout.note === null ? [] : [...new Set([layout.note, ...(own ? [] : table.notes)])];
   const debitOf = cellReader(layout.amount);
   const creditOf = cellReader(layout.credit);
-  const feeOf = cellReader(layout.fee);
+  const feeCells = [layout.fee, ...table.otherFees].map(cellReader);
   const balanceOf = cellReader(balanceColumnOf(columns)?.index ?? null);
   const wordOf = cellReader(layout.direction);
   const directionIn = memoize(directionOf);
@@ -102,7 +103,7 @@ export function* movementsOf(table: Survey, decimals: number): Sliced<(Movement 
       written,
       amount,
       credited,
-      fee: sizeOf(feeOf(line)),
+      fee: layout.fee === null ? 0 : sumOf(feeCells, (feeOf) => sizeOf(feeOf(line))),
       returned,
       balance: signedIn(balanceOf(line)),
       step: null,

@@ -61,6 +61,8 @@ export interface ReadRow {
   doubtful?: boolean;
 }
 
+const JOINED_AMOUNT = /\D(,-?\d+\.\d\d,|;-?\d+,\d\d;)/;
+
 /** A row for each line under the header, and a second where a line also holds a refund or a transfer's fee. */
 export function* readRows(
   table: Survey,
@@ -89,13 +91,19 @@ export function* readRows(
     cells.slice(width).some(Boolean) &&
     (layout.credit !== null || cells.slice((layout.amount ?? 0) + 1).some(amountIn));
 
+  // Two stray quotation marks on one line join its cells, and leave it too few.
+  const isJoined = ({ cells }: Line): boolean =>
+    !!header &&
+    cells.length < width &&
+    cells.slice(0, (layout.amount ?? 0) + 1).some((cell) => JOINED_AMOUNT.test(cell));
+
   const dateOf = cellReader(layout.date);
   const categoryOf = cellReader(layout.category);
   const rows: ReadRow[] = [];
   const whyUnread = (line: Line, row: number): Reason | undefined => {
     const movement = movements[row];
     if (!dates[row]) return /^\d/.test(dateOf(line)) ? 'unreadable' : 'noDate';
-    if (!movement?.day || isShifted(line)) return 'unreadable';
+    if (!movement?.day || isShifted(line) || isJoined(line)) return 'unreadable';
     if (movement.amount === 0 && movement.fee === 0) return 'noAmount';
     if (movement.amount + movement.fee > LIMITS.amount) return 'unreadable';
     const foreign =

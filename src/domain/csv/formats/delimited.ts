@@ -17,6 +17,9 @@ const PIECE_LENGTH = 8000;
 function cellsAlone(line: string, delimiter: string): string[] {
   const { data, errors } = Papa.parse<string[]>(line, { delimiter, newline: '\n' });
   const cells = data[0] ?? [];
+  // Some banks quote every cell, and leave the quotation marks inside one as they are.
+  const quoted = errors.length > 0 && /^".*"$/.test(line) ? line.slice(1, -1).split(`"${delimiter}"`) : [];
+  if (quoted.length > cells.length) return quoted;
   const unclosed = errors.some(({ code }) => code === 'MissingQuotes');
   return unclosed ? [...cells.slice(0, -1), ...(cells.at(-1)?.split(delimiter) ?? [])] : cells;
 }
