@@ -64,8 +64,6 @@ export function withoutRemark(cell: string): [amount: string, remark: string] {
 
 export const amountIn = (cell: string): WrittenAmount | null => writtenAmountOf(withoutRemark(cell)[0]);
 
-export const isZero = ({ digits }: WrittenAmount): boolean => !/[1-9]/.test(digits);
-
 // Groups of three, or India's groups of two before the last three.
 const SPELLED: Record<DecimalMark, RegExp> = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,' ]\d{2,3})*[,' ]\d{3})(?:\.(\d*))?$/,
