@@ -115,7 +115,8 @@ describe('opened while the alarm is late', () => {
 });
 
 test('the repeating one is handed over each time, so that it follows the time zone', async () => {
-  for (const _ of range(2)) await deviceReminders.schedule('08:05', { daily: TEXT });
+  await deviceReminders.schedule('08:05', { daily: TEXT });
+  await deviceReminders.schedule('08:05', { daily: TEXT });
   expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(2);
 });
 
