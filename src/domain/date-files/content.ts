@@ -7,9 +7,8 @@ import { checkDateFileSize } from './reading';
 import { unpack } from '../csv/formats/archive';
 import { decode } from '../csv/formats/decode';
 
-/** The lines that can tell a file's encoding. Contacts' photos, which are most of a large file, cannot. */
-const TELLING_LINE = /^(?=.{1,500}$)(?![^:]*CHARSET=).*[\x80-\xff]/i;
-const MOST_TELLING_LINES = 200;
+/** A line that is not plain ASCII, and names no encoding of its own. */
+const IN_FILES_ENCODING = /^(?![^:]*CHARSET=).*[\x80-\xff]/i;
 
 /** Given a line in which each character stands for a byte. */
 function textOf(line: string, encoding: string): string {
@@ -46,10 +45,7 @@ function* inPlainBytes(bytes: Uint8Array): Sliced<Uint8Array> {
 /** The text of a file, or of the calendars and contacts in a zip, with each line in one piece. */
 export function* contentOf(bytes: Uint8Array): Sliced<string> {
   const lines = unfoldedLines(yield* inPlainBytes(bytes));
-  const sample = lines
-    .filter((line) => TELLING_LINE.test(line))
-    .slice(0, MOST_TELLING_LINES)
-    .join('\n');
-  const encoding = sample ? (yield* decode(latin1fromString(`${sample}\n`))).encoding : 'utf-8';
+  const unknown = lines.filter((line) => IN_FILES_ENCODING.test(line)).join('\n');
+  const encoding = unknown ? (yield* decode(latin1fromString(`${unknown}\n`))).encoding : 'utf-8';
   return (yield* mapSliced(lines, (line) => textOf(line, encoding))).join('\n');
 }
