@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 
+import { stopHistory, watchHistory } from './history';
 import { keptTab } from './kept-tab';
 
 export { expect };
@@ -15,9 +16,15 @@ export class App {
     const setClock = await this.page.addInitScript((start) => {
       if (location.protocol === 'http:') localStorage.clockOffset ??= new Date(start).getTime() - Date.now();
     }, now);
+    await stopHistory(this.page);
     await this.page.goto(path);
     await setClock.dispose();
     await expect(this.screen).toBeVisible({ timeout: 60_000 });
+  }
+
+  async reload() {
+    await stopHistory(this.page);
+    await this.page.reload();
   }
 
   /** Moves the clock to a local time, and returns to the app. */
@@ -103,7 +110,9 @@ export function watchForFaults(context) {
 export const isolatedTest = base.extend({
   app: async ({ page, context }, use) => {
     const faults = watchForFaults(context);
+    const watching = await page.addInitScript(watchHistory);
     await use(new App(page));
+    if (!page.isClosed()) await watching.dispose();
     expect(faults).toEqual([]);
   },
 });

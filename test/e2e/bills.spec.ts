@@ -61,7 +61,7 @@ test('a bill is paid early, offers its trashed expense back, and is paused, edit
   await app.press('Pause');
   await expect(app.button('Resume')).toBeVisible();
   await app.moveClockTo('2027-05-02T10:00');
-  await app.page.reload();
+  await app.reload();
   await app.press('Resume');
   await app.press('Edit');
   await app.fill({ 'Day of month': '32' });

@@ -108,7 +108,7 @@ test('segments that were hidden during a change open as they would after a resta
     seen.push(await wordsInView());
   }
 
-  await page.reload();
+  await app.reload();
   for (const [index, place] of places.entries()) {
     await app.goTo(...place);
     expect(seen[index].length).toBeGreaterThan(3);

@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { stopHistory } from './history';
+
 /** Runs in the page. It fails while a worker still holds one of SQLite's files. */
 async function removeFiles() {
   const root = await navigator.storage.getDirectory();
@@ -8,16 +10,14 @@ async function removeFiles() {
 
 /** Leaves the app, and takes away all that it stored. The browser's cache of compiled code stays. */
 async function wipe(page, baseURL) {
+  await stopHistory(page);
   // A page of the same origin, since another would get a new process.
   await page.goto('/metadata.json');
   await page.evaluate(() => localStorage.clear());
-  // The app's worker outlives its page. Wiped under it, some files could stay, and SQLite would not add the rest.
+  // The app's worker outlives its page.
   await expect(() => page.evaluate(removeFiles)).toPass({ intervals: [50], timeout: 30_000 });
   const session = await page.context().newCDPSession(page);
-  await session.send('Storage.clearDataForOrigin', {
-    origin: baseURL,
-    storageTypes: 'file_systems,indexeddb',
-  });
+  await session.send('Storage.clearDataForOrigin', { origin: baseURL, storageTypes: 'indexeddb' });
   await session.send('Page.resetNavigationHistory');
   await session.detach();
 }

@@ -97,7 +97,7 @@ test('acceptance check 8: a deleted expense is gone from the trash 31 days later
   await app.moveClockTo('2027-02-07T10:00');
   await expect(app.screen).toContainText('Last day');
   await app.moveClockTo('2027-02-08T10:00');
-  await app.page.reload();
+  await app.reload();
   await expect(app.screen).toContainText('The Trash is empty');
 });
 

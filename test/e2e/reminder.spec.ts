@@ -38,7 +38,7 @@ test('acceptance check 6: a date 10 days ahead with a warning of 7 is in the rem
 
   for (const time of ['00:05', '23:50']) {
     await app.moveClockTo(`2027-01-11T${time}`);
-    await app.page.reload();
+    await app.reload();
     await expect(app.button('1 date soon')).toBeVisible();
     await expect(app.screen).toContainText('in 7 days');
   }

@@ -32,7 +32,7 @@ test('the language changes at once, also that of a planned reminder, and leaves 
     .poll(() => app.page.evaluate(() => window.controls.plannedReminders()[0]?.body))
     .toBe('1 Reparatur offen');
 
-  await app.page.reload();
+  await app.reload();
   await expect(app.button('Währung: USD')).toBeVisible();
   await app.press('Sprache: Deutsch');
   await app.choose('Wie das System');
@@ -49,7 +49,7 @@ test('the theme follows the system until it is fixed', async ({ app }) => {
 
   await app.choose('Light');
   await expectPage(light);
-  await app.page.reload();
+  await app.reload();
   await expectPage(light);
   await app.choose('System');
   await expectPage(dark);

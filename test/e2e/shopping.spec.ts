@@ -97,7 +97,7 @@ test('a week of shopping leaves stock, the ledger and Home right, also after a r
   };
   await expectAllRight();
   await expect(app.page).toHaveURL(/shopping/);
-  await app.page.reload();
+  await app.reload();
   await expectAllRight();
 });
 

@@ -46,7 +46,7 @@ test('acceptance check 11: a piece in two outfits is deleted, and neither lists 
   await addOutfit(app, 'Beach', ['Linen shirt']);
   await expect(outfit(app, 'Beach')).toContainText('Linen shirt');
 
-  await page.reload();
+  await app.reload();
   await expect.poll(() => photoWidth(app)).toBe(400);
   await app.press('Linen shirt');
   await expect(outfit(app, 'Office')).toContainText('Linen shirt · Jeans');

@@ -28,7 +28,7 @@ test('someone sets up a home in Chinese, and catches up after two months away', 
   await expect(app.toast).toContainText('左右提醒');
 
   await app.moveClockTo('2027-03-12T08:00');
-  await page.reload();
+  await app.reload();
   await figure('本月待付账单 ¥3,200.00');
   await app.press('2 笔账单待确认');
   await figure('待付合计（含往月） ¥9,600.00');
