@@ -27,7 +27,7 @@ test('12.50 is recorded from Home with three taps besides its digits, and the ne
   await app.page.setViewportSize({ width: 320, height: 568 });
   await app.open();
   await app.press('Add');
-  for (const control of [app.role('tab', 'Expense'), app.role('radio', 'Gifts'), app.button('Save')]) {
+  for (const control of [app.role('tab', 'Expense'), app.button('All categories'), app.button('Save')]) {
     await expect(control).toBeInViewport({ ratio: 0.9 });
   }
   await app.choose('Transport');
@@ -57,6 +57,7 @@ test('an expense is edited, duplicated and partly refunded', async ({ app }) => 
   await app.press('Boots Groceries $25.00');
   await app.press('Edit');
   await tapKeys(app, '30');
+  await app.press('All categories');
   await app.choose('Clothing');
   await app.press('Date: Today');
   await app.press('Yesterday');
@@ -134,6 +135,7 @@ test.describe('with a finger', () => {
 test('the ledger leads to its categories, and to the trash, which restores and purges', async ({ app }) => {
   await app.open('/money/ledger');
   await app.loadSample();
+  await app.press('More actions');
   await app.press('Categories');
   await expect(app.page).toHaveURL(/categories\/expense/);
   await app.press('Back');

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { IconDisc } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, wash } from '@/constants/theme';
-import type { CategoryChoice } from '@/domain/ledger/likely-category';
+import { type CategoryChoice, usualCategories } from '@/domain/ledger/likely-category';
 import { themedStyles } from '@/hooks/use-theme';
 import { categoryName } from '@/i18n/names';
 import { openSheet } from '@/store/sheets.store';
@@ -16,25 +16,34 @@ import { openSheet } from '@/store/sheets.store';
 const PICTURE_SIZE = 34;
 /** From this width, five cells are as wide as four on the smallest phone. */
 const FIVE_ACROSS = 390;
+/** With fewer categories, four across take no more than three rows. */
+const MANY = 12;
 
 interface Props extends Pick<CategoryChoice, 'kind' | 'categories'> {
+  /** With these, the categories that are not usual wait until they are asked for. */
+  usedIds?: string[];
   value: string | null;
   onChange(categoryId: string): void;
 }
 
-/** Its last cell adds a category, which is then the chosen one. */
-export function CategoryGrid({ kind, categories, value, onChange }: Props): ReactElement {
+/** Its last cell shows all the categories, and then adds one, which becomes the chosen one. */
+export function CategoryGrid({ kind, categories, usedIds, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const [unfolded, setUnfolded] = useState(false);
+  const shown = usedIds && !unfolded ? usualCategories(categories, usedIds) : categories;
+  const folded = shown.length < categories.length;
+  const lastLabel = t(folded ? 'categories.all.category' : 'categories.new.category');
+  const add = (): void => openSheet(<CategorySheet scope={kind} onSaved={onChange} />);
   const cell = [
     styles.cell,
-    width / fontScale >= FIVE_ACROSS && styles.narrow,
+    shown.length >= MANY && width / fontScale >= FIVE_ACROSS && styles.narrow,
     fontScale > 1.2 && styles.wide,
   ];
   return (
     <View role="radiogroup" aria-label={t('fields.category')} style={styles.grid}>
-      {categories.map((category) => {
+      {shown.map((category) => {
         const name = categoryName(t, category);
         const chosen = category.id === value;
         return (
@@ -53,14 +62,10 @@ export function CategoryGrid({ kind, categories, value, onChange }: Props): Reac
           </Touchable>
         );
       })}
-      <Touchable
-        label={t('categories.new.category')}
-        onPress={() => openSheet(<CategorySheet scope={kind} onSaved={onChange} />)}
-        style={cell}
-      >
-        <IconDisc name="add" size={PICTURE_SIZE} />
+      <Touchable label={lastLabel} onPress={folded ? () => setUnfolded(true) : add} style={cell}>
+        <IconDisc name={folded ? 'apps-outline' : 'add'} size={PICTURE_SIZE} />
         <Text variant="tick" tone="secondary" align="center" style={[styles.name, styles.last]}>
-          {t('categories.new.category')}
+          {lastLabel}
         </Text>
       </Touchable>
     </View>

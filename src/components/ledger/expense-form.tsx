@@ -46,7 +46,7 @@ export function ExpenseForm({
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { kind, categories, lastUsedId, usedMore } = choice;
+  const { kind, categories, usedIds, lastUsedId, usedMore } = choice;
   const income = kind === 'income';
   const [exchange, setExchange] = useState(exchangeOf(draft));
   const [chosenSharing, setSharing] = useState<Sharing | null>(null);
@@ -57,13 +57,14 @@ export function ExpenseForm({
   const [suggestedId, setSuggestedId] = useState<string | null>(null);
 
   // A note picks the category only while nobody else has. A draft may name one that has been deleted.
-  const category = firstOffered(categories, [
+  const proposedIds = [
     pickedId,
     draft.categoryId,
     draft.categoryId ? FALLBACK_CATEGORIES[kind] : guessedId,
     suggestedId,
     lastUsedId,
-  ]);
+  ].filter((id) => typeof id === 'string');
+  const category = firstOffered(categories, proposedIds);
 
   const form = useForm({
     schema: (rules) =>
@@ -144,7 +145,7 @@ export function ExpenseForm({
       }
       chips={
         <>
-          {refundable && !income && (
+          {refundable && !income && (showsMore || draft.refund) && (
             <Chip label={t('ledger.refund')} selected={refund} onPress={() => form.set('refund', !refund)} />
           )}
           {showsMore ? (
@@ -159,7 +160,13 @@ export function ExpenseForm({
         </>
       }
     >
-      <CategoryGrid kind={kind} categories={categories} value={category.id} onChange={setPickedId} />
+      <CategoryGrid
+        kind={kind}
+        categories={categories}
+        usedIds={[...usedIds, ...proposedIds]}
+        value={category.id}
+        onChange={setPickedId}
+      />
     </KeypadSheet>
   );
 }

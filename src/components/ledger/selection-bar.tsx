@@ -26,22 +26,32 @@ import { openSheet, useSheetsStore } from '@/store/sheets.store';
 import { RefileSheet } from './refile-sheet';
 import { TagsSheet } from './tags-sheet';
 
+interface SelectButtonProps {
+  list: EntryListName;
+  /** Another way to begin selecting, shown in place of the button. */
+  children?: ReactElement;
+}
+
 /** For a header. Selecting ends with Back, and when that header goes. */
-export function SelectButton({ list }: { list: EntryListName }): ReactElement {
+export function SelectButton({ list, children }: SelectButtonProps): ReactElement {
   const { t } = useTranslation();
   const selecting = useSelecting(list);
   const focused = useIsFocused();
   const covered = useSheetsStore(({ sheets }) => selecting && sheets.length > 0);
   useBack(selecting && !covered, () => stopSelecting(list));
   useEffect(() => () => stopSelecting(list), [list, focused]);
-  return selecting ? (
-    <IconButton icon="close" label={t('ledger.selection.cancel')} onPress={() => stopSelecting(list)} />
-  ) : (
-    <IconButton
-      icon="checkmark-circle-outline"
-      label={t('ledger.selection.select')}
-      onPress={() => startSelecting(list)}
-    />
+  if (selecting)
+    return (
+      <IconButton icon="close" label={t('ledger.selection.cancel')} onPress={() => stopSelecting(list)} />
+    );
+  return (
+    children ?? (
+      <IconButton
+        icon="checkmark-circle-outline"
+        label={t('ledger.selection.select')}
+        onPress={() => startSelecting(list)}
+      />
+    )
   );
 }
 

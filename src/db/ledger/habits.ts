@@ -18,6 +18,8 @@ import { expenses } from '../schema/expenses';
 /** Habits are judged from the entries recorded last, so that ten years cost no more than one. */
 const ENTRIES_JUDGED = 5000;
 const MATCHES_JUDGED = 200;
+/** About a family's year. */
+const ENTRIES_IN_USE = 1000;
 
 type PastEntry = PastNote & Pick<CategoryChoice, 'usedMore'>;
 
@@ -44,12 +46,30 @@ const lastRecorded = ({ db }: Reader, kind: EntryKind, condition: SQL, limit: nu
     .orderBy(sql`rowid DESC`)
     .limit(limit);
 
+async function listUsedCategoryIds({ db }: Reader): Promise<string[]> {
+  const latest = db
+    .select({ id: expenses.categoryId })
+    .from(expenses)
+    .where(isLive)
+    .orderBy(desc(expenses.date))
+    .limit(ENTRIES_IN_USE)
+    .as('latest');
+  return (await db.selectDistinct().from(latest)).map(({ id }) => id);
+}
+
 export async function getCategoryChoice(reader: Reader, kind: EntryKind): Promise<CategoryChoice> {
-  const [categories, [last]] = await Promise.all([
+  const [categories, usedIds, [last]] = await Promise.all([
     listCategories(reader, kind),
+    listUsedCategoryIds(reader),
     lastRecorded(reader, kind, wasTyped, 1),
   ]);
-  return { kind, categories, lastUsedId: last?.categoryId ?? null, usedMore: last?.usedMore ?? false };
+  return {
+    kind,
+    categories,
+    usedIds,
+    lastUsedId: last?.categoryId ?? null,
+    usedMore: last?.usedMore ?? false,
+  };
 }
 
 export async function listNoteSuggestions(

@@ -6,6 +6,8 @@ import { found } from '../rule-error';
 import { termsOf } from '../search-terms';
 import type { EntryKind } from './expense';
 
+/** With the cell that shows the rest, they make two rows. */
+const ALWAYS_SHOWN = 7;
 const MOST_OFFERED = 5;
 /** Only a note's latest uses count, so that a changed habit soon wins. */
 const USES_COUNTED = 5;
@@ -14,6 +16,8 @@ const USES_COUNTED = 5;
 export interface CategoryChoice {
   kind: EntryKind;
   categories: Category[];
+  /** Those that the latest entries have. */
+  usedIds: string[];
   /** That of the entry which was last typed in, or null before the first. */
   lastUsedId: string | null;
   /** Whether that entry had a tag or a foreign currency, as the next on a holiday will. */
@@ -21,11 +25,12 @@ export interface CategoryChoice {
 }
 
 /** The first of these ids that is among the categories, or else the first category. */
-export const firstOffered = (
-  categories: readonly Category[],
-  ids: readonly (string | null | undefined)[],
-): Category =>
+export const firstOffered = (categories: readonly Category[], ids: readonly string[]): Category =>
   found(ids.flatMap((id) => categories.filter((category) => category.id === id))[0] ?? categories[0]);
+
+/** What the keypad shows unasked: the first categories, those in use and any that the household has named. */
+export const usualCategories = (categories: readonly Category[], usedIds: readonly string[]): Category[] =>
+  categories.filter(({ id, name }, index) => index < ALWAYS_SHOWN || name !== null || usedIds.includes(id));
 
 export interface PastNote {
   note: string;

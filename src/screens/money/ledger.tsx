@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EntryList } from '@/components/ledger/entry-list';
 import { ExpenseSheet } from '@/components/ledger/expense-sheet';
+import { LedgerMenu } from '@/components/ledger/ledger-menu';
 import { SelectButton } from '@/components/ledger/selection-bar';
 import { TotalCard } from '@/components/ledger/total-card';
 import { BalancesCard } from '@/components/people/balances-card';
@@ -48,17 +49,18 @@ function Actions(): ReactElement {
   return (
     <>
       <IconButton icon="search" label={t('actions.search')} onPress={() => navigator.navigate('Search')} />
-      <SelectButton list="ledger" />
-      <IconButton
-        icon="pricetags-outline"
-        label={t('ledger.categories')}
-        onPress={() => navigator.navigate('Categories', { scope: 'expense' })}
-      />
       <IconButton
         icon="trash-outline"
         label={t('ledger.trash.title')}
         onPress={() => navigator.navigate('Trash')}
       />
+      <SelectButton list="ledger">
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('ledger.menu')}
+          onPress={() => openSheet(<LedgerMenu />)}
+        />
+      </SelectButton>
     </>
   );
 }

@@ -8,6 +8,8 @@ tour('the ledger', async ({ app, look }) => {
   await look('ledger-empty');
   await app.loadSample();
   await look('ledger');
+  await app.press('More actions');
+  await look('ledger-menu');
   await app.press('Select several');
   await app
     .role('checkbox', /^Bakery/)

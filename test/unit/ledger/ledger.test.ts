@@ -1,5 +1,6 @@
+import { saveCategory } from '@/db/categories';
 import { listEntries, sumEntries } from '@/db/ledger/entries';
-import { addExpense, eraseExpense, saveExpense } from '@/db/ledger/expenses';
+import { addExpense, eraseExpense, saveExpense, saveExpenses } from '@/db/ledger/expenses';
 import { getCategoryChoice, listNoteSuggestions } from '@/db/ledger/habits';
 import {
   emptyTrash,
@@ -10,6 +11,7 @@ import {
   trashExpense,
 } from '@/db/ledger/trash';
 import { ALL_ENTRIES, entryFilterOf } from '@/domain/ledger/entry-filter';
+import { usualCategories } from '@/domain/ledger/likely-category';
 import { daysLeftInTrash } from '@/domain/ledger/trash';
 import { dayWithin, monthsStartingOn } from '@/domain/months';
 import { catchUp } from '@/workflows/catch-up';
@@ -115,6 +117,24 @@ describe('saving', () => {
       { categoryId: 'housing', source: 'bill' },
     );
     expect(await lastUsed()).toBe('health');
+  });
+
+  test('shows, after the first seven categories, those that are named or among the latest 1,000 entries', async () => {
+    const further = async () => {
+      const { categories, usedIds } = await home.read(getCategoryChoice, 'expense');
+      return usualCategories(categories, usedIds)
+        .slice(7)
+        .map(({ id }) => id);
+    };
+    expect(await further()).toEqual([]);
+    await home.write(saveCategory, { id: 'boat', scope: 'expense', name: 'Boat', icon: 'dots' });
+    await spend(home, { categoryId: 'travel' }, { categoryId: 'gifts', date: '2025-12-24' });
+    expect(await further()).toEqual(['gifts', 'travel', 'boat']);
+    await home.write(
+      saveExpenses,
+      Array.from({ length: 999 }, () => anExpense()),
+    );
+    expect(await further()).toEqual(['travel', 'boat']);
   });
 });
 
