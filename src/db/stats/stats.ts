@@ -6,8 +6,7 @@ import { rankCategories, rankTags, type Stats } from '@/domain/stats/stats';
 import { type MonthTotal, summarise, type Summary, totalsByMonth } from '@/domain/stats/totals';
 import { addMonths } from '@/utils/days';
 
-import { overviewOf } from '../budgets/overview';
-import { readHistories } from '../budgets/standing';
+import { getBudgetOverview } from '../budgets/overview';
 import type { Reader } from '../database';
 import { isIncome } from '../ledger/sums';
 import { getMonths } from '../months';
@@ -47,13 +46,12 @@ export interface HomeSpending extends Summary, Pick<Stats, 'hasIncome'> {
 }
 
 export async function getHomeSpending(reader: Reader): Promise<HomeSpending> {
-  const histories = await readHistories(reader);
-  const { months } = histories;
+  const months = await getMonths(reader);
   const month = months.of(reader.today);
   const [days, resisted, overview, hasIncome] = await Promise.all([
     sumByDay(reader, months.span(addMonths(month, -1), month)),
     sumResisted(reader, months.span(month)),
-    overviewOf(reader, histories, month),
+    getBudgetOverview(reader),
     hasEntries(reader, isIncome),
   ]);
   return {
