@@ -18,6 +18,10 @@ const UNUSED_FEATURES = [
   'PreconnectToSearch',
 ];
 
+// A test's page lives for seconds, too short for V8's optimising compilers to earn what they cost.
+const SHORT_LIVED =
+  '--no-turbofan --no-maglev --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode';
+
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
@@ -36,7 +40,7 @@ export default defineConfig({
     reducedMotion: process.env.LONG ? 'no-preference' : 'reduce',
     launchOptions: {
       ...launchOptions,
-      args: [...launchOptions.args, `--disable-features=${UNUSED_FEATURES}`],
+      args: [...launchOptions.args, `--disable-features=${UNUSED_FEATURES}`, `--js-flags=${SHORT_LIVED}`],
     },
   },
   webServer: {
