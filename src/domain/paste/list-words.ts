@@ -60,7 +60,7 @@ export const LIST_WORDS: Record<Language, ListWords> = {
     remarks: 'der|die|das|den|nicht|kein|keine|wenn|falls|für|nur|oder|aber|mit|ohne|zum|in|fein|grob',
     contents: 'kakao|kakaoanteil|fett|vol',
     ands: 'und|&|+',
-    fillers: 'und|etwas|noch|einige|ein bisschen|bitte|kaufen',
+    fillers: 'und|etwas|noch|einige|ein paar|ein bisschen|bitte|kaufen',
     numbers: { 0.5: 'halbes|halber|ein halbes|ein halber|eine halbe', 1: 'ein|eine|einen', 2: 'zwei', 3: 'drei', 4: 'vier', 5: 'fünf', 6: 'sechs', 7: 'sieben', 8: 'acht', 9: 'neun', 10: 'zehn', 12: 'zwölf' },
   },
   fr: {

@@ -60,6 +60,7 @@ const shapesFor = memoize((language: Language): RegExp[] => {
     leading(sized(anyOf(wordsFor('containers')))),
     leading(`(?:(?<numeral>${figure}|${NUMBER_WORD})(?: ?[x×] ?| ))${SIX_PACK}s?`),
     leading(SIX_PACK),
+    `(?<before>\\D+?)${PAUSE}${SIX_PACK}`,
     `(?:(?<numeral>${figure}|${NUMBER_WORD}) )?(?<packing>(?<unit>${counter}) (?:of|de) \\d+) (?!${measure}\\b|x )(?=.*s$)${NAME_LAST}`,
     leading(multipack),
     ...trailing(multipack),

@@ -21,6 +21,8 @@ const SPLIT = {
     'two red peppers': 'red peppers|2',
     'an orange juice': 'orange juice|1',
     '6 pack of beer': 'beer|1|pack|(6 pack)',
+    'beer 6 pack': 'beer|1|pack|(6 pack)',
+    'butter 2 pack': 'butter|2|pack',
     'a six pack of beer': 'beer|1|pack|(six pack)',
     '2 6-packs of beer': 'beer|2|pack|(6-pack)',
     '2 boxes of 12 eggs': 'eggs|2|boxes|(boxes of 12)',
@@ -105,6 +107,9 @@ const SPLIT = {
   },
   de: {
     '- 6 x 1,5 l Cola': 'Cola|9|l',
+    'ein paar Äpfel': 'Äpfel|1',
+    '1 Paar Socken': 'Socken|1|Paar',
+    'Bier 6er-Pack': 'Bier|1|Pack|(6er-Pack)',
     '0,5 kg Möhren': 'Möhren|0.5|kg',
     'Quark 20% 3 Becher': 'Quark 20%|3|Becher',
     'Eier 10 Stk.': 'Eier|10|Stk',
