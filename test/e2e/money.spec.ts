@@ -10,6 +10,31 @@ async function record(app, fields, category) {
   await app.press('Save');
 }
 
+/** Taps a control with time standing still, and expects the shield to come under the finger. */
+async function expectShieldAfter(control) {
+  const seen = await control.evaluateHandle((element) => {
+    const finger = { shielded: false };
+    element.addEventListener(
+      'click',
+      ({ clientX, clientY }) => {
+        const now = performance.now();
+        performance.now = () => now;
+        new MutationObserver((_, observer) => {
+          finger.shielded =
+            document.elementFromPoint(clientX, clientY).dataset.testid === 'double-tap-shield';
+          if (!finger.shielded) return;
+          observer.disconnect();
+          delete performance.now;
+        }).observe(document.body, { subtree: true, childList: true });
+      },
+      { once: true },
+    );
+    return finger;
+  });
+  await control.click();
+  await expect.poll(() => seen.jsonValue()).toEqual({ shielded: true });
+}
+
 test('someone paid on the 25th sees what is left over, and carries a budget into the next month', async ({
   app,
 }) => {
@@ -124,6 +149,25 @@ test('the keypad starts with few choices, and keeps a category once it has been 
   await app.press('Add');
   await expect(app.sheet.getByRole('radio')).toHaveCount(8);
   await expect(app.role('radio', 'Pets')).not.toBeChecked();
+});
+
+test('a double tap on the keypad does not press what the first half brings under the finger', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 440, height: 956 });
+  await app.open('/money/ledger');
+  await app.sql(`INSERT INTO expenses (id, amount, refund, category_id, date, source, search_text, created_at)
+    VALUES ('vet', 900, 0, 'pet_care', '2027-01-03', 'manual', '', 0)`);
+  await app.press('Add');
+  for (const control of [
+    app.role('tab', 'Income'),
+    app.role('tab', 'Expense'),
+    app.button('All categories'),
+    app.button('More'),
+  ]) {
+    await expectShieldAfter(control);
+  }
 });
 
 test('a note’s suggestion leaves a category that was picked by hand', async ({ app }) => {

@@ -32,13 +32,14 @@ export function CategoryGrid({ kind, categories, usedIds, value, onChange }: Pro
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const [unfolded, setUnfolded] = useState(false);
-  const shown = usedIds && !unfolded ? usualCategories(categories, usedIds) : categories;
+  const usual = usedIds ? usualCategories(categories, usedIds) : categories;
+  const shown = unfolded ? categories : usual;
   const folded = shown.length < categories.length;
   const lastLabel = t(folded ? 'categories.all.category' : 'categories.new.category');
   const add = (): void => openSheet(<CategorySheet scope={kind} onSaved={onChange} />);
   const cell = [
     styles.cell,
-    shown.length >= MANY && width / fontScale >= FIVE_ACROSS && styles.narrow,
+    usual.length >= MANY && width / fontScale >= FIVE_ACROSS && styles.narrow,
     fontScale > 1.2 && styles.wide,
   ];
   return (
@@ -62,7 +63,12 @@ export function CategoryGrid({ kind, categories, usedIds, value, onChange }: Pro
           </Touchable>
         );
       })}
-      <Touchable label={lastLabel} onPress={folded ? () => setUnfolded(true) : add} style={cell}>
+      <Touchable
+        key={lastLabel}
+        label={lastLabel}
+        onPress={folded ? () => setUnfolded(true) : add}
+        style={cell}
+      >
         <IconDisc name={folded ? 'apps-outline' : 'add'} size={PICTURE_SIZE} />
         <Text variant="tick" tone="secondary" align="center" style={[styles.name, styles.last]}>
           {lastLabel}

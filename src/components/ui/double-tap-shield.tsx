@@ -1,5 +1,6 @@
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
 
 import { SIZE } from '@/constants/theme';
 import { DOUBLE_TAP_MS } from '@/hooks/use-one-tap';
@@ -22,7 +23,7 @@ const recentTouch = (): typeof lastTouch =>
  * Mounted with a screen, sheet or dialog, this covers the spot under the finger for a moment, so that the
  * second half of a double tap presses nothing. Everything else answers at once.
  */
-export function DoubleTapShield(): ReactElement | null {
+export function DoubleTapShield({ until }: { until?: number }): ReactElement | null {
   const frame = useRef<View>(null);
   const [touch, setTouch] = useState(recentTouch);
   const [spot, setSpot] = useState<{ left: number; top: number }>();
@@ -32,9 +33,9 @@ export function DoubleTapShield(): ReactElement | null {
     frame.current?.measure((_x, _y, _width, _height, pageX, pageY) =>
       setSpot({ left: touch.x - pageX - SIZE.touch, top: touch.y - pageY - SIZE.touch }),
     );
-    const timer = setTimeout(() => setTouch(null), DOUBLE_TAP_MS);
+    const timer = setTimeout(() => setTouch(null), until ? until - performance.now() : DOUBLE_TAP_MS);
     return () => clearTimeout(timer);
-  }, [touch]);
+  }, [touch, until]);
 
   return (
     touch && (
@@ -46,6 +47,20 @@ export function DoubleTapShield(): ReactElement | null {
       />
     )
   );
+}
+
+const useShieldedUntil = create<number | null>(() => null);
+
+/** For a press, made at that time, that brings other controls under the finger with no new screen or sheet. */
+export function shieldFinger(pressedAt: number): void {
+  const until = pressedAt + DOUBLE_TAP_MS;
+  if (performance.now() < until) useShieldedUntil.setState(until);
+}
+
+/** Above all the layers, for `shieldFinger`. */
+export function FingerShield(): ReactElement | null {
+  const until = useShieldedUntil();
+  return until === null ? null : <DoubleTapShield key={until} until={until} />;
 }
 
 const styles = StyleSheet.create({

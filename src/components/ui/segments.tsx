@@ -1,12 +1,14 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import useLatestCallback from 'use-latest-callback';
 
 import { DURATION, RADIUS, SPACE } from '@/constants/theme';
 import { useChosenInView } from '@/hooks/use-chosen-in-view';
+import { SheetContext } from '@/hooks/use-sheet';
 import { themedStyles } from '@/hooks/use-theme';
 
+import { shieldFinger } from './double-tap-shield';
 import { Icon } from './icon';
 import type { Option } from './option';
 import { Text } from './text';
@@ -31,7 +33,12 @@ export function Segments<Value extends string>({
   onChange,
 }: Props<Value>): ReactElement {
   const styles = useStyles();
-  const choose = useLatestCallback(onChange);
+  const inSheet = use(SheetContext) !== null;
+  const choose = useLatestCallback((chosen: Value) => {
+    // A sheet fits its content, so it may move from under the finger.
+    if (inSheet) shieldFinger(performance.now());
+    onChange(chosen);
+  });
   const still = useReducedMotion();
   const [track, { left, width, measure }] = useChosenInView(
     options.findIndex((option) => option.value === value),

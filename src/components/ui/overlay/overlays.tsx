@@ -5,7 +5,7 @@ import { SheetContext, SheetState } from '@/hooks/use-sheet';
 import { useDialogStore } from '@/store/dialog.store';
 import { closeSheet, type OpenSheet, topSheetOf, useSheetsStore } from '@/store/sheets.store';
 
-import { DoubleTapShield, noteTouch } from '../double-tap-shield';
+import { DoubleTapShield, FingerShield, noteTouch } from '../double-tap-shield';
 import { Dialog } from './dialog';
 import { EntryShield } from './entry-shield';
 import { ToastPill } from './toast';
@@ -30,6 +30,7 @@ export function Overlays({ children }: { children: ReactNode }): ReactElement {
       {dialog && <Dialog {...dialog} />}
       {dialog && <DoubleTapShield />}
       <ToastPill overSheet={top !== undefined} />
+      <FingerShield />
     </View>
   );
 }
