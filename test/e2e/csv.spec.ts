@@ -55,6 +55,26 @@ test('a statement is previewed, filed, imported once, exported and undone', asyn
   expect(await count(app)).toBe(1);
 });
 
+test('a pending charge that posts with a tip is said to change, and the change can be undone', async ({
+  app,
+}) => {
+  await app.open('/settings/import');
+  await choose(app, 'Date,Description,Amount,Status\n2027-01-02,Trattoria,-42.30,Pending');
+  await app.press('Import');
+  await expect(app.button('Undo')).toBeVisible();
+  await choose(app, 'Date,Description,Amount,Status\n2027-01-05,Trattoria,-50.76,Posted');
+  await app.press('All the same');
+  // It would take away the entry that this preview rests on.
+  expect(await app.button('Undo').count()).toBe(0);
+  await expect(app.screen).toContainText('1 pending charge has posted with another amount');
+  await app.press('Import');
+  await expect(app.toast).toContainText('Updated 1 amount');
+  expect(await app.sql('SELECT amount FROM expenses')).toEqual([[5076]]);
+  await app.press('Undo import');
+  await expect(app.button('Undo import')).toBeHidden();
+  expect(await app.sql('SELECT amount FROM expenses')).toEqual([[4230]]);
+});
+
 test('the reader’s choices can be corrected, and one later change offers to file the rest', async ({
   app,
 }) => {

@@ -15,11 +15,13 @@ export function ImportDone({ imported }: { imported: Imported }): ReactElement |
   const openSegment = useOpenSegment();
   const undoImport = useUndoImport();
   const sum = useImportSum(imported.id);
-  if (!sum || sum.expenses + sum.incomes === 0) return null;
+  const updated = imported.postings.length;
+  if (!sum || sum.expenses + sum.incomes + updated === 0) return null;
 
   const lines = [
     sum.expenses > 0 && t('csv.summary', { count: sum.expenses, total: format.money(sum.total) }),
     sum.incomes > 0 && t('csv.incomeSummary', { count: sum.incomes, total: format.money(sum.income) }),
+    updated > 0 && t('csv.updated', { count: updated }),
   ];
   return (
     <TaskCard

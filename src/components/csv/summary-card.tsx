@@ -5,7 +5,7 @@ import { FormGroup } from '@/components/ui/form/form-group';
 import { SwitchRow } from '@/components/ui/form/rows';
 import { Stack } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
-import type { Preview, Tally } from '@/domain/csv/preview';
+import { postingsIn, type Preview, type Tally } from '@/domain/csv/preview';
 import { useFormat } from '@/hooks/use-settings';
 
 const NAMES_SHOWN = 12;
@@ -22,6 +22,7 @@ export function SummaryCard({ preview, tally, onAddCategories }: Props): ReactEl
   const format = useFormat();
   const { newCategories, addsCategories } = preview;
   const { expenses, total, incomes, income, span, leftOut } = tally;
+  const posted = postingsIn(preview).length;
   const names = newCategories.slice(0, NAMES_SHOWN).map(({ name }) => name);
   return (
     <FormGroup>
@@ -35,6 +36,7 @@ export function SummaryCard({ preview, tally, onAddCategories }: Props): ReactEl
             {t('csv.incomeSummary', { count: incomes, total: format.money(income) })}
           </Text>
         )}
+        {posted > 0 && <Text variant="row">{t('csv.posted', { count: posted })}</Text>}
         {span && <Caption>{[...new Set(span)].map(format.fullDay).join(' – ')}</Caption>}
         {leftOut > 0 && <Caption>{t('csv.leftOut', { count: leftOut })}</Caption>}
       </Stack>

@@ -1,9 +1,17 @@
 import { and, count, eq, isNull, notExists, sql } from 'drizzle-orm';
 
 import { fingerprintOf } from '@/domain/csv/identity';
-import { categoriesIn, isIncluded, isNoted, kindIn, type Preview, type Tally } from '@/domain/csv/preview';
-import { type EntryRow, isEntryRow } from '@/domain/csv/twins';
-import type { Money } from '@/domain/money';
+import {
+  categoriesIn,
+  isIncluded,
+  isNoted,
+  kindIn,
+  type Posting,
+  postingsIn,
+  type Preview,
+  type Tally,
+} from '@/domain/csv/preview';
+import { isEntryRow } from '@/domain/csv/twins';
 import { found } from '@/domain/rule-error';
 
 import { saveCategory } from '../categories';
@@ -21,13 +29,6 @@ import { importedRows } from '../schema/imports';
 
 const ROWS_PER_STEP = 2500;
 
-/** An entry that was pending, and posted with another amount. */
-interface Posting {
-  id: string;
-  from: Money;
-  to: Money;
-}
-
 /** What an import did, for Undo. */
 export interface Imported {
   id: string;
@@ -37,15 +38,19 @@ export interface Imported {
 
 export type ImportSum = Pick<Tally, 'expenses' | 'total' | 'incomes' | 'income'>;
 
-/** What is left in the ledger of an import. */
-export async function sumImport({ db }: Reader, id: string): Promise<ImportSum> {
+const stands = async ({ db }: Reader, id: string): Promise<boolean> =>
+  (await db.$count(importedRows, beginsBetween(importedRows.id, id))) > 0;
+
+/** What is left in the ledger of an import, or null once it is undone. */
+export async function sumImport(reader: Reader, id: string): Promise<ImportSum | null> {
+  if (!(await stands(reader, id))) return null;
   const counts = {
     expenses: count(sql`nullif(${expenses.income}, 1)`),
     incomes: count(sql`nullif(${expenses.income}, 0)`),
   };
   const imported = and(beginsBetween(expenses.id, id), isLive);
   return found(
-    await db
+    await reader.db
       .select({ ...counts, ...bothTotals })
       .from(expenses)
       .where(imported)
@@ -53,24 +58,21 @@ export async function sumImport({ db }: Reader, id: string): Promise<ImportSum> 
   );
 }
 
-/** An entry that the user typed, split or gave another amount stays as it is. */
-async function post({ db }: Writer, { id, from, to }: Posting): Promise<void> {
+/** An entry that the user typed, split or gave another amount stays as it is, and gives false. */
+async function post({ db }: Writer, { id, from, to }: Posting): Promise<boolean> {
   const untouched = [
     eq(expenses.amount, from),
     eq(expenses.source, 'import'),
     isNull(expenses.splitId),
     isNull(expenses.rate),
   ];
-  await db
+  const changed = await db
     .update(expenses)
     .set({ amount: to })
-    .where(and(eq(expenses.id, id), ...untouched));
+    .where(and(eq(expenses.id, id), ...untouched))
+    .returning({ id: expenses.id });
+  return changed.length > 0;
 }
-
-const postingOf = ({ twin, expense }: EntryRow): Posting[] =>
-  twin?.expenseId && twin.known?.pending && Math.abs(twin.signed) !== expense.amount
-    ? [{ id: twin.expenseId, from: Math.abs(twin.signed), to: expense.amount }]
-    : [];
 
 /** Null when it was done before. `onProgress` gets a share from 0 to 1. */
 export async function importExpenses(
@@ -78,7 +80,7 @@ export async function importExpenses(
   preview: Preview,
   onProgress: (share: number) => void,
 ): Promise<Imported | null> {
-  if ((await writer.db.$count(importedRows, beginsBetween(importedRows.id, preview.id))) > 0) return null;
+  if (await stands(writer, preview.id)) return null;
   for (const category of preview.addsCategories ? preview.newCategories : []) {
     await saveCategory(writer, category);
   }
@@ -119,15 +121,15 @@ export async function importExpenses(
     onProgress((start + rows.length) / all.length);
   }
 
-  const postings = all.filter((row) => isNoted(preview, row)).flatMap(postingOf);
-  for (const posting of postings) await post(writer, posting);
+  const postings: Posting[] = [];
+  for (const posting of postingsIn(preview)) if (await post(writer, posting)) postings.push(posting);
   return { id: preview.id, rules: await changeRules(writer, preview.ruleChanges), postings };
 }
 
 /** Takes back all that an import did, but for those of its categories that something else has come to use. */
 export async function undoImport(writer: Writer, { id, rules, postings }: Imported): Promise<void> {
   const { db } = writer;
-  if ((await db.$count(importedRows, beginsBetween(importedRows.id, id))) === 0) return;
+  if (!(await stands(writer, id))) return;
   await db.delete(importedRows).where(beginsBetween(importedRows.id, id));
   await db
     .delete(expenses)

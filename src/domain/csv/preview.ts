@@ -58,6 +58,24 @@ export function isNoted({ decisions }: Decided, row: PreviewRow): boolean {
   return included === false;
 }
 
+/** An entry that was pending, and posted with another amount. */
+export interface Posting {
+  id: string;
+  from: Money;
+  to: Money;
+}
+
+const postingOf = ({ twin, expense }: EntryRow): Posting[] =>
+  twin?.expenseId && twin.known?.pending && Math.abs(twin.signed) !== expense.amount
+    ? [{ id: twin.expenseId, from: Math.abs(twin.signed), to: expense.amount }]
+    : [];
+
+export const postingsIn = (preview: Pick<Preview, 'rows' | 'decisions'>): Posting[] =>
+  preview.rows
+    .filter((row) => isNoted(preview, row))
+    .filter(isEntryRow)
+    .flatMap(postingOf);
+
 /** What a file's rows are filed by before the user has decided anything. */
 export type Filing = Pick<Preview, 'known' | 'rules' | 'own'>;
 

@@ -6,6 +6,7 @@ import type { Layout } from '@/domain/csv/layout';
 import type { Decision, Preview } from '@/domain/csv/preview';
 import { useApp } from '@/hooks/use-app';
 import type { PickedFile } from '@/services/files';
+import { hideToast } from '@/store/toast.store';
 import { openCsv, previewCsv, type ReadOptions } from '@/workflows/csv-import';
 
 export interface CsvDraft {
@@ -54,6 +55,8 @@ export function useCsvDraft(): CsvDraft {
   };
 
   const open = (file: PickedFile): void => {
+    // Its Undo could change the ledger that the preview is compared with.
+    hideToast();
     asked.current = {};
     setPreview(null);
     read((onProgress) => openCsv(app, file, { onProgress }));

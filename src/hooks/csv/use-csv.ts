@@ -13,15 +13,18 @@ export type { Imported } from '@/db/csv/import';
 
 export const useImportExpenses = (): ActionOf<typeof importExpenses> =>
   useSpendingWrite(importExpenses, {
-    message(_, preview) {
+    message({ postings }, preview) {
       const { expenses, incomes } = tallyOf(preview);
-      if (expenses + incomes === 0) return i18n.t('csv.nothingNew');
+      if (expenses + incomes === 0)
+        return postings.length > 0
+          ? i18n.t('csv.updated', { count: postings.length })
+          : i18n.t('csv.nothingNew');
       return i18n.t(incomes > 0 ? 'csv.importedEntries' : 'csv.imported', { count: expenses + incomes });
     },
     undo: undoImport,
   });
 
-export const useImportSum = (id: string): ImportSum | undefined => useRead(sumImport, id);
+export const useImportSum = (id: string): ImportSum | null | undefined => useRead(sumImport, id);
 
 export const useUndoImport = (): ActionOf<typeof undoImport> => useWrite(undoImport);
 

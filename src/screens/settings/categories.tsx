@@ -76,7 +76,11 @@ export function CategoriesScreen({ route, navigation }: ScreenProps<'Categories'
             message={t(`categories.empty.${kindOf(scope)}`)}
           />
         }
-        footer={scope === 'item' && <Caption align="center">{t('categories.orderHint')}</Caption>}
+        footer={
+          (scope === 'item' || scope === 'expense') && (
+            <Caption align="center">{t(`categories.orderHint.${scope}`)}</Caption>
+          )
+        }
       />
     </Screen>
   );
