@@ -57,13 +57,9 @@ export function ExpenseForm({
   const [suggestedId, setSuggestedId] = useState<string | null>(null);
 
   // A note picks the category only while nobody else has. A draft may name one that has been deleted.
-  const proposedIds = [
-    pickedId,
-    draft.categoryId,
-    draft.categoryId ? FALLBACK_CATEGORIES[kind] : guessedId,
-    suggestedId,
-    lastUsedId,
-  ].filter((id) => typeof id === 'string');
+  const draftedId =
+    draft.categoryId && firstOffered(categories, [draft.categoryId, FALLBACK_CATEGORIES[kind]]).id;
+  const proposedIds = [pickedId, draftedId ?? guessedId, suggestedId, lastUsedId].filter((id) => id !== null);
   const category = firstOffered(categories, proposedIds);
 
   const form = useForm({

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ShareEntriesButton } from '@/components/people/share-entries-button';
@@ -28,12 +28,12 @@ import { TagsSheet } from './tags-sheet';
 
 interface SelectButtonProps {
   list: EntryListName;
-  /** Another way to begin selecting, shown in place of the button. */
-  children?: ReactElement;
+  /** Buttons that stand in its place until selecting begins, which one of them must offer. */
+  children?: ReactNode;
 }
 
 /** For a header. Selecting ends with Back, and when that header goes. */
-export function SelectButton({ list, children }: SelectButtonProps): ReactElement {
+export function SelectButton({ list, children }: SelectButtonProps): ReactNode {
   const { t } = useTranslation();
   const selecting = useSelecting(list);
   const focused = useIsFocused();

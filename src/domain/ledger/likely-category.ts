@@ -25,7 +25,7 @@ export interface CategoryChoice {
 }
 
 /** The first of these ids that is among the categories, or else the first category. */
-export const firstOffered = (categories: readonly Category[], ids: readonly string[]): Category =>
+export const firstOffered = (categories: readonly Category[], ids: readonly (string | null)[]): Category =>
   found(ids.flatMap((id) => categories.filter((category) => category.id === id))[0] ?? categories[0]);
 
 /** What the keypad shows unasked: the first categories, those in use and any that the household has named. */

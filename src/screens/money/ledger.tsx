@@ -49,12 +49,12 @@ function Actions(): ReactElement {
   return (
     <>
       <IconButton icon="search" label={t('actions.search')} onPress={() => navigator.navigate('Search')} />
-      <IconButton
-        icon="trash-outline"
-        label={t('ledger.trash.title')}
-        onPress={() => navigator.navigate('Trash')}
-      />
       <SelectButton list="ledger">
+        <IconButton
+          icon="trash-outline"
+          label={t('ledger.trash.title')}
+          onPress={() => navigator.navigate('Trash')}
+        />
         <IconButton
           icon="ellipsis-horizontal"
           label={t('ledger.menu')}

@@ -16,6 +16,7 @@ tour('the ledger', async ({ app, look }) => {
     .first()
     .click();
   await look('ledger-selecting');
+  await app.page.keyboard.press('Escape');
   await app.press('Trash');
   await look('trash');
 
