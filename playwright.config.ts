@@ -18,9 +18,8 @@ const UNUSED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-// A test's page lives for seconds, too short for V8's optimising compilers to earn what they cost.
-const SHORT_LIVED =
-  '--no-turbofan --no-maglev --no-wasm-tier-up --no-wasm-dynamic-tiering --no-flush-bytecode';
+// A test's page lives for seconds, too short for V8's optimising and its extra threads to earn what they cost.
+const SHORT_LIVED = '--no-turbofan --no-maglev --single-threaded-gc --no-flush-bytecode';
 
 export default defineConfig({
   testDir: 'test/e2e',

@@ -52,7 +52,7 @@ test('a damaged database leads to recovery, keeps its good copy, and gives way t
   await expect(page.getByRole('alert')).toContainText('This backup is damaged');
   await chooseBackup(app, backup);
   await replaceAllData(app);
-  expect(await app.sql('SELECT count(note), integrity_check FROM pragma_integrity_check, expenses')).toEqual([
+  expect(await app.sql('SELECT count(note), (SELECT * FROM pragma_integrity_check) FROM expenses')).toEqual([
     [2000, 'ok'],
   ]);
 });
