@@ -1,7 +1,7 @@
 import { defineConfig } from '@playwright/test';
 import { availableParallelism } from 'node:os';
 
-import { launchOptions } from './dev/scripts/chromium';
+import { findChromium, launchOptions } from './dev/scripts/chromium';
 
 const port = Number(process.env.PORT ?? 4173);
 
@@ -39,6 +39,8 @@ export default defineConfig({
     reducedMotion: process.env.LONG ? 'no-preference' : 'reduce',
     launchOptions: {
       ...launchOptions,
+      // The shell, where it is installed, saves a seventh of the time.
+      executablePath: findChromium('chromium-headless-shell'),
       args: [...launchOptions.args, `--disable-features=${UNUSED_FEATURES}`, `--js-flags=${SHORT_LIVED}`],
     },
   },

@@ -1,11 +1,11 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-function findChromium(): string {
+export function findChromium(...preferred: string[]): string {
   const folders = (process.env.PATH ?? '').split(delimiter);
   const path =
     process.env.CHROMIUM_PATH ??
-    ['chromium', 'chromium-browser']
+    [...preferred, 'chromium', 'chromium-browser']
       .flatMap((name) => folders.map((folder) => join(folder, name)))
       .find(existsSync);
   if (!path) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH.');
