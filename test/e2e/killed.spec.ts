@@ -1,4 +1,5 @@
 import { test as base } from '@playwright/test';
+import { spawnSync } from 'node:child_process';
 
 import { App, expect } from './app';
 import { addExpenses, chooseBackup, downloadBy } from './backup-page';
@@ -16,11 +17,10 @@ const test = base.extend({
       await app.open('/settings/backup');
       const session = await context.browser().newBrowserCDPSession();
       const { processInfo } = await session.send('SystemInfo.getProcessInfo');
-      const { id } = processInfo.find(({ type }) => type === 'browser');
       const kill = async () => {
         const closed = context.waitForEvent('close');
-        // Playwright makes each browser the leader of its own process group.
-        process.kill(-id, 'SIGKILL');
+        // Unlike `process.kill`, this passes over one that has ended since.
+        spawnSync(`kill -9 ${processInfo.map(({ id }) => id).join(' ')}`, { shell: true });
         await closed;
       };
       return { app, kill };
