@@ -118,34 +118,29 @@ export function SwipeRow({ id, children }: { id: string; children: ReactNode }):
   if (!swipe) throw new Error('Put the list in a SwipeToDelete');
   const { swipedId, sliding, noteTouch, forget } = swipe;
   const swiped = id === swipedId;
-  const [swipes, setSwipes] = useState(0);
 
-  // A view stays where it was slid to, and the list reuses it for other records. So each swipe ends with a new one.
-  useLayoutEffect(() => {
-    if (!swiped) return;
-    return () => {
-      setSwipes((count) => count + 1);
-      forget(id);
-    };
-  }, [swiped, id, forget]);
+  // The list reuses this view for other records.
+  useLayoutEffect(() => (swiped ? () => forget(id) : undefined), [swiped, id, forget]);
 
   return (
     <View onStartShouldSetResponderCapture={() => noteTouch(id)}>
+      {children}
       {swiped && (
-        <View style={styles.behind}>
-          <Icon name="trash" size={22} tone="negative" />
+        // What slides is a copy, so that the other rows need no animated view.
+        <View aria-hidden style={styles.cover}>
+          <View style={styles.behind}>
+            <Icon name="trash" size={22} tone="negative" />
+          </View>
+          <Animated.View style={[styles.cover, sliding]}>{children}</Animated.View>
         </View>
       )}
-      <Animated.View key={swipes} style={[styles.row, swiped && sliding]}>
-        {children}
-      </Animated.View>
     </View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
   list: { flex: 1 },
-  row: { backgroundColor: theme.card },
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: theme.card },
   behind: {
     ...StyleSheet.absoluteFill,
     alignItems: 'flex-end',
