@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { type DimensionValue, useWindowDimensions, View } from 'react-native';
 
 import { CategoryIcon } from '@/components/categories/category-icon';
 import { CategorySheet } from '@/components/categories/category-sheet';
@@ -8,6 +8,7 @@ import { IconDisc } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, wash } from '@/constants/theme';
+import type { Category } from '@/domain/category';
 import { type CategoryChoice, usualCategories } from '@/domain/ledger/likely-category';
 import { themedStyles } from '@/hooks/use-theme';
 import { categoryName } from '@/i18n/names';
@@ -37,37 +38,24 @@ export function CategoryGrid({ kind, categories, usedIds, value, onChange }: Pro
   const folded = shown.length < categories.length;
   const lastLabel = t(folded ? 'categories.all.category' : 'categories.new.category');
   const add = (): void => openSheet(<CategorySheet scope={kind} onSaved={onChange} />);
-  const cell = [
-    styles.cell,
-    usual.length >= MANY && width / fontScale >= FIVE_ACROSS && styles.narrow,
-    fontScale > 1.2 && styles.wide,
-  ];
+  const fitsFive = usual.length >= MANY && width / fontScale >= FIVE_ACROSS;
+  const cellWidth = fontScale > 1.2 ? '50%' : fitsFive ? '20%' : '25%';
   return (
     <View role="radiogroup" aria-label={t('fields.category')} style={styles.grid}>
-      {shown.map((category) => {
-        const name = categoryName(t, category);
-        const chosen = category.id === value;
-        return (
-          <Touchable
-            key={category.id}
-            role="radio"
-            label={name}
-            aria-checked={chosen}
-            onPress={() => onChange(category.id)}
-            style={[cell, chosen && styles.chosen]}
-          >
-            <CategoryIcon category={category} size={PICTURE_SIZE} />
-            <Text variant="tick" tone={chosen ? 'text' : 'secondary'} align="center" style={styles.name}>
-              {name}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {shown.map((category) => (
+        <CategoryCell
+          key={category.id}
+          category={category}
+          chosen={category.id === value}
+          width={cellWidth}
+          onChoose={onChange}
+        />
+      ))}
       <Touchable
         key={lastLabel}
         label={lastLabel}
         onPress={folded ? () => setUnfolded(true) : add}
-        style={cell}
+        style={[styles.cell, { width: cellWidth }]}
       >
         <IconDisc name={folded ? 'apps-outline' : 'add'} size={PICTURE_SIZE} />
         <Text variant="tick" tone="secondary" align="center" style={[styles.name, styles.last]}>
@@ -78,18 +66,42 @@ export function CategoryGrid({ kind, categories, usedIds, value, onChange }: Pro
   );
 }
 
+interface CellProps {
+  category: Category;
+  chosen: boolean;
+  width: DimensionValue;
+  onChoose(categoryId: string): void;
+}
+
+function CategoryCell({ category, chosen, width, onChoose }: CellProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const name = categoryName(t, category);
+  return (
+    <Touchable
+      role="radio"
+      label={name}
+      aria-checked={chosen}
+      onPress={() => onChoose(category.id)}
+      style={[styles.cell, { width }, chosen && styles.chosen]}
+    >
+      <CategoryIcon category={category} size={PICTURE_SIZE} />
+      <Text variant="tick" tone={chosen ? 'text' : 'secondary'} align="center" style={styles.name}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+}
+
 const useStyles = themedStyles((theme) => ({
   // It reaches into the sheet's margins, so that a long name fits its cell on a small phone.
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -SPACE.md },
   cell: {
-    width: '25%',
     alignItems: 'center',
     gap: SPACE.xxs,
     paddingVertical: 6,
     borderRadius: RADIUS.button,
   },
-  narrow: { width: '20%' },
-  wide: { width: '50%' },
   chosen: { backgroundColor: wash(theme.accent, 'chosen') },
   last: { paddingHorizontal: SPACE.xs },
   name: { alignSelf: 'stretch', letterSpacing: -0.2 },

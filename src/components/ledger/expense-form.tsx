@@ -9,13 +9,13 @@ import { SharingChips } from '@/components/people/sharing-chips';
 import { PhotosChip } from '@/components/photos/photos-sheet';
 import { Chip } from '@/components/ui/chip';
 import type { SheetProps } from '@/components/ui/overlay/sheet';
-import { FALLBACK_CATEGORIES } from '@/constants/categories';
 import { exchangeOf, keepingAmount, typedAmountOf } from '@/domain/ledger/exchange';
 import type { Expense, ExpenseDraft } from '@/domain/ledger/expense';
 import { keypadRules } from '@/domain/ledger/keypad';
-import { type CategoryChoice, firstOffered, typedInFull } from '@/domain/ledger/likely-category';
+import { type CategoryChoice, typedInFull } from '@/domain/ledger/likely-category';
 import { membersOf, type Person } from '@/domain/people/person';
 import { checkExactAmounts, NOT_SHARED, type Sharing, sharingOfDraft } from '@/domain/people/sharing';
+import { useEntryCategory } from '@/hooks/ledger/use-entry-category';
 import { useNoteSuggestions } from '@/hooks/ledger/use-ledger';
 import { useForm } from '@/hooks/use-form';
 import { useFormat, useToday } from '@/hooks/use-settings';
@@ -46,21 +46,13 @@ export function ExpenseForm({
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const { kind, categories, usedIds, lastUsedId, usedMore } = choice;
+  const { kind, categories, usedMore } = choice;
   const income = kind === 'income';
   const [exchange, setExchange] = useState(exchangeOf(draft));
   const [chosenSharing, setSharing] = useState<Sharing | null>(null);
   const sharing = income ? NOT_SHARED : (chosenSharing ?? sharingOfDraft(draft, people));
   const mayShare = !income && (sharing.paidBy ? people : membersOf(people)).length > 0;
-  const [pickedId, setPickedId] = useState<string | null>(null);
-  const [guessedId, setGuessedId] = useState<string | null>(null);
-  const [suggestedId, setSuggestedId] = useState<string | null>(null);
-
-  // A note picks the category only while nobody else has. A draft may name one that has been deleted.
-  const draftedId =
-    draft.categoryId && firstOffered(categories, [draft.categoryId, FALLBACK_CATEGORIES[kind]]).id;
-  const proposedIds = [pickedId, draftedId ?? guessedId, suggestedId, lastUsedId].filter((id) => id !== null);
-  const category = firstOffered(categories, proposedIds);
+  const { category, shownIds, isPicked, pick, guess, suggest } = useEntryCategory(choice, draft.categoryId);
 
   const form = useForm({
     schema: (rules) =>
@@ -103,17 +95,14 @@ export function ExpenseForm({
     usedMore || exchange !== null || tags.length + photos.length > 0,
   );
   const suggestions = useNoteSuggestions(note === (draft.note ?? '') ? '' : note, kind);
-  const likelyId = typedInFull(suggestions, note)?.categoryId ?? null;
-  if (likelyId !== guessedId) setGuessedId(likelyId);
+  guess(typedInFull(suggestions, note)?.categoryId ?? null);
 
   return (
     <KeypadSheet
       {...sheet}
       form={form}
       exchange={exchange}
-      changed={
-        pickedId !== null || chosenSharing !== null || (exchange?.rate ?? null) !== (draft.rate ?? null)
-      }
+      changed={isPicked || chosenSharing !== null || (exchange?.rate ?? null) !== (draft.rate ?? null)}
       // On a small phone the chosen category may be scrolled out of view.
       savePicture={pictureOf(category)}
       pinned={
@@ -135,7 +124,7 @@ export function ExpenseForm({
           categories={categories}
           onPick={(suggestion) => {
             form.set('note', suggestion.note);
-            setSuggestedId(suggestion.categoryId);
+            suggest(suggestion.categoryId);
           }}
         />
       }
@@ -159,9 +148,9 @@ export function ExpenseForm({
       <CategoryGrid
         kind={kind}
         categories={categories}
-        usedIds={[...usedIds, ...proposedIds]}
+        usedIds={shownIds}
         value={category.id}
-        onChange={setPickedId}
+        onChange={pick}
       />
     </KeypadSheet>
   );
