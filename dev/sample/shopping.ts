@@ -1,9 +1,6 @@
 import { type BuiltInCategoryId, GROCERIES } from '@/constants/categories';
 import type { Writer } from '@/db/database';
 import { addLines } from '@/db/shopping/add-lines';
-import { listLines } from '@/db/shopping/list';
-import { tickLine } from '@/db/shopping/ticks';
-import { finishTrip } from '@/db/shopping/trips';
 import { changeHolding } from '@/db/stock/holdings';
 import { findItemsByKey } from '@/db/stock/items';
 import type { Money } from '@/domain/money';
@@ -13,6 +10,7 @@ import { undated } from '@/domain/stock/holding';
 import { addDays } from '@/utils/days';
 
 import { daysAgo } from './history';
+import { buy, endTrip } from './trips';
 
 const line = (
   name: string,
@@ -52,21 +50,12 @@ const OPEN = [
   { ...line('Plasters', 1, 'box'), shop: 'Chemist' },
 ];
 
-async function buy(writer: Writer, wanted: NewLine[]): Promise<void> {
-  const { made } = await addLines(writer, wanted);
-  for (const [index, { id }] of made.entries()) await tickLine({ ...writer, now: writer.now + index }, id);
-}
-
 async function addWeeklyTrip(writer: Writer, days: number): Promise<void> {
   const then = daysAgo(writer, days);
   const expiryDate = addDays(then.today, WEEKLY_SHELF_LIFE);
+  const expense = { categoryId: GROCERIES, note: null, receipt: null };
   await buy(then, WEEKLY);
-  await finishTrip(then, {
-    date: then.today,
-    shop: 'Corner shop',
-    lines: (await listLines(then, 'bought')).map((bought) => ({ ...bought, expiryDate })),
-    expense: { categoryId: GROCERIES, note: null, receipt: null },
-  });
+  await endTrip(then, { shop: 'Corner shop', expense }, expiryDate);
   for (const item of (await findItemsByKey(writer, WEEKLY)).values()) {
     await changeHolding(daysAgo(writer, days - 5), item, undated(0), { id: writer.newId(), reason: 'used' });
   }

@@ -1,26 +1,25 @@
 import type { BuiltInCategoryId } from '@/constants/categories';
+import { saveCategory } from '@/db/categories';
 import type { Writer } from '@/db/database';
-import { insertMany } from '@/db/insert-many';
-import { categories } from '@/db/schema/categories';
-import { items, packs, stockChanges } from '@/db/schema/stock';
-import { searchTextFor } from '@/db/schema/traits';
+import { editPortion, movePortion, openPortion } from '@/db/stock/packs';
+import { finishItem, throwOut } from '@/db/stock/quantities';
+import { saveItem } from '@/db/stock/save-item';
 import type { Money } from '@/domain/money';
 import { ONE } from '@/domain/quantity';
-import { type ChangeReason, keyColumnsOf } from '@/domain/stock/item';
+import { blankItem, type Item } from '@/domain/stock/item';
 import { addDays } from '@/utils/days';
 
 import { daysAgo } from './history';
+import { buy, endTrip } from './trips';
 
 /** Quantities are in whole units, and days count from today. */
 interface Extras {
   min?: number;
   per?: number;
-  /** How many days ago it was added. */
+  /** How many days ago it was added, or last bought. */
   age?: number;
   packs?: [quantity: number, expiresIn: number, state?: 'frozen' | 'opened'][];
-  /** It was bought then, and nobody has counted it since. */
-  bought?: boolean;
-  /** The prices of earlier purchases, three weeks apart and newest first. */
+  /** The prices of its purchases, three weeks apart and the oldest first. */
   paid?: Money[];
   thrownOut?: [quantity: number, daysAgo: number];
   inUse?: [days: number, times: number];
@@ -38,11 +37,12 @@ type SampleItem = [
   extras?: Extras,
 ];
 
+const DAYS_APART = 21;
 const BATHROOM = 'sample-bathroom';
 
 // prettier-ignore
 const STOCK: SampleItem[] = [
-  ['Apples', 1.5, 'kg', 249, 'produce', 'pantry', { paid: [249, 229, 259] }],
+  ['Apples', 1.5, 'kg', 249, 'produce', 'pantry', { paid: [259, 229, 249] }],
   ['Butter', 2, 'packs', 239, 'dairy', 'fridge', { min: 1, packs: [[2, 26]] }],
   ['Cheddar', 350, 'g', 399, 'dairy', 'fridge', { per: 400, packs: [[350, 19, 'opened']] }],
   ['Chicken thighs', 800, 'g', 649, 'meat_fish', 'fridge', { per: 800, packs: [[400, 2], [400, 269, 'frozen']] }],
@@ -53,99 +53,74 @@ const STOCK: SampleItem[] = [
   ['Espresso machine', 1, '', 24900, null, null, { inUse: [412, 655], favourite: true }],
   ['Fish fingers', 2, 'boxes', 349, 'frozen', 'freezer', { packs: [[2, 190]], tags: ['kids'] }],
   ['Flour', 750, 'g', 129, 'staples', 'pantry', { min: 500, per: 1000, tags: ['baking'] }],
-  ['Lettuce', 1, '', 99, 'produce', 'fridge', { age: 16, bought: true }],
+  ['Lettuce', 1, '', 99, 'produce', 'fridge', { age: 16, paid: [99] }],
   ['Milk', 3, 'L', 119, 'dairy', 'fridge', { age: 120, min: 2, packs: [[1, -1], [2, 7]], favourite: true, tags: ['breakfast'] }],
-  ['Olive oil', 1, 'bottle', 1149, 'staples', 'pantry', { paid: [1149, 849, 869, 799, 849] }],
+  ['Olive oil', 1, 'bottle', 1149, 'staples', 'pantry', { paid: [849, 799, 869, 849, 1149] }],
   ['Pasta', 4, 'packs', 109, 'staples', 'pantry', { min: 2, tags: ['kids'] }],
   ['Peas', 900, 'g', 199, 'frozen', 'freezer', { per: 1000 }],
-  ['Rice', 1, 'kg', 219, 'staples', 'pantry', { min: 3, paid: [219, 199, 199, 189] }],
+  ['Rice', 1, 'kg', 219, 'staples', 'pantry', { min: 3, paid: [189, 199, 199, 219] }],
   ['Salmon', 0, 'g', 699, 'meat_fish', 'fridge', { per: 300, thrownOut: [200, 2] }],
   ['Shampoo', 2, 'bottles', 329, 'toiletries', BATHROOM, { min: 1 }],
   ['Spinach', 1, 'bag', 179, 'produce', 'fridge', { packs: [[1, 1]], thrownOut: [1, 0] }],
-  ['Strawberries', 400, 'g', 299, 'produce', 'fridge', { per: 400, age: 16, bought: true }],
+  ['Strawberries', 400, 'g', 299, 'produce', 'fridge', { per: 400, age: 16, paid: [299] }],
   ['Toilet paper', 4, 'rolls', 549, 'toiletries', BATHROOM, { min: 6, per: 12 }],
   ['Toothpaste', 1, 'tube', 195, 'toiletries', BATHROOM, { min: 1 }],
   ['Yoghurt', 4, 'pots', 65, 'dairy', 'fridge', { packs: [[4, 5]], thrownOut: [2, 4], tags: ['kids'] }],
 ];
 
-type Change = typeof stockChanges.$inferInsert;
-
-/** A history that adds up to what is there now. */
-function historyOf(
-  writer: Writer,
-  itemId: string,
-  [, quantity, , price, , , extras = {}]: SampleItem,
-): Change[] {
-  const { paid, thrownOut, inUse, per = 1, age = inUse?.[0] ?? 9 } = extras;
-  const change = (days: number, amount: number, reason: ChangeReason, at?: Money): Change => {
-    const { today, now } = daysAgo(writer, days);
-    const priced = at ? { price: at, priceQuantity: per * ONE } : {};
-    return {
-      id: writer.newId(),
-      itemId,
-      day: today,
-      createdAt: now,
-      amount: amount * ONE,
-      reason,
-      ...priced,
-    };
-  };
-  if (paid) {
-    return paid.flatMap((at, index) => {
-      const bought = change(21 * index + 6, quantity, 'bought', at);
-      return index === 0 ? [bought] : [bought, change(21 * index - 12, -quantity, 'used')];
-    });
+/** Buys it at each price in turn, and uses up all but the last. */
+async function addPurchases(writer: Writer, item: Item, paid: Money[], age: number): Promise<void> {
+  const { name, quantity, unit, priceQuantity } = item;
+  for (const [index, price] of paid.entries()) {
+    const days = age - DAYS_APART * index;
+    if (index > 0) await finishItem(daysAgo(writer, days + 3), item);
+    await buy(daysAgo(writer, days), [{ name, quantity, unit, price, priceQuantity }]);
+    await endTrip(daysAgo(writer, days));
   }
-  if (extras.bought) return [change(age, quantity, 'bought', price)];
-  const [lost, lostOn] = thrownOut ?? [0, 0];
-  const first = { ...change(age, quantity + lost, 'corrected'), id: itemId };
-  return lost > 0 ? [first, change(lostOn, -lost, 'thrown_out', price)] : [first];
+}
+
+async function addDates(writer: Writer, { id, quantity }: Item, packs: Extras['packs'] = []): Promise<void> {
+  const then = daysAgo(writer, 2);
+  let undated = quantity;
+  for (const [part, days, state] of packs) {
+    const pack = { quantity: part * ONE, expiryDate: addDays(writer.today, days) };
+    const rest = { quantity: undated, expiryDate: null };
+    if (state === 'frozen') await movePortion(then, id, rest, { ...pack, placeId: 'freezer' });
+    else if (state === 'opened') await openPortion(then, id, rest, { ...pack, days: days + 2 });
+    else await editPortion(then, id, rest, pack);
+    undated -= pack.quantity;
+  }
+}
+
+async function addItem(writer: Writer, sample: SampleItem): Promise<void> {
+  const [name, quantity, unit, price, categoryId, placeId, extras = {}] = sample;
+  const {
+    min,
+    per = 1,
+    paid,
+    inUse,
+    favourite = false,
+    tags = [],
+    thrownOut: [lost, lostOn] = [0, 0],
+  } = extras;
+  const lastAdded = extras.age ?? inUse?.[0] ?? (paid ? 6 : 9);
+  const age = lastAdded + (paid ? DAYS_APART * (paid.length - 1) : 0);
+  const item: Item = {
+    ...blankItem(writer.newId(), { name, unit }),
+    ...{ price, categoryId, placeId, favourite, tags },
+    quantity: quantity * ONE,
+    minStock: min ? min * ONE : null,
+    priceQuantity: per * ONE,
+    purchaseDate: inUse ? addDays(writer.today, -inUse[0]) : null,
+    usageCount: inUse?.[1] ?? 0,
+  };
+  await saveItem(daysAgo(writer, age), { ...item, quantity: paid ? 0 : (quantity + lost) * ONE });
+  if (paid) await addPurchases(writer, item, paid, age);
+  if (lost > 0) await throwOut(daysAgo(writer, lostOn), item.id, lost * ONE, writer.newId());
+  await addDates(writer, item, extras.packs);
 }
 
 export async function addSampleStock(writer: Writer): Promise<void> {
-  const { today, now } = writer;
-  const stock = STOCK.map((sample) => {
-    const [name, quantity, unit, price, categoryId, placeId, extras = {}] = sample;
-    const { min, per = 1, inUse, favourite, tags = [] } = extras;
-    const id = writer.newId();
-    return {
-      item: {
-        ...{ id, name, unit, price, categoryId, placeId, favourite, tags },
-        ...keyColumnsOf({ name, unit }),
-        quantity: quantity * ONE,
-        minStock: min && min * ONE,
-        priceQuantity: per * ONE,
-        purchaseDate: inUse && addDays(today, -inUse[0]),
-        usageCount: inUse?.[1],
-        searchText: searchTextFor(items, { name, unit, tags, note: null }),
-        createdAt: now,
-      },
-      packs: (extras.packs ?? []).map(([part, days, state]) => ({
-        itemId: id,
-        quantity: part * ONE,
-        expiryDate: addDays(today, days),
-        placeId: state === 'frozen' ? 'freezer' : null,
-        openedOn: state === 'opened' ? addDays(today, -2) : null,
-      })),
-      history: historyOf(writer, id, sample),
-    };
-  });
-  await writer.db
-    .insert(categories)
-    .values({ id: BATHROOM, scope: 'place', name: 'Bathroom', icon: 'bathtub', sortOrder: 100 });
-  await insertMany(
-    writer,
-    items,
-    stock.map((one) => one.item),
-  );
-  await insertMany(
-    writer,
-    packs,
-    stock.flatMap((one) => one.packs),
-  );
-  await insertMany(
-    writer,
-    stockChanges,
-    stock.flatMap((one) => one.history),
-  );
+  await saveCategory(writer, { id: BATHROOM, scope: 'place', name: 'Bathroom', icon: 'bathtub' });
+  for (const sample of STOCK) await addItem(writer, sample);
 }
