@@ -18,13 +18,17 @@ const UNUSED_FEATURES = [
   'PreconnectToSearch',
 ];
 
-// A test's page lives for seconds, too short for V8's optimising and its extra threads to earn what they cost.
-const SHORT_LIVED = '--no-turbofan --no-maglev --single-threaded-gc --no-flush-bytecode';
+// A test's page lives for seconds, too short for V8's optimising and tidying to earn what they cost.
+const SHORT_LIVED = [
+  '--no-turbofan --no-maglev --liftoff-only',
+  '--single-threaded-gc --no-flush-bytecode --min-semi-space-size=64 --max-semi-space-size=64',
+].join(' ');
 
 export default defineConfig({
   testDir: 'test/e2e',
   fullyParallel: true,
-  workers: Math.min(4, availableParallelism()),
+  // A test often waits for a frame or a timer.
+  workers: Math.min(4, availableParallelism() + 1),
   forbidOnly: true,
   timeout: 120_000,
   expect: { timeout: 15_000 },

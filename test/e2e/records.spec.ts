@@ -265,13 +265,9 @@ test('a repair entered as done offers its cost, which can be declined and record
   await expect(app.screen).toContainText('It is in the ledger.');
 });
 
-for (const timezoneId of [
-  'Europe/Berlin',
-  'America/Los_Angeles',
-  'Asia/Tokyo',
-  'America/Santiago',
-  'Pacific/Kiritimati',
-]) {
+const FURTHER_ZONES = ['Europe/Berlin', 'Asia/Tokyo', 'America/Santiago', 'Pacific/Kiritimati'];
+
+for (const timezoneId of ['America/Los_Angeles', ...(process.env.LONG ? FURTHER_ZONES : [])]) {
   test.describe(() => {
     test.use({ timezoneId });
 
