@@ -2,13 +2,22 @@ import { lte } from 'drizzle-orm';
 
 import { type HomeCard, orderedCards } from '@/domain/home';
 import type { Entry } from '@/domain/ledger/expense';
+import { daysBetween } from '@/utils/days';
 
+import { hasRecords } from './backup/contents';
 import type { Reader, Writer } from './database';
 import { entriesWhere } from './ledger/entries';
 import { expenses } from './schema/expenses';
 import { getSettings, updateSettings } from './settings';
 
 const ENTRIES_ON_HOME = 5;
+const FIRST_DAYS = 7;
+
+/** Whether the app is new here, and nothing has been entered yet. */
+export async function isStartingOut(reader: Reader): Promise<boolean> {
+  const { startedOn } = await getSettings(reader);
+  return daysBetween(startedOn, reader.today) < FIRST_DAYS && !(await hasRecords(reader));
+}
 
 /** The last few up to today. One dated ahead would otherwise head them for months. */
 export const listRecentEntries = (reader: Reader): Promise<Entry[]> =>

@@ -72,6 +72,26 @@ test('left open across midnight at the end of a month, every card moves on', asy
   await expect(button('Bins')).toContainText('was due Jan 31');
 });
 
+test('with the first record the welcome goes, and each empty card folds into one row', async ({ app }) => {
+  await app.open();
+  await expect(app.screen).toContainText('Welcome');
+  await expect(app.button('Arrange Home')).toBeHidden();
+  await expect(app.button('Today’s chores')).toBeVisible();
+
+  for (const name of ['Add first expense', '5', 'Save']) await app.press(name);
+  await expect(app.button('Arrange Home')).toBeVisible();
+  await expect(app.screen).not.toContainText('Welcome');
+  await expect(app.button('Today’s chores')).toBeHidden();
+  await expect(app.screen.getByRole('button', { name: /^Add first/ })).toContainText(
+    ['budget', 'item', 'chore', 'date', 'note'].map((record) => `Add first ${record}`),
+  );
+
+  await app.press('Add first chore');
+  await app.fill({ Title: 'Feed the cat' });
+  await app.press('Save');
+  await expect(app.button('Today’s chores')).toBeVisible();
+});
+
 test('the welcome stays dismissed, and the cards stay as they were arranged', async ({ app }) => {
   await app.open();
   for (const name of ['Dismiss welcome', 'Arrange Home', 'Move up: Today’s chores']) await app.press(name);

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyCard } from '@/components/home/empty-card';
 import { Button } from '@/components/ui/button';
 import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
@@ -13,11 +14,19 @@ import { useOpenSegment } from '@/hooks/use-navigator';
 import { NoChores } from './no-chores';
 import { TaskRow } from './task-row';
 
-export function TodaysChoresCard(): ReactElement {
+export function TodaysChoresCard(): ReactElement | null {
   const { t } = useTranslation();
   const openSegment = useOpenSegment();
   const tasks = useTodaysTasks();
-  const missed = tasks?.filter(({ missedOn }) => missedOn).length;
+  if (tasks === undefined) return null;
+  if (tasks === null)
+    return (
+      <EmptyCard title={t('chores.today')} segment="chores">
+        <NoChores />
+      </EmptyCard>
+    );
+
+  const missed = tasks.filter(({ missedOn }) => missedOn).length;
   const open = (): void => openSegment('chores');
   return (
     <Card>
@@ -26,8 +35,7 @@ export function TodaysChoresCard(): ReactElement {
         note={missed ? t('chores.missedCount', { count: missed }) : undefined}
         onPress={open}
       />
-      {tasks === null && <NoChores />}
-      {tasks && <ShortList tasks={tasks} onOpen={open} />}
+      <ShortList tasks={tasks} onOpen={open} />
     </Card>
   );
 }

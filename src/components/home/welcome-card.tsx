@@ -6,20 +6,10 @@ import { Card } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Inline, Stack } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { useHasRecords } from '@/hooks/backup/use-backup';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useSettings, useToday, useUpdateSettings } from '@/hooks/use-settings';
+import { useUpdateSettings } from '@/hooks/use-settings';
 
-/** After the first day it shows only while the household is still empty. */
 export function WelcomeCard(): ReactElement {
-  return useToday() <= useSettings().startedOn ? <Welcome /> : <WelcomeIfEmpty />;
-}
-
-function WelcomeIfEmpty(): ReactElement | null {
-  return useHasRecords() === false ? <Welcome /> : null;
-}
-
-function Welcome(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const update = useUpdateSettings();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EmptyCard } from '@/components/home/empty-card';
 import { Card, CardHeader, Divided } from '@/components/ui/card';
 import { Row } from '@/components/ui/row';
 import { checklistOf, excerptOf, isEchoOf, type NoteSummary } from '@/domain/records/note';
@@ -14,17 +15,24 @@ import { NoteIcon } from './note-icon';
 
 const GLIMPSE = 80;
 
-export function HomeNotesCard(): ReactElement {
+export function HomeNotesCard(): ReactElement | null {
   const { t } = useTranslation();
   const openSegment = useOpenSegment();
   const openNote = useOpenNote();
   const notes = useHomeNotes();
+  if (!notes) return null;
+  if (notes.length === 0)
+    return (
+      <EmptyCard title={t('segments.notes')} segment="notes">
+        <NoNotes kind="note" />
+      </EmptyCard>
+    );
+
   return (
     <Card>
       <CardHeader title={t('segments.notes')} onPress={() => openSegment('notes')} />
-      {notes?.length === 0 && <NoNotes kind="note" />}
       <Divided>
-        {notes?.map((note) => (
+        {notes.map((note) => (
           <HomeNote key={note.id} note={note} onPress={() => openNote(note.id)} />
         ))}
       </Divided>

@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, CardHeader, Divider } from '@/components/ui/card';
+import { EmptyCard } from '@/components/home/empty-card';
+import { Card, Divider } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Figure } from '@/components/ui/figure';
 import { IconDisc, type IconName } from '@/components/ui/icon';
@@ -38,14 +39,13 @@ export function StockTiles(): ReactElement | null {
 
   if (!counts.hasStock && counts.toBuy === 0) {
     return (
-      <Card>
-        <CardHeader title={t('stock.home.title')} onPress={() => openSegment('shopping')} />
+      <EmptyCard title={t('stock.home.title')} segment="shopping">
         <EmptyState
           icon="basket-outline"
           message={t('stock.home.empty')}
           action={{ label: t('stock.addFirst'), onPress: () => navigator.navigate('ItemEditor') }}
         />
-      </Card>
+      </EmptyCard>
     );
   }
   return (

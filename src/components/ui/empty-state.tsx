@@ -1,11 +1,15 @@
-import type { ReactElement } from 'react';
+import { createContext, type ReactElement, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 
 import { Button, type ButtonProps } from './button';
-import { Icon, type IconName } from './icon';
+import { Icon, IconDisc, type IconName } from './icon';
+import { Row } from './row';
 import { Text } from './text';
+
+/** Makes the `EmptyState` inside it one row, with only its action. */
+export const Folded = createContext(false);
 
 interface Props {
   icon: IconName;
@@ -18,6 +22,15 @@ interface Props {
 
 /** Stands inside a card, where its rows would be. */
 export function EmptyState({ icon, message, action, alternative }: Props): ReactElement {
+  if (use(Folded) && action)
+    return (
+      <Row
+        chevron
+        title={action.label}
+        icon={<IconDisc name={icon} tone="secondary" />}
+        onPress={action.onPress}
+      />
+    );
   return (
     <View style={styles.empty}>
       <Icon name={icon} size={32} tone="outline" />

@@ -10,20 +10,19 @@ import { ReminderOffer } from '@/components/reminder/reminder-offer';
 import { Button, IconButton } from '@/components/ui/button';
 import { Screen } from '@/components/ui/screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
+import { useIsStartingOut } from '@/hooks/use-home';
 import { useMonths, useMonthTitle, useThisMonth } from '@/hooks/use-months';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useFormat, useSettings, useToday } from '@/hooks/use-settings';
+import { useFormat, useSettings } from '@/hooks/use-settings';
 import { openSheet } from '@/store/sheets.store';
-import { daysBetween, yearOf } from '@/utils/days';
-
-const WELCOME_DAYS = 7;
+import { yearOf } from '@/utils/days';
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigator = useNavigator();
   const format = useFormat();
-  const { showsWelcome, startedOn } = useSettings();
-  const isNew = daysBetween(startedOn, useToday()) < WELCOME_DAYS;
+  const { showsWelcome } = useSettings();
+  const welcomes = useIsStartingOut() && showsWelcome;
   const { calendar } = useMonths();
   const month = useThisMonth();
   const monthTitle = useMonthTitle();
@@ -54,17 +53,19 @@ export function HomeScreen(): ReactElement {
     >
       <ScrollBody>
         <SafetyCards>
-          {showsWelcome && isNew && <WelcomeCard />}
+          {welcomes && <WelcomeCard />}
           <AttentionRow />
           <HomeCards />
           <ReminderOffer />
         </SafetyCards>
-        <Button
-          variant="plain"
-          icon="options-outline"
-          label={t('home.arrange')}
-          onPress={() => openSheet(<ArrangeSheet />)}
-        />
+        {welcomes === false && (
+          <Button
+            variant="plain"
+            icon="options-outline"
+            label={t('home.arrange')}
+            onPress={() => openSheet(<ArrangeSheet />)}
+          />
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -73,7 +73,7 @@ tour('Common chores, Home’s cards, a lunar date and a calendar file', async ({
   await expect(app.screen).toContainText('Common chores');
   await look('chores-empty');
   await app.goTo('Home');
-  await app.press('Arrange Home');
+  for (const name of ['Dismiss welcome', 'Arrange Home']) await app.press(name);
   await look('home-arrange');
   await app.press('Close');
 
