@@ -44,4 +44,13 @@ tour('Import and export', async ({ app, look }) => {
   await chooseFile(app, 'Choose file', 'statement.xlsx', 'PK\x03\x04');
   await expect(app.screen.getByRole('alert')).toBeVisible();
   await look('csv-done-and-refused');
+
+  const chooseCharge = (row) =>
+    chooseFile(app, 'Choose file', 'card.csv', `Date,Description,Amount,Status\n${row}`);
+  await chooseCharge('2026-12-02,Trattoria,-42.30,Pending');
+  await app.press('Import');
+  await chooseCharge('2026-12-05,Trattoria,-50.76,Posted');
+  await app.press('All the same');
+  await expect(app.screen).toContainText('has posted');
+  await look('csv-posted');
 });
