@@ -18,6 +18,25 @@ test('the second half of a double tap on Add presses no key of the rising keypad
   await expect(app.field('Amount')).toHaveValue('7');
 });
 
+test('the second half of a double tap on Save does not pass through the falling keypad', async ({
+  app,
+  page,
+}) => {
+  await app.open('/');
+  for (const name of ['Add', '7']) await app.press(name);
+  await app.button('Save').evaluate((save) => {
+    const { x, y, width, height } = save.getBoundingClientRect();
+    const look = () => document.elementFromPoint(x + width / 2, y + height / 2).dataset.testid;
+    window.underFinger = new Promise((resolve) =>
+      new MutationObserver(() => resolve(look())).observe(save.closest('[data-testid="layer"]'), {
+        attributeFilter: ['inert'],
+      }),
+    );
+  });
+  await app.press('Save');
+  expect(await page.evaluate(() => window.underFinger)).toBe('double-tap-shield');
+});
+
 test('Home’s cards open Stock without the rows that it held, and Notes without an old search', async ({
   app,
 }) => {

@@ -40,15 +40,18 @@ interface SheetLayerProps extends OpenSheet {
 }
 
 function SheetLayer({ id, element, state }: SheetLayerProps): ReactElement {
-  // It lets touches through to the layer beneath. `inert` is the browser's word for that.
+  // It lets touches through, except under the finger that closed it. `inert` is the browser's word for that.
   const inert = state === 'closing';
   return (
-    <Layer aria-hidden={state !== 'onTop'} {...{ inert }} style={inert && styles.untouchable}>
-      <SheetContext value={{ close: () => closeSheet(id) }}>
-        <SheetState value={state}>{element}</SheetState>
-      </SheetContext>
-      <EntryShield />
-    </Layer>
+    <>
+      <Layer aria-hidden={state !== 'onTop'} {...{ inert }} style={inert && styles.untouchable}>
+        <SheetContext value={{ close: () => closeSheet(id) }}>
+          <SheetState value={state}>{element}</SheetState>
+        </SheetContext>
+        <EntryShield />
+      </Layer>
+      {inert && <DoubleTapShield />}
+    </>
   );
 }
 
