@@ -3,13 +3,18 @@ const SLOP = 10;
 
 /** On a phone a swipe cancels the press under it. A browser would end it with a click. */
 export function dropClicksAfterDrags(): void {
-  let start = 0;
-  document.addEventListener('pointerdown', ({ clientX }) => (start = clientX), true);
+  let [start, dragged] = [0, false];
+  document.addEventListener('pointerdown', ({ clientX }) => ([start, dragged] = [clientX, false]), true);
+  document.addEventListener(
+    'pointermove',
+    ({ clientX }) => (dragged ||= Math.abs(clientX - start) > SLOP),
+    true,
+  );
   document.addEventListener(
     'click',
     (event) => {
       // A click that a key made has no count.
-      if (event.detail > 0 && Math.abs(event.clientX - start) > SLOP) event.stopPropagation();
+      if (event.detail > 0 && dragged) event.stopPropagation();
     },
     true,
   );

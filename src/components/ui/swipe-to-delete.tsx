@@ -140,7 +140,7 @@ export function SwipeRow({ id, children }: { id: string; children: ReactNode }):
 
 const useStyles = themedStyles((theme) => ({
   list: { flex: 1 },
-  cover: { ...StyleSheet.absoluteFill, backgroundColor: theme.card },
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: theme.card, pointerEvents: 'none' },
   behind: {
     ...StyleSheet.absoluteFill,
     alignItems: 'flex-end',
