@@ -170,10 +170,22 @@ test('a double tap on the keypad does not press what the first half brings under
   }
 });
 
-test('a note’s suggestion leaves a category that was picked by hand', async ({ app }) => {
+test('a note’s suggestion goes with its note, and leaves a category that was picked by hand', async ({
+  app,
+}) => {
   await app.open('/money/ledger');
   await record(app, { Amount: '4', Note: 'Coffee' }, 'Eating out');
   await app.press('Add');
+  await app.choose('Groceries');
+  await app.fill({ Amount: '2' });
+  await app.press('Save');
+  await app.press('Add');
+  await app.fill({ Note: 'cof' });
+  await app.press('Coffee · usually Eating out');
+  await expect(app.role('radio', 'Eating out')).toBeChecked();
+  await app.fill({ Note: '' });
+  await expect(app.role('radio', 'Groceries')).toBeChecked();
+
   await app.press('All categories');
   await app.choose('Gifts');
   await app.fill({ Amount: '9', Note: 'cof' });

@@ -12,7 +12,7 @@ import type { SheetProps } from '@/components/ui/overlay/sheet';
 import { exchangeOf, keepingAmount, typedAmountOf } from '@/domain/ledger/exchange';
 import type { Expense, ExpenseDraft } from '@/domain/ledger/expense';
 import { keypadRules } from '@/domain/ledger/keypad';
-import { type CategoryChoice, typedInFull } from '@/domain/ledger/likely-category';
+import { type CategoryChoice } from '@/domain/ledger/likely-category';
 import { membersOf, type Person } from '@/domain/people/person';
 import { checkExactAmounts, NOT_SHARED, type Sharing, sharingOfDraft } from '@/domain/people/sharing';
 import { useEntryCategory } from '@/hooks/ledger/use-entry-category';
@@ -52,7 +52,7 @@ export function ExpenseForm({
   const [chosenSharing, setSharing] = useState<Sharing | null>(null);
   const sharing = income ? NOT_SHARED : (chosenSharing ?? sharingOfDraft(draft, people));
   const mayShare = !income && (sharing.paidBy ? people : membersOf(people)).length > 0;
-  const { category, shownIds, isPicked, pick, guess, suggest } = useEntryCategory(choice, draft.categoryId);
+  const { category, shownIds, isPicked, pick, follow, suggest } = useEntryCategory(choice, draft.categoryId);
 
   const form = useForm({
     schema: (rules) =>
@@ -95,7 +95,7 @@ export function ExpenseForm({
     usedMore || exchange !== null || tags.length + photos.length > 0,
   );
   const suggestions = useNoteSuggestions(note === (draft.note ?? '') ? '' : note, kind);
-  guess(typedInFull(suggestions, note)?.categoryId ?? null);
+  follow(note, suggestions);
 
   return (
     <KeypadSheet

@@ -2,7 +2,12 @@ import { useState } from 'react';
 
 import { FALLBACK_CATEGORIES } from '@/constants/categories';
 import type { Category } from '@/domain/category';
-import { type CategoryChoice, firstOffered } from '@/domain/ledger/likely-category';
+import {
+  type CategoryChoice,
+  firstOffered,
+  type NoteSuggestion,
+  typedInFull,
+} from '@/domain/ledger/likely-category';
 
 interface EntryCategory {
   category: Category;
@@ -11,8 +16,8 @@ interface EntryCategory {
   /** Whether the user has tapped one. */
   isPicked: boolean;
   pick(id: string): void;
-  /** Tells which one the typed note has had before. It may be called while rendering. */
-  guess(id: string | null): void;
+  /** Follows the note as it is typed. It is called while rendering. */
+  follow(note: string, suggestions: NoteSuggestion[]): void;
   /** Tells that of a suggestion which was tapped. */
   suggest(id: string | null): void;
 }
@@ -34,8 +39,10 @@ export function useEntryCategory(
     shownIds: [...usedIds, ...proposedIds],
     isPicked: pickedId !== null,
     pick,
-    guess(id) {
-      if (id !== guessedId) setGuessedId(id);
+    follow(note, suggestions) {
+      const likelyId = typedInFull(suggestions, note)?.categoryId ?? null;
+      if (likelyId !== guessedId) setGuessedId(likelyId);
+      if (note === '' && suggestedId !== null) suggest(null);
     },
     suggest,
   };
