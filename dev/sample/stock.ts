@@ -49,12 +49,12 @@ const STOCK: SampleItem[] = [
   ['Chopped tomatoes', 6, 'cans', 79, 'staples', 'pantry', { min: 2, packs: [[2, 210], [4, 480]] }],
   ['Coffee', 1, 'bag', 799, 'drinks', 'pantry', { age: 120, min: 1, favourite: true, tags: ['breakfast'] }],
   ['Dishwasher tablets', 34, 'pcs', 899, 'cleaning', null, { min: 10, per: 60 }],
-  ['Eggs', 8, 'pcs', 329, 'dairy', 'fridge', { age: 120, min: 4, per: 12, packs: [[8, 16]], tags: ['breakfast'] }],
+  ['Eggs', 8, 'pcs', 329, 'dairy', 'fridge', { age: 5, min: 4, per: 12, packs: [[8, 16]], tags: ['breakfast'] }],
   ['Espresso machine', 1, '', 24900, null, null, { inUse: [412, 655], favourite: true }],
   ['Fish fingers', 2, 'boxes', 349, 'frozen', 'freezer', { packs: [[2, 190]], tags: ['kids'] }],
   ['Flour', 750, 'g', 129, 'staples', 'pantry', { min: 500, per: 1000, tags: ['baking'] }],
   ['Lettuce', 1, '', 99, 'produce', 'fridge', { age: 16, paid: [99] }],
-  ['Milk', 3, 'L', 119, 'dairy', 'fridge', { age: 120, min: 2, packs: [[1, -1], [2, 7]], favourite: true, tags: ['breakfast'] }],
+  ['Milk', 3, 'L', 119, 'dairy', 'fridge', { age: 5, min: 2, packs: [[1, -1], [2, 7]], favourite: true, tags: ['breakfast'] }],
   ['Olive oil', 1, 'bottle', 1149, 'staples', 'pantry', { paid: [849, 799, 869, 849, 1149] }],
   ['Pasta', 4, 'packs', 109, 'staples', 'pantry', { min: 2, tags: ['kids'] }],
   ['Peas', 900, 'g', 199, 'frozen', 'freezer', { per: 1000 }],
@@ -103,7 +103,7 @@ async function addItem(writer: Writer, sample: SampleItem): Promise<void> {
     tags = [],
     thrownOut: [lost, lostOn] = [0, 0],
   } = extras;
-  const lastAdded = extras.age ?? inUse?.[0] ?? (paid ? 6 : 9);
+  const lastAdded = extras.age ?? inUse?.[0] ?? 9;
   const age = lastAdded + (paid ? DAYS_APART * (paid.length - 1) : 0);
   const item: Item = {
     ...blankItem(writer.newId(), { name, unit }),

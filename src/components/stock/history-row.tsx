@@ -36,7 +36,7 @@ export function HistoryRow({ item, change }: { item: Item; change: StockChange }
   const day = dayName(change.day);
   const title = t(`stock.reasons.${reason}`);
   const icon = <IconDisc {...DISCS[reason]} />;
-  if (reason === 'counted') return <Row title={title} caption={day} icon={icon} />;
+  if (change.amount === 0) return <Row title={title} caption={day} icon={icon} />;
   return (
     <Row
       title={title}
