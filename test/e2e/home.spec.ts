@@ -82,11 +82,11 @@ test('with the first record the welcome goes, and each empty card folds into one
   await expect(app.button('Arrange Home')).toBeVisible();
   await expect(app.screen).not.toContainText('Welcome');
   await expect(app.button('Today’s chores')).toBeHidden();
-  await expect(app.screen.getByRole('button', { name: /^Add first/ })).toContainText(
-    ['budget', 'item', 'chore', 'date', 'note'].map((record) => `Add first ${record}`),
+  await expect(app.screen.getByRole('button', { name: /Add first/ })).toContainText(
+    ['budget', 'line', 'chore', 'date', 'note'].map((record) => `Add first ${record}`),
   );
 
-  await app.press('Add first chore');
+  await app.press('Today’s chores Add first chore');
   await app.fill({ Title: 'Feed the cat' });
   await app.press('Save');
   await expect(app.button('Today’s chores')).toBeVisible();

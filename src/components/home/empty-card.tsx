@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import { Card, CardHeader } from '@/components/ui/card';
-import { Folded } from '@/components/ui/empty-state';
+import { FoldedAs } from '@/components/ui/empty-state';
 import type { SegmentName } from '@/constants/routes';
 import { useIsStartingOut } from '@/hooks/use-home';
 import { useOpenSegment } from '@/hooks/use-navigator';
@@ -22,7 +22,7 @@ export function EmptyCard({ title, segment, children }: Props): ReactElement | n
   return (
     <Card>
       {startingOut && <CardHeader title={title} onPress={() => openSegment(segment)} />}
-      <Folded value={!startingOut}>{children}</Folded>
+      <FoldedAs value={startingOut ? null : title}>{children}</FoldedAs>
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { wholeWords } from '@/components/ui/whole-words';
 import { SPACE, type Tone } from '@/constants/theme';
 import { useStockCounts } from '@/hooks/stock/use-stock';
+import { useIsStartingOut } from '@/hooks/use-home';
 import { useNavigator, useOpenSegment } from '@/hooks/use-navigator';
 import { useFormat } from '@/hooks/use-settings';
 import { themedStyles } from '@/hooks/use-theme';
@@ -22,10 +23,10 @@ import { STATE_TONES } from './stock-badges';
 export function StockTiles(): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigator = useNavigator();
   const openSegment = useOpenSegment();
   const counts = useStockCounts();
   if (!counts) return null;
+  if (!counts.hasStock && counts.toBuy === 0) return <NothingYet />;
 
   const stateTile = (state: keyof typeof STATE_TONES, icon: IconName): ReactElement => (
     <Tile
@@ -37,17 +38,6 @@ export function StockTiles(): ReactElement | null {
     />
   );
 
-  if (!counts.hasStock && counts.toBuy === 0) {
-    return (
-      <EmptyCard title={t('stock.home.title')} segment="shopping">
-        <EmptyState
-          icon="basket-outline"
-          message={t('stock.home.empty')}
-          action={{ label: t('stock.addFirst'), onPress: () => navigator.navigate('ItemEditor') }}
-        />
-      </EmptyCard>
-    );
-  }
   return (
     <Card>
       <View style={styles.pair}>
@@ -68,6 +58,21 @@ export function StockTiles(): ReactElement | null {
         {stateTile('expired', 'alert-circle')}
       </View>
     </Card>
+  );
+}
+
+/** Once folded it has one way on, which is the list, since shopping fills the stock. */
+function NothingYet(): ReactElement {
+  const { t } = useTranslation();
+  const navigator = useNavigator();
+  const openSegment = useOpenSegment();
+  const action = useIsStartingOut()
+    ? { label: t('stock.addFirst'), onPress: () => navigator.navigate('ItemEditor') }
+    : { label: t('shopping.addFirst'), onPress: () => openSegment('shopping') };
+  return (
+    <EmptyCard title={t('stock.home.title')} segment="shopping">
+      <EmptyState icon="basket-outline" message={t('stock.home.empty')} action={action} />
+    </EmptyCard>
   );
 }
 

@@ -8,8 +8,8 @@ import { Icon, IconDisc, type IconName } from './icon';
 import { Row } from './row';
 import { Text } from './text';
 
-/** Makes the `EmptyState` inside it one row, with only its action. */
-export const Folded = createContext(false);
+/** Makes the `EmptyState` inside it one row, of this title and its action. */
+export const FoldedAs = createContext<string | null>(null);
 
 interface Props {
   icon: IconName;
@@ -22,11 +22,13 @@ interface Props {
 
 /** Stands inside a card, where its rows would be. */
 export function EmptyState({ icon, message, action, alternative }: Props): ReactElement {
-  if (use(Folded) && action)
+  const title = use(FoldedAs);
+  if (title && action)
     return (
       <Row
         chevron
-        title={action.label}
+        title={title}
+        caption={action.label}
         icon={<IconDisc name={icon} tone="secondary" />}
         onPress={action.onPress}
       />
