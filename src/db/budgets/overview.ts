@@ -5,7 +5,7 @@ import type { Month } from '@/utils/days';
 import { listDues } from '../bills/due';
 import type { Reader } from '../database';
 import { getMonths } from '../months';
-import { readHistories, readStandings } from './standing';
+import { readHistories, readSpending, readStandings } from './standing';
 
 /** Of an earlier month, or else of the present one. */
 export async function getBudgetOverview(
@@ -21,6 +21,8 @@ export async function getBudgetOverview(
     reading,
     reading.then((all) => readStandings(reader, all, month)),
     span.to < reader.today ? [] : listDues(reader, span.to),
+    // The standings would ask for it only once the budgets are read. It is remembered, so it runs once.
+    readSpending(reader, months, month),
   ]);
   const firstMonth = histories
     .flatMap(({ terms }) => terms)
