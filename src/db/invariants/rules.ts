@@ -28,12 +28,11 @@ export function required(table: SQLiteTable, rule: string, where: SQL): Invarian
   return { ...names, broken: sql`NOT ${present}` };
 }
 
+export const isOutOfScope = (column: SQLiteColumn, scope: CategoryScope): SQL =>
+  sql`${column} IN (SELECT ${categories.id} FROM ${categories} WHERE ${categories.scope} <> ${scope})`;
+
 export const inScope = (column: SQLiteColumn, scope: CategoryScope): Invariant =>
-  forbidden(
-    column.table,
-    `${column.name}_in_scope`,
-    sql`${column} IN (SELECT ${categories.id} FROM ${categories} WHERE ${categories.scope} <> ${scope})`,
-  );
+  forbidden(column.table, `${column.name}_in_scope`, isOutOfScope(column, scope));
 
 /** A CHECK reads text only up to a NUL, and Android reads on. */
 export const hasNul = (column: SQLiteColumn): SQL => sql`instr(CAST(${column} AS BLOB), x'00')`;
@@ -43,6 +42,7 @@ export const listOf = (column: SQLiteColumn, test: SQL): Invariant =>
   forbidden(
     column.table,
     `${column.name}_entries`,
-    sql`${hasNul(column)} OR ${column} <> '[]' AND json_array_length(${column}) <>
-      (SELECT count(DISTINCT entry.value) FROM json_each(${column}) AS entry WHERE ${test})`,
+    // The first test lets SQLite use a partial index, and so skip the empty lists.
+    sql`${column} <> '[]' AND (${hasNul(column)} OR json_array_length(${column}) <>
+      (SELECT count(DISTINCT entry.value) FROM json_each(${column}) AS entry WHERE ${test}))`,
   );
