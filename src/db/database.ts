@@ -39,6 +39,8 @@ export interface Database {
   exclusive<Result>(job: Job<Result>): Promise<Result>;
   /** The same, for a job that changes no row, such as copying the file. */
   readExclusive<Result>(job: Job<Result>): Promise<Result>;
+  /** For a change outside the database that any query may depend on. */
+  outdateAll(): void;
   /** Tells which queries are affected by what has happened since the last call. */
   takeChanges(): MayDiffer;
   /** Calls the listener whenever a job meets damage, even one whose failure nobody shows. Returns the way to stop. */
@@ -116,6 +118,7 @@ function createDatabase(connection: Connection, { clock, newId }: Surroundings):
     exclusive: (job) =>
       inQueue(QUEUE_SLOTS, (...given) => job(...given).finally(() => changes.noteAnything())),
     readExclusive: (job) => inQueue(QUEUE_SLOTS, job),
+    outdateAll: () => changes.noteAnything(),
     takeChanges() {
       readClock();
       return changes.take();

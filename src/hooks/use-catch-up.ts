@@ -17,7 +17,11 @@ export function useCatchUp(): void {
   const { clock } = useServices();
   const today = useToday();
   // The screens move on to the new day even when a full disk refuses the write.
-  const { run } = useWorkflow((app) => catchUp(app).catch(showFailure));
+  const { run } = useWorkflow(async (app) => {
+    await catchUp(app).catch(showFailure);
+    // A return to the app also follows the phone's language.
+    app.database.outdateAll();
+  });
 
   // Any write after midnight moves `today` on, so that does not say whether the day has had its catch-up.
   const caughtUpTo = useRef(today);

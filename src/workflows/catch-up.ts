@@ -1,6 +1,5 @@
 import { addDueInstances } from '@/db/bills/instances';
 import { createTodaysTasks } from '@/db/records/chore-tasks';
-import { inTransaction } from '@/db/transaction';
 import { ageTrash } from '@/db/trash-dates';
 import { withDaySeen } from '@/domain/wrong-clock';
 
@@ -9,14 +8,11 @@ import type { AppContext } from './context';
 /** Brings the data up to today. Running it twice changes nothing. */
 export async function catchUp({ database, services: { phoneState } }: AppContext): Promise<void> {
   const { seenDays = [] } = await phoneState.read();
-  // Unlike `write`, this outdates every query, so a return to the app also follows the phone's language.
-  const today = await database.exclusive((connection, writer) =>
-    inTransaction(connection, async () => {
-      await addDueInstances(writer);
-      if (writer.today !== seenDays.at(-1)) await ageTrash(writer, seenDays);
-      await createTodaysTasks(writer);
-      return writer.today;
-    }),
-  );
+  const today = await database.write(async (writer) => {
+    await addDueInstances(writer);
+    if (writer.today !== seenDays.at(-1)) await ageTrash(writer, seenDays);
+    await createTodaysTasks(writer);
+    return writer.today;
+  });
   if (today !== seenDays.at(-1)) await phoneState.update({ seenDays: withDaySeen(seenDays, today) });
 }

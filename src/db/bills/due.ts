@@ -9,7 +9,7 @@ import { found } from '@/domain/rule-error';
 import type { Day } from '@/utils/days';
 
 import { type Page, type Reader, remembered } from '../database';
-import { isPending, listStoredBills } from './instances';
+import { isPending, listAllStoredBills, listStoredBills } from './instances';
 import { liveBetween, netTotal } from '../ledger/sums';
 import { ledgerTotalOf } from '../linked-expenses/parts';
 import { getMonths } from '../months';
@@ -36,7 +36,9 @@ const isDueOrSettled = (today: Day): SQL | undefined => or(not(isPending), lte(d
 const trackedWhere = async (reader: Reader, condition?: SQL): Promise<TrackedBill[]> =>
   (await listStoredBills(reader, condition)).map(byTheClock);
 
-export const listTrackedBills = remembered((reader) => trackedWhere(reader));
+export const listTrackedBills = remembered(async (reader): Promise<TrackedBill[]> =>
+  (await listAllStoredBills(reader)).map(byTheClock),
+);
 
 export async function getBill(reader: Reader, id: string | undefined): Promise<BillWithPast | null> {
   const [bill] = id === undefined ? [] : await trackedWhere(reader, eq(bills.id, id));

@@ -5,7 +5,7 @@ import { caughtUp } from '@/domain/bills/catch-up';
 import type { Day } from '@/utils/days';
 
 import { asObject } from '../as-object';
-import type { Reader, Writer } from '../database';
+import { type Reader, remembered, type Writer } from '../database';
 import { insertMany } from '../insert-many';
 import { billInstances, bills } from '../schema/bills';
 import { settings } from '../schema/settings';
@@ -35,9 +35,11 @@ export async function listStoredBills({ db, today }: Reader, condition?: SQL): P
   return rows.map((row) => row.bill);
 }
 
+export const listAllStoredBills = remembered((reader) => listStoredBills(reader));
+
 /** Gives each active bill a pending instance, at its present amount, for every turn that has come. */
 export async function addDueInstances(writer: Writer): Promise<void> {
-  const changes = (await listStoredBills(writer)).flatMap((stored) => {
+  const changes = (await listAllStoredBills(writer)).flatMap((stored) => {
     const change = caughtUp(stored, writer.today, stored.startedOn);
     return change.bill === stored ? [] : { ...change, bill: { ...stored, ...change.bill } };
   });
