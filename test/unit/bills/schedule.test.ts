@@ -79,7 +79,9 @@ describe('catching up', () => {
     for (const id of ['a', 'b', 'c']) await home.saveRent({ id, firstMonth: '2017-01' });
     const job = () => home.write(addDueInstances);
     expect(await statementsOf(home, job)).toHaveLength(1);
-    const reads = (await planOf(home, job)).filter((step) => step.includes('bill_instances'));
+    const reads = (await planOf(home, () => home.read(listStoredBills))).filter((step) =>
+      step.includes('bill_instances'),
+    );
     expect(reads).toEqual([expect.stringContaining('(bill_id=? AND due_date>?)')]);
     expect((await home.read(listStoredBills)).flatMap(({ recent }) => recent)).toHaveLength(3);
 

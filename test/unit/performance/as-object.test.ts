@@ -30,6 +30,7 @@ test('a row as one cell equals the row as Drizzle reads it', async () => {
 });
 
 test('the reminder reads each bill, chore and date as one cell', async () => {
+  home.database.outdateAll();
   const query = jest.spyOn(await home.services.database.open(), 'query');
   await home.read(readForecast, ['bills', 'chores', 'dates'], { length: 30, lookAheadDays: 3 });
   expect((await Promise.all(query.mock.results.map(({ value }) => value))).flat(2)).toHaveLength(3);

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 
-import { listCategories } from '@/db/categories';
+import { listTrackedBills } from '@/db/bills/due';
 import { noteNextReminder } from '@/db/reminder/markers';
 import { findLeftovers } from '@/workflows/backup/upkeep';
 import { catchUp } from '@/workflows/catch-up';
@@ -9,6 +9,7 @@ import { everydayJobs } from './everyday';
 import { makeHousehold } from '../../../dev/bench/data/household';
 import { insertRows } from '../../../dev/bench/data/tables';
 import { openHousehold } from '../../support/household';
+import { statementsOf } from '../../support/query-plans';
 
 const ROWS = makeHousehold(1000, 1, '2027-01-08');
 const JOBS = everydayJobs(ROWS);
@@ -62,8 +63,8 @@ test.each([
   expect(await outdatedBy(change)).toEqual(SEGMENTS);
 });
 
-test('catch-up outdates everything, so a return to the app also follows the phone’s language', async () => {
-  home.database.takeChanges();
+test('Home does not read again the bills that catch-up has just read', async () => {
   await catchUp(home);
-  expect(home.database.takeChanges()(listCategories)).toBe(true);
+  await catchUp(home);
+  expect(await statementsOf(home, () => home.read(listTrackedBills))).toEqual([]);
 });
