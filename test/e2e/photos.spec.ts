@@ -124,7 +124,7 @@ test('a trip’s receipt stays with its expense, and a note’s photo shows on i
   await expect(app.button('Photo 1 of 1')).toBeVisible();
   await app.press('Close');
 
-  await app.press('Add first note');
+  await app.press('Notes Add first note');
   await app.fill({ Title: 'Fuse box' });
   await givePhoto(app, 'Add photo', picture);
   await app.press('Save');
